@@ -1,0 +1,40 @@
+// Logic runs once, in Node. Tests that render screens (*.test.tsx) run as iOS and as Android.
+const UNTRANSPILED = [
+    '(jest-)?react-native.*',
+    '@react-native.*',
+    '@react-navigation',
+    'standard-navigation',
+    'expo.*',
+    '@expo.*',
+    '@gorhom',
+    '@shopify',
+    'd3-.*',
+    'internmap',
+    'react-error-boundary',
+];
+
+const ignored = ['/node_modules/', '<rootDir>/.build/'];
+
+const phone = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/__tests__/**/*.test.tsx'],
+    testPathIgnorePatterns: ignored,
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+});
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            displayName: 'logic',
+            testEnvironment: 'node',
+            testMatch: ['**/__tests__/**/*.test.ts'],
+            testPathIgnorePatterns: ignored,
+        },
+        phone('ios'),
+        phone('android'),
+    ],
+};

@@ -1,0 +1,101 @@
+/** What a swim is judged against: the swims before it, as a recent window and all-time bests. */
+import type { Summary } from '../models/summary';
+import { DAY_MS } from '../utils/dates';
+import { REFERENCE_WINDOW_MS } from './referencePace';
+
+/** However long ago they were, this many of the latest swims stay in view. */
+export const LATEST_SWIMS = 10;
+
+const USUAL_WINDOW_MS = 28 * DAY_MS;
+
+export interface History {
+    /** The swims of the last 90 days, and at least the latest ten, oldest first. */
+    recent: readonly Summary[];
+    /**
+     * The best of every earlier swim's `marks`. A judgement may depend on a best only where the swim's
+     * own mark is the first or at least as good: that is how a change finds the swims it affects.
+     */
+    bests: ReadonlyMap<string, number>;
+}
+
+export const NO_HISTORY: History = { recent: [], bests: new Map() };
+
+/** The swims of the four weeks before an instant, which give the usual distance and score. */
+export function usualSwims({ recent }: History, instant: number): Summary[] {
+    return recent.filter((swim) => swim.startAt >= instant - USUAL_WINDOW_MS);
+}
+
+/** Content orders swims that share a start, so that the order of imports can't. */
+function byContent(a: Summary, b: Summary): number {
+    const keyOf = (swim: Summary) => JSON.stringify({ ...swim, workoutId: null }) + swim.workoutId;
+    return keyOf(a) < keyOf(b) ? -1 : 1;
+}
+
+/** Carries a history forward through swims taken in order of their start. */
+export class Timeline {
+    private recent: readonly Summary[];
+    private readonly bests: Map<string, number>;
+    /** Swims with the same start don't count for each other, so they wait here until time moves on. */
+    private simultaneous: Summary[] = [];
+
+    constructor({ recent, bests }: History = NO_HISTORY) {
+        this.recent = recent;
+        this.bests = new Map(bests);
+    }
+
+    /** The history as of `instant`, which holds until the timeline moves on. */
+    moveTo(instant: number): History {
+        if (this.simultaneous.some((swim) => swim.startAt < instant)) this.admitSimultaneous();
+        const firstKept = this.recent.findIndex(
+            (swim, index) =>
+                swim.startAt >= instant - REFERENCE_WINDOW_MS || index >= this.recent.length - LATEST_SWIMS,
+        );
+        if (firstKept > 0) this.recent = this.recent.slice(firstKept);
+        return { recent: this.recent, bests: this.bests };
+    }
+
+    add(swim: Summary): void {
+        this.moveTo(swim.startAt);
+        this.simultaneous.push(swim);
+    }
+
+    private admitSimultaneous(): void {
+        for (const swim of this.simultaneous) {
+            for (const [key, value] of improvedMarks(swim, this.bests)) this.bests.set(key, value);
+        }
+        this.recent = [...this.recent, ...this.simultaneous.sort(byContent)];
+        this.simultaneous = [];
+    }
+}
+
+/** The marks of a swim that are a first, or better than the best so far. */
+export function improvedMarks(
+    { marks }: Pick<Summary, 'marks'>,
+    bests: History['bests'],
+): [string, number][] {
+    return Object.entries(marks).filter(([key, value]) => value < (bests.get(key) ?? Infinity));
+}
+
+function hasSameRecent(a: History, b: History): boolean {
+    return a.recent.length === b.recent.length && a.recent.every((swim, index) => swim === b.recent[index]);
+}
+
+/** Whether a swim is judged the same against either history. Summaries are compared by identity. */
+export function judgesAlike(a: History, b: History, { marks }: Summary): boolean {
+    return (
+        hasSameRecent(a, b) &&
+        Object.entries(marks).every(([key, value]) => {
+            const [bestA = Infinity, bestB = Infinity] = [a.bests.get(key), b.bests.get(key)];
+            return bestA === bestB || value > Math.max(bestA, bestB);
+        })
+    );
+}
+
+/** Whether every swim is judged the same against either history. */
+export function isSameHistory(a: History, b: History): boolean {
+    return (
+        hasSameRecent(a, b) &&
+        a.bests.size === b.bests.size &&
+        [...a.bests].every(([key, value]) => b.bests.get(key) === value)
+    );
+}

@@ -1,0 +1,52 @@
+/** Building laps from lengths, and finding the swimming that went on without a break. */
+import { type Lap, type Length, MEDLEY_ORDER, type Stroke } from '../models/swim';
+import { type NonEmpty, runsOf } from '../utils/lists';
+
+/** A watch mislabels the odd length, so up to one in this many may differ from the lap's stroke. */
+const LENGTHS_PER_STRAY_LABEL = 10;
+
+function isMedley(lengths: readonly Length[]): boolean {
+    const legLengths = lengths.length / MEDLEY_ORDER.length;
+    return (
+        Number.isInteger(legLengths) &&
+        lengths.every((length, index) => length.stroke === MEDLEY_ORDER[Math.floor(index / legLengths)])
+    );
+}
+
+export function strokeOfLengths(lengths: readonly Length[]): Stroke {
+    const needed = lengths.length - Math.floor(lengths.length / LENGTHS_PER_STRAY_LABEL);
+    const counts: Partial<Record<Stroke, number>> = {};
+    for (const { stroke } of lengths) {
+        counts[stroke] = (counts[stroke] ?? 0) + 1;
+        if (counts[stroke] === needed) return stroke;
+    }
+    return isMedley(lengths) ? 'im' : 'mixed';
+}
+
+/** The lap that one or more timed lengths add up to. */
+export function lapOfLengths(lengths: readonly Length[], restSec: number | null): Lap {
+    let timeSec = 0;
+    let strokeCount: number | null = null;
+    for (const length of lengths) {
+        timeSec += length.timeSec;
+        if (length.strokeCount !== null) strokeCount = (strokeCount ?? 0) + length.strokeCount;
+    }
+    const stroke = strokeOfLengths(lengths);
+    return { stroke, lengthCount: lengths.length, timeSec, strokeCount, restSec, lengths, confirmed: false };
+}
+
+/** A lap's timed lengths, or equal ones where it has none. */
+export function lengthsOrAverages(lap: Lap): readonly Length[] {
+    if (lap.lengths.length > 0) return lap.lengths;
+    return new Array<Length>(lap.lengthCount).fill({
+        stroke: lap.stroke,
+        timeSec: lap.timeSec / lap.lengthCount,
+        strokeCount: lap.strokeCount === null ? null : lap.strokeCount / lap.lengthCount,
+        confirmed: false,
+    });
+}
+
+/** Laps join into one unbroken swim only when the rest between them is known to be 0. */
+export function unbrokenRuns<L extends Lap>(laps: readonly L[]): NonEmpty<L>[] {
+    return runsOf(laps, (previous) => previous.restSec === 0);
+}

@@ -1,0 +1,48 @@
+/** The Swim Score: distance, pace and consistency, out of 100. */
+import { type Score, SCORE_WEIGHTS, type ScoreParts } from '../models/judgement';
+import type { Recording } from '../models/swim';
+import { clamp, coefficientOfVariation, roundTo, sumBy } from '../utils/maths';
+import { lapPaceSecPer100M, metresOf, movingSecOf, pacePer100 } from './metrics';
+
+const FULL_DISTANCE_RATIO = 1.5;
+const PACE_RATIO = { none: 0.8, full: 1.2 };
+
+/** What a ratio counts as when there is nothing to compare with. */
+const NEUTRAL_RATIO = 1;
+
+const PART_NAMES = ['distance', 'pace', 'consistency'] as const;
+
+export function scoreOf(
+    swim: Pick<Recording, 'pool' | 'laps'>,
+    usualMetres: number | null,
+    referenceSecPer100M: number | null,
+): Score {
+    const metres = metresOf(swim);
+    const distanceRatio = usualMetres === null ? NEUTRAL_RATIO : metres / usualMetres;
+    const pace = pacePer100(movingSecOf(swim.laps), metres);
+    const paceRatio = referenceSecPer100M === null ? NEUTRAL_RATIO : referenceSecPer100M / pace;
+    const variation = coefficientOfVariation(swim.laps.map((lap) => lapPaceSecPer100M(lap, swim.pool)));
+
+    const paceFactor = (paceRatio - PACE_RATIO.none) / (PACE_RATIO.full - PACE_RATIO.none);
+    const parts = {
+        distance: SCORE_WEIGHTS.distance * clamp(distanceRatio / FULL_DISTANCE_RATIO, 0, 1),
+        pace: SCORE_WEIGHTS.pace * clamp(paceFactor, 0, 1),
+        consistency: SCORE_WEIGHTS.consistency * Math.max(0, 1 - variation),
+    };
+    const exactTotal = sumBy(PART_NAMES, (name) => parts[name]);
+    // An exact half must round up even when floating-point dust leaves it just below.
+    return { total: Math.round(roundTo(exactTotal, 9)), parts, usualMetres, variation };
+}
+
+/** Whole points that add up to the total: the parts with the largest fractions are rounded up. */
+export function shownParts({ total, parts }: Pick<Score, 'total' | 'parts'>): ScoreParts {
+    const shown = {
+        distance: Math.floor(parts.distance),
+        pace: Math.floor(parts.pace),
+        consistency: Math.floor(parts.consistency),
+    };
+    const missing = total - sumBy(PART_NAMES, (name) => shown[name]);
+    const byFraction = [...PART_NAMES].sort((a, b) => (parts[b] % 1) - (parts[a] % 1));
+    for (const name of byFraction.slice(0, missing)) shown[name]++;
+    return shown;
+}

@@ -1,0 +1,50 @@
+/** What the coach has to say about a swim. */
+import type { PlanHeart } from './plan';
+
+export type InsightKind =
+    | 'pr'
+    | 'set_held'
+    | 'set_descended'
+    | 'pace_drop'
+    | 'fast_start'
+    | 'negative_split'
+    | 'stroke_drift'
+    | 'swolf_best'
+    | 'same_set'
+    | 'zone_heavy'
+    | 'reference_improved'
+    | 'longest_swim'
+    | 'volume_jump'
+    | 'comeback'
+    | 'long_rests'
+    | 'technique_day'
+    | 'stroke_mix'
+    | 'first_swim';
+
+export type Tone = 'strength' | 'work-on';
+
+/** One of the figures that an insight stands on, ready to show. */
+export interface Figure {
+    label: string;
+    value: string;
+}
+
+export interface Insight {
+    kind: InsightKind;
+    tone: Tone;
+    /** A few words: "Faded 5%". */
+    chip: string;
+    /** One line that stands alone in a list: "The last four 100s faded by 5%". */
+    text: string;
+    figures: Figure[];
+    /** The indexes of the first and last lap that it is about; null when it is about the whole swim. */
+    laps: { first: number; last: number } | null;
+}
+
+export interface Briefing {
+    headline: string;
+    paragraph: string;
+    nextStep: string;
+    /** The set that the next step asks for. */
+    heart: PlanHeart;
+}

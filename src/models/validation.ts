@@ -1,0 +1,80 @@
+/** The one set of checks on a swim, wherever it comes from. Each gives a sentence, or null when all is well. */
+import { Refusal } from './errors';
+import {
+    isWithin,
+    MAX_LAP_SEC,
+    MAX_LENGTHS_PER_SWIM,
+    POOL_LENGTH,
+    REFERENCE_PACE_SEC,
+    STROKES_PER_LENGTH,
+} from './limits';
+import type { Lap, Recording } from './swim';
+
+export type Problem = string | null;
+
+export function poolLengthProblem(length: number): Problem {
+    return isWithin(length, POOL_LENGTH)
+        ? null
+        : `Pool length must be between ${POOL_LENGTH.min} and ${POOL_LENGTH.max}.`;
+}
+
+export function startProblem(startAt: number, now: number): Problem {
+    if (!Number.isFinite(startAt)) return 'Enter a date and time.';
+    return startAt > now ? 'The date cannot be in the future.' : null;
+}
+
+export function lengthCountProblem(lengthCount: number): Problem {
+    if (lengthCount > MAX_LENGTHS_PER_SWIM) {
+        return `A swim can hold at most ${MAX_LENGTHS_PER_SWIM.toLocaleString('en')} lengths.`;
+    }
+    if (!(lengthCount >= 1)) return 'A lap needs at least 1 length.';
+    return Number.isInteger(lengthCount) ? null : 'Lengths must be a whole number.';
+}
+
+export function lapTimeProblem(timeSec: number): Problem {
+    if (timeSec > MAX_LAP_SEC) return 'A lap cannot take more than 24 hours.';
+    return timeSec > 0 ? null : 'A lap needs a time above 0.';
+}
+
+export function restProblem(restSec: number): Problem {
+    return restSec >= 0 && restSec <= MAX_LAP_SEC ? null : 'A rest must be between 0 and 24 hours.';
+}
+
+export function strokesPerLengthProblem(strokes: number): Problem {
+    return isWithin(strokes, STROKES_PER_LENGTH)
+        ? null
+        : `Stroke count must be between ${STROKES_PER_LENGTH.min} and ${STROKES_PER_LENGTH.max} per length.`;
+}
+
+export function referencePaceProblem(secPer100: number): Problem {
+    return isWithin(secPer100, REFERENCE_PACE_SEC) ? null : 'Enter a pace between 0:40 and 6:00 per 100.';
+}
+
+export function lapProblem(lap: Lap): Problem {
+    // A timed length with too many strokes is a watch's miscount: a doubt to offer, not a reason to refuse.
+    const typedStrokes = lap.lengths.length === 0 ? lap.strokeCount : null;
+    return (
+        lengthCountProblem(lap.lengthCount) ??
+        lapTimeProblem(lap.timeSec) ??
+        restProblem(lap.restSec ?? 0) ??
+        strokesPerLengthProblem((typedStrokes ?? 0) / lap.lengthCount) ??
+        (lap.lengths.every((length) => length.timeSec > 0) ? null : 'Each length needs a time above 0.')
+    );
+}
+
+export function recordingProblem({ pool, laps }: Recording): Problem {
+    if (laps.length === 0) return 'A workout needs at least 1 lap.';
+    let lengthCount = 0;
+    for (const [index, lap] of laps.entries()) {
+        const problem = lapProblem(lap);
+        if (problem) return `Lap ${index + 1}: ${problem}`;
+        lengthCount += lap.lengthCount;
+    }
+    return poolLengthProblem(pool.length) ?? lengthCountProblem(lengthCount);
+}
+
+/** Refuses a swim that can't be stored. A start that is still to be asked for passes. */
+export function validateSwim(swim: Recording & { startAt: number | null }, now: number): void {
+    const problem = recordingProblem(swim) ?? startProblem(swim.startAt ?? now, now);
+    if (problem) throw new Refusal(problem);
+}
