@@ -1,6 +1,7 @@
 /** Building laps from lengths, and finding the swimming that went on without a break. */
 import { type Lap, type Length, MEDLEY_ORDER, type Stroke } from '../models/swim';
 import { type NonEmpty, runsOf } from '../utils/lists';
+import { withoutDust } from '../utils/maths';
 
 /** A watch mislabels the odd length, so up to one in this many may differ from the lap's stroke. */
 const LENGTHS_PER_STRAY_LABEL = 10;
@@ -31,8 +32,15 @@ export function lapOfLengths(lengths: readonly Length[], restSec: number | null)
         timeSec += length.timeSec;
         if (length.strokeCount !== null) strokeCount = (strokeCount ?? 0) + length.strokeCount;
     }
-    const stroke = strokeOfLengths(lengths);
-    return { stroke, lengthCount: lengths.length, timeSec, strokeCount, restSec, lengths, confirmed: false };
+    return {
+        stroke: strokeOfLengths(lengths),
+        lengthCount: lengths.length,
+        timeSec: withoutDust(timeSec),
+        strokeCount: strokeCount && withoutDust(strokeCount),
+        restSec,
+        lengths,
+        confirmed: false,
+    };
 }
 
 /** A lap's timed lengths, or equal ones where it has none. */

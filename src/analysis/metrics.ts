@@ -1,6 +1,6 @@
 /** A swim's plain figures: distance, time, pace, SWOLF and strokes. */
 import type { Lap, Pool } from '../models/swim';
-import { roundTo, sumBy } from '../utils/maths';
+import { sumBy, withoutDust } from '../utils/maths';
 import { poolMetres } from '../utils/units';
 import { lengthsOrAverages } from './laps';
 
@@ -13,9 +13,9 @@ export function lengthCountOf(laps: readonly Lap[]): number {
     return sumBy(laps, (lap) => lap.lengthCount);
 }
 
-/** In the pool's unit. Rounding only removes floating-point dust, as pools are given to two decimals. */
+/** In the pool's unit. */
 export function distanceOfLengths(lengthCount: number, pool: Pool): number {
-    return roundTo(lengthCount * pool.length, 2);
+    return withoutDust(lengthCount * pool.length);
 }
 
 /** In the pool's unit. */

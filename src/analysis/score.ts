@@ -1,7 +1,7 @@
 /** The Swim Score: distance, pace and consistency, out of 100. */
 import { type Score, SCORE_WEIGHTS, type ScoreParts } from '../models/judgement';
 import type { Recording } from '../models/swim';
-import { clamp, coefficientOfVariation, roundTo, sumBy } from '../utils/maths';
+import { clamp, coefficientOfVariation, sumBy, withoutDust } from '../utils/maths';
 import { lapPaceSecPer100M, metresOf, movingSecOf, pacePer100 } from './metrics';
 
 const FULL_DISTANCE_RATIO = 1.5;
@@ -30,8 +30,7 @@ export function scoreOf(
         consistency: SCORE_WEIGHTS.consistency * Math.max(0, 1 - variation),
     };
     const exactTotal = sumBy(PART_NAMES, (name) => parts[name]);
-    // An exact half must round up even when floating-point dust leaves it just below.
-    return { total: Math.round(roundTo(exactTotal, 9)), parts, usualMetres, variation };
+    return { total: Math.round(withoutDust(exactTotal)), parts, usualMetres, variation };
 }
 
 /** Whole points that add up to the total: the parts with the largest fractions are rounded up. */

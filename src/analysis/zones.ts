@@ -1,7 +1,7 @@
 /** Effort zones, from a lap's pace against the reference pace. */
 import type { Lap, Pool } from '../models/swim';
 import type { Zone } from '../models/zone';
-import { roundTo } from '../utils/maths';
+import { withoutDust } from '../utils/maths';
 import { lapPaceSecPer100M, movingSecOf } from './metrics';
 
 /** The fast edge of each zone, as pace over reference pace. Z5 has none. */
@@ -9,8 +9,7 @@ export const ZONE_FAST_EDGES = { 1: 1.15, 2: 1.05, 3: 1, 4: 0.95 } as const;
 
 /** Both paces must be in the same unit. */
 export function zoneOf(pace: number, referencePace: number): Zone {
-    // Converting units leaves dust that would push a pace exactly on an edge to either side of it.
-    const ratio = roundTo(pace / referencePace, 9);
+    const ratio = withoutDust(pace / referencePace);
     if (ratio > ZONE_FAST_EDGES[1]) return 1;
     if (ratio > ZONE_FAST_EDGES[2]) return 2;
     if (ratio >= ZONE_FAST_EDGES[3]) return 3;

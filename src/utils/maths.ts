@@ -53,3 +53,8 @@ export function roundTo(value: number, decimals: number): number {
     const scale = 10 ** decimals;
     return Math.round(value * scale) / scale;
 }
+
+/** Removes what floating-point sums and unit conversions add, so that a value exactly on an edge stays on it. */
+export function withoutDust(value: number): number {
+    return Math.round(value * 1e8) / 1e8;
+}

@@ -1,0 +1,37 @@
+/** Strokes as swimmers, watches and Garmin Connect's translations name them. */
+import { type Stroke, STROKES } from '../../../models/swim';
+
+const NAMES: Record<Stroke, string> = {
+    free: `free, freestyle, fr, fs, fc, crawl, front crawl, freistil, kraul, kraulen, nage libre, libre,
+        estilo libre, crol, stile libero, livre, estilo livre, nado livre, vrije slag, borstcrawl, frisim, fri,
+        fristil, vapaauinti, dowolny, styl dowolny, volný způsob, gyors, gyorsúszás, serbest, вольный стиль,
+        кроль, 自由形, クロール, 自由泳, 自由式, 자유형`,
+    back: `back, backstroke, bk, ba, back crawl, rücken, ruecken, rucken, rückenschwimmen, dos, dos crawlé,
+        espalda, dorso, costas, nado costas, rugslag, ryggsim, rygg, ryg, rygcrawl, selkäuinti, grzbietowy,
+        styl grzbietowy, znak, hátúszás, sırtüstü, на спине, 背泳ぎ, 仰泳, 仰式, 배영`,
+    breast: `breast, breaststroke, breastroke, br, brust, brustschwimmen, brasse, braza, pecho, rana, peito,
+        nado peito, bruços, schoolslag, bröstsim, bryst, brystsvømning, brystsvømming, rintauinti, klasyczny,
+        styl klasyczny, prsa, mellúszás, kurbağalama, брасс, 平泳ぎ, 蛙泳, 蛙式, 평영`,
+    fly: `fly, butterfly, fl, bf, schmetterling, delfin, delphin, papillon, mariposa, farfalla, delfino,
+        borboleta, nado borboleta, vlinderslag, fjärilsim, perhosuinti, motylkowy, styl motylkowy, motýlek,
+        pillangó, kelebek, баттерфляй, バタフライ, 蝶泳, 蝶式, 접영`,
+    im: `im, medley, individual medley, lagen, 4 nages, quatre nages, estilos, misti, wisselslag, 個人メドレー`,
+    mixed: `mixed, mix, mixed strokes, choice, unknown, gemischt, mixte, mixto, misto, gemengd`,
+    kick: `kick, kicks, kicking, kickboard, legs, beine, jambes, battements, patada, gambe`,
+    drill: `drill, drills, technique, technik, übung, techniktraining, exercice, exercices, éducatif, éducatifs,
+        ejercicio, técnica, tecnica, esercizio, esercizi, exercício, educativo, oefening, övning, øvelse, harjoite,
+        ćwiczenie, cvičení, упражнение, ドリル, 드릴`,
+};
+
+/** Without case, spaces or punctuation, and without accented letters, which spreadsheets often garble. */
+const keyOf = (name: string) => name.toLowerCase().replace(/[\s._'()/\u00c0-\u024f\ufffd-]/g, '');
+
+const BY_KEY = new Map(
+    STROKES.flatMap((stroke) => NAMES[stroke].split(',').map((name) => [keyOf(name), stroke] as const)),
+);
+
+/** Null for a name that means nothing. "Free kick" is kick, and "catch-up drill" is drill. */
+export function parseStroke(name: string): Stroke | null {
+    const technique = /\b(kick|drill)s?\b/i.exec(name)?.[1];
+    return BY_KEY.get(keyOf(technique ?? name)) ?? null;
+}

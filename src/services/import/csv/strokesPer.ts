@@ -1,0 +1,36 @@
+/** Tells whether a CSV's `strokes` column holds each lap's total or a count per length. */
+import type { StrokesPer } from '../../../models/fileReading';
+import { STROKES_PER_LENGTH } from '../../../models/limits';
+import { meanBy, median, sumBy } from '../../../utils/maths';
+
+export interface StrokeSample {
+    written: number;
+    lengthCount: number;
+    poolMetres: number;
+}
+
+const FEWEST_STROKES_PER_25_M = 6;
+
+/** Laps must differ by about half in length before their counts can show a trend. */
+const LEAST_LOG_SPREAD = 0.15;
+
+const per25M = ({ written, poolMetres }: StrokeSample) => (written * 25) / poolMetres;
+
+/** Totals double when the lengths do, a slope of 1 on log scales. Counts per length have a slope of 0. */
+function staysLevel(samples: readonly StrokeSample[]): boolean {
+    const middle = meanBy(samples, (sample) => Math.log(sample.lengthCount));
+    const offset = (sample: StrokeSample) => Math.log(sample.lengthCount) - middle;
+    if (samples.every((sample) => Math.abs(offset(sample)) < LEAST_LOG_SPREAD)) return false;
+    const slope =
+        sumBy(samples, (sample) => offset(sample) * Math.log(per25M(sample))) /
+        sumBy(samples, (sample) => offset(sample) ** 2);
+    return slope < 0.5;
+}
+
+export function guessStrokesPer(samples: readonly StrokeSample[]): StrokesPer {
+    const asTotals = median(samples.map((sample) => per25M(sample) / sample.lengthCount));
+    if (asTotals < FEWEST_STROKES_PER_25_M) return 'length';
+    return samples.every(({ written }) => written <= STROKES_PER_LENGTH.max) && staysLevel(samples)
+        ? 'length'
+        : 'lap';
+}

@@ -1,0 +1,21 @@
+/** Completes what a reader found, so that every format gives the same draft. */
+import { fingerprintOf } from '../../analysis/fingerprint';
+import { elapsedSecOf } from '../../analysis/metrics';
+import type { ReadSwim } from '../../models/fileReading';
+
+type Found = Pick<ReadSwim, 'source' | 'startAt' | 'pool' | 'poolAssumed' | 'laps'> &
+    Partial<Omit<ReadSwim, 'externalId' | 'recorded'>>;
+
+export function draftSwim(found: Found): ReadSwim {
+    return {
+        hasClockTime: true,
+        device: null,
+        strokeCounting: 'one-arm',
+        totalsOnly: false,
+        fileLapCount: found.laps.length,
+        ...found,
+        durationSec: Math.max(found.durationSec ?? 0, elapsedSecOf(found.laps)),
+        externalId: `${found.source}-${fingerprintOf(found).toString(36)}`,
+        recorded: null,
+    };
+}
