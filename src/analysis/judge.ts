@@ -1,57 +1,54 @@
 /** Judges one swim. The result depends on nothing but the swim, the swims before it and the profile. */
+import type { Insight } from '../models/briefing';
 import type { Judgement } from '../models/judgement';
-import type { Profile } from '../models/profile';
 import type { Summary } from '../models/summary';
-import type { Swim } from '../models/swim';
-import { meanBy } from '../utils/maths';
-import { type History, Timeline, usualSwims } from './history';
+import { INSIGHTS_COVERED, writeBriefing } from './briefing/writeBriefing';
+import { type History, Timeline } from './history';
+import type { Finding } from './insights/finding';
+import { findInsights } from './insights/findInsights';
+import { comparableSets } from './insights/sameSet';
+import { marksOf } from './marks';
 import { metresOf } from './metrics';
-import { bestLongLap, referenceAt } from './referencePace';
-import { scoreOf } from './score';
-import { strokeTotalsOf } from './strokeTotals';
+import { type IdentifiedSwim, type JudgingProfile, readSwim } from './reading';
 
 /** Stored judgements are a cache. Raising this has them all made again at the next start. */
 export const ANALYSIS_VERSION = 1;
-
-/** The settings that a judgement depends on. */
-export type JudgingProfile = Pick<Profile, 'unit' | 'manualPaceSecPer100M'>;
 
 export interface Analysis {
     judgement: Judgement;
     summary: Summary;
 }
 
-type IdentifiedSwim = Swim & { id: string };
+function asInsight({ kind, tone, chip, text, figures, laps }: Finding): Insight {
+    return { kind, tone, chip, text, figures, laps: laps ?? null };
+}
 
 export function judge(swim: IdentifiedSwim, history: History, profile: JudgingProfile): Analysis {
-    const { id: workoutId, startAt, pool } = swim;
-    const laps = swim.laps.map((lap) => ({
-        ...lap,
-        doubted: false,
-        lengths: lap.lengths.map((length) => ({ ...length, doubted: false })),
-    }));
-    // The time of a totals-only swim may include rests, so it says nothing of pace.
-    const pacedLaps = swim.totalsOnly ? [] : laps;
-
-    const longLap = bestLongLap(pacedLaps, pool);
-    const reference = referenceAt(startAt, [...history.recent, { workoutId, startAt, longLap }], profile);
-
-    const usual = usualSwims(history, startAt);
-    const usualOf = (figure: 'metres' | 'score') =>
-        usual.length > 0 ? meanBy(usual, (earlier) => earlier[figure]) : null;
-    const score = scoreOf(swim, usualOf('metres'), reference?.secPer100M ?? null);
-
+    const reading = readSwim(swim, history, profile);
+    const { score, usualScore, reference, doubts, records, longLap, strokes, medianPaces } = reading;
+    const findings = findInsights(reading);
     return {
-        judgement: { score, usualScore: usualOf('score'), reference },
+        judgement: {
+            score,
+            usualScore,
+            reference,
+            doubts,
+            records,
+            insights: findings.map(asInsight),
+            briefing: writeBriefing(reading, findings),
+        },
         summary: {
-            workoutId,
-            startAt,
-            pool,
+            workoutId: swim.id,
+            startAt: swim.startAt,
+            pool: { length: swim.pool.length, unit: swim.pool.unit },
             metres: metresOf(swim),
             score: score.total,
             longLap,
-            strokes: strokeTotalsOf(pacedLaps, pool),
-            marks: {},
+            strokes,
+            medianPaces,
+            sets: comparableSets(reading),
+            said: findings.slice(0, INSIGHTS_COVERED).map((finding) => finding.kind),
+            marks: marksOf(reading),
         },
     };
 }

@@ -1,4 +1,5 @@
 /** Building laps from lengths, and finding the swimming that went on without a break. */
+import type { CheckedLap, CheckedLength } from '../models/doubt';
 import { type Lap, type Length, MEDLEY_ORDER, type Stroke } from '../models/swim';
 import { type NonEmpty, runsOf } from '../utils/lists';
 import { withoutDust } from '../utils/maths';
@@ -44,14 +45,20 @@ export function lapOfLengths(lengths: readonly Length[], restSec: number | null)
 }
 
 /** A lap's timed lengths, or equal ones where it has none. */
-export function lengthsOrAverages(lap: Lap): readonly Length[] {
+export function lengthsOrAverages(lap: CheckedLap): readonly CheckedLength[] {
     if (lap.lengths.length > 0) return lap.lengths;
-    return new Array<Length>(lap.lengthCount).fill({
+    return new Array<CheckedLength>(lap.lengthCount).fill({
         stroke: lap.stroke,
         timeSec: lap.timeSec / lap.lengthCount,
         strokeCount: lap.strokeCount === null ? null : lap.strokeCount / lap.lengthCount,
         confirmed: false,
+        ...(lap.doubted && { doubted: true }),
     });
+}
+
+/** A length counts as its lap's stroke, whatever stray label it has. Only in a mixed lap does its own stand. */
+export function strokeWithin(lap: Pick<Lap, 'stroke'>, length: Length): Stroke {
+    return lap.stroke === 'mixed' ? length.stroke : lap.stroke;
 }
 
 /** Laps join into one unbroken swim only when the rest between them is known to be 0. */

@@ -1,8 +1,7 @@
 /** A swim's plain figures: distance, time, pace, SWOLF and strokes. */
-import type { Lap, Pool } from '../models/swim';
+import type { Lap, Length, Pool } from '../models/swim';
 import { sumBy, withoutDust } from '../utils/maths';
 import { poolMetres } from '../utils/units';
-import { lengthsOrAverages } from './laps';
 
 interface LapsInPool {
     pool: Pool;
@@ -56,17 +55,15 @@ export interface Efficiency {
 }
 
 /** Means over the lengths that have strokes; null when none has. */
-export function efficiencyOf(laps: readonly Lap[]): Efficiency | null {
+export function efficiencyOf(lengths: readonly Length[]): Efficiency | null {
     let counted = 0;
     let timeSec = 0;
     let strokes = 0;
-    for (const lap of laps) {
-        for (const length of lengthsOrAverages(lap)) {
-            if (!length.strokeCount) continue;
-            counted++;
-            timeSec += length.timeSec;
-            strokes += length.strokeCount;
-        }
+    for (const length of lengths) {
+        if (!length.strokeCount) continue;
+        counted++;
+        timeSec += length.timeSec;
+        strokes += length.strokeCount;
     }
     return counted > 0 ? { swolf: (timeSec + strokes) / counted, strokesPerLength: strokes / counted } : null;
 }

@@ -1,22 +1,35 @@
-/** How far and how long a swim went in each stroke. */
+/** A swim's trusted lengths by stroke, and how far and how long it went in each. */
 import type { CheckedLap } from '../models/doubt';
 import type { StrokeTotals } from '../models/summary';
-import type { Pool, Stroke } from '../models/swim';
+import type { Length, Pool, Stroke } from '../models/swim';
+import { sumBy, withoutDust } from '../utils/maths';
 import { poolMetres } from '../utils/units';
+import { lengthsOrAverages, strokeWithin } from './laps';
 
-/** Doubted swimming is left out. A mixed lap counts for the strokes of its lengths, where they were timed. */
-export function strokeTotalsOf(laps: readonly CheckedLap[], pool: Pool): StrokeTotals {
-    const totals: StrokeTotals = {};
-    const add = (stroke: Stroke, lengthCount: number, timeSec: number) => {
-        const total = (totals[stroke] ??= { metres: 0, timeSec: 0 });
-        total.metres += lengthCount * poolMetres(pool);
-        total.timeSec += timeSec;
-    };
+export type LengthsByStroke = ReadonlyMap<Stroke, readonly Length[]>;
+
+/** Doubted swimming is left out. */
+export function lengthsByStroke(laps: readonly CheckedLap[]): LengthsByStroke {
+    const byStroke = new Map<Stroke, Length[]>();
     for (const lap of laps) {
-        if (lap.lengths.length === 0 && !lap.doubted) add(lap.stroke, lap.lengthCount, lap.timeSec);
-        for (const length of lap.lengths) {
-            if (!length.doubted) add(lap.stroke === 'mixed' ? length.stroke : lap.stroke, 1, length.timeSec);
+        for (const length of lengthsOrAverages(lap)) {
+            if (length.doubted) continue;
+            const stroke = strokeWithin(lap, length);
+            const lengths = byStroke.get(stroke);
+            if (lengths) lengths.push(length);
+            else byStroke.set(stroke, [length]);
         }
+    }
+    return byStroke;
+}
+
+export function strokeTotalsOf(byStroke: LengthsByStroke, pool: Pool): StrokeTotals {
+    const totals: StrokeTotals = {};
+    for (const [stroke, lengths] of byStroke) {
+        totals[stroke] = {
+            metres: withoutDust(lengths.length * poolMetres(pool)),
+            timeSec: withoutDust(sumBy(lengths, (length) => length.timeSec)),
+        };
     }
     return totals;
 }

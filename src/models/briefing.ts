@@ -1,5 +1,6 @@
 /** What the coach has to say about a swim. */
 import type { PlanHeart } from './plan';
+import type { LapRange } from './set';
 
 export type InsightKind =
     | 'pr'
@@ -37,8 +38,8 @@ export interface Insight {
     /** One line that stands alone in a list: "The last four 100s faded by 5%". */
     text: string;
     figures: Figure[];
-    /** The indexes of the first and last lap that it is about; null when it is about the whole swim. */
-    laps: { first: number; last: number } | null;
+    /** Null when it is about the whole swim. */
+    laps: LapRange | null;
 }
 
 export interface Briefing {

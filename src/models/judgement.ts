@@ -1,4 +1,7 @@
 /** What the app makes of a swim, given the swims before it and the profile. */
+import type { Briefing, Insight } from './briefing';
+import type { Doubt } from './doubt';
+import type { RecordSet } from './record';
 import type { Stroke } from './swim';
 
 export const SCORE_WEIGHTS = { distance: 40, pace: 30, consistency: 30 } as const;
@@ -25,4 +28,9 @@ export interface Judgement {
     /** The mean score over the four weeks before; null with no such swim. */
     usualScore: number | null;
     reference: Reference | null;
+    doubts: Doubt[];
+    records: RecordSet[];
+    /** Ranked: the one that matters most is first. */
+    insights: Insight[];
+    briefing: Briefing;
 }

@@ -1,4 +1,5 @@
 /** The little that later swims need to know of a swim, so that judging never reads its history's lengths. */
+import type { InsightKind } from './briefing';
 import type { Pool, Stroke } from './swim';
 
 /** A lap of 200 or more, which can set the reference pace. */
@@ -11,6 +12,16 @@ export interface LongLap {
 
 export type StrokeTotals = Partial<Record<Stroke, { metres: number; timeSec: number }>>;
 
+/** A swim's median pace in each stroke that it has enough of, in seconds per 100 m. */
+export type MedianPaces = Partial<Record<Stroke, number>>;
+
+export interface SetSummary {
+    /** "8 × 100 free". */
+    title: string;
+    averageSec: number;
+    restSec: number | null;
+}
+
 export interface Summary {
     workoutId: string;
     startAt: number;
@@ -20,6 +31,11 @@ export interface Summary {
     longLap: LongLap | null;
     /** Leaves out doubted swimming, and is empty for a totals-only swim. */
     strokes: StrokeTotals;
+    medianPaces: MedianPaces;
+    /** The sets that a later swim can be compared with. */
+    sets: SetSummary[];
+    /** What its briefing covered. */
+    said: InsightKind[];
     /** Figures that have an all-time best, such as record times, by key. Lower is better. */
     marks: Record<string, number>;
 }

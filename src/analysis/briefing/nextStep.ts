@@ -1,0 +1,66 @@
+/** Chooses the one thing to swim next. */
+import type { Briefing } from '../../models/briefing';
+import type { SwimSet } from '../../models/set';
+import { isRaceStroke, RACE_STROKES } from '../../models/swim';
+import { maxBy } from '../../utils/maths';
+import { pickOne, type Random } from '../../utils/random';
+import type { Advice, Finding } from '../insights/finding';
+import { distanceOf } from '../metrics';
+import type { Reading } from '../reading';
+import { strokePacesOf } from '../targetTimes';
+import {
+    drill,
+    easy,
+    lengthen,
+    type Prescription,
+    speed,
+    steady,
+    type Swimmer,
+    threshold,
+    timeTrial,
+} from './prescriptions';
+import { evenOut, holdMiddle, progress } from './setAgain';
+
+const SHARE_FOR_A_MAIN_SET = 0.4;
+const ANY_DAY: readonly Advice[] = ['steady', 'threshold', 'speed', 'drill'];
+
+function swimmerOf(reading: Reading, set: SwimSet | undefined, random: Random): Swimmer {
+    const { swim, strokes, history, reference, sets } = reading;
+    const mostSwum = maxBy(RACE_STROKES, (stroke) => strokes[stroke]?.metres ?? 0) ?? 'free';
+    const longestSwum = Math.max(0, ...sets.map(({ distance }) => distance));
+    return {
+        pool: swim.pool,
+        stroke: set && isRaceStroke(set.stroke) ? set.stroke : mostSwum,
+        paces: strokePacesOf(reference?.secPer100M ?? null, [...history.recent, { strokes }]),
+        setDistance: distanceOf(swim) * SHARE_FOR_A_MAIN_SET,
+        // Someone who rests at every wall is not ready for 200s.
+        longestRepeat: reference?.from || swim.totalsOnly ? Infinity : longestSwum,
+        random,
+    };
+}
+
+function prescribe(advice: Advice, swimmer: Swimmer, set: SwimSet | undefined): Prescription {
+    if (advice === 'even-out' || advice === 'progress' || advice === 'hold-middle') {
+        const again = { 'even-out': evenOut, progress, 'hold-middle': holdMiddle }[advice];
+        return set ? again(swimmer, set) : steady(swimmer);
+    }
+    return { lengthen, drill, easy, steady, threshold, speed }[advice](swimmer);
+}
+
+/** Something to work on comes before building on a strength, and a need for rest comes before both. */
+export function nextStepOf(
+    reading: Reading,
+    covered: readonly Finding[],
+    random: Random,
+): Pick<Briefing, 'nextStep' | 'heart'> {
+    const advising = covered.filter(({ advice }) => advice.length > 0);
+    const toWorkOn = advising.filter(({ tone }) => tone === 'work-on');
+    const finding = toWorkOn.find(({ advice }) => advice.includes('easy')) ?? toWorkOn[0] ?? advising[0];
+    const swimmer = swimmerOf(reading, finding?.set, random);
+
+    const needsPace = !finding && !reading.reference && swimmer.longestRepeat >= 100;
+    const { text, goal, set } = needsPace
+        ? timeTrial(swimmer)
+        : prescribe(pickOne(finding?.advice ?? ANY_DAY, random), swimmer, finding?.set);
+    return { nextStep: text, heart: { goal, stroke: swimmer.stroke, pool: swimmer.pool, set } };
+}

@@ -1,0 +1,102 @@
+/** Next steps that take a set which was just swum, and ask for it again with one thing changed. */
+import type { SetToSwim } from '../../models/plan';
+import type { SwimSet } from '../../models/set';
+import { clamp } from '../../utils/maths';
+import { pickOne } from '../../utils/random';
+import { toMetres } from '../../utils/units';
+import { inWords, spokenTime } from '../../utils/words';
+import { pacePer100 } from '../metrics';
+import { repeatDistance } from '../planner/repeatDistance';
+import { zoneOf } from '../zones';
+import { type Prescription, spokenSet, type Swimmer } from './prescriptions';
+
+const REST = { stepSec: 5, leastSec: 10, mostSec: 120, assumedSec: 20 };
+const ZONE_WITH_NO_PACE = 2;
+const MOST_REPS_TO_ADD_TO = 12;
+
+/** The set at the pace that it averaged. A long swim is broken into repeats, so that the clock can be checked. */
+function atItsAverage(set: SwimSet, { pool, paces, stroke }: Swimmer): SetToSwim & { targetSec: number } {
+    const isLongSwim = set.repeats.length === 1;
+    const distance = isLongSwim
+        ? repeatDistance(set.distance >= 800 ? 200 : 100, stroke, pool)
+        : set.distance;
+    const targetSec = Math.round((set.averageSec * distance) / set.distance);
+    const strokePace = paces[set.stroke] ?? paces.free;
+    const pace = pacePer100(targetSec, toMetres(distance, pool.unit));
+    const restSec = Math.round((set.restSec ?? REST.assumedSec) / REST.stepSec) * REST.stepSec;
+    return {
+        reps: isLongSwim ? clamp(Math.round(set.distance / distance), 2, 8) : set.repeats.length,
+        distance,
+        stroke: set.stroke === 'mixed' ? stroke : set.stroke,
+        zone: strokePace === undefined ? ZONE_WITH_NO_PACE : zoneOf(pace, strokePace),
+        restSec: clamp(restSec, REST.leastSec, REST.mostSec),
+        targetSec,
+        drill: null,
+    };
+}
+
+function prescribe(set: SetToSwim, text: string): Prescription {
+    return {
+        text,
+        set,
+        goal: set.zone >= 4 && set.distance <= 100 && set.reps * set.distance <= 800 ? 'speed' : 'endurance',
+    };
+}
+
+export function evenOut(swimmer: Swimmer, swum: SwimSet): Prescription {
+    const set = atItsAverage(swum, swimmer);
+    const target = spokenTime(set.targetSec);
+    const texts =
+        swum.repeats.length > 1
+            ? [
+                  `Swim it again: ${spokenSet(set)}. Open at ${target} and hold that to the end.`,
+                  `Repeat ${spokenSet(set)}, with the first no quicker than ${target} and the last no slower.`,
+              ]
+            : [
+                  `Break it up to learn the pace: ${spokenSet(set)}, each in ${target}.`,
+                  `Practise starting slower with ${spokenSet(set)}. Hold ${target} from the very first.`,
+              ];
+    return prescribe(set, pickOne(texts, swimmer.random));
+}
+
+export function holdMiddle(swimmer: Swimmer, swum: SwimSet): Prescription {
+    const average = atItsAverage(swum, swimmer);
+    const set = { ...average, reps: average.reps + 1 };
+    return prescribe(
+        set,
+        `Now hold the middle of that range: ${spokenSet(set)}, all in ${spokenTime(set.targetSec)}.`,
+    );
+}
+
+export function progress(swimmer: Swimmer, swum: SwimSet): Prescription {
+    const same = atItsAverage(swum, swimmer);
+    const target = spokenTime(same.targetSec);
+
+    const quicker = atItsAverage(
+        { ...swum, averageSec: Math.min(swum.averageSec * 0.98, swum.averageSec - 1) },
+        swimmer,
+    );
+    const choices = [
+        prescribe(
+            quicker,
+            `Move it on with ${spokenSet(quicker)}, a little quicker at ${spokenTime(quicker.targetSec)} each.`,
+        ),
+    ];
+    if (swum.repeats.length > 1 && same.reps <= MOST_REPS_TO_ADD_TO) {
+        const extra = same.distance > 100 ? 1 : 2;
+        const longer = { ...same, reps: same.reps + extra };
+        choices.push(
+            prescribe(
+                longer,
+                `Add ${inWords(extra)} more next time: ${spokenSet(longer)}, still at ${target}.`,
+            ),
+        );
+    }
+    if (swum.restSec !== null && same.restSec > REST.leastSec && same.restSec <= 30) {
+        const tighter = { ...same, restSec: same.restSec - REST.stepSec };
+        choices.push(
+            prescribe(tighter, `Keep the pace and trim the rest: ${spokenSet(tighter)}, holding ${target}.`),
+        );
+    }
+    return pickOne(choices, swimmer.random);
+}

@@ -1,0 +1,71 @@
+/** Finds a swim's doubts, and marks the swimming that they cover. */
+import type { CheckedLap, Doubt } from '../../models/doubt';
+import type { Lap, Recording } from '../../models/swim';
+import { groupBy } from '../../utils/lists';
+import { sumBy } from '../../utils/maths';
+import { falseTurnsIn, singleLengthMatcher } from './falseTurns';
+import { lengthsGainedBy } from './fixes';
+import { longLengthDoubt } from './longLengths';
+import { type SpeedLimits, speedLimitsOf } from './tooFast';
+import { yardstickOf } from './usualLength';
+
+function covers(doubts: readonly Doubt[], index: number): boolean {
+    return doubts.some(({ first, count }) => index >= first && index < first + count);
+}
+
+/** Only what the offered fixes would not explain is too fast. */
+function tooFastIn(lap: Lap, lapIndex: number, fixable: readonly Doubt[], limits: SpeedLimits): Doubt[] {
+    const doubt = (first: number, count: number): Doubt => ({
+        kind: 'too-fast',
+        lap: lapIndex,
+        first,
+        count,
+        usualSec: limits.usualSec,
+    });
+    if (lap.confirmed) return [];
+    if (lap.timeSec < limits.leastLapSec(lap.lengthCount + sumBy(fixable, lengthsGainedBy))) {
+        return [doubt(0, lap.lengthCount)];
+    }
+    const doubts: Doubt[] = [];
+    lap.lengths.forEach(({ timeSec, confirmed }, index) => {
+        if (timeSec < limits.leastLengthSec && !confirmed && !covers(fixable, index))
+            doubts.push(doubt(index, 1));
+    });
+    return doubts;
+}
+
+/** In the order swum. `usualSecPer100M` is the swimmer's usual pace, where one is known. */
+export function findDoubts({ laps, pool }: Recording, usualSecPer100M: number | null): Doubt[] {
+    const yardstick = yardstickOf(laps.flatMap((lap) => lap.lengths));
+    const singleLengthSec = singleLengthMatcher(laps);
+    const limits = speedLimitsOf(pool, usualSecPer100M);
+
+    const fixableIn = (lap: Lap, lapIndex: number): Doubt[] => {
+        const count = lap.lengths.length;
+        const usualSec = singleLengthSec(lap);
+        if (usualSec !== null)
+            return count > 1 ? [{ kind: 'false-turn', lap: lapIndex, first: 0, count, usualSec }] : [];
+
+        const doubts = yardstick.agreed ? falseTurnsIn(lap, lapIndex, yardstick) : [];
+        lap.lengths.forEach((length, first) => {
+            const doubt = longLengthDoubt(length, lap, { lap: lapIndex, first, count: 1 }, yardstick);
+            if (doubt && !covers(doubts, first)) doubts.push(doubt);
+        });
+        return doubts;
+    };
+
+    return laps.flatMap((lap, lapIndex) => {
+        const fixable = fixableIn(lap, lapIndex);
+        return [...fixable, ...tooFastIn(lap, lapIndex, fixable, limits)].sort((a, b) => a.first - b.first);
+    });
+}
+
+export function checkedLaps(laps: readonly Lap[], doubts: readonly Doubt[]): CheckedLap[] {
+    const byLap = groupBy(doubts, (doubt) => doubt.lap);
+    return laps.map((lap, lapIndex) => {
+        const own = byLap.get(lapIndex);
+        if (!own) return lap;
+        const lengths = lap.lengths.map((length, index) => ({ ...length, doubted: covers(own, index) }));
+        return { ...lap, lengths, doubted: true };
+    });
+}

@@ -1,0 +1,55 @@
+/** The first 100 was 5 s quicker than a level remainder. */
+import type { SwimSet } from '../../models/set';
+import { formatSplit } from '../../utils/format';
+import { withoutDust } from '../../utils/maths';
+import { spokenGap, spokenTime } from '../../utils/words';
+import { setTitle } from '../sets/names';
+import { fadeOf, isEven, meanTimeSec } from '../sets/pacing';
+import { figures, type InsightRule } from './finding';
+import { setWhere, splitDistance, theSet, weightIn } from './setTalk';
+
+const LEAD_SEC = 5;
+const LEAST_REMAINDER = 3;
+const LEVEL = { spread: 0.04, fade: 0.03 };
+
+export function startedFast(set: SwimSet): boolean {
+    const [first, ...remainder] = set.splits;
+    return (
+        first !== undefined &&
+        set.likeForLike &&
+        splitDistance(set) === 100 &&
+        remainder.length >= LEAST_REMAINDER &&
+        withoutDust(meanTimeSec(remainder) - first.timeSec) >= LEAD_SEC &&
+        isEven(remainder, LEVEL.spread) &&
+        Math.abs(fadeOf(remainder)) < LEVEL.fade
+    );
+}
+
+export const fastStart: InsightRule = (reading) => {
+    const set = setWhere(reading, startedFast);
+    if (!set) return null;
+
+    const openingSec = meanTimeSec(set.splits.slice(0, 1));
+    const settledSec = meanTimeSec(set.splits.slice(1));
+    const lead = spokenGap(Math.round(settledSec) - Math.round(openingSec));
+    const name = theSet(set, reading);
+    return {
+        kind: 'fast_start',
+        tone: 'work-on',
+        set,
+        laps: set.laps,
+        weight: weightIn(set, reading, 60 + Math.min(settledSec - openingSec, 15)),
+        chip: `First 100 ${lead} fast`,
+        text: `${setTitle(set)} opened ${lead} per 100 too fast`,
+        figures: figures({
+            'Opening pace': formatSplit(openingSec),
+            'Pace after that': formatSplit(settledSec),
+        }),
+        headlines: ['A quick first 100, then you settled', `Out fast in ${name}, level after that`],
+        sentences: [
+            `You opened ${name} at ${spokenTime(openingSec)} pace, ${lead} per 100 quicker than the ${spokenTime(settledSec)} you then settled into.`,
+            `The first 100 of ${name} was ${lead} quicker than the rest, which sat level at about ${spokenTime(settledSec)}.`,
+        ],
+        advice: ['even-out'],
+    };
+};

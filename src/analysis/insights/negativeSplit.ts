@@ -1,0 +1,66 @@
+/** The second half of an unbroken swim of 200 or more was 1% faster than the first. */
+import type { Repeat, SwimSet } from '../../models/set';
+import type { Pool } from '../../models/swim';
+import { formatSplit } from '../../utils/format';
+import { maxBy, withoutDust } from '../../utils/maths';
+import { spokenGap } from '../../utils/words';
+import { writeSet } from '../sets/names';
+import { pacedLengths, splitPer100 } from '../sets/pacing';
+import { startedFast } from './fastStart';
+import { figures, type InsightRule } from './finding';
+import { setWhere, theSet, weightIn } from './setTalk';
+
+const LEAST_DISTANCE = 200;
+const LEAST_GAIN = 0.01;
+
+function halvesOf(repeat: Repeat, pool: Pool) {
+    const lengths = pacedLengths(repeat);
+    const half = Math.floor(lengths.length / 2);
+    const firstSec = splitPer100(lengths.slice(0, half), pool)?.timeSec ?? NaN;
+    const secondSec = splitPer100(lengths.slice(-half), pool)?.timeSec ?? NaN;
+    return { repeat, firstSec, secondSec, gain: withoutDust(1 - secondSec / firstSec) };
+}
+
+function bestIn(set: SwimSet, pool: Pool) {
+    if (!set.likeForLike || set.stroke === 'im' || Math.round(set.distance) < LEAST_DISTANCE)
+        return undefined;
+    if (set.repeats.length === 1 && (set.verdict === 'faded' || startedFast(set))) return undefined;
+    const isOneStroke = ({ stroke, lengths }: Repeat) =>
+        stroke !== 'mixed' || lengths.every((length) => length.stroke === stroke);
+    const gains = set.repeats
+        .filter((repeat) => repeat.coarsestTiming === 1 && isOneStroke(repeat))
+        .map((repeat) => halvesOf(repeat, pool))
+        .filter(({ gain }) => gain >= LEAST_GAIN);
+    return maxBy(gains, ({ gain }) => gain);
+}
+
+export const negativeSplit: InsightRule = (reading) => {
+    const { pool } = reading.swim;
+    const set = setWhere(reading, (candidate) => bestIn(candidate, pool) !== undefined);
+    const best = set && bestIn(set, pool);
+    if (!set || !best) return null;
+
+    const event = writeSet(1, set.distance, set.stroke);
+    const isAlone = set.repeats.length === 1;
+    const name = isAlone ? theSet(set, reading) : `the ${event} in lap ${best.repeat.laps.first + 1}`;
+    const gap = spokenGap(best.firstSec - best.secondSec);
+    return {
+        kind: 'negative_split',
+        tone: 'strength',
+        set,
+        laps: best.repeat.laps,
+        weight: weightIn(set, reading, isAlone ? 64 : 44),
+        chip: 'Negative split',
+        text: `The ${event} came home ${gap} per 100 faster`,
+        figures: figures({
+            'First half, per 100': formatSplit(best.firstSec),
+            'Second half, per 100': formatSplit(best.secondSec),
+        }),
+        headlines: [`You finished the ${event} faster than you began`, `A negative split in the ${event}`],
+        sentences: [
+            `You swam the second half of ${name} ${gap} per 100 faster than the first.`,
+            `There was a negative split in ${name}, with the second half quicker by ${gap} per 100.`,
+        ],
+        advice: isAlone ? ['progress'] : [],
+    };
+};

@@ -1,0 +1,47 @@
+/** Numbers and lists as they are written inside a sentence. */
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { formatClock, formatNumber, formatSplit } from './format';
+
+const NUMBER_WORDS = 'no one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+/** "eight", or "16" above twelve. */
+export function inWords(count: number): string {
+    return NUMBER_WORDS[count] ?? formatNumber(count);
+}
+
+export function capitalised(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "a 400 free" or "an 8 × 100". */
+export function withArticle(phrase: string): string {
+    return `${/^(8|1[18](\D|00\D|$)|[aeiou])/i.test(phrase) ? 'an' : 'a'} ${phrase}`;
+}
+
+/** "free, back and fly". */
+export function listed(items: readonly string[]): string {
+    return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}
+
+/** A time that was swum: "48 s" or "1:40". */
+export function spokenTime(seconds: number): string {
+    return Math.round(seconds) < 60 ? `${Math.round(seconds)} s` : formatClock(seconds);
+}
+
+/** A time to the tenth: "41.2 s" or "1:31.4". */
+export function spokenSplit(seconds: number): string {
+    const split = formatSplit(seconds);
+    return split.includes(':') ? split : `${split} s`;
+}
+
+/** A difference between two times: "0.4 s", "2.5 s", "12 s" or "1:05". */
+export function spokenGap(seconds: number): string {
+    const size = Math.abs(seconds);
+    return size < 5 ? `${formatNumber(size, 1)} s` : spokenTime(size);
+}
+
+/** "18 December", with the year when it is not that of `from`. */
+export function spokenDate(instant: number, from: number): string {
+    return format(instant, isSameYear(instant, from) ? 'd MMMM' : 'd MMMM yyyy');
+}
