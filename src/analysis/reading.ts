@@ -8,7 +8,7 @@ import type { LongLap, MedianPaces, StrokeTotals } from '../models/summary';
 import type { Swim } from '../models/swim';
 import { meanBy } from '../utils/maths';
 import { checkedLaps, findDoubts } from './doubts/findDoubts';
-import { medianPacesOf, usualPaceOf } from './doubts/tooFast';
+import { medianPacesOf, usualPacesOf } from './doubts/tooFast';
 import { type History, LATEST_SWIMS, usualSwims } from './history';
 import { bestEfforts, recordsAmong } from './records';
 import { bestLongLap, referenceAt } from './referencePace';
@@ -46,7 +46,7 @@ export function readSwim(swim: IdentifiedSwim, history: History, profile: Judgin
 
     const medianPaces = medianPacesOf(swim);
     const earlierPaces = history.recent.slice(-LATEST_SWIMS).map((earlier) => earlier.medianPaces);
-    const doubts = findDoubts(swim, usualPaceOf([...earlierPaces, medianPaces]));
+    const doubts = findDoubts(swim, usualPacesOf([...earlierPaces, medianPaces]));
     const laps = swim.totalsOnly ? [] : checkedLaps(swim.laps, doubts);
 
     const byStroke = lengthsByStroke(laps);

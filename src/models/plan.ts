@@ -42,3 +42,28 @@ export interface PlanHeart {
 
 /** The swimmer's reference pace in each stroke that it is known for, in seconds per 100 m. */
 export type StrokePaces = Partial<Record<Stroke, number>>;
+
+export const PLAN_PARTS = ['warm-up', 'main', 'cool-down'] as const;
+export type PlanPart = (typeof PLAN_PARTS)[number];
+
+export interface PlanSet extends SetToSwim {
+    part: PlanPart;
+    /** How to swim it. */
+    note: string;
+}
+
+/** What the swimmer asked for. Exactly one of the two targets is set. */
+export interface PlanRequest {
+    goal: PlanGoal;
+    stroke: RaceStroke;
+    pool: Pool;
+    /** In the pool's unit. */
+    targetDistance: number | null;
+    targetDurationMin: number | null;
+}
+
+export interface Plan extends PlanRequest {
+    sets: PlanSet[];
+    /** With rests. */
+    estimatedSec: number;
+}

@@ -23,3 +23,9 @@ export function pickOne<T>(choices: readonly T[], random: Random): T {
     if (choice === undefined) throw new RangeError('There is nothing to choose from.');
     return choice;
 }
+
+/** Gives each of the choices in turn, from a random one onwards, so that none repeats before it must. */
+export function inTurn<T>(choices: readonly T[], random: Random): () => T {
+    let next = Math.floor(random() * choices.length);
+    return () => choices[next++ % choices.length] as T;
+}

@@ -47,6 +47,14 @@ function prescribe(advice: Advice, swimmer: Swimmer, set: SwimSet | undefined): 
     return { lengthen, drill, easy, steady, threshold, speed }[advice](swimmer);
 }
 
+/** A hard set is no step forward when today's main set already beat its target. That set is moved on instead. */
+function beyond({ set }: Prescription, { mainSet }: Reading, swimmer: Swimmer): Prescription | null {
+    if (set.zone < 3 || set.targetSec === null || mainSet?.stroke !== set.stroke || mainSet.splits.length < 3)
+        return null;
+    const wasQuicker = mainSet.averageSec / mainSet.distance < set.targetSec / set.distance;
+    return wasQuicker && mainSet.distance >= set.distance ? progress(swimmer, mainSet) : null;
+}
+
 /** Something to work on comes before building on a strength, and a need for rest comes before both. */
 export function nextStepOf(
     reading: Reading,
@@ -58,9 +66,11 @@ export function nextStepOf(
     const finding = toWorkOn.find(({ advice }) => advice.includes('easy')) ?? toWorkOn[0] ?? advising[0];
     const swimmer = swimmerOf(reading, finding?.set, random);
 
-    const needsPace = !finding && !reading.reference && swimmer.longestRepeat >= 100;
-    const { text, goal, set } = needsPace
+    const needsPace =
+        !finding && !reading.reference && reading.doubts.length === 0 && swimmer.longestRepeat >= 100;
+    const chosen = needsPace
         ? timeTrial(swimmer)
         : prescribe(pickOne(finding?.advice ?? ANY_DAY, random), swimmer, finding?.set);
+    const { text, goal, set } = finding?.set ? chosen : (beyond(chosen, reading, swimmer) ?? chosen);
     return { nextStep: text, heart: { goal, stroke: swimmer.stroke, pool: swimmer.pool, set } };
 }

@@ -1,69 +1,142 @@
 /** Something true and good to say of a swim in which no insight found a strength. */
+import type { SwimSet } from '../../models/set';
 import { isRaceStroke } from '../../models/swim';
 import { formatClock, formatDistance, formatMetresIn, formatMinutes } from '../../utils/format';
 import { maxBy, minBy } from '../../utils/maths';
-import { spokenSplit, spokenTime, withArticle } from '../../utils/words';
+import { capitalised, inWords, spokenGap, spokenSplit, spokenTime, withArticle } from '../../utils/words';
 import type { Finding } from '../insights/finding';
-import { distanceOf, metresOf, movingSecOf, pacePer100 } from '../metrics';
+import { splitDistance, splitTime, theSet } from '../insights/setTalk';
+import { distanceOf, metresOf, movingSecOf } from '../metrics';
 import type { Reading } from '../reading';
 import { writeSet } from '../sets/names';
+import { fadeOf, isEven, meanTimeSec, rangeOf, thirds } from '../sets/pacing';
+import { recurringSwim, shareOfUsual, strokePaceAgainstUsual } from './comparisons';
 
+/** What a sentence is about, so that the briefing doesn't come back to it. */
+export type Topic = string | SwimSet;
+
+export interface PlainStrength {
+    topic: Topic;
+    /** None where it is too slight to lead with. */
+    headlines: readonly string[];
+    sentences: readonly string[];
+}
+
+type StrengthRule = (reading: Reading, findings: readonly Finding[]) => PlainStrength | null;
+
+const NO_FADE = 0.015;
+const QUICKER_THAN_USUAL_SEC = 2;
 const FURTHER_THAN_USUAL = 1.15;
-const LONG_UNBROKEN = 400;
 
-function benchmark({ records }: Reading): string[] {
-    const first = maxBy(records, (record) => record.distance);
-    if (!first) return [];
-    const event = writeSet(1, first.distance, first.stroke);
+const lastedWell: StrengthRule = (reading, findings) => {
+    const set = reading.mainSet;
+    if (!set?.likeForLike || set.splits.length < 3 || fadeOf(set.splits) > NO_FADE) return null;
+    if (findings.some((finding) => finding.set === set && finding.kind !== 'same_set')) return null;
+    const { first, last } = thirds(set.splits);
+    const [early, late] = [splitTime(meanTimeSec(first)), splitTime(meanTimeSec(last))];
+    const name = theSet(set, reading);
+    const times =
+        early === late
+            ? `${early} per ${splitDistance(set)} both early and late`
+            : `${early} per ${splitDistance(set)} early on and ${late} at the end`;
+    return {
+        topic: set,
+        headlines: [`No fade in ${name}`, `You kept your speed through ${name}`],
+        sentences: [`You kept your speed through ${name}, averaging ${times}.`],
+    };
+};
+
+const evenRounds: StrengthRule = (reading) => {
+    const rounds = recurringSwim(reading);
+    if (!rounds || !isEven(rounds.splits)) return null;
+    const { quickestSec, slowestSec } = rangeOf(rounds.splits);
+    const swims = `${inWords(rounds.splits.length)} ${rounds.name}`;
+    const spread = spokenGap(Math.max(0.1, slowestSec - quickestSec));
+    return {
+        topic: 'rounds',
+        headlines: [`${capitalised(swims)}, all within ${spread}`, 'Even from round to round'],
+        sentences: [
+            `Your ${swims}, spread through the session, averaged ${splitTime(meanTimeSec(rounds.splits))} and stayed within ${spread} of each other.`,
+        ],
+    };
+};
+
+const quickerThanUsual: StrengthRule = (reading, findings) => {
+    const pace = strokePaceAgainstUsual(reading);
+    const wouldJar = findings.some(({ kind }) => kind === 'same_set' || kind === 'zone_heavy');
+    if (!pace || wouldJar || pace.usualSec - pace.paceSec < QUICKER_THAN_USUAL_SEC) return null;
+    const gap = spokenGap(pace.usualSec - pace.paceSec);
+    return {
+        topic: 'pace',
+        headlines: [`Quicker ${pace.name} than usual`, `Your ${pace.name} was ${gap} per 100 up on usual`],
+        sentences: [
+            `Your ${pace.name} averaged ${formatClock(pace.paceSec)} per 100, ${gap} quicker than over the last four weeks.`,
+        ],
+    };
+};
+
+const benchmark: StrengthRule = ({ records, strokes }) => {
+    const first = maxBy(records, ({ distance, stroke }) => distance * (strokes[stroke]?.metres ?? 0));
+    if (!first) return null;
     const time = `${first.approximate ? 'about ' : ''}${spokenSplit(first.timeSec)}`;
-    return [`Your best ${event}, ${time}, gives you a first time to beat.`];
-}
+    const event = writeSet(1, first.distance, first.stroke);
+    return {
+        topic: 'benchmark',
+        headlines: [],
+        sentences: [`Your best ${event}, ${time}, gives you a first time to beat.`],
+    };
+};
 
-function distanceAboveUsual(
-    { swim, score: { usualMetres }, profile }: Reading,
-    covered: readonly Finding[],
-): string[] {
-    const isWarnedOf = covered.some(({ kind }) => kind === 'volume_jump');
-    if (usualMetres === null || isWarnedOf || metresOf(swim) < usualMetres * FURTHER_THAN_USUAL) return [];
-    const extra = formatMetresIn(metresOf(swim) - usualMetres, profile.unit);
-    return [`The strength of this swim was its distance, ${extra} more than your recent average.`];
-}
+const furtherThanUsual: StrengthRule = (reading, findings) => {
+    const { swim, score, profile } = reading;
+    const isWarnedOf = findings.some(({ kind }) => kind === 'volume_jump');
+    if (score.usualMetres === null || isWarnedOf || shareOfUsual(reading) < FURTHER_THAN_USUAL) return null;
+    const extra = formatMetresIn(metresOf(swim) - score.usualMetres, profile.unit);
+    return {
+        topic: 'distance',
+        headlines: ['Further than you usually go', 'A longer session than usual'],
+        sentences: [`You covered ${extra} more than your recent average, which is good endurance work.`],
+    };
+};
 
-function bestSwimming({ sets, swim }: Reading): string[] {
-    const repeats = sets.flatMap((set) =>
-        set.repeats.filter(({ doubted }) => !doubted).map(({ timeSec }) => ({ set, timeSec })),
-    );
-    const describe = ({ set }: (typeof repeats)[number]) => writeSet(1, set.distance, set.stroke);
-    const sentences: string[] = [];
+const quickestSwim: StrengthRule = ({ sets }) => {
+    const raced = sets
+        .filter((set) => isRaceStroke(set.stroke) || set.likeForLike)
+        .flatMap((set) =>
+            set.repeats.filter(({ doubted }) => !doubted).map(({ timeSec }) => ({ set, timeSec })),
+        );
+    const hundreds = raced.filter(({ set }) => Math.round(set.distance) >= 100);
+    const best = minBy(hundreds.length > 1 ? hundreds : raced, ({ set, timeSec }) => timeSec / set.distance);
+    if (!best || raced.every(({ timeSec }) => timeSec === best.timeSec)) return null;
+    const effort = `${withArticle(writeSet(1, best.set.distance, best.set.stroke))} in ${spokenTime(best.timeSec)}`;
+    return {
+        topic: 'quickest',
+        headlines: [],
+        sentences: [`The pick of the session was ${effort}.`, `Your strongest effort was ${effort}.`],
+    };
+};
 
-    const longest = maxBy(repeats, ({ set }) => set.distance);
-    if (longest && longest.set.distance >= LONG_UNBROKEN) {
-        const pace = formatClock(pacePer100(longest.timeSec, longest.set.distance));
-        const distance = formatDistance(longest.set.distance, swim.pool.unit);
-        sentences.push(`Covering ${distance} in one piece, at ${pace} per 100, is good endurance work.`);
-    }
-    const raced = repeats.filter(({ set }) => isRaceStroke(set.stroke));
-    const hundreds = raced.filter(({ set }) => set.distance >= 99);
-    const quickest = minBy(
-        hundreds.length > 1 ? hundreds : raced,
-        ({ set, timeSec }) => timeSec / set.distance,
-    );
-    if (quickest && raced.length > 1) {
-        const effort = `${withArticle(describe(quickest))} in ${spokenTime(quickest.timeSec)}`;
-        sentences.push(`The pick of the session was ${effort}.`, `Your strongest effort was ${effort}.`);
-    }
-    return sentences;
-}
-
-/** Ways to say the best thing that there is to say. */
-export function plainStrengths(reading: Reading, covered: readonly Finding[]): string[] {
-    for (const strengthOf of [benchmark, distanceAboveUsual, bestSwimming]) {
-        const sentences = strengthOf(reading, covered);
-        if (sentences.length > 0) return sentences;
+export function plainStrengthOf(reading: Reading, findings: readonly Finding[]): PlainStrength {
+    for (const rule of [
+        lastedWell,
+        evenRounds,
+        quickerThanUsual,
+        benchmark,
+        furtherThanUsual,
+        quickestSwim,
+    ]) {
+        const strength = rule(reading, findings);
+        if (strength) return strength;
     }
     const { swim } = reading;
     const distance = formatDistance(distanceOf(swim), swim.pool.unit);
     const movingSec = movingSecOf(swim.laps);
     const time = movingSec < 120 ? spokenTime(movingSec) : formatMinutes(movingSec);
-    return [`You put in ${distance} over ${time}, and all of it counts towards your week.`];
+    return {
+        topic: 'effort',
+        headlines: [],
+        sentences: [
+            `Getting ${distance} done in ${time} is useful work, and all of it counts towards your week.`,
+        ],
+    };
 }

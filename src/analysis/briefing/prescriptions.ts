@@ -46,7 +46,7 @@ function withTarget(
     aim: string,
     otherwise: string,
 ): Prescription {
-    const closing = set.targetSec === null ? otherwise : `${aim} ${spokenTime(set.targetSec)} each.`;
+    const closing = set.targetSec === null ? otherwise : `${aim} ${spokenTime(set.targetSec)} on each.`;
     return { text: `${lead} ${spokenSet(set)}. ${closing}`, goal, set };
 }
 

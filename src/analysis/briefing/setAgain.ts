@@ -7,25 +7,36 @@ import { toMetres } from '../../utils/units';
 import { inWords, spokenTime } from '../../utils/words';
 import { pacePer100 } from '../metrics';
 import { repeatDistance } from '../planner/repeatDistance';
+import { meanTimeSec } from '../sets/pacing';
 import { zoneOf } from '../zones';
 import { type Prescription, spokenSet, type Swimmer } from './prescriptions';
 
 const REST = { stepSec: 5, leastSec: 10, mostSec: 120, assumedSec: 20 };
 const ZONE_WITH_NO_PACE = 2;
+const A_LITTLE_QUICKER = 0.015;
 const MOST_REPS_TO_ADD_TO = 12;
 
 /** The set at the pace that it averaged. A long swim is broken into repeats, so that the clock can be checked. */
-function atItsAverage(set: SwimSet, { pool, paces, stroke }: Swimmer): SetToSwim & { targetSec: number } {
+function atItsAverage(
+    set: SwimSet,
+    { pool, paces, stroke }: Swimmer,
+    isQuicker = false,
+): SetToSwim & { targetSec: number } {
     const isLongSwim = set.repeats.length === 1;
     const distance = isLongSwim
         ? repeatDistance(set.distance >= 800 ? 200 : 100, stroke, pool)
         : set.distance;
-    const targetSec = Math.round((set.averageSec * distance) / set.distance);
+    const averageSec = Math.round(
+        isLongSwim && set.splits.length > 0
+            ? (meanTimeSec(set.splits) * distance) / 100
+            : (set.averageSec * distance) / set.distance,
+    );
+    const targetSec = averageSec - (isQuicker ? Math.max(1, Math.round(averageSec * A_LITTLE_QUICKER)) : 0);
     const strokePace = paces[set.stroke] ?? paces.free;
     const pace = pacePer100(targetSec, toMetres(distance, pool.unit));
     const restSec = Math.round((set.restSec ?? REST.assumedSec) / REST.stepSec) * REST.stepSec;
     return {
-        reps: isLongSwim ? clamp(Math.round(set.distance / distance), 2, 8) : set.repeats.length,
+        reps: isLongSwim ? clamp(Math.round(set.distance / distance), 4, 8) : set.repeats.length,
         distance,
         stroke: set.stroke === 'mixed' ? stroke : set.stroke,
         zone: strokePace === undefined ? ZONE_WITH_NO_PACE : zoneOf(pace, strokePace),
@@ -72,10 +83,7 @@ export function progress(swimmer: Swimmer, swum: SwimSet): Prescription {
     const same = atItsAverage(swum, swimmer);
     const target = spokenTime(same.targetSec);
 
-    const quicker = atItsAverage(
-        { ...swum, averageSec: Math.min(swum.averageSec * 0.98, swum.averageSec - 1) },
-        swimmer,
-    );
+    const quicker = atItsAverage(swum, swimmer, true);
     const choices = [
         prescribe(
             quicker,

@@ -7,9 +7,10 @@ import { fingerprintOf } from '../fingerprint';
 import type { Finding } from '../insights/finding';
 import { theSet } from '../insights/setTalk';
 import type { Reading } from '../reading';
+import { caveatsOf } from './caveats';
 import { nextStepOf } from './nextStep';
-import { caveatsOf, fillersOf, plainHeadlines } from './observations';
-import { plainStrengths } from './plainStrength';
+import { plainFactsOf, plainHeadlines } from './plainFacts';
+import { type PlainStrength, plainStrengthOf } from './plainStrength';
 
 export const INSIGHTS_COVERED = 3;
 
@@ -31,35 +32,57 @@ function sentencesFor(findings: readonly Finding[], reading: Reading, random: Ra
     );
 }
 
-function paragraphOf(findings: readonly Finding[], reading: Reading, random: Random): string {
-    // Turning up is welcome, but it is not something that the swim did well.
-    const isPraise = ({ kind, tone }: Finding) =>
-        tone === 'strength' && kind !== 'first_swim' && kind !== 'comeback';
-    const strength = findings.find(isPraise);
-    const covered = findings.filter((finding, rank) => rank < INSIGHTS_COVERED || finding === strength);
-    const sentences = sentencesFor(covered, reading, random);
-    if (!strength) {
-        const lead = covered[0]?.tone === 'work-on' ? sentences.length : 0;
-        sentences.splice(lead, 0, pickOne(plainStrengths(reading, covered), random));
-    }
+/** Turning up is welcome, but it is not something that the swim did well. */
+const isPraise = ({ kind, tone }: Finding) =>
+    tone === 'strength' && kind !== 'first_swim' && kind !== 'comeback';
 
-    for (const caveat of caveatsOf(reading, findings)) {
-        if (wordCount([...sentences, caveat]) <= PARAGRAPH_WORDS.max) sentences.push(caveat);
-    }
+function paragraphOf(
+    findings: readonly Finding[],
+    plain: PlainStrength | null,
+    reading: Reading,
+    random: Random,
+): string {
+    const praise = findings.find(isPraise);
+    const covered = findings.filter((finding, rank) => rank < INSIGHTS_COVERED || finding === praise);
+    const closing = covered.filter(({ kind }) => kind === 'first_swim');
+    const sentences = [
+        ...sentencesFor(
+            covered.filter((finding) => !closing.includes(finding)),
+            reading,
+            random,
+        ),
+        ...(plain ? [pickOne(plain.sentences, random)] : []),
+        ...sentencesFor(closing, reading, random),
+    ];
+
+    const notes = caveatsOf(reading, findings);
+    const caveats = notes.map(({ sentence }) => sentence);
     // A few words' margin, as "×" and "s" are words to some counters and not to others.
-    const isShort = () => wordCount(sentences) < PARAGRAPH_WORDS.min + 4;
-    for (const filler of isShort() ? fillersOf(reading, covered) : []) {
-        if (isShort()) sentences.push(filler);
+    const isShort = () => wordCount([...sentences, ...caveats]) < PARAGRAPH_WORDS.min + 4;
+    const said = [
+        plain?.topic,
+        ...notes.map(({ topic }) => topic),
+        ...covered.flatMap(({ kind, set }) => [kind, set]),
+    ];
+    for (const { topic, sentence } of isShort() ? plainFactsOf(reading) : []) {
+        if (isShort() && !said.includes(topic)) sentences.push(sentence);
+    }
+    for (const caveat of caveats) {
+        if (wordCount([...sentences, caveat]) <= PARAGRAPH_WORDS.max) sentences.push(caveat);
     }
     return sentences.join(' ');
 }
 
 export function writeBriefing(reading: Reading, findings: readonly Finding[]): Briefing {
     const random = seededRandom(fingerprintOf(reading.swim));
-    const headlines = findings[0]?.headlines.filter((headline) => headline.length <= LONGEST_HEADLINE) ?? [];
+    const plain = findings.some(isPraise) ? null : plainStrengthOf(reading, findings);
+    const [lead] = findings;
+    const isQuiet = !lead || (lead.kind === 'first_swim' && plain?.headlines.length);
+    const headlines =
+        (isQuiet ? plain : lead)?.headlines.filter(({ length }) => length <= LONGEST_HEADLINE) ?? [];
     return {
         headline: pickOne(headlines.length > 0 ? headlines : plainHeadlines(reading), random),
-        paragraph: paragraphOf(findings, reading, random),
+        paragraph: paragraphOf(findings, plain, reading, random),
         ...nextStepOf(reading, findings.slice(0, INSIGHTS_COVERED), random),
     };
 }

@@ -1,5 +1,6 @@
 /** Finds a swim's doubts, and marks the swimming that they cover. */
 import type { CheckedLap, Doubt } from '../../models/doubt';
+import type { MedianPaces } from '../../models/summary';
 import type { Lap, Recording } from '../../models/swim';
 import { groupBy } from '../../utils/lists';
 import { sumBy } from '../../utils/maths';
@@ -20,10 +21,10 @@ function tooFastIn(lap: Lap, lapIndex: number, fixable: readonly Doubt[], limits
         lap: lapIndex,
         first,
         count,
-        usualSec: limits.usualSec,
+        usualSec: limits.usualSec(lap.stroke),
     });
     if (lap.confirmed) return [];
-    if (lap.timeSec < limits.leastLapSec(lap.lengthCount + sumBy(fixable, lengthsGainedBy))) {
+    if (lap.timeSec < limits.leastLapSec(lap.lengthCount + sumBy(fixable, lengthsGainedBy), lap.stroke)) {
         return [doubt(0, lap.lengthCount)];
     }
     const doubts: Doubt[] = [];
@@ -34,11 +35,11 @@ function tooFastIn(lap: Lap, lapIndex: number, fixable: readonly Doubt[], limits
     return doubts;
 }
 
-/** In the order swum. `usualSecPer100M` is the swimmer's usual pace, where one is known. */
-export function findDoubts({ laps, pool }: Recording, usualSecPer100M: number | null): Doubt[] {
+/** In the order swum. */
+export function findDoubts({ laps, pool }: Recording, usualPaces: MedianPaces): Doubt[] {
     const yardstick = yardstickOf(laps.flatMap((lap) => lap.lengths));
     const singleLengthSec = singleLengthMatcher(laps);
-    const limits = speedLimitsOf(pool, usualSecPer100M);
+    const limits = speedLimitsOf(pool, usualPaces);
 
     const fixableIn = (lap: Lap, lapIndex: number): Doubt[] => {
         const count = lap.lengths.length;

@@ -1,6 +1,13 @@
 /** Swimming that is too fast to be true, for anyone or for this swimmer. */
 import type { MedianPaces } from '../../models/summary';
-import { isTechniqueWork, type Pool, type Recording, type Stroke } from '../../models/swim';
+import {
+    isRaceStroke,
+    isTechniqueWork,
+    type Pool,
+    type Recording,
+    type Stroke,
+    STROKES,
+} from '../../models/swim';
 import { groupBy } from '../../utils/lists';
 import { median } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
@@ -28,34 +35,39 @@ export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPace
     return paces;
 }
 
-/** The median pace of the swimmer's fastest stroke over their latest swims, in seconds per 100 m. */
-export function usualPaceOf(swims: readonly MedianPaces[]): number | null {
-    const samples = swims
-        .slice(-LATEST_SWIMS)
-        .flatMap((paces) => Object.entries(paces) as [Stroke, number][]);
-    const medians = [...groupBy(samples, ([stroke]) => stroke).values()]
-        .map((ofStroke) => median(ofStroke.map(([, pace]) => pace)))
-        .filter((pace) => pace >= HUMAN_LIMIT_SEC_PER_100_M);
-    return medians.length > 0 ? Math.min(...medians) : null;
+/** The swimmer's median pace in each stroke over their latest swims. */
+export function usualPacesOf(swims: readonly MedianPaces[]): MedianPaces {
+    const latest = swims.slice(-LATEST_SWIMS);
+    const usual: MedianPaces = {};
+    for (const stroke of STROKES) {
+        const paces = latest.flatMap((swim) => swim[stroke] ?? []);
+        if (paces.length > 0) usual[stroke] = median(paces);
+    }
+    return usual;
 }
 
 export interface SpeedLimits {
     /** What a length usually takes; null when nothing is known of the swimmer. */
-    usualSec: number | null;
+    usualSec(stroke: Stroke): number | null;
     leastLengthSec: number;
-    leastLapSec(lengthCount: number): number;
+    leastLapSec(lengthCount: number, stroke: Stroke): number;
 }
 
-export function speedLimitsOf(pool: Pool, usualSecPer100M: number | null): SpeedLimits {
+export function speedLimitsOf(pool: Pool, usual: MedianPaces): SpeedLimits {
+    const possible = Object.values(usual).filter((pace) => pace >= HUMAN_LIMIT_SEC_PER_100_M);
+    const fastestStrokePace = possible.length > 0 ? Math.min(...possible) : 0;
     const lengthSecAt = (pace: number) => (pace * poolMetres(pool)) / 100;
-    const leastSec = (share: number) =>
-        lengthSecAt(Math.max(HUMAN_LIMIT_SEC_PER_100_M, (usualSecPer100M ?? 0) * share));
+    const leastSec = (...paces: number[]) => lengthSecAt(Math.max(HUMAN_LIMIT_SEC_PER_100_M, ...paces));
+    const ownPace = (stroke: Stroke) => (isRaceStroke(stroke) ? usual[stroke] : undefined) ?? 0;
     return {
-        usualSec: usualSecPer100M === null ? null : lengthSecAt(usualSecPer100M),
-        leastLengthSec: leastSec(LEAST_SHARE.length),
-        leastLapSec(lengthCount) {
+        usualSec: (stroke) =>
+            fastestStrokePace ? lengthSecAt(Math.max(fastestStrokePace, ownPace(stroke))) : null,
+        leastLengthSec: leastSec(fastestStrokePace * LEAST_SHARE.length),
+        leastLapSec(lengthCount, stroke) {
             const isLong = Math.round(distanceOfLengths(lengthCount, pool)) >= LONG_DISTANCE;
-            return lengthCount * leastSec(isLong ? LEAST_SHARE.long : LEAST_SHARE.short);
+            // A slow stroke counted double can look like fair freestyle, so it is held against its own pace too.
+            const share = isLong ? LEAST_SHARE.long : LEAST_SHARE.short;
+            return lengthCount * leastSec(fastestStrokePace * share, ownPace(stroke) * LEAST_SHARE.short);
         },
     };
 }

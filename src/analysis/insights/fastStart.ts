@@ -17,6 +17,7 @@ export function startedFast(set: SwimSet): boolean {
     return (
         first !== undefined &&
         set.likeForLike &&
+        !set.repeats[0]?.doubted &&
         splitDistance(set) === 100 &&
         remainder.length >= LEAST_REMAINDER &&
         withoutDust(meanTimeSec(remainder) - first.timeSec) >= LEAD_SEC &&

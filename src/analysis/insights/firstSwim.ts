@@ -9,14 +9,14 @@ export const firstSwim: InsightRule = ({ swim, history, score }) => {
     return {
         kind: 'first_swim',
         tone: 'strength',
-        weight: 45,
+        weight: 40,
         chip: 'First swim',
         text: `The first swim in your log, ${distance}`,
         figures: figures({ 'Starting distance': distance, 'Starting score': String(score.total) }),
         headlines: ['Your starting point is set', `${distance} to open your log`],
         sentences: [
-            `As the first swim in your log, these ${distance} are the mark that the next is measured against.`,
-            `There is no earlier swim to compare with, so these ${distance} become your baseline.`,
+            `This is the first swim in your log, so ${distance} is the distance that your next is scored against.`,
+            `With no earlier swim to compare, today's ${distance} becomes your baseline.`,
         ],
         advice: [],
     };

@@ -24,11 +24,11 @@ function halvesOf(repeat: Repeat, pool: Pool) {
 function bestIn(set: SwimSet, pool: Pool) {
     if (!set.likeForLike || set.stroke === 'im' || Math.round(set.distance) < LEAST_DISTANCE)
         return undefined;
-    if (set.repeats.length === 1 && (set.verdict === 'faded' || startedFast(set))) return undefined;
+    if (set.verdict === 'faded' || startedFast(set)) return undefined;
     const isOneStroke = ({ stroke, lengths }: Repeat) =>
         stroke !== 'mixed' || lengths.every((length) => length.stroke === stroke);
     const gains = set.repeats
-        .filter((repeat) => repeat.coarsestTiming === 1 && isOneStroke(repeat))
+        .filter((repeat) => repeat.coarsestTiming === 1 && !repeat.doubted && isOneStroke(repeat))
         .map((repeat) => halvesOf(repeat, pool))
         .filter(({ gain }) => gain >= LEAST_GAIN);
     return maxBy(gains, ({ gain }) => gain);
@@ -58,7 +58,7 @@ export const negativeSplit: InsightRule = (reading) => {
         }),
         headlines: [`You finished the ${event} faster than you began`, `A negative split in the ${event}`],
         sentences: [
-            `You swam the second half of ${name} ${gap} per 100 faster than the first.`,
+            `The second half of ${name} beat the first by ${gap} per 100.`,
             `There was a negative split in ${name}, with the second half quicker by ${gap} per 100.`,
         ],
         advice: isAlone ? ['progress'] : [],

@@ -54,7 +54,7 @@ export const paceDrop: InsightRule = (reading) => {
                   `The opening pace of ${name} didn't last`,
               ],
               sentences: [
-                  `${capitalised(name)} faded by ${percent}: the first ${third} ${took} ${early} and the last ${late}.`,
+                  `${capitalised(name)} faded by ${percent}: the first ${third} ${took} ${early} and the last ${first.length > 1 ? `${inWords(first.length)} ` : ''}${late}.`,
                   `You opened ${name} at ${early} per ${each} and closed it at ${late}, ${percent} slower.`,
                   `Over ${name} the pace slipped from ${early} to ${late} per ${each}.`,
               ],

@@ -95,7 +95,7 @@ export const sameSet: InsightRule = (reading) => {
         headlines: [`${title}, ${gap} ${way} than last time`, `The same ${title}, ${way} this time`],
         sentences: [
             `${capitalised(name)} ${swum}, which is ${gapEach} ${way} than on ${date}${rested}.`,
-            `You swam ${name} ${gapEach} ${way} than on ${date}${rested}.`,
+            `In ${name} you were ${gapEach} ${way} than on ${date}${rested}.`,
         ],
         advice: isFaster ? ['progress'] : ['steady', 'drill'],
     };

@@ -5,7 +5,7 @@ import { maxBy } from '../../utils/maths';
 import { spokenSplit, spokenTime } from '../../utils/words';
 import { distanceOf } from '../metrics';
 import type { Reading } from '../reading';
-import { totalDistanceOf } from '../sets/findSets';
+import { isWarmUp, totalDistanceOf } from '../sets/findSets';
 import { setTitle } from '../sets/names';
 
 /** Anything smaller, beside the main set, is a warm-up or a cool-down. */
@@ -18,7 +18,6 @@ export function setWhere(
 ): SwimSet | undefined {
     if (mainSet && fits(mainSet)) return mainSet;
     const least = distanceOf(swim) * SHARE_WORTH_A_REMARK;
-    const isWarmUp = (set: SwimSet) => set === sets[0] && set.repeats.length === 1;
     return maxBy(
         sets.filter((set) => totalDistanceOf(set) >= least && !isWarmUp(set) && fits(set)),
         totalDistanceOf,
@@ -46,7 +45,7 @@ export function splitDistance(set: SwimSet): number {
 
 /** Short repeats differ by tenths. */
 export function splitTime(timeSec: number): string {
-    return timeSec < 60 && !Number.isInteger(timeSec) ? spokenSplit(timeSec) : spokenTime(timeSec);
+    return timeSec < 60 ? spokenSplit(timeSec) : spokenTime(timeSec);
 }
 
 /** " on 2:00", " with 20 s rest" or nothing. */

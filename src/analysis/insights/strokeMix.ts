@@ -28,7 +28,7 @@ export const strokeMix: InsightRule = ({ swim, laps }) => {
     return {
         kind: 'stroke_mix',
         tone: 'strength',
-        weight: 32 + swum.length * 3,
+        weight: 33 + swum.length * 3,
         chip: `${swum.length} strokes`,
         text: `${amount} of ${names} in one session`,
         figures: swum.map((part) => ({

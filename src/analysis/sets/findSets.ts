@@ -14,6 +14,9 @@ const BREAK = { times: 2, extraSec: 30 };
 /** Send-offs are read from a pace clock, in steps of five seconds, and left within a second or two. */
 const SEND_OFF = { stepSec: 5, slackSec: 2.5, leastRepeats: 3 };
 
+const LONGEST_WARM_UP = 600;
+const COOL_DOWN = { slower: 1.15, leastSets: 3 };
+
 function restsWithin(repeats: readonly Repeat[]): number[] {
     return repeats.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []);
 }
@@ -23,6 +26,17 @@ function splitAtBreaks(repeats: NonEmpty<Repeat>): NonEmpty<Repeat>[] {
     const usualSec = rests[(rests.length - 1) >> 1] ?? 0;
     const breakSec = Math.max(usualSec * BREAK.times, usualSec + BREAK.extraSec);
     return runsOf(repeats, (previous) => (previous.restSec ?? 0) <= breakSec);
+}
+
+/** A session's last repeat, swum far slower than the set before it, is the cool-down and not a collapse. */
+function withCoolDownApart(groups: NonEmpty<Repeat>[]): NonEmpty<Repeat>[] {
+    const [first, ...others] = groups.at(-1) ?? [];
+    const last = others.pop();
+    if (!first || !last || groups.length < COOL_DOWN.leastSets) return groups;
+    const isCoolDown = [first, ...others].every(
+        (repeat) => last.timeSec >= repeat.timeSec * COOL_DOWN.slower,
+    );
+    return isCoolDown ? [...groups.slice(0, -1), [first, ...others], [last]] : groups;
 }
 
 function intervalOf(repeats: readonly Repeat[], rests: readonly number[]): number | null {
@@ -75,13 +89,16 @@ function setOf(repeats: NonEmpty<Repeat>, pool: Pool): SwimSet {
 
 export function findSets(laps: readonly CheckedLap[], pool: Pool): SwimSet[] {
     const isAlike = (a: Repeat, b: Repeat) => a.stroke === b.stroke && a.lengths.length === b.lengths.length;
-    return runsOf(repeatsOf(laps), isAlike)
-        .flatMap(splitAtBreaks)
-        .map((repeats) => setOf(repeats, pool));
+    const groups = runsOf(repeatsOf(laps), isAlike).flatMap(splitAtBreaks);
+    return withCoolDownApart(groups).map((repeats) => setOf(repeats, pool));
 }
 
 export function totalDistanceOf(set: SwimSet): number {
     return set.distance * set.repeats.length;
+}
+
+export function isWarmUp(set: SwimSet): boolean {
+    return set.laps.first === 0 && set.repeats.length === 1 && set.distance <= LONGEST_WARM_UP;
 }
 
 /** The set with the most work in it. Repeats and speed count, so that a long warm-up doesn't win. */
@@ -91,7 +108,7 @@ export function mainSetOf(sets: readonly SwimSet[]): SwimSet | undefined {
         const trustedLengths = sumBy(set.repeats, ({ lengths }) =>
             sumBy(lengths, ({ doubted }) => (doubted ? 0 : 1)),
         );
-        const structure = 1 + Math.min(set.repeats.length - 1, 2) / 4;
+        const structure = isWarmUp(set) ? 0.6 : 1 + Math.min(set.repeats.length - 1, 2) / 4;
         const speed = clamp(swimPace / (set.averageSec / set.distance), 0.85, 1.25) ** 3;
         const purpose = isTechniqueWork(set.stroke) ? 0.4 : set.likeForLike ? 1 : 0.6;
         return trustedLengths * structure * speed * purpose;

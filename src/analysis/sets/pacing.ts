@@ -28,13 +28,16 @@ export function splitPer100(lengths: readonly (Length | null)[], pool: Pool): Sp
     return { timeSec: pacePer100(meanTimeSec(counted), pool.length), strokesPerLength };
 }
 
-/** One long swim is read by its 100s. A short one, or one whose 100s were not timed, has none. */
+/** One long swim is read by its whole, undoubted 100s. A short one, or one whose 100s were not timed, has none. */
 export function hundredsOf(repeat: Repeat, pool: Pool): Split[] {
     const lengthsPer100 = Math.round(100 / pool.length);
     if (repeat.lengths.length < lengthsPer100 * LONG_SWIM_HUNDREDS || repeat.coarsestTiming > lengthsPer100)
         return [];
     const hundreds = chunksOf(pacedLengths(repeat), lengthsPer100)
-        .filter((lengths) => lengths.length === lengthsPer100)
+        .filter(
+            (lengths, index) =>
+                lengths.filter(Boolean).length === lengthsPer100 - (index === 0 ? PUSH_OFF_LENGTHS : 0),
+        )
         .flatMap((lengths) => splitPer100(lengths, pool) ?? []);
     return hundreds.length >= LONG_SWIM_HUNDREDS ? hundreds : [];
 }

@@ -1,0 +1,56 @@
+/** How a swim compares with itself and with the last four weeks, where no insight rule looks. */
+import { STROKE_WORDS } from '../../data/labels';
+import { isRaceStroke, isSamePool, RACE_STROKES } from '../../models/swim';
+import { groupBy } from '../../utils/lists';
+import { maxBy, sumBy } from '../../utils/maths';
+import { fromMetricPace } from '../../utils/units';
+import { usualSwims } from '../history';
+import { metresOf, pacePer100 } from '../metrics';
+import type { Reading } from '../reading';
+
+/** Of the usual distance. */
+export const SHORT_DAY = 0.8;
+
+const LEAST_METRES_FOR_A_PACE = 350;
+const LEAST_ROUNDS = 3;
+
+/** The swim's distance over the usual one; NaN with no usual. */
+export function shareOfUsual({ swim, score }: Reading): number {
+    return metresOf(swim) / (score.usualMetres ?? NaN);
+}
+
+/** The pace of the swim's main stroke, and of that stroke in this pool lately, in whole seconds per 100. */
+export function strokePaceAgainstUsual({ swim, strokes, history }: Reading) {
+    const stroke = maxBy(RACE_STROKES, (candidate) => strokes[candidate]?.metres ?? 0) ?? 'free';
+    const paceOf = (swims: readonly Pick<Reading, 'strokes'>[]) => {
+        const totals = swims.flatMap((one) => one.strokes[stroke] ?? []);
+        const metres = sumBy(totals, (total) => total.metres);
+        const pace = pacePer100(
+            sumBy(totals, (total) => total.timeSec),
+            metres,
+        );
+        return metres >= LEAST_METRES_FOR_A_PACE ? Math.round(fromMetricPace(pace, swim.pool.unit)) : null;
+    };
+    const paceSec = paceOf([{ strokes }]);
+    const usualSec = paceOf(
+        usualSwims(history, swim.startAt).filter(({ pool }) => isSamePool(pool, swim.pool)),
+    );
+    return paceSec && usualSec ? { name: STROKE_WORDS[stroke].name, paceSec, usualSec } : null;
+}
+
+/** The longest swim that came round again and again between other things, as in a set swum in rounds. */
+export function recurringSwim({ sets }: Reading) {
+    const singles = sets.filter(
+        ({ repeats, stroke }) => repeats.length === 1 && !repeats[0]?.doubted && isRaceStroke(stroke),
+    );
+    const recurring = [
+        ...groupBy(singles, ({ distance, stroke }) => `${distance} ${stroke}`).values(),
+    ].filter((group) => group.length >= LEAST_ROUNDS);
+    const group = maxBy(recurring, (rounds) => sumBy(rounds, (set) => set.distance));
+    if (!group?.[0]) return null;
+    const [{ distance, stroke }] = group;
+    return {
+        name: `${Math.round(distance)}s of ${STROKE_WORDS[stroke].name}`,
+        splits: group.map((set) => ({ timeSec: set.averageSec, strokesPerLength: null })),
+    };
+}
