@@ -25,10 +25,10 @@ export function usualSwims({ recent }: History, instant: number): Summary[] {
     return recent.filter((swim) => swim.startAt >= instant - USUAL_WINDOW_MS);
 }
 
-/** Content orders swims that share a start, so that the order of imports can't. */
-function byContent(a: Summary, b: Summary): number {
-    const keyOf = (swim: Summary) => JSON.stringify({ ...swim, workoutId: null }) + swim.workoutId;
-    return keyOf(a) < keyOf(b) ? -1 : 1;
+/** Oldest first. Content orders swims that share a start, so that the order of imports can't. */
+export function inSwimOrder(swims: readonly Summary[]): Summary[] {
+    const contentOf = (swim: Summary) => JSON.stringify({ ...swim, workoutId: null }) + swim.workoutId;
+    return [...swims].sort((a, b) => a.startAt - b.startAt || (contentOf(a) < contentOf(b) ? -1 : 1));
 }
 
 /** Carries a history forward through swims taken in order of their start. */
@@ -63,7 +63,7 @@ export class Timeline {
         for (const swim of this.simultaneous) {
             for (const [key, value] of improvedMarks(swim, this.bests)) this.bests.set(key, value);
         }
-        this.recent = [...this.recent, ...this.simultaneous.sort(byContent)];
+        this.recent = [...this.recent, ...inSwimOrder(this.simultaneous)];
         this.simultaneous = [];
     }
 }

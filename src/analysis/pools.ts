@@ -36,11 +36,12 @@ export function lengthsIn(metres: number, pool: Pool): number {
     return Math.round(metres / poolMetres(pool));
 }
 
+export function isWholeLengths(metres: number, pool: Pool): boolean {
+    return Math.abs(lengthsIn(metres, pool) * poolMetres(pool) - metres) < DISTANCE_TOLERANCE_M;
+}
+
 /** The first pool, starting from the swimmer's own, in which every distance is whole lengths. */
 export function poolThatFits(distancesM: readonly number[], usual: Pool): Pool | null {
-    const fits = (pool: Pool) =>
-        distancesM.every(
-            (metres) => Math.abs(lengthsIn(metres, pool) * poolMetres(pool) - metres) < DISTANCE_TOLERANCE_M,
-        );
-    return [usual, ...COMMON_POOLS, ...RARER_POOLS].find(fits) ?? null;
+    const pools = [usual, ...COMMON_POOLS, ...RARER_POOLS];
+    return pools.find((pool) => distancesM.every((metres) => isWholeLengths(metres, pool))) ?? null;
 }

@@ -1,0 +1,47 @@
+/** What screens read of the log. */
+import type { Insight } from './briefing';
+import type { Judgement } from './judgement';
+import type { Effort } from './record';
+import type { Pool, StrokeCounting, Unit, Workout } from './swim';
+
+export interface WorkoutDetail {
+    workout: Workout;
+    judgement: Judgement;
+}
+
+/** A workout as one line of a list. */
+export interface WorkoutLine extends Pick<Workout, 'id' | 'startAt' | 'source' | 'durationSec'> {
+    distance: number;
+    unit: Unit;
+    metres: number;
+    movingSec: number;
+    score: number;
+    recordsBroken: number;
+}
+
+export interface InsightLine extends Pick<Insight, 'kind' | 'tone' | 'text'> {
+    workoutId: string;
+    startAt: number;
+}
+
+export interface PersonalRecord extends Effort {
+    pool: Pool;
+    workoutId: string;
+    achievedAt: number;
+}
+
+/** The swims of one week that share a pool and a way of counting strokes, added up. */
+export interface WeekSlice {
+    weekIndex: number;
+    pool: Pool;
+    strokeCounting: StrokeCounting;
+    swims: number;
+    metres: number;
+    movingSec: number;
+    /** Leaves out totals-only swims, whose time may include rests. */
+    pacedMetres: number;
+    pacedSec: number;
+    scoreSum: number;
+    swolfSum: number;
+    swolfSwims: number;
+}

@@ -1,0 +1,35 @@
+/** Strava's needs on a phone: the keychain or keystore, and the system browser for signing in. */
+import { AuthRequest } from 'expo-auth-session';
+import * as SecureStore from 'expo-secure-store';
+import type { StravaParts } from '../appParts';
+import { createStravaHttp, STRAVA_SITE } from '../strava/http';
+
+/** Strava checks only the host, and always accepts localhost. The scheme is the one in app.json. */
+const REDIRECT_URI = 'lanenote://localhost/strava';
+
+export function stravaOnPhone(): StravaParts {
+    // Never in a backup, and still writable if the phone locks while a token is being replaced.
+    const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+    return {
+        http: createStravaHttp(),
+        secrets: {
+            getItem: (key) => SecureStore.getItemAsync(key, options),
+            setItem: (key, value) => SecureStore.setItemAsync(key, value, options),
+            removeItem: (key) => SecureStore.deleteItemAsync(key, options),
+        },
+        async authorize(clientId, scope) {
+            // The secret is never passed here: the library would write it into the browser's address.
+            const request = new AuthRequest({
+                clientId,
+                scopes: [scope],
+                redirectUri: REDIRECT_URI,
+                usePKCE: false,
+                extraParams: { approval_prompt: 'force' },
+            });
+            const result = await request.promptAsync({
+                authorizationEndpoint: `${STRAVA_SITE}/oauth/mobile/authorize`,
+            });
+            return { sentState: request.state, reply: 'params' in result ? result.params : null };
+        },
+    };
+}

@@ -1,0 +1,79 @@
+/** Sends one request to Strava, and turns whatever goes wrong into a failure with its own message. */
+import {
+    type AxiosInstance,
+    type AxiosRequestConfig,
+    type AxiosResponse,
+    create,
+    type CreateAxiosDefaults,
+    isAxiosError,
+} from 'axios';
+import type { ZodMiniType } from 'zod/mini';
+import { DAY_MS } from '../../utils/dates';
+import { StravaFailure } from './failures';
+import { ErrorReply } from './replies';
+
+export const STRAVA_SITE = 'https://www.strava.com';
+
+/** Strava plans to move this to its own host by June 2027. See docs/strava.md. */
+export const API_BASE = '/api/v3';
+
+const TIMEOUT_MS = 20_000;
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
+
+export function createStravaHttp(settings?: CreateAxiosDefaults): AxiosInstance {
+    return create({ baseURL: STRAVA_SITE, timeout: TIMEOUT_MS, validateStatus: null, ...settings });
+}
+
+export interface Line {
+    http: AxiosInstance;
+    now(): number;
+}
+
+/** Limits start again on the quarter hour, or at midnight UTC once the day's allowance is spent. */
+function resumeAt({ headers }: AxiosResponse, now: number): number {
+    const daily = (name: string) => Number(String(headers[name]).split(',')[1]);
+    const isDaySpent = ['x-ratelimit', 'x-readratelimit'].some(
+        (kind) => daily(`${kind}-usage`) >= daily(`${kind}-limit`),
+    );
+    const windowMs = isDaySpent ? DAY_MS : QUARTER_HOUR_MS;
+    return (Math.floor(now / windowMs) + 1) * windowMs;
+}
+
+function failureOf(response: AxiosResponse, now: number): StravaFailure {
+    const { status } = response;
+    const codes = ErrorReply.safeParse(response.data).data?.errors.map(({ code }) => code.toLowerCase());
+    if (status === 429) return new StravaFailure('rate-limited', resumeAt(response, now));
+    if (status >= 500) return new StravaFailure('server-error');
+    if (status === 404) return new StravaFailure('not-found');
+    if (status === 403 && codes?.includes('inactive')) return new StravaFailure('inactive');
+    if (status === 401 && codes?.includes('missing')) return new StravaFailure('missing-scope');
+    // A 400 without Strava's list of errors came from something in between, such as a hotel's sign-in page.
+    return new StravaFailure(status === 401 || (status === 400 && codes) ? 'rejected' : 'bad-reply');
+}
+
+export function parsed<T>(shape: ZodMiniType<T>, data: unknown): T {
+    const result = shape.safeParse(data);
+    if (!result.success) throw new StravaFailure('bad-reply');
+    return result.data;
+}
+
+export async function send({ http, now }: Line, request: AxiosRequestConfig): Promise<unknown> {
+    const response = await http.request(request).catch((error: unknown) => {
+        if (!isAxiosError(error)) throw error;
+        throw new StravaFailure(
+            error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT' ? 'timed-out' : 'offline',
+        );
+    });
+    if (response.status >= 300) throw failureOf(response, now());
+    return response.data;
+}
+
+export function postForm(
+    line: Line,
+    url: string,
+    form: Record<string, string>,
+    auth?: AxiosRequestConfig['auth'],
+): Promise<unknown> {
+    const headers = { 'Content-Type': 'application/x-www-form-urlencoded' };
+    return send(line, { method: 'POST', url, data: new URLSearchParams(form).toString(), headers, auth });
+}
