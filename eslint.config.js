@@ -21,6 +21,7 @@ const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
 const upwardImports = LAYERS.slice(1).map((layer, index) => ({
     target: inSrc(layer),
     from: inSrc(LAYERS.slice(0, index + 1).flat()),
+    except: ['./routes.ts'],
     message: 'Imports point down the list in docs/architecture.md.',
 }));
 
@@ -72,7 +73,7 @@ module.exports = defineConfig([
         },
     },
     {
-        files: ['**/*.config.js', 'scripts/**', 'e2e/**', 'test/**', '**/__tests__/**'],
+        files: ['**/*.js', 'scripts/**', 'e2e/**', 'test/**', '**/__tests__/**'],
         languageOptions: { globals: { ...globals.node, ...globals.jest } },
     },
 ]);

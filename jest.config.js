@@ -7,7 +7,6 @@ const UNTRANSPILED = [
     'expo.*',
     '@expo.*',
     '@gorhom',
-    '@shopify',
     'd3-.*',
     'internmap',
     'react-error-boundary',

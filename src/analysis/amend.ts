@@ -1,10 +1,10 @@
 /** Changes a swim while keeping the way back to how it was recorded. */
-import type { Lap, Pool, Recording, Swim } from '../models/swim';
+import { isSamePool, type Lap, type Pool, type Recording, type Swim } from '../models/swim';
 import { poolMetres } from '../utils/units';
 import { elapsedSecOf } from './metrics';
 import { lengthsIn } from './pools';
 
-type Amendable = Recording & Pick<Swim, 'recorded' | 'source'>;
+export type Amendable = Recording & Pick<Swim, 'recorded' | 'source'>;
 
 export function amend<S extends Amendable>(swim: S, change: Partial<Recording>): S {
     const { pool, laps, durationSec, totalsOnly } = swim;
@@ -27,6 +27,7 @@ function isKnownByDistance({ source, laps }: Amendable): boolean {
 
 /** In another pool, whatever was measured stays: the number of lengths, or else the distance. */
 export function inPool<S extends Amendable>(swim: S, pool: Pool): S {
+    if (isSamePool(pool, swim.pool)) return swim;
     const recount = (lap: Lap) => ({
         ...lap,
         lengthCount: Math.max(1, lengthsIn(lap.lengthCount * poolMetres(swim.pool), pool)),

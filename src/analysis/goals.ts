@@ -1,14 +1,12 @@
 /** Progress towards the weekly goal, and targets worth suggesting. */
-import { isWithin, type Range } from '../models/limits';
+import type { Range } from '../models/limits';
 import type { GoalType, WeeklyGoal } from '../models/profile';
 import type { Unit } from '../models/swim';
-import type { Problem } from '../models/validation';
-import { formatNumber } from '../utils/format';
 import { mean, sumBy, withoutDust } from '../utils/maths';
 import { fromMetres, toMetres } from '../utils/units';
 
 /** In the figures that are typed: the profile's unit, or minutes. */
-const TYPED: Record<GoalType, { range: Range; step: number; starters: number[] }> = {
+export const GOAL_FIGURES: Record<GoalType, { range: Range; step: number; starters: number[] }> = {
     distance: { range: { min: 100, max: 200_000 }, step: 500, starters: [2000, 4000, 6000] },
     time: { range: { min: 5, max: 3000 }, step: 15, starters: [45, 90, 120] },
 };
@@ -37,16 +35,9 @@ export function goalOfTyped(type: GoalType, figure: number, unit: Unit): WeeklyG
     return { type, target: type === 'distance' ? toMetres(figure, unit) : figure * 60 };
 }
 
-export function typedGoalProblem(type: GoalType, figure: number): Problem {
-    const { range } = TYPED[type];
-    return isWithin(figure, range)
-        ? null
-        : `Enter a target between ${formatNumber(range.min)} and ${formatNumber(range.max)}.`;
-}
-
 /** Three round figures to type, from about the recent weeks with a swim upwards. */
 export function suggestedTargets(type: GoalType, recentWeeks: readonly number[], unit: Unit) {
-    const { step, starters } = TYPED[type];
+    const { step, starters } = GOAL_FIGURES[type];
     const active = recentWeeks.filter(Boolean);
     if (active.length === 0) return { usual: null, figures: starters };
 

@@ -1,11 +1,10 @@
 /** The reference pace that zones, the score and target times stand on. */
 import type { CheckedLap } from '../models/doubt';
-import { Refusal } from '../models/errors';
 import type { Reference } from '../models/judgement';
 import type { Profile } from '../models/profile';
 import type { LongLap, Summary } from '../models/summary';
 import { isTechniqueWork, type Lap, type Pool } from '../models/swim';
-import { referencePaceProblem } from '../models/validation';
+import { type Problem, referencePaceProblem } from '../models/validation';
 import { DAY_MS } from '../utils/dates';
 import { type NonEmpty, runsOf } from '../utils/lists';
 import { minBy } from '../utils/maths';
@@ -56,11 +55,10 @@ export function referenceAt(
 }
 
 /** Seconds per 100 from a 400 and a 200 time trial: the pace of the extra 200. */
-export function paceFromTimeTrials(sec400: number, sec200: number): number {
-    if (sec200 * 2 >= sec400) throw new Refusal('The 200 must be at a faster pace than the 400.');
-    const pace = (sec400 - sec200) / 2;
-    if (referencePaceProblem(pace)) {
-        throw new Refusal('These times give a pace outside 0:40 to 6:00 per 100. Check them both.');
-    }
-    return pace;
+export function paceFromTimeTrials(sec400: number, sec200: number): { secPer100: number; problem: Problem } {
+    const secPer100 = (sec400 - sec200) / 2;
+    if (!(sec400 > 0 && sec200 > 0))
+        return { secPer100, problem: 'Enter both times, in minutes and seconds.' };
+    if (sec200 * 2 >= sec400) return { secPer100, problem: 'The 200 must be at a faster pace than the 400.' };
+    return { secPer100, problem: referencePaceProblem(secPer100) };
 }

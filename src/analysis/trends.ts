@@ -3,7 +3,8 @@ import type { Pool, StrokeCounting } from '../models/swim';
 import type { WeekSlice } from '../models/views';
 import { type Week, weekOf } from '../utils/dates';
 import { groupBy } from '../utils/lists';
-import { maxBy, sumBy } from '../utils/maths';
+import { maxBy, mean, sumBy } from '../utils/maths';
+import { thirds } from './sets/pacing';
 
 /** Null is a week with nothing to average. */
 export type WeeklyValues = (number | null)[];
@@ -61,4 +62,10 @@ export function trendsOf(weeks: readonly Week[], slices: readonly WeekSlice[]): 
               }
             : null,
     };
+}
+
+/** The last third of the weeks that have a value against the first third, so that one odd week doesn't decide it. */
+export function changeOver(values: WeeklyValues): number {
+    const { first, last } = thirds(values.filter((value) => value !== null));
+    return mean(last) - mean(first);
 }

@@ -1,6 +1,7 @@
-/** What the app calls strokes, zones and plan goals. */
+/** What the app calls strokes, zones, units and the like. */
 import type { PlanGoal } from '../models/plan';
-import type { Stroke } from '../models/swim';
+import type { GoalType } from '../models/profile';
+import type { Source, Stroke, StrokeCounting, Unit } from '../models/swim';
 import type { Zone } from '../models/zone';
 
 /** `word` follows a distance ("100 free"), `label` stands on a control, and `name` is for sentences. */
@@ -29,3 +30,19 @@ export const PLAN_GOAL_NAMES: Record<PlanGoal, string> = {
     technique: 'Technique',
     recovery: 'Recovery',
 };
+
+export const UNIT_NAMES: Record<Unit, string> = { m: 'Metres', yd: 'Yards' };
+
+export const SOURCE_NAMES: Record<Source, string> = {
+    fit: 'Watch file',
+    csv: 'CSV file',
+    manual: 'Logged by hand',
+    strava: 'Strava',
+};
+
+export const COUNTING_NAMES: Record<StrokeCounting, string> = {
+    'both-arms': 'Both arms',
+    'one-arm': 'One arm',
+};
+
+export const GOAL_TYPE_NAMES: Record<GoalType, string> = { distance: 'Distance', time: 'Time' };

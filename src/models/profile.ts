@@ -10,7 +10,8 @@ export interface Profile {
     manualPaceSecPer100M: number | null;
 }
 
-export type GoalType = 'distance' | 'time';
+export const GOAL_TYPES = ['distance', 'time'] as const;
+export type GoalType = (typeof GOAL_TYPES)[number];
 
 export interface WeeklyGoal {
     type: GoalType;

@@ -9,7 +9,9 @@ export type RaceStroke = (typeof RACE_STROKES)[number];
 
 export const MEDLEY_ORDER = ['fly', 'back', 'breast', 'free'] as const;
 
-export type Unit = 'm' | 'yd';
+export const UNITS = ['m', 'yd'] as const;
+export type Unit = (typeof UNITS)[number];
+
 export type Source = 'fit' | 'csv' | 'manual' | 'strava';
 
 /** Watches count one arm's strokes; people and FORM goggles count both. */

@@ -47,7 +47,7 @@ export function strokesPerLengthProblem(strokes: number): Problem {
 }
 
 export function referencePaceProblem(secPer100: number): Problem {
-    return isWithin(secPer100, REFERENCE_PACE_SEC) ? null : 'Enter a pace between 0:40 and 6:00 per 100.';
+    return isWithin(secPer100, REFERENCE_PACE_SEC) ? null : 'The pace must be between 0:40 and 6:00 per 100.';
 }
 
 export function lapProblem(lap: Lap): Problem {

@@ -1,4 +1,6 @@
 /** Figures as the app shows them. This is the only place where they are rounded. */
+import type { WeeklyGoal } from '../models/profile';
+import type { Effort } from '../models/record';
 import type { Pool, Unit } from '../models/swim';
 import { roundTo } from './maths';
 import { fromMetres, fromMetricPace } from './units';
@@ -69,4 +71,14 @@ export function formatPercent(share: number): string {
 /** "1 lap" or "8 laps". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
     return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "8,000 m" or "2 h 30 min". */
+export function formatGoal({ type, target }: WeeklyGoal, unit: Unit): string {
+    return type === 'distance' ? formatMetresIn(target, unit) : formatMinutes(target);
+}
+
+/** A record's time, marked when it is approximate. */
+export function formatEffort({ timeSec, approximate }: Effort): string {
+    return `${approximate ? '≈ ' : ''}${formatSplit(timeSec)}`;
 }

@@ -2,12 +2,13 @@
 import { formatClock } from './format';
 import { roundTo } from './maths';
 
-export type EntryKind = 'whole' | 'decimal' | 'time';
+export type EntryKind = 'whole' | 'large' | 'decimal' | 'time';
 
 export type PadKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '.' | 'delete';
 
 const ALLOWED: Record<EntryKind, RegExp> = {
     whole: /^\d{0,4}$/,
+    large: /^\d{0,6}$/,
     decimal: /^\d{0,3}(\.\d{0,2})?$/,
     time: /^\d{0,5}(\.\d{0,2})?$/,
 };

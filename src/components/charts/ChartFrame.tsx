@@ -1,0 +1,88 @@
+/** What every chart has: a labelled scale, a labelled base line, a text summary, and a value on touch. */
+import { type ReactNode, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { colors, space } from '../../theme';
+import { clamp } from '../../utils/maths';
+import AppText from '../common/AppText';
+import Row from '../common/Row';
+
+interface ChartFrameProps {
+    summary: string;
+    ticks: readonly { y: number; label: string }[];
+    ends: readonly [string, string];
+    /** The plot is this many equal slots wide. */
+    slots: number;
+    touched: number | null;
+    onTouch(slot: number): void;
+    children(slotWidth: number): ReactNode;
+}
+
+export const PLOT_HEIGHT = 116;
+const SCALE_WIDTH = 44;
+const AXIS_TEXT = { variant: 'caption', ink: 'secondary', maxFontSizeMultiplier: 1.1 } as const;
+
+export default function ChartFrame({
+    summary,
+    ticks,
+    ends,
+    slots,
+    touched,
+    onTouch,
+    children,
+}: ChartFrameProps) {
+    const [width, setWidth] = useState(0);
+    const slotWidth = width / slots;
+    const touch = ({ nativeEvent }: GestureResponderEvent) =>
+        onTouch(clamp(Math.floor(nativeEvent.locationX / slotWidth), 0, slots - 1));
+    const touchedX = ((touched ?? 0) + 0.5) * slotWidth;
+    return (
+        <View accessible role="img" aria-label={summary} style={styles.chart}>
+            {ticks.map(({ y, label }) => (
+                <AppText key={y} {...AXIS_TEXT} style={[styles.tick, { top: y - 9 }]}>
+                    {label}
+                </AppText>
+            ))}
+            <View
+                // A browser reports no width while the screen is covered by another.
+                onLayout={({ nativeEvent }) =>
+                    nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
+                }
+                onStartShouldSetResponder={() => true}
+                onResponderGrant={touch}
+                onResponderMove={touch}
+                style={styles.plot}
+            >
+                {width > 0 && (
+                    <Svg width={width} height={PLOT_HEIGHT}>
+                        {ticks.map(({ y }) => (
+                            <Line
+                                key={y}
+                                x1={0}
+                                x2={width}
+                                y1={y}
+                                y2={y}
+                                stroke={colors.line}
+                                strokeDasharray="3 4"
+                            />
+                        ))}
+                        {children(slotWidth)}
+                        {touched !== null && (
+                            <Line x1={touchedX} x2={touchedX} y1={0} y2={PLOT_HEIGHT} stroke={colors.text} />
+                        )}
+                    </Svg>
+                )}
+            </View>
+            <Row spread>
+                <AppText {...AXIS_TEXT}>{ends[0]}</AppText>
+                <AppText {...AXIS_TEXT}>{ends[1]}</AppText>
+            </Row>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    chart: { gap: space.xs, paddingLeft: SCALE_WIDTH },
+    tick: { position: 'absolute', left: 0 },
+    plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
+});

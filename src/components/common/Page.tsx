@@ -1,0 +1,62 @@
+/** A full-height page that keeps clear of the notch, the home bar and the keyboard, with its actions pinned low. */
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, column, space } from '../../theme';
+
+export interface PageProps {
+    header?: ReactNode;
+    footer?: ReactNode;
+    /** The children scroll by themselves, as a list does. They take `pageContent` as their content style. */
+    ownScrolling?: boolean;
+    /** Something below the page, such as the tab bar, already keeps clear of the home bar. */
+    aboveBar?: boolean;
+    children: ReactNode;
+}
+
+export default function Page({ header, footer, ownScrolling, aboveBar, children }: PageProps) {
+    const { top, bottom, left, right } = useSafeAreaInsets();
+    return (
+        <View
+            style={[
+                styles.page,
+                {
+                    paddingTop: top,
+                    paddingLeft: left,
+                    paddingRight: right,
+                    paddingBottom: aboveBar ? 0 : bottom,
+                },
+            ]}
+        >
+            <KeyboardAvoidingView behavior="padding" style={styles.page}>
+                {header}
+                {ownScrolling ? (
+                    children
+                ) : (
+                    <ScrollView
+                        contentContainerStyle={styles.content}
+                        keyboardShouldPersistTaps="handled"
+                        tabIndex={0}
+                    >
+                        {children}
+                    </ScrollView>
+                )}
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </KeyboardAvoidingView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.page },
+    content: { ...column, flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs },
+    footer: {
+        ...column,
+        gap: space.sm,
+        paddingHorizontal: space.lg,
+        paddingTop: space.sm,
+        paddingBottom: space.lg,
+    },
+});
+
+export const pageContent = styles.content;

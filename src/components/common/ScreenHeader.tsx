@@ -1,0 +1,48 @@
+/** A screen's title: large on a tab, and beside a Back button above the tabs. */
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { column, space } from '../../theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Row from './Row';
+import Stack from './Stack';
+
+export interface ScreenHeaderProps {
+    title: string;
+    /** A small line above the title. */
+    eyebrow?: string;
+    isTab?: boolean;
+    actions?: ReactNode;
+    onBack?: () => void;
+}
+
+export default function ScreenHeader({ title, eyebrow, isTab, actions, onBack }: ScreenHeaderProps) {
+    const navigation = useNavigation();
+    return (
+        <Row gap="xs" style={[styles.header, isTab && styles.onTab]}>
+            {!isTab && <IconButton icon="arrow-left" label="Back" onPress={onBack ?? navigation.goBack} />}
+            <Stack grow>
+                {eyebrow ? (
+                    <AppText variant="small" ink="secondary" maxFontSizeMultiplier={1.4}>
+                        {eyebrow}
+                    </AppText>
+                ) : null}
+                <AppText
+                    variant={isTab ? 'display' : 'heading'}
+                    role="heading"
+                    aria-level={1}
+                    maxFontSizeMultiplier={1.4}
+                >
+                    {title}
+                </AppText>
+            </Stack>
+            {actions}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { ...column, paddingHorizontal: space.sm, paddingVertical: space.sm },
+    onTab: { minHeight: 68, paddingHorizontal: space.lg, paddingTop: space.lg },
+});

@@ -1,0 +1,55 @@
+/** A labelled field for the system keyboard, with its hint or its error under it. */
+import { useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { Problem } from '../../models/validation';
+import { colors, fonts, radius, space } from '../../theme';
+import AppText from './AppText';
+import FieldNote from './FieldNote';
+import Stack from './Stack';
+
+export interface TextFieldProps extends TextInputProps {
+    label: string;
+    hint?: string;
+    problem?: Problem;
+}
+
+export default function TextField({ label, hint, problem, ...input }: TextFieldProps) {
+    const [isFocused, setFocused] = useState(false);
+    return (
+        <Stack gap="xs">
+            <AppText variant="label">{label}</AppText>
+            <TextInput
+                aria-label={label}
+                autoCapitalize="none"
+                autoCorrect={false}
+                keyboardAppearance="dark"
+                maxFontSizeMultiplier={2}
+                placeholderTextColor={colors.secondary}
+                selectionColor={colors.accent}
+                onFocus={() => setFocused(true)}
+                onBlur={() => setFocused(false)}
+                {...input}
+                style={[styles.input, isFocused && styles.focused, Boolean(problem) && styles.wrong]}
+            />
+            <FieldNote hint={hint} problem={problem} />
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    input: {
+        minHeight: 52,
+        paddingHorizontal: space.lg,
+        borderRadius: radius.tile,
+        borderWidth: 2,
+        borderColor: colors.line,
+        backgroundColor: colors.card,
+        color: colors.text,
+        fontFamily: fonts.semibold,
+        fontSize: 16,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
+    focused: { borderColor: colors.accent },
+    wrong: { borderColor: colors.danger },
+});

@@ -1,0 +1,110 @@
+/** Offers a swim's open doubts one at a time, with a tap to fix and a tap to say that the watch was right. */
+import { useState } from 'react';
+import { dismissDoubts, fixDoubts, hasFix } from '../../analysis/doubts/fixes';
+import { doubtWords } from '../../analysis/doubts/words';
+import { distanceOf, lengthCountOf } from '../../analysis/metrics';
+import type { Doubt } from '../../models/doubt';
+import type { Lap, Recording } from '../../models/swim';
+import { formatDistance } from '../../utils/format';
+import { sumBy } from '../../utils/maths';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Chip from '../common/Chip';
+import Divider from '../common/Divider';
+import Heading from '../common/Heading';
+import Row from '../common/Row';
+import type { CorrectionTarget } from '../laps/corrections';
+import DoubtBars from './DoubtBars';
+
+interface DoubtCardProps {
+    swim: Recording;
+    doubts: readonly Doubt[];
+    onCorrect(laps: readonly Lap[]): unknown;
+    onCorrectByHand(target: CorrectionTarget): void;
+}
+
+/** When most of a swim is too fast, the watch was set to the wrong pool. */
+function likeliestCause(
+    { lap, first }: Doubt,
+    doubts: readonly Doubt[],
+    laps: readonly Lap[],
+): CorrectionTarget {
+    const tooFastLengths = sumBy(doubts, (doubt) => (hasFix(doubt) ? 0 : doubt.count));
+    if (tooFastLengths * 2 > lengthCountOf(laps)) return { kind: 'pool' };
+    return laps[lap]?.lengths.length ? { kind: 'length', lap, first } : { kind: 'lap', lap };
+}
+
+export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: DoubtCardProps) {
+    const [skipped, setSkipped] = useState(0);
+    const position = skipped % doubts.length;
+    const doubt = doubts[position];
+    if (!doubt) return null;
+
+    const { laps, pool } = swim;
+    const { title, detail, accept, dismiss } = doubtWords(doubt, swim);
+    const fixable = doubts.filter(hasFix);
+    const allFixed = fixDoubts(laps, fixable);
+    return (
+        <Card look="gold">
+            <Heading title="Check this swim" ink="gold" term="doubt">
+                {doubts.length > 1 && (
+                    <Chip
+                        name="Next doubt"
+                        label={`${position + 1} of ${doubts.length}`}
+                        icon="arrow-right"
+                        onPress={() => setSkipped(position + 1)}
+                    />
+                )}
+            </Heading>
+            <AppText variant="heading">{title}</AppText>
+            <DoubtBars laps={laps} span={doubt} />
+            <AppText variant="small" ink="secondary">
+                {detail}
+            </AppText>
+            <Row wrap>
+                <Button
+                    grow
+                    compact
+                    look="gold"
+                    label={accept}
+                    onPress={() =>
+                        hasFix(doubt)
+                            ? onCorrect(fixDoubts(laps, [doubt]))
+                            : onCorrectByHand(likeliestCause(doubt, doubts, laps))
+                    }
+                />
+                <Button
+                    grow
+                    compact
+                    look="secondary"
+                    label={dismiss}
+                    onPress={() => onCorrect(dismissDoubts(laps, [doubt]))}
+                />
+            </Row>
+            {doubts.length > 1 && (
+                <>
+                    <Divider />
+                    <Row wrap>
+                        {fixable.length > 1 && (
+                            <Button
+                                grow
+                                compact
+                                look="link"
+                                label={`Fix all (${formatDistance(distanceOf({ pool, laps: allFixed }), pool.unit)})`}
+                                onPress={() => onCorrect(allFixed)}
+                            />
+                        )}
+                        <Button
+                            grow
+                            compact
+                            look="link"
+                            label="All are right"
+                            onPress={() => onCorrect(dismissDoubts(laps, doubts))}
+                        />
+                    </Row>
+                </>
+            )}
+        </Card>
+    );
+}

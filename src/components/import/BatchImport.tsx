@@ -1,0 +1,108 @@
+/** Importing many swims: one preview, in which each swim opens to be checked, and one Save. */
+import { useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { distanceOf } from '../../analysis/metrics';
+import type { Importer } from '../../hooks/useImport';
+import { useToday } from '../../hooks/useToday';
+import type { ReadSwim } from '../../models/fileReading';
+import { formatStart } from '../../utils/dates';
+import { formatClock, formatCount, formatDistance } from '../../utils/format';
+import Button from '../common/Button';
+import ListRow from '../common/ListRow';
+import { pageContent } from '../common/Page';
+import Screen from '../common/Screen';
+import { SOURCE_ICONS } from '../workouts/sourceIcons';
+import BatchSummary from './BatchSummary';
+import PrivateNote from './PrivateNote';
+import SwimPreview from './SwimPreview';
+
+export default function BatchImport({ importer }: { importer: Importer }) {
+    const { outcomes, duplicates } = importer;
+    const today = useToday();
+    const [keepsDuplicates, setKeepsDuplicates] = useState(false);
+    const [openKey, setOpenKey] = useState<string | null>(null);
+    const entries = useMemo(
+        () =>
+            outcomes
+                .flatMap((outcome, file) =>
+                    outcome.swims.map((swim, index) => ({ key: `${file} ${index}`, outcome, swim })),
+                )
+                .sort((a, b) => (b.swim.startAt ?? Number.MAX_VALUE) - (a.swim.startAt ?? Number.MAX_VALUE)),
+        [outcomes],
+    );
+
+    const open = entries.find(({ key }) => key === openKey);
+    if (open) {
+        const { outcome, swim } = open;
+        const close = () => setOpenKey(null);
+        const replaceWith = (...swims: ReadSwim[]) =>
+            importer.changeSwims(
+                outcome,
+                outcome.swims.flatMap((other) => (other === swim ? swims : other)),
+            );
+        const leaveOut = () => {
+            close();
+            return replaceWith();
+        };
+        return (
+            <SwimPreview
+                swim={swim}
+                fileName={outcome.file.name}
+                questions={
+                    <Button compact look="dangerLink" label="Leave this swim out" onPress={leaveOut} />
+                }
+                footer={<Button label="Done" onPress={close} />}
+                onChange={replaceWith}
+                onBack={close}
+            />
+        );
+    }
+
+    const wanted = entries.filter(({ swim }) => keepsDuplicates || !duplicates.has(swim));
+    const undated = wanted.filter(({ swim }) => swim.startAt === null);
+    const footer =
+        undated.length > 0 ? (
+            <Button
+                look="gold"
+                label={`${formatCount(undated.length, 'swim needs', 'swims need')} a date`}
+                onPress={() => setOpenKey(undated[0]?.key ?? null)}
+            />
+        ) : wanted.length > 0 ? (
+            <Button
+                label={`Save ${formatCount(wanted.length, 'workout')}`}
+                onPress={() => importer.save(keepsDuplicates)}
+            />
+        ) : (
+            <Button label="Choose other files" look="secondary" onPress={importer.pick} />
+        );
+    return (
+        <Screen title="Import" ownScrolling onBack={importer.clear} footer={footer}>
+            <FlatList
+                data={entries}
+                windowSize={5}
+                contentContainerStyle={pageContent}
+                ListHeaderComponent={
+                    <BatchSummary
+                        importer={importer}
+                        keepsDuplicates={keepsDuplicates}
+                        onKeepDuplicates={setKeepsDuplicates}
+                    />
+                }
+                ListFooterComponent={PrivateNote}
+                renderItem={({ item: { key, swim } }) => (
+                    <ListRow
+                        icon={duplicates.has(swim) ? 'content-copy' : SOURCE_ICONS[swim.source]}
+                        ink={duplicates.has(swim) || swim.startAt === null ? 'gold' : 'accent'}
+                        label={
+                            swim.startAt === null
+                                ? 'No date'
+                                : formatStart({ ...swim, startAt: swim.startAt }, today)
+                        }
+                        detail={`${formatDistance(distanceOf(swim), swim.pool.unit)} · ${formatClock(swim.durationSec)} · ${formatCount(swim.fileLapCount, 'lap')}${duplicates.has(swim) ? ' · duplicate' : ''}`}
+                        onPress={() => setOpenKey(key)}
+                    />
+                )}
+            />
+        </Screen>
+    );
+}

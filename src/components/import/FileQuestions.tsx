@@ -1,0 +1,68 @@
+/** What has to be said or asked about one file: why it was refused, its date order, or what its strokes count. */
+import { lengthCountOf } from '../../analysis/metrics';
+import type { DateOrder, FileAnswers, StrokesPer } from '../../models/fileReading';
+import type { FileOutcome } from '../../services/import/readFiles';
+import { formatNumber } from '../../utils/format';
+import { sumBy } from '../../utils/maths';
+import Notice from '../common/Notice';
+import Pills from '../common/Pills';
+
+interface FileQuestionsProps {
+    outcome: FileOutcome;
+    onAnswer(outcome: FileOutcome, answers: FileAnswers): unknown;
+}
+
+const DATE_ORDERS: Record<DateOrder, string> = { 'day-first': 'Day first', 'month-first': 'Month first' };
+const STROKES_PER: Record<StrokesPer, string> = { lap: 'Per lap', length: 'Per length' };
+
+function strokesPerLength({ swims }: FileOutcome): string {
+    const laps = swims.flatMap((swim) => swim.laps).filter((lap) => lap.strokeCount);
+    return formatNumber(sumBy(laps, (lap) => lap.strokeCount ?? 0) / lengthCountOf(laps), 1);
+}
+
+export default function FileQuestions({ outcome, onAnswer }: FileQuestionsProps) {
+    const { file, refusal, unclearDate, strokesPer, answers } = outcome;
+    return (
+        <>
+            {refusal !== null && (
+                <Notice icon="alert-circle-outline" ink="danger" title={file.name} text={refusal} />
+            )}
+            {(unclearDate !== null || answers.dateOrder) && (
+                <Notice
+                    icon="calendar-question"
+                    ink={unclearDate === null ? 'accent' : 'gold'}
+                    title="Which comes first, the day or the month?"
+                    text={
+                        unclearDate === null
+                            ? file.name
+                            : `${file.name} has the date ${unclearDate}, which could be either.`
+                    }
+                >
+                    <Pills<DateOrder>
+                        name="Date order"
+                        choices={['day-first', 'month-first']}
+                        chosen={answers.dateOrder ?? null}
+                        labelOf={(order) => DATE_ORDERS[order]}
+                        onChoose={(dateOrder) => onAnswer(outcome, { dateOrder })}
+                    />
+                </Notice>
+            )}
+            {(strokesPer ?? answers.strokesPer) && (
+                <Notice
+                    icon="waves"
+                    ink="accent"
+                    title={strokesPer ? `${strokesPerLength(outcome)} strokes per length` : 'Stroke counts'}
+                    text={`That is with the strokes in ${file.name} counted:`}
+                >
+                    <Pills<StrokesPer>
+                        name="Strokes column"
+                        choices={['lap', 'length']}
+                        chosen={strokesPer ?? answers.strokesPer ?? null}
+                        labelOf={(per) => STROKES_PER[per]}
+                        onChoose={(per) => onAnswer(outcome, { strokesPer: per })}
+                    />
+                </Notice>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,60 @@
+/** Importing one swim: its preview, then Save, or the choice to skip a duplicate. */
+import { useState } from 'react';
+import { showToast } from '../../hooks/toasts';
+import type { Importer } from '../../hooks/useImport';
+import { useRoutes } from '../../hooks/useRoutes';
+import type { ReadSwim } from '../../models/fileReading';
+import type { FileOutcome } from '../../services/import/readFiles';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+import Row from '../common/Row';
+import FileQuestions from './FileQuestions';
+import SwimPreview from './SwimPreview';
+
+interface SingleImportProps {
+    importer: Importer;
+    outcome: FileOutcome;
+    swim: ReadSwim;
+}
+
+export default function SingleImport({ importer, outcome, swim }: SingleImportProps) {
+    const routes = useRoutes();
+    const [keepsBoth, setKeepsBoth] = useState(false);
+    const asksAboutDuplicate = importer.duplicates.has(swim) && !keepsBoth;
+    const save = () => importer.save(true);
+    const skip = () => {
+        routes.goBack();
+        showToast('Skipped. Nothing was added.');
+    };
+    const footer = asksAboutDuplicate ? (
+        <Notice
+            icon="content-copy"
+            title="Possible duplicate"
+            text="This swim seems to be in your log already."
+        >
+            <Row wrap>
+                <Button grow compact look="gold" label="Skip" onPress={skip} />
+                <Button
+                    grow
+                    compact
+                    look="secondary"
+                    label="Keep both"
+                    onPress={swim.startAt === null ? () => setKeepsBoth(true) : save}
+                />
+            </Row>
+        </Notice>
+    ) : (
+        <Button label="Save workout" onPress={save} />
+    );
+    return (
+        <SwimPreview
+            swim={swim}
+            fileName={outcome.file.name}
+            questions={<FileQuestions outcome={outcome} onAnswer={importer.answer} />}
+            footer={footer}
+            needsNoDate={asksAboutDuplicate}
+            onChange={(changed) => importer.changeSwims(outcome, [changed])}
+            onBack={importer.clear}
+        />
+    );
+}

@@ -1,0 +1,75 @@
+/** What the planner asks: a goal, a distance or a time, and a stroke. */
+import { StyleSheet, View } from 'react-native';
+import { GOAL_TYPE_NAMES, PLAN_GOAL_NAMES, STROKE_WORDS } from '../../data/labels';
+import { PLAN_STEP, type PlanChoices } from '../../hooks/usePlanner';
+import { PLAN_DISTANCE, PLAN_MINUTES } from '../../models/limits';
+import { PLAN_GOALS } from '../../models/plan';
+import { GOAL_TYPES } from '../../models/profile';
+import { RACE_STROKES, type Unit } from '../../models/swim';
+import { space } from '../../theme';
+import Card from '../common/Card';
+import Pills from '../common/Pills';
+import Stack from '../common/Stack';
+import Stepper from '../pickers/Stepper';
+
+interface PlanChoicesFormProps {
+    choices: PlanChoices;
+    unit: Unit;
+    onChoose(change: Partial<PlanChoices>): void;
+}
+
+export default function PlanChoicesForm({ choices, unit, onChoose }: PlanChoicesFormProps) {
+    return (
+        <Stack gap="sm">
+            <Pills
+                name="Goal"
+                choices={PLAN_GOALS}
+                chosen={choices.goal}
+                labelOf={(goal) => PLAN_GOAL_NAMES[goal]}
+                onChoose={(goal) => onChoose({ goal })}
+            />
+            <Card style={styles.target}>
+                <View style={styles.kind}>
+                    <Pills
+                        name="Target"
+                        choices={GOAL_TYPES}
+                        chosen={choices.by}
+                        labelOf={(by) => GOAL_TYPE_NAMES[by]}
+                        onChoose={(by) => onChoose({ by })}
+                    />
+                </View>
+                {choices.by === 'distance' ? (
+                    <Stepper
+                        name="Target distance"
+                        value={choices.distance}
+                        unit={unit}
+                        range={PLAN_DISTANCE}
+                        step={PLAN_STEP.distance}
+                        onChange={(distance) => onChoose({ distance })}
+                    />
+                ) : (
+                    <Stepper
+                        name="Target time"
+                        value={choices.minutes}
+                        unit="min"
+                        range={PLAN_MINUTES}
+                        step={PLAN_STEP.minutes}
+                        onChange={(minutes) => onChoose({ minutes })}
+                    />
+                )}
+            </Card>
+            <Pills
+                name="Stroke"
+                choices={RACE_STROKES}
+                chosen={choices.stroke}
+                labelOf={(stroke) => STROKE_WORDS[stroke].label}
+                onChoose={(stroke) => onChoose({ stroke })}
+            />
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    target: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.sm },
+    kind: { flexGrow: 1, maxWidth: '100%' },
+});

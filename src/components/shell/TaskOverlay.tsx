@@ -1,0 +1,51 @@
+/** While a task runs, keeps other taps out. Once it has taken a moment, shows its progress too. */
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { type RunningTask, useTaskStore } from '../../stores/taskStore';
+import { colors, space } from '../../theme';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import ProgressBar from '../common/ProgressBar';
+import Row from '../common/Row';
+
+const UNNOTICED_MS = 400;
+
+function Running({ label, shareDone, cancel }: RunningTask) {
+    const [isSlow, setSlow] = useState(false);
+    useAndroidBack(() => cancel?.());
+    useEffect(() => {
+        const timer = setTimeout(() => setSlow(true), UNNOTICED_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return (
+        <View style={[StyleSheet.absoluteFill, isSlow && styles.scrim]}>
+            {isSlow && (
+                <Card style={styles.card}>
+                    <Row gap="md" role="status">
+                        <ActivityIndicator aria-hidden color={colors.accent} />
+                        <AppText variant="strong">{label}</AppText>
+                    </Row>
+                    <ProgressBar label={label} share={shareDone} />
+                    {cancel && <Button label="Cancel" look="secondary" compact onPress={cancel} />}
+                </Card>
+            )}
+        </View>
+    );
+}
+
+export default function TaskOverlay() {
+    const { task } = useTaskStore();
+    return task && <Running {...task} />;
+}
+
+const styles = StyleSheet.create({
+    scrim: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        padding: space.xl,
+        backgroundColor: colors.scrim,
+    },
+    card: { width: '100%', maxWidth: 360, gap: space.lg, padding: space.xl },
+});

@@ -1,0 +1,61 @@
+/** The briefing, its insight chips, and the next step. */
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRoutes } from '../../hooks/useRoutes';
+import type { Insight } from '../../models/briefing';
+import type { Judgement } from '../../models/judgement';
+import { space } from '../../theme';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Chip from '../common/Chip';
+import Heading from '../common/Heading';
+import Icon from '../common/Icon';
+import Inset from '../common/Inset';
+import Row from '../common/Row';
+import Tap from '../common/Tap';
+import EvidenceSheet from '../insights/EvidenceSheet';
+import { insightLook } from '../insights/insightLook';
+
+export default function BriefingCard({ briefing, insights }: Pick<Judgement, 'briefing' | 'insights'>) {
+    const routes = useRoutes();
+    const [opened, setOpened] = useState<Insight | null>(null);
+    const { headline, paragraph, nextStep, heart } = briefing;
+    return (
+        <Card>
+            <Heading title="Briefing" />
+            <AppText variant="heading">{headline}</AppText>
+            <AppText ink="secondary">{paragraph}</AppText>
+            {insights.length > 0 && (
+                <Row wrap style={styles.chips}>
+                    {insights.map((insight) => {
+                        const { icon, ink } = insightLook(insight);
+                        return (
+                            <Chip
+                                key={insight.kind}
+                                label={insight.chip}
+                                icon={icon}
+                                iconInk={ink}
+                                onPress={() => setOpened(insight)}
+                            />
+                        );
+                    })}
+                </Row>
+            )}
+            <Inset tinted>
+                <Heading title="Next step" term={heart.set.drill ?? `z${heart.set.zone}`} />
+                <AppText variant="lead">{nextStep}</AppText>
+                <Tap onPress={() => routes.navigate('Planner', { heart })} style={styles.link}>
+                    <Row gap="xs">
+                        <AppText variant="label" ink="accent">
+                            Plan this workout
+                        </AppText>
+                        <Icon name="chevron-right" ink="accent" />
+                    </Row>
+                </Tap>
+            </Inset>
+            {opened && <EvidenceSheet insight={opened} onClose={() => setOpened(null)} />}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 10 }, link: { marginVertical: -space.sm } });

@@ -1,0 +1,87 @@
+/** A bar for each length, taller when faster, in the colour of its lap's zone. */
+import { scaleLinear } from 'd3-scale';
+import { useMemo, useState } from 'react';
+import { lengthsOrAverages } from '../../analysis/laps';
+import { pacePer100 } from '../../analysis/metrics';
+import { lapZone } from '../../analysis/zones';
+import { STROKE_WORDS } from '../../data/labels';
+import type { CheckedLap } from '../../models/doubt';
+import type { Reference } from '../../models/judgement';
+import type { Pool } from '../../models/swim';
+import { colors, zoneColors } from '../../theme';
+import { formatClock, formatCount, formatPace, formatSplit } from '../../utils/format';
+import { median } from '../../utils/maths';
+import Bars from '../charts/Bars';
+import ChartFrame, { PLOT_HEIGHT } from '../charts/ChartFrame';
+import AppText from '../common/AppText';
+import Heading from '../common/Heading';
+
+interface LengthChartProps {
+    laps: readonly CheckedLap[];
+    pool: Pool;
+    reference: Reference | null;
+}
+
+/** Against the median pace. One stray length must not flatten all the others. */
+const WIDEST_SCALE = { fast: 0.6, slow: 1.8 };
+
+function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | null) {
+    const lengths = laps.flatMap((lap, lapIndex) => {
+        const lapColor = reference
+            ? zoneColors[lapZone(lap, pool, reference.secPer100M)]
+            : lapIndex % 2
+              ? colors.accentEnd
+              : colors.accent;
+        return lengthsOrAverages(lap).map((length) => ({
+            ...length,
+            lapIndex,
+            isAverage: lap.lengths.length === 0,
+            pace: pacePer100(length.timeSec, pool.length),
+            color: length.doubted ? colors.secondary : lapColor,
+        }));
+    });
+    const paces = lengths.map(({ pace }) => pace);
+    const [quickest, usual, slowest] = [Math.min(...paces), median(paces), Math.max(...paces)];
+    const domain = [
+        Math.max(quickest, usual * WIDEST_SCALE.fast) * 0.97,
+        Math.min(slowest, usual * WIDEST_SCALE.slow) * 1.15,
+    ];
+    const topOf = scaleLinear(domain, [0, PLOT_HEIGHT]).clamp(true);
+    return {
+        bars: lengths.map((length) => ({ ...length, top: topOf(length.pace) })),
+        ticks: topOf.ticks(3).map((pace) => ({ y: topOf(pace), label: formatClock(pace) })),
+        summary: `Pace over ${formatCount(lengths.length, 'length')}: from ${formatClock(quickest)} to ${formatClock(slowest)} per 100, usually ${formatClock(usual)}.`,
+    };
+}
+
+export default function LengthChart({ laps, pool, reference }: LengthChartProps) {
+    const [touched, setTouched] = useState<number | null>(null);
+    const { bars, ticks, summary } = useMemo(() => plot(laps, pool, reference), [laps, pool, reference]);
+    const bar = bars[touched ?? -1];
+    const readout = bar && [
+        `Lap ${bar.lapIndex + 1}`,
+        STROKE_WORDS[bar.stroke].word,
+        `${bar.isAverage ? 'average ' : ''}${formatSplit(bar.timeSec)}`,
+        formatPace(bar.pace, pool.unit),
+        bar.strokeCount && formatCount(bar.strokeCount, 'stroke'),
+        bar.doubted && 'in doubt',
+    ];
+    return (
+        <>
+            <Heading title="Length by length" term="length" />
+            <AppText variant="caption" ink={bar ? 'text' : 'secondary'} aria-live="polite">
+                {readout?.filter(Boolean).join(' · ') ?? 'Pace per 100. Taller is faster. Touch for a value.'}
+            </AppText>
+            <ChartFrame
+                summary={summary}
+                ticks={ticks}
+                ends={['Start', `Length ${bars.length}`]}
+                slots={bars.length}
+                touched={bar ? touched : null}
+                onTouch={setTouched}
+            >
+                {(slotWidth) => <Bars bars={bars} slotWidth={slotWidth} />}
+            </ChartFrame>
+        </>
+    );
+}

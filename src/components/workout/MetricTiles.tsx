@@ -1,0 +1,43 @@
+/** A workout's five metrics. */
+import { lengthsOrAverages } from '../../analysis/laps';
+import { distanceOf, efficiencyOf, movingSecOf, paceOf } from '../../analysis/metrics';
+import type { Recording } from '../../models/swim';
+import { DASH, formatClock, formatNumber } from '../../utils/format';
+import Row from '../common/Row';
+import Stack from '../common/Stack';
+import StatTile from '../common/StatTile';
+
+export default function MetricTiles({ swim }: { swim: Recording }) {
+    const efficiency = efficiencyOf(swim.laps.flatMap(lengthsOrAverages));
+    return (
+        <Stack gap="sm">
+            <Row wrap>
+                <StatTile
+                    label="Distance"
+                    term="distance"
+                    value={formatNumber(distanceOf(swim))}
+                    unit={swim.pool.unit}
+                />
+                <StatTile
+                    label="Moving time"
+                    term="moving-time"
+                    value={formatClock(movingSecOf(swim.laps))}
+                />
+            </Row>
+            <Row wrap>
+                <StatTile label="Pace" term="pace" value={formatClock(paceOf(swim))} unit="/100" />
+                <StatTile
+                    label="SWOLF"
+                    term="swolf"
+                    value={efficiency ? formatNumber(efficiency.swolf) : DASH}
+                />
+                <StatTile
+                    label="Strokes"
+                    term="stroke-count"
+                    value={efficiency ? formatNumber(efficiency.strokesPerLength, 1) : DASH}
+                    unit={efficiency ? '/len' : undefined}
+                />
+            </Row>
+        </Stack>
+    );
+}

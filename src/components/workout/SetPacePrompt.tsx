@@ -1,0 +1,26 @@
+/** Stands where zones would be, while there is no reference pace. */
+import { useRoutes } from '../../hooks/useRoutes';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import HelpLabel from '../common/HelpLabel';
+import Stack from '../common/Stack';
+
+export default function SetPacePrompt() {
+    const routes = useRoutes();
+    return (
+        <Stack gap="sm">
+            <HelpLabel term="zones" variant="label" ink="text">
+                Zones need a reference pace
+            </HelpLabel>
+            <AppText variant="small" ink="secondary">
+                Set one yourself, or swim a lap of 200 or more and it sets itself.
+            </AppText>
+            <Button
+                compact
+                look="secondary"
+                label="Set a reference pace"
+                onPress={() => routes.navigate('ReferencePace')}
+            />
+        </Stack>
+    );
+}

@@ -1,0 +1,47 @@
+/** Each zone's share of the moving time. */
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { type Zone, ZONES } from '../../models/zone';
+import { colors, zoneColors } from '../../theme';
+import { formatPercent } from '../../utils/format';
+import { sumBy } from '../../utils/maths';
+import AppText from '../common/AppText';
+import HelpLabel from '../common/HelpLabel';
+import Row from '../common/Row';
+import Stack from '../common/Stack';
+
+const HEIGHT = 14;
+
+export default function ZoneBar({ shares }: { shares: Record<Zone, number> }) {
+    const before = (zone: Zone) => sumBy(ZONES, (other) => (other < zone ? shares[other] : 0));
+    const summary = ZONES.map((zone) => `Z${zone} ${formatPercent(shares[zone])}`).join(', ');
+    return (
+        <Stack gap="sm">
+            <HelpLabel term="zones">Time in zones</HelpLabel>
+            <View accessible role="img" aria-label={`Time in zones: ${summary}`}>
+                <Svg width="100%" height={HEIGHT}>
+                    {ZONES.map((zone) => (
+                        <Rect
+                            key={zone}
+                            x={`${before(zone) * 100}%`}
+                            width={`${shares[zone] * 100}%`}
+                            height={HEIGHT}
+                            rx={5}
+                            fill={zoneColors[zone]}
+                            stroke={colors.card}
+                            strokeWidth={2}
+                        />
+                    ))}
+                </Svg>
+            </View>
+            <Row spread wrap gap="xs" aria-hidden>
+                {ZONES.map((zone) => (
+                    <AppText key={zone} variant="caption">
+                        <AppText variant="badge" style={{ color: zoneColors[zone] }}>{`Z${zone} `}</AppText>
+                        {formatPercent(shares[zone])}
+                    </AppText>
+                ))}
+            </Row>
+        </Stack>
+    );
+}

@@ -1,0 +1,85 @@
+/** One workout in the list. Swiping it left deletes it. */
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { SOURCE_NAMES } from '../../data/labels';
+import { useDeleteWorkout } from '../../hooks/useDeleteWorkout';
+import { useRoutes } from '../../hooks/useRoutes';
+import type { WorkoutLine } from '../../models/views';
+import { colors, radius, space } from '../../theme';
+import { formatDay } from '../../utils/dates';
+import { formatClock, formatDistance } from '../../utils/format';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import Row from '../common/Row';
+import ScoreRing from '../common/ScoreRing';
+import Stack from '../common/Stack';
+import { SOURCE_ICONS } from './sourceIcons';
+
+interface WorkoutRowProps {
+    line: WorkoutLine;
+    today: number;
+}
+
+const SWIPE_TO_DELETE = 96;
+
+const deleteSign = () => (
+    <View aria-hidden style={styles.deleteSign}>
+        <Icon name="trash-can-outline" size={24} ink="onAccent" />
+    </View>
+);
+
+export default memo(function WorkoutRow({ line, today }: WorkoutRowProps) {
+    const routes = useRoutes();
+    const deleteWorkout = useDeleteWorkout();
+    const swipeable = useRef<SwipeableMethods>(null);
+    // With a mouse, the end of a swipe is also a press.
+    const isSwiping = useRef(false);
+    return (
+        <Swipeable
+            ref={swipeable}
+            rightThreshold={SWIPE_TO_DELETE}
+            renderRightActions={deleteSign}
+            onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+            onSwipeableClose={() => (isSwiping.current = false)}
+            onSwipeableWillOpen={() => deleteWorkout(line.id).then(() => swipeable.current?.close())}
+        >
+            <Card
+                style={styles.card}
+                onPress={() => isSwiping.current || routes.navigate('Workout', { id: line.id })}
+            >
+                <ScoreRing score={line.score} size={48} />
+                <Stack grow>
+                    <Row gap="xs">
+                        <AppText variant="strong">{formatDistance(line.distance, line.unit)}</AppText>
+                        {line.recordsBroken > 0 && (
+                            <View role="img" aria-label="Set a record">
+                                <Icon name="trophy" size={16} ink="gold" />
+                            </View>
+                        )}
+                    </Row>
+                    <AppText
+                        variant="caption"
+                        ink="secondary"
+                    >{`${formatDay(line.startAt, today)} · ${formatClock(line.durationSec)}`}</AppText>
+                </Stack>
+                <View role="img" aria-label={SOURCE_NAMES[line.source]}>
+                    <Icon name={SOURCE_ICONS[line.source]} />
+                </View>
+            </Card>
+        </Swipeable>
+    );
+});
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+    deleteSign: {
+        width: SWIPE_TO_DELETE,
+        marginLeft: space.sm,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.card,
+        backgroundColor: colors.danger,
+    },
+});

@@ -1,0 +1,22 @@
+/** The trends over the chosen number of weeks. The choice is remembered. */
+import { trendsOf, weeksUpTo } from '../analysis/trends';
+import { weekSlices } from '../services/database/progressViews';
+import { loadTrendWeeks, saveTrendWeeks, type TrendWeeks } from '../services/flags';
+import { useRead } from './useRead';
+import { useServices } from './useServices';
+import { useTask } from './useTask';
+import { useToday } from './useToday';
+
+export function useTrends() {
+    const { flags } = useServices();
+    const run = useTask();
+    const today = useToday();
+    return {
+        query: useRead(['trends', today], async (sql) => {
+            const range = await loadTrendWeeks(flags);
+            const weeks = weeksUpTo(today, range);
+            return { range, trends: trendsOf(weeks, await weekSlices(sql, weeks)) };
+        }),
+        chooseRange: (range: TrendWeeks) => run('Saving', () => saveTrendWeeks(flags, range)),
+    };
+}

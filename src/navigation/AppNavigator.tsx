@@ -1,0 +1,77 @@
+/** Five tabs under one stack, once there is a profile. Onboarding until then. */
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import Boundary from '../components/shell/Boundary';
+import DeleteDataScreen from '../screens/DeleteDataScreen';
+import GlossaryScreen from '../screens/GlossaryScreen';
+import GoalScreen from '../screens/GoalScreen';
+import HomeScreen from '../screens/HomeScreen';
+import ImportScreen from '../screens/ImportScreen';
+import InsightsScreen from '../screens/InsightsScreen';
+import LogScreen from '../screens/LogScreen';
+import OnboardingScreen from '../screens/OnboardingScreen';
+import PlannerScreen from '../screens/PlannerScreen';
+import PrivacyScreen from '../screens/PrivacyScreen';
+import ProgressScreen from '../screens/ProgressScreen';
+import ReferencePaceScreen from '../screens/ReferencePaceScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import StravaScreen from '../screens/StravaScreen';
+import WorkoutScreen from '../screens/WorkoutScreen';
+import WorkoutsScreen from '../screens/WorkoutsScreen';
+import { useProfileStore } from '../stores/profileStore';
+import { colors } from '../theme';
+import type { StackRoutes, TabRoutes } from './routes';
+import TabBar from './TabBar';
+import TabScene from './TabScene';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const THEME = {
+    ...DarkTheme,
+    colors: { ...DarkTheme.colors, background: colors.page, primary: colors.accent },
+};
+const OWN_HEADERS = { headerShown: false };
+
+const inBoundary = ({ children }: { children: ReactNode }) => <Boundary>{children}</Boundary>;
+const inTabScene = ({ children }: { children: ReactNode }) => <TabScene>{children}</TabScene>;
+
+function Tabs() {
+    return (
+        <Tab.Navigator
+            screenOptions={OWN_HEADERS}
+            screenLayout={inTabScene}
+            tabBar={(props) => <TabBar {...props} />}
+        >
+            <Tab.Screen name="Home" component={HomeScreen} />
+            <Tab.Screen name="Workouts" component={WorkoutsScreen} />
+            <Tab.Screen name="Progress" component={ProgressScreen} />
+            <Tab.Screen name="Insights" component={InsightsScreen} />
+            <Tab.Screen name="Settings" component={SettingsScreen} />
+        </Tab.Navigator>
+    );
+}
+
+export default function AppNavigator() {
+    const hasProfile = useProfileStore((state) => state.profile !== null);
+    if (!hasProfile) return <OnboardingScreen />;
+    return (
+        <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+            <Stack.Navigator screenOptions={OWN_HEADERS} screenLayout={inBoundary}>
+                <Stack.Screen name="Tabs" component={Tabs} />
+                <Stack.Screen name="Workout" component={WorkoutScreen} />
+                <Stack.Screen name="Import" component={ImportScreen} />
+                <Stack.Screen name="Log" component={LogScreen} />
+                <Stack.Screen name="Planner" component={PlannerScreen} />
+                <Stack.Screen name="Goal" component={GoalScreen} />
+                <Stack.Screen name="Glossary" component={GlossaryScreen} />
+                <Stack.Screen name="ReferencePace" component={ReferencePaceScreen} />
+                <Stack.Screen name="Strava" component={StravaScreen} />
+                <Stack.Screen name="Privacy" component={PrivacyScreen} />
+                <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

@@ -1,0 +1,24 @@
+/** The app's routes, and what each is opened with. */
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LogSubject } from '../models/logForm';
+import type { PlanHeart } from '../models/plan';
+
+export type TabRoutes = Record<'Home' | 'Workouts' | 'Progress' | 'Insights' | 'Settings', undefined>;
+
+export type StackRoutes = {
+    Tabs: NavigatorScreenParams<TabRoutes>;
+    Workout: { id: string; justSaved?: boolean };
+    Import: undefined;
+    Log: LogSubject;
+    Planner: { heart: PlanHeart } | undefined;
+    Goal: undefined;
+    Glossary: undefined;
+    ReferencePace: undefined;
+    Strava: undefined;
+    Privacy: undefined;
+    DeleteData: undefined;
+};
+
+export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,0 +1,24 @@
+/** The weekly goal. */
+import { trendsOf, weeksUpTo } from '../analysis/trends';
+import Loaded from '../components/common/Loaded';
+import GoalForm, { GOAL_TITLE } from '../components/settings/GoalForm';
+import { useReadOnce } from '../hooks/useRead';
+import { useToday } from '../hooks/useToday';
+import { loadGoal } from '../services/database/goals';
+import { weekSlices } from '../services/database/progressViews';
+
+const RECENT_WEEKS = 4;
+
+export default function GoalScreen() {
+    // This week isn't over, so it would pull the suggestions down.
+    const weeks = weeksUpTo(useToday(), RECENT_WEEKS + 1).slice(0, -1);
+    const query = useReadOnce(async (sql) => {
+        const { metres, movingSec } = trendsOf(weeks, await weekSlices(sql, weeks));
+        return { goal: await loadGoal(sql), recentWeeks: { distance: metres, time: movingSec } };
+    });
+    return (
+        <Loaded query={query} screenTitle={GOAL_TITLE}>
+            {(start) => <GoalForm {...start} />}
+        </Loaded>
+    );
+}

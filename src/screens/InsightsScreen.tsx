@@ -1,0 +1,56 @@
+/** Insights: the next workout, and what stood out in recent swims. */
+import EmptyState from '../components/common/EmptyState';
+import ListRow from '../components/common/ListRow';
+import Loaded from '../components/common/Loaded';
+import Screen from '../components/common/Screen';
+import Section from '../components/common/Section';
+import AddSwimButtons from '../components/home/AddSwimButtons';
+import { insightLook } from '../components/insights/insightLook';
+import NextWorkoutCard from '../components/insights/NextWorkoutCard';
+import { useRead } from '../hooks/useRead';
+import { useRoutes } from '../hooks/useRoutes';
+import { useToday } from '../hooks/useToday';
+import { loadNextPlan } from '../services/database/plans';
+import { recentInsights } from '../services/database/workoutViews';
+import { formatRecentDay } from '../utils/dates';
+
+export default function InsightsScreen() {
+    const routes = useRoutes();
+    const today = useToday();
+    const query = useRead(['insights'], async (sql) => ({
+        plan: await loadNextPlan(sql),
+        insights: await recentInsights(sql),
+    }));
+    return (
+        <Screen isTab title="Insights">
+            <Loaded query={query}>
+                {({ plan, insights }) => (
+                    <>
+                        <NextWorkoutCard plan={plan} />
+                        {insights.length > 0 ? (
+                            <Section title="Recent">
+                                {insights.map((insight) => (
+                                    <ListRow
+                                        key={insight.workoutId + insight.kind}
+                                        {...insightLook(insight)}
+                                        label={insight.text}
+                                        detail={formatRecentDay(insight.startAt, today)}
+                                        onPress={() => routes.navigate('Workout', { id: insight.workoutId })}
+                                    />
+                                ))}
+                            </Section>
+                        ) : (
+                            <EmptyState
+                                icon="lightbulb-on-outline"
+                                title="No insights yet"
+                                text="Records, pacing and changes in your training show here as you add swims."
+                            >
+                                <AddSwimButtons />
+                            </EmptyState>
+                        )}
+                    </>
+                )}
+            </Loaded>
+        </Screen>
+    );
+}

@@ -1,0 +1,82 @@
+/** First launch: the usual pool and the unit, then an optional reference pace. */
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../components/common/AppText';
+import Button from '../components/common/Button';
+import Mark from '../components/common/Mark';
+import Page from '../components/common/Page';
+import Row from '../components/common/Row';
+import Stack from '../components/common/Stack';
+import PaceStep from '../components/onboarding/PaceStep';
+import PoolStep from '../components/onboarding/PoolStep';
+import { useSaveProfile } from '../hooks/useProfile';
+import type { Profile } from '../models/profile';
+import { referencePaceProblem } from '../models/validation';
+import { colors, radius, space } from '../theme';
+import { secondsOfEntry } from '../utils/padEntry';
+import { toMetricPace } from '../utils/units';
+
+const STEPS = [1, 2];
+
+export default function OnboardingScreen() {
+    const saveProfile = useSaveProfile();
+    const [step, setStep] = useState(1);
+    const [place, setPlace] = useState<Pick<Profile, 'pool' | 'unit'>>({
+        pool: { length: 25, unit: 'm' },
+        unit: 'm',
+    });
+    const [paceEntry, setPaceEntry] = useState('');
+    const [hasTried, setTried] = useState(false);
+
+    const paceSec = paceEntry === '' ? null : secondsOfEntry(paceEntry);
+    const problem = paceSec === null ? null : referencePaceProblem(paceSec);
+    const finish = () =>
+        problem
+            ? setTried(true)
+            : saveProfile({ ...place, manualPaceSecPer100M: paceSec && toMetricPace(paceSec, place.unit) });
+    const footer =
+        step === 1 ? (
+            <Button label="Continue" onPress={() => setStep(2)} />
+        ) : (
+            <>
+                <Button compact look="link" label="Back" onPress={() => setStep(1)} />
+                <Button label="Get started" onPress={finish} />
+            </>
+        );
+    return (
+        <Page footer={footer}>
+            <Row gap="md" style={styles.brand}>
+                <Mark size={52} />
+                <Stack grow>
+                    <AppText variant="title">Lanenote</AppText>
+                    <AppText variant="small" ink="secondary">
+                        A score and a briefing for every swim
+                    </AppText>
+                </Stack>
+            </Row>
+            <Row accessible role="img" aria-label={`Step ${step} of ${STEPS.length}`} style={styles.steps}>
+                {STEPS.map((number) => (
+                    <View key={number} style={[styles.segment, number <= step && styles.reached]} />
+                ))}
+            </Row>
+            {step === 1 ? (
+                <PoolStep {...place} onChange={setPlace} />
+            ) : (
+                <PaceStep
+                    unit={place.unit}
+                    entry={paceEntry}
+                    problem={hasTried ? problem : null}
+                    onChange={setPaceEntry}
+                    onBack={() => setStep(1)}
+                />
+            )}
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    brand: { marginTop: space.xl },
+    steps: { marginVertical: space.sm },
+    segment: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.line },
+    reached: { backgroundColor: colors.accent },
+});

@@ -1,0 +1,45 @@
+/** Progress: trends, personal records, the reference pace and zones. */
+import Loaded from '../components/common/Loaded';
+import Pills from '../components/common/Pills';
+import Screen from '../components/common/Screen';
+import RecordsCard from '../components/progress/RecordsCard';
+import ReferenceCard from '../components/progress/ReferenceCard';
+import TrendCard from '../components/progress/TrendCard';
+import { trendCards } from '../components/progress/trendCards';
+import { useCurrentPaces } from '../hooks/useCurrentPaces';
+import { useProfile } from '../hooks/useProfile';
+import { useRead } from '../hooks/useRead';
+import { useTrends } from '../hooks/useTrends';
+import { standingRecords } from '../services/database/progressViews';
+import { TREND_RANGES } from '../services/flags';
+
+export default function ProgressScreen() {
+    const { unit } = useProfile();
+    const { query, chooseRange } = useTrends();
+    const records = useRead(['records'], standingRecords);
+    const paces = useCurrentPaces();
+    return (
+        <Screen isTab title="Progress">
+            <Loaded query={query}>
+                {({ range, trends }) => (
+                    <>
+                        <Pills
+                            name="Trend range"
+                            choices={TREND_RANGES}
+                            chosen={range}
+                            labelOf={(weeks) => `${weeks} weeks`}
+                            onChoose={chooseRange}
+                        />
+                        {trendCards(trends, unit).map((trend) => (
+                            <TrendCard key={`${trend.title} ${range}`} trend={trend} weeks={trends.weeks} />
+                        ))}
+                        <Loaded query={records}>{(standing) => <RecordsCard records={standing} />}</Loaded>
+                        <Loaded query={paces}>
+                            {({ reference }) => <ReferenceCard reference={reference} />}
+                        </Loaded>
+                    </>
+                )}
+            </Loaded>
+        </Screen>
+    );
+}

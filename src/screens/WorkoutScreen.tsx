@@ -1,0 +1,80 @@
+/** One workout: its score, briefing, charts, sets and laps. */
+import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import Loaded from '../components/common/Loaded';
+import Screen from '../components/common/Screen';
+import SwimReview from '../components/laps/SwimReview';
+import MetricTiles from '../components/workout/MetricTiles';
+import RecordsBanner from '../components/workout/RecordsBanner';
+import ScoreCard from '../components/workout/ScoreCard';
+import WorkoutOverview from '../components/workout/WorkoutOverview';
+import { useDeleteWorkout } from '../hooks/useDeleteWorkout';
+import { useRead } from '../hooks/useRead';
+import { useTask } from '../hooks/useTask';
+import { useToday } from '../hooks/useToday';
+import type { Workout } from '../models/swim';
+import type { RouteProps } from '../navigation/routes';
+import { updateWorkout } from '../services/database/logChanges';
+import { loadDetail } from '../services/database/workoutViews';
+import { formatStart } from '../utils/dates';
+
+export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout'>) {
+    const { id, justSaved = false } = route.params;
+    const today = useToday();
+    const run = useTask();
+    const deleteWorkout = useDeleteWorkout();
+    const query = useRead(['workout', id], (sql) => loadDetail(sql, id));
+    const update = (workout: Workout) =>
+        run('Saving and scoring', ({ database, now, checkpoint }) =>
+            database.write((sql) => updateWorkout(sql, workout, now(), checkpoint)),
+        );
+
+    const actions = query.data && (
+        <>
+            <IconButton
+                icon="pencil-outline"
+                label="Edit"
+                onPress={() => navigation.navigate('Log', { kind: 'edit', workoutId: id })}
+            />
+            <IconButton
+                icon="trash-can-outline"
+                label="Delete"
+                onPress={() => deleteWorkout(id, navigation.goBack)}
+            />
+        </>
+    );
+    return (
+        <Screen
+            ownScrolling
+            title={query.data ? formatStart(query.data.workout, today) : 'Workout'}
+            actions={actions}
+        >
+            <Loaded query={query}>
+                {(detail) =>
+                    detail ? (
+                        <SwimReview
+                            swim={detail.workout}
+                            doubts={detail.judgement.doubts}
+                            reference={detail.judgement.reference}
+                            onChange={update}
+                            aboveDoubts={
+                                <>
+                                    <ScoreCard {...detail} />
+                                    <RecordsBanner records={detail.judgement.records} justSaved={justSaved} />
+                                    <MetricTiles swim={detail.workout} />
+                                </>
+                            }
+                            belowDoubts={<WorkoutOverview {...detail} />}
+                        />
+                    ) : (
+                        <EmptyState
+                            icon="trash-can-outline"
+                            title="This workout was deleted"
+                            text="Go back to see the rest of your log."
+                        />
+                    )
+                }
+            </Loaded>
+        </Screen>
+    );
+}
