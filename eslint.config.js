@@ -74,6 +74,6 @@ module.exports = defineConfig([
     },
     {
         files: ['**/*.js', 'scripts/**', 'e2e/**', 'test/**', '**/__tests__/**'],
-        languageOptions: { globals: { ...globals.node, ...globals.jest } },
+        languageOptions: { globals: { ...globals.node, ...globals.jest, setTimeZone: 'readonly' } },
     },
 ]);

@@ -19,7 +19,12 @@ const phone = (platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/**/*.test.tsx'],
     testPathIgnorePatterns: ignored,
+    setupFiles: ['react-native-gesture-handler/jestSetup', './test/phoneSetup.js'],
     resolver: 'react-native-worklets/jest/resolver',
+    // Its package.json sends Metro to this source, where Babel can find its worklets. Jest reads only `main`.
+    moduleNameMapper: {
+        'handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
 });
@@ -29,7 +34,7 @@ module.exports = {
     projects: [
         {
             displayName: 'logic',
-            testEnvironment: 'node',
+            testEnvironment: './test/nodeEnvironment.js',
             testMatch: ['**/__tests__/**/*.test.ts'],
             testPathIgnorePatterns: ignored,
         },

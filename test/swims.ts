@@ -1,4 +1,5 @@
 /** Builders for the swims that tests need. */
+import { judgeAll } from '../src/analysis/judge';
 import { lapOfLengths } from '../src/analysis/laps';
 import { elapsedSecOf } from '../src/analysis/metrics';
 
@@ -57,3 +58,10 @@ export function swimOf(laps, rest = {}) {
 
 /** Gives swims the ids that judging needs: swim-0, swim-1 and so on. */
 export const withIds = (swims) => swims.map((swim, index) => ({ ...swim, id: `swim-${index}` }));
+
+/** The judgement of the latest of some swims. */
+export const judgeLast = (swims, profile = PROFILE) => judgeAll(withIds(swims), profile).at(-1).judgement;
+
+/** Typed repeats of one distance, with these times and 20 s rest. */
+export const typedSet = (lengthCount, repeatTimes, rest = {}) =>
+    repeatTimes.map((timeSec) => typedLap(lengthCount, timeSec, { restSec: 20, ...rest }));

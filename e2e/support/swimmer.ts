@@ -35,6 +35,21 @@ export class Swimmer {
     choose = (name: Name) => this.choice(name).click();
     openTab = (name: string) => this.byRole('tab', name).click();
 
+    async backToTab(name: string): Promise<void> {
+        await this.tap('Back');
+        await this.openTab(name);
+    }
+
+    /** Waits until nothing is loading or moving. */
+    async settle(): Promise<void> {
+        await this.byRole('progressbar', 'Loading').first().waitFor({ state: 'hidden' });
+        let before;
+        do {
+            before = await this.page.content();
+            await this.page.waitForTimeout(150);
+        } while (before !== (await this.page.content()));
+    }
+
     async onboard({ pool = '25 m', pace = '' } = {}): Promise<void> {
         await this.choose(new RegExp(`^${pool}`));
         await this.tap('Continue');

@@ -90,7 +90,3 @@ export function lapInStroke(lap: Lap, stroke: Stroke): Lap {
     }));
     return { ...lap, stroke, lengths };
 }
-
-export function setLapStroke(laps: readonly Lap[], lapIndex: number, stroke: Stroke): Lap[] {
-    return replaceLap(laps, lapIndex, (lap) => [lapInStroke(lap, stroke)]);
-}

@@ -8,7 +8,7 @@ import type { LongLap, MedianPaces, StrokeTotals } from '../models/summary';
 import type { Swim } from '../models/swim';
 import { meanBy } from '../utils/maths';
 import { checkedLaps, findDoubts } from './doubts/findDoubts';
-import { medianPacesOf, usualPacesOf } from './doubts/tooFast';
+import { medianPacesOf, usualPacesOf } from './doubts/usualPaces';
 import { type History, LATEST_SWIMS, usualSwims } from './history';
 import { bestEfforts, recordsAmong } from './records';
 import { bestLongLap, referenceAt } from './referencePace';

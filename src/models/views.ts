@@ -17,6 +17,7 @@ export interface WorkoutLine extends Pick<Workout, 'id' | 'startAt' | 'source' |
     movingSec: number;
     score: number;
     recordsBroken: number;
+    openDoubts: number;
 }
 
 export interface InsightLine extends Pick<Insight, 'kind' | 'tone' | 'text'> {

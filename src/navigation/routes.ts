@@ -14,7 +14,7 @@ export type StackRoutes = {
     Planner: { heart: PlanHeart } | undefined;
     Goal: undefined;
     Glossary: undefined;
-    ReferencePace: undefined;
+    ReferencePace: { toType: boolean } | undefined;
     Strava: undefined;
     Privacy: undefined;
     DeleteData: undefined;

@@ -15,8 +15,8 @@ import ReferenceFigure from '../components/progress/ReferenceFigure';
 import { GLOSSARY } from '../data/glossary';
 import { useCurrentPaces } from '../hooks/useCurrentPaces';
 import { useProfile, useSaveProfile } from '../hooks/useProfile';
-import { useRoutes } from '../hooks/useRoutes';
 import { referencePaceProblem } from '../models/validation';
+import type { RouteProps } from '../navigation/routes';
 import { formatClock } from '../utils/format';
 import { entryOfSeconds, secondsOfEntry } from '../utils/padEntry';
 import { fromMetricPace, toMetricPace } from '../utils/units';
@@ -28,15 +28,14 @@ const WAYS = {
 };
 type Way = keyof typeof WAYS;
 
-export default function ReferencePaceScreen() {
-    const routes = useRoutes();
+export default function ReferencePaceScreen({ route, navigation }: RouteProps<'ReferencePace'>) {
     const profile = useProfile();
     const saveProfile = useSaveProfile();
     const current = useCurrentPaces();
     const { unit, manualPaceSecPer100M: stored } = profile;
 
     const storedEntry = stored === null ? '' : entryOfSeconds(Math.round(fromMetricPace(stored, unit)));
-    const [way, setWay] = useState<Way>(stored === null ? 'Automatic' : 'Typed');
+    const [way, setWay] = useState<Way>(stored === null && !route.params?.toType ? 'Automatic' : 'Typed');
     const [entries, setEntries] = useState({ pace: storedEntry, trial400: '', trial200: '' });
     const [hasTried, setTried] = useState(false);
     const field = (name: keyof typeof entries) => ({
@@ -53,7 +52,7 @@ export default function ReferencePaceScreen() {
 
     function save() {
         const store = (pace: number | null) =>
-            saveProfile({ ...profile, manualPaceSecPer100M: pace }, routes.goBack);
+            saveProfile({ ...profile, manualPaceSecPer100M: pace }, navigation.goBack);
         if (way === 'Automatic') return store(null);
         if (problem) return setTried(true);
         // The field shows the pace rounded, which must not replace the exact one.

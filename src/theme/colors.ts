@@ -24,6 +24,7 @@ export const colors = {
     accentMuted: '#2F8087',
     goldMuted: '#7A7252',
     onAccent: surfaces.page,
+    glow: 'rgba(69, 224, 211, 0.22)',
     scrim: 'rgba(5, 14, 19, 0.72)',
 } as const;
 

@@ -1,6 +1,6 @@
 /** Numbers and lists as they are written inside a sentence. */
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
+import { DAY_MS } from './dates';
 import { formatClock, formatNumber, formatSplit } from './format';
 
 const NUMBER_WORDS = 'no one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -16,7 +16,7 @@ export function capitalised(text: string): string {
 
 /** "a 400 free" or "an 8 × 100". */
 export function withArticle(phrase: string): string {
-    return `${/^(8|1[18](\D|00\D|$)|[aeiou])/i.test(phrase) ? 'an' : 'a'} ${phrase}`;
+    return `${/^(8|1[18](\d\d)?\b|[aeiou])/i.test(phrase) ? 'an' : 'a'} ${phrase}`;
 }
 
 /** "free, back and fly". */
@@ -41,7 +41,7 @@ export function spokenGap(seconds: number): string {
     return size < 5 ? `${formatNumber(size, 1)} s` : spokenTime(size);
 }
 
-/** "18 December", with the year when it is not that of `from`. */
+/** "18 December", with the year when it is most of a year before `from`. */
 export function spokenDate(instant: number, from: number): string {
-    return format(instant, isSameYear(instant, from) ? 'd MMMM' : 'd MMMM yyyy');
+    return format(instant, from - instant < 300 * DAY_MS ? 'd MMMM' : 'd MMMM yyyy');
 }

@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
-import { day, POOL_25YD, PROFILE, swimOf, times, typedLap, withIds } from '../../../test/swims';
-import { judgeAll } from '../judge';
+import { day, judgeLast, POOL_25YD, swimOf, times, typedLap } from '../../../test/swims';
 import { scoreOf, shownParts } from '../score';
 
 const fourHundreds = times(4, typedLap(4, 100));
-const lastScore = (swims, profile = PROFILE) => judgeAll(withIds(swims), profile).at(-1).judgement.score;
+const lastScore = (swims) => judgeLast(swims).score;
 const partsOf = ({ parts }) => [parts.distance, parts.pace, parts.consistency].map((part) => part.toFixed(2));
 
 describe('worked scores', () => {

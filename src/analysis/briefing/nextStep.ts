@@ -55,7 +55,7 @@ function beyond({ set }: Prescription, { mainSet }: Reading, swimmer: Swimmer): 
     return wasQuicker && mainSet.distance >= set.distance ? progress(swimmer, mainSet) : null;
 }
 
-/** Something to work on comes before building on a strength, and a need for rest comes before both. */
+/** Something to work on comes before building on a strength, and recovering from a big week comes before both. */
 export function nextStepOf(
     reading: Reading,
     covered: readonly Finding[],
@@ -63,7 +63,7 @@ export function nextStepOf(
 ): Pick<Briefing, 'nextStep' | 'heart'> {
     const advising = covered.filter(({ advice }) => advice.length > 0);
     const toWorkOn = advising.filter(({ tone }) => tone === 'work-on');
-    const finding = toWorkOn.find(({ advice }) => advice.includes('easy')) ?? toWorkOn[0] ?? advising[0];
+    const finding = toWorkOn.find(({ kind }) => kind === 'volume_jump') ?? toWorkOn[0] ?? advising[0];
     const swimmer = swimmerOf(reading, finding?.set, random);
 
     const needsPace =

@@ -7,39 +7,18 @@ import { sumBy } from '../../utils/maths';
 import { falseTurnsIn, singleLengthMatcher } from './falseTurns';
 import { lengthsGainedBy } from './fixes';
 import { longLengthDoubt } from './longLengths';
-import { type SpeedLimits, speedLimitsOf } from './tooFast';
+import { speedCheck } from './tooFast';
 import { yardstickOf } from './usualLength';
 
 function covers(doubts: readonly Doubt[], index: number): boolean {
     return doubts.some(({ first, count }) => index >= first && index < first + count);
 }
 
-/** Only what the offered fixes would not explain is too fast. */
-function tooFastIn(lap: Lap, lapIndex: number, fixable: readonly Doubt[], limits: SpeedLimits): Doubt[] {
-    const doubt = (first: number, count: number): Doubt => ({
-        kind: 'too-fast',
-        lap: lapIndex,
-        first,
-        count,
-        usualSec: limits.usualSec(lap.stroke),
-    });
-    if (lap.confirmed) return [];
-    if (lap.timeSec < limits.leastLapSec(lap.lengthCount + sumBy(fixable, lengthsGainedBy), lap.stroke)) {
-        return [doubt(0, lap.lengthCount)];
-    }
-    const doubts: Doubt[] = [];
-    lap.lengths.forEach(({ timeSec, confirmed }, index) => {
-        if (timeSec < limits.leastLengthSec && !confirmed && !covers(fixable, index))
-            doubts.push(doubt(index, 1));
-    });
-    return doubts;
-}
-
 /** In the order swum. */
 export function findDoubts({ laps, pool }: Recording, usualPaces: MedianPaces): Doubt[] {
     const yardstick = yardstickOf(laps.flatMap((lap) => lap.lengths));
     const singleLengthSec = singleLengthMatcher(laps);
-    const limits = speedLimitsOf(pool, usualPaces);
+    const tooFastIn = speedCheck(pool, usualPaces, yardstick);
 
     const fixableIn = (lap: Lap, lapIndex: number): Doubt[] => {
         const count = lap.lengths.length;
@@ -57,7 +36,10 @@ export function findDoubts({ laps, pool }: Recording, usualPaces: MedianPaces): 
 
     return laps.flatMap((lap, lapIndex) => {
         const fixable = fixableIn(lap, lapIndex);
-        return [...fixable, ...tooFastIn(lap, lapIndex, fixable, limits)].sort((a, b) => a.first - b.first);
+        const unexplained = tooFastIn(lap, lapIndex, sumBy(fixable, lengthsGainedBy)).filter(
+            ({ first, count }) => count > 1 || !covers(fixable, first),
+        );
+        return [...fixable, ...unexplained].sort((a, b) => a.first - b.first);
     });
 }
 

@@ -1,19 +1,10 @@
 /** Swimming that is too fast to be true, for anyone or for this swimmer. */
+import type { Doubt } from '../../models/doubt';
 import type { MedianPaces } from '../../models/summary';
-import {
-    isRaceStroke,
-    isTechniqueWork,
-    type Pool,
-    type Recording,
-    type Stroke,
-    STROKES,
-} from '../../models/swim';
-import { groupBy } from '../../utils/lists';
-import { median } from '../../utils/maths';
+import { isRaceStroke, type Lap, type Pool } from '../../models/swim';
 import { poolMetres } from '../../utils/units';
-import { LATEST_SWIMS } from '../history';
-import { lengthsOrAverages } from '../laps';
-import { distanceOfLengths, pacePer100 } from '../metrics';
+import { distanceOfLengths } from '../metrics';
+import { isNear, type Yardstick } from './usualLength';
 
 /** No one swims faster than 2.5 m/s. */
 const HUMAN_LIMIT_SEC_PER_100_M = 40;
@@ -22,52 +13,49 @@ const HUMAN_LIMIT_SEC_PER_100_M = 40;
 const LEAST_SHARE = { long: 0.75, short: 0.6, length: 0.55 };
 const LONG_DISTANCE = 200;
 
-const LENGTHS_FOR_A_MEDIAN = 5;
+/** Of the usual count. */
+const FULL_STROKES = 0.8;
 
-export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPaces {
-    const lengths = totalsOnly ? [] : laps.flatMap(lengthsOrAverages);
-    const enough = Math.min(LENGTHS_FOR_A_MEDIAN, lengths.length / 2);
-    const paces: MedianPaces = {};
-    for (const [stroke, ofStroke] of groupBy(lengths, (length) => length.stroke)) {
-        if (isTechniqueWork(stroke) || ofStroke.length < enough) continue;
-        paces[stroke] = pacePer100(median(ofStroke.map((length) => length.timeSec)), poolMetres(pool));
-    }
-    return paces;
-}
-
-/** The swimmer's median pace in each stroke over their latest swims. */
-export function usualPacesOf(swims: readonly MedianPaces[]): MedianPaces {
-    const latest = swims.slice(-LATEST_SWIMS);
-    const usual: MedianPaces = {};
-    for (const stroke of STROKES) {
-        const paces = latest.flatMap((swim) => swim[stroke] ?? []);
-        if (paces.length > 0) usual[stroke] = median(paces);
-    }
-    return usual;
-}
-
-export interface SpeedLimits {
-    /** What a length usually takes; null when nothing is known of the swimmer. */
-    usualSec(stroke: Stroke): number | null;
-    leastLengthSec: number;
-    leastLapSec(lengthCount: number, stroke: Stroke): number;
-}
-
-export function speedLimitsOf(pool: Pool, usual: MedianPaces): SpeedLimits {
+/** Gives the check for one lap, which allows for the lengths that its offered fixes would add or remove. */
+export function speedCheck(pool: Pool, usual: MedianPaces, yardstick: Yardstick) {
+    const lengthSecAt = (secPer100M = 0) => (secPer100M * poolMetres(pool)) / 100;
+    const humanLimitSec = lengthSecAt(HUMAN_LIMIT_SEC_PER_100_M);
     const possible = Object.values(usual).filter((pace) => pace >= HUMAN_LIMIT_SEC_PER_100_M);
-    const fastestStrokePace = possible.length > 0 ? Math.min(...possible) : 0;
-    const lengthSecAt = (pace: number) => (pace * poolMetres(pool)) / 100;
-    const leastSec = (...paces: number[]) => lengthSecAt(Math.max(HUMAN_LIMIT_SEC_PER_100_M, ...paces));
-    const ownPace = (stroke: Stroke) => (isRaceStroke(stroke) ? usual[stroke] : undefined) ?? 0;
-    return {
-        usualSec: (stroke) =>
-            fastestStrokePace ? lengthSecAt(Math.max(fastestStrokePace, ownPace(stroke))) : null,
-        leastLengthSec: leastSec(fastestStrokePace * LEAST_SHARE.length),
-        leastLapSec(lengthCount, stroke) {
-            const isLong = Math.round(distanceOfLengths(lengthCount, pool)) >= LONG_DISTANCE;
-            // A slow stroke counted double can look like fair freestyle, so it is held against its own pace too.
-            const share = isLong ? LEAST_SHARE.long : LEAST_SHARE.short;
-            return lengthCount * leastSec(fastestStrokePace * share, ownPace(stroke) * LEAST_SHARE.short);
-        },
+    const fastestStrokeSec = possible.length > 0 ? lengthSecAt(Math.min(...possible)) : 0;
+
+    /** A miscount is short of strokes as well as time. With the wrong pool set, the whole swim is quick. */
+    const isRealSprint = ({ lengths, lengthCount, timeSec, stroke, strokeCount }: Lap) =>
+        lengths.length > 0 &&
+        (strokeCount ?? 0) / lengthCount >= yardstick.usualFor(stroke).strokeCount * FULL_STROKES &&
+        yardstick.usualFor(stroke).timeSec >= fastestStrokeSec * LEAST_SHARE.long &&
+        lengths.every(
+            (length) => length.timeSec >= humanLimitSec && isNear(length.timeSec, timeSec / lengthCount),
+        );
+
+    return (lap: Lap, lapIndex: number, lengthsGained: number): Doubt[] => {
+        const lengthCount = lap.lengthCount + lengthsGained;
+        const isLong = Math.round(distanceOfLengths(lengthCount, pool)) >= LONG_DISTANCE;
+        // A slow stroke counted double can look like fair freestyle, so it is held against its own pace too.
+        const usualSec = Math.max(
+            fastestStrokeSec,
+            isRaceStroke(lap.stroke) ? lengthSecAt(usual[lap.stroke]) : 0,
+        );
+        const leastMeanSec = Math.max(
+            humanLimitSec,
+            usualSec * LEAST_SHARE.short,
+            isLong ? fastestStrokeSec * LEAST_SHARE.long : 0,
+        );
+        const leastLengthSec = Math.max(humanLimitSec, fastestStrokeSec * LEAST_SHARE.length);
+
+        const doubts: Doubt[] = [];
+        const doubt = (first: number, count: number) =>
+            doubts.push({ kind: 'too-fast', lap: lapIndex, first, count, usualSec: usualSec || null });
+        if (lap.timeSec < leastMeanSec * lengthCount) doubt(0, lap.lengthCount);
+        else {
+            lap.lengths.forEach(({ timeSec, confirmed }, index) => {
+                if (timeSec < leastLengthSec && !confirmed) doubt(index, 1);
+            });
+        }
+        return doubts.length === 0 || lap.confirmed || (!isLong && isRealSprint(lap)) ? [] : doubts;
     };
 }

@@ -78,8 +78,8 @@ export const sameSet: InsightRule = (reading) => {
             text: `${title} was level with last time`,
             headlines: [`${title}, level with last time`, `Same set, same speed as on ${date}`],
             sentences: [
-                `${capitalised(name)} ${swum}, level with ${date}${rested}.`,
-                `Like for like, ${name} matched ${date}${rested}: it ${swum}.`,
+                `${capitalised(name)} ${swum}, much as it did on ${date}${rested}.`,
+                `${capitalised(name)} ${swum}, within 1% of your time on ${date}${rested}.`,
             ],
             advice: ['progress'],
         };

@@ -21,7 +21,7 @@ const EMPHASES: readonly Emphasis[] = [
         tone: 'work-on',
         weight: 56,
         headlines: ['A hard session, above your reference pace', 'Plenty of fast work today'],
-        meanings: ['which calls for an easy swim next', 'all of it quicker than your reference pace'],
+        meanings: ['which makes it a hard day', 'all of it quicker than your reference pace'],
         advice: ['easy'],
     },
     {

@@ -24,6 +24,9 @@ const FLY = { mostReps: 8, leastRestSec: 30 };
 /** How much worse a length left over is than one in the wrong block. */
 const LEFTOVER_COST = 4;
 
+/** However short a plan is, it keeps some of its stroke and, where it has drills, one of those. */
+const ESSENTIAL_COST = 1000;
+
 export function lengthsOf(sets: readonly DraftSet[], pool: Pool): number {
     return Math.round(sumBy(sets, (set) => set.reps * set.distance) / pool.length);
 }
@@ -71,7 +74,7 @@ function oneRepeatOf(block: Block, filling: Filling): DraftSet {
 
 /** The counts that come closest to each block's share, and leave the least over. */
 function bestReps(
-    blocks: readonly { lengths: number; wanted: number; mostReps: number }[],
+    blocks: readonly { lengths: number; wanted: number; mostReps: number; isEssential: boolean }[],
     left: number,
 ): { reps: number[]; cost: number } {
     const [block, ...others] = blocks;
@@ -81,7 +84,8 @@ function bestReps(
             const lengths = reps * block.lengths;
             const rest = bestReps(others, left - lengths);
             // An odd number of lengths ends at the far wall, away from the clock and the bottle.
-            const awkwardness = (lengths % 2) * 3 + (reps === 0 ? block.wanted : 0);
+            const awkwardness =
+                (lengths % 2) * 3 + (reps > 0 ? 0 : block.isEssential ? ESSENTIAL_COST : block.wanted);
             return {
                 reps: [reps, ...rest.reps],
                 cost: rest.cost + Math.abs(lengths - block.wanted) + awkwardness,
@@ -94,18 +98,21 @@ function bestReps(
 /** As much of the shape as fits. It may leave lengths over. */
 export function fitShape(shape: Shape, lengths: number, filling: Filling): DraftSet[] {
     const { pool } = filling;
+    // Up to two thirds, which leaves room for a second block.
+    const longestRepeat = (shape.length > 1 ? 2 * Math.floor(lengths / 3) : lengths) * pool.length;
     const totalShare = sumBy(shape, (block) => block.share);
     const blocks = shape.map((block) => {
-        const set = oneRepeatOf(
-            { ...block, distance: Math.min(block.distance, lengths * pool.length) },
-            filling,
-        );
+        const set = oneRepeatOf({ ...block, distance: Math.min(block.distance, longestRepeat) }, filling);
         const mostReps = set.stroke === 'fly' ? FLY.mostReps : Infinity;
+        const isEssential = ['main', 'drill'].some(
+            (kind) => block === shape.find(({ stroke }) => stroke === kind),
+        );
         return {
             set,
             lengths: lengthsOf([set], pool),
             wanted: (lengths * block.share) / totalShare,
             mostReps,
+            isEssential,
         };
     });
     const { reps } = bestReps(blocks, lengths);
@@ -138,7 +145,10 @@ export function plainSwimming(
 
 export function fillShape(shape: Shape, lengths: number, filling: Filling): DraftSet[] {
     const { pool } = filling;
-    const isTiny = lengths <= Math.max(2, repeatLengths(100, 'free', pool));
+    // A very short warm-up or cool-down keeps only its first, easiest block.
+    const isTiny =
+        lengths <= Math.max(2, repeatLengths(100, 'free', pool)) &&
+        shape.every(({ stroke }) => stroke !== 'main');
     const sets = fitShape(isTiny ? shape.slice(0, 1) : shape, lengths, filling);
     const zone = minBy(shape, (block) => block.zone)?.zone ?? 1;
     const leftover = plainSwimming(lengths - lengthsOf(sets, pool), zone, 'Smooth', filling);

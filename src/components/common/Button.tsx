@@ -1,7 +1,7 @@
 /** The app's one button, in its few looks. */
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { colors, type Ink, radius, space } from '../../theme';
+import { colors, fonts, type Ink, radius, space } from '../../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import Tap from './Tap';
@@ -33,7 +33,13 @@ export default function Button({ label, look = 'primary', icon, compact, grow, .
         <Tap
             {...props}
             aria-label={label}
-            style={[styles.button, { backgroundColor: fill }, !compact && styles.tall, grow && styles.grow]}
+            style={[
+                styles.button,
+                { backgroundColor: fill },
+                !compact && styles.tall,
+                look === 'primary' && styles.glow,
+                grow && styles.grow,
+            ]}
         >
             {look === 'primary' && (
                 <LinearGradient
@@ -44,7 +50,12 @@ export default function Button({ label, look = 'primary', icon, compact, grow, .
                 />
             )}
             {icon && <Icon name={icon} ink={ink} size={compact ? 18 : 20} />}
-            <AppText variant={compact ? 'label' : 'strong'} ink={ink} align="center">
+            <AppText
+                variant={compact ? 'label' : 'strong'}
+                ink={ink}
+                align="center"
+                style={fill !== 'transparent' && styles.filledLabel}
+            >
                 {label}
             </AppText>
         </Tap>
@@ -62,6 +73,8 @@ const styles = StyleSheet.create({
         borderRadius: radius.button,
         overflow: 'hidden',
     },
+    glow: { boxShadow: `0 4px 14px ${colors.glow}` },
+    filledLabel: { fontFamily: fonts.extrabold },
     tall: { minHeight: 54 },
     grow: { flexGrow: 1, minWidth: '42%' },
 });

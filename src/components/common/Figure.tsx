@@ -9,8 +9,12 @@ interface FigureProps {
 export default function Figure({ value, unit }: FigureProps) {
     return (
         <AppText variant="title">
-            {value}
-            {unit ? <AppText variant="caption" ink="secondary">{` ${unit}`}</AppText> : null}
+            {unit ? `${value} ` : value}
+            {unit ? (
+                <AppText variant="caption" ink="secondary">
+                    {unit}
+                </AppText>
+            ) : null}
         </AppText>
     );
 }

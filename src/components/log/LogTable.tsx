@@ -47,8 +47,9 @@ export default function LogTable({ editor, above, below }: LogTableProps) {
         change(withNewRow(form));
         focusOn({ row: rows.length, field: 'reps' });
     };
-    const removeRow = (index: number) => {
-        change(withoutRow(form, index));
+    const removable = focus?.row ?? rows.length - 1;
+    const removeRow = () => {
+        change(withoutRow(form, removable));
         focusOn(null);
     };
     return (
@@ -87,19 +88,22 @@ export default function LogTable({ editor, above, below }: LogTableProps) {
                                 filled={filled}
                                 onPickStroke={() => setStrokeRow(index)}
                             />
-                            {focus?.row === index && rows.length > 1 && (
-                                <Button
-                                    compact
-                                    look="dangerLink"
-                                    icon="close"
-                                    label="Remove this row"
-                                    onPress={() => removeRow(index)}
-                                />
-                            )}
                         </View>
                     ))}
                     <Divider />
-                    <Button compact look="link" icon="plus" label="Add lap" onPress={addRow} />
+                    <Row wrap>
+                        <Button grow compact look="link" icon="plus" label="Add lap" onPress={addRow} />
+                        {rows.length > 1 && (
+                            <Button
+                                grow
+                                compact
+                                look="dangerLink"
+                                icon="close"
+                                label={`Remove row ${removable + 1}`}
+                                onPress={removeRow}
+                            />
+                        )}
+                    </Row>
                 </Card>
             </View>
             {below}

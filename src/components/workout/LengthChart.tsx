@@ -25,6 +25,8 @@ interface LengthChartProps {
 /** Against the median pace. One stray length must not flatten all the others. */
 const WIDEST_SCALE = { fast: 0.6, slow: 1.8 };
 
+const MOST_SLOTS = 140;
+
 function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | null) {
     const lengths = laps.flatMap((lap, lapIndex) => {
         const lapColor = reference
@@ -48,7 +50,16 @@ function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | nu
     ];
     const topOf = scaleLinear(domain, [0, PLOT_HEIGHT]).clamp(true);
     return {
-        bars: lengths.map((length) => ({ ...length, top: topOf(length.pace) })),
+        // An empty slot marks each rest, while there is room for one.
+        bars: lengths.flatMap((length, index) => {
+            const bar = { ...length, top: topOf(length.pace) };
+            const rests =
+                (lengths[index + 1]?.lapIndex ?? 0) > length.lapIndex && laps[length.lapIndex]?.restSec !== 0;
+            return rests && lengths.length + laps.length <= MOST_SLOTS
+                ? [bar, { ...bar, color: 'none' }]
+                : [bar];
+        }),
+        lengthCount: lengths.length,
         ticks: topOf.ticks(3).map((pace) => ({ y: topOf(pace), label: formatClock(pace) })),
         summary: `Pace over ${formatCount(lengths.length, 'length')}: from ${formatClock(quickest)} to ${formatClock(slowest)} per 100, usually ${formatClock(usual)}.`,
     };
@@ -56,7 +67,10 @@ function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | nu
 
 export default function LengthChart({ laps, pool, reference }: LengthChartProps) {
     const [touched, setTouched] = useState<number | null>(null);
-    const { bars, ticks, summary } = useMemo(() => plot(laps, pool, reference), [laps, pool, reference]);
+    const { bars, lengthCount, ticks, summary } = useMemo(
+        () => plot(laps, pool, reference),
+        [laps, pool, reference],
+    );
     const bar = bars[touched ?? -1];
     const readout = bar && [
         `Lap ${bar.lapIndex + 1}`,
@@ -75,7 +89,7 @@ export default function LengthChart({ laps, pool, reference }: LengthChartProps)
             <ChartFrame
                 summary={summary}
                 ticks={ticks}
-                ends={['Start', `Length ${bars.length}`]}
+                ends={['Start', `Length ${lengthCount}`]}
                 slots={bars.length}
                 touched={bar ? touched : null}
                 onTouch={setTouched}

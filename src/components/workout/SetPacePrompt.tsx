@@ -19,7 +19,7 @@ export default function SetPacePrompt() {
                 compact
                 look="secondary"
                 label="Set a reference pace"
-                onPress={() => routes.navigate('ReferencePace')}
+                onPress={() => routes.navigate('ReferencePace', { toType: true })}
             />
         </Stack>
     );

@@ -11,6 +11,7 @@ import { formatDay } from '../../utils/dates';
 import { formatClock, formatDistance } from '../../utils/format';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import Chip from '../common/Chip';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 import ScoreRing from '../common/ScoreRing';
@@ -64,6 +65,7 @@ export default memo(function WorkoutRow({ line, today }: WorkoutRowProps) {
                         ink="secondary"
                     >{`${formatDay(line.startAt, today)} · ${formatClock(line.durationSec)}`}</AppText>
                 </Stack>
+                {line.openDoubts > 0 && <Chip label="Check" ink="gold" />}
                 <View role="img" aria-label={SOURCE_NAMES[line.source]}>
                     <Icon name={SOURCE_ICONS[line.source]} />
                 </View>

@@ -29,6 +29,7 @@ CREATE TABLE workouts (
     recorded_metres REAL NOT NULL,
     swolf REAL,
     score INTEGER NOT NULL,
+    open_doubts INTEGER NOT NULL,
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
     recorded TEXT

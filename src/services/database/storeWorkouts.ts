@@ -31,6 +31,7 @@ function workoutRow({ workout, judgement }: JudgedWorkout) {
         recorded_metres: metresOf(workout.recorded ?? workout),
         swolf: efficiencyOf(workout.laps.flatMap(lengthsOrAverages))?.swolf ?? null,
         score: judgement.score.total,
+        open_doubts: judgement.doubts.length,
         created_at: workout.createdAt,
         updated_at: workout.updatedAt,
         recorded: workout.recorded && JSON.stringify(workout.recorded),
@@ -104,7 +105,7 @@ export async function storeWorkouts(sql: Sql, judged: readonly JudgedWorkout[]):
         sql,
         'workouts',
         judged.map(workoutRow),
-        'ON CONFLICT (id) DO UPDATE SET score = excluded.score',
+        'ON CONFLICT (id) DO UPDATE SET score = excluded.score, open_doubts = excluded.open_doubts',
     );
     await insertLaps(
         sql,

@@ -10,7 +10,7 @@ const LINES_A_PAGE = 20;
 const RECENT_INSIGHTS = { swims: 8, each: 3 };
 
 const LINE = `id, start_at AS startAt, source, duration_sec AS durationSec, distance, unit, metres,
-    moving_sec AS movingSec, score,
+    moving_sec AS movingSec, score, open_doubts AS openDoubts,
     (SELECT COUNT(previous_sec) FROM personal_records WHERE workout_id = id) AS recordsBroken`;
 
 const NEWEST_FIRST = 'ORDER BY start_at DESC, id DESC';

@@ -1,0 +1,90 @@
+import { GARMIN_CSV } from '../test/files';
+import { csvFile, expect, historyFile, SAMPLE_CSV, SAMPLE_FIT, test } from './support/fixtures';
+
+test.beforeEach(({ swimmer }) => swimmer.onboard());
+
+test('a false turn is fixed in the preview, put back in the detail, and then dismissed', async ({
+    swimmer,
+}) => {
+    await swimmer.preview(SAMPLE_FIT);
+    await swimmer.tap('Join them');
+    await expect(swimmer.tile('Distance')).toContainText('2,000 m');
+    await swimmer.save();
+
+    await swimmer.scrollToEnd();
+    await swimmer.tap(/^Back to as recorded/);
+    await expect(swimmer.tile('Distance')).toContainText('2,025 m');
+    await swimmer.tap('They’re right');
+    await expect(swimmer.text('Check this swim')).toHaveCount(0);
+    await expect(swimmer.tile('Distance')).toContainText('2,025 m');
+});
+
+test('lengths, strokes and the pool can be corrected by hand', async ({ swimmer }) => {
+    await swimmer.preview(SAMPLE_FIT);
+    await swimmer.save();
+    await swimmer.tap(/^Lap 1,/, /^Length 10 /, 'Join with next');
+    await expect(swimmer.tile('Distance')).toContainText('2,000 m');
+    await swimmer.tap(/^Length 16 /, 'Delete length', 'Correct this lap');
+    await swimmer.choose('Back');
+    await swimmer.tap('Apply', /^Lap 1, 375 back/);
+
+    await swimmer.scrollToEnd();
+    await swimmer.tap(/^Change the pool/);
+    await swimmer.choose(/^25 yd/);
+    await expect(swimmer.tile('Distance')).toContainText('1,975 yd');
+});
+
+test('the preview asks for the date and the pool that Garmin’s CSV lacks', async ({ swimmer }) => {
+    await swimmer.preview(csvFile(GARMIN_CSV));
+    await swimmer.tap(/^25 m pool/);
+    await swimmer.choose(/^25 yd/);
+    await swimmer.tap('Choose the date');
+    await swimmer.field('Date and time').fill('2026-03-14T07:30');
+    await swimmer.tap('Done');
+    await swimmer.save();
+    await expect(swimmer.text('Sat 14 Mar 2026, 07:30')).toBeVisible();
+    await expect(swimmer.tile('Distance')).toContainText('1,250 yd');
+});
+
+test('the preview asks for the order of day and month, and lets the strokes column be switched', async ({
+    swimmer,
+}) => {
+    await swimmer.preview(csvFile('date,lap,stroke,lengths,time_sec,strokes', '03/04/2026,1,free,2,50,18'));
+    await swimmer.choose('Day first');
+    await expect(swimmer.text('9 strokes per length')).toBeVisible();
+    await swimmer.choose('Per length');
+    await swimmer.save();
+    await expect(swimmer.text(/^Fri 3 Apr 2026$/)).toBeVisible();
+    await expect(swimmer.tile('Stroke count')).toContainText('18');
+});
+
+test('many files get one preview, and a bad one stops no other', async ({ swimmer }) => {
+    const cutOff = { name: 'cut.fit', content: SAMPLE_FIT.content.subarray(0, 900) };
+    await swimmer.preview(SAMPLE_FIT, cutOff, SAMPLE_CSV, { ...SAMPLE_FIT, name: 'copy.fit' });
+    await expect(swimmer.text('This FIT file is cut off')).toBeVisible();
+    await expect(swimmer.button('Save 2 workouts')).toBeVisible();
+    await swimmer.choose('Keep both');
+    await swimmer.tap('Save 3 workouts');
+    await expect(swimmer.workoutRows()).toHaveCount(3);
+});
+
+test('a long import shows its progress, and cancelling it keeps nothing', async ({ swimmer, page }) => {
+    await swimmer.preview(historyFile(4000));
+    await swimmer.tap('Save 4,000 workouts');
+    await expect(page.getByRole('progressbar', { name: 'Saving and scoring' })).toBeVisible();
+    await swimmer.tap('Cancel', 'Back', 'Back');
+    await expect(swimmer.text('No workouts yet')).toBeVisible();
+});
+
+test('importing and browsing request nothing but the app’s own files', async ({ swimmer, page, context }) => {
+    const requests = [];
+    context.on('request', (request) => requests.push(`${request.method()} ${new URL(request.url()).origin}`));
+    await page.reload();
+    await swimmer.preview(SAMPLE_FIT);
+    await swimmer.save();
+    await swimmer.tap('Plan this workout', 'Save workout');
+    for (const tab of ['Workouts', 'Progress', 'Settings']) await swimmer.openTab(tab);
+    await swimmer.tap(/^Strava/);
+    await expect(swimmer.text('Strava needs the phone app')).toBeVisible();
+    expect(new Set(requests)).toEqual(new Set([`GET ${process.env.APP_URL}`]));
+});
