@@ -11,7 +11,6 @@ test('a false turn is fixed in the preview, put back in the detail, and then dis
     await expect(swimmer.tile('Distance')).toContainText('2,000 m');
     await swimmer.save();
 
-    await swimmer.scrollToEnd();
     await swimmer.tap(/^Back to as recorded/);
     await expect(swimmer.tile('Distance')).toContainText('2,025 m');
     await swimmer.tap('They’re right');
@@ -28,7 +27,6 @@ test('lengths, strokes and the pool can be corrected by hand', async ({ swimmer 
     await swimmer.choose('Back');
     await swimmer.tap('Apply', /^Lap 1, 375 back/);
 
-    await swimmer.scrollToEnd();
     await swimmer.tap(/^Change the pool/);
     await swimmer.choose(/^25 yd/);
     await expect(swimmer.tile('Distance')).toContainText('1,975 yd');

@@ -20,7 +20,7 @@ function Running({ label, shareDone, cancel }: RunningTask) {
         return () => clearTimeout(timer);
     }, []);
     return (
-        <View style={[StyleSheet.absoluteFill, isSlow && styles.scrim]}>
+        <View aria-busy style={[StyleSheet.absoluteFill, isSlow && styles.scrim]}>
             {isSlow && (
                 <Card style={styles.card}>
                     <Row gap="md" role="status">
