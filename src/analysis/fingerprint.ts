@@ -5,8 +5,8 @@ import { scramble } from '../utils/random';
 const HIGH_BITS = 21;
 
 /**
- * A 53-bit hash of the start and the laps. It names an imported swim, orders swims that share a start,
- * and seeds a briefing's wording, so that none of those depends on ids or on the order of imports.
+ * A 53-bit hash of the start and the laps. It names an imported swim and seeds a briefing's wording,
+ * so that neither depends on ids or on the order of imports.
  */
 export function fingerprintOf({ startAt, laps }: { startAt: number | null; laps: readonly Lap[] }): number {
     let low = 1;

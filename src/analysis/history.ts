@@ -76,11 +76,24 @@ export function improvedMarks(
     return Object.entries(marks).filter(([key, value]) => value < (bests.get(key) ?? Infinity));
 }
 
-function hasSameRecent(a: History, b: History): boolean {
-    return a.recent.length === b.recent.length && a.recent.every((swim, index) => swim === b.recent[index]);
+const factsCache = new WeakMap<Summary, string>();
+
+/** All of a summary but what was said, which matters to the very next swim only. */
+function factsOf(swim: Summary): string {
+    let facts = factsCache.get(swim);
+    if (facts === undefined) factsCache.set(swim, (facts = JSON.stringify({ ...swim, said: null })));
+    return facts;
 }
 
-/** Whether a swim is judged the same against either history. Summaries are compared by identity. */
+function hasSameRecent({ recent: a }: History, { recent: b }: History): boolean {
+    return (
+        a.length === b.length &&
+        a.at(-1)?.said.join() === b.at(-1)?.said.join() &&
+        a.every((swim, index) => swim === b[index] || factsOf(swim) === factsOf(b[index] as Summary))
+    );
+}
+
+/** Whether a swim is judged the same against either history. */
 export function judgesAlike(a: History, b: History, { marks }: Summary): boolean {
     return (
         hasSameRecent(a, b) &&

@@ -74,7 +74,10 @@ function paragraphOf(
 }
 
 export function writeBriefing(reading: Reading, findings: readonly Finding[]): Briefing {
-    const random = seededRandom(fingerprintOf(reading.swim));
+    // The same laps on another day get other words, but correcting a swim's own time of day doesn't reword it.
+    const random = seededRandom(
+        fingerprintOf({ laps: reading.swim.laps, startAt: reading.history.recent.at(-1)?.startAt ?? null }),
+    );
     const plain = findings.some(isPraise) ? null : plainStrengthOf(reading, findings);
     const [lead] = findings;
     const isQuiet = !lead || (lead.kind === 'first_swim' && plain?.headlines.length);

@@ -16,6 +16,7 @@ const SWIMS_AT_A_TIME = 40;
 /** Judges swims in order of their start, and stores them a batch at a time. */
 class JudgingRun {
     readonly timeline: Timeline;
+    judged = 0;
     private unstored: JudgedWorkout[] = [];
 
     constructor(
@@ -26,13 +27,13 @@ class JudgingRun {
         this.timeline = new Timeline(history);
     }
 
-    /** Where the summary comes out as it was stored, the stored object stays in use, which shows that nothing changed. */
-    async judge(workout: Workout, isNew: boolean, stored?: Summary): Promise<void> {
+    async judge(workout: Workout, isNew: boolean): Promise<void> {
         const history = this.timeline.moveTo(workout.startAt);
         const analysis = judge(workout, history, this.profile);
         const { summary } = analysis;
         this.unstored.push({ ...analysis, workout, isNew, bests: improvedMarks(summary, history.bests) });
-        this.timeline.add(stored && JSON.stringify(stored) === JSON.stringify(summary) ? stored : summary);
+        this.timeline.add(summary);
+        this.judged++;
         if (this.unstored.length >= SWIMS_AT_A_TIME) await this.store();
     }
 
@@ -60,11 +61,13 @@ export async function judgeChange(
     const run = new JudgingRun(sql, profile, history);
 
     let taken = 0;
+    // How far a change will reach isn't known beforehand, so the share only ever nears the whole.
+    const shareDone = () => Math.min(taken / changes.length, run.judged / (run.judged + SWIMS_AT_A_TIME));
     const takeChangesUpTo = async (instant: number) => {
         for (let next = changes[taken]; next && next.startAt <= instant; next = changes[++taken]) {
             if ('laps' in next) await run.judge(next, true);
             else asItWas.add(next);
-            await checkpoint?.(taken / changes.length);
+            await checkpoint?.(shareDone());
         }
     };
 
@@ -84,10 +87,10 @@ export async function judgeChange(
                     page.slice(index).map(({ workoutId }) => workoutId),
                 );
             const workout = isAffected && loaded?.find(({ id }) => id === stored.workoutId);
-            if (workout) await run.judge(workout, false, stored);
+            if (workout) await run.judge(workout, false);
             else run.timeline.add(stored);
             asItWas.add(stored);
-            await checkpoint?.(taken / changes.length);
+            await checkpoint?.(shareDone());
         }
         return page.length === SWIMS_AT_A_TIME;
     };
@@ -106,7 +109,6 @@ export async function judgeEverything(
 ): Promise<void> {
     const rows = await sql.getAllAsync<{ id: string }>('SELECT id FROM workouts ORDER BY start_at, id', []);
     const run = new JudgingRun(sql, profile);
-    let done = 0;
     for (const page of chunksOf(rows, SWIMS_AT_A_TIME)) {
         const workouts = await loadWorkouts(
             sql,
@@ -114,7 +116,7 @@ export async function judgeEverything(
         );
         for (const workout of workouts.sort(byStart)) {
             await run.judge(workout, false);
-            await checkpoint?.(++done / rows.length);
+            await checkpoint?.(run.judged / rows.length);
         }
     }
     await run.store();

@@ -34,6 +34,12 @@ describe('Garmin Connect’s splits', () => {
         expect(await readOne(text)).toEqual(await readOne(GARMIN_CSV));
     });
 
+    test('refuse a lap that has a distance and no lengths, which would skew the pool', async () => {
+        await expect(readOne(GARMIN_CSV.replace('"Drill","40"', '"Drill",""'))).rejects.toThrow(
+            'Row 15: Lengths is empty',
+        );
+    });
+
     test('give averaged laps when the length rows were folded away', async () => {
         const { laps } = await readOne(GARMIN_CSV.replace(/^"","1\.\d+".*\n/gm, ''));
         expect(laps).toEqual([typedLap(10, 267, { strokeCount: 110, restSec: 30 }), DRILL]);
@@ -55,13 +61,14 @@ describe('FORM’s CSV', () => {
         });
     });
 
-    test('reads the same under a preamble, with its rows out of order', async () => {
+    test('reads the same under a preamble, with its rows out of order and a total', async () => {
         const shuffled = [
             'Swim Date,Swim Title,Pool Size',
             '03/04/2026,,25',
             '',
             header,
             ...[...rows].reverse(),
+            'Total,,,100,,,,,40',
         ];
         expect(await readOne(shuffled.join('\n'))).toEqual(await readOne(FORM_LINES.join('\n')));
     });

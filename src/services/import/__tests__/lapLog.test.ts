@@ -34,6 +34,7 @@ test.each(
         'spaces after commas': CLEAN.replaceAll(',', ', '),
         'Windows line ends and a byte-order mark': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
         'old Mac line ends': CLEAN.replaceAll('\n', '\r'),
+        'full-width characters': CLEAN.replace('free,4', 'ｆｒｅｅ,４'),
         'upper case': CLEAN.toUpperCase(),
         'headings as words': CLEAN.replace('time_sec', 'Time (sec)').replace('pool_length', 'Pool Length'),
         'a title, empty rows and a note': `My swims, March\n\n${CLEAN.replaceAll('\n', '\n,,,,\n')}# felt good`,

@@ -17,6 +17,8 @@ const LENGTH_HEADINGS: readonly (readonly [string, Unit])[] = [
     ['Length (y)', 'yd'],
 ];
 
+const CLOCK_TIME = /\d:\d\d/;
+
 function entryReader(header: Row, lengthHeading: string) {
     const columns = new Map(
         [...HEADINGS, lengthHeading].map((heading) => [heading, columnOf(header, heading)]),
@@ -50,8 +52,12 @@ export const formGoggles: CsvReader = {
             throw new Refusal('This FORM file is missing the column Length (m) or Length (yd).');
         const [lengthHeading, unit] = lengthColumn;
 
+        const dateColumn = columnOf(header, 'Swim Date');
         const unsorted = rows
-            .filter(({ cells }) => cells.filter((cell) => /\d/.test(cell)).length > 1)
+            .filter(
+                ({ cells }) =>
+                    cells.some((cell) => CLOCK_TIME.test(cell)) && !/^\D+$/.test(cells[dateColumn] ?? ''),
+            )
             .map(entryReader(header, lengthHeading));
         // FORM writes the month first, unless a spreadsheet has since turned its dates round.
         const order = dateOrderOf(
@@ -61,7 +67,8 @@ export const formGoggles: CsvReader = {
         const entries = unsorted
             .map((entry) => {
                 const start = parseDate(entry.date, order);
-                if (!start) throw badCell(entry.row, 'Swim Date', entry.date, 'That is not a date and time.');
+                if (!start || !CLOCK_TIME.test(entry.date))
+                    throw badCell(entry.row, 'Swim Date', entry.date, 'That is not a date and time.');
                 return { ...entry, startAt: start.startAt };
             })
             // A spreadsheet drops the hours from the cumulative time, so it only breaks ties.

@@ -12,10 +12,6 @@ import { badCell, cellOf, type CsvReader, type Row } from './table';
 
 const COLUMN = { interval: 1, stroke: 2, lengths: 3, distance: 4, time: 5, cumulativeTime: 6, strokes: 12 };
 
-/** "1.10" is the tenth length of lap 1. A spreadsheet may have made it 1.1 or 1,1, so only its form counts. */
-const LENGTH_NUMBER = /^\d+[.,]\d*[1-9]\d*$/;
-const LAP_NUMBER = /^\d+([.,]0+)?$/;
-
 const SHORTEST_DISTANCE = 10;
 
 interface Split {
@@ -32,21 +28,24 @@ const hasTimes = (row: Row) =>
 
 /** The last row sums the swim up under a translated word. */
 const isSplit = (row: Row) =>
-    /^[\d.,-]*$/.test(cellOf(row, COLUMN.interval)) && row.cells.slice(COLUMN.interval).some(Boolean);
+    /^(\d|-*$)/.test(cellOf(row, COLUMN.interval)) &&
+    row.cells.slice(COLUMN.interval, COLUMN.cumulativeTime).some((cell) => /^\d/.test(cell));
 
 function readSplit(row: Row, header: Row): Split {
-    const figure = (column: number, parse: (text: string) => number) => {
+    const figure = (column: number, parse: (text: string) => number, least = 0) => {
         const text = row.cells[column];
         const value = text === undefined ? NaN : isBlank(text) ? 0 : parse(text);
-        if (value >= 0 && Number.isFinite(value)) return value;
+        if (value >= least && Number.isFinite(value)) return value;
         throw badCell(row, cellOf(header, column), text ?? '', 'Export the file from Garmin Connect again.');
     };
-    const lengthCount = figure(COLUMN.lengths, parseNumber);
+    const distance = figure(COLUMN.distance, (text) => parseNumber(text, SHORTEST_DISTANCE));
+    const lengthCount = figure(COLUMN.lengths, parseNumber, distance > 0 ? 1 : 0);
     return {
-        isLength: LENGTH_NUMBER.test(cellOf(row, COLUMN.interval)),
+        // "1.10" is the tenth length of lap 1. A spreadsheet may have made it 1.1, so only having a fraction counts.
+        isLength: parseNumber(cellOf(row, COLUMN.interval)) % 1 > 0,
         stroke: parseStroke(cellOf(row, COLUMN.stroke)),
         lengthCount,
-        distance: figure(COLUMN.distance, (text) => parseNumber(text, SHORTEST_DISTANCE)),
+        distance,
         timeSec: figure(COLUMN.time, parseSeconds),
         strokeCount: figure(COLUMN.strokes, (text) => parseNumber(text, lengthCount)),
     };
@@ -102,11 +101,12 @@ export const garminSplits: CsvReader = {
     isHeader: (row, following) =>
         cellOf(row, COLUMN.strokes) !== '' &&
         !hasTimes(row) &&
-        following.slice(0, 1).every(hasTimes) &&
         following.some(
             (next) =>
                 hasTimes(next) &&
-                [COLUMN.interval, COLUMN.lengths].every((column) => LAP_NUMBER.test(cellOf(next, column))) &&
+                [COLUMN.interval, COLUMN.lengths].every((column) =>
+                    Number.isInteger(parseNumber(cellOf(next, column))),
+                ) &&
                 !/\d/.test(cellOf(next, COLUMN.stroke)),
         ),
 

@@ -14,7 +14,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const HEAD_ROWS = 60;
 
 export async function readCsv(fileText: string, options: ReadOptions): Promise<FileReading> {
-    const text = fileText.replace(/\r\n?/g, '\n');
+    const text = fileText.normalize('NFKC').replace(/\r\n?/g, '\n');
     const tried: Row[] = [];
     for (const separator of SEPARATORS) {
         const head = firstRows(text, separator, HEAD_ROWS);

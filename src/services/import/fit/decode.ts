@@ -31,12 +31,21 @@ const INTEGER_TYPES: Partial<Record<number, { size: number; invalid: number }>> 
 const WANTED: Partial<Record<number, { name: keyof FitFile; fields: Partial<Record<number, string>> }>> =
     MESSAGES;
 
+interface Field {
+    name: string;
+    offset: number;
+    size: number;
+    invalid: number;
+}
+
 interface Layout {
     size: number;
     littleEndian: boolean;
     /** Null when messages of this layout are skipped. */
     name: keyof FitFile | null;
-    fields: { name: string; offset: number; size: number; invalid: number }[];
+    fields: Field[];
+    /** Where there is one, a message is skipped unless this has a value. */
+    required?: Field;
 }
 
 const cutOff = () => new Refusal('This FIT file is cut off before its end. Export or copy it again.');
@@ -70,9 +79,11 @@ function readDefinition(view: DataView, start: number, limit: number, header: nu
     for (let field = 0; field < developerFieldCount; field++, at += FIELD_DEFINITION_BYTES) {
         layout.size += byteAt(at + 1);
     }
-    // Second-by-second records are the bulk of a file, and matter only if they can hold a position.
-    if (layout.name === 'positions' && !layout.fields.some(({ name }) => name === 'latitude'))
-        layout.name = null;
+    // Second-by-second records are the bulk of a file, and matter only if they hold a position.
+    if (layout.name === 'positions') {
+        layout.required = layout.fields.find(({ name, size }) => name === 'latitude' && size === 4);
+        if (!layout.required) layout.name = null;
+    }
     return { layout, end: at };
 }
 
@@ -106,9 +117,10 @@ function readRecords(bytes: Uint8Array, view: DataView, start: number, end: numb
         const layout = layouts[header & COMPRESSED_TIMESTAMP ? (header >> 5) & 3 : header & LOCAL_TYPE];
         if (layout === undefined || at + layout.size > end) throw damaged();
         if (layout.name !== null) {
-            const message = readMessage(view, at, layout);
-            if (layout.name !== 'positions' || message.latitude !== undefined)
-                file[layout.name].push(message);
+            const { required } = layout;
+            if (!required || view.getUint32(at + required.offset, layout.littleEndian) !== required.invalid) {
+                file[layout.name].push(readMessage(view, at, layout));
+            }
         }
         at += layout.size;
     }
