@@ -9,6 +9,8 @@ import { repeatLengths } from './repeatDistance';
 /** A longer main part is made of several shapes, to keep it interesting. */
 const MOST_IN_ONE_SHAPE = 1800;
 
+const LEAST_FOR_A_SHAPE = 400;
+
 const SPEED_WORK = { most: 800, share: 0.55 };
 const EASY_BETWEEN_ROUNDS = 200;
 
@@ -72,6 +74,17 @@ export function mainPart(
             ? [{ ...heart, reps, note: heart.drill ? DRILLS[heart.drill].cue : 'From your briefing' }]
             : [];
     const done = lengthsOf(lead, pool);
+    if (done > 0 && (lengths - done) * pool.length < LEAST_FOR_A_SHAPE) {
+        return [
+            ...lead,
+            ...plainSwimming(
+                lengths - done,
+                goal === 'speed' || goal === 'recovery' ? 1 : 2,
+                'Smooth',
+                filling,
+            ),
+        ];
+    }
     const rest =
         goal === 'speed'
             ? speedPart(lengths - done, done, filling, random)

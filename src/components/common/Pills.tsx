@@ -12,6 +12,9 @@ interface PillsProps<T> {
     onChoose(choice: NoInfer<T>): unknown;
 }
 
+/** More choices than this need all the width of a small phone. */
+const ROOMY = 3;
+
 export default function Pills<T>({ name, choices, chosen, labelOf, onChoose }: PillsProps<T>) {
     return (
         <View role="radiogroup" aria-label={name} style={styles.track}>
@@ -23,7 +26,13 @@ export default function Pills<T>({ name, choices, chosen, labelOf, onChoose }: P
                     onPress={() => onChoose(choice)}
                     style={styles.target}
                 >
-                    <View style={[styles.pill, choice === chosen && styles.chosen]}>
+                    <View
+                        style={[
+                            styles.pill,
+                            choices.length <= ROOMY && styles.roomy,
+                            choice === chosen && styles.chosen,
+                        ]}
+                    >
                         <AppText
                             variant="label"
                             ink={choice === chosen ? 'onAccent' : 'secondary'}
@@ -47,6 +56,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.raised,
     },
     target: { flexGrow: 1, padding: 3 },
-    pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.button },
+    pill: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.button },
+    roomy: { paddingHorizontal: space.sm },
     chosen: { backgroundColor: colors.accent },
 });

@@ -3,7 +3,7 @@ import { pacePer100 } from '../../analysis/metrics';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { WorkoutLine } from '../../models/views';
 import { formatRecentDay } from '../../utils/dates';
-import { formatClock, formatDistance, formatPace } from '../../utils/format';
+import { formatClock, formatDistance } from '../../utils/format';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Heading from '../common/Heading';
@@ -23,7 +23,7 @@ export default function LastSwimCard({ swim, today }: LastSwimCardProps) {
     const figures = [
         formatDistance(distance, unit),
         formatClock(movingSec),
-        formatPace(pacePer100(movingSec, distance), unit),
+        `${formatClock(pacePer100(movingSec, distance))} /100`,
     ];
     return (
         <Card onPress={() => routes.navigate('Workout', { id })}>

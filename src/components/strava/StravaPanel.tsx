@@ -23,7 +23,7 @@ export default function StravaPanel({ parts, link, hasHistory }: StravaPanelProp
     const today = useToday();
     const { report, connect, sync, disconnect, removeWorkouts } = useStrava(parts);
     const [isConfirming, setConfirming] = useState(false);
-    const footer = (
+    const footer = Boolean(link ?? report.result ?? report.problem) && (
         <>
             {report.result !== undefined && (
                 <Notice icon="check-circle-outline" ink="accent" title={report.result} />
