@@ -34,7 +34,7 @@ const toolingImports = {
 const MISSING_IN_HERMES = ['RelativeTimeFormat', 'ListFormat', 'PluralRules', 'Segmenter', 'DisplayNames'];
 
 module.exports = defineConfig([
-    { ignores: ['.build', '**/.expo', '**/dist', 'test-results', 'playwright-report'] },
+    { ignores: ['**/.build', '**/.expo', '**/dist', 'test-results', 'playwright-report'] },
     expo,
     {
         rules: {

@@ -12,7 +12,7 @@ const UNTRANSPILED = [
     'react-error-boundary',
 ];
 
-const ignored = ['/node_modules/', '<rootDir>/.build/'];
+const ignored = ['/node_modules/', '/.build/'];
 
 const phone = (platform) => ({
     displayName: platform,

@@ -16,8 +16,8 @@ export const test = base.extend({
         const crashes = [];
         page.on('pageerror', (error) => crashes.push(error.message));
         if (startsAt) await page.clock.install({ time: startsAt });
-        const { APP_URL, DEV_URL } = process.env;
-        await page.goto({ app: APP_URL, dev: DEV_URL, season: `${DEV_URL}?season` }[entry]);
+        const dev = process.env.DEV_URL;
+        await page.goto({ app: process.env.APP_URL, dev, season: `${dev}?season` }[entry]);
         await run(new Swimmer(page));
         expect(crashes).toEqual([]);
     },

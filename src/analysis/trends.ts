@@ -1,7 +1,7 @@
 /** Week-by-week figures for the trend charts. */
 import type { Pool, StrokeCounting } from '../models/swim';
 import type { WeekSlice } from '../models/views';
-import { type Week, weekOf } from '../utils/dates';
+import type { Week } from '../utils/dates';
 import { groupBy } from '../utils/lists';
 import { maxBy, mean, sumBy } from '../utils/maths';
 import { thirds } from './sets/pacing';
@@ -18,11 +18,6 @@ export interface Trends {
     score: WeeklyValues;
     /** For the pool and the way of counting strokes that have the most swims, as others don't compare. */
     swolf: { values: WeeklyValues; swims: number; pool: Pool; strokeCounting: StrokeCounting } | null;
-}
-
-/** The last few weeks, ending with the one that holds `now`. */
-export function weeksUpTo(now: number, count: number): Week[] {
-    return Array.from({ length: count }, (_, index) => weekOf(now, index + 1 - count));
 }
 
 type Amount = Exclude<keyof WeekSlice, 'pool' | 'strokeCounting'>;

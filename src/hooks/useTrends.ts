@@ -1,7 +1,8 @@
 /** The trends over the chosen number of weeks. The choice is remembered. */
-import { trendsOf, weeksUpTo } from '../analysis/trends';
+import { trendsOf } from '../analysis/trends';
 import { weekSlices } from '../services/database/progressViews';
 import { loadTrendWeeks, saveTrendWeeks, type TrendWeeks } from '../services/flags';
+import { weeksUpTo } from '../utils/dates';
 import { useRead } from './useRead';
 import { useServices } from './useServices';
 import { useTask } from './useTask';

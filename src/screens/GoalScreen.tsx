@@ -1,11 +1,12 @@
 /** The weekly goal. */
-import { trendsOf, weeksUpTo } from '../analysis/trends';
+import { trendsOf } from '../analysis/trends';
 import Loaded from '../components/common/Loaded';
 import GoalForm, { GOAL_TITLE } from '../components/settings/GoalForm';
 import { useReadOnce } from '../hooks/useRead';
 import { useToday } from '../hooks/useToday';
 import { loadGoal } from '../services/database/goals';
 import { weekSlices } from '../services/database/progressViews';
+import { weeksUpTo } from '../utils/dates';
 
 const RECENT_WEEKS = 4;
 

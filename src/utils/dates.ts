@@ -19,6 +19,11 @@ export function weekOf(instant: number, weeksLater = 0): Week {
     return { from: mondayAfter(weeksLater), to: mondayAfter(weeksLater + 1) };
 }
 
+/** The last few weeks, ending with the one that holds `now`. */
+export function weeksUpTo(now: number, count: number): Week[] {
+    return Array.from({ length: count }, (_, index) => weekOf(now, index + 1 - count));
+}
+
 /** "8 Jan", with the year when it is not this one. */
 export function formatDate(instant: number, now: number): string {
     return format(instant, isSameYear(instant, now) ? 'd MMM' : 'd MMM yyyy');

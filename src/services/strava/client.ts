@@ -2,7 +2,7 @@
 import type { KeyValueStore } from '../appParts';
 import { isFailure, StravaFailure } from './failures';
 import { type Grant, loadGrant, saveGrant } from './grant';
-import { API_BASE, type Line, parsed, postForm, send } from './http';
+import { API_BASE, type Line, parsed, requestTokens, send } from './http';
 import {
     ActivitiesReply,
     idOf,
@@ -34,14 +34,8 @@ export function createStravaClient(line: Line, secrets: KeyValueStore): StravaCl
     async function refresh(stale: Grant): Promise<Grant> {
         const grant = await currentGrant();
         if (grant.accessToken !== stale.accessToken) return grant;
-        const reply = await postForm(line, '/oauth/token', {
-            client_id: grant.clientId,
-            client_secret: grant.clientSecret,
-            refresh_token: grant.refreshToken,
-            grant_type: 'refresh_token',
-        }).catch((error: unknown) => {
-            throw isFailure(error, 'rejected') ? new StravaFailure('disconnected') : error;
-        });
+        const form = { grant_type: 'refresh_token', refresh_token: grant.refreshToken };
+        const reply = await requestTokens(line, grant, form, 'disconnected');
         // The old refresh token is already dead, so the new one is stored before anything else can fail.
         return saveGrant(secrets, grant, parsed(RefreshReply, reply));
     }

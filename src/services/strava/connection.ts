@@ -2,9 +2,9 @@
 import type { StravaParts } from '../appParts';
 import type { Database } from '../database/database';
 import { saveStravaLink } from '../database/stravaLink';
-import { isFailure, StravaFailure } from './failures';
+import { StravaFailure } from './failures';
 import { type Credentials, forgetGrant, loadGrant, saveGrant } from './grant';
-import { parsed, postForm } from './http';
+import { parsed, postForm, requestTokens } from './http';
 import { ExchangeReply, idOf } from './replies';
 
 /** The narrower `activity:read` would silently leave out private swims. */
@@ -19,14 +19,8 @@ export async function connect(connector: Connector, credentials: Credentials): P
     if (!reply.code) throw new StravaFailure('denied');
     if (!reply.scope?.split(/[, ]/).includes(SCOPE)) throw new StravaFailure('missing-scope');
 
-    const exchanged = await postForm(connector, '/oauth/token', {
-        client_id: credentials.clientId,
-        client_secret: credentials.clientSecret,
-        code: reply.code,
-        grant_type: 'authorization_code',
-    }).catch((error: unknown) => {
-        throw isFailure(error, 'rejected') ? new StravaFailure('wrong-credentials') : error;
-    });
+    const form = { grant_type: 'authorization_code', code: reply.code };
+    const exchanged = await requestTokens(connector, credentials, form, 'wrong-credentials');
     const { athlete, ...tokens } = parsed(ExchangeReply, exchanged);
     await saveGrant(connector.secrets, credentials, tokens);
     await connector.database.write((sql) =>

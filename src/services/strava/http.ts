@@ -9,7 +9,8 @@ import {
 } from 'axios';
 import type { ZodMiniType } from 'zod/mini';
 import { DAY_MS } from '../../utils/dates';
-import { StravaFailure } from './failures';
+import { type FailureKind, isFailure, StravaFailure } from './failures';
+import type { Credentials } from './grant';
 import { ErrorReply } from './replies';
 
 export const STRAVA_SITE = 'https://www.strava.com';
@@ -66,6 +67,24 @@ export async function send({ http, now }: Line, request: AxiosRequestConfig): Pr
     });
     if (response.status >= 300) throw failureOf(response, now());
     return response.data;
+}
+
+/** Trades a code or a refresh token for tokens. Strava turning it down means `rejection`. */
+export async function requestTokens(
+    line: Line,
+    { clientId, clientSecret }: Credentials,
+    grant: Record<string, string>,
+    rejection: FailureKind,
+): Promise<unknown> {
+    try {
+        return await postForm(line, '/oauth/token', {
+            client_id: clientId,
+            client_secret: clientSecret,
+            ...grant,
+        });
+    } catch (error) {
+        throw isFailure(error, 'rejected') ? new StravaFailure(rejection) : error;
+    }
 }
 
 export function postForm(

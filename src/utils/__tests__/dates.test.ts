@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
-import { weeksUpTo } from '../../analysis/trends';
-import { formatStart, weekOf } from '../dates';
+import { formatStart, weekOf, weeksUpTo } from '../dates';
 
 const local = (instant) => format(instant, 'EEE yyyy-MM-dd HH:mm');
 const hoursIn = ({ from, to }) => (to - from) / 3_600_000;
