@@ -8,6 +8,8 @@ export const SAME_START_MS = 2 * 60 * 1000;
 export interface SwimIdentity {
     /** Null for a file's swim whose date is still to be asked for. */
     startAt: number | null;
+    /** Only the day is known, so another swim of that day and distance in the same import is not a copy. */
+    isDayOnly?: boolean;
     externalId: string | null;
     metres: number;
     /** Before any fixes. */
@@ -18,6 +20,7 @@ export interface SwimIdentity {
 export function identityOf(swim: Omit<Swim, 'startAt'> & { startAt: number | null }): SwimIdentity {
     return {
         startAt: swim.startAt,
+        isDayOnly: !swim.hasClockTime,
         externalId: swim.externalId,
         metres: metresOf(swim),
         recordedMetres: metresOf(swim.recorded ?? swim),
@@ -42,7 +45,8 @@ export function markDuplicates(incoming: readonly SwimIdentity[], known: readonl
     const slotOf = ({ startAt }: SwimIdentity) => Math.floor((startAt ?? NaN) / SAME_START_MS);
     const remember = (swim: SwimIdentity) => {
         if (swim.externalId !== null) externalIds.add(swim.externalId);
-        if (swim.startAt !== null) bySlot.set(slotOf(swim), [...(bySlot.get(slotOf(swim)) ?? []), swim]);
+        if (swim.startAt !== null && !swim.isDayOnly)
+            bySlot.set(slotOf(swim), [...(bySlot.get(slotOf(swim)) ?? []), swim]);
     };
 
     known.forEach(remember);

@@ -8,7 +8,7 @@ import type { Finding } from './insights/finding';
 import { findInsights } from './insights/findInsights';
 import { comparableSets } from './insights/sameSet';
 import { marksOf } from './marks';
-import { metresOf } from './metrics';
+import { metresOf, movingSecOf } from './metrics';
 import { type IdentifiedSwim, type JudgingProfile, readSwim } from './reading';
 
 /** Stored judgements are a cache. Raising this has them all made again at the next start. */
@@ -42,6 +42,7 @@ export function judge(swim: IdentifiedSwim, history: History, profile: JudgingPr
             startAt: swim.startAt,
             pool: { length: swim.pool.length, unit: swim.pool.unit },
             metres: metresOf(swim),
+            totalsOnlySec: swim.totalsOnly ? movingSecOf(swim.laps) : null,
             score: score.total,
             longLap,
             strokes,

@@ -1,7 +1,8 @@
 /** The times to aim for, in plans and in a briefing's next step. */
+import type { Reference } from '../models/judgement';
 import type { StrokePaces } from '../models/plan';
 import type { Summary } from '../models/summary';
-import { type Pool, RACE_STROKES, type Stroke } from '../models/swim';
+import { isRaceStroke, type Pool, RACE_STROKES, type Stroke } from '../models/swim';
 import type { Zone } from '../models/zone';
 import { sumBy } from '../utils/maths';
 import { toMetres } from '../utils/units';
@@ -21,15 +22,19 @@ function recentPace(recent: RecentSwims, stroke: Stroke): number | null {
     return metres >= MIN_RECENT_METRES ? pacePer100(timeSec, metres) : null;
 }
 
-/** Freestyle takes the reference pace. Another stroke scales it by how the two compare in recent swims. */
-export function strokePacesOf(referenceSecPer100M: number | null, recent: RecentSwims): StrokePaces {
-    if (referenceSecPer100M === null) return {};
-    const paces: StrokePaces = { free: referenceSecPer100M };
-    const freePace = recentPace(recent, 'free');
-    if (freePace === null) return paces;
+/**
+ * The reference pace is freestyle's, unless a lap of another stroke set it. The other strokes scale it by
+ * how they compare with that one in recent swims.
+ */
+export function strokePacesOf(reference: Reference | null, recent: RecentSwims): StrokePaces {
+    if (!reference) return {};
+    const { secPer100M, from } = reference;
+    const anchor = from && isRaceStroke(from.stroke) ? from.stroke : 'free';
+    const paces: StrokePaces = { free: secPer100M, [anchor]: secPer100M };
+    const anchorPace = recentPace(recent, anchor);
     for (const stroke of RACE_STROKES) {
-        const pace = stroke === 'free' ? null : recentPace(recent, stroke);
-        if (pace !== null) paces[stroke] = (referenceSecPer100M * pace) / freePace;
+        const pace = anchorPace && stroke !== anchor && recentPace(recent, stroke);
+        if (pace) paces[stroke] = (secPer100M * pace) / anchorPace;
     }
     return paces;
 }

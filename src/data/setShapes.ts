@@ -37,7 +37,7 @@ export const WARM_UPS: readonly Shape[] = [
         block(1, 100, 'other', 1, 15, 'Loose shoulders'),
         block(1, 50, 'easy', 2, 15, 'Lift the pace'),
     ],
-    [block(1, 150, 'easy', 1, 20, 'Stretch out'), block(1, 50, 'easy', 2, 15, 'Each a little quicker')],
+    [block(1, 150, 'easy', 1, 20, 'Stretch out'), block(1, 50, 'easy', 2, 15, 'A little quicker')],
 ];
 
 export const COOL_DOWNS: readonly Shape[] = [
@@ -86,7 +86,7 @@ export const MAIN_SHAPES: Record<PlanGoal, readonly Shape[]> = {
     technique: [
         [
             drill(1, 50),
-            block(1, 100, 'main', 2, 20, 'Keep the feel of the drill'),
+            block(1, 100, 'main', 2, 20, 'Keep that feeling'),
             drill(1, 50),
             block(1, 100, 'main', 2, 20, 'Count your strokes'),
         ],
@@ -103,7 +103,7 @@ export const MAIN_SHAPES: Record<PlanGoal, readonly Shape[]> = {
         ],
     ],
     recovery: [
-        [block(2, 100, 'main', 1, 20, 'No effort'), block(1, 50, 'other', 1, 20, 'Open the shoulders')],
+        [block(2, 100, 'main', 1, 20, 'Slow and smooth'), block(1, 50, 'other', 1, 20, 'Open the shoulders')],
         [
             block(3, 200, 'easy', 1, 30, 'Slow, quiet strokes'),
             block(1, 50, 'kick', 1, 20, 'Gentle'),

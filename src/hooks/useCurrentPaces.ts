@@ -20,7 +20,7 @@ export function useCurrentPaces() {
         return {
             reference,
             automatic: referenceAt(instant, history.recent, { manualPaceSecPer100M: null }),
-            paces: strokePacesOf(reference?.secPer100M ?? null, history.recent),
+            paces: strokePacesOf(reference, history.recent),
             usualMetres: meanBy(usualSwims(history, instant), (swim) => swim.metres) || null,
         };
     });

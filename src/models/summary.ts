@@ -27,6 +27,8 @@ export interface Summary {
     startAt: number;
     pool: Pool;
     metres: number;
+    /** The time of a swim that is known only by its totals. */
+    totalsOnlySec: number | null;
     score: number;
     longLap: LongLap | null;
     /** Leaves out doubted swimming, and is empty for a totals-only swim. */

@@ -29,3 +29,10 @@ test('the same external id matches whatever the date', () => {
 test('of two copies in one import, the second is the duplicate', () => {
     expect(markDuplicates([lengths(40), lengths(40)].map(identityOf), [])).toEqual([false, true]);
 });
+
+test('two different swims of one distance, on a day with no clock times, are both new', () => {
+    const swims = ['morning', 'evening'].map((externalId) =>
+        lengths(40, { externalId, hasClockTime: false }),
+    );
+    expect(markDuplicates(swims.map(identityOf), [])).toEqual([false, false]);
+});

@@ -3,12 +3,14 @@ import { formatPercent } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { inWords } from '../../utils/words';
 import type { Finding } from '../insights/finding';
+import { hadHardWork } from '../insights/zoneHeavy';
 import { metresOf, movingSecOf, pacePer100 } from '../metrics';
 import type { Reading } from '../reading';
 import { zoneOf } from '../zones';
 import { shareOfUsual, SHORT_DAY } from './comparisons';
 import type { Fact } from './plainFacts';
 
+const MOSTLY = 0.75;
 const LOW_SCORE = { belowUsual: 5, withNoUsual: 60 };
 
 /** The formula marks down short and easy days, which are part of training. */
@@ -22,14 +24,15 @@ function easyDayNote(reading: Reading, findings: readonly Finding[]): string | n
     const isEasy = (timeSec: number, metres: number) =>
         reference !== null && zoneOf(pacePer100(timeSec, metres), reference.secPer100M) === 1;
     const main = strokes[reference?.from?.stroke ?? 'free'];
-    const wasEasy = main && isEasy(main.timeSec, main.metres);
+    const wasQuicker = findings.some(({ kind, tone }) => kind === 'same_set' && tone === 'strength');
+    const wasEasy = main && isEasy(main.timeSec, main.metres) && !wasQuicker && !hadHardWork(reading);
     const share = shareOfUsual(reading);
     if (share < SHORT_DAY) {
         const day = wasEasy ? 'a short, easy day' : 'a short day';
         return `The score of ${score.total} mostly reflects ${day}, ${formatPercent(1 - share)} under your usual distance.`;
     }
     if (wasEasy) return `A score of ${score.total} only says that this was an easy day, not a poor one.`;
-    return isEasy(movingSecOf(swim.laps), metresOf(swim))
+    return isEasy(movingSecOf(swim.laps), metresOf(swim)) && (main?.metres ?? 0) < metresOf(swim) * MOSTLY
         ? `The score of ${score.total} is held down by slower strokes, which the formula measures against one pace.`
         : null;
 }

@@ -1,12 +1,15 @@
 /** How a swim compares with itself and with the last four weeks, where no insight rule looks. */
 import { STROKE_WORDS } from '../../data/labels';
+import type { SwimSet } from '../../models/set';
 import { isRaceStroke, isSamePool, RACE_STROKES } from '../../models/swim';
 import { groupBy } from '../../utils/lists';
 import { maxBy, sumBy } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
+import { spokenDate } from '../../utils/words';
 import { usualSwims } from '../history';
-import { metresOf, pacePer100 } from '../metrics';
+import { metresOf, movingSecOf, pacePer100 } from '../metrics';
 import type { Reading } from '../reading';
+import { isWarmUp } from '../sets/findSets';
 
 /** Of the usual distance. */
 export const SHORT_DAY = 0.8;
@@ -40,17 +43,28 @@ export function strokePaceAgainstUsual({ swim, strokes, history }: Reading) {
 
 /** The longest swim that came round again and again between other things, as in a set swum in rounds. */
 export function recurringSwim({ sets }: Reading) {
-    const singles = sets.filter(
-        ({ repeats, stroke }) => repeats.length === 1 && !repeats[0]?.doubted && isRaceStroke(stroke),
+    const isSingle = ({ repeats, stroke }: SwimSet) =>
+        repeats.length === 1 && !repeats[0]?.doubted && isRaceStroke(stroke);
+    const recurring = [...groupBy(sets, ({ distance, stroke }) => `${distance} ${stroke}`).values()].filter(
+        (group) => group.length >= LEAST_ROUNDS && group.every((set) => isSingle(set) && !isWarmUp(set)),
     );
-    const recurring = [
-        ...groupBy(singles, ({ distance, stroke }) => `${distance} ${stroke}`).values(),
-    ].filter((group) => group.length >= LEAST_ROUNDS);
     const group = maxBy(recurring, (rounds) => sumBy(rounds, (set) => set.distance));
     if (!group?.[0]) return null;
     const [{ distance, stroke }] = group;
     return {
         name: `${Math.round(distance)}s of ${STROKE_WORDS[stroke].name}`,
         splits: group.map((set) => ({ timeSec: set.averageSec, strokesPerLength: null })),
+    };
+}
+
+/** For a totals-only swim: the time that it saved on the last such swim of the same distance. */
+export function againstLastTotals({ swim, history }: Reading) {
+    const before = [...history.recent]
+        .reverse()
+        .find(({ totalsOnlySec, metres }) => totalsOnlySec !== null && metres === metresOf(swim));
+    if (!swim.totalsOnly || !before?.totalsOnlySec) return null;
+    return {
+        savedSec: before.totalsOnlySec - movingSecOf(swim.laps),
+        date: spokenDate(before.startAt, swim.startAt),
     };
 }

@@ -21,7 +21,8 @@ import {
 } from './prescriptions';
 import { evenOut, holdMiddle, progress } from './setAgain';
 
-const SHARE_FOR_A_MAIN_SET = 0.4;
+const MAIN_SET = { share: 0.4, allOfASwimUpTo: 400 };
+const SHORT_REST_SEC = 30;
 const ANY_DAY: readonly Advice[] = ['steady', 'threshold', 'speed', 'drill'];
 
 function swimmerOf(reading: Reading, set: SwimSet | undefined, random: Random): Swimmer {
@@ -31,28 +32,52 @@ function swimmerOf(reading: Reading, set: SwimSet | undefined, random: Random): 
     return {
         pool: swim.pool,
         stroke: set && isRaceStroke(set.stroke) ? set.stroke : mostSwum,
-        paces: strokePacesOf(reference?.secPer100M ?? null, [...history.recent, { strokes }]),
-        setDistance: distanceOf(swim) * SHARE_FOR_A_MAIN_SET,
+        paces: strokePacesOf(reference, [...history.recent, { strokes }]),
+        setDistance: Math.max(
+            distanceOf(swim) * MAIN_SET.share,
+            Math.min(distanceOf(swim), MAIN_SET.allOfASwimUpTo),
+        ),
         // Someone who rests at every wall is not ready for 200s.
         longestRepeat: reference?.from || swim.totalsOnly ? Infinity : longestSwum,
         random,
     };
 }
 
-function prescribe(advice: Advice, swimmer: Swimmer, set: SwimSet | undefined): Prescription {
-    if (advice === 'even-out' || advice === 'progress' || advice === 'hold-middle') {
-        const again = { 'even-out': evenOut, progress, 'hold-middle': holdMiddle }[advice];
-        return set ? again(swimmer, set) : steady(swimmer);
-    }
-    return { lengthen, drill, easy, steady, threshold, speed }[advice](swimmer);
+/** A hard set is no step forward when today's main set already beat its target. */
+function isOutswum({ set }: Prescription, mainSet: SwimSet): boolean {
+    return (
+        set.zone >= 3 &&
+        mainSet.stroke === set.stroke &&
+        mainSet.repeats.length >= 3 &&
+        mainSet.distance >= set.distance &&
+        mainSet.averageSec / mainSet.distance < (set.targetSec ?? 0) / set.distance
+    );
 }
 
-/** A hard set is no step forward when today's main set already beat its target. That set is moved on instead. */
-function beyond({ set }: Prescription, { mainSet }: Reading, swimmer: Swimmer): Prescription | null {
-    if (set.zone < 3 || set.targetSec === null || mainSet?.stroke !== set.stroke || mainSet.splits.length < 3)
-        return null;
-    const wasQuicker = mainSet.averageSec / mainSet.distance < set.targetSec / set.distance;
-    return wasQuicker && mainSet.distance >= set.distance ? progress(swimmer, mainSet) : null;
+function prescribe(
+    advice: Advice,
+    swimmer: Swimmer,
+    set: SwimSet | undefined,
+    { mainSet }: Reading,
+): Prescription {
+    if (advice === 'even-out') return set ? evenOut(swimmer, set) : steady(swimmer);
+    if (advice === 'progress' || advice === 'hold-middle') {
+        // Cutting a long swim that went well into repeats at its own pace would be a step back.
+        if (!set || set.repeats.length === 1) return speed(swimmer);
+        return advice === 'progress' ? progress(swimmer, set) : holdMiddle(swimmer, set);
+    }
+    const general = { lengthen, drill, easy, steady, threshold, speed }[advice](swimmer);
+    return mainSet && isOutswum(general, mainSet) ? progress(swimmer, mainSet) : general;
+}
+
+/** No one holds a sprint on short rests, so a set like that means the automatic pace came from easy swimming. */
+function needsTimeTrial({ set }: Prescription, { reference, doubts }: Reading, swimmer: Swimmer): boolean {
+    if (reference)
+        return (
+            reference.from !== null && set.zone === 5 && set.restSec <= SHORT_REST_SEC && set.distance >= 100
+        );
+    // Not every time, or it would be all that a swimmer of 100s ever heard.
+    return doubts.length === 0 && swimmer.longestRepeat >= 100 && swimmer.random() < 0.5;
 }
 
 /** Something to work on comes before building on a strength, and recovering from a big week comes before both. */
@@ -66,11 +91,9 @@ export function nextStepOf(
     const finding = toWorkOn.find(({ kind }) => kind === 'volume_jump') ?? toWorkOn[0] ?? advising[0];
     const swimmer = swimmerOf(reading, finding?.set, random);
 
-    const needsPace =
-        !finding && !reading.reference && reading.doubts.length === 0 && swimmer.longestRepeat >= 100;
-    const chosen = needsPace
-        ? timeTrial(swimmer)
-        : prescribe(pickOne(finding?.advice ?? ANY_DAY, random), swimmer, finding?.set);
-    const { text, goal, set } = finding?.set ? chosen : (beyond(chosen, reading, swimmer) ?? chosen);
-    return { nextStep: text, heart: { goal, stroke: swimmer.stroke, pool: swimmer.pool, set } };
+    const advised = prescribe(pickOne(finding?.advice ?? ANY_DAY, random), swimmer, finding?.set, reading);
+    const { text, goal, set } =
+        toWorkOn.length === 0 && needsTimeTrial(advised, reading, swimmer) ? timeTrial(swimmer) : advised;
+    const stroke = isRaceStroke(set.stroke) ? set.stroke : swimmer.stroke;
+    return { nextStep: text, heart: { goal, stroke, pool: swimmer.pool, set } };
 }

@@ -14,7 +14,13 @@ import type { Reading } from '../reading';
 import { totalDistanceOf } from '../sets/findSets';
 import { setTitle } from '../sets/names';
 import { rangeOf } from '../sets/pacing';
-import { recurringSwim, shareOfUsual, SHORT_DAY, strokePaceAgainstUsual } from './comparisons';
+import {
+    againstLastTotals,
+    recurringSwim,
+    shareOfUsual,
+    SHORT_DAY,
+    strokePaceAgainstUsual,
+} from './comparisons';
 import type { Topic } from './plainStrength';
 
 export interface Fact {
@@ -54,7 +60,8 @@ function roundsFact(reading: Reading): Fact | null {
 
 function paceFact(reading: Reading): Fact | null {
     const pace = strokePaceAgainstUsual(reading);
-    if (!pace) return null;
+    // In a swim of one set, this would only say its average again.
+    if (!pace || (reading.sets.length === 1 && reading.swim.laps.length > 1)) return null;
     const gapSec = pace.paceSec - pace.usualSec;
     const against =
         Math.abs(gapSec) <= 1
@@ -64,6 +71,15 @@ function paceFact(reading: Reading): Fact | null {
         topic: 'pace',
         sentence: `Overall, your ${pace.name} averaged ${formatClock(pace.paceSec)} per 100, ${against} over the last four weeks.`,
     };
+}
+
+function totalsFact(reading: Reading): Fact | null {
+    const last = againstLastTotals(reading);
+    if (!last) return null;
+    const gap = spokenGap(last.savedSec);
+    const against =
+        Math.abs(last.savedSec) < 1 ? 'as long as' : `${gap} ${last.savedSec > 0 ? 'less' : 'more'} than`;
+    return { topic: 'last-totals', sentence: `It took ${against} the same distance did on ${last.date}.` };
 }
 
 function distanceFact(reading: Reading): Fact | null {
@@ -105,7 +121,7 @@ function whatWouldTellMore({ sets, laps }: Reading): Fact[] {
 
 /** In the order in which they are worth reading. */
 export function plainFactsOf(reading: Reading): Fact[] {
-    const facts = [mainSetFact, roundsFact, paceFact, referenceFact, distanceFact];
+    const facts = [totalsFact, mainSetFact, roundsFact, paceFact, referenceFact, distanceFact];
     return [...facts.flatMap((factOf) => factOf(reading) ?? []), ...whatWouldTellMore(reading)];
 }
 

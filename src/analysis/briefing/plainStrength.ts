@@ -3,14 +3,14 @@ import type { SwimSet } from '../../models/set';
 import { isRaceStroke } from '../../models/swim';
 import { formatClock, formatDistance, formatMetresIn, formatMinutes } from '../../utils/format';
 import { maxBy, minBy } from '../../utils/maths';
-import { capitalised, inWords, spokenGap, spokenSplit, spokenTime, withArticle } from '../../utils/words';
+import { capitalised, inWords, spokenGap, spokenTime, withArticle } from '../../utils/words';
 import type { Finding } from '../insights/finding';
 import { splitDistance, splitTime, theSet } from '../insights/setTalk';
 import { distanceOf, metresOf, movingSecOf } from '../metrics';
 import type { Reading } from '../reading';
 import { writeSet } from '../sets/names';
-import { fadeOf, isEven, meanTimeSec, rangeOf, thirds } from '../sets/pacing';
-import { recurringSwim, shareOfUsual, strokePaceAgainstUsual } from './comparisons';
+import { fadeOf, isEven, meanTimeSec, rangeOf, ROUGHLY_EVEN, thirds } from '../sets/pacing';
+import { againstLastTotals, recurringSwim, shareOfUsual, strokePaceAgainstUsual } from './comparisons';
 
 /** What a sentence is about, so that the briefing doesn't come back to it. */
 export type Topic = string | SwimSet;
@@ -25,24 +25,45 @@ export interface PlainStrength {
 type StrengthRule = (reading: Reading, findings: readonly Finding[]) => PlainStrength | null;
 
 const NO_FADE = 0.015;
+const BUILD = { gain: 0.03, spread: 0.12 };
 const QUICKER_THAN_USUAL_SEC = 2;
 const FURTHER_THAN_USUAL = 1.15;
 
 const lastedWell: StrengthRule = (reading, findings) => {
     const set = reading.mainSet;
-    if (!set?.likeForLike || set.splits.length < 3 || fadeOf(set.splits) > NO_FADE) return null;
-    if (findings.some((finding) => finding.set === set && finding.kind !== 'same_set')) return null;
+    if (!set?.likeForLike || set.splits.length < 3 || findings.some((finding) => finding.set === set))
+        return null;
     const { first, last } = thirds(set.splits);
     const [early, late] = [splitTime(meanTimeSec(first)), splitTime(meanTimeSec(last))];
+    const fade = fadeOf(set.splits);
     const name = theSet(set, reading);
-    const times =
-        early === late
-            ? `${early} per ${splitDistance(set)} both early and late`
-            : `${early} per ${splitDistance(set)} early on and ${late} at the end`;
+    const each = splitDistance(set);
+
+    if (fade <= -BUILD.gain && isEven(set.splits, BUILD.spread)) {
+        return {
+            topic: set,
+            headlines: [`A strong finish to ${name}`],
+            sentences: [
+                `You built through ${name}, from ${early} per ${each} early on to ${late} at the end.`,
+            ],
+        };
+    }
+    if (fade > NO_FADE || !isEven(set.splits, ROUGHLY_EVEN)) return null;
+    const times = early === late ? 'both early and late' : `early on and ${late} at the end`;
     return {
         topic: set,
-        headlines: [`No fade in ${name}`, `You kept your speed through ${name}`],
-        sentences: [`You kept your speed through ${name}, averaging ${times}.`],
+        headlines: [`No fade in ${name}`, `${capitalised(name)} lasted to the end`],
+        sentences: [`You kept your speed through ${name}, averaging ${early} per ${each} ${times}.`],
+    };
+};
+
+const quickerTotals: StrengthRule = (reading) => {
+    const last = againstLastTotals(reading);
+    if (!last || last.savedSec < movingSecOf(reading.swim.laps) * NO_FADE) return null;
+    return {
+        topic: 'last-totals',
+        headlines: ['The same distance in less time', `${spokenTime(last.savedSec)} quicker than last time`],
+        sentences: [`You covered the same distance as on ${last.date} in ${spokenTime(last.savedSec)} less.`],
     };
 };
 
@@ -68,22 +89,27 @@ const quickerThanUsual: StrengthRule = (reading, findings) => {
     const gap = spokenGap(pace.usualSec - pace.paceSec);
     return {
         topic: 'pace',
-        headlines: [`Quicker ${pace.name} than usual`, `Your ${pace.name} was ${gap} per 100 up on usual`],
+        headlines: [
+            `Quicker ${pace.name} than usual`,
+            `Your ${pace.name} was ${gap} per 100 quicker than usual`,
+        ],
         sentences: [
             `Your ${pace.name} averaged ${formatClock(pace.paceSec)} per 100, ${gap} quicker than over the last four weeks.`,
         ],
     };
 };
 
-const benchmark: StrengthRule = ({ records, strokes }) => {
-    const first = maxBy(records, ({ distance, stroke }) => distance * (strokes[stroke]?.metres ?? 0));
+const benchmark: StrengthRule = ({ records, strokes, mainSet }) => {
+    // Anything longer than the main set's repeats is likely a warm-up.
+    const earned = records.filter(({ distance }) => distance <= Math.round(mainSet?.distance ?? 0));
+    const first = maxBy(earned, ({ distance, stroke }) => distance * (strokes[stroke]?.metres ?? 0));
     if (!first) return null;
-    const time = `${first.approximate ? 'about ' : ''}${spokenSplit(first.timeSec)}`;
+    const time = `${first.approximate ? 'about ' : ''}${spokenTime(first.timeSec)}`;
     const event = writeSet(1, first.distance, first.stroke);
     return {
         topic: 'benchmark',
         headlines: [],
-        sentences: [`Your best ${event}, ${time}, gives you a first time to beat.`],
+        sentences: [`You now have a first ${event} time to beat, ${time}.`],
     };
 };
 
@@ -119,6 +145,7 @@ const quickestSwim: StrengthRule = ({ sets }) => {
 export function plainStrengthOf(reading: Reading, findings: readonly Finding[]): PlainStrength {
     for (const rule of [
         lastedWell,
+        quickerTotals,
         evenRounds,
         quickerThanUsual,
         benchmark,

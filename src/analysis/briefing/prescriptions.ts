@@ -6,7 +6,7 @@ import type { Zone } from '../../models/zone';
 import { clamp } from '../../utils/maths';
 import { pickOne, type Random } from '../../utils/random';
 import { spokenTime } from '../../utils/words';
-import { repeatDistance } from '../planner/repeatDistance';
+import { easyStroke, repeatDistance } from '../planner/repeatDistance';
 import { repsTimesDistance, writeSet } from '../sets/names';
 import { targetSecFor } from '../targetTimes';
 
@@ -57,7 +57,7 @@ export function easy(swimmer: Swimmer): Prescription {
     );
     return withTarget(
         lead,
-        sized(swimmer, 100, 1, 20, 8),
+        sized({ ...swimmer, stroke: easyStroke(swimmer.stroke) }, 100, 1, 20, 8),
         'recovery',
         'Go no faster than',
         'Keep it relaxed throughout.',
@@ -95,19 +95,22 @@ export function speed(swimmer: Swimmer): Prescription {
     );
 }
 
-/** For a swimmer with no reference pace, whom a timed 200 would give one. */
-export function timeTrial({ pool, stroke }: Swimmer): Prescription {
+/** For a swimmer whose reference pace is missing, or plainly too slow. */
+export function timeTrial({ pool, stroke, paces }: Swimmer): Prescription {
     const distance = Math.ceil(199.9 / pool.length) * pool.length;
     const set: SetToSwim = {
         reps: 1,
         distance,
-        stroke: stroke === 'fly' || stroke === 'im' ? 'free' : stroke,
-        zone: 3,
+        stroke: easyStroke(stroke),
+        zone: paces.free ? 4 : 3,
         restSec: 60,
         targetSec: null,
         drill: null,
     };
-    const text = `After a warm-up, time one ${spokenSet(set)}, firm and even. That sets your reference pace and zones.`;
+    const why = paces.free
+        ? 'You have outgrown your reference pace, and this resets it.'
+        : 'That sets your reference pace and zones.';
+    const text = `After a warm-up, time one ${spokenSet(set)}, firm and even. ${why}`;
     return { text, goal: 'endurance', set };
 }
 

@@ -1,4 +1,5 @@
 /** Next steps that take a set which was just swum, and ask for it again with one thing changed. */
+import { isWithin } from '../../models/limits';
 import type { SetToSwim } from '../../models/plan';
 import type { SwimSet } from '../../models/set';
 import { clamp } from '../../utils/maths';
@@ -9,12 +10,13 @@ import { pacePer100 } from '../metrics';
 import { repeatDistance } from '../planner/repeatDistance';
 import { meanTimeSec } from '../sets/pacing';
 import { zoneOf } from '../zones';
-import { type Prescription, spokenSet, type Swimmer } from './prescriptions';
+import { type Prescription, spokenSet, steady, type Swimmer } from './prescriptions';
 
-const REST = { stepSec: 5, leastSec: 10, mostSec: 120, assumedSec: 20 };
+const REST = { stepSec: 5, leastSec: 5, mostSec: 240, assumedSec: 20 };
+const REST_TO_TRIM = { min: 15, max: 60 };
 const ZONE_WITH_NO_PACE = 2;
 const A_LITTLE_QUICKER = 0.015;
-const MOST_REPS_TO_ADD_TO = 12;
+const MOST_TO_ADD_TO = { reps: 12, distance: 1600 };
 
 /** The set at the pace that it averaged. A long swim is broken into repeats, so that the clock can be checked. */
 function atItsAverage(
@@ -71,8 +73,7 @@ export function evenOut(swimmer: Swimmer, swum: SwimSet): Prescription {
 }
 
 export function holdMiddle(swimmer: Swimmer, swum: SwimSet): Prescription {
-    const average = atItsAverage(swum, swimmer);
-    const set = { ...average, reps: average.reps + 1 };
+    const set = atItsAverage(swum, swimmer);
     return prescribe(
         set,
         `Now hold the middle of that range: ${spokenSet(set)}, all in ${spokenTime(set.targetSec)}.`,
@@ -81,6 +82,8 @@ export function holdMiddle(swimmer: Swimmer, swum: SwimSet): Prescription {
 
 export function progress(swimmer: Swimmer, swum: SwimSet): Prescription {
     const same = atItsAverage(swum, swimmer);
+    // An easy set is moved on by swimming it in the next zone up.
+    if (same.zone === 1) return steady(swimmer);
     const target = spokenTime(same.targetSec);
 
     const quicker = atItsAverage(swum, swimmer, true);
@@ -90,7 +93,7 @@ export function progress(swimmer: Swimmer, swum: SwimSet): Prescription {
             `Move it on with ${spokenSet(quicker)}, a little quicker at ${spokenTime(quicker.targetSec)} each.`,
         ),
     ];
-    if (swum.repeats.length > 1 && same.reps <= MOST_REPS_TO_ADD_TO) {
+    if (same.reps <= MOST_TO_ADD_TO.reps && same.reps * same.distance <= MOST_TO_ADD_TO.distance) {
         const extra = same.distance > 100 ? 1 : 2;
         const longer = { ...same, reps: same.reps + extra };
         choices.push(
@@ -100,7 +103,7 @@ export function progress(swimmer: Swimmer, swum: SwimSet): Prescription {
             ),
         );
     }
-    if (swum.restSec !== null && same.restSec > REST.leastSec && same.restSec <= 30) {
+    if (swum.restSec !== null && isWithin(same.restSec, REST_TO_TRIM)) {
         const tighter = { ...same, restSec: same.restSec - REST.stepSec };
         choices.push(
             prescribe(tighter, `Keep the pace and trim the rest: ${spokenSet(tighter)}, holding ${target}.`),

@@ -1,7 +1,7 @@
 /** Swimming that is too fast to be true, for anyone or for this swimmer. */
 import type { Doubt } from '../../models/doubt';
 import type { MedianPaces } from '../../models/summary';
-import { isRaceStroke, type Lap, type Pool } from '../../models/swim';
+import type { Lap, Pool } from '../../models/swim';
 import { poolMetres } from '../../utils/units';
 import { distanceOfLengths } from '../metrics';
 import { isNear, type Yardstick } from './usualLength';
@@ -10,7 +10,7 @@ import { isNear, type Yardstick } from './usualLength';
 const HUMAN_LIMIT_SEC_PER_100_M = 40;
 
 /** The least share of their usual time in which a swimmer covers a long lap, a short one, or one length of a lap. */
-const LEAST_SHARE = { long: 0.75, short: 0.6, length: 0.55 };
+const LEAST_SHARE = { long: 0.75, longInOwnStroke: 0.68, short: 0.6, length: 0.55 };
 const LONG_DISTANCE = 200;
 
 /** Of the usual count. */
@@ -36,13 +36,10 @@ export function speedCheck(pool: Pool, usual: MedianPaces, yardstick: Yardstick)
         const lengthCount = lap.lengthCount + lengthsGained;
         const isLong = Math.round(distanceOfLengths(lengthCount, pool)) >= LONG_DISTANCE;
         // A slow stroke counted double can look like fair freestyle, so it is held against its own pace too.
-        const usualSec = Math.max(
-            fastestStrokeSec,
-            isRaceStroke(lap.stroke) ? lengthSecAt(usual[lap.stroke]) : 0,
-        );
+        const usualSec = Math.max(fastestStrokeSec, lengthSecAt(usual[lap.stroke]));
         const leastMeanSec = Math.max(
             humanLimitSec,
-            usualSec * LEAST_SHARE.short,
+            usualSec * (isLong ? LEAST_SHARE.longInOwnStroke : LEAST_SHARE.short),
             isLong ? fastestStrokeSec * LEAST_SHARE.long : 0,
         );
         const leastLengthSec = Math.max(humanLimitSec, fastestStrokeSec * LEAST_SHARE.length);
@@ -50,7 +47,9 @@ export function speedCheck(pool: Pool, usual: MedianPaces, yardstick: Yardstick)
         const doubts: Doubt[] = [];
         const doubt = (first: number, count: number) =>
             doubts.push({ kind: 'too-fast', lap: lapIndex, first, count, usualSec: usualSec || null });
-        if (lap.timeSec < leastMeanSec * lengthCount) doubt(0, lap.lengthCount);
+        // Where the lengths agree on no usual one, an impossible length casts doubt on its neighbours too.
+        const isScrambled = !yardstick.agreed && lap.lengths.some(({ timeSec }) => timeSec < leastLengthSec);
+        if (isScrambled || lap.timeSec < leastMeanSec * lengthCount) doubt(0, lap.lengthCount);
         else {
             lap.lengths.forEach(({ timeSec, confirmed }, index) => {
                 if (timeSec < leastLengthSec && !confirmed) doubt(index, 1);

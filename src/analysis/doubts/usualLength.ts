@@ -22,17 +22,20 @@ export interface Yardstick {
 const LENGTHS_FOR_OWN_USUAL = 5;
 const NEAR = 0.2;
 const SHARE_THAT_MUST_AGREE = 0.5;
-
-/** The pieces that false turns leave would drag the median down. */
 const FRAGMENT = 0.6;
 
 export function isNear(timeSec: number, otherSec: number): boolean {
     return Math.abs(timeSec / otherSec - 1) <= NEAR;
 }
 
-function usualOf(lengths: readonly Length[]): UsualLength {
+/** The pieces that false turns leave would drag a median down. */
+export function withoutFragments(lengths: readonly Length[]): Length[] {
     const roughSec = median(lengths.map((length) => length.timeSec));
-    const whole = lengths.filter((length) => length.timeSec >= roughSec * FRAGMENT);
+    return lengths.filter((length) => length.timeSec >= roughSec * FRAGMENT);
+}
+
+function usualOf(lengths: readonly Length[]): UsualLength {
+    const whole = withoutFragments(lengths);
     return {
         timeSec: median(whole.map((length) => length.timeSec)),
         strokeCount: median(whole.map((length) => length.strokeCount ?? 0).filter(Boolean)),

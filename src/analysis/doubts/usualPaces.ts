@@ -7,15 +7,18 @@ import { poolMetres } from '../../utils/units';
 import { LATEST_SWIMS } from '../history';
 import { lengthsOrAverages } from '../laps';
 import { pacePer100 } from '../metrics';
+import { withoutFragments } from './usualLength';
 
 const LENGTHS_FOR_A_MEDIAN = 5;
 
 export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPaces {
-    const lengths = totalsOnly ? [] : laps.flatMap(lengthsOrAverages);
+    const lengths = withoutFragments(
+        totalsOnly ? [] : laps.flatMap(lengthsOrAverages).filter(({ stroke }) => !isTechniqueWork(stroke)),
+    );
     const enough = Math.min(LENGTHS_FOR_A_MEDIAN, lengths.length / 2);
     const paces: MedianPaces = {};
     for (const [stroke, ofStroke] of groupBy(lengths, (length) => length.stroke)) {
-        if (isTechniqueWork(stroke) || ofStroke.length < enough) continue;
+        if (ofStroke.length < enough) continue;
         paces[stroke] = pacePer100(median(ofStroke.map((length) => length.timeSec)), poolMetres(pool));
     }
     return paces;

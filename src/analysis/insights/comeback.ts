@@ -4,6 +4,7 @@ import { spokenDate } from '../../utils/words';
 import { figures, type InsightRule } from './finding';
 
 const LEAST_DAYS_AWAY = 14;
+const ALWAYS_AWAY_DAYS = 42;
 
 function timeAway(days: number): string {
     if (days < 28) return `${days} days`;
@@ -13,7 +14,12 @@ function timeAway(days: number): string {
 export const comeback: InsightRule = ({ swim, history }) => {
     const previous = history.recent.at(-1);
     const days = previous ? Math.round((swim.startAt - previous.startAt) / DAY_MS) : 0;
-    if (!previous || days < LEAST_DAYS_AWAY) return null;
+    const daysBefore = previous
+        ? (previous.startAt - (history.recent.at(-2) ?? previous).startAt) / DAY_MS
+        : 0;
+    // For someone who swims once a fortnight, a fortnight is no time away.
+    if (!previous || days < Math.max(LEAST_DAYS_AWAY, Math.min(daysBefore * 1.5, ALWAYS_AWAY_DAYS)))
+        return null;
 
     const away = timeAway(days);
     return {
@@ -26,7 +32,7 @@ export const comeback: InsightRule = ({ swim, history }) => {
         headlines: [`Back in the water after ${away}`, `Your first swim in ${away}`],
         sentences: [
             `This is your first logged swim in ${away}, and getting back in is what counts today.`,
-            `You are back after ${away} with nothing logged, so take today's times as a fresh starting point.`,
+            `You are back after ${away} with nothing logged, so take today’s times as a fresh starting point.`,
         ],
         advice: ['steady', 'drill'],
     };

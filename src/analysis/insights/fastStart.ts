@@ -4,13 +4,13 @@ import { formatSplit } from '../../utils/format';
 import { withoutDust } from '../../utils/maths';
 import { spokenGap, spokenTime } from '../../utils/words';
 import { setTitle } from '../sets/names';
-import { fadeOf, isEven, meanTimeSec } from '../sets/pacing';
+import { fadeOf, isEven, meanTimeSec, ROUGHLY_EVEN } from '../sets/pacing';
 import { figures, type InsightRule } from './finding';
 import { setWhere, splitDistance, theSet, weightIn } from './setTalk';
 
 const LEAD_SEC = 5;
 const LEAST_REMAINDER = 3;
-const LEVEL = { spread: 0.04, fade: 0.03 };
+const LEVEL_FADE = 0.03;
 
 export function startedFast(set: SwimSet): boolean {
     const [first, ...remainder] = set.splits;
@@ -21,8 +21,8 @@ export function startedFast(set: SwimSet): boolean {
         splitDistance(set) === 100 &&
         remainder.length >= LEAST_REMAINDER &&
         withoutDust(meanTimeSec(remainder) - first.timeSec) >= LEAD_SEC &&
-        isEven(remainder, LEVEL.spread) &&
-        Math.abs(fadeOf(remainder)) < LEVEL.fade
+        isEven(remainder, ROUGHLY_EVEN) &&
+        Math.abs(fadeOf(remainder)) < LEVEL_FADE
     );
 }
 

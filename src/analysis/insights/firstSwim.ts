@@ -15,8 +15,8 @@ export const firstSwim: InsightRule = ({ swim, history, score }) => {
         figures: figures({ 'Starting distance': distance, 'Starting score': String(score.total) }),
         headlines: ['Your starting point is set', `${distance} to open your log`],
         sentences: [
-            `This is the first swim in your log, so ${distance} is the distance that your next is scored against.`,
-            `With no earlier swim to compare, today's ${distance} becomes your baseline.`,
+            `This is the first swim in your log, so the next one will be scored against these ${distance}.`,
+            `With no earlier swim to compare, today’s ${distance} becomes your baseline.`,
         ],
         advice: [],
     };

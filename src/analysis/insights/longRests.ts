@@ -23,7 +23,9 @@ export const longRests: InsightRule = ({ laps, swim: { pool }, medianPaces, refe
     const restSec = restSecOf(rested);
     const movingSec = movingSecOf(laps);
     const isLong = restSecOf(unearned) >= Math.max(LONG.leastSec, (restSec + movingSec) * LONG.share);
-    if (unearned.length < LONG.leastRests || !isLong) return null;
+    // Someone who can't yet swim two lengths together needs their rests.
+    if (unearned.length < LONG.leastRests || !isLong || laps.every((lap) => lap.lengthCount === 1))
+        return null;
 
     const share = formatPercent(restSec / (restSec + movingSec));
     const usual = spokenTime(median(rested.map((lap) => lap.restSec ?? 0)));

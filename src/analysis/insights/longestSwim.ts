@@ -6,6 +6,9 @@ import { LONGEST_KEY } from '../marks';
 import { metresOf } from '../metrics';
 import { figures, type InsightRule } from './finding';
 
+/** A step up that calls for an easy swim next. */
+const BIG_STEP = { share: 1.25, leastMetres: 1000 };
+
 export const longestSwim: InsightRule = ({ swim, history, profile, doubts }) => {
     const previousMetres = -(history.bests.get(LONGEST_KEY) ?? NaN);
     const metres = metresOf(swim);
@@ -26,6 +29,6 @@ export const longestSwim: InsightRule = ({ swim, history, profile, doubts }) => 
             `This is the longest swim in your log, ${shown(metres - previousMetres)} beyond the next.`,
             `No earlier swim in your log went this far: the longest was ${shown(previousMetres)}.`,
         ],
-        advice: ['easy'],
+        advice: metres > Math.max(previousMetres * BIG_STEP.share, BIG_STEP.leastMetres) ? ['easy'] : [],
     };
 };

@@ -5,20 +5,24 @@ import { formatSplit } from '../../utils/format';
 import { maxBy, withoutDust } from '../../utils/maths';
 import { spokenGap } from '../../utils/words';
 import { writeSet } from '../sets/names';
-import { pacedLengths, splitPer100 } from '../sets/pacing';
+import { meanTimeSec, pacedLengths, splitPer100 } from '../sets/pacing';
 import { startedFast } from './fastStart';
 import { figures, type InsightRule } from './finding';
 import { setWhere, theSet, weightIn } from './setTalk';
 
 const LEAST_DISTANCE = 200;
 const LEAST_GAIN = 0.01;
+const QUICKEST_PUSH_OFF = 0.85;
 
 function halvesOf(repeat: Repeat, pool: Pool) {
     const lengths = pacedLengths(repeat);
     const half = Math.floor(lengths.length / 2);
     const firstSec = splitPer100(lengths.slice(0, half), pool)?.timeSec ?? NaN;
     const secondSec = splitPer100(lengths.slice(-half), pool)?.timeSec ?? NaN;
-    return { repeat, firstSec, secondSec, gain: withoutDust(1 - secondSec / firstSec) };
+    // A turn that the watch placed early makes the first length short and the second long, which would look like a slow half.
+    const isSkewed =
+        meanTimeSec(repeat.lengths.slice(0, 1)) < meanTimeSec(repeat.lengths) * QUICKEST_PUSH_OFF;
+    return { repeat, firstSec, secondSec, gain: isSkewed ? 0 : withoutDust(1 - secondSec / firstSec) };
 }
 
 function bestIn(set: SwimSet, pool: Pool) {

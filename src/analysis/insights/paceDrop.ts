@@ -1,6 +1,6 @@
 /** The last third of a set or long swim was 3% slower than the first. */
 import { formatPercent, formatSplit } from '../../utils/format';
-import { capitalised, inWords } from '../../utils/words';
+import { capitalised, inWords, withArticle } from '../../utils/words';
 import { setTitle } from '../sets/names';
 import { fadeOf, isEven, meanTimeSec, thirds } from '../sets/pacing';
 import { startedFast } from './fastStart';
@@ -8,6 +8,7 @@ import { figures, type InsightRule } from './finding';
 import { setWhere, splitDistance, splitTime, theSet, weightIn } from './setTalk';
 
 const LEAST_SPLITS = 3;
+const NO_SLIP = 0.02;
 
 /** Tiredness seldom costs this much. It is as likely that the end was swum easy on purpose. */
 const MAYBE_DELIBERATE = 0.15;
@@ -36,7 +37,8 @@ export const paceDrop: InsightRule = (reading) => {
     const steadySec = meanTimeSec(splits.slice(0, steadyCount));
     const heldThenSlipped =
         steadyCount >= Math.max(LEAST_SPLITS, splits.length / 2) &&
-        splits.slice(steadyCount).every((split) => split.timeSec > steadySec * 1.02);
+        fadeOf(splits.slice(0, steadyCount)) < NO_SLIP &&
+        splits.slice(steadyCount).every((split) => split.timeSec > steadySec * (1 + NO_SLIP));
     const slipCount = splits.length - steadyCount;
     const slip = `the last ${slipCount > 1 ? `${inWords(slipCount)} slowed to an average of` : 'one slowed to'}`;
 
@@ -50,8 +52,8 @@ export const paceDrop: InsightRule = (reading) => {
         : {
               headlines: [
                   `${capitalised(name)} slowed towards the end`,
-                  `A ${percent} fade across ${name}`,
-                  `The opening pace of ${name} didn't last`,
+                  `${capitalised(withArticle(percent))} fade across ${name}`,
+                  `The opening pace of ${name} didn’t last`,
               ],
               sentences: [
                   `${capitalised(name)} faded by ${percent}: the first ${third} ${took} ${early} and the last ${first.length > 1 ? `${inWords(first.length)} ` : ''}${late}.`,
@@ -77,7 +79,7 @@ export const paceDrop: InsightRule = (reading) => {
             fade < MAYBE_DELIBERATE
                 ? words.sentences
                 : [
-                      `${capitalised(name)} fell from ${early} to ${late} per ${each}, a steep drop unless you eased off on purpose.`,
+                      `${capitalised(name)} slowed from ${early} to ${late} per ${each}, so unless you eased off on purpose, it started too fast.`,
                   ],
         advice: ['even-out'],
     };

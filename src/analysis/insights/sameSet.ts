@@ -15,6 +15,7 @@ const LEAST = { repeats: 3, distance: 400 };
 
 /** A different rest makes it a different set to swim, which is worth saying. */
 const REST_DIFFERENCE_SEC = 5;
+const FAIR_PRICE_FOR_LESS_REST = 0.03;
 
 function isComparable(set: SwimSet): boolean {
     return (
@@ -85,18 +86,21 @@ export const sameSet: InsightRule = (reading) => {
         };
     }
     const isFaster = change < 0;
+    const wasHarder = restChange >= REST_DIFFERENCE_SEC && change < FAIR_PRICE_FOR_LESS_REST;
     const way = isFaster ? 'faster' : 'slower';
     return {
         ...common,
-        tone: isFaster ? 'strength' : 'work-on',
+        tone: isFaster || wasHarder ? 'strength' : 'work-on',
         weight: (isFaster ? 68 : 52) + Math.min(Math.abs(change) * 200, 10),
         chip: `Same set, ${gap} ${way}`,
         text: `${title} was ${gapEach} ${way} than last time`,
-        headlines: [`${title}, ${gap} ${way} than last time`, `The same ${title}, ${way} this time`],
+        headlines: rested
+            ? [`${title}, ${gap} ${way} on ${restChange > 0 ? 'less' : 'more'} rest`]
+            : [`${title}, ${gap} ${way} than last time`, `The same ${title}, ${way} this time`],
         sentences: [
             `${capitalised(name)} ${swum}, which is ${gapEach} ${way} than on ${date}${rested}.`,
             `In ${name} you were ${gapEach} ${way} than on ${date}${rested}.`,
         ],
-        advice: isFaster ? ['progress'] : ['steady', 'drill'],
+        advice: isFaster || wasHarder ? ['progress'] : ['steady', 'drill'],
     };
 };

@@ -28,9 +28,9 @@ export const techniqueDay: InsightRule = ({ swim, byStroke }) => {
         figures: figures({ [capitalised(work)]: amount, 'Share of the swim': percent }),
         headlines: ['A day for technique', `${amount} given to ${work}`],
         sentences: [
-            `You gave ${amount} to ${work}, which is slow by design and worth more than the score allows.`,
-            `${capitalised(work)} made up ${percent} of the distance: useful work, though its slower pace marks the score down.`,
+            `You gave ${amount} to ${work}, where the aim is feel and not speed, so pace says little today.`,
+            `${capitalised(work)} made up ${percent} of the distance: useful work that a score built on pace can’t reward.`,
         ],
-        advice: ['lengthen', 'steady'],
+        advice: ['steady'],
     };
 };

@@ -5,6 +5,7 @@ import { formatPercent } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { movingSecOf } from '../metrics';
 import type { Reading } from '../reading';
+import { isBroken } from '../records';
 import { zoneShares } from '../zones';
 import type { Finding, InsightRule } from './finding';
 
@@ -13,6 +14,8 @@ interface Emphasis extends Pick<Finding, 'tone' | 'weight' | 'headlines' | 'advi
     outsized: number;
     meanings: readonly string[];
 }
+
+const SOME_HARD_WORK = 0.1;
 
 const EMPHASES: readonly Emphasis[] = [
     {
@@ -30,7 +33,7 @@ const EMPHASES: readonly Emphasis[] = [
         tone: 'strength',
         weight: 48,
         headlines: ['A solid block of threshold work', 'Right on your reference pace'],
-        meanings: ['the threshold work that moves your reference pace', 'within 5% of your reference pace'],
+        meanings: ['a firm pace for you', 'within 5% of your reference pace'],
         advice: ['steady', 'drill'],
     },
     {
@@ -70,6 +73,11 @@ function sharesInReferenceStroke({ reference, laps, swim }: Reading): Record<Zon
     return shares;
 }
 
+export function hadHardWork({ laps, swim, reference, records }: Reading): boolean {
+    const shares = reference && zoneShares(laps, swim.pool, reference.secPer100M);
+    return records.some(isBroken) || (shares !== null && shares[3] + shares[4] + shares[5] >= SOME_HARD_WORK);
+}
+
 export const zoneHeavy: InsightRule = (reading) => {
     const telling = sharesInReferenceStroke(reading);
     const emphasis =
@@ -78,6 +86,8 @@ export const zoneHeavy: InsightRule = (reading) => {
 
     const { zones, tone, weight, headlines, meanings, advice } = emphasis;
     const shares = zoneShares(reading.laps, reading.swim.pool, reading.reference.secPer100M);
+    // Easy swimming around a fast set is no easy day.
+    if (zones.includes(1) && hadHardWork(reading)) return null;
     const share = formatPercent(sumBy(zones, (zone) => shares[zone]));
     const name = zones.map((zone) => `Z${zone}`).join(' and ');
     return {

@@ -6,7 +6,7 @@ import type { Pool, RaceStroke, Stroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
 import { minBy, sumBy } from '../../utils/maths';
 import { distanceOfLengths } from '../metrics';
-import { repeatDistance, repeatLengths } from './repeatDistance';
+import { easyStroke, repeatDistance, repeatLengths } from './repeatDistance';
 
 export type DraftSet = Omit<PlanSet, 'part' | 'targetSec'>;
 
@@ -19,6 +19,7 @@ export interface Filling {
 /** The counts that coaches write. */
 const REPS = [0, 1, 2, 3, 4, 5, 6, 8, 10, 12];
 
+const A_TASTE_REPS = 4;
 const FLY = { mostReps: 8, leastRestSec: 30 };
 
 /** How much worse a length left over is than one in the wrong block. */
@@ -30,9 +31,6 @@ const ESSENTIAL_COST = 1000;
 export function lengthsOf(sets: readonly DraftSet[], pool: Pool): number {
     return Math.round(sumBy(sets, (set) => set.reps * set.distance) / pool.length);
 }
-
-/** No one swims fly or medley to recover. */
-const easyStroke = (stroke: RaceStroke) => (stroke === 'fly' || stroke === 'im' ? 'free' : stroke);
 
 function strokeOf(block: Block, { stroke }: Filling): Stroke {
     if (block.stroke === 'main') return stroke;
@@ -66,10 +64,16 @@ function oneRepeatOf(block: Block, filling: Filling): DraftSet {
             ...set,
             stroke: 'mixed',
             distance: repeatDistance(Math.min(block.distance, 50), 'mixed', pool),
-            note: 'One stroke each, in medley order',
+            note: 'The next medley stroke each time',
         };
     }
     return set;
+}
+
+/** Fly is hard work at any speed, and so is a medley, so an easy day has only a taste of them. */
+function mostRepsOf({ stroke, zone }: DraftSet): number {
+    if (zone === 1 && (stroke === 'fly' || stroke === 'im')) return A_TASTE_REPS;
+    return stroke === 'fly' ? FLY.mostReps : Infinity;
 }
 
 /** The counts that come closest to each block's share, and leave the least over. */
@@ -103,7 +107,7 @@ export function fitShape(shape: Shape, lengths: number, filling: Filling): Draft
     const totalShare = sumBy(shape, (block) => block.share);
     const blocks = shape.map((block) => {
         const set = oneRepeatOf({ ...block, distance: Math.min(block.distance, longestRepeat) }, filling);
-        const mostReps = set.stroke === 'fly' ? FLY.mostReps : Infinity;
+        const mostReps = mostRepsOf(set);
         const isEssential = ['main', 'drill'].some(
             (kind) => block === shape.find(({ stroke }) => stroke === kind),
         );
@@ -137,7 +141,9 @@ export function plainSwimming(
         drill: null,
     });
     const [long, short] = [repeatLengths(200, stroke, pool), repeatLengths(100, stroke, pool)];
-    const each = [long, short].find((size) => REPS.includes(lengths / size)) ?? long;
+    const each =
+        [long, short].find((size) => REPS.includes(lengths / size)) ??
+        (lengths > long * 10 ? long * 2 : long);
     return [setOf(Math.floor(lengths / each), each), setOf(1, lengths % each)].filter(
         (set) => set.reps * set.distance > 0,
     );

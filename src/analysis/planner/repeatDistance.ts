@@ -1,5 +1,5 @@
 /** Fits a repeat to a pool and a stroke. */
-import { MEDLEY_ORDER, type Pool, type Stroke } from '../../models/swim';
+import { MEDLEY_ORDER, type Pool, type RaceStroke, type Stroke } from '../../models/swim';
 import { distanceOfLengths } from '../metrics';
 
 /** The furthest that an amateur can be asked to go in one repeat. */
@@ -14,4 +14,9 @@ export function repeatLengths(wanted: number, stroke: Stroke, pool: Pool): numbe
 
 export function repeatDistance(wanted: number, stroke: Stroke, pool: Pool): number {
     return distanceOfLengths(repeatLengths(wanted, stroke, pool), pool);
+}
+
+/** No one swims fly or medley to recover. */
+export function easyStroke(stroke: RaceStroke): RaceStroke {
+    return stroke === 'fly' || stroke === 'im' ? 'free' : stroke;
 }

@@ -15,7 +15,7 @@ const BREAK = { times: 2, extraSec: 30 };
 const SEND_OFF = { stepSec: 5, slackSec: 2.5, leastRepeats: 3 };
 
 const LONGEST_WARM_UP = 600;
-const COOL_DOWN = { slower: 1.15, leastSets: 3 };
+const COOL_DOWN = { slower: 1.2, leastSets: 2 };
 
 function restsWithin(repeats: readonly Repeat[]): number[] {
     return repeats.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []);

@@ -13,6 +13,9 @@ const FADE = 0.03;
 const DESCENT = { repeats: 3, gain: 0.03 };
 const EVEN = 0.02;
 
+/** Splits further than this from their mean were not one pace, though the set may not have faded. */
+export const ROUGHLY_EVEN = 0.04;
+
 export const meanTimeSec = (items: readonly { timeSec: number }[]) => meanBy(items, (item) => item.timeSec);
 
 /** A repeat's lengths, with null in place of those that say nothing of its pacing. */

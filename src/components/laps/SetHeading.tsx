@@ -2,7 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { pacePer100 } from '../../analysis/metrics';
 import { setName } from '../../analysis/sets/names';
-import { isEven, rangeOf } from '../../analysis/sets/pacing';
+import { isEven, rangeOf, ROUGHLY_EVEN } from '../../analysis/sets/pacing';
 import type { SwimSet } from '../../models/set';
 import { showTerm } from '../../stores/glossaryStore';
 import { space } from '../../theme';
@@ -21,6 +21,7 @@ interface SetHeadingProps {
 export default function SetHeading({ set, isMain }: SetHeadingProps) {
     const { verdict, splits, averageSec, distance, repeats } = set;
     const { quickestSec, slowestSec } = rangeOf(splits);
+    const isUneven = verdict === 'held' && !isEven(splits, ROUGHLY_EVEN);
     const facts = [
         isMain && 'main set',
         repeats.length > 1
@@ -40,9 +41,9 @@ export default function SetHeading({ set, isMain }: SetHeadingProps) {
             </Stack>
             {verdict && (
                 <Chip
-                    label={capitalised(verdict)}
+                    label={isUneven ? 'Held unevenly' : capitalised(verdict)}
                     name="Verdict"
-                    ink={verdict === 'faded' ? 'gold' : 'accent'}
+                    ink={verdict === 'faded' ? 'gold' : isUneven ? 'secondary' : 'accent'}
                     onPress={() => showTerm(verdict)}
                 />
             )}

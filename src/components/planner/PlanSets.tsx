@@ -13,8 +13,11 @@ import Row from '../common/Row';
 import Stack from '../common/Stack';
 import ZoneBadge from '../common/ZoneBadge';
 
-function instructions({ part, note, targetSec, restSec }: PlanSet): string {
-    const target = part === 'main' && targetSec !== null && `aim for ${formatClock(targetSec)}`;
+function instructions({ part, note, targetSec, restSec, zone }: PlanSet): string {
+    const target =
+        part === 'main' &&
+        targetSec !== null &&
+        `${zone === 5 ? 'under' : 'aim for'} ${formatClock(targetSec)}`;
     return [note, target, `rest ${formatClock(restSec)}`].filter(Boolean).join(' · ');
 }
 

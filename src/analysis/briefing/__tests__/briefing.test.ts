@@ -76,3 +76,27 @@ test('a breaststroker is given breaststroke to swim', () => {
         expect(nextStep).toMatch(/breast|two kicks one pull|counted glide|swim golf/);
     }
 });
+
+test('a set with a hole in the middle is not praised for keeping its speed', () => {
+    const { headline, paragraph } = briefingOf(
+        swimOf(typedSet(4, [...times(4, 96), ...times(4, 128), ...times(4, 96)])),
+    );
+    expect(headline + paragraph).not.toMatch(/no fade|kept your speed|lasted/i);
+});
+
+test('a low score on a day with sprints is not called an easy day', () => {
+    const usual = [-6, -3].map((days) => swimOf(typedSet(8, times(6, 200)), { startAt: day(days) }));
+    const { headline, paragraph } = briefingOf(
+        ...usual,
+        swimOf([typedLap(32, 1100), ...typedSet(2, times(6, 40), { restSec: 60 })]),
+    );
+    expect(headline + paragraph).not.toMatch(/easy|recovery/i);
+});
+
+test('totals-only swims are compared with each other', () => {
+    const totals = (timeSec, days) =>
+        swimOf([typedLap(60, timeSec)], { totalsOnly: true, startAt: day(days) });
+    expect(briefingOf(totals(2220, -3), totals(2100, 0)).paragraph).toContain(
+        'the same distance as on 2 January in 2:00 less',
+    );
+});

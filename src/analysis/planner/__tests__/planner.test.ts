@@ -140,6 +140,10 @@ test('another stroke has a pace only once it has been swum beside freestyle', ()
     const recent = [
         { strokes: { free: { metres: 1000, timeSec: 1100 }, back: { metres: 200, timeSec: 264 } } },
     ];
-    expect(strokePacesOf(100, recent)).toEqual({ free: 100, back: 120 });
+    expect(strokePacesOf({ secPer100M: 100, from: null }, recent)).toEqual({ free: 100, back: 120 });
+    expect(strokePacesOf({ secPer100M: 120, from: { stroke: 'back' } }, recent)).toEqual({
+        free: 100,
+        back: 120,
+    });
     expect(strokePacesOf(null, recent)).toEqual({});
 });

@@ -54,7 +54,7 @@ test('a cancelled import, or one with a bad swim in it, keeps nothing', async ()
     const { connection, database } = await logWithSwims();
     const before = connection.dump();
     const cancelLate = async (shareDone) => {
-        if (shareDone > 0.9) throw new Cancelled();
+        if (shareDone > 0.6) throw new Cancelled();
     };
     await expect(database.write((sql) => addSwims(sql, season(100, 2), NOW, cancelLate))).rejects.toThrow(
         Cancelled,

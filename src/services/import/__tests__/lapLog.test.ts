@@ -51,6 +51,21 @@ test.each(
         'whole numbers with decimals': CLEAN.replace('1,free,4', '1.0,free,4.000'),
         'other stroke names': CLEAN.replace('free', 'Front Crawl').replace('breast', 'BR'),
         'a dash for a blank': CLEAN.replace(',,', ',-,'),
+        'notes that sound like totals': eachLine(
+            (line, index) => `${line},${['notes', 'Total Immersion', 'average'][index]}`,
+        ).replace('2026-03-14 18:30,2', ',2'),
+        'an unlabelled sum and an unfilled row': `${CLEAN}2026-03-14 18:30,3,,,\n,,,44,1350.5`,
+        'a row for the rest': CLEAN.replace(',20,25', ',,25\n,,Rest,,:20'),
+        'near spellings of headings': CLEAN.replace(
+            'strokes,rest_sec,pool_length',
+            'Stroke count,Rest (s),Pool (m)',
+        ),
+        'strokes inside phrases': CLEAN.replace('free', 'Easy free').replace('breast', '1000 brst'),
+        'the pool by its short name': CLEAN.replaceAll(',25', ',SCM'),
+        'a time for each lap': CLEAN.replace('18:30,2', '18:32,2'),
+        'a column for the start time': withDate('2026-03-14,18:30').replace('date', 'date,Start time'),
+        'a time from and to': withDate('14/03/2026 18:30-19:30'),
+        'a time with a dot': withDate('Sa 14.03.2026 6.30pm'),
         'day first': withDate('14.03.26 18:30'),
         'month first': withDate('3/14/2026 6:30 PM'),
         'a date in words': withDate('"Saturday, March 14th, 2026 at 6:30pm"'),
@@ -79,7 +94,13 @@ test.each([
     [CLEAN.replace(',20,25', ',20,9'), 'Row 2: pool_length is "9".'],
     [CLEAN.replace(',,25', ',,50'), 'Row 3: pool_length is "50". Another lap of this swim says 25.'],
     [`${CLEAN}2026-03-14 18:30,2,free,4,99,70,,25`, 'Row 4: lap is "2". This swim already has that lap.'],
-    [CLEAN.replace('breast', '"breast'), 'Row 3 opens a quotation mark'],
+    [CLEAN.replace('breast', '"breast'), 'Row 3 has a stray quotation mark'],
+    [
+        eachLine((line, index) => `${line},${['notes', '"easy" pace', '"hard"'][index]}`),
+        'Row 2 has a stray quotation mark',
+    ],
+    [CLEAN.replace('100.5', '1.40'), 'Minutes need a colon'],
+    [CLEAN.replace(',20,', ',0:20:00,'), 'Row 2: rest_sec is "0:20:00". A spreadsheet'],
     [withDate('2026-02-30'), 'Row 2: date is "2026-02-30".'],
     [withDate('2099-01-01'), 'cannot be in the future'],
 ])('refusal %#: names the cause', async (text, reason) => {
@@ -124,6 +145,7 @@ test('a file of many thousand rows loses none, and still names a bad row', async
 
 test.each([
     [',pool_length,unit', ',25,Yards', POOL_25YD, false],
+    [',Pool length (yd)', ',25', POOL_25YD, false],
     [',pool_length', ',25 yd', POOL_25YD, false],
     [',pool_length', ',25', POOL_25M, false],
     ['', '', POOL_50M, true],

@@ -10,15 +10,32 @@ export interface Start {
 
 const LONGEST_DATE = 80;
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const FILLER = /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*|st|nd|rd|th|of|at|t)$/;
+const FILLER = /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*|[a-z]{1,2})$/;
 const CLOCK =
     /(\d{1,2})[:h]([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?\s*(?:([+-])(\d{1,2}):?(\d\d)?)?$/;
 
 /** Spreadsheets count days from here. Five digits cover 1927 to 2173. */
 const SERIAL_EPOCH = [1899, 11, 30] as const;
 
+/** Other ways to write a time of day, each with its plain form. */
+const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
+    // 20260314t073000
+    [/^(\d{8}t\d\d)(\d\d)(\d\d)/, '$1:$2:$3'],
+    // 7.30pm
+    [/( \d\d?)\.(\d\d(?: ?[ap]m)?)$/, '$1:$2'],
+    // 7am
+    [/( \d\d?)( ?[ap]m)$/, '$1:00$2'],
+    // 07:30-08:30 is from and to, and not an offset from UTC.
+    [/( \d\d?:\d\d(?: ?[ap]m)?)(?:[-–]| [-–] | to )\d\d?:\d\d$/, '$1'],
+    // 07:30 14/03/2026
+    [/^(\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?),? (.*)$/, '$2 $1'],
+];
+
 function split(text: string) {
-    const lowered = text.length > LONGEST_DATE ? '' : text.toLowerCase();
+    const lowered = RESPELLINGS.reduce(
+        (plain, [pattern, form]) => plain.replace(pattern, form),
+        text.length > LONGEST_DATE ? '' : text.toLowerCase(),
+    );
     const clock = CLOCK.exec(lowered);
     const datePart = lowered.slice(0, clock?.index).replace(/^(\d{4})(\d\d)(\d\d)(?!\d)/, '$1-$2-$3');
     const words = (datePart.match(/\d+|[a-z]+/g) ?? []).filter((word) => !FILLER.test(word));

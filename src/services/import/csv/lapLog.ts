@@ -3,59 +3,16 @@ import { lengthCountOf } from '../../../analysis/metrics';
 import { Refusal } from '../../../models/errors';
 import type { ReadOptions, StrokesPer } from '../../../models/fileReading';
 import type { Lap, Pool } from '../../../models/swim';
-import { lengthCountProblem, startProblem, strokesPerLengthProblem } from '../../../models/validation';
+import { lengthCountProblem, strokesPerLengthProblem } from '../../../models/validation';
 import { inSteps, partOf } from '../../../utils/checkpoints';
 import { groupBy, type NonEmpty } from '../../../utils/lists';
 import { poolMetres } from '../../../utils/units';
 import { draftSwim } from '../draftSwim';
-import { dateOrderOf, parseDate, type Start } from './dates';
-import { type Columns, columnsOf, isLapHeader } from './lapColumns';
-import { type LapRow, readLapRow } from './lapRow';
+import { isLapHeader } from './lapColumns';
+import type { LapRow } from './lapRow';
+import { type DatedRow, readLapRows } from './lapRows';
 import { guessStrokesPer } from './strokesPer';
-import { badCell, cellOf, type CsvReader, type Row, type Table } from './table';
-
-type DatedRow = LapRow & { start: Start };
-
-const SUM_LABEL = /^((grand |sub)?totals?|sum|average)\b/i;
-
-/** Notes, sums and repeated headers stand among the laps of files that people keep by hand. */
-function isLap(row: Row, columns: Columns): boolean {
-    const [first = ''] = row.cells;
-    const date = cellOf(row, columns.date);
-    const lap = cellOf(row, columns.lap);
-    if (first.startsWith('#') && first !== lap) return false;
-    if (/\d/.test(date) && /^\d/.test(lap)) return true;
-    const isNote = !/\d/.test(cellOf(row, columns.lengths) + cellOf(row, columns.time_sec));
-    return !isNote && !row.cells.some((cell) => SUM_LABEL.test(cell));
-}
-
-function readRows({ header, rows }: Table, options: ReadOptions): Promise<DatedRow[]> {
-    const columns = columnsOf(header);
-    const laps = rows.filter((row) => isLap(row, columns));
-    const order = dateOrderOf(new Set(laps.map((row) => cellOf(row, columns.date))), options.dateOrder);
-
-    let above: { text: string; start: Start } | undefined;
-    const startOf = (row: Row) => {
-        const text = cellOf(row, columns.date);
-        // People often write the date on a swim's first row only.
-        if (above && (text === '' || text === above.text)) return above.start;
-        const start = parseDate(text, order);
-        if (!start) throw badCell(row, 'date', text, 'Write it like 2026-03-14 or 2026-03-14 07:30.');
-        const problem = startProblem(start.startAt, options.now);
-        if (problem) throw badCell(row, 'date', text, problem);
-        above = { text, start };
-        return start;
-    };
-
-    return inSteps(laps, partOf(options.checkpoint, 0, 0.8), (row) => {
-        if (row.cells.length > header.cells.length && row.cells.slice(header.cells.length).some(Boolean)) {
-            throw new Refusal(
-                `Row ${row.number} has more values than the header has columns. Look for a decimal comma or a stray separator.`,
-            );
-        }
-        return { start: startOf(row), ...readLapRow(row, columns) };
-    });
-}
+import { badCell, type CsvReader } from './table';
 
 /** Rows with one date are one swim, in any order, until the first lap's number comes round again. */
 function splitIntoSwims(sameDate: readonly DatedRow[]): NonEmpty<DatedRow>[] {
@@ -107,15 +64,19 @@ export const lapLog: CsvReader = {
     isHeader: isLapHeader,
 
     async read(table, options) {
-        const byDate = groupBy(await readRows(table, options), ({ start }) => start.startAt);
+        const lapRows = await readLapRows(table, {
+            ...options,
+            checkpoint: partOf(options.checkpoint, 0, 0.8),
+        });
+        const byDate = groupBy(lapRows, ({ start }) => start.startAt);
         if (byDate.size === 0) throw new Refusal('This CSV has a header, but no laps under it.');
         const found = [...byDate.values()]
             .flatMap(splitIntoSwims)
             .map((rows) => swimOfRows(rows, options.pool));
 
         const samples = found.flatMap(({ rows, pool }) =>
-            rows.flatMap(({ lap: { strokeCount: written, lengthCount } }) =>
-                written === null ? [] : { written, lengthCount, poolMetres: poolMetres(pool) },
+            rows.flatMap(({ lap: { strokeCount: written, lengthCount, stroke } }) =>
+                written === null ? [] : { written, lengthCount, stroke, poolMetres: poolMetres(pool) },
             ),
         );
         const strokesPer = samples.length > 0 ? (options.strokesPer ?? guessStrokesPer(samples)) : null;

@@ -3,7 +3,7 @@
 const PLAIN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 const EITHER_WAY = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED = /^([1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
-const CLOCK = /^(?:(\d+):(?=[0-5]?\d:))?(\d+):([0-5]\d(?:[.,]\d+)?)$/;
+const CLOCK = /^(?:(\d+):(?=[0-5]?\d:))?(\d*)(?::|['’]| ?m(?:in)? ?)([0-5]\d(?:[.,]\d+)?) ?[s"”]?$/;
 
 /** What people write for a figure that they don't have. */
 export function isBlank(text: string): boolean {
@@ -20,7 +20,7 @@ export function parseNumber(text: string, leastSensible = 0): number {
     return whole === undefined ? NaN : Number(`${whole.replace(/\D/g, '')}.${decimals}`);
 }
 
-/** "100.5", "100 s", "1:40.5" or "0:01:40". */
+/** "100.5", "100 s", "1:40.5", ":45", "1m40s" or "0:01:40". */
 export function parseSeconds(text: string, leastSensible = 0): number {
     const [, hours = '0', minutes, seconds] = CLOCK.exec(text) ?? [];
     if (seconds === undefined) return parseNumber(text.replace(/ ?s(ecs?|econds)?$/i, ''), leastSensible);

@@ -1,5 +1,6 @@
 /** Strokes as swimmers, watches and Garmin Connect's translations name them. */
-import { type Stroke, STROKES } from '../../../models/swim';
+import { DRILLS } from '../../../data/drills';
+import { isTechniqueWork, type Stroke, STROKES } from '../../../models/swim';
 
 const NAMES: Record<Stroke, string> = {
     free: `free, freestyle, fr, fs, fc, crawl, front crawl, freistil, kraul, kraulen, nage libre, libre,
@@ -9,16 +10,17 @@ const NAMES: Record<Stroke, string> = {
     back: `back, backstroke, bk, ba, back crawl, rücken, ruecken, rucken, rückenschwimmen, dos, dos crawlé,
         espalda, dorso, costas, nado costas, rugslag, ryggsim, rygg, ryg, rygcrawl, selkäuinti, grzbietowy,
         styl grzbietowy, znak, hátúszás, sırtüstü, на спине, 背泳ぎ, 仰泳, 仰式, 배영`,
-    breast: `breast, breaststroke, breastroke, br, brust, brustschwimmen, brasse, braza, pecho, rana, peito,
+    breast: `breast, breaststroke, breastroke, br, brst, brust, brustschwimmen, brasse, braza, pecho, rana, peito,
         nado peito, bruços, schoolslag, bröstsim, bryst, brystsvømning, brystsvømming, rintauinti, klasyczny,
         styl klasyczny, prsa, mellúszás, kurbağalama, брасс, 平泳ぎ, 蛙泳, 蛙式, 평영`,
     fly: `fly, butterfly, fl, bf, schmetterling, delfin, delphin, papillon, mariposa, farfalla, delfino,
         borboleta, nado borboleta, vlinderslag, fjärilsim, perhosuinti, motylkowy, styl motylkowy, motýlek,
         pillangó, kelebek, баттерфляй, バタフライ, 蝶泳, 蝶式, 접영`,
     im: `im, medley, individual medley, lagen, 4 nages, quatre nages, estilos, misti, wisselslag, 個人メドレー`,
-    mixed: `mixed, mix, mixed strokes, choice, unknown, gemischt, mixte, mixto, misto, gemengd`,
+    mixed: `mixed, mix, mixed strokes, choice, unknown, swim, warm up, warm down, cool down,
+        gemischt, mixte, mixto, misto, gemengd`,
     kick: `kick, kicks, kicking, kickboard, legs, beine, jambes, battements, patada, gambe`,
-    drill: `drill, drills, technique, technik, übung, techniktraining, exercice, exercices, éducatif, éducatifs,
+    drill: `drill, drills, scull, technique, technik, übung, techniktraining, exercice, exercices, éducatif, éducatifs,
         ejercicio, técnica, tecnica, esercizio, esercizi, exercício, educativo, oefening, övning, øvelse, harjoite,
         ćwiczenie, cvičení, упражнение, ドリル, 드릴`,
 };
@@ -30,8 +32,18 @@ const BY_KEY = new Map(
     STROKES.flatMap((stroke) => NAMES[stroke].split(',').map((name) => [keyOf(name), stroke] as const)),
 );
 
-/** Null for a name that means nothing. "Free kick" is kick, and "catch-up drill" is drill. */
+const DRILL_KEYS = new Set(Object.values(DRILLS).map(({ name }) => keyOf(name)));
+
+/** A time swum with aids is no time for the stroke itself. */
+const AIDED = /\b(pull|buoy|paddles|fins)\b/i;
+
+/** Null for a name that means nothing. "Easy free" is free, "free kick" is kick, and "free/back" is mixed. */
 export function parseStroke(name: string): Stroke | null {
-    const technique = /\b(kick|drill)s?\b/i.exec(name)?.[1];
-    return BY_KEY.get(keyOf(technique ?? name)) ?? null;
+    const key = keyOf(name);
+    const whole = BY_KEY.get(key) ?? (DRILL_KEYS.has(key) ? 'drill' : null);
+    if (whole) return whole;
+
+    const named = new Set(name.split(/[\s\d/+&,()-]+/).flatMap((word) => BY_KEY.get(keyOf(word)) ?? []));
+    const [only = null] = named;
+    return [...named].find(isTechniqueWork) ?? (named.size > 1 || AIDED.test(name) ? 'mixed' : only);
 }

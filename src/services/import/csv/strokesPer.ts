@@ -1,10 +1,13 @@
 /** Tells whether a CSV's `strokes` column holds each lap's total or a count per length. */
 import type { StrokesPer } from '../../../models/fileReading';
 import { STROKES_PER_LENGTH } from '../../../models/limits';
+import type { Stroke } from '../../../models/swim';
+import { groupBy } from '../../../utils/lists';
 import { meanBy, median, sumBy } from '../../../utils/maths';
 
 export interface StrokeSample {
     written: number;
+    stroke: Stroke;
     lengthCount: number;
     poolMetres: number;
 }
@@ -18,8 +21,12 @@ const per25M = ({ written, poolMetres }: StrokeSample) => (written * 25) / poolM
 
 /** Totals double when the lengths do, a slope of 1 on log scales. Counts per length have a slope of 0. */
 function staysLevel(samples: readonly StrokeSample[]): boolean {
-    const middle = meanBy(samples, (sample) => Math.log(sample.lengthCount));
-    const offset = (sample: StrokeSample) => Math.log(sample.lengthCount) - middle;
+    const size = (sample: StrokeSample) => Math.log(sample.lengthCount);
+    // Each stroke has its own count, so each is compared with itself.
+    const middles = new Map(
+        [...groupBy(samples, ({ stroke }) => stroke)].map(([stroke, own]) => [stroke, meanBy(own, size)]),
+    );
+    const offset = (sample: StrokeSample) => size(sample) - (middles.get(sample.stroke) ?? 0);
     if (samples.every((sample) => Math.abs(offset(sample)) < LEAST_LOG_SPREAD)) return false;
     const slope =
         sumBy(samples, (sample) => offset(sample) * Math.log(per25M(sample))) /

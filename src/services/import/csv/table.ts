@@ -33,9 +33,12 @@ function parseSome(text: string, delimiter: string, count: number, rowsBefore: n
         fastMode: false,
     });
     const rows = data
-        .map((cells, index) => ({ number: rowsBefore + index + 1, cells: cells.map((cell) => cell.trim()) }))
+        .map((cells, index) => ({
+            number: rowsBefore + index + 1,
+            cells: cells.map((cell) => cell.trim().replace(/^"(.*)"$/, '$1')),
+        }))
         .filter(({ cells }) => cells.some(Boolean));
-    return { rows, unclosedQuote: errors.find(({ code }) => code === 'MissingQuotes'), cursor: meta.cursor };
+    return { rows, strayQuote: errors.find(({ type }) => type === 'Quotes'), cursor: meta.cursor };
 }
 
 /** The rows among the first `count` that hold anything. */
@@ -48,15 +51,12 @@ export async function allRows(text: string, delimiter: string, checkpoint?: Chec
     const parts: Row[][] = [];
     for (let at = 0; at < text.length;) {
         const rowsBefore = parts.length * ROWS_AT_A_TIME;
-        const { rows, unclosedQuote, cursor } = parseSome(
-            text.slice(at),
-            delimiter,
-            ROWS_AT_A_TIME,
-            rowsBefore,
-        );
-        if (unclosedQuote) {
-            const number = rowsBefore + (unclosedQuote.row ?? 0) + 1;
-            throw new Refusal(`Row ${number} opens a quotation mark that is never closed.`);
+        const { rows, strayQuote, cursor } = parseSome(text.slice(at), delimiter, ROWS_AT_A_TIME, rowsBefore);
+        if (strayQuote) {
+            const number = rowsBefore + (strayQuote.row ?? 0) + 1;
+            throw new Refusal(
+                `Row ${number} has a stray quotation mark. Remove it, or save the file again from a spreadsheet.`,
+            );
         }
         parts.push(rows);
         at += Math.max(1, cursor);
