@@ -1,6 +1,6 @@
 // Lint rules, including the direction in which the folders of src/ may import each other.
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** A folder may import its own row and the rows below it. */
@@ -41,6 +41,13 @@ module.exports = defineConfig([
             eqeqeq: 'error',
             'no-empty': 'error',
             'max-lines': ['error', { max: 300 }],
+            'import/order': [
+                'error',
+                {
+                    groups: [['builtin', 'external'], 'parent', 'sibling'],
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                },
+            ],
             'import/no-cycle': ['error', { ignoreExternal: true }],
             'import/no-restricted-paths': ['error', { zones: [...upwardImports, toolingImports] }],
             'no-restricted-properties': [

@@ -89,6 +89,14 @@ test('Home turns over when the app comes back on another day', async () => {
     await sees('Monday 11 January');
 });
 
+test('going back from a preview returns to the choice of files, and only then leaves', async () => {
+    start((await openLog()).connection);
+    await tap('Import', 'Choose files', 'Back');
+    await sees('Getting a file');
+    await tap('Back');
+    await sees('No workouts yet');
+});
+
 describe('faults', () => {
     let logged;
     beforeEach(() => {

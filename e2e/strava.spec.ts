@@ -84,7 +84,7 @@ test.describe('Strava', { tag: '@strava' }, () => {
         await hasWorkouts(swimmer, 3);
 
         await swimmer.openTab('Settings');
-        await swimmer.tap(/^Strava/, 'Remove Strava workouts');
+        await swimmer.tap(/^Strava/, 'Remove Strava workouts', 'Yes, remove them');
         await expect(swimmer.text('3 workouts from Strava removed')).toBeVisible();
         await hasWorkouts(swimmer, 0);
     });

@@ -18,7 +18,7 @@ export interface History {
     bests: ReadonlyMap<string, number>;
 }
 
-export const NO_HISTORY: History = { recent: [], bests: new Map() };
+const NO_HISTORY: History = { recent: [], bests: new Map() };
 
 /** The swims of the four weeks before an instant, which give the usual distance and score. */
 export function usualSwims({ recent }: History, instant: number): Summary[] {

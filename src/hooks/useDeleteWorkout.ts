@@ -1,7 +1,7 @@
 /** Deletes a workout at once, and offers to undo that. */
 import { useCallback } from 'react';
 import { deleteWorkout, restoreWorkout } from '../services/database/logChanges';
-import { showToast } from './toasts';
+import { showToast } from '../services/device/toasts';
 import { useTask } from './useTask';
 
 export function useDeleteWorkout(): (id: string, onDeleted?: () => void) => Promise<void> {

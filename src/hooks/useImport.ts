@@ -1,13 +1,14 @@
 /** An import, from picking files to saving their swims. Nothing is kept until `save`. */
 import { useEffect, useState } from 'react';
 import { identityOf } from '../analysis/duplicates';
-import type { FileAnswers, ReadSwim } from '../models/fileReading';
+import type { DateOrder, ReadSwim } from '../models/fileReading';
 import { findDuplicates } from '../services/database/duplicates';
 import { addSwims } from '../services/database/logChanges';
 import { buzz } from '../services/device/haptics';
+import { showError, showToast } from '../services/device/toasts';
+import { switchStrokesPer } from '../services/import/csv/strokesPer';
 import { type FileOutcome, readFiles, readOutcome } from '../services/import/readFiles';
 import { formatCount } from '../utils/format';
-import { showError, showToast } from './toasts';
 import { useProfile } from './useProfile';
 import { useRoutes } from './useRoutes';
 import { useServices } from './useServices';
@@ -73,18 +74,18 @@ export function useImport() {
         pick: () =>
             pick().catch((error: unknown) => showError(error, 'The files couldn’t be opened. Try again.')),
         clear: () => setBatch(NOTHING_PICKED),
-        answer: (outcome: FileOutcome, answers: FileAnswers) =>
+        setDateOrder: (outcome: FileOutcome, dateOrder: DateOrder) =>
             run(
                 'Reading the file again',
-                async ({ checkpoint }) => {
-                    const options = { pool, now: now(), checkpoint };
-                    await showInPlaceOf(
+                async ({ checkpoint }) =>
+                    showInPlaceOf(
                         outcome,
-                        await readOutcome(outcome.file, { ...outcome.answers, ...answers }, options),
-                    );
-                },
+                        await readOutcome(outcome.file, { pool, now: now(), dateOrder, checkpoint }),
+                    ),
                 CANCELLABLE,
             ),
+        switchStrokes: (outcome: FileOutcome) =>
+            run('Checking', async () => showInPlaceOf(outcome, switchStrokesPer(outcome))),
         changeSwims: (outcome: FileOutcome, swims: ReadSwim[]) =>
             run('Checking', () => showInPlaceOf(outcome, { ...outcome, swims })),
     };

@@ -1,9 +1,6 @@
 /** The app's parts, with the database open. */
 import { createContext, use } from 'react';
-import type { AppParts } from '../services/appParts';
-import type { Database } from '../services/database/database';
-
-export type Services = AppParts & { database: Database };
+import type { Services } from '../services/appParts';
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,18 +1,17 @@
 /** Gets the app ready: its fonts, the database, and the profile. */
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
-import type { AppParts } from '../services/appParts';
+import type { AppParts, Services } from '../services/appParts';
 import { Database } from '../services/database/database';
 import { loadProfile, refreshAnalysis } from '../services/database/profile';
 import { useProfileStore } from '../stores/profileStore';
 import { fonts } from '../theme';
 import { createCheckpoint } from '../utils/checkpoints';
-import type { Services } from './useServices';
 
 const FONTS = {
     ...MaterialCommunityIcons.font,

@@ -1,6 +1,5 @@
 /** Connecting to Strava, syncing and disconnecting, each with a line that says how it went. */
 import { useState } from 'react';
-import type { Checkpoint } from '../models/checkpoint';
 import type { StravaParts } from '../services/appParts';
 import { hasStravaHistory, loadStravaLink, removeStravaHistory } from '../services/database/stravaLink';
 import { createStravaClient } from '../services/strava/client';
@@ -12,7 +11,7 @@ import { formatCount } from '../utils/format';
 import { useProfile } from './useProfile';
 import { useRead } from './useRead';
 import { useServices } from './useServices';
-import { useTask } from './useTask';
+import { type Tools, useTask } from './useTask';
 
 export interface StravaReport {
     result?: string;
@@ -36,17 +35,13 @@ export function useStrava(parts: StravaParts) {
     const [report, setReport] = useState<StravaReport>({});
     const connector = { ...parts, database, now };
 
-    const attempt = (
-        label: string,
-        work: (checkpoint: Checkpoint) => Promise<StravaReport>,
-        cancellable = false,
-    ) =>
+    const attempt = (label: string, work: (tools: Tools) => Promise<StravaReport>, cancellable = false) =>
         run(
             label,
-            async ({ checkpoint }) => {
+            async (tools) => {
                 setReport({});
                 try {
-                    setReport(await work(checkpoint));
+                    setReport(await work(tools));
                 } catch (error) {
                     if (!(error instanceof StravaFailure)) throw error;
                     setReport({ problem: error.message });
@@ -55,8 +50,8 @@ export function useStrava(parts: StravaParts) {
             { cancellable, onFault: FAULT },
         );
 
-    async function sync(checkpoint: Checkpoint): Promise<StravaReport> {
-        const client = createStravaClient(connector, parts.secrets);
+    async function sync({ checkpoint, signal }: Tools): Promise<StravaReport> {
+        const client = createStravaClient(connector, parts.secrets, signal);
         const { counts, failure } = await syncSwims({ client, database, usualPool: pool, now, checkpoint });
         if (failure?.kind === 'disconnected' || failure?.kind === 'missing-scope')
             await forgetConnection(connector);
@@ -80,7 +75,7 @@ export function useStrava(parts: StravaParts) {
                 result: 'Disconnected. Your workouts are kept.',
             })),
         removeWorkouts: () =>
-            attempt('Removing workouts', async (checkpoint) => {
+            attempt('Removing workouts', async ({ checkpoint }) => {
                 const count = await database.write((sql) => removeStravaHistory(sql, checkpoint));
                 return { result: `${formatCount(count, 'workout')} from Strava removed` };
             }),

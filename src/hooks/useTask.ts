@@ -3,12 +3,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { Checkpoint } from '../models/checkpoint';
 import { Cancelled } from '../models/errors';
+import type { Services } from '../services/appParts';
+import { showError } from '../services/device/toasts';
 import { useTaskStore } from '../stores/taskStore';
 import { createCheckpoint } from '../utils/checkpoints';
-import { showError } from './toasts';
-import { type Services, useServices } from './useServices';
+import { useServices } from './useServices';
 
-export type Work = (tools: Services & { checkpoint: Checkpoint }) => Promise<void>;
+export type Tools = Services & { checkpoint: Checkpoint; signal: AbortSignal };
+type Work = (tools: Tools) => Promise<void>;
 
 interface TaskOptions {
     cancellable?: boolean;
@@ -32,7 +34,11 @@ export function useTask(): (label: string, work: Work, options?: TaskOptions) =>
                 useTaskStore.setState({ task: { label, shareDone, cancel } });
             report(0);
             try {
-                await work({ ...services, checkpoint: createCheckpoint(report, stop.signal) });
+                await work({
+                    ...services,
+                    signal: stop.signal,
+                    checkpoint: createCheckpoint(report, stop.signal),
+                });
             } catch (error) {
                 if (!(error instanceof Cancelled))
                     showError(error, onFault, retry && { label: 'Try again', onPress: retry });

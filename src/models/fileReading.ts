@@ -8,16 +8,12 @@ export type DateOrder = 'day-first' | 'month-first';
 /** What a CSV's `strokes` column counts. */
 export type StrokesPer = 'lap' | 'length';
 
-/** What the swimmer has told the preview about a file. */
-export interface FileAnswers {
-    dateOrder?: DateOrder;
-    strokesPer?: StrokesPer;
-}
-
-export interface ReadOptions extends FileAnswers {
+export interface ReadOptions {
     /** The profile's pool, for a file that names none. */
     pool: Pool;
     now: number;
+    /** As the swimmer told the preview. */
+    dateOrder?: DateOrder;
     checkpoint?: Checkpoint;
 }
 
@@ -43,3 +39,5 @@ export class DateOrderNeeded extends Refusal {
         super(`The date "${example}" could have its day or its month first. Choose the day and month order.`);
     }
 }
+
+export const NOT_A_POOL_SWIM = 'Not a pool swim file';

@@ -50,7 +50,7 @@ export function referencePaceProblem(secPer100: number): Problem {
     return isWithin(secPer100, REFERENCE_PACE_SEC) ? null : 'The pace must be between 0:40 and 6:00 per 100.';
 }
 
-export function lapProblem(lap: Lap): Problem {
+function lapProblem(lap: Lap): Problem {
     // A timed length with too many strokes is a watch's miscount: a doubt to offer, not a reason to refuse.
     const typedStrokes = lap.lengths.length === 0 ? lap.strokeCount : null;
     return (

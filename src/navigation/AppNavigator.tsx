@@ -35,6 +35,9 @@ const THEME = {
 };
 const OWN_HEADERS = { headerShown: false };
 
+// Going back takes a swipe from the edge, as a drag across a chart reads its values.
+const STACK_OPTIONS = { ...OWN_HEADERS, fullScreenGestureEnabled: false };
+
 const inBoundary = ({ children }: { children: ReactNode }) => <Boundary>{children}</Boundary>;
 const inTabScene = ({ children }: { children: ReactNode }) => <TabScene>{children}</TabScene>;
 
@@ -59,7 +62,7 @@ export default function AppNavigator() {
     if (!hasProfile) return <OnboardingScreen />;
     return (
         <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-            <Stack.Navigator screenOptions={OWN_HEADERS} screenLayout={inBoundary}>
+            <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={inBoundary}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 <Stack.Screen name="Workout" component={WorkoutScreen} />
                 <Stack.Screen name="Import" component={ImportScreen} />

@@ -1,7 +1,7 @@
 /** The five tabs, under a line of the accent. */
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Icon, { type IconName } from '../components/common/Icon';
 import Tap from '../components/common/Tap';
@@ -15,6 +15,9 @@ const ICONS: Record<keyof TabRoutes, { idle: IconName; current: IconName }> = {
     Insights: { idle: 'lightbulb-on-outline', current: 'lightbulb-on' },
     Settings: { idle: 'cog-outline', current: 'cog' },
 };
+
+// VoiceOver has no tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     return (
@@ -33,7 +36,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
                     return (
                         <Tap
                             key={key}
-                            role="tab"
+                            role={TAB_ROLE}
                             aria-label={name}
                             aria-selected={isCurrent}
                             onPress={() => navigation.navigate(name)}

@@ -1,12 +1,16 @@
 /** The planner, opened empty or around a briefing's next step. */
 import Loaded from '../components/common/Loaded';
 import Planner, { PLANNER_TITLE } from '../components/planner/Planner';
-import { useCurrentPaces } from '../hooks/useCurrentPaces';
+import { useReadOnce } from '../hooks/useRead';
+import { useServices } from '../hooks/useServices';
 import type { RouteProps } from '../navigation/routes';
+import { loadCurrentPaces } from '../services/database/currentPaces';
 
 export default function PlannerScreen({ route }: RouteProps<'Planner'>) {
+    const { now } = useServices();
+    const query = useReadOnce((sql) => loadCurrentPaces(sql, now()));
     return (
-        <Loaded query={useCurrentPaces()} screenTitle={PLANNER_TITLE}>
+        <Loaded query={query} screenTitle={PLANNER_TITLE}>
             {({ paces, usualMetres }) => (
                 <Planner heart={route.params?.heart} paces={paces} usualMetres={usualMetres} />
             )}

@@ -1,6 +1,7 @@
 /** Settings: the profile, the goal, Strava, help, and the swimmer's data. */
 import Constants from 'expo-constants';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import ListRow from '../components/common/ListRow';
 import Loaded from '../components/common/Loaded';
@@ -12,9 +13,9 @@ import { lastSyncWords } from '../components/strava/lastSyncWords';
 import { useProfile, useSaveProfile } from '../hooks/useProfile';
 import { useRead } from '../hooks/useRead';
 import { useRoutes } from '../hooks/useRoutes';
+import { useToday } from '../hooks/useToday';
 import { loadGoal } from '../services/database/goals';
 import { loadStravaLink } from '../services/database/stravaLink';
-import { useToday } from '../hooks/useToday';
 import { formatGoal, formatMetricPaceIn, formatPool } from '../utils/format';
 
 export default function SettingsScreen() {
@@ -41,10 +42,12 @@ export default function SettingsScreen() {
                                 onPress={() => setChoosingPool(true)}
                             />
                             <ListRow icon="ruler" label="Unit">
-                                <UnitPills
-                                    unit={unit}
-                                    onChoose={(chosen) => saveProfile({ ...profile, unit: chosen })}
-                                />
+                                <View style={styles.units}>
+                                    <UnitPills
+                                        unit={unit}
+                                        onChoose={(chosen) => saveProfile({ ...profile, unit: chosen })}
+                                    />
+                                </View>
                             </ListRow>
                             <ListRow
                                 icon="timer-outline"
@@ -111,3 +114,6 @@ export default function SettingsScreen() {
         </Screen>
     );
 }
+
+// On a phone, pills with no width of their own take a whole line.
+const styles = StyleSheet.create({ units: { flexBasis: 140, flexGrow: 1 } });

@@ -1,4 +1,5 @@
 /** Every workout, newest first, under its week. */
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import IconButton from '../components/common/IconButton';
@@ -16,6 +17,7 @@ import { space } from '../theme';
 
 export default function WorkoutsScreen() {
     const today = useToday();
+    const isFocused = useIsFocused();
     const list = useWorkoutList();
     const [isAdding, setAdding] = useState(false);
     const isEmpty = list.data?.length === 0;
@@ -49,7 +51,10 @@ export default function WorkoutsScreen() {
                             )
                         }
                         windowSize={5}
-                        onEndReached={() => list.fetchNextPage({ cancelRefetch: false })}
+                        // Fetching a page marks the whole list as fresh, which out of view it may not be.
+                        onEndReached={() =>
+                            list.hasNextPage && isFocused && list.fetchNextPage({ cancelRefetch: false })
+                        }
                         onEndReachedThreshold={1}
                         ListEmptyComponent={NoWorkouts}
                         contentContainerStyle={[pageContent, styles.list]}

@@ -1,5 +1,6 @@
 /** What the app needs from the world around it. An entry point builds these and hands them to App. */
 import type { AxiosInstance } from 'axios';
+import type { Database } from './database/database';
 import type { Connection } from './database/sql';
 import type { SwimFile } from './import/readSwimFile';
 
@@ -12,7 +13,7 @@ export interface KeyValueStore {
 export interface FilePicker {
     /** None when the swimmer cancels. */
     pick(): Promise<SwimFile[]>;
-    /** Removes the copies that picking left in the app's cache. */
+    /** Removes the copies that picking made. */
     forget(): void;
 }
 
@@ -38,3 +39,6 @@ export interface AppParts {
     strava: StravaParts | null;
     now(): number;
 }
+
+/** The parts, once the database is open. */
+export type Services = AppParts & { database: Database };

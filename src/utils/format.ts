@@ -1,4 +1,4 @@
-/** Figures as the app shows them. This is the only place where they are rounded. */
+/** Figures as the app shows them. They are stored and worked with unrounded. */
 import type { WeeklyGoal } from '../models/profile';
 import type { Effort } from '../models/record';
 import type { Pool, Unit } from '../models/swim';

@@ -50,7 +50,7 @@ export function totalOf(sets: readonly SetToSwim[]): number {
     return sumBy(sets, (set) => set.reps * set.distance);
 }
 
-export function targetDistanceOf(
+function targetDistanceOf(
     { targetDistance, targetDurationMin, pool }: PlanRequest,
     paces: StrokePaces,
 ): number {

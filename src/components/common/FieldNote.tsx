@@ -1,5 +1,7 @@
 /** The line under a field: what is wrong with it, or else a hint. */
+import { useEffect } from 'react';
 import type { Problem } from '../../models/validation';
+import { announce } from '../../services/device/announce';
 import AppText from './AppText';
 
 interface FieldNoteProps {
@@ -8,9 +10,10 @@ interface FieldNoteProps {
 }
 
 export default function FieldNote({ hint, problem }: FieldNoteProps) {
+    useEffect(() => announce(problem), [problem]);
     if (problem) {
         return (
-            <AppText variant="caption" ink="danger" role="alert">
+            <AppText variant="caption" ink="danger" role="alert" aria-live="polite">
                 {problem}
             </AppText>
         );

@@ -1,5 +1,6 @@
 /** A card that says something needs the swimmer's attention, with the controls that settle it. */
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { announce } from '../../services/device/announce';
 import type { Ink } from '../../theme';
 import AppText from './AppText';
 import Card from './Card';
@@ -16,9 +17,11 @@ interface NoticeProps {
 }
 
 export default function Notice({ icon, ink = 'gold', title, text, children }: NoticeProps) {
+    const alert = ink === 'danger' ? `${title} ${text ?? ''}` : null;
+    useEffect(() => announce(alert), [alert]);
     return (
         <Card look={ink === 'gold' ? 'gold' : 'plain'}>
-            <Stack gap="xs" role={ink === 'danger' ? 'alert' : undefined}>
+            <Stack gap="xs" role={alert ? 'alert' : undefined} aria-live={alert ? 'polite' : undefined}>
                 <Row>
                     <Icon name={icon} ink={ink} />
                     <AppText variant="strong">{title}</AppText>

@@ -1,5 +1,5 @@
 /** A screen's title: large on a tab, and beside a Back button above the tabs. */
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { column, space } from '../../theme';
@@ -14,14 +14,18 @@ export interface ScreenHeaderProps {
     eyebrow?: string;
     isTab?: boolean;
     actions?: ReactNode;
+    /** A step back within the screen, which Android's Back and the iOS swipe then take too. */
     onBack?: () => void;
 }
 
 export default function ScreenHeader({ title, eyebrow, isTab, actions, onBack }: ScreenHeaderProps) {
     const navigation = useNavigation();
+    usePreventRemove(onBack !== undefined, ({ data: { action } }) =>
+        action.type === 'GO_BACK' || action.type === 'POP' ? onBack?.() : navigation.dispatch(action),
+    );
     return (
         <Row gap="xs" style={[styles.header, isTab && styles.onTab]}>
-            {!isTab && <IconButton icon="arrow-left" label="Back" onPress={onBack ?? navigation.goBack} />}
+            {!isTab && <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
             <Stack grow>
                 {eyebrow ? (
                     <AppText variant="small" ink="secondary" maxFontSizeMultiplier={1.4}>

@@ -46,7 +46,7 @@ export default function Sheet({ title, onClose, children }: SheetProps) {
                         accessibilityRole={null}
                         accessibilityLabel={null}
                     >
-                        <BottomSheetScrollView>
+                        <BottomSheetScrollView keyboardShouldPersistTaps="always">
                             <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
                                 <Row>
                                     <AppText variant="title" grow role="heading" aria-level={2}>

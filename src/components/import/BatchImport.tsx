@@ -80,6 +80,7 @@ export default function BatchImport({ importer }: { importer: Importer }) {
             <FlatList
                 data={entries}
                 windowSize={5}
+                keyboardShouldPersistTaps="always"
                 contentContainerStyle={pageContent}
                 ListHeaderComponent={
                     <BatchSummary

@@ -23,7 +23,7 @@ interface BatchSummaryProps {
 const assumedPoolOf = (outcome: FileOutcome | null) => outcome?.swims.find((swim) => swim.poolAssumed)?.pool;
 
 export default function BatchSummary({ importer, keepsDuplicates, onKeepDuplicates }: BatchSummaryProps) {
-    const { outcomes, swims, duplicates, answer, changeSwims } = importer;
+    const { outcomes, swims, duplicates, changeSwims } = importer;
     const [asked, setAsked] = useState<FileOutcome | null>(null);
     const askedPool = assumedPoolOf(asked);
     return (
@@ -52,7 +52,7 @@ export default function BatchSummary({ importer, keepsDuplicates, onKeepDuplicat
                 </Notice>
             )}
             {outcomes.map((outcome, index) => (
-                <FileQuestions key={index} outcome={outcome} onAnswer={answer} />
+                <FileQuestions key={index} outcome={outcome} importer={importer} />
             ))}
             {outcomes.map((outcome, index) => {
                 const pool = assumedPoolOf(outcome);

@@ -6,15 +6,15 @@ import Screen from '../common/Screen';
 import FileQuestions from './FileQuestions';
 import ImportHelp from './ImportHelp';
 
-export default function FileChooser({ importer: { outcomes, pick, answer } }: { importer: Importer }) {
-    const [outcome] = outcomes;
+export default function FileChooser({ importer }: { importer: Importer }) {
+    const [outcome] = importer.outcomes;
     return (
         <Screen
             title="Import"
-            footer={<Button label="Choose files" icon="folder-open-outline" onPress={pick} />}
+            footer={<Button label="Choose files" icon="folder-open-outline" onPress={importer.pick} />}
         >
             {outcome ? (
-                <FileQuestions outcome={outcome} onAnswer={answer} />
+                <FileQuestions outcome={outcome} importer={importer} />
             ) : (
                 <EmptyState
                     icon="tray-arrow-down"

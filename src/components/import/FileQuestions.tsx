@@ -1,6 +1,7 @@
 /** What has to be said or asked about one file: why it was refused, its date order, or what its strokes count. */
 import { lengthCountOf } from '../../analysis/metrics';
-import type { DateOrder, FileAnswers, StrokesPer } from '../../models/fileReading';
+import type { Importer } from '../../hooks/useImport';
+import type { DateOrder, StrokesPer } from '../../models/fileReading';
 import type { FileOutcome } from '../../services/import/readFiles';
 import { formatNumber } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
@@ -9,7 +10,7 @@ import Pills from '../common/Pills';
 
 interface FileQuestionsProps {
     outcome: FileOutcome;
-    onAnswer(outcome: FileOutcome, answers: FileAnswers): unknown;
+    importer: Importer;
 }
 
 const DATE_ORDERS: Record<DateOrder, string> = { 'day-first': 'Day first', 'month-first': 'Month first' };
@@ -20,14 +21,14 @@ function strokesPerLength({ swims }: FileOutcome): string {
     return formatNumber(sumBy(laps, (lap) => lap.strokeCount ?? 0) / lengthCountOf(laps), 1);
 }
 
-export default function FileQuestions({ outcome, onAnswer }: FileQuestionsProps) {
-    const { file, refusal, unclearDate, strokesPer, answers } = outcome;
+export default function FileQuestions({ outcome, importer }: FileQuestionsProps) {
+    const { file, refusal, unclearDate, strokesPer, dateOrder } = outcome;
     return (
         <>
             {refusal !== null && (
                 <Notice icon="alert-circle-outline" ink="danger" title={file.name} text={refusal} />
             )}
-            {(unclearDate !== null || answers.dateOrder) && (
+            {(unclearDate !== null || dateOrder) && (
                 <Notice
                     icon="calendar-question"
                     ink={unclearDate === null ? 'accent' : 'gold'}
@@ -41,25 +42,25 @@ export default function FileQuestions({ outcome, onAnswer }: FileQuestionsProps)
                     <Pills<DateOrder>
                         name="Date order"
                         choices={['day-first', 'month-first']}
-                        chosen={answers.dateOrder ?? null}
+                        chosen={dateOrder}
                         labelOf={(order) => DATE_ORDERS[order]}
-                        onChoose={(dateOrder) => onAnswer(outcome, { dateOrder })}
+                        onChoose={(order) => order === dateOrder || importer.setDateOrder(outcome, order)}
                     />
                 </Notice>
             )}
-            {(strokesPer ?? answers.strokesPer) && (
+            {strokesPer && (
                 <Notice
                     icon="waves"
                     ink="accent"
-                    title={strokesPer ? `${strokesPerLength(outcome)} strokes per length` : 'Stroke counts'}
+                    title={`${strokesPerLength(outcome)} strokes per length`}
                     text={`That is with the strokes in ${file.name} counted:`}
                 >
                     <Pills<StrokesPer>
                         name="Strokes column"
                         choices={['lap', 'length']}
-                        chosen={strokesPer ?? answers.strokesPer ?? null}
+                        chosen={strokesPer}
                         labelOf={(per) => STROKES_PER[per]}
-                        onChoose={(per) => onAnswer(outcome, { strokesPer: per })}
+                        onChoose={(per) => per === strokesPer || importer.switchStrokes(outcome)}
                     />
                 </Notice>
             )}

@@ -1,9 +1,9 @@
 /** Importing one swim: its preview, then Save, or the choice to skip a duplicate. */
 import { useState } from 'react';
-import { showToast } from '../../hooks/toasts';
 import type { Importer } from '../../hooks/useImport';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { ReadSwim } from '../../models/fileReading';
+import { showToast } from '../../services/device/toasts';
 import type { FileOutcome } from '../../services/import/readFiles';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
@@ -23,7 +23,7 @@ export default function SingleImport({ importer, outcome, swim }: SingleImportPr
     const asksAboutDuplicate = importer.duplicates.has(swim) && !keepsBoth;
     const save = () => importer.save(true);
     const skip = () => {
-        routes.goBack();
+        routes.popToTop();
         showToast('Skipped. Nothing was added.');
     };
     const footer = asksAboutDuplicate ? (
@@ -50,7 +50,7 @@ export default function SingleImport({ importer, outcome, swim }: SingleImportPr
         <SwimPreview
             swim={swim}
             fileName={outcome.file.name}
-            questions={<FileQuestions outcome={outcome} onAnswer={importer.answer} />}
+            questions={<FileQuestions outcome={outcome} importer={importer} />}
             footer={footer}
             needsNoDate={asksAboutDuplicate}
             onChange={(changed) => importer.changeSwims(outcome, [changed])}

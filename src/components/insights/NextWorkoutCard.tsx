@@ -4,13 +4,13 @@ import { STROKE_WORDS } from '../../data/labels';
 import { useRoutes } from '../../hooks/useRoutes';
 import { useTask } from '../../hooks/useTask';
 import type { Plan } from '../../models/plan';
-import { showToast } from '../../hooks/toasts';
-import { clearNextPlan, saveNextPlan } from '../../services/database/plans';
+import { clearNextPlan } from '../../services/database/plans';
 import { formatMinutes, formatPool } from '../../utils/format';
 import { capitalised } from '../../utils/words';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import ConfirmButton from '../common/ConfirmButton';
 import Divider from '../common/Divider';
 import Heading from '../common/Heading';
 import Row from '../common/Row';
@@ -36,13 +36,7 @@ export default function NextWorkoutCard({ plan }: { plan: Plan | null }) {
         );
     }
 
-    const restore = () =>
-        run('Restoring', ({ database, now }) => database.write((sql) => saveNextPlan(sql, plan, now())));
-    const remove = () =>
-        run('Removing', async ({ database }) => {
-            await database.write(clearNextPlan);
-            showToast('Plan removed', { label: 'Undo', onPress: restore });
-        });
+    const remove = () => run('Removing', ({ database }) => database.write(clearNextPlan));
     return (
         <Card look="hero">
             <Heading title="Next workout" />
@@ -55,9 +49,14 @@ export default function NextWorkoutCard({ plan }: { plan: Plan | null }) {
             <Divider />
             <PlanSets plan={plan} />
             <Button label="Log this workout" onPress={() => routes.navigate('Log', { kind: 'plan' })} />
-            <Row wrap>
-                <Button grow compact look="link" label="Plan another" onPress={openPlanner} />
-                <Button grow compact look="link" label="Remove plan" onPress={remove} />
+            <Row wrap spread>
+                <Button compact look="link" label="Plan another" onPress={openPlanner} />
+                <ConfirmButton
+                    label="Remove plan"
+                    consequence="The plan goes, with any times that you have typed for it."
+                    confirmLabel="Yes, remove it"
+                    onConfirm={remove}
+                />
             </Row>
         </Card>
     );

@@ -117,6 +117,7 @@ export default function SwimReview<S extends Amendable>({
         <>
             <FlatList
                 data={items}
+                keyboardShouldPersistTaps="always"
                 renderItem={({ item }) => (
                     <View
                         style={[styles.item, item.opensCard && styles.first, item.closesCard && styles.last]}

@@ -10,6 +10,7 @@ import { column, space } from '../../theme';
 import { formatClock, formatNumber, formatPace } from '../../utils/format';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import ConfirmButton from '../common/ConfirmButton';
 import Figure from '../common/Figure';
 import ListRow from '../common/ListRow';
 import Row from '../common/Row';
@@ -40,7 +41,12 @@ export default function ManualLog({ title, start }: ManualLogProps) {
             <LogChips editor={editor} elapsedSec={elapsedSecOf(laps)} />
             {editor.isRestored && (
                 <ListRow icon="history" label="Your unsaved draft">
-                    <Button compact look="link" label="Start again" onPress={editor.startAgain} />
+                    <ConfirmButton
+                        label="Start again"
+                        consequence="What you typed here is discarded."
+                        confirmLabel="Discard the draft"
+                        onConfirm={editor.startAgain}
+                    />
                 </ListRow>
             )}
             {form.rows.some(hasOpenTarget) && (

@@ -3,7 +3,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
-import { showError } from '../../hooks/toasts';
+import { showError } from '../../services/device/toasts';
 import { colors, fonts, radius, space } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import ListRow from '../common/ListRow';

@@ -27,7 +27,7 @@ export default function Stepper({ name, value, unit, range, step, large, onChang
     const bounds = `${formatNumber(range.min)} to ${formatNumber(range.max)} ${unit}`;
     const moveTo = (steps: number) => onChange(clamp(steps * step, range.min, range.max));
     return (
-        <Row gap="xs" style={styles.stepper}>
+        <Row gap="xs">
             <IconButton
                 raised
                 icon="minus"
@@ -66,6 +66,5 @@ export default function Stepper({ name, value, unit, range, step, large, onChang
 }
 
 const styles = StyleSheet.create({
-    stepper: { flexGrow: 1, maxWidth: '100%' },
     value: { flexGrow: 1, flexShrink: 1, minWidth: 76 },
 });

@@ -38,25 +38,27 @@ export default function PlanChoicesForm({ choices, unit, onChoose }: PlanChoices
                         onChoose={(by) => onChoose({ by })}
                     />
                 </View>
-                {choices.by === 'distance' ? (
-                    <Stepper
-                        name="Target distance"
-                        value={choices.distance}
-                        unit={unit}
-                        range={PLAN_DISTANCE}
-                        step={PLAN_STEP.distance}
-                        onChange={(distance) => onChoose({ distance })}
-                    />
-                ) : (
-                    <Stepper
-                        name="Target time"
-                        value={choices.minutes}
-                        unit="min"
-                        range={PLAN_MINUTES}
-                        step={PLAN_STEP.minutes}
-                        onChange={(minutes) => onChoose({ minutes })}
-                    />
-                )}
+                <View style={styles.amount}>
+                    {choices.by === 'distance' ? (
+                        <Stepper
+                            name="Target distance"
+                            value={choices.distance}
+                            unit={unit}
+                            range={PLAN_DISTANCE}
+                            step={PLAN_STEP.distance}
+                            onChange={(distance) => onChoose({ distance })}
+                        />
+                    ) : (
+                        <Stepper
+                            name="Target time"
+                            value={choices.minutes}
+                            unit="min"
+                            range={PLAN_MINUTES}
+                            step={PLAN_STEP.minutes}
+                            onChange={(minutes) => onChoose({ minutes })}
+                        />
+                    )}
+                </View>
             </Card>
             <Pills
                 name="Stroke"
@@ -71,5 +73,6 @@ export default function PlanChoicesForm({ choices, unit, onChoose }: PlanChoices
 
 const styles = StyleSheet.create({
     target: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.sm },
-    kind: { flexGrow: 1, maxWidth: '100%' },
+    amount: { flexGrow: 1, flexBasis: 176 },
+    kind: { flexGrow: 1, flexBasis: 140, maxWidth: '100%' },
 });

@@ -2,7 +2,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { hideToast, type ToastAction } from '../../hooks/toasts';
+import { hideToast, type ToastAction } from '../../services/device/toasts';
+import { useTaskStore } from '../../stores/taskStore';
 import { colors, column, radius, space } from '../../theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -36,6 +37,8 @@ function snackbar({
                         look="link"
                         compact
                         onPress={() => {
+                            // It would be ignored during another task, and then the offer would be gone.
+                            if (useTaskStore.getState().task) return;
                             hideToast();
                             action.onPress();
                         }}

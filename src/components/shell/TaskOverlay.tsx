@@ -20,7 +20,13 @@ function Running({ label, shareDone, cancel }: RunningTask) {
         return () => clearTimeout(timer);
     }, []);
     return (
-        <View aria-busy style={[StyleSheet.absoluteFill, isSlow && styles.scrim]}>
+        // On a phone, a view with nothing to draw is otherwise left out, and would block no taps.
+        <View
+            aria-busy
+            accessibilityViewIsModal={isSlow}
+            collapsable={false}
+            style={[StyleSheet.absoluteFill, isSlow && styles.scrim]}
+        >
             {isSlow && (
                 <Card style={styles.card}>
                     <Row gap="md" role="status">

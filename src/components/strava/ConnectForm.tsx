@@ -1,6 +1,6 @@
 /** Guides the swimmer through making their own Strava API application, and takes its id and secret. */
 import { useState } from 'react';
-import { openAddress } from '../../hooks/openAddress';
+import { openAddress } from '../../services/device/openAddress';
 import type { Credentials } from '../../services/strava/grant';
 import { STRAVA_SITE } from '../../services/strava/http';
 import AppText from '../common/AppText';

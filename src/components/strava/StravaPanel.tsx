@@ -1,15 +1,13 @@
 /** The Strava screen where there is secure storage: connecting, or syncing and disconnecting. */
-import { useState } from 'react';
 import { useStrava } from '../../hooks/useStrava';
 import { useToday } from '../../hooks/useToday';
 import type { StravaParts } from '../../services/appParts';
 import type { StravaLink } from '../../services/database/stravaLink';
-import AppText from '../common/AppText';
 import Button from '../common/Button';
+import ConfirmButton from '../common/ConfirmButton';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';
-import Sheet from '../common/Sheet';
 import ConnectForm from './ConnectForm';
 import { lastSyncWords } from './lastSyncWords';
 
@@ -22,7 +20,6 @@ interface StravaPanelProps {
 export default function StravaPanel({ parts, link, hasHistory }: StravaPanelProps) {
     const today = useToday();
     const { report, connect, sync, disconnect, removeWorkouts } = useStrava(parts);
-    const [isConfirming, setConfirming] = useState(false);
     const footer = Boolean(link ?? report.result ?? report.problem) && (
         <>
             {report.result !== undefined && (
@@ -45,11 +42,11 @@ export default function StravaPanel({ parts, link, hasHistory }: StravaPanelProp
                         title="What a sync brings"
                         text="Your pool swims, with their laps and rests. Strava has no strokes or length times, so for SWOLF and records, import the watch’s own file instead."
                     />
-                    <Button
-                        compact
-                        look="dangerLink"
+                    <ConfirmButton
                         label="Disconnect"
-                        onPress={() => setConfirming(true)}
+                        consequence="Your tokens and client secret are deleted from this phone. Your workouts are kept, and you can remove them next."
+                        confirmLabel="Yes, disconnect"
+                        onConfirm={disconnect}
                     />
                 </>
             ) : (
@@ -61,32 +58,16 @@ export default function StravaPanel({ parts, link, hasHistory }: StravaPanelProp
                             title="Workouts from Strava"
                             text="Strava’s terms ask that you remove them once you have disconnected."
                         >
-                            <Button
-                                compact
-                                look="secondary"
+                            <ConfirmButton
                                 label="Remove Strava workouts"
-                                onPress={removeWorkouts}
+                                consequence="Every swim that was synced is deleted from this phone, with any edits that you made to it. They stay on Strava."
+                                confirmLabel="Yes, remove them"
+                                onConfirm={removeWorkouts}
                             />
                         </Notice>
                     )}
                     <ConnectForm onConnect={connect} />
                 </>
-            )}
-            {isConfirming && (
-                <Sheet title="Disconnect from Strava?" onClose={() => setConfirming(false)}>
-                    <AppText ink="secondary">
-                        Your tokens and client secret are deleted from this phone. Your workouts are kept, and
-                        you can remove them next.
-                    </AppText>
-                    <Button
-                        look="danger"
-                        label="Yes, disconnect"
-                        onPress={() => {
-                            setConfirming(false);
-                            return disconnect();
-                        }}
-                    />
-                </Sheet>
             )}
         </Screen>
     );

@@ -2,8 +2,8 @@
 import { useMemo } from 'react';
 import { checkedLaps } from '../../analysis/doubts/findDoubts';
 import { zoneShares } from '../../analysis/zones';
-import { openAddress } from '../../hooks/openAddress';
 import type { WorkoutDetail } from '../../models/views';
+import { openAddress } from '../../services/device/openAddress';
 import { activityAddress } from '../../services/strava/activities';
 import Button from '../common/Button';
 import Card from '../common/Card';

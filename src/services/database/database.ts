@@ -20,13 +20,17 @@ export class Database {
 
     /** Reads wait their turn too, so that they never see half of a write. */
     read<T>(job: Job<T>): Promise<T> {
+        return this.enqueue(job);
+    }
+
+    private enqueue<T>(job: Job<T>): Promise<T> {
         const result = this.queue.then(() => job(this.connection));
         this.queue = Promise.allSettled([result]).then(() => undefined);
         return result;
     }
 
     write<T>(job: Job<T>): Promise<T> {
-        return this.read(async (sql) => {
+        return this.enqueue(async (sql) => {
             let result: T | undefined;
             await this.connection.withTransactionAsync(async () => {
                 result = await job(sql);
@@ -37,7 +41,7 @@ export class Database {
 
     /** Drops every table and starts afresh, leaving nothing to recover from the file. */
     erase(): Promise<void> {
-        return this.read(async (sql) => {
+        return this.enqueue(async (sql) => {
             await sql.execAsync('PRAGMA secure_delete = ON');
             await migrate(this.connection, { afresh: true });
             await sql.execAsync('VACUUM');

@@ -3,13 +3,8 @@ import { Refusal } from '../../models/errors';
 import { MIGRATIONS } from './migrations';
 import { type Connection, firstRow, type Sql } from './sql';
 
-export class NewerDatabase extends Refusal {
-    constructor() {
-        super(
-            'Your swims were saved by a newer version of Lanenote. Update the app to open them. Nothing has been changed.',
-        );
-    }
-}
+const FROM_A_NEWER_VERSION =
+    'Your swims were saved by a newer version of Lanenote. Update the app to open them. Nothing has been changed.';
 
 async function dropTables(sql: Sql): Promise<void> {
     // Newest first, so that no table goes before those that refer to it.
@@ -23,7 +18,7 @@ async function dropTables(sql: Sql): Promise<void> {
 export async function migrate(connection: Connection, { afresh = false } = {}): Promise<void> {
     const stored = await firstRow<{ user_version: number }>(connection, 'PRAGMA user_version');
     const version = afresh ? 0 : (stored?.user_version ?? 0);
-    if (version > MIGRATIONS.length) throw new NewerDatabase();
+    if (version > MIGRATIONS.length) throw new Refusal(FROM_A_NEWER_VERSION);
     if (version === MIGRATIONS.length) return;
 
     await connection.withTransactionAsync(async () => {

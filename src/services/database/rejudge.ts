@@ -44,60 +44,83 @@ class JudgingRun {
 
 const byStart = (a: { startAt: number }, b: { startAt: number }) => a.startAt - b.startAt;
 
+/** The stored swims from an instant on, in order. Lengths are read only for a page that turns out to need them. */
+class StoredSwims {
+    private page: Summary[] = [];
+    private loaded: Workout[] = [];
+    private after: Pick<Summary, 'startAt' | 'workoutId'> | undefined;
+
+    constructor(
+        private readonly sql: Sql,
+        from: number,
+    ) {
+        this.after = { startAt: from, workoutId: '' };
+    }
+
+    async next(): Promise<Summary | undefined> {
+        if (this.page.length === 0 && this.after) {
+            this.page = await summariesAfter(this.sql, this.after, SWIMS_AT_A_TIME);
+            this.after = this.page.at(-1);
+            this.loaded = [];
+        }
+        return this.page.shift();
+    }
+
+    /** All of the swim that `next` last gave. */
+    async workoutOf(summary: Summary): Promise<Workout> {
+        if (this.loaded.length === 0) {
+            this.loaded = await loadWorkouts(
+                this.sql,
+                [summary, ...this.page].map(({ workoutId }) => workoutId),
+            );
+        }
+        return this.loaded.find(({ id }) => id === summary.workoutId) as Workout;
+    }
+}
+
+type Change = { startAt: number } & ({ added: Workout } | { removed: Summary });
+
 /**
  * Stores the added workouts, given the summaries of those just deleted. It walks forward from the earliest
  * change with two timelines, the log as it was and as it is, and stops once they agree again.
  */
 export async function judgeChange(
     sql: Sql,
-    change: { added: readonly Workout[]; removed: readonly Summary[] },
+    { added, removed }: { added: readonly Workout[]; removed: readonly Summary[] },
     profile: JudgingProfile,
     checkpoint?: Checkpoint,
 ): Promise<void> {
-    const changes = [...change.removed, ...change.added].sort(byStart);
+    const changes: Change[] = [
+        ...removed.map((summary) => ({ startAt: summary.startAt, removed: summary })),
+        ...added.map((workout) => ({ startAt: workout.startAt, added: workout })),
+    ].sort(byStart);
     if (!changes[0]) return;
     const history = await loadHistory(sql, changes[0].startAt);
     const asItWas = new Timeline(history);
     const run = new JudgingRun(sql, profile, history);
+    const log = new StoredSwims(sql, changes[0].startAt);
 
     let taken = 0;
-    // How far a change will reach isn't known beforehand, so the share only ever nears the whole.
-    const shareDone = () => Math.min(taken / changes.length, run.judged / (run.judged + SWIMS_AT_A_TIME));
-    const takeChangesUpTo = async (instant: number) => {
-        for (let next = changes[taken]; next && next.startAt <= instant; next = changes[++taken]) {
-            if ('laps' in next) await run.judge(next, true);
-            else asItWas.add(next);
-            await checkpoint?.(shareDone());
-        }
-    };
-
-    const lastChangeAt = changes.at(-1)?.startAt ?? 0;
-    /** Gives false once the rest of the log can't be affected. */
-    const walk = async (page: readonly Summary[]) => {
-        let loaded: Workout[] | undefined;
-        for (const [index, stored] of page.entries()) {
-            await takeChangesUpTo(stored.startAt);
+    let stored = await log.next();
+    while (stored || taken < changes.length) {
+        const change = changes[taken];
+        if (change && change.startAt <= (stored?.startAt ?? Infinity)) {
+            if ('added' in change) await run.judge(change.added, true);
+            else asItWas.add(change.removed);
+            taken++;
+        } else if (stored) {
             const [before, after] = [asItWas.moveTo(stored.startAt), run.timeline.moveTo(stored.startAt)];
-            if (stored.startAt > lastChangeAt && isSameHistory(before, after)) return false;
+            const isPastTheChanges = stored.startAt > (changes.at(-1)?.startAt ?? Infinity);
+            if (isPastTheChanges && isSameHistory(before, after)) break;
 
-            const isAffected = !judgesAlike(before, after, stored);
-            if (isAffected)
-                loaded ??= await loadWorkouts(
-                    sql,
-                    page.slice(index).map(({ workoutId }) => workoutId),
-                );
-            const workout = isAffected && loaded?.find(({ id }) => id === stored.workoutId);
-            if (workout) await run.judge(workout, false);
-            else run.timeline.add(stored);
+            if (judgesAlike(before, after, stored)) run.timeline.add(stored);
+            else await run.judge(await log.workoutOf(stored), false);
             asItWas.add(stored);
-            await checkpoint?.(shareDone());
+            stored = await log.next();
         }
-        return page.length === SWIMS_AT_A_TIME;
-    };
-
-    let page = await summariesAfter(sql, { startAt: changes[0].startAt, workoutId: '' }, SWIMS_AT_A_TIME);
-    while (await walk(page)) page = await summariesAfter(sql, page.at(-1) as Summary, SWIMS_AT_A_TIME);
-    await takeChangesUpTo(Infinity);
+        // How far a change will reach isn't known beforehand, so the share only ever nears the whole.
+        await checkpoint?.(Math.min(taken / changes.length, run.judged / (run.judged + SWIMS_AT_A_TIME)));
+    }
     await run.store();
 }
 

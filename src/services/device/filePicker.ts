@@ -1,14 +1,14 @@
 /** The system's file picker. */
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { FilePicker } from '../appParts';
 import type { SwimFile } from '../import/readSwimFile';
 
-/** Where expo-document-picker puts its copies, on iOS and on Android. */
-const COPIES_FOLDER = 'DocumentPicker';
+/** iOS hands over temporary copies. Android hands over the swimmer's own files, which must never be deleted. */
+const copies: File[] = [];
 
-function swimFileOf({ name, uri, file: browserFile }: DocumentPickerAsset): SwimFile {
+function swimFileOf({ name, uri, size, file: browserFile }: DocumentPickerAsset): SwimFile {
     if (Platform.OS === 'web' && browserFile) {
         return {
             name,
@@ -17,20 +17,24 @@ function swimFileOf({ name, uri, file: browserFile }: DocumentPickerAsset): Swim
         };
     }
     const file = new File(uri);
-    return { name, size: file.size, bytes: () => file.bytes() };
+    if (Platform.OS === 'ios') copies.push(file);
+    return { name, size: size ?? file.size, bytes: () => file.bytes() };
 }
 
 export const filePicker: FilePicker = {
     async pick() {
-        // Phones know no type for FIT, so any filter would grey those files out. Unless `base64` is off, a
-        // browser reads every file before its size can be checked.
-        const { assets } = await getDocumentAsync({ type: '*/*', multiple: true, base64: false });
+        const { assets } = await getDocumentAsync({
+            // Phones know no type for FIT, so any filter would grey those files out.
+            type: '*/*',
+            multiple: true,
+            // Either of these would read every file before its size could be checked.
+            base64: false,
+            copyToCacheDirectory: false,
+        });
         return assets?.map(swimFileOf) ?? [];
     },
 
     forget() {
-        if (Platform.OS === 'web') return;
-        const copies = new Directory(Paths.cache, COPIES_FOLDER);
-        if (copies.exists) copies.delete();
+        for (const copy of copies.splice(0)) if (copy.exists) copy.delete();
     },
 };

@@ -2,7 +2,7 @@
 import { Cancelled, Refusal } from '../../models/errors';
 import {
     DateOrderNeeded,
-    type FileAnswers,
+    type DateOrder,
     type FileReading,
     type ReadOptions,
 } from '../../models/fileReading';
@@ -12,7 +12,8 @@ import { readSwimFile, type SwimFile } from './readSwimFile';
 
 export interface FileOutcome extends FileReading {
     file: SwimFile;
-    answers: FileAnswers;
+    /** As the swimmer gave it. */
+    dateOrder: DateOrder | null;
     /** Why it gave no swims. */
     refusal: string | null;
     /** A date whose day and month order the swimmer must settle before the file can be read. */
@@ -21,12 +22,19 @@ export interface FileOutcome extends FileReading {
 
 export async function readOutcome(
     file: SwimFile,
-    answers: FileAnswers,
+
     options: ReadOptions,
 ): Promise<FileOutcome> {
-    const nothing = { file, answers, swims: [], strokesPer: null, refusal: null, unclearDate: null };
+    const nothing = {
+        file,
+        dateOrder: options.dateOrder ?? null,
+        swims: [],
+        strokesPer: null,
+        refusal: null,
+        unclearDate: null,
+    };
     try {
-        return { ...nothing, ...(await readSwimFile(file, { ...options, ...answers })) };
+        return { ...nothing, ...(await readSwimFile(file, options)) };
     } catch (error) {
         if (error instanceof Cancelled) throw error;
         if (error instanceof DateOrderNeeded) return { ...nothing, unclearDate: error.example };
@@ -48,7 +56,7 @@ export async function readFiles(files: readonly SwimFile[], options: ReadOptions
     const outcomes: FileOutcome[] = [];
     for (const [index, file] of files.entries()) {
         const checkpoint = partOf(options.checkpoint, index / files.length, (index + 1) / files.length);
-        outcomes.push(await readOutcome(file, {}, { ...options, checkpoint }));
+        outcomes.push(await readOutcome(file, { ...options, checkpoint }));
         await checkpoint?.(1);
     }
     return outcomes;

@@ -22,7 +22,8 @@ export interface StravaClient {
 const ACTIVITIES_A_PAGE = 200;
 const EXPIRY_MARGIN_SEC = 60;
 
-export function createStravaClient(line: Line, secrets: KeyValueStore): StravaClient {
+/** `signal` stops a read, but never a refresh, whose new token would be lost. */
+export function createStravaClient(line: Line, secrets: KeyValueStore, signal?: AbortSignal): StravaClient {
     let refreshing: Promise<Grant> | null = null;
 
     async function currentGrant(): Promise<Grant> {
@@ -47,7 +48,12 @@ export function createStravaClient(line: Line, secrets: KeyValueStore): StravaCl
 
     async function get(path: string, params?: object): Promise<unknown> {
         const getWith = ({ accessToken }: Grant) =>
-            send(line, { url: API_BASE + path, params, headers: { Authorization: `Bearer ${accessToken}` } });
+            send(line, {
+                url: API_BASE + path,
+                params,
+                signal,
+                headers: { Authorization: `Bearer ${accessToken}` },
+            });
         const grant = await currentGrant();
         if (grant.expiresAt - EXPIRY_MARGIN_SEC < line.now() / 1000) return getWith(await refreshed(grant));
         try {

@@ -36,8 +36,7 @@ export async function forgetConnection({ secrets, database }: Connector): Promis
 
 /** The tokens leave the phone even when Strava can't be told. Gives whether it was. */
 export async function disconnect(connector: Connector): Promise<boolean> {
-    const grant = await loadGrant(connector.secrets);
-    await forgetConnection(connector);
+    const grant = await loadGrant(connector.secrets).finally(() => forgetConnection(connector));
     if (!grant) return false;
     try {
         const auth = { username: grant.clientId, password: grant.clientSecret };

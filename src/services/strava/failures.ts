@@ -4,6 +4,7 @@ import { Refusal } from '../../models/errors';
 
 const MESSAGES = {
     offline: 'No connection, try later',
+    stopped: 'Stopped. Sync again to carry on.',
     'timed-out': 'Strava took too long to answer. Try again later.',
     'rate-limited': 'Strava’s limit is reached.',
     'server-error': 'Strava is having trouble. Try again later.',

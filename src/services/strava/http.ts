@@ -8,6 +8,7 @@ import {
     isAxiosError,
 } from 'axios';
 import type { ZodMiniType } from 'zod/mini';
+import { Cancelled } from '../../models/errors';
 import { DAY_MS } from '../../utils/dates';
 import { type FailureKind, isFailure, StravaFailure } from './failures';
 import type { Credentials } from './grant';
@@ -22,7 +23,14 @@ const TIMEOUT_MS = 20_000;
 const QUARTER_HOUR_MS = 15 * 60 * 1000;
 
 export function createStravaHttp(settings?: CreateAxiosDefaults): AxiosInstance {
-    return create({ baseURL: STRAVA_SITE, timeout: TIMEOUT_MS, validateStatus: null, ...settings });
+    return create({
+        baseURL: STRAVA_SITE,
+        timeout: TIMEOUT_MS,
+        validateStatus: null,
+        // A phone would otherwise keep replies, with every activity's start position, in its disk cache.
+        headers: { 'Cache-Control': 'no-store' },
+        ...settings,
+    });
 }
 
 export interface Line {
@@ -59,11 +67,13 @@ export function parsed<T>(shape: ZodMiniType<T>, data: unknown): T {
 }
 
 export async function send({ http, now }: Line, request: AxiosRequestConfig): Promise<unknown> {
+    const sentAt = now();
     const response = await http.request(request).catch((error: unknown) => {
         if (!isAxiosError(error)) throw error;
-        throw new StravaFailure(
-            error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT' ? 'timed-out' : 'offline',
-        );
+        if (error.code === 'ERR_CANCELED') throw new Cancelled();
+        // Android reports a time-out as any other network error.
+        const timedOut = error.code === 'ECONNABORTED' || now() - sentAt >= TIMEOUT_MS;
+        throw new StravaFailure(timedOut ? 'timed-out' : 'offline');
     });
     if (response.status >= 300) throw failureOf(response, now());
     return response.data;

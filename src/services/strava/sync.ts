@@ -1,5 +1,6 @@
 /** Brings new swims in from Strava. Each is saved as it arrives, so a sync that is cut short loses nothing. */
 import type { Checkpoint } from '../../models/checkpoint';
+import { Cancelled } from '../../models/errors';
 import type { Pool } from '../../models/swim';
 import { recordingProblem, startProblem } from '../../models/validation';
 import { DAY_MS } from '../../utils/dates';
@@ -76,6 +77,7 @@ export async function syncSwims(job: SyncJob): Promise<SyncResult> {
         return { counts, failure: null };
     } catch (error) {
         if (error instanceof StravaFailure) return { counts, failure: error };
+        if (error instanceof Cancelled) return { counts, failure: new StravaFailure('stopped') };
         throw error;
     }
 }

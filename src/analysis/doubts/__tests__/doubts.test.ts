@@ -72,11 +72,14 @@ test.each([
     expect(doubtsOf(among(...odd))).toEqual([]);
 });
 
-test('nothing is offered where the lengths agree on no usual one', () => {
+test('where the lengths agree on no usual one, no turn is offered and no record is set', () => {
     const lengths = [30, 64, 41, 88, 33, 70, 35, 52, 95, 31, 76, 38, 84].map((timeSec) =>
         length(timeSec, Math.round(timeSec / 2)),
     );
-    expect(doubtsOf(swimOf([timedLap(lengths)], { pool: POOL_50M }))).toEqual([]);
+    expect(judgeLast([swimOf([timedLap(lengths)], { pool: POOL_50M })])).toMatchObject({
+        doubts: [{ kind: 'too-fast' }],
+        records: [],
+    });
 });
 
 test('for a swimmer who rests at every wall, a lap as long as the slow single lengths is joined', () => {

@@ -1,6 +1,7 @@
 import { read, readOne } from '../../../../test/files';
 import { POOL_25M, POOL_25YD, POOL_50M, typedLap } from '../../../../test/swims';
 import { DateOrderNeeded } from '../../../models/fileReading';
+import { switchStrokesPer } from '../csv/strokesPer';
 
 const HEADER = 'date,lap,stroke,lengths,time_sec';
 const CLEAN = `${HEADER},strokes,rest_sec,pool_length
@@ -156,15 +157,22 @@ test.each([
     });
 });
 
+const withStrokes = (...rows) =>
+    read(csv(',strokes', ...rows.map((row, index) => `2026-03-14,${index + 1},${row}`)));
+const totalsOf = ({ swims }) => swims[0].laps.map((lap) => lap.strokeCount);
+
 test.each([
-    ['grow with the lengths', ['2,50,36', '4,100,74'], {}, [36, 74]],
-    ['stay level', ['1,25,18', '2,50,19'], {}, [18, 38]],
-    ['would be under 6 per 25 m', ['4,100,18', '4,100,19'], {}, [72, 76]],
-    ['the swimmer says are per length', ['2,50,18'], { strokesPer: 'length' }, [36]],
-])('strokes that %s', async (_name, rows, answers, totals) => {
-    const { laps } = await readOne(
-        csv(',strokes', ...rows.map((row, index) => `2026-03-14,${index + 1},free,${row}`)),
-        answers,
-    );
-    expect(laps.map((lap) => lap.strokeCount)).toEqual(totals);
+    ['grow with the lengths', ['free,2,50,36', 'free,4,100,74'], [36, 74]],
+    ['stay level', ['free,1,25,18', 'free,2,50,19'], [18, 38]],
+    ['are level only across different strokes', ['free,2,50,44', 'breast,4,130,48'], [44, 48]],
+    ['would be under 6 per 25 m', ['free,4,100,18', 'free,4,100,19'], [72, 76]],
+])('strokes that %s', async (_name, rows, totals) => {
+    expect(totalsOf(await withStrokes(...rows))).toEqual(totals);
+});
+
+test('the strokes column can be switched and back, but not to over 100 a length', async () => {
+    const reading = await withStrokes('free,2,50,18');
+    expect(totalsOf(switchStrokesPer(reading))).toEqual([36]);
+    expect(switchStrokesPer(switchStrokesPer(reading))).toEqual(reading);
+    await expect(withStrokes('free,8,200,144').then(switchStrokesPer)).rejects.toThrow('over 100 strokes');
 });

@@ -1,5 +1,6 @@
 /** Reads the CSV of FORM goggles: one row a length or a rest, in any order. */
 import { Refusal } from '../../../models/errors';
+import { NOT_A_POOL_SWIM } from '../../../models/fileReading';
 import type { Unit } from '../../../models/swim';
 import { assembleLaps, type RecordedLength } from '../assembleLaps';
 import { draftSwim } from '../draftSwim';
@@ -82,7 +83,7 @@ export const formGoggles: CsvReader = {
         }
 
         const [length, ...otherLengths] = new Set(entries.map(({ distance }) => distance).filter(Boolean));
-        if (length === undefined || otherLengths.length > 0) throw new Refusal('Not a pool swim file');
+        if (length === undefined || otherLengths.length > 0) throw new Refusal(NOT_A_POOL_SWIM);
         const swim = draftSwim({
             ...assembleLaps(lengths),
             source: 'csv',

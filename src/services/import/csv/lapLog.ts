@@ -1,7 +1,7 @@
 /** Reads Lanenote's own CSV: one row a lap, and any number of swims. */
 import { lengthCountOf } from '../../../analysis/metrics';
 import { Refusal } from '../../../models/errors';
-import type { ReadOptions, StrokesPer } from '../../../models/fileReading';
+import type { StrokesPer } from '../../../models/fileReading';
 import type { Lap, Pool } from '../../../models/swim';
 import { lengthCountProblem, strokesPerLengthProblem } from '../../../models/validation';
 import { inSteps, partOf } from '../../../utils/checkpoints';
@@ -79,7 +79,7 @@ export const lapLog: CsvReader = {
                 written === null ? [] : { written, lengthCount, stroke, poolMetres: poolMetres(pool) },
             ),
         );
-        const strokesPer = samples.length > 0 ? (options.strokesPer ?? guessStrokesPer(samples)) : null;
+        const strokesPer = samples.length > 0 ? guessStrokesPer(samples) : null;
         const swims = await inSteps(found, partOf(options.checkpoint, 0.8, 1), ({ rows, ...swim }) =>
             draftSwim({ ...swim, source: 'csv', laps: rows.map((row) => withTotalStrokes(row, strokesPer)) }),
         );

@@ -1,7 +1,9 @@
 /** Tells whether a CSV's `strokes` column holds each lap's total or a count per length. */
-import type { StrokesPer } from '../../../models/fileReading';
+import { Refusal } from '../../../models/errors';
+import type { FileReading, StrokesPer } from '../../../models/fileReading';
 import { STROKES_PER_LENGTH } from '../../../models/limits';
-import type { Stroke } from '../../../models/swim';
+import type { Lap, Recording, Stroke } from '../../../models/swim';
+import { recordingProblem } from '../../../models/validation';
 import { groupBy } from '../../../utils/lists';
 import { meanBy, median, sumBy } from '../../../utils/maths';
 
@@ -40,4 +42,23 @@ export function guessStrokesPer(samples: readonly StrokeSample[]): StrokesPer {
     return samples.every(({ written }) => written <= STROKES_PER_LENGTH.max) && staysLevel(samples)
         ? 'length'
         : 'lap';
+}
+
+/** The same swims, with whatever was changed in the preview, as if the column were read the other way. */
+export function switchStrokesPer<R extends FileReading>(reading: R): R {
+    const strokesPer = reading.strokesPer === 'lap' ? 'length' : 'lap';
+    const recount = (lap: Lap) => ({
+        ...lap,
+        strokeCount:
+            lap.strokeCount &&
+            (strokesPer === 'length' ? lap.strokeCount * lap.lengthCount : lap.strokeCount / lap.lengthCount),
+    });
+    const recounted = <S extends Recording>(swim: S) => ({ ...swim, laps: swim.laps.map(recount) });
+    const swims = reading.swims.map((swim) => ({
+        ...recounted(swim),
+        recorded: swim.recorded && recounted(swim.recorded),
+    }));
+    if (swims.some(recordingProblem))
+        throw new Refusal(`That would be over ${STROKES_PER_LENGTH.max} strokes a length.`);
+    return { ...reading, swims, strokesPer };
 }

@@ -1,7 +1,7 @@
 /** Reads the pool swims in a FIT file. */
 import { poolOfMetres, poolThatFits } from '../../../analysis/pools';
 import { Refusal } from '../../../models/errors';
-import type { ReadOptions, ReadSwim } from '../../../models/fileReading';
+import { NOT_A_POOL_SWIM, type ReadOptions, type ReadSwim } from '../../../models/fileReading';
 import type { Pool } from '../../../models/swim';
 import { lengthCountProblem, poolLengthProblem } from '../../../models/validation';
 import { poolMetres } from '../../../utils/units';
@@ -23,8 +23,6 @@ import {
 } from './profile';
 import { undoRunningTotals } from './runningTotals';
 import { type PoolSession, poolSessionsOf } from './sessions';
-
-const NOT_A_POOL_SWIM = 'Not a pool swim file';
 
 const metresOf = ({ distanceCm = 0 }: FitLap) => distanceCm / 100;
 const ifValid = (pool: Pool) => (poolLengthProblem(pool.length) ? null : pool);

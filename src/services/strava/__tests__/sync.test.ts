@@ -116,6 +116,14 @@ test('a swim already imported from its FIT file is not doubled, nor removed with
     expect(await workouts()).toMatchObject([{ source: 'fit' }]);
 });
 
+test('cancelling stops the request under way, and keeps the swims that had arrived', async () => {
+    const stop = new AbortController();
+    client = createStravaClient(world.connector, world.connector.secrets, stop.signal);
+    world.intercept = ({ path }) => (path.includes('9002') ? (stop.abort() ?? 'hang') : undefined);
+    expect(await sync()).toMatchObject({ counts: { added: 1 }, failure: { kind: 'stopped' } });
+    expect(await lastSyncAt()).toBeNull();
+});
+
 describe('tokens', () => {
     test('a 401 refreshes once for all callers, and the new tokens are stored before they are used', async () => {
         world.strava.acceptsAccessToken = false;

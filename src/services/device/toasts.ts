@@ -1,6 +1,7 @@
 /** Short messages at the foot of the screen. */
 import Toast from 'react-native-toast-message';
-import { Refusal } from '../models/errors';
+import { Refusal } from '../../models/errors';
+import { announce } from './announce';
 
 export interface ToastAction {
     label: string;
@@ -10,19 +11,24 @@ export interface ToastAction {
 const SHORT_MS = 3500;
 const LONG_MS = 7000;
 
-export function showToast(text1: string, action?: ToastAction): void {
-    Toast.show({ type: 'info', text1, props: { action }, visibilityTime: action ? LONG_MS : SHORT_MS });
+function show(type: 'info' | 'error', text1: string, action?: ToastAction): void {
+    Toast.show({
+        type,
+        text1,
+        props: { action },
+        visibilityTime: action || type === 'error' ? LONG_MS : SHORT_MS,
+    });
+    announce(text1);
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+    show('info', message, action);
 }
 
 /** A refusal speaks for itself. Anything else is a fault, whose details belong in the log and not on screen. */
 export function showError(error: unknown, otherwise: string, action?: ToastAction): void {
     if (!(error instanceof Refusal)) console.error(error);
-    Toast.show({
-        type: 'error',
-        text1: error instanceof Refusal ? error.message : otherwise,
-        props: { action },
-        visibilityTime: LONG_MS,
-    });
+    show('error', error instanceof Refusal ? error.message : otherwise, action);
 }
 
 export function hideToast(): void {
