@@ -83,7 +83,7 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
         await expect(swimmer.text('New record')).toBeVisible();
         await swimmer.backToTab('Progress');
         await swimmer.tap(/^100 m .* 1:32\.0$/, 'Delete', /^100 m .* 1:40\.0$/, 'Delete');
-        await expect(swimmer.text('Not swum yet')).toHaveCount(6);
+        await expect(swimmer.text('No time yet')).toHaveCount(6);
     });
 
     test('10. the "?" beside SWOLF opens its definition and formula', async ({ swimmer }) => {

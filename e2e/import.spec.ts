@@ -23,6 +23,8 @@ test('lengths, strokes and the pool can be corrected by hand', async ({ swimmer 
     await swimmer.save();
     await swimmer.tap(/^Lap 1,/, /^Length 10 /, 'Join with next');
     await expect(swimmer.tile('Distance')).toContainText('2,000 m');
+    await swimmer.tap(/^Length 1 /, 'Split in two', 'Undo');
+    await expect(swimmer.tile('Distance')).toContainText('2,000 m');
     await swimmer.tap(/^Length 16 /, 'Delete length', 'Correct this lap');
     await swimmer.choose('Back');
     await swimmer.tap('Apply', /^Lap 1, 375 back/);

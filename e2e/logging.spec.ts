@@ -1,4 +1,4 @@
-import { expect, FOUR_HUNDREDS, SAMPLE_FIT, test } from './support/fixtures';
+import { expect, FOUR_HUNDREDS, SAMPLE_CSV, SAMPLE_FIT, test } from './support/fixtures';
 
 test.beforeEach(({ swimmer }) => swimmer.onboard());
 
@@ -87,6 +87,12 @@ test('editing an imported swim keeps the timed lengths of the laps it leaves alo
     await expect(swimmer.tile('Distance')).toContainText('2,000 m');
     await swimmer.tap(/^Lap 6,/);
     await expect(swimmer.button(/^Length \d/)).toHaveCount(4);
+});
+
+test('one Undo brings back two workouts that were deleted in a row', async ({ swimmer }) => {
+    await swimmer.preview(SAMPLE_FIT, SAMPLE_CSV);
+    await swimmer.tap('Save 2 workouts', /Watch file$/, 'Delete', /CSV file$/, 'Delete', 'Undo');
+    await expect(swimmer.workoutRows()).toHaveCount(2);
 });
 
 test('a swipe deletes a workout without opening it, and Undo brings it back', async ({ swimmer, page }) => {

@@ -1,7 +1,7 @@
 /** The Swim Score: distance, pace and consistency, out of 100. */
-import { type Score, SCORE_WEIGHTS, type ScoreParts } from '../models/judgement';
+import { type Score, SCORE_WEIGHTS } from '../models/judgement';
 import type { Recording } from '../models/swim';
-import { clamp, coefficientOfVariation, sumBy, withoutDust } from '../utils/maths';
+import { clamp, coefficientOfVariation, withoutDust } from '../utils/maths';
 import { lapPaceSecPer100M, metresOf, movingSecOf, pacePer100 } from './metrics';
 
 const FULL_DISTANCE_RATIO = 1.5;
@@ -9,8 +9,6 @@ const PACE_RATIO = { none: 0.8, full: 1.2 };
 
 /** What a ratio counts as when there is nothing to compare with. */
 const NEUTRAL_RATIO = 1;
-
-const PART_NAMES = ['distance', 'pace', 'consistency'] as const;
 
 export function scoreOf(
     swim: Pick<Recording, 'pool' | 'laps'>,
@@ -29,19 +27,6 @@ export function scoreOf(
         pace: SCORE_WEIGHTS.pace * clamp(paceFactor, 0, 1),
         consistency: SCORE_WEIGHTS.consistency * Math.max(0, 1 - variation),
     };
-    const exactTotal = sumBy(PART_NAMES, (name) => parts[name]);
+    const exactTotal = parts.distance + parts.pace + parts.consistency;
     return { total: Math.round(withoutDust(exactTotal)), parts, usualMetres, variation };
-}
-
-/** Whole points that add up to the total: the parts with the largest fractions are rounded up. */
-export function shownParts({ total, parts }: Pick<Score, 'total' | 'parts'>): ScoreParts {
-    const shown = {
-        distance: Math.floor(parts.distance),
-        pace: Math.floor(parts.pace),
-        consistency: Math.floor(parts.consistency),
-    };
-    const missing = total - sumBy(PART_NAMES, (name) => shown[name]);
-    const byFraction = [...PART_NAMES].sort((a, b) => (parts[b] % 1) - (parts[a] % 1));
-    for (const name of byFraction.slice(0, missing)) shown[name]++;
-    return shown;
 }

@@ -2,10 +2,10 @@
 import { type Judgement, SCORE_WEIGHTS, type ScoreParts } from '../models/judgement';
 import type { Recording, Unit } from '../models/swim';
 import { formatMetresIn, formatMetricPaceIn, formatNumber, formatPercent } from '../utils/format';
+import { roundToTotal } from '../utils/maths';
 import { fromMetres } from '../utils/units';
 import { capitalised } from '../utils/words';
 import { metresOf, movingSecOf, pacePer100 } from './metrics';
-import { shownParts } from './score';
 
 function consistencyBasis(lapCount: number, variation: number): string {
     if (lapCount === 1) return 'One lap, nothing to compare';
@@ -38,7 +38,7 @@ export function explainScore(
             : 'No reference pace yet',
         consistency: consistencyBasis(swim.laps.length, score.variation),
     };
-    const points = shownParts(score);
+    const points = roundToTotal(score.parts, score.total);
     return {
         parts: (Object.keys(bases) as (keyof ScoreParts)[]).map((part) => ({
             name: capitalised(part),

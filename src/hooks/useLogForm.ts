@@ -28,7 +28,13 @@ interface Typing {
 function afterKey(typing: Typing, key: PadKey): Typing {
     const { form, focus, replaces } = typing;
     if (!focus) return typing;
-    const entry = withKey(replaces ? '' : entryAt(form, focus), key, ENTRY_KINDS[focus.field]);
+    // A digit starts the cell afresh. Backspace shortens what was typed, but clears a ghost whole.
+    const isGhost = focus.row !== null && form.rows[focus.row]?.[focus.field] === null;
+    const entry = withKey(
+        replaces && (key !== 'delete' || isGhost) ? '' : entryAt(form, focus),
+        key,
+        ENTRY_KINDS[focus.field],
+    );
     return { form: withEntry(form, focus, entry), focus, replaces: false };
 }
 

@@ -6,6 +6,7 @@ import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import TextField from '../components/common/TextField';
 import { useTask } from '../hooks/useTask';
+import { hideToast } from '../services/device/toasts';
 import { eraseEverything } from '../services/eraseEverything';
 import { useProfileStore } from '../stores/profileStore';
 
@@ -19,6 +20,8 @@ export default function DeleteDataScreen() {
         run(
             'Deleting everything',
             async (services) => {
+                // An offer to undo holds a copy of a workout.
+                hideToast();
                 await eraseEverything(services);
                 queries.removeQueries({ type: 'inactive' });
                 useProfileStore.setState({ profile: null });

@@ -1,11 +1,14 @@
 /** Progress: trends, personal records, the reference pace and zones. */
+import Card from '../components/common/Card';
+import EmptyState from '../components/common/EmptyState';
 import Loaded from '../components/common/Loaded';
 import Pills from '../components/common/Pills';
 import Screen from '../components/common/Screen';
+import AddSwimButtons from '../components/home/AddSwimButtons';
 import RecordsCard from '../components/progress/RecordsCard';
 import ReferenceCard from '../components/progress/ReferenceCard';
 import TrendCard from '../components/progress/TrendCard';
-import { trendCards } from '../components/progress/trendCards';
+import { LEAST_SWIMS, trendCards } from '../components/progress/trendCards';
 import { useCurrentPaces } from '../hooks/useCurrentPaces';
 import { useProfile } from '../hooks/useProfile';
 import { useRead } from '../hooks/useRead';
@@ -30,9 +33,24 @@ export default function ProgressScreen() {
                             labelOf={(weeks) => `${weeks} weeks`}
                             onChoose={chooseRange}
                         />
-                        {trendCards(trends, unit).map((trend) => (
-                            <TrendCard key={`${trend.title} ${range}`} trend={trend} weeks={trends.weeks} />
-                        ))}
+                        {trends.swims < LEAST_SWIMS ? (
+                            <Card>
+                                <EmptyState
+                                    icon="chart-line"
+                                    title="Need more sessions"
+                                    text={`Distance, pace, SWOLF and score are charted once the last ${range} weeks hold two swims.`}
+                                />
+                                <AddSwimButtons />
+                            </Card>
+                        ) : (
+                            trendCards(trends, unit).map((trend) => (
+                                <TrendCard
+                                    key={`${trend.title} ${range}`}
+                                    trend={trend}
+                                    weeks={trends.weeks}
+                                />
+                            ))
+                        )}
                         <Loaded query={records}>{(standing) => <RecordsCard records={standing} />}</Loaded>
                         <Loaded query={paces}>
                             {({ reference }) => <ReferenceCard reference={reference} />}

@@ -1,4 +1,5 @@
 /** One workout: its score, briefing, charts, sets and laps. */
+import { distanceOf } from '../analysis/metrics';
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import Loaded from '../components/common/Loaded';
@@ -16,7 +17,9 @@ import type { Workout } from '../models/swim';
 import type { RouteProps } from '../navigation/routes';
 import { updateWorkout } from '../services/database/logChanges';
 import { loadDetail } from '../services/database/workoutViews';
+import { hideToast, showToast } from '../services/device/toasts';
 import { formatStart } from '../utils/dates';
+import { formatDistance } from '../utils/format';
 
 export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout'>) {
     const { id, justSaved = false } = route.params;
@@ -24,18 +27,21 @@ export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout
     const run = useTask();
     const deleteWorkout = useDeleteWorkout();
     const query = useRead(['workout', id], (sql) => loadDetail(sql, id));
-    const update = (workout: Workout) =>
-        run('Saving and scoring', ({ database, now, checkpoint }) =>
-            database.write((sql) => updateWorkout(sql, workout, now(), checkpoint)),
-        );
+    const update = (workout: Workout, before?: Workout): Promise<void> =>
+        run('Saving and scoring', async ({ database, now, checkpoint }) => {
+            await database.write((sql) => updateWorkout(sql, workout, now(), checkpoint));
+            const message = `Saved, at ${formatDistance(distanceOf(workout), workout.pool.unit)}`;
+            if (before) showToast(message, { label: 'Undo', onPress: () => update(before) });
+        });
+    const edit = () => {
+        // Undoing a correction after an edit would undo the edit too.
+        hideToast();
+        navigation.navigate('Log', { kind: 'edit', workoutId: id });
+    };
 
     const actions = query.data && (
         <>
-            <IconButton
-                icon="pencil-outline"
-                label="Edit"
-                onPress={() => navigation.navigate('Log', { kind: 'edit', workoutId: id })}
-            />
+            <IconButton icon="pencil-outline" label="Edit" onPress={edit} />
             <IconButton
                 icon="trash-can-outline"
                 label="Delete"
@@ -56,7 +62,8 @@ export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout
                             swim={detail.workout}
                             doubts={detail.judgement.doubts}
                             reference={detail.judgement.reference}
-                            onChange={update}
+                            onChange={(changed) => update(changed, detail.workout)}
+                            onRetype={edit}
                             aboveDoubts={
                                 <>
                                     <ScoreCard {...detail} />

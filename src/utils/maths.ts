@@ -58,3 +58,17 @@ export function roundTo(value: number, decimals: number): number {
 export function withoutDust(value: number): number {
     return Math.round(value * 1e8) / 1e8;
 }
+
+/** Whole numbers that add up to `total`: those with the largest fractions are rounded up. */
+export function roundToTotal<K extends PropertyKey>(
+    parts: Record<K, number>,
+    total: number,
+): Record<K, number> {
+    const byFraction = Object.entries<number>(parts).sort(([, a], [, b]) => (b % 1) - (a % 1));
+    const missing = total - sumBy(byFraction, ([, value]) => Math.floor(value));
+    const rounded = byFraction.map(([key, value], place) => [
+        key,
+        Math.floor(value) + (place < missing ? 1 : 0),
+    ]);
+    return Object.fromEntries(rounded) as Record<K, number>;
+}

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { day, judgeLast, POOL_25YD, swimOf, times, typedLap } from '../../../test/swims';
-import { scoreOf, shownParts } from '../score';
+import { roundToTotal } from '../../utils/maths';
+import { scoreOf } from '../score';
 
 const fourHundreds = times(4, typedLap(4, 100));
 const lastScore = (swims) => judgeLast(swims).score;
@@ -53,7 +54,7 @@ test('the parts as shown add up to the score, each within a point of its exact v
             (laps, usual, pace) => {
                 const swim = swimOf(laps.map(([lengths, secEach]) => typedLap(lengths, lengths * secEach)));
                 const score = scoreOf(swim, usual, pace);
-                const shown = shownParts(score);
+                const shown = roundToTotal(score.parts, score.total);
                 expect(shown.distance + shown.pace + shown.consistency).toBe(score.total);
                 for (const name of Object.keys(shown)) {
                     expect(Math.abs(shown[name] - score.parts[name])).toBeLessThan(1);

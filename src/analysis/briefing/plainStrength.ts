@@ -115,7 +115,7 @@ const benchmark: StrengthRule = ({ records, strokes, mainSet }) => {
 
 const furtherThanUsual: StrengthRule = (reading, findings) => {
     const { swim, score, profile } = reading;
-    const isWarnedOf = findings.some(({ kind }) => kind === 'volume_jump');
+    const isWarnedOf = reading.doubts.length > 0 || findings.some(({ kind }) => kind === 'volume_jump');
     if (score.usualMetres === null || isWarnedOf || shareOfUsual(reading) < FURTHER_THAN_USUAL) return null;
     const extra = formatMetresIn(metresOf(swim) - score.usualMetres, profile.unit);
     return {

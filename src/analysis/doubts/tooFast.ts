@@ -7,7 +7,7 @@ import { distanceOfLengths } from '../metrics';
 import { isNear, type Yardstick } from './usualLength';
 
 /** No one swims faster than 2.5 m/s. */
-const HUMAN_LIMIT_SEC_PER_100_M = 40;
+export const HUMAN_LIMIT_SEC_PER_100_M = 40;
 
 /** The least share of their usual time in which a swimmer covers a long lap, a short one, or one length of a lap. */
 const LEAST_SHARE = { long: 0.75, longInOwnStroke: 0.68, short: 0.6, length: 0.55 };
@@ -46,7 +46,13 @@ export function speedCheck(pool: Pool, usual: MedianPaces, yardstick: Yardstick)
 
         const doubts: Doubt[] = [];
         const doubt = (first: number, count: number) =>
-            doubts.push({ kind: 'too-fast', lap: lapIndex, first, count, usualSec: usualSec || null });
+            doubts.push({
+                kind: 'too-fast',
+                lap: lapIndex,
+                first,
+                count,
+                usualSec: usualSec >= humanLimitSec ? usualSec : null,
+            });
         // Where the lengths agree on no usual one, an impossible length casts doubt on its neighbours too.
         const isScrambled = !yardstick.agreed && lap.lengths.some(({ timeSec }) => timeSec < leastLengthSec);
         if (isScrambled || lap.timeSec < leastMeanSec * lengthCount) doubt(0, lap.lengthCount);

@@ -8,6 +8,7 @@ const ALWAYS_AWAY_DAYS = 42;
 
 function timeAway(days: number): string {
     if (days < 28) return `${days} days`;
+    if (days >= 730) return `${Math.round(days / 365)} years`;
     return days < 90 ? `${Math.round(days / 7)} weeks` : `${Math.round(days / 30.4)} months`;
 }
 

@@ -40,7 +40,7 @@ export const fastStart: InsightRule = (reading) => {
         set,
         laps: set.laps,
         weight: weightIn(set, reading, 60 + Math.min(settledSec - openingSec, 15)),
-        chip: `First 100 ${lead} fast`,
+        chip: `Went out ${lead} fast`,
         text: `${setTitle(set)} opened ${lead} per 100 too fast`,
         figures: figures({
             'Opening pace': formatSplit(openingSec),

@@ -16,7 +16,7 @@ export const firstSwim: InsightRule = ({ swim, history, score }) => {
         headlines: ['Your starting point is set', `${distance} to open your log`],
         sentences: [
             `This is the first swim in your log, so the next one will be scored against these ${distance}.`,
-            `With no earlier swim to compare, today’s ${distance} becomes your baseline.`,
+            `With no earlier swim to compare, this ${distance} becomes your baseline.`,
         ],
         advice: [],
     };

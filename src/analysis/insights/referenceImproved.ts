@@ -30,7 +30,7 @@ export const referenceImproved: InsightRule = ({ swim, history, profile, referen
             Before: formatPace(beforeSec, unit),
             'Set by': lap,
         }),
-        headlines: [`Your reference pace drops to ${now}`, `That ${lap} moved your zones`],
+        headlines: [`Your reference pace improves to ${now}`, `That ${lap} moved your zones`],
         sentences: [
             `Your best ${lap} brings your reference pace down from ${before} to ${now} per 100 ${unit}, so your zones move with it.`,
             `Your reference pace improves from ${before} to ${now} per 100 ${unit}, thanks to the ${lap}.`,

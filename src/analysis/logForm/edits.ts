@@ -45,7 +45,7 @@ export function withTargetsAccepted(form: LogForm): LogForm {
     };
 }
 
-/** Where Next goes; null at the end of the form. */
+/** Where Next goes. At the last cell it stays, so that the pad is still open for another lap. */
 export function cellAfter(form: LogForm, cell: Cell): Cell | null {
     if (cell.row === null) return null;
     // A plan fills in all but the times, so there Next runs down that column.
@@ -53,5 +53,5 @@ export function cellAfter(form: LogForm, cell: Cell): Cell | null {
         return { row: cell.row + 1, field: 'time' };
     const field = ROW_FIELDS[ROW_FIELDS.indexOf(cell.field) + 1];
     if (field) return { row: cell.row, field };
-    return cell.row + 1 < form.rows.length ? { row: cell.row + 1, field: 'reps' } : null;
+    return cell.row + 1 < form.rows.length ? { row: cell.row + 1, field: 'reps' } : cell;
 }

@@ -1,5 +1,6 @@
 /** What is wrong with a log form, cell by cell, by the same rules that check every swim. */
 import { type Cell, type LogForm, ROW_FIELDS, type RowField } from '../../models/logForm';
+import type { Lap, Pool } from '../../models/swim';
 import {
     lapTimeProblem,
     lengthCountProblem,
@@ -7,9 +8,10 @@ import {
     restProblem,
     strokesPerLengthProblem,
 } from '../../models/validation';
-import { formatClock } from '../../utils/format';
+import { formatClock, formatDistance } from '../../utils/format';
 import { secondsOfEntry } from '../../utils/padEntry';
-import { movingSecOf } from '../metrics';
+import { HUMAN_LIMIT_SEC_PER_100_M } from '../doubts/tooFast';
+import { distanceOfLengths, lapPaceSecPer100M, movingSecOf } from '../metrics';
 import { type FilledRow, filledRows, lapOfRow, lapsOfForm } from './rows';
 
 export interface CellProblem {
@@ -23,7 +25,15 @@ function timeEntryProblem(entry: string): Problem {
         : null;
 }
 
-function rowProblems(row: FilledRow, lengthsBefore: number): Record<RowField, Problem> {
+/** The likeliest slips are a distance keyed as lengths, and minutes keyed as seconds. */
+function speedProblem(lap: Lap, original: Lap | undefined, pool: Pool): Problem {
+    const isAsStored = lap.timeSec === original?.timeSec && lap.lengthCount === original.lengthCount;
+    if (isAsStored || !(lapPaceSecPer100M(lap, pool) < HUMAN_LIMIT_SEC_PER_100_M)) return null;
+    const distance = formatDistance(distanceOfLengths(lap.lengthCount, pool), pool.unit);
+    return `No one swims ${distance} in ${formatClock(lap.timeSec)}. Check the lengths, and key 45:00 as 4500.`;
+}
+
+function rowProblems(row: FilledRow, lengthsBefore: number, pool: Pool): Record<RowField, Problem> {
     const lap = lapOfRow(row);
     const reps = Number(row.reps);
     return {
@@ -31,7 +41,10 @@ function rowProblems(row: FilledRow, lengthsBefore: number): Record<RowField, Pr
         lengths:
             lengthCountProblem(lap.lengthCount) ??
             lengthCountProblem(lengthsBefore + Math.max(1, reps) * lap.lengthCount),
-        time: timeEntryProblem(row.time) ?? lapTimeProblem(lap.timeSec),
+        time:
+            timeEntryProblem(row.time) ??
+            lapTimeProblem(lap.timeSec) ??
+            speedProblem(lap, row.original, pool),
         strokes: lap.lengths.length > 0 ? null : strokesPerLengthProblem(Number(row.strokes)),
         rest: timeEntryProblem(row.rest) ?? restProblem(lap.restSec ?? 0),
     };
@@ -49,7 +62,7 @@ function durationProblem(form: LogForm): Problem {
 export function formProblems(form: LogForm): CellProblem[] {
     let lengthsBefore = 0;
     const problems = filledRows(form.rows).flatMap((filled, row) => {
-        const messages = rowProblems(filled, lengthsBefore);
+        const messages = rowProblems(filled, lengthsBefore, form.pool);
         lengthsBefore += Number(filled.reps) * Number(filled.lengths);
         return ROW_FIELDS.flatMap((field): CellProblem[] =>
             messages[field] ? [{ cell: { row, field }, message: messages[field] }] : [],

@@ -39,8 +39,8 @@ export function filledRows(rows: readonly LogRow[]): FilledRow[] {
     return rows.map((row) => {
         const stroke = row.stroke ?? above.stroke;
         const lengths = row.lengths ?? above.lengths;
-        // Another distance can't have taken the same time, nor another stroke the same count.
-        const time = row.time ?? (lengths === above.lengths ? above.time : '');
+        // Another distance or stroke won't have taken the same time, nor another stroke the same count.
+        const time = row.time ?? (lengths === above.lengths && stroke === above.stroke ? above.time : '');
         const strokes = row.strokes ?? (stroke === above.stroke ? above.strokes : '');
         above = {
             ...row,

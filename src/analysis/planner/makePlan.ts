@@ -74,7 +74,14 @@ function estimateSec(sets: readonly PlanSet[], pool: Pool, paces: StrokePaces): 
 function planOver(distance: number, { request, paces, heart, seed }: PlanInputs): Plan {
     const { goal, stroke, pool } = request;
     const random = seededRandom(seed);
-    const filling = { pool, stroke, nextDrill: inTurn(drillsFor(stroke), random) };
+    const filling = {
+        pool,
+        stroke,
+        nextDrill: inTurn(
+            drillsFor(stroke).filter((drill) => drill !== heart?.drill),
+            random,
+        ),
+    };
 
     // Everything is counted in pairs of lengths, so that each part ends where it began.
     const pairs = Math.max(3, Math.round(distance / pool.length / 2));

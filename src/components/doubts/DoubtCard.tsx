@@ -1,10 +1,12 @@
 /** Offers a swim's open doubts one at a time, with a tap to fix and a tap to say that the watch was right. */
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { dismissDoubts, fixDoubts, hasFix } from '../../analysis/doubts/fixes';
 import { doubtWords } from '../../analysis/doubts/words';
 import { distanceOf, lengthCountOf } from '../../analysis/metrics';
 import type { Doubt } from '../../models/doubt';
 import type { Lap, Recording } from '../../models/swim';
+import { space } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import AppText from '../common/AppText';
@@ -85,7 +87,7 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
             {doubts.length > 1 && (
                 <>
                     <Divider />
-                    <Row wrap>
+                    <Row wrap style={styles.forAll}>
                         {fixable.length > 1 && (
                             <Button
                                 grow
@@ -108,3 +110,5 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
         </Card>
     );
 }
+
+const styles = StyleSheet.create({ forAll: { marginVertical: -space.sm } });

@@ -1,17 +1,14 @@
 /** Importing many swims: one preview, in which each swim opens to be checked, and one Save. */
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
-import { distanceOf } from '../../analysis/metrics';
 import type { Importer } from '../../hooks/useImport';
 import { useToday } from '../../hooks/useToday';
 import type { ReadSwim } from '../../models/fileReading';
-import { formatStart } from '../../utils/dates';
-import { formatClock, formatCount, formatDistance } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import Button from '../common/Button';
-import ListRow from '../common/ListRow';
 import { pageContent } from '../common/Page';
 import Screen from '../common/Screen';
-import { SOURCE_ICONS } from '../workouts/sourceIcons';
+import BatchRow from './BatchRow';
 import BatchSummary from './BatchSummary';
 import PrivateNote from './PrivateNote';
 import SwimPreview from './SwimPreview';
@@ -90,16 +87,12 @@ export default function BatchImport({ importer }: { importer: Importer }) {
                     />
                 }
                 ListFooterComponent={PrivateNote}
-                renderItem={({ item: { key, swim } }) => (
-                    <ListRow
-                        icon={duplicates.has(swim) ? 'content-copy' : SOURCE_ICONS[swim.source]}
-                        ink={duplicates.has(swim) || swim.startAt === null ? 'gold' : 'accent'}
-                        label={
-                            swim.startAt === null
-                                ? 'No date'
-                                : formatStart({ ...swim, startAt: swim.startAt }, today)
-                        }
-                        detail={`${formatDistance(distanceOf(swim), swim.pool.unit)} · ${formatClock(swim.durationSec)} · ${formatCount(swim.fileLapCount, 'lap')}${duplicates.has(swim) ? ' · duplicate' : ''}`}
+                renderItem={({ item: { key, swim, outcome } }) => (
+                    <BatchRow
+                        swim={swim}
+                        fileName={outcome.file.name}
+                        isDuplicate={duplicates.has(swim)}
+                        today={today}
                         onPress={() => setOpenKey(key)}
                     />
                 )}

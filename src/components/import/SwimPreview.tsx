@@ -74,7 +74,7 @@ export default function SwimPreview({
                 <StatTile label="Laps" term="lap" value={String(fileLapCount)} />
             </Row>
             {laps.length > fileLapCount && (
-                <FieldNote hint={`Rests inside the file’s laps cut them into ${laps.length}.`} />
+                <FieldNote hint={`Rests inside them cut these into ${laps.length} laps.`} />
             )}
         </Stack>
     );

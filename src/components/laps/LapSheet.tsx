@@ -24,7 +24,7 @@ export default function LapSheet({ laps, index, onCorrect, onClose }: LapSheetPr
             {lap.lengths.length === 0 ? (
                 <Stepper
                     name="Lengths"
-                    unit="lengths"
+                    unit={lap.lengthCount === 1 ? 'length' : 'lengths'}
                     value={lap.lengthCount}
                     range={LENGTHS}
                     step={1}

@@ -25,6 +25,8 @@ import SetHeading from './SetHeading';
 interface SwimReviewProps<S> extends Pick<Judgement, 'doubts' | 'reference'> {
     swim: S;
     onChange(swim: S): unknown;
+    /** Opens the manual log, where a lap's time can be changed too. */
+    onRetype?: () => void;
     aboveDoubts: ReactNode;
     belowDoubts: ReactNode;
 }
@@ -34,6 +36,7 @@ export default function SwimReview<S extends Amendable>({
     doubts,
     reference,
     onChange,
+    onRetype,
     aboveDoubts,
     belowDoubts,
 }: SwimReviewProps<S>) {
@@ -74,7 +77,11 @@ export default function SwimReview<S extends Amendable>({
                 swim={swim}
                 doubts={doubts}
                 onCorrect={(fixed) => onChange(amend(swim, { laps: fixed }))}
-                onCorrectByHand={setTarget}
+                onCorrectByHand={(cause) =>
+                    onRetype && (cause.kind === 'lap' || swim.source === 'manual')
+                        ? onRetype()
+                        : setTarget(cause)
+                }
             />
             {belowDoubts}
             <View style={styles.section}>

@@ -22,7 +22,7 @@ export default function LogCell({ name, text, weight, isGhost, isFocused, isWron
         <Tap
             aria-label={`${name}: ${text}`}
             onPress={onPress}
-            style={[styles.cell, { flex: weight }, isFocused && styles.focused, isWrong && styles.wrong]}
+            style={[styles.cell, { flex: weight }, isWrong && styles.wrong, isFocused && styles.focused]}
         >
             <AppText
                 variant={text.length > LONG_TEXT ? 'caption' : 'small'}

@@ -14,7 +14,8 @@ import { showEntry } from './logWords';
 
 interface LogChipsProps {
     editor: LogEditor;
-    elapsedSec: number;
+    /** Null until every row has a time. */
+    elapsedSec: number | null;
 }
 
 export default function LogChips({
@@ -31,7 +32,9 @@ export default function LogChips({
     };
     const isTypingTotal = focus?.field === 'duration';
     const total =
-        form.duration === '' ? formatClock(elapsedSec) : showEntry('duration', form.duration, isTypingTotal);
+        form.duration === '' && elapsedSec !== null
+            ? formatClock(elapsedSec)
+            : showEntry('duration', form.duration, isTypingTotal);
     const problem = problems.find(({ cell }) => cell.field === 'duration')?.message;
     return (
         <>

@@ -2,6 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasOpenTarget, withTargetsAccepted } from '../../analysis/logForm/edits';
+import { formProblems } from '../../analysis/logForm/problems';
 import { lapsOfForm } from '../../analysis/logForm/rows';
 import { distanceOf, elapsedSecOf, movingSecOf, pacePer100 } from '../../analysis/metrics';
 import { useLogForm } from '../../hooks/useLogForm';
@@ -36,9 +37,16 @@ export default function ManualLog({ title, start }: ManualLogProps) {
     const movingSec = movingSecOf(laps);
     const isAllTimed = distance > 0 && laps.every((lap) => lap.timeSec > 0);
 
+    const acceptTargets = () => {
+        const accepted = withTargetsAccepted(form);
+        editor.change(accepted);
+        // Kick and drills have no target, so their times are still to be typed.
+        editor.focusOn(formProblems(accepted)[0]?.cell ?? null);
+    };
+
     const above = (
         <>
-            <LogChips editor={editor} elapsedSec={elapsedSecOf(laps)} />
+            <LogChips editor={editor} elapsedSec={isAllTimed ? elapsedSecOf(laps) : null} />
             {editor.isRestored && (
                 <ListRow icon="history" label="Your unsaved draft">
                     <ConfirmButton
@@ -51,12 +59,7 @@ export default function ManualLog({ title, start }: ManualLogProps) {
             )}
             {form.rows.some(hasOpenTarget) && (
                 <ListRow icon="clipboard-text-outline" label="Type the times you swam">
-                    <Button
-                        compact
-                        look="link"
-                        label="I hit the targets"
-                        onPress={() => editor.change(withTargetsAccepted(form))}
-                    />
+                    <Button compact look="link" label="I hit the targets" onPress={acceptTargets} />
                 </ListRow>
             )}
         </>

@@ -23,9 +23,9 @@ export default function HardwareKeys({ onKey, onEnter }: HardwareKeysProps) {
     const onBrowserKey = useEffectEvent((event: KeyboardEvent) => {
         if (event.ctrlKey || event.metaKey || event.altKey) return;
         const button = document.activeElement?.closest('button');
-        // Typing takes the focus off a button. Otherwise Enter belongs to the button that was tabbed to.
+        // Typing takes the focus off a button. Otherwise Enter and Tab belong to that button.
         if (padKeyOf(event.key)) button?.blur();
-        else if (event.key === 'Enter' && !button) onEnter();
+        else if ((event.key === 'Enter' || (event.key === 'Tab' && !event.shiftKey)) && !button) onEnter();
         press(event.key);
     });
     useEffect(() => {

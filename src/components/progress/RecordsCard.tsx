@@ -43,7 +43,7 @@ export default function RecordsCard({ records }: { records: readonly PersonalRec
             <Row key={distance} wrap style={styles.line}>
                 <AppText variant="label" grow>{`${distance} ${pool.unit}`}</AppText>
                 <AppText variant="caption" ink="secondary">
-                    {record ? formatDate(record.achievedAt, today) : 'Not swum yet'}
+                    {record ? formatDate(record.achievedAt, today) : 'No time yet'}
                 </AppText>
                 <AppText
                     variant="strong"

@@ -32,7 +32,7 @@ export interface Trend {
     change?: { label: string; isGood: boolean };
     note?: string;
     /** What it takes for there to be a chart, while there are too few swims. */
-    lacking: string | null;
+    lacking?: string | null;
 }
 
 interface TrendCardProps {
@@ -57,7 +57,7 @@ export default function TrendCard({ trend, weeks }: TrendCardProps) {
     const today = useToday();
     const [touched, setTouched] = useState<number | null>(null);
     const { title, term, shape, values, show, unit, average, change, note, lacking } = trend;
-    if (lacking !== null) {
+    if (lacking) {
         return (
             <Card>
                 <Heading title={title} term={term} />
@@ -112,7 +112,7 @@ export default function TrendCard({ trend, weeks }: TrendCardProps) {
                     )
                 }
             </ChartFrame>
-            <FieldNote hint={note} />
+            <FieldNote hint={known.length === 1 ? 'A line starts with your second week.' : note} />
         </Card>
     );
 }

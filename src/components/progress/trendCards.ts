@@ -7,7 +7,7 @@ import { mean } from '../../utils/maths';
 import { fromMetres, fromMetricPace } from '../../utils/units';
 import type { Trend } from './TrendCard';
 
-const LEAST_SWIMS = 2;
+export const LEAST_SWIMS = 2;
 
 function lineOf(values: WeeklyValues, shape: Trend['shape'], [down, up]: [string, string]) {
     const change = Math.round(changeOver(values));
@@ -17,21 +17,20 @@ function lineOf(values: WeeklyValues, shape: Trend['shape'], [down, up]: [string
         average: mean(values.filter((value) => value !== null)),
         change: change
             ? {
-                  label: `${Math.abs(change)} ${change < 0 ? down : up}`,
+                  label: `${Math.abs(change)} ${change < 0 ? down : up} in ${values.length - values.findIndex((value) => value !== null)} weeks`,
                   isGood: change < 0 === (shape === 'lower-is-up'),
               }
             : undefined,
     };
 }
 
-/** Weeks before the first swim weren't missed, and this week isn't over. */
+/** Weeks before the first swim weren't missed. This week isn't over, so it can raise the average but not lower it. */
 function weeklyAverage(distances: readonly number[]): number {
     const sinceFirst = distances.slice(distances.findIndex(Boolean));
-    return mean(sinceFirst.length > 1 ? sinceFirst.slice(0, -1) : sinceFirst);
+    return Math.max(mean(sinceFirst), mean(sinceFirst.slice(0, -1)) || 0);
 }
 
-export function trendCards({ swims, metres, paceSecPer100M, swolf, score }: Trends, unit: Unit): Trend[] {
-    const lacking = swims < LEAST_SWIMS ? 'This chart starts with two swims in these weeks.' : null;
+export function trendCards({ metres, paceSecPer100M, swolf, score }: Trends, unit: Unit): Trend[] {
     const distances = metres.map((week) => fromMetres(week, unit));
     const paces = paceSecPer100M.map((pace) => pace && fromMetricPace(pace, unit));
     return [
@@ -43,7 +42,6 @@ export function trendCards({ swims, metres, paceSecPer100M, swolf, score }: Tren
             average: weeklyAverage(distances),
             show: formatNumber,
             unit,
-            lacking,
         },
         {
             title: 'Average pace',
@@ -51,8 +49,7 @@ export function trendCards({ swims, metres, paceSecPer100M, swolf, score }: Tren
             ...lineOf(paces, 'lower-is-up', ['s faster', 's slower']),
             show: formatClock,
             unit: `/100 ${unit}`,
-            lacking:
-                lacking ?? (paces.some(Boolean) ? null : 'Swims known only by their totals have no pace.'),
+            lacking: paces.some(Boolean) ? null : 'Swims known only by their totals have no pace.',
         },
         {
             title: 'Average SWOLF',
@@ -64,10 +61,9 @@ export function trendCards({ swims, metres, paceSecPer100M, swolf, score }: Tren
                 ? `${formatPool(swolf.pool)} pool, strokes counted on ${COUNTING_NAMES[swolf.strokeCounting].toLowerCase()}`
                 : undefined,
             lacking:
-                lacking ??
-                ((swolf?.swims ?? 0) < LEAST_SWIMS
+                (swolf?.swims ?? 0) < LEAST_SWIMS
                     ? 'It takes two swims with stroke counts in the same pool.'
-                    : null),
+                    : null,
         },
         {
             title: 'Swim Score',
@@ -75,7 +71,6 @@ export function trendCards({ swims, metres, paceSecPer100M, swolf, score }: Tren
             ...lineOf(score, 'higher-is-up', ['lower', 'higher']),
             show: formatNumber,
             unit: '',
-            lacking,
         },
     ];
 }

@@ -79,7 +79,7 @@ export default function GoalForm({ goal, recentWeeks }: GoalFormProps) {
                 <AppText variant="caption" ink="secondary" align="center">
                     {usual === null
                         ? 'A week runs from Monday to Sunday'
-                        : `Lately, a week with swims in it averages ${shown(usual)}`}
+                        : `You usually swim ${shown(usual)} a week`}
                 </AppText>
             </Card>
             <Heading title="Suggested" ink="secondary" />

@@ -10,7 +10,7 @@ import Button from '../common/Button';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 
-const ABOVE_THE_BUTTONS = 84;
+const ABOVE_THE_BUTTONS = 148;
 
 function snackbar({
     type,

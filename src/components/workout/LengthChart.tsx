@@ -60,7 +60,10 @@ function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | nu
                 : [bar];
         }),
         lengthCount: lengths.length,
-        ticks: topOf.ticks(3).map((pace) => ({ y: topOf(pace), label: formatClock(pace) })),
+        ticks: topOf
+            .ticks(3)
+            .filter(Number.isInteger)
+            .map((pace) => ({ y: topOf(pace), label: formatClock(pace) })),
         summary: `Pace over ${formatCount(lengths.length, 'length')}: from ${formatClock(quickest)} to ${formatClock(slowest)} per 100, usually ${formatClock(usual)}.`,
     };
 }
@@ -84,7 +87,8 @@ export default function LengthChart({ laps, pool, reference }: LengthChartProps)
         <>
             <Heading title="Length by length" term="length" />
             <AppText variant="caption" ink={bar ? 'text' : 'secondary'} aria-live="polite">
-                {readout?.filter(Boolean).join(' · ') ?? 'Pace per 100. Taller is faster. Touch for a value.'}
+                {readout?.filter(Boolean).join(' · ') ??
+                    `${laps.some((lap) => lap.lengths.length > 0) ? 'Pace' : 'Lap averages'} per 100. Taller is faster.`}
             </AppText>
             <ChartFrame
                 summary={summary}

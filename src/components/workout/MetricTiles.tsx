@@ -1,6 +1,7 @@
 /** A workout's five metrics. */
 import { lengthsOrAverages } from '../../analysis/laps';
 import { distanceOf, efficiencyOf, movingSecOf, paceOf } from '../../analysis/metrics';
+import { useProfile } from '../../hooks/useProfile';
 import type { Recording } from '../../models/swim';
 import { DASH, formatClock, formatNumber } from '../../utils/format';
 import Row from '../common/Row';
@@ -8,6 +9,8 @@ import Stack from '../common/Stack';
 import StatTile from '../common/StatTile';
 
 export default function MetricTiles({ swim }: { swim: Recording }) {
+    const { unit } = swim.pool;
+    const isUsualUnit = useProfile().unit === unit;
     const efficiency = efficiencyOf(swim.laps.flatMap(lengthsOrAverages));
     return (
         <Stack gap="sm">
@@ -16,7 +19,7 @@ export default function MetricTiles({ swim }: { swim: Recording }) {
                     label="Distance"
                     term="distance"
                     value={formatNumber(distanceOf(swim))}
-                    unit={swim.pool.unit}
+                    unit={unit}
                 />
                 <StatTile
                     label="Moving time"
@@ -25,7 +28,12 @@ export default function MetricTiles({ swim }: { swim: Recording }) {
                 />
             </Row>
             <Row wrap>
-                <StatTile label="Pace" term="pace" value={formatClock(paceOf(swim))} unit="/100" />
+                <StatTile
+                    label="Pace"
+                    term="pace"
+                    value={formatClock(paceOf(swim))}
+                    unit={isUsualUnit ? '/100' : `/100 ${unit}`}
+                />
                 <StatTile
                     label="SWOLF"
                     term="swolf"

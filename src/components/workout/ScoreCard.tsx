@@ -27,7 +27,10 @@ export default function ScoreCard({ workout, judgement }: WorkoutDetail) {
                 <Stack gap="sm" style={styles.ring}>
                     <ScoreRing score={judgement.score.total} size={116} animated />
                     {againstUsual !== null && (
-                        <AppText variant="caption" ink="accent">
+                        <AppText
+                            variant="caption"
+                            ink={judgement.score.total > (judgement.usualScore ?? 0) ? 'accent' : 'secondary'}
+                        >
                             {againstUsual}
                         </AppText>
                     )}

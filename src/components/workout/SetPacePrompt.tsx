@@ -13,7 +13,7 @@ export default function SetPacePrompt() {
                 Zones need a reference pace
             </HelpLabel>
             <AppText variant="small" ink="secondary">
-                Set one yourself, or swim a lap of 200 or more and it sets itself.
+                Set one yourself, or let it come from a lap of 200 or more that has no open doubt.
             </AppText>
             <Button
                 compact

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { type Zone, ZONES } from '../../models/zone';
 import { colors, zoneColors } from '../../theme';
-import { formatPercent } from '../../utils/format';
-import { sumBy } from '../../utils/maths';
+import { roundToTotal, sumBy } from '../../utils/maths';
 import AppText from '../common/AppText';
 import HelpLabel from '../common/HelpLabel';
 import Row from '../common/Row';
@@ -14,7 +13,8 @@ const HEIGHT = 14;
 
 export default function ZoneBar({ shares }: { shares: Record<Zone, number> }) {
     const before = (zone: Zone) => sumBy(ZONES, (other) => (other < zone ? shares[other] : 0));
-    const summary = ZONES.map((zone) => `Z${zone} ${formatPercent(shares[zone])}`).join(', ');
+    const percents = roundToTotal(Object.fromEntries(ZONES.map((zone) => [zone, shares[zone] * 100])), 100);
+    const summary = ZONES.map((zone) => `Z${zone} ${percents[zone]}%`).join(', ');
     return (
         <Stack gap="sm">
             <HelpLabel term="zones">Time in zones</HelpLabel>
@@ -38,7 +38,7 @@ export default function ZoneBar({ shares }: { shares: Record<Zone, number> }) {
                 {ZONES.map((zone) => (
                     <AppText key={zone} variant="caption">
                         <AppText variant="badge" style={{ color: zoneColors[zone] }}>{`Z${zone} `}</AppText>
-                        {formatPercent(shares[zone])}
+                        {`${percents[zone]}%`}
                     </AppText>
                 ))}
             </Row>

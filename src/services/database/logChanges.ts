@@ -57,7 +57,7 @@ export function deleteWorkouts(sql: Sql, ids: readonly string[], checkpoint?: Ch
     return change(sql, ids, [], checkpoint);
 }
 
-/** Gives what was deleted, for `restoreWorkout`. */
+/** Gives what was deleted, for `restoreWorkouts`. */
 export async function deleteWorkout(sql: Sql, id: string, checkpoint?: Checkpoint): Promise<Workout> {
     const [workout] = await loadWorkouts(sql, [id]);
     if (!workout) throw new Refusal('This workout has already been deleted.');
@@ -65,6 +65,15 @@ export async function deleteWorkout(sql: Sql, id: string, checkpoint?: Checkpoin
     return workout;
 }
 
-export function restoreWorkout(sql: Sql, workout: Workout, checkpoint?: Checkpoint): Promise<void> {
-    return change(sql, [workout.id], [workout], checkpoint);
+export function restoreWorkouts(
+    sql: Sql,
+    workouts: readonly Workout[],
+    checkpoint?: Checkpoint,
+): Promise<void> {
+    return change(
+        sql,
+        workouts.map(({ id }) => id),
+        workouts,
+        checkpoint,
+    );
 }

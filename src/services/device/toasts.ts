@@ -11,8 +11,17 @@ export interface ToastAction {
 const SHORT_MS = 3500;
 const LONG_MS = 7000;
 
+let offered: ToastAction | undefined;
+
+/** The action of the toast that is showing. */
+export function offeredAction(): ToastAction | undefined {
+    return offered;
+}
+
 function show(type: 'info' | 'error', text1: string, action?: ToastAction): void {
+    offered = action;
     Toast.show({
+        onHide: () => (offered = undefined),
         type,
         text1,
         props: { action },
@@ -32,5 +41,6 @@ export function showError(error: unknown, otherwise: string, action?: ToastActio
 }
 
 export function hideToast(): void {
+    offered = undefined;
     Toast.hide();
 }

@@ -43,12 +43,16 @@ describe('ghosts', () => {
 test.each([
     ['reps', '0'],
     ['lengths', '0'],
-    ['lengths', '626'],
+    ['time', '30'],
     ['time', ''],
     ['time', '175'],
     ['strokes', '101'],
 ])('%s of "%s" is a problem in that cell', (field, entry) => {
     expect(problemsOf(formOf({ ...HUNDREDS, [field]: entry }))).toEqual([field]);
+});
+
+test('more than 5,000 lengths in all are a problem', () => {
+    expect(problemsOf(formOf({ ...HUNDREDS, reps: '1251' }))).toEqual(['lengths']);
 });
 
 test('the total cannot be less than the swimming', () => {

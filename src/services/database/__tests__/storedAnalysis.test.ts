@@ -9,7 +9,7 @@ import { judgeAll } from '../../../analysis/judge';
 import { recordKey } from '../../../analysis/records';
 import { trendsOf } from '../../../analysis/trends';
 import { weeksUpTo } from '../../../utils/dates';
-import { addSwims, deleteWorkout, restoreWorkout, updateWorkout } from '../logChanges';
+import { addSwims, deleteWorkout, restoreWorkouts, updateWorkout } from '../logChanges';
 import { loadProfile, refreshAnalysis, saveProfile } from '../profile';
 import { standingRecords, weekSlices } from '../progressViews';
 import { linesBefore, loadDetail } from '../workoutViews';
@@ -71,7 +71,7 @@ const anyAction = fc.oneof(
     onWorkout(nothing, async (sql, { workout }, _, deleted) =>
         deleted.push(await deleteWorkout(sql, workout.id)),
     ),
-    fc.constant(async (sql, deleted) => deleted.length > 0 && restoreWorkout(sql, deleted.pop())),
+    fc.constant((sql, deleted) => restoreWorkouts(sql, deleted.splice(0))),
     fc
         .record({
             unit: fc.constantFrom('m', 'yd'),
