@@ -56,6 +56,13 @@ export function lengthsOrAverages(lap: CheckedLap): readonly CheckedLength[] {
     });
 }
 
+/** The same for a run of laps. `flatMap` takes several times as long. */
+export function allLengthsOf(laps: readonly CheckedLap[]): CheckedLength[] {
+    const lengths: CheckedLength[] = [];
+    for (const lap of laps) lengths.push(...lengthsOrAverages(lap));
+    return lengths;
+}
+
 /** A length counts as its lap's stroke, whatever stray label it has. Only in a mixed lap does its own stand. */
 export function strokeWithin(lap: Pick<Lap, 'stroke'>, length: Length): Stroke {
     return lap.stroke === 'mixed' ? length.stroke : lap.stroke;

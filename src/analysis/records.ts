@@ -68,21 +68,20 @@ export function bestEfforts(laps: readonly CheckedLap[], pool: Pool): Effort[] {
             (previous, piece) => piece.stroke === previous.stroke && piece.stroke !== 'im',
         ),
     );
-    const best = new Map<string, Effort>();
-    for (const distance of RECORD_DISTANCES[pool.unit]) {
+    return RECORD_DISTANCES[pool.unit].flatMap((distance) => {
+        const best = new Map<RaceStroke, Effort>();
         const lengthCount = Math.ceil((distance / pool.length) * (1 - WHOLE_LENGTHS_TOLERANCE));
         const scale = distance / (lengthCount * pool.length);
         const approximate = scale < 1 - WHOLE_LENGTHS_TOLERANCE;
         for (const stretch of stretches) {
             const [{ stroke }] = stretch;
+            if (stroke === null) continue;
             const timeSec = withoutDust(quickestSec(stretch, lengthCount) * (approximate ? scale : 1));
-            if (stroke === null || timeSec === Infinity) continue;
-            const key = recordKey(pool, { stroke, distance });
-            if (timeSec < (best.get(key)?.timeSec ?? Infinity))
-                best.set(key, { stroke, distance, timeSec, approximate });
+            if (timeSec < (best.get(stroke)?.timeSec ?? Infinity))
+                best.set(stroke, { stroke, distance, timeSec, approximate });
         }
-    }
-    return [...best.values()];
+        return [...best.values()];
+    });
 }
 
 /** The efforts that beat an earlier record, or are a first time at their distance. */

@@ -4,7 +4,6 @@ import type { StrokePaces } from '../models/plan';
 import type { Summary } from '../models/summary';
 import { isRaceStroke, type Pool, RACE_STROKES, type Stroke } from '../models/swim';
 import type { Zone } from '../models/zone';
-import { sumBy } from '../utils/maths';
 import { toMetres } from '../utils/units';
 import { pacePer100 } from './metrics';
 
@@ -17,8 +16,13 @@ const MIN_RECENT_METRES = 90;
 type RecentSwims = readonly Pick<Summary, 'strokes'>[];
 
 function recentPace(recent: RecentSwims, stroke: Stroke): number | null {
-    const metres = sumBy(recent, (swim) => swim.strokes[stroke]?.metres ?? 0);
-    const timeSec = sumBy(recent, (swim) => swim.strokes[stroke]?.timeSec ?? 0);
+    let [metres, timeSec] = [0, 0];
+    for (const { strokes } of recent) {
+        const total = strokes[stroke];
+        if (!total) continue;
+        metres += total.metres;
+        timeSec += total.timeSec;
+    }
     return metres >= MIN_RECENT_METRES ? pacePer100(timeSec, metres) : null;
 }
 

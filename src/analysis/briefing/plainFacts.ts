@@ -119,10 +119,13 @@ function whatWouldTellMore({ sets, laps }: Reading): Fact[] {
     ].map((sentence) => ({ topic: 'more', sentence }));
 }
 
-/** In the order in which they are worth reading. */
-export function plainFactsOf(reading: Reading): Fact[] {
-    const facts = [totalsFact, mainSetFact, roundsFact, paceFact, referenceFact, distanceFact];
-    return [...facts.flatMap((factOf) => factOf(reading) ?? []), ...whatWouldTellMore(reading)];
+/** In the order in which they are worth reading. Each is worked out only if it is asked for. */
+export function* plainFactsOf(reading: Reading): Generator<Fact> {
+    for (const factOf of [totalsFact, mainSetFact, roundsFact, paceFact, referenceFact, distanceFact]) {
+        const fact = factOf(reading);
+        if (fact) yield fact;
+    }
+    yield* whatWouldTellMore(reading);
 }
 
 export function plainHeadlines(reading: Reading): string[] {

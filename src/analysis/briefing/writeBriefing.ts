@@ -65,7 +65,9 @@ function paragraphOf(
         ...covered.flatMap(({ kind, set }) => [kind, set]),
     ];
     for (const { topic, sentence } of isShort() ? plainFactsOf(reading) : []) {
-        if (isShort() && !said.includes(topic)) sentences.push(sentence);
+        if (said.includes(topic)) continue;
+        sentences.push(sentence);
+        if (!isShort()) break;
     }
     for (const caveat of caveats) {
         if (wordCount([...sentences, caveat]) <= PARAGRAPH_WORDS.max) sentences.push(caveat);

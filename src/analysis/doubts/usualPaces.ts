@@ -5,7 +5,7 @@ import { groupBy } from '../../utils/lists';
 import { median } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
 import { LATEST_SWIMS } from '../history';
-import { lengthsOrAverages } from '../laps';
+import { allLengthsOf } from '../laps';
 import { pacePer100 } from '../metrics';
 import { withoutFragments } from './usualLength';
 
@@ -13,7 +13,7 @@ const LENGTHS_FOR_A_MEDIAN = 5;
 
 export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPaces {
     const lengths = withoutFragments(
-        totalsOnly ? [] : laps.flatMap(lengthsOrAverages).filter(({ stroke }) => !isTechniqueWork(stroke)),
+        totalsOnly ? [] : allLengthsOf(laps).filter(({ stroke }) => !isTechniqueWork(stroke)),
     );
     const enough = Math.min(LENGTHS_FOR_A_MEDIAN, lengths.length / 2);
     const paces: MedianPaces = {};

@@ -1,7 +1,7 @@
 /** A swim as repeats: its laps, with those that had no rest between them taken as one. */
 import type { CheckedLap } from '../../models/doubt';
 import type { Repeat } from '../../models/set';
-import { lengthsOrAverages, strokeOfLengths, unbrokenRuns } from '../laps';
+import { allLengthsOf, strokeOfLengths, unbrokenRuns } from '../laps';
 import { movingSecOf } from '../metrics';
 
 export function repeatsOf(laps: readonly CheckedLap[]): Repeat[] {
@@ -10,7 +10,7 @@ export function repeatsOf(laps: readonly CheckedLap[]): Repeat[] {
         const first = next;
         next += run.length;
         const [{ stroke }] = run;
-        const lengths = run.length === 1 ? lengthsOrAverages(run[0]) : run.flatMap(lengthsOrAverages);
+        const lengths = allLengthsOf(run);
         return {
             laps: { first, last: next - 1 },
             stroke: run.every((lap) => lap.stroke === stroke) ? stroke : strokeOfLengths(lengths),

@@ -1,6 +1,6 @@
 /** The doubted lengths among their neighbours, each as tall as the time that it took. */
 import { StyleSheet, View } from 'react-native';
-import { lengthsOrAverages } from '../../analysis/laps';
+import { allLengthsOf } from '../../analysis/laps';
 import { lengthCountOf } from '../../analysis/metrics';
 import type { Span } from '../../models/doubt';
 import type { Lap } from '../../models/swim';
@@ -19,7 +19,7 @@ const HEIGHT = 64;
 const TALLEST = 3;
 
 export default function DoubtBars({ laps, span }: DoubtBarsProps) {
-    const times = laps.flatMap(lengthsOrAverages).map((length) => length.timeSec);
+    const times = allLengthsOf(laps).map((length) => length.timeSec);
     const first = lengthCountOf(laps.slice(0, span.lap)) + span.first;
     const from = clamp(first - BARS / 2 + 1, 0, Math.max(0, times.length - BARS));
     const shown = times.slice(from, from + BARS);

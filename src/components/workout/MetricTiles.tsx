@@ -1,5 +1,5 @@
 /** A workout's five metrics. */
-import { lengthsOrAverages } from '../../analysis/laps';
+import { allLengthsOf } from '../../analysis/laps';
 import { distanceOf, efficiencyOf, movingSecOf, paceOf } from '../../analysis/metrics';
 import { useProfile } from '../../hooks/useProfile';
 import type { Recording } from '../../models/swim';
@@ -11,7 +11,7 @@ import StatTile from '../common/StatTile';
 export default function MetricTiles({ swim }: { swim: Recording }) {
     const { unit } = swim.pool;
     const isUsualUnit = useProfile().unit === unit;
-    const efficiency = efficiencyOf(swim.laps.flatMap(lengthsOrAverages));
+    const efficiency = efficiencyOf(allLengthsOf(swim.laps));
     return (
         <Stack gap="sm">
             <Row wrap>

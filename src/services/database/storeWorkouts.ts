@@ -1,6 +1,6 @@
 /** Writes judged workouts: all of a new one, and only the analysis of one that is already stored. */
 import type { Analysis } from '../../analysis/judge';
-import { lengthsOrAverages } from '../../analysis/laps';
+import { allLengthsOf } from '../../analysis/laps';
 import { distanceOf, efficiencyOf, metresOf, movingSecOf } from '../../analysis/metrics';
 import type { Workout } from '../../models/swim';
 import { firstRow, IN_LIST, insertRows, type Sql, type SqlValue } from './sql';
@@ -29,7 +29,7 @@ function workoutRow({ workout, judgement }: JudgedWorkout) {
         distance: distanceOf(workout),
         metres: metresOf(workout),
         recorded_metres: metresOf(workout.recorded ?? workout),
-        swolf: efficiencyOf(workout.laps.flatMap(lengthsOrAverages))?.swolf ?? null,
+        swolf: efficiencyOf(allLengthsOf(workout.laps))?.swolf ?? null,
         score: judgement.score.total,
         open_doubts: judgement.doubts.length,
         created_at: workout.createdAt,
