@@ -68,6 +68,17 @@ test('many files get one preview, and a bad one stops no other', async ({ swimme
     await expect(swimmer.workoutRows()).toHaveCount(3);
 });
 
+test('a swim can be left out of a long import, and the list keeps its place', async ({ swimmer }) => {
+    await swimmer.preview(historyFile(15));
+    const rows = swimmer.button(/ laps/);
+    await rows.nth(14).click();
+    await swimmer.tap('Leave this swim out');
+    await expect(rows.nth(13)).toBeInViewport();
+    await expect(rows.first()).not.toBeInViewport();
+    await swimmer.tap('Save 14 workouts');
+    await expect(swimmer.text('14 workouts imported')).toBeVisible();
+});
+
 test('a long import shows its progress, and cancelling it keeps nothing', async ({ swimmer, page }) => {
     await swimmer.preview(historyFile(4000));
     await swimmer.tap('Save 4,000 workouts');

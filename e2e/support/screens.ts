@@ -48,4 +48,6 @@ export async function walkEveryScreen(
     await swimmer.pickFiles(...files, ...files, { name: 'notes.txt', content: 'Goggles, towel' });
     await swimmer.button(/^Save \d/).waitFor();
     await after('batch');
+    await swimmer.button(/ laps/).first().click();
+    await after('batch swim');
 }

@@ -47,6 +47,7 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
     const { title, detail, accept, dismiss } = doubtWords(doubt, swim);
     const fixable = doubts.filter(hasFix);
     const allFixed = fixDoubts(laps, fixable);
+    const fixedDistance = distanceOf({ pool, laps: allFixed });
     return (
         <Card look="gold">
             <Heading title="Check this swim" ink="gold" term="doubt">
@@ -93,7 +94,11 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
                                 grow
                                 compact
                                 look="link"
-                                label={`Fix all (${formatDistance(distanceOf({ pool, laps: allFixed }), pool.unit)})`}
+                                label={
+                                    fixedDistance === distanceOf(swim)
+                                        ? 'Fix all'
+                                        : `Fix all (${formatDistance(fixedDistance, pool.unit)})`
+                                }
                                 onPress={() => onCorrect(allFixed)}
                             />
                         )}

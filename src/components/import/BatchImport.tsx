@@ -1,6 +1,6 @@
 /** Importing many swims: one preview, in which each swim opens to be checked, and one Save. */
 import { useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Importer } from '../../hooks/useImport';
 import { useToday } from '../../hooks/useToday';
 import type { ReadSwim } from '../../models/fileReading';
@@ -29,8 +29,7 @@ export default function BatchImport({ importer }: { importer: Importer }) {
     );
 
     const open = entries.find(({ key }) => key === openKey);
-    if (open) {
-        const { outcome, swim } = open;
+    const previewOf = ({ outcome, swim }: (typeof entries)[number]) => {
         const close = () => setOpenKey(null);
         const replaceWith = (...swims: ReadSwim[]) =>
             importer.changeSwims(
@@ -53,7 +52,7 @@ export default function BatchImport({ importer }: { importer: Importer }) {
                 onBack={close}
             />
         );
-    }
+    };
 
     const wanted = entries.filter(({ swim }) => keepsDuplicates || !duplicates.has(swim));
     const undated = wanted.filter(({ swim }) => swim.startAt === null);
@@ -72,7 +71,7 @@ export default function BatchImport({ importer }: { importer: Importer }) {
         ) : (
             <Button label="Choose other files" look="secondary" onPress={importer.pick} />
         );
-    return (
+    const list = (
         <Screen title="Import" ownScrolling onBack={importer.clear} footer={footer}>
             <FlatList
                 data={entries}
@@ -99,4 +98,15 @@ export default function BatchImport({ importer }: { importer: Importer }) {
             />
         </Screen>
     );
+    // The list stays under an opened swim, so that it keeps its place.
+    return (
+        <View style={styles.fill}>
+            <View style={styles.fill} aria-hidden={open !== undefined}>
+                {list}
+            </View>
+            {open && <View style={StyleSheet.absoluteFill}>{previewOf(open)}</View>}
+        </View>
+    );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -2,6 +2,7 @@
 import { ASSUMED_PACE_SEC_PER_100_M, overruns, totalOf } from '../../analysis/planner/makePlan';
 import { type PlannerStart, usePlanner } from '../../hooks/usePlanner';
 import { formatDistance, formatMinutes, formatPace } from '../../utils/format';
+import { fromMetricPace } from '../../utils/units';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -16,11 +17,12 @@ export const PLANNER_TITLE = 'Plan a workout';
 
 export default function Planner(start: PlannerStart) {
     const { choices, plan, choose, regenerate, save } = usePlanner(start);
+    const { unit } = plan.pool;
     const time = formatMinutes(plan.estimatedSec);
     const footer = (
         <>
             <AppText variant="label" align="center" aria-live="polite">
-                {`${formatDistance(totalOf(plan.sets), plan.pool.unit)} · about ${time} with rests`}
+                {`${formatDistance(totalOf(plan.sets), unit)} · about ${time} with rests`}
             </AppText>
             <Row wrap>
                 <Button grow label="Regenerate" icon="refresh" look="secondary" onPress={regenerate} />
@@ -30,10 +32,10 @@ export default function Planner(start: PlannerStart) {
     );
     return (
         <Screen title={PLANNER_TITLE} footer={footer}>
-            <PlanChoicesForm choices={choices} unit={plan.pool.unit} onChoose={choose} />
+            <PlanChoicesForm choices={choices} unit={unit} onChoose={choose} />
             {start.paces.free === undefined && (
                 <FieldNote
-                    hint={`You have no reference pace yet, so this assumes ${formatPace(ASSUMED_PACE_SEC_PER_100_M, 'm')} to work out the time.`}
+                    hint={`You have no reference pace yet, so this assumes ${formatPace(fromMetricPace(ASSUMED_PACE_SEC_PER_100_M, unit), unit)} to work out the time.`}
                 />
             )}
             {overruns(plan) && (
