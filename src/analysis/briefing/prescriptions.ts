@@ -125,7 +125,7 @@ function drillSet(swimmer: Swimmer, name: Drill): Prescription {
         targetSec: null,
         drill: name,
     };
-    const what = `${repsTimesDistance(reps, distance)} of ${DRILLS[name].name} in Z1 with ${spokenTime(restSec)} rest`;
+    const what = `${repsTimesDistance(reps, distance)} of the ${DRILLS[name].name} drill in Z1 with ${spokenTime(restSec)} rest`;
     const lead = pickOne(
         ['Swim', 'Start your next session with', 'Work on your stroke with'],
         swimmer.random,

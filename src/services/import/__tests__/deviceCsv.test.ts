@@ -34,6 +34,13 @@ describe('Garmin Connect’s splits', () => {
         expect(await readOne(text)).toEqual(await readOne(GARMIN_CSV));
     });
 
+    test.each([
+        ['a summary that was typed over', GARMIN_CSV.replace('Summary', '8 Jan, in all')],
+        ['sums under the summary', `${GARMIN_CSV}\nTotal,,,110,2750,55:00,,,,,,,330,,`],
+    ])('count no laps in %s', async (_, text) => {
+        expect(await readOne(text)).toEqual(await readOne(GARMIN_CSV));
+    });
+
     test('refuse a lap that has a distance and no lengths, which would skew the pool', async () => {
         await expect(readOne(GARMIN_CSV.replace('"Drill","40"', '"Drill",""'))).rejects.toThrow(
             'Row 15: Lengths is empty',

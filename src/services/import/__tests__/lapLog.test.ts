@@ -39,6 +39,7 @@ test.each(
         'upper case': CLEAN.toUpperCase(),
         'headings as words': CLEAN.replace('time_sec', 'Time (sec)').replace('pool_length', 'Pool Length'),
         'a title, empty rows and a note': `My swims, March\n\n${CLEAN.replaceAll('\n', '\n,,,,\n')}# felt good`,
+        'a total of every column': `${CLEAN}Total,3,,44,1350.5`,
         'a total underneath': `${CLEAN}Total,,,44,1350.5`,
         'a repeated header': CLEAN.replace(/\n(?=.*breast)/, `\n${CLEAN.split('\n')[0]}\n`),
         'columns in another order': eachLine((line) => line.split(',').reverse().join()),

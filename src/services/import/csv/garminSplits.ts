@@ -26,10 +26,17 @@ interface Split {
 const hasTimes = (row: Row) =>
     [COLUMN.time, COLUMN.cumulativeTime].every((column) => /^\d+:\d\d/.test(cellOf(row, column)));
 
-/** The last row sums the swim up under a translated word. */
-const isSplit = (row: Row) =>
-    /^(\d|-*$)/.test(cellOf(row, COLUMN.interval)) &&
+/** The last row sums the swim up under a translated word, or whatever was typed over it. */
+const isSplit = (row: Row, index: number, rows: readonly Row[]) =>
+    (index < rows.length - 1 ? /^(\d|-*$)/ : /^[\d.,-]*$/).test(cellOf(row, COLUMN.interval)) &&
     row.cells.slice(COLUMN.interval, COLUMN.cumulativeTime).some((cell) => /^\d/.test(cell));
+
+/** Sums that were added under the summary are no more splits than it is. */
+function splitRows(rows: readonly Row[]): Row[] {
+    const lastNumbered = rows.map((row) => /^[\d.,]+$/.test(cellOf(row, COLUMN.interval))).lastIndexOf(true);
+    const summary = rows.findIndex((row, index) => index > lastNumbered && !isSplit(row, index, rows));
+    return rows.filter((row, index) => (summary < 0 || index < summary) && isSplit(row, index, rows));
+}
 
 function readSplit(row: Row, header: Row): Split {
     const figure = (column: number, parse: (text: string) => number, least = 0) => {
@@ -111,7 +118,7 @@ export const garminSplits: CsvReader = {
         ),
 
     read({ header, rows }, options) {
-        const splits = rows.filter(isSplit).map((row) => readSplit(row, header));
+        const splits = splitRows(rows).map((row) => readSplit(row, header));
         const pool = poolOf(splits, options.pool);
         const swim = draftSwim({
             ...assembleLaps(lengthsOf(splits)),

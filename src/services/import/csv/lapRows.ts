@@ -22,12 +22,9 @@ function isSwum(row: Row, columns: Columns): boolean {
     const [lap, stroke] = [cellOf(row, columns.lap), cellOf(row, columns.stroke)];
     const figures = cellOf(row, columns.lengths) + cellOf(row, columns.time_sec);
     if (first.startsWith('#') && first !== lap) return false;
-    if (/\d/.test(lap)) return stroke + figures !== '';
-    return (
-        /\d/.test(figures) &&
-        stroke !== '' &&
-        !SUM_LABEL.test(`${first} ${cellOf(row, columns.date)} ${lap} ${stroke}`)
-    );
+    const date = cellOf(row, columns.date);
+    if (/\d/.test(lap)) return stroke !== '' || (figures !== '' && !SUM_LABEL.test(date));
+    return /\d/.test(figures) && stroke !== '' && !SUM_LABEL.test(`${first} ${date} ${lap} ${stroke}`);
 }
 
 function checkWidth({ number, cells }: Row, header: Row): void {
