@@ -55,7 +55,7 @@ function bytesOf(value: number, size: number, bigEndian = false): number[] {
 
 /** Puts a right checksum in the last two bytes. */
 export function sealFit(bytes: Uint8Array): Uint8Array {
-    bytes.set(bytesOf(checksumOf(bytes, 0, bytes.length - 2), 2), bytes.length - 2);
+    bytes.set(bytesOf(checksumOf(bytes.subarray(0, -2)), 2), bytes.length - 2);
     return bytes;
 }
 

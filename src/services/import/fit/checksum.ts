@@ -1,28 +1,44 @@
-/** FIT's checksum, which is CRC-16/ARC. It reads every byte of a file, so it takes them two at a time. */
+/** FIT's checksum, which is CRC-16/ARC. It reads every byte of a file, so it takes them four at a time. */
 
 const POLYNOMIAL = 0xa001;
 
-const BYTE_REMAINDERS = Uint16Array.from({ length: 256 }, (_, byte) => {
-    let remainder = byte;
-    for (let bit = 0; bit < 8; bit++) remainder = (remainder >>> 1) ^ (remainder & 1 ? POLYNOMIAL : 0);
-    return remainder;
-});
+/** What each value of a byte adds to the checksum, once it and the bytes after it have gone through. */
+function remaindersAfter(byteCount: number): Uint16Array {
+    return Uint16Array.from({ length: 256 }, (_, byte) => {
+        let remainder = byte;
+        for (let bit = 0; bit < byteCount * 8; bit++) {
+            remainder = (remainder >>> 1) ^ (remainder & 1 ? POLYNOMIAL : 0);
+        }
+        return remainder;
+    });
+}
 
-const afterByte = (crc: number) => (crc >> 8) ^ (BYTE_REMAINDERS[crc & 0xff] as number);
+const REMAINDERS = [remaindersAfter(4), remaindersAfter(3), remaindersAfter(2), remaindersAfter(1)] as const;
 
-/** Built on the first import, and not at start-up. */
-let pairRemainders: Uint16Array | undefined;
+function afterBytes(crc: number, bytes: Uint8Array): number {
+    return bytes.reduce((sum, byte) => (sum >> 8) ^ (REMAINDERS[3][(sum ^ byte) & 0xff] as number), crc);
+}
 
-export function checksumOf(bytes: Uint8Array, from: number, to: number): number {
-    const remainders = (pairRemainders ??= new Uint16Array(2 ** 16).map((_, pair) =>
-        afterByte(afterByte(pair)),
-    ));
-    // A copy, because pairs must start at an even address. They read low byte first on every phone.
-    const aligned = new Uint8Array(bytes.subarray(from, to));
-    const pairCount = aligned.length >> 1;
-    const pairs = new Uint16Array(aligned.buffer, 0, pairCount);
+/** Words read low byte first on every phone. */
+function afterWords(start: number, words: Int32Array): number {
+    const [first, second, third, fourth] = REMAINDERS;
+    let crc = start;
+    for (let at = 0, count = words.length; at < count; at++) {
+        const word = crc ^ (words[at] as number);
+        crc =
+            (first[word & 0xff] as number) ^
+            (second[(word >> 8) & 0xff] as number) ^
+            (third[(word >> 16) & 0xff] as number) ^
+            (fourth[word >>> 24] as number);
+    }
+    return crc;
+}
 
-    let crc = 0;
-    for (let at = 0; at < pairCount; at++) crc = remainders[crc ^ (pairs[at] as number)] as number;
-    return aligned.length % 2 === 0 ? crc : afterByte(crc ^ (aligned[aligned.length - 1] as number));
+export function checksumOf(bytes: Uint8Array): number {
+    // Words must start at a multiple of four.
+    const leading = -bytes.byteOffset & 3;
+    if (bytes.length < leading) return afterBytes(0, bytes);
+    const words = new Int32Array(bytes.buffer, bytes.byteOffset + leading, (bytes.length - leading) >> 2);
+    const crc = afterWords(afterBytes(0, bytes.subarray(0, leading)), words);
+    return afterBytes(crc, bytes.subarray(leading + words.byteLength));
 }

@@ -137,7 +137,7 @@ export function decodeFit(bytes: Uint8Array): FitFile[] {
         const end = start + headerBytes + view.getUint32(start + 4, true);
         if (end + CHECKSUM_BYTES > bytes.length) throw cutOff();
         if (headerBytes < SHORT_HEADER_BYTES) throw damaged();
-        if (checksumOf(bytes, start, end) !== view.getUint16(end, true)) throw damaged();
+        if (checksumOf(bytes.subarray(start, end)) !== view.getUint16(end, true)) throw damaged();
         files.push(readRecords(bytes, view, start + headerBytes, end));
         start = end + CHECKSUM_BYTES;
     }
