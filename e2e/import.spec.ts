@@ -79,6 +79,17 @@ test('a swim can be left out of a long import, and the list keeps its place', as
     await expect(swimmer.text('14 workouts imported')).toBeVisible();
 });
 
+test('Back from one swim of many returns to the list, with its fix kept', async ({ swimmer }) => {
+    await swimmer.preview(SAMPLE_FIT, SAMPLE_CSV);
+    await swimmer.tap(/2,025 m/, 'Join them');
+    await expect(swimmer.button('Join them')).toBeHidden();
+    await swimmer.tap('Back');
+    await expect(swimmer.button(/2,000 m/)).toBeVisible();
+    await expect(swimmer.button('Save 2 workouts')).toBeVisible();
+    await swimmer.tap('Back');
+    await expect(swimmer.button('Choose files')).toBeVisible();
+});
+
 test('a long import shows its progress, and cancelling it keeps nothing', async ({ swimmer, page }) => {
     await swimmer.preview(historyFile(4000));
     await swimmer.tap('Save 4,000 workouts');

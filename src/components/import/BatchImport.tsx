@@ -72,7 +72,7 @@ export default function BatchImport({ importer }: { importer: Importer }) {
             <Button label="Choose other files" look="secondary" onPress={importer.pick} />
         );
     const list = (
-        <Screen title="Import" ownScrolling onBack={importer.clear} footer={footer}>
+        <Screen title="Import" ownScrolling onBack={open ? undefined : importer.clear} footer={footer}>
             <FlatList
                 data={entries}
                 windowSize={5}
@@ -98,7 +98,7 @@ export default function BatchImport({ importer }: { importer: Importer }) {
             />
         </Screen>
     );
-    // The list stays under an opened swim, so that it keeps its place.
+    // The list stays under an opened swim, so that it keeps its place. Back then belongs to the swim alone.
     return (
         <View style={styles.fill}>
             <View style={styles.fill} aria-hidden={open !== undefined}>
