@@ -19,8 +19,8 @@ export interface Analysis {
     summary: Summary;
 }
 
-function asInsight({ kind, tone, chip, text, figures, laps }: Finding): Insight {
-    return { kind, tone, chip, text, figures, laps: laps ?? null };
+function asInsight({ kind, tone, chip, text, figures, laps, set }: Finding): Insight {
+    return { kind, tone, chip, text, figures, laps: laps ?? set?.laps ?? null };
 }
 
 export function judge(swim: IdentifiedSwim, history: History, profile: JudgingProfile): Analysis {

@@ -1,10 +1,11 @@
 /** A swim's trusted lengths by stroke, and how far and how long it went in each. */
 import type { CheckedLap } from '../models/doubt';
 import type { StrokeTotals } from '../models/summary';
-import type { Length, Pool, Stroke } from '../models/swim';
-import { sumBy, withoutDust } from '../utils/maths';
+import { type Length, type Pool, RACE_STROKES, type RaceStroke, type Stroke } from '../models/swim';
+import { maxBy, sumBy, withoutDust } from '../utils/maths';
 import { poolMetres } from '../utils/units';
 import { lengthsOrAverages, strokeWithin } from './laps';
+import { pacePer100 } from './metrics';
 
 export type LengthsByStroke = ReadonlyMap<Stroke, readonly Length[]>;
 
@@ -32,4 +33,24 @@ export function strokeTotalsOf(byStroke: LengthsByStroke, pool: Pool): StrokeTot
         };
     }
     return totals;
+}
+
+export function mostSwumStroke(totals: StrokeTotals): RaceStroke {
+    return maxBy(RACE_STROKES, (stroke) => totals[stroke]?.metres ?? 0) ?? 'free';
+}
+
+/** One stroke's pace over some swims, in seconds per 100 m; null when they hold too little of it. */
+export function strokePaceOver(
+    swims: readonly { strokes: StrokeTotals }[],
+    stroke: Stroke,
+    leastMetres: number,
+): number | null {
+    let [metres, timeSec] = [0, 0];
+    for (const { strokes } of swims) {
+        const total = strokes[stroke];
+        if (!total) continue;
+        metres += total.metres;
+        timeSec += total.timeSec;
+    }
+    return metres >= leastMetres ? pacePer100(timeSec, metres) : null;
 }

@@ -5,7 +5,7 @@ import type { Summary } from '../models/summary';
 import { isRaceStroke, type Pool, RACE_STROKES, type Stroke } from '../models/swim';
 import type { Zone } from '../models/zone';
 import { toMetres } from '../utils/units';
-import { pacePer100 } from './metrics';
+import { strokePaceOver } from './strokeTotals';
 
 /** A pace well inside each zone, as a multiple of the reference pace. */
 export const ZONE_TARGETS: Record<Zone, number> = { 1: 1.2, 2: 1.1, 3: 1.02, 4: 0.97, 5: 0.92 };
@@ -14,17 +14,6 @@ export const ZONE_TARGETS: Record<Zone, number> = { 1: 1.2, 2: 1.1, 3: 1.02, 4: 
 const MIN_RECENT_METRES = 90;
 
 type RecentSwims = readonly Pick<Summary, 'strokes'>[];
-
-function recentPace(recent: RecentSwims, stroke: Stroke): number | null {
-    let [metres, timeSec] = [0, 0];
-    for (const { strokes } of recent) {
-        const total = strokes[stroke];
-        if (!total) continue;
-        metres += total.metres;
-        timeSec += total.timeSec;
-    }
-    return metres >= MIN_RECENT_METRES ? pacePer100(timeSec, metres) : null;
-}
 
 /**
  * The reference pace is freestyle's, unless a lap of another stroke set it. The other strokes scale it by
@@ -35,9 +24,9 @@ export function strokePacesOf(reference: Reference | null, recent: RecentSwims):
     const { secPer100M, from } = reference;
     const anchor = from && isRaceStroke(from.stroke) ? from.stroke : 'free';
     const paces: StrokePaces = { free: secPer100M, [anchor]: secPer100M };
-    const anchorPace = recentPace(recent, anchor);
+    const anchorPace = strokePaceOver(recent, anchor, MIN_RECENT_METRES);
     for (const stroke of RACE_STROKES) {
-        const pace = anchorPace && stroke !== anchor && recentPace(recent, stroke);
+        const pace = anchorPace && stroke !== anchor && strokePaceOver(recent, stroke, MIN_RECENT_METRES);
         if (pace) paces[stroke] = (secPer100M * pace) / anchorPace;
     }
     return paces;

@@ -1,15 +1,16 @@
 /** How a swim compares with itself and with the last four weeks, where no insight rule looks. */
 import { STROKE_WORDS } from '../../data/labels';
 import type { SwimSet } from '../../models/set';
-import { isRaceStroke, isSamePool, RACE_STROKES } from '../../models/swim';
+import { isRaceStroke, isSamePool } from '../../models/swim';
 import { groupBy } from '../../utils/lists';
 import { maxBy, sumBy } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
 import { spokenDate } from '../../utils/words';
 import { usualSwims } from '../history';
-import { metresOf, movingSecOf, pacePer100 } from '../metrics';
+import { metresOf, movingSecOf } from '../metrics';
 import type { Reading } from '../reading';
 import { isWarmUp } from '../sets/findSets';
+import { mostSwumStroke, strokePaceOver } from '../strokeTotals';
 
 /** Of the usual distance. */
 export const SHORT_DAY = 0.8;
@@ -24,15 +25,10 @@ export function shareOfUsual({ swim, score }: Reading): number {
 
 /** The pace of the swim's main stroke, and of that stroke in this pool lately, in whole seconds per 100. */
 export function strokePaceAgainstUsual({ swim, strokes, history }: Reading) {
-    const stroke = maxBy(RACE_STROKES, (candidate) => strokes[candidate]?.metres ?? 0) ?? 'free';
+    const stroke = mostSwumStroke(strokes);
     const paceOf = (swims: readonly Pick<Reading, 'strokes'>[]) => {
-        const totals = swims.flatMap((one) => one.strokes[stroke] ?? []);
-        const metres = sumBy(totals, (total) => total.metres);
-        const pace = pacePer100(
-            sumBy(totals, (total) => total.timeSec),
-            metres,
-        );
-        return metres >= LEAST_METRES_FOR_A_PACE ? Math.round(fromMetricPace(pace, swim.pool.unit)) : null;
+        const pace = strokePaceOver(swims, stroke, LEAST_METRES_FOR_A_PACE);
+        return pace && Math.round(fromMetricPace(pace, swim.pool.unit));
     };
     const paceSec = paceOf([{ strokes }]);
     const usualSec = paceOf(

@@ -1,12 +1,12 @@
 /** Chooses the one thing to swim next. */
 import type { Briefing } from '../../models/briefing';
 import type { SwimSet } from '../../models/set';
-import { isRaceStroke, RACE_STROKES } from '../../models/swim';
-import { maxBy } from '../../utils/maths';
+import { isRaceStroke } from '../../models/swim';
 import { pickOne, type Random } from '../../utils/random';
 import type { Advice, Finding } from '../insights/finding';
 import { distanceOf } from '../metrics';
 import type { Reading } from '../reading';
+import { mostSwumStroke } from '../strokeTotals';
 import { strokePacesOf } from '../targetTimes';
 import {
     drill,
@@ -27,11 +27,10 @@ const ANY_DAY: readonly Advice[] = ['steady', 'threshold', 'speed', 'drill'];
 
 function swimmerOf(reading: Reading, set: SwimSet | undefined, random: Random): Swimmer {
     const { swim, strokes, history, reference, sets } = reading;
-    const mostSwum = maxBy(RACE_STROKES, (stroke) => strokes[stroke]?.metres ?? 0) ?? 'free';
     const longestSwum = Math.max(0, ...sets.map(({ distance }) => distance));
     return {
         pool: swim.pool,
-        stroke: set && isRaceStroke(set.stroke) ? set.stroke : mostSwum,
+        stroke: set && isRaceStroke(set.stroke) ? set.stroke : mostSwumStroke(strokes),
         paces: strokePacesOf(reference, [...history.recent, { strokes }]),
         setDistance: Math.max(
             distanceOf(swim) * MAIN_SET.share,

@@ -38,7 +38,6 @@ export const fastStart: InsightRule = (reading) => {
         kind: 'fast_start',
         tone: 'work-on',
         set,
-        laps: set.laps,
         weight: weightIn(set, reading, 60 + Math.min(settledSec - openingSec, 15)),
         chip: `Went out ${lead} fast`,
         text: `${setTitle(set)} opened ${lead} per 100 too fast`,

@@ -16,6 +16,7 @@ export type Advice =
     | 'speed';
 
 export interface Finding extends Omit<Insight, 'laps'> {
+    /** Needed only where they are not the set's. */
     laps?: LapRange;
     set?: SwimSet;
     /** How much it matters to this swimmer, from about 30 to 100. */

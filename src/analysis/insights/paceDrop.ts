@@ -65,7 +65,6 @@ export const paceDrop: InsightRule = (reading) => {
         kind: 'pace_drop',
         tone: 'work-on',
         set,
-        laps: set.laps,
         weight: weightIn(set, reading, 56 + Math.min(splits.length, 10) + Math.min(fade * 200, 20)),
         chip: `Faded ${percent}`,
         text: `${setTitle(set)} faded by ${percent}`,

@@ -63,7 +63,6 @@ export const sameSet: InsightRule = (reading) => {
     const common = {
         kind: 'same_set',
         set,
-        laps: set.laps,
         figures: figures({
             'This time': formatSplit(set.averageSec),
             [`On ${date}`]: formatSplit(before.averageSec),

@@ -19,7 +19,6 @@ export const setDescended: InsightRule = (reading) => {
         kind: 'set_descended',
         tone: 'strength',
         set,
-        laps: set.laps,
         weight: weightIn(set, reading, 62 + Math.min(set.splits.length, 12)),
         chip: `Descended ${gain}`,
         text: `${setTitle(set)} descended from ${from} to ${to}`,

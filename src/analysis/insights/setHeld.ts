@@ -27,7 +27,6 @@ export const setHeld: InsightRule = (reading) => {
         kind: 'set_held',
         tone: 'strength',
         set,
-        laps: set.laps,
         weight: weightIn(set, reading, 58 + Math.min(set.splits.length, 14)),
         chip: `Held ${average}`,
         text: `${setTitle(set)} held at ${average} per ${each}`,

@@ -39,7 +39,6 @@ export const strokeDrift: InsightRule = (reading) => {
         kind: 'stroke_drift',
         tone: 'work-on',
         set,
-        laps: set.laps,
         weight: weightIn(set, reading, 54 + Math.min((drift.extra / drift.early) * 60, 12)),
         chip: `+${extra} ${extra === '1' ? 'stroke' : 'strokes'}`,
         text: `Strokes per length rose from ${early} to ${late} in the ${setTitle(set)}`,

@@ -1,4 +1,5 @@
 /** One swim in a many-swim preview, marked when it needs a look. */
+import { useMemo } from 'react';
 import { findDoubts } from '../../analysis/doubts/findDoubts';
 import { medianPacesOf } from '../../analysis/doubts/usualPaces';
 import { distanceOf } from '../../analysis/metrics';
@@ -19,6 +20,10 @@ interface BatchRowProps {
 
 export default function BatchRow({ swim, fileName, isDuplicate, today, onPress }: BatchRowProps) {
     const { startAt, pool, durationSec, fileLapCount } = swim;
+    const needsCheck = useMemo(
+        () => !isDuplicate && findDoubts(swim, medianPacesOf(swim)).length > 0,
+        [swim, isDuplicate],
+    );
     const facts = [
         formatDistance(distanceOf(swim), pool.unit),
         formatClock(durationSec),
@@ -33,9 +38,7 @@ export default function BatchRow({ swim, fileName, isDuplicate, today, onPress }
             detail={facts.filter(Boolean).join(' · ')}
             onPress={onPress}
         >
-            {!isDuplicate && findDoubts(swim, medianPacesOf(swim)).length > 0 && (
-                <Chip label="Check" ink="gold" />
-            )}
+            {needsCheck && <Chip label="Check" ink="gold" />}
         </ListRow>
     );
 }

@@ -1,6 +1,7 @@
 /** Turns a device's timed lengths and pauses into laps, the same way for every file format. */
 import { lapOfLengths } from '../../analysis/laps';
 import type { Lap, Length, Stroke } from '../../models/swim';
+import { roundTo } from '../../utils/maths';
 
 /** Inside a lap, a shorter pause is the turn. */
 export const SHORTEST_REST_SEC = 8;
@@ -17,7 +18,7 @@ export interface RecordedLength {
     averaged?: boolean;
 }
 
-const toMillisecond = (seconds: number) => Math.round(seconds * 1000) / 1000;
+const toMillisecond = (seconds: number) => roundTo(seconds, 3);
 
 export function assembleLaps(recorded: readonly RecordedLength[]): { laps: Lap[]; fileLapCount: number } {
     const laps: Lap[] = [];

@@ -26,16 +26,18 @@ interface Split {
 const hasTimes = (row: Row) =>
     [COLUMN.time, COLUMN.cumulativeTime].every((column) => /^\d+:\d\d/.test(cellOf(row, column)));
 
-/** The last row sums the swim up under a translated word, or whatever was typed over it. */
-const isSplit = (row: Row, index: number, rows: readonly Row[]) =>
-    (index < rows.length - 1 ? /^(\d|-*$)/ : /^[\d.,-]*$/).test(cellOf(row, COLUMN.interval)) &&
+const labelOf = (row: Row) => cellOf(row, COLUMN.interval);
+
+const isSplit = (row: Row) =>
+    /^(\d|-*$)/.test(labelOf(row)) &&
     row.cells.slice(COLUMN.interval, COLUMN.cumulativeTime).some((cell) => /^\d/.test(cell));
 
-/** Sums that were added under the summary are no more splits than it is. */
+/** The table ends at its summary, whose label is a translated word or whatever was typed over it. */
 function splitRows(rows: readonly Row[]): Row[] {
-    const lastNumbered = rows.map((row) => /^[\d.,]+$/.test(cellOf(row, COLUMN.interval))).lastIndexOf(true);
-    const summary = rows.findIndex((row, index) => index > lastNumbered && !isSplit(row, index, rows));
-    return rows.filter((row, index) => (summary < 0 || index < summary) && isSplit(row, index, rows));
+    const lastNumbered = rows.map((row) => /^[\d.,]+$/.test(labelOf(row))).lastIndexOf(true);
+    const isSummary = (row: Row) => !isSplit(row) || (row === rows.at(-1) && /[^\d.,-]/.test(labelOf(row)));
+    const end = rows.findIndex((row, index) => index > lastNumbered && isSummary(row));
+    return (end < 0 ? rows : rows.slice(0, end)).filter(isSplit);
 }
 
 function readSplit(row: Row, header: Row): Split {
@@ -49,7 +51,7 @@ function readSplit(row: Row, header: Row): Split {
     const lengthCount = figure(COLUMN.lengths, parseNumber, distance > 0 ? 1 : 0);
     return {
         // "1.10" is the tenth length of lap 1. A spreadsheet may have made it 1.1, so only having a fraction counts.
-        isLength: parseNumber(cellOf(row, COLUMN.interval)) % 1 > 0,
+        isLength: parseNumber(labelOf(row)) % 1 > 0,
         stroke: parseStroke(cellOf(row, COLUMN.stroke)),
         lengthCount,
         distance,

@@ -1,4 +1,5 @@
 /** Numbers and times as people and spreadsheets write them. Each gives NaN for anything else. */
+import { roundTo } from '../../../utils/maths';
 
 const PLAIN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 const EITHER_WAY = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -24,5 +25,5 @@ export function parseNumber(text: string, leastSensible = 0): number {
 export function parseSeconds(text: string, leastSensible = 0): number {
     const [, hours = '0', minutes, seconds] = CLOCK.exec(text) ?? [];
     if (seconds === undefined) return parseNumber(text.replace(/ ?s(ecs?|econds)?$/i, ''), leastSensible);
-    return Math.round((Number(hours) * 3600 + Number(minutes) * 60 + parseNumber(seconds)) * 1000) / 1000;
+    return roundTo(Number(hours) * 3600 + Number(minutes) * 60 + parseNumber(seconds), 3);
 }

@@ -13,15 +13,21 @@ function remaindersAfter(byteCount: number): Uint16Array {
     });
 }
 
-const REMAINDERS = [remaindersAfter(4), remaindersAfter(3), remaindersAfter(2), remaindersAfter(1)] as const;
+let tables: readonly [Uint16Array, Uint16Array, Uint16Array, Uint16Array] | undefined;
+
+/** One table for each byte of a word. They are built on the first import, and not at start-up. */
+function remainders() {
+    return (tables ??= [remaindersAfter(4), remaindersAfter(3), remaindersAfter(2), remaindersAfter(1)]);
+}
 
 function afterBytes(crc: number, bytes: Uint8Array): number {
-    return bytes.reduce((sum, byte) => (sum >> 8) ^ (REMAINDERS[3][(sum ^ byte) & 0xff] as number), crc);
+    const [, , , last] = remainders();
+    return bytes.reduce((sum, byte) => (sum >> 8) ^ (last[(sum ^ byte) & 0xff] as number), crc);
 }
 
 /** Words read low byte first on every phone. */
 function afterWords(start: number, words: Int32Array): number {
-    const [first, second, third, fourth] = REMAINDERS;
+    const [first, second, third, fourth] = remainders();
     let crc = start;
     for (let at = 0, count = words.length; at < count; at++) {
         const word = crc ^ (words[at] as number);
