@@ -1,0 +1,120 @@
+/** Lines as a coach writes them. Sessions, plans and next steps all take their words from here. */
+import { maxBy, sumBy } from 'es-toolkit';
+import { STROKE_WORDS } from '../../data/labels';
+import type { Line, Part, SessionKind, Step } from '../../models/session';
+import { MEDLEY_ORDER, type Stroke } from '../../models/swim';
+import { formatClock, formatNumber } from '../../utils/format';
+import { inWords, listed } from '../../utils/words';
+import { lineDistance, workSteps } from './lines';
+
+export const PART_NAMES: Record<Part, string> = {
+    'warm-up': 'Warm-up',
+    main: 'Main set',
+    other: 'Then',
+    'cool-down': 'Cool-down',
+};
+
+export const KIND_NAMES: Record<SessionKind, string> = {
+    endurance: 'Endurance',
+    threshold: 'Threshold',
+    sprint: 'Sprint',
+    technique: 'Technique',
+    recovery: 'Recovery',
+    test: 'Test',
+};
+
+/** A set's name is cut to its largest line above this many characters. */
+const LONGEST_NAME = 44;
+
+const spaced = (...words: string[]) => words.filter(Boolean).join(' ');
+
+function writeStrokes(strokes: readonly Stroke[]): string {
+    if (strokes.join() === MEDLEY_ORDER.join()) return 'in IM order';
+    return strokes.length > 3 ? 'mixed' : listed(strokes.map((stroke) => STROKE_WORDS[stroke].word));
+}
+
+/** "8 × 100", or "1,500" for one repeat. */
+export function writeReps(reps: number, distance: number): string {
+    return `${reps > 1 ? `${formatNumber(reps)} × ` : ''}${formatNumber(distance)}`;
+}
+
+function writeStep({ reps, distance, stroke, easy }: Step): string {
+    return spaced(writeReps(reps, distance), easy ? 'easy' : stroke ? STROKE_WORDS[stroke].word : '');
+}
+
+/** Single swims that grow or shrink by one amount, or double or halve, so that their ends tell the rest. */
+function isEvenRun(rungs: readonly Step[]): boolean {
+    const [a = 0, b = 0] = rungs.map((rung) => rung.distance);
+    const follows = (distanceAt: (index: number) => number) =>
+        rungs.every(
+            ({ reps, distance, stroke }, index) =>
+                reps === 1 && !stroke && Math.abs(distance - distanceAt(index)) < 1,
+        );
+    return (
+        rungs.length > 2 &&
+        (follows((index) => a + (b - a) * index) || follows((index) => a * (b / a) ** index))
+    );
+}
+
+function writeLadder(line: Line, rungs: readonly Step[]): string | null {
+    const way = line.shape === 'pyramid' ? rungs.slice(0, Math.ceil(rungs.length / 2)) : rungs;
+    if (!isEvenRun(way)) return null;
+    const ends = [way[0], way.at(-1)].map((rung) => formatNumber(rung?.distance ?? 0)).join(' to ');
+    const [stroke, ...others] = line.strokes;
+    const isNamed = stroke && others.length === 0 && stroke !== 'free' && stroke !== 'mixed';
+    return spaced(ends, isNamed ? STROKE_WORDS[stroke].word : '', line.shape);
+}
+
+/** The one easy swim that follows each step of work, where there is such a swim. */
+function easyBetween({ steps, rounds }: Line): Step | null {
+    const [, easy] = steps;
+    if (!easy?.easy || easy.reps > 1) return null;
+    if (rounds > 1) return steps.length === 2 && steps[0]?.reps === 1 ? easy : null;
+    const alternates = steps.every((step, index) =>
+        index % 2 === 0 ? !step.easy : step.easy && step.reps === 1 && step.distance === easy.distance,
+    );
+    return alternates && steps.length > 3 ? easy : null;
+}
+
+/** A line without its send-off: "8 × 200 free", "3 × (100, 200, 300) free" or "100 to 400 pyramid". */
+export function nameLine(line: Line): string {
+    const { shape, rounds, steps, fast } = line;
+    if (shape === 'test') return '400 and 200 test';
+    if (shape === 'mixed') {
+        const stroke = line.strokes.length === 1 ? writeStrokes(line.strokes) : 'mixed';
+        const laps = formatNumber(sumBy(steps, (step) => step.reps));
+        return `${formatNumber(lineDistance(line))} ${stroke}, in ${laps} laps`;
+    }
+
+    const between = easyBetween(line);
+    const written = between ? workSteps(line).map((step) => ({ ...step, reps: step.reps * rounds })) : steps;
+    const list = written.map(writeStep).join(', ');
+    const swims = spaced(
+        rounds > 1 && !between ? `${rounds} × (${list})` : list,
+        steps.some((step) => step.stroke) ? '' : writeStrokes(line.strokes),
+    );
+    const ladder = shape === 'ladder' || shape === 'pyramid' ? writeLadder(line, written) : null;
+    if (between) return `${ladder ?? swims}, ${writeStep(between)} between`;
+    return fast === undefined ? (ladder ?? swims) : `${swims}, ${inWords(fast)} fast`;
+}
+
+/** The whole line: "8 × 200 free on 3:30". */
+export function writeLine(line: Line): string {
+    return spaced(nameLine(line), line.sendOffSec === undefined ? '' : `on ${formatClock(line.sendOffSec)}`);
+}
+
+/** A set of one or more lines, for a title or a sentence: "3 × 400 free + 6 × 50 fly". */
+export function nameSet(lines: readonly Line[]): string {
+    const work = lines.filter((line) => workSteps(line).length > 0);
+    const whole = work.map(nameLine).join(' + ');
+    const largest = maxBy(work, (line) => (line.shape === 'mixed' ? 0 : lineDistance(line)));
+    if (!largest || work.length === 1 || whole.length <= LONGEST_NAME) return whole;
+    return `${nameLine(largest)} + ${formatNumber(sumBy(lines, lineDistance) - lineDistance(largest))} more`;
+}
+
+/** The same where room is short. Freestyle goes without saying: "3 × (100, 200, 300)". */
+export function shortNameOfSet(lines: readonly Line[]): string {
+    const isPlain = (line: Line) =>
+        line.shape !== 'single' && line.shape !== 'mixed' && line.strokes.join() === 'free';
+    return nameSet(lines.map((line) => (isPlain(line) ? { ...line, strokes: [] } : line)));
+}
