@@ -9,10 +9,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import TermSheet from './src/components/glossary/TermSheet';
 import Boundary from './src/components/shell/Boundary';
 import Snackbars from './src/components/shell/Snackbars';
-import StartupGate from './src/components/shell/StartupGate';
+import Launch from './src/components/shell/Launch';
 import TaskOverlay from './src/components/shell/TaskOverlay';
 import AppNavigator from './src/navigation/AppNavigator';
-import type { AppParts } from './src/services/appParts';
+import type { Dependencies } from './src/services/dependencies';
 import { colors } from './src/theme';
 
 preventAutoHideAsync().catch(console.warn);
@@ -25,7 +25,7 @@ function createQueries(): QueryClient {
     });
 }
 
-export default function App({ parts }: { parts: AppParts }) {
+export default function App({ dependencies }: { dependencies: Dependencies }) {
     const [queries] = useState(createQueries);
     return (
         <GestureHandlerRootView style={styles.app}>
@@ -33,12 +33,12 @@ export default function App({ parts }: { parts: AppParts }) {
                 <StatusBar style="light" />
                 <QueryClientProvider client={queries}>
                     <Boundary>
-                        <StartupGate parts={parts}>
+                        <Launch dependencies={dependencies}>
                             <AppNavigator />
                             <TermSheet />
                             <Snackbars />
                             <TaskOverlay />
-                        </StartupGate>
+                        </Launch>
                     </Boundary>
                 </QueryClientProvider>
             </SafeAreaProvider>

@@ -1,9 +1,9 @@
-/** The app's entry: it hands App the real parts. */
+/** The app's entry: it hands App the real dependencies. */
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import App from './App';
-import { deviceParts } from './src/services/device/deviceParts';
+import { deviceDependencies } from './src/services/device/deviceDependencies';
 
-const parts = deviceParts('lanenote.db');
+const dependencies = deviceDependencies('lanenote.db');
 
-registerRootComponent(() => createElement(App, { parts }));
+registerRootComponent(() => createElement(App, { dependencies }));

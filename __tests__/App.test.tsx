@@ -10,20 +10,20 @@ import { memoryStore, NOW, openLog, openSqlite } from '../test/sqlite';
 jest.useFakeTimers();
 configure({ asyncUtilTimeout: 20_000 });
 
-function start(connection, parts = {}) {
+function start(connection, dependencies = {}) {
     const files = {
         pick: async () => [fileOf(readFileSync('dev/samples/sample.fit'), 'sample.fit')],
         forget: jest.fn(),
     };
     render(
         <App
-            parts={{
+            dependencies={{
                 openDatabase: async () => connection,
                 files,
                 flags: memoryStore(),
                 strava: null,
                 now: () => NOW,
-                ...parts,
+                ...dependencies,
             }}
         />,
     );

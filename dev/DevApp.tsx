@@ -2,14 +2,14 @@
 import { useEffect, useState } from 'react';
 import { DevSettings, Platform } from 'react-native';
 import App from '../App';
-import type { AppParts } from '../src/services/appParts';
-import { deviceParts } from '../src/services/device/deviceParts';
+import type { Dependencies } from '../src/services/dependencies';
+import { deviceDependencies } from '../src/services/device/deviceDependencies';
 import { openSeasonDatabase } from './samples/seasonDatabase';
-import { fakeStravaParts } from './strava/fakeParts';
+import { fakeStravaDependencies } from './strava/fakeDependencies';
 
-const real = deviceParts('lanenote-dev.db');
-const ownLog: AppParts = { ...real, strava: fakeStravaParts(real.strava?.secrets) };
-const sampleSeason: AppParts = { ...ownLog, openDatabase: openSeasonDatabase };
+const real = deviceDependencies('lanenote-dev.db');
+const ownLog: Dependencies = { ...real, strava: fakeStravaDependencies(real.strava?.secrets) };
+const sampleSeason: Dependencies = { ...ownLog, openDatabase: openSeasonDatabase };
 
 const isBrowser = Platform.OS === 'web';
 
@@ -21,5 +21,5 @@ export default function DevApp() {
         if (!isBrowser)
             DevSettings.addMenuItem('Sample season on or off', () => setShowsSeason((shows) => !shows));
     }, []);
-    return <App key={String(showsSeason)} parts={showsSeason ? sampleSeason : ownLog} />;
+    return <App key={String(showsSeason)} dependencies={showsSeason ? sampleSeason : ownLog} />;
 }

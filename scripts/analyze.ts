@@ -1,12 +1,12 @@
 /** Prints what the app makes of swim files, one JSON line a file. See docs/development.md. */
 import { resolve } from 'node:path';
 import { fixDoubts } from '../src/analysis/doubts/fixes';
-import { judgeAll } from '../src/analysis/judge';
-import { distanceOf, lengthCountOf, movingSecOf } from '../src/analysis/metrics';
+import { analyzeAll } from '../src/analysis/analyzeSwim';
+import { distanceOf, lengthCountOf, movingSecOf } from '../src/analysis/metrics/totals';
 import { Refusal } from '../src/models/errors';
 import type { Profile } from '../src/models/profile';
 import { readSwimFile } from '../src/services/import/readSwimFile';
-import { sumBy, withoutDust } from '../src/utils/maths';
+import { sumBy, roundFloatError } from '../src/utils/maths';
 import { fromMetricPace } from '../src/utils/units';
 import { diskFile } from './diskFile';
 
@@ -21,18 +21,18 @@ async function analyze(path: string) {
         startAt: swim.startAt ?? now,
         isDated: swim.startAt !== null,
     }));
-    return judgeAll(log, PROFILE).map(
-        ({ swim, judgement: { doubts, reference, score, insights, briefing } }) => ({
+    return analyzeAll(log, PROFILE).map(
+        ({ swim, analysis: { doubts, reference, score, insights, briefing } }) => ({
             startAt: swim.isDated ? new Date(swim.startAt).toISOString() : null,
             poolLength: swim.pool.length,
             unit: swim.pool.unit,
             distance: distanceOf(swim),
             lengths: lengthCountOf(swim.laps),
             laps: swim.laps.length,
-            strokes: withoutDust(sumBy(swim.laps, (lap) => lap.strokeCount ?? 0)) || null,
-            movingSec: withoutDust(movingSecOf(swim.laps)),
+            strokes: roundFloatError(sumBy(swim.laps, (lap) => lap.strokeCount ?? 0)) || null,
+            movingSec: roundFloatError(movingSecOf(swim.laps)),
             distanceIfFixed: distanceOf({ pool: swim.pool, laps: fixDoubts(swim.laps, doubts) }),
-            referencePace: reference && withoutDust(fromMetricPace(reference.secPer100M, swim.pool.unit)),
+            referencePace: reference && roundFloatError(fromMetricPace(reference.secPer100M, swim.pool.unit)),
             score: score.total,
             insights: insights.map((insight) => insight.kind),
             headline: briefing.headline,

@@ -1,7 +1,7 @@
 /** Builders for the swims that tests need. */
-import { judgeAll } from '../src/analysis/judge';
-import { lapOfLengths } from '../src/analysis/laps';
-import { elapsedSecOf } from '../src/analysis/metrics';
+import { analyzeAll } from '../src/analysis/analyzeSwim';
+import { lapOfLengths } from '../src/analysis/metrics/laps';
+import { elapsedSecOf } from '../src/analysis/metrics/totals';
 
 export const POOL_25M = { length: 25, unit: 'm' };
 export const POOL_50M = { length: 50, unit: 'm' };
@@ -56,11 +56,11 @@ export function swimOf(laps, rest = {}) {
     };
 }
 
-/** Gives swims the ids that judging needs: swim-0, swim-1 and so on. */
+/** Gives swims the ids that analysing needs: swim-0, swim-1 and so on. */
 export const withIds = (swims) => swims.map((swim, index) => ({ ...swim, id: `swim-${index}` }));
 
-/** The judgement of the latest of some swims. */
-export const judgeLast = (swims, profile = PROFILE) => judgeAll(withIds(swims), profile).at(-1).judgement;
+/** The analysis of the latest of some swims. */
+export const analyzeLast = (swims, profile = PROFILE) => analyzeAll(withIds(swims), profile).at(-1).analysis;
 
 /** Typed repeats of one distance, with these times and 20 s rest. */
 export const typedSet = (lengthCount, repeatTimes, rest = {}) =>

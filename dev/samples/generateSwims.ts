@@ -1,8 +1,8 @@
 /** Makes believable swims with timed lengths, for the sample season, tests and benchmarks. */
 import { set as setClock } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
-import { lapOfLengths } from '../../src/analysis/laps';
-import { elapsedSecOf } from '../../src/analysis/metrics';
+import { lapOfLengths } from '../../src/analysis/metrics/laps';
+import { elapsedSecOf } from '../../src/analysis/metrics/totals';
 import { type Length, MEDLEY_ORDER, type Pool, type Stroke, type Swim } from '../../src/models/swim';
 import { roundTo } from '../../src/utils/maths';
 import { pickOne, type Random, seededRandom } from '../../src/utils/random';

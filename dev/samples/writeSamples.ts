@@ -1,7 +1,7 @@
 /** Writes the two sample files beside this one. The FIT swim has a false turn in it, to try fixing. */
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { editLengths } from '../../src/analysis/lengthEdits';
+import { editLengths } from '../../src/analysis/corrections/lengthEdits';
 import { seededRandom } from '../../src/utils/random';
 import { generateSwim } from './generateSwims';
 import { HUNDREDS, SESSIONS } from './sessions';

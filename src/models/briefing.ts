@@ -1,5 +1,5 @@
 /** What the coach has to say about a swim. */
-import type { PlanHeart } from './plan';
+import type { FocusSet } from './plan';
 import type { LapRange } from './set';
 
 export type InsightKind =
@@ -47,5 +47,5 @@ export interface Briefing {
     paragraph: string;
     nextStep: string;
     /** The set that the next step asks for. */
-    heart: PlanHeart;
+    focusSet: FocusSet;
 }

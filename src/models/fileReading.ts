@@ -17,7 +17,7 @@ export interface ReadOptions {
     checkpoint?: Checkpoint;
 }
 
-export interface ReadSwim extends Omit<Swim, 'startAt'> {
+export interface ImportedSwim extends Omit<Swim, 'startAt'> {
     /** Null when the file has no usable date, so the preview must ask. */
     startAt: number | null;
     /** The file names no pool: this one is the profile's, or the one that fits the distances. */
@@ -28,7 +28,7 @@ export interface ReadSwim extends Omit<Swim, 'startAt'> {
 
 export interface FileReading {
     /** At least one, oldest first. */
-    swims: ReadSwim[];
+    swims: ImportedSwim[];
     /** How the `strokes` column was read; null where the format leaves no choice. */
     strokesPer: StrokesPer | null;
 }

@@ -33,7 +33,7 @@ export interface SetToSwim {
 }
 
 /** The set that a briefing's next step asks for, for the planner to build a workout around. */
-export interface PlanHeart {
+export interface FocusSet {
     goal: PlanGoal;
     stroke: RaceStroke;
     pool: Pool;

@@ -1,4 +1,4 @@
-/** The little that later swims need to know of a swim, so that judging never reads its history's lengths. */
+/** The little that later swims need to know of a swim, so that analysing never reads its history's lengths. */
 import type { InsightKind } from './briefing';
 import type { Pool, Stroke } from './swim';
 
@@ -39,5 +39,5 @@ export interface Summary {
     /** What its briefing covered. */
     said: InsightKind[];
     /** Figures that have an all-time best, such as record times, by key. Lower is better. */
-    marks: Record<string, number>;
+    bestValues: Record<string, number>;
 }

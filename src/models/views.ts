@@ -1,12 +1,12 @@
 /** What screens read of the log. */
 import type { Insight } from './briefing';
-import type { Judgement } from './judgement';
+import type { Analysis } from './analysis';
 import type { Effort } from './record';
 import type { Pool, StrokeCounting, Unit, Workout } from './swim';
 
 export interface WorkoutDetail {
     workout: Workout;
-    judgement: Judgement;
+    analysis: Analysis;
 }
 
 /** A workout as one line of a list. */

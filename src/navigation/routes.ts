@@ -2,7 +2,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LogSubject } from '../models/logForm';
-import type { PlanHeart } from '../models/plan';
+import type { FocusSet } from '../models/plan';
 
 export type TabRoutes = Record<'Home' | 'Workouts' | 'Progress' | 'Insights' | 'Settings', undefined>;
 
@@ -11,7 +11,7 @@ export type StackRoutes = {
     Workout: { id: string; justSaved?: boolean };
     Import: undefined;
     Log: LogSubject;
-    Planner: { heart: PlanHeart } | undefined;
+    Planner: { focusSet: FocusSet } | undefined;
     Goal: undefined;
     Glossary: undefined;
     ReferencePace: { toType: boolean } | undefined;

@@ -5,7 +5,7 @@ import Button from '../components/common/Button';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import TextField from '../components/common/TextField';
-import { useTask } from '../hooks/useTask';
+import { useTask } from '../hooks/mutations/useTask';
 import { hideToast } from '../services/device/toasts';
 import { eraseEverything } from '../services/eraseEverything';
 import { useProfileStore } from '../stores/profileStore';

@@ -1,9 +1,9 @@
 /** The weekly goal. */
-import { trendsOf } from '../analysis/trends';
+import { trendsOf } from '../analysis/progress/trends';
 import Loaded from '../components/common/Loaded';
 import GoalForm, { GOAL_TITLE } from '../components/settings/GoalForm';
-import { useReadOnce } from '../hooks/useRead';
-import { useToday } from '../hooks/useToday';
+import { useReadOnce } from '../hooks/queries/useRead';
+import { useToday } from '../hooks/ui/useToday';
 import { loadGoal } from '../services/database/goals';
 import { weekSlices } from '../services/database/progressViews';
 import { weeksUpTo } from '../utils/dates';

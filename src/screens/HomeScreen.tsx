@@ -1,6 +1,6 @@
 /** Home: this week, the goal, the last swim and the next workout. */
 import { format } from 'date-fns/format';
-import { planGist, planTitle } from '../analysis/planner/words';
+import { planGist, planTitle } from '../planner/words';
 import ListRow from '../components/common/ListRow';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
@@ -9,9 +9,9 @@ import GoalCard from '../components/home/GoalCard';
 import LastSwimCard from '../components/home/LastSwimCard';
 import NoWorkouts from '../components/home/NoWorkouts';
 import WeekStrip from '../components/home/WeekStrip';
-import { useRead } from '../hooks/useRead';
-import { useRoutes } from '../hooks/useRoutes';
-import { useToday } from '../hooks/useToday';
+import { useRead } from '../hooks/queries/useRead';
+import { useRoutes } from '../hooks/ui/useRoutes';
+import { useToday } from '../hooks/ui/useToday';
 import { loadGoal } from '../services/database/goals';
 import { loadNextPlan } from '../services/database/plans';
 import { lastWorkout, linesWithin } from '../services/database/workoutViews';

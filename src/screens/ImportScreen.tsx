@@ -2,7 +2,7 @@
 import BatchImport from '../components/import/BatchImport';
 import FileChooser from '../components/import/FileChooser';
 import SingleImport from '../components/import/SingleImport';
-import { useImport } from '../hooks/useImport';
+import { useImport } from '../hooks/forms/useImport';
 
 export default function ImportScreen() {
     const importer = useImport();

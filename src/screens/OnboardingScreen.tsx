@@ -9,7 +9,7 @@ import Row from '../components/common/Row';
 import Stack from '../components/common/Stack';
 import PaceStep from '../components/onboarding/PaceStep';
 import PoolStep from '../components/onboarding/PoolStep';
-import { useSaveProfile } from '../hooks/useProfile';
+import { useSaveProfile } from '../hooks/queries/useProfile';
 import type { Profile } from '../models/profile';
 import { referencePaceProblem } from '../models/validation';
 import { colors, radius, space } from '../theme';

@@ -1,8 +1,8 @@
 /** The planner, opened empty or around a briefing's next step. */
 import Loaded from '../components/common/Loaded';
 import Planner, { PLANNER_TITLE } from '../components/planner/Planner';
-import { useReadOnce } from '../hooks/useRead';
-import { useServices } from '../hooks/useServices';
+import { useReadOnce } from '../hooks/queries/useRead';
+import { useServices } from '../hooks/app/useServices';
 import type { RouteProps } from '../navigation/routes';
 import { loadCurrentPaces } from '../services/database/currentPaces';
 
@@ -12,7 +12,7 @@ export default function PlannerScreen({ route }: RouteProps<'Planner'>) {
     return (
         <Loaded query={query} screenTitle={PLANNER_TITLE}>
             {({ paces, usualMetres }) => (
-                <Planner heart={route.params?.heart} paces={paces} usualMetres={usualMetres} />
+                <Planner focusSet={route.params?.focusSet} paces={paces} usualMetres={usualMetres} />
             )}
         </Loaded>
     );

@@ -9,10 +9,10 @@ import RecordsCard from '../components/progress/RecordsCard';
 import ReferenceCard from '../components/progress/ReferenceCard';
 import TrendCard from '../components/progress/TrendCard';
 import { LEAST_SWIMS, trendCards } from '../components/progress/trendCards';
-import { useCurrentPaces } from '../hooks/useCurrentPaces';
-import { useProfile } from '../hooks/useProfile';
-import { useRead } from '../hooks/useRead';
-import { useTrends } from '../hooks/useTrends';
+import { useCurrentPaces } from '../hooks/queries/useCurrentPaces';
+import { useProfile } from '../hooks/queries/useProfile';
+import { useRead } from '../hooks/queries/useRead';
+import { useTrends } from '../hooks/queries/useTrends';
 import { standingRecords } from '../services/database/progressViews';
 import { TREND_RANGES } from '../services/flags';
 

@@ -1,6 +1,6 @@
 /** Chooses the reference pace: automatic, typed, or worked out from a 400 and a 200. */
 import { useState } from 'react';
-import { paceFromTimeTrials } from '../analysis/referencePace';
+import { paceFromTimeTrials } from '../analysis/history/referencePace';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
@@ -13,8 +13,8 @@ import Screen from '../components/common/Screen';
 import TimeField from '../components/common/TimeField';
 import ReferenceFigure from '../components/progress/ReferenceFigure';
 import { GLOSSARY } from '../data/glossary';
-import { useCurrentPaces } from '../hooks/useCurrentPaces';
-import { useProfile, useSaveProfile } from '../hooks/useProfile';
+import { useCurrentPaces } from '../hooks/queries/useCurrentPaces';
+import { useProfile, useSaveProfile } from '../hooks/queries/useProfile';
 import { referencePaceProblem } from '../models/validation';
 import type { RouteProps } from '../navigation/routes';
 import { formatClock } from '../utils/format';

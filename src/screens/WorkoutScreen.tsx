@@ -1,5 +1,5 @@
 /** One workout: its score, briefing, charts, sets and laps. */
-import { distanceOf } from '../analysis/metrics';
+import { distanceOf } from '../analysis/metrics/totals';
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import Loaded from '../components/common/Loaded';
@@ -9,10 +9,10 @@ import MetricTiles from '../components/workout/MetricTiles';
 import RecordsBanner from '../components/workout/RecordsBanner';
 import ScoreCard from '../components/workout/ScoreCard';
 import WorkoutOverview from '../components/workout/WorkoutOverview';
-import { useDeleteWorkout } from '../hooks/useDeleteWorkout';
-import { useRead } from '../hooks/useRead';
-import { useTask } from '../hooks/useTask';
-import { useToday } from '../hooks/useToday';
+import { useDeleteWorkout } from '../hooks/mutations/useDeleteWorkout';
+import { useRead } from '../hooks/queries/useRead';
+import { useTask } from '../hooks/mutations/useTask';
+import { useToday } from '../hooks/ui/useToday';
 import type { Workout } from '../models/swim';
 import type { RouteProps } from '../navigation/routes';
 import { updateWorkout } from '../services/database/logChanges';
@@ -60,14 +60,14 @@ export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout
                     detail ? (
                         <SwimReview
                             swim={detail.workout}
-                            doubts={detail.judgement.doubts}
-                            reference={detail.judgement.reference}
+                            doubts={detail.analysis.doubts}
+                            reference={detail.analysis.reference}
                             onChange={(changed) => update(changed, detail.workout)}
                             onRetype={edit}
                             aboveDoubts={
                                 <>
                                     <ScoreCard {...detail} />
-                                    <RecordsBanner records={detail.judgement.records} justSaved={justSaved} />
+                                    <RecordsBanner records={detail.analysis.records} justSaved={justSaved} />
                                     <MetricTiles swim={detail.workout} />
                                 </>
                             }

@@ -1,5 +1,5 @@
 /** Removes all that the app has stored, wherever it is. */
-import type { Services } from './appParts';
+import type { Services } from './dependencies';
 import { forgetFlags } from './flags';
 import { forgetGrant } from './strava/grant';
 

@@ -1,5 +1,5 @@
 /** Small remembered choices. */
-import type { KeyValueStore } from './appParts';
+import type { KeyValueStore } from './dependencies';
 
 const TREND_WEEKS_KEY = 'lanenote.trendWeeks';
 

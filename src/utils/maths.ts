@@ -55,7 +55,7 @@ export function roundTo(value: number, decimals: number): number {
 }
 
 /** Removes what floating-point sums and unit conversions add, so that a value exactly on an edge stays on it. */
-export function withoutDust(value: number): number {
+export function roundFloatError(value: number): number {
     return Math.round(value * 1e8) / 1e8;
 }
 

@@ -6,11 +6,11 @@ import { groupBy } from '../../utils/lists';
 import { maxBy, sumBy } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
 import { spokenDate } from '../../utils/words';
-import { usualSwims } from '../history';
-import { metresOf, movingSecOf } from '../metrics';
-import type { Reading } from '../reading';
+import { usualSwims } from '../history/history';
+import { metresOf, movingSecOf } from '../metrics/totals';
+import type { SwimFacts } from '../measureSwim';
 import { isWarmUp } from '../sets/findSets';
-import { mostSwumStroke, strokePaceOver } from '../strokeTotals';
+import { mostSwumStroke, strokePaceOver } from '../metrics/strokeTotals';
 
 /** Of the usual distance. */
 export const SHORT_DAY = 0.8;
@@ -19,14 +19,14 @@ const LEAST_METRES_FOR_A_PACE = 350;
 const LEAST_ROUNDS = 3;
 
 /** The swim's distance over the usual one; NaN with no usual. */
-export function shareOfUsual({ swim, score }: Reading): number {
+export function shareOfUsual({ swim, score }: SwimFacts): number {
     return metresOf(swim) / (score.usualMetres ?? NaN);
 }
 
 /** The pace of the swim's main stroke, and of that stroke in this pool lately, in whole seconds per 100. */
-export function strokePaceAgainstUsual({ swim, strokes, history }: Reading) {
+export function strokePaceAgainstUsual({ swim, strokes, history }: SwimFacts) {
     const stroke = mostSwumStroke(strokes);
-    const paceOf = (swims: readonly Pick<Reading, 'strokes'>[]) => {
+    const paceOf = (swims: readonly Pick<SwimFacts, 'strokes'>[]) => {
         const pace = strokePaceOver(swims, stroke, LEAST_METRES_FOR_A_PACE);
         return pace && Math.round(fromMetricPace(pace, swim.pool.unit));
     };
@@ -38,7 +38,7 @@ export function strokePaceAgainstUsual({ swim, strokes, history }: Reading) {
 }
 
 /** The longest swim that came round again and again between other things, as in a set swum in rounds. */
-export function recurringSwim({ sets }: Reading) {
+export function recurringSwim({ sets }: SwimFacts) {
     const isSingle = ({ repeats, stroke }: SwimSet) =>
         repeats.length === 1 && !repeats[0]?.doubted && isRaceStroke(stroke);
     const recurring = [...groupBy(sets, ({ distance, stroke }) => `${distance} ${stroke}`).values()].filter(
@@ -54,7 +54,7 @@ export function recurringSwim({ sets }: Reading) {
 }
 
 /** For a totals-only swim: the time that it saved on the last such swim of the same distance. */
-export function againstLastTotals({ swim, history }: Reading) {
+export function againstLastTotals({ swim, history }: SwimFacts) {
     const before = [...history.recent]
         .reverse()
         .find(({ totalsOnlySec, metres }) => totalsOnlySec !== null && metres === metresOf(swim));

@@ -4,10 +4,10 @@ import type { SwimSet } from '../../models/set';
 import { isRaceStroke } from '../../models/swim';
 import { pickOne, type Random } from '../../utils/random';
 import type { Advice, Finding } from '../insights/finding';
-import { distanceOf } from '../metrics';
-import type { Reading } from '../reading';
-import { mostSwumStroke } from '../strokeTotals';
-import { strokePacesOf } from '../targetTimes';
+import { distanceOf } from '../metrics/totals';
+import type { SwimFacts } from '../measureSwim';
+import { mostSwumStroke } from '../metrics/strokeTotals';
+import { strokePacesOf } from '../history/targetTimes';
 import {
     drill,
     easy,
@@ -25,8 +25,8 @@ const MAIN_SET = { share: 0.4, allOfASwimUpTo: 400 };
 const SHORT_REST_SEC = 30;
 const ANY_DAY: readonly Advice[] = ['steady', 'threshold', 'speed', 'drill'];
 
-function swimmerOf(reading: Reading, set: SwimSet | undefined, random: Random): Swimmer {
-    const { swim, strokes, history, reference, sets } = reading;
+function swimmerOf(facts: SwimFacts, set: SwimSet | undefined, random: Random): Swimmer {
+    const { swim, strokes, history, reference, sets } = facts;
     const longestSwum = Math.max(0, ...sets.map(({ distance }) => distance));
     return {
         pool: swim.pool,
@@ -57,7 +57,7 @@ function prescribe(
     advice: Advice,
     swimmer: Swimmer,
     set: SwimSet | undefined,
-    { mainSet }: Reading,
+    { mainSet }: SwimFacts,
 ): Prescription {
     if (advice === 'even-out') return set ? evenOut(swimmer, set) : steady(swimmer);
     if (advice === 'progress' || advice === 'hold-middle') {
@@ -70,7 +70,7 @@ function prescribe(
 }
 
 /** No one holds a sprint on short rests, so a set like that means the automatic pace came from easy swimming. */
-function needsTimeTrial({ set }: Prescription, { reference, doubts }: Reading, swimmer: Swimmer): boolean {
+function needsTimeTrial({ set }: Prescription, { reference, doubts }: SwimFacts, swimmer: Swimmer): boolean {
     if (reference)
         return (
             reference.from !== null && set.zone === 5 && set.restSec <= SHORT_REST_SEC && set.distance >= 100
@@ -81,18 +81,18 @@ function needsTimeTrial({ set }: Prescription, { reference, doubts }: Reading, s
 
 /** Something to work on comes before building on a strength, and recovering from a big week comes before both. */
 export function nextStepOf(
-    reading: Reading,
+    facts: SwimFacts,
     covered: readonly Finding[],
     random: Random,
-): Pick<Briefing, 'nextStep' | 'heart'> {
+): Pick<Briefing, 'nextStep' | 'focusSet'> {
     const advising = covered.filter(({ advice }) => advice.length > 0);
     const toWorkOn = advising.filter(({ tone }) => tone === 'work-on');
     const finding = toWorkOn.find(({ kind }) => kind === 'volume_jump') ?? toWorkOn[0] ?? advising[0];
-    const swimmer = swimmerOf(reading, finding?.set, random);
+    const swimmer = swimmerOf(facts, finding?.set, random);
 
-    const advised = prescribe(pickOne(finding?.advice ?? ANY_DAY, random), swimmer, finding?.set, reading);
+    const advised = prescribe(pickOne(finding?.advice ?? ANY_DAY, random), swimmer, finding?.set, facts);
     const { text, goal, set } =
-        toWorkOn.length === 0 && needsTimeTrial(advised, reading, swimmer) ? timeTrial(swimmer) : advised;
+        toWorkOn.length === 0 && needsTimeTrial(advised, facts, swimmer) ? timeTrial(swimmer) : advised;
     const stroke = isRaceStroke(set.stroke) ? set.stroke : swimmer.stroke;
-    return { nextStep: text, heart: { goal, stroke, pool: swimmer.pool, set } };
+    return { nextStep: text, focusSet: { goal, stroke, pool: swimmer.pool, set } };
 }

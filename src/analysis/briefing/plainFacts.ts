@@ -8,9 +8,9 @@ import {
     formatMetricPaceIn,
 } from '../../utils/format';
 import { inWords, spokenGap, withArticle } from '../../utils/words';
-import { restClause, splitDistance, splitTime, theSet } from '../insights/setTalk';
-import { distanceOf } from '../metrics';
-import type { Reading } from '../reading';
+import { restClause, splitDistance, splitTime, theSet } from '../insights/setPhrases';
+import { distanceOf } from '../metrics/totals';
+import type { SwimFacts } from '../measureSwim';
 import { totalDistanceOf } from '../sets/findSets';
 import { setTitle } from '../sets/names';
 import { rangeOf } from '../sets/pacing';
@@ -39,17 +39,17 @@ function timesOf(splits: readonly Split[]): string {
     return quickest === slowest ? `each took ${quickest}` : `ranged from ${quickest} to ${slowest}`;
 }
 
-function mainSetFact(reading: Reading): Fact | null {
-    const set = reading.mainSet;
+function mainSetFact(facts: SwimFacts): Fact | null {
+    const set = facts.mainSet;
     if (!set?.likeForLike || set.splits.length < 3) return null;
     return {
         topic: set,
-        sentence: `In ${theSet(set, reading)}${restClause(set)}, the ${splitDistance(set)}s ${timesOf(set.splits)}.`,
+        sentence: `In ${theSet(set, facts)}${restClause(set)}, the ${splitDistance(set)}s ${timesOf(set.splits)}.`,
     };
 }
 
-function roundsFact(reading: Reading): Fact | null {
-    const rounds = recurringSwim(reading);
+function roundsFact(facts: SwimFacts): Fact | null {
+    const rounds = recurringSwim(facts);
     return (
         rounds && {
             topic: 'rounds',
@@ -58,10 +58,10 @@ function roundsFact(reading: Reading): Fact | null {
     );
 }
 
-function paceFact(reading: Reading): Fact | null {
-    const pace = strokePaceAgainstUsual(reading);
+function paceFact(facts: SwimFacts): Fact | null {
+    const pace = strokePaceAgainstUsual(facts);
     // In a swim of one set, this would only say its average again.
-    if (!pace || (reading.sets.length === 1 && reading.swim.laps.length > 1)) return null;
+    if (!pace || (facts.sets.length === 1 && facts.swim.laps.length > 1)) return null;
     const gapSec = pace.paceSec - pace.usualSec;
     const against =
         Math.abs(gapSec) <= 1
@@ -73,8 +73,8 @@ function paceFact(reading: Reading): Fact | null {
     };
 }
 
-function totalsFact(reading: Reading): Fact | null {
-    const last = againstLastTotals(reading);
+function totalsFact(facts: SwimFacts): Fact | null {
+    const last = againstLastTotals(facts);
     if (!last) return null;
     const gap = spokenGap(last.savedSec);
     const against =
@@ -82,9 +82,9 @@ function totalsFact(reading: Reading): Fact | null {
     return { topic: 'last-totals', sentence: `It took ${against} the same distance did on ${last.date}.` };
 }
 
-function distanceFact(reading: Reading): Fact | null {
-    const { score, profile } = reading;
-    const share = shareOfUsual(reading);
+function distanceFact(facts: SwimFacts): Fact | null {
+    const { score, profile } = facts;
+    const share = shareOfUsual(facts);
     if (score.usualMetres === null) return null;
     const against = share > 1 + ABOUT_USUAL ? 'above' : share > 1 - ABOUT_USUAL ? 'close to' : 'under';
     return {
@@ -93,7 +93,7 @@ function distanceFact(reading: Reading): Fact | null {
     };
 }
 
-function referenceFact({ reference, profile, swim, doubts }: Reading): Fact | null {
+function referenceFact({ reference, profile, swim, doubts }: SwimFacts): Fact | null {
     const topic = 'reference_improved';
     if (!reference && doubts.length === 0) {
         return {
@@ -106,7 +106,7 @@ function referenceFact({ reference, profile, swim, doubts }: Reading): Fact | nu
     return { topic, sentence: `This swim sets your reference pace at ${pace}, which your zones now follow.` };
 }
 
-function whatWouldTellMore({ sets, laps }: Reading): Fact[] {
+function whatWouldTellMore({ sets, laps }: SwimFacts): Fact[] {
     const hasSet = sets.some((set) => set.likeForLike && set.splits.length >= 3);
     const hasStrokes = laps.some((lap) => lap.strokeCount);
     return [
@@ -119,19 +119,19 @@ function whatWouldTellMore({ sets, laps }: Reading): Fact[] {
     ].map((sentence) => ({ topic: 'more', sentence }));
 }
 
-/** In the order in which they are worth reading. Each is worked out only if it is asked for. */
-export function* plainFactsOf(reading: Reading): Generator<Fact> {
+/** In the order in which they are worth facts. Each is worked out only if it is asked for. */
+export function* plainFactsOf(facts: SwimFacts): Generator<Fact> {
     for (const factOf of [totalsFact, mainSetFact, roundsFact, paceFact, referenceFact, distanceFact]) {
-        const fact = factOf(reading);
+        const fact = factOf(facts);
         if (fact) yield fact;
     }
-    yield* whatWouldTellMore(reading);
+    yield* whatWouldTellMore(facts);
 }
 
-export function plainHeadlines(reading: Reading): string[] {
-    const { swim, mainSet, sets } = reading;
+export function plainHeadlines(facts: SwimFacts): string[] {
+    const { swim, mainSet, sets } = facts;
     const distance = formatDistance(distanceOf(swim), swim.pool.unit);
-    if (shareOfUsual(reading) < SHORT_DAY)
+    if (shareOfUsual(facts) < SHORT_DAY)
         return ['A shorter session than usual', `A light day, at ${distance}`];
     if (!mainSet) return [`${distance} more in the log`];
     if (totalDistanceOf(mainSet) < distanceOf(swim) * SHARE_TO_BUILD_AROUND) {
@@ -141,6 +141,6 @@ export function plainHeadlines(reading: Reading): string[] {
         ? [`A straight ${setTitle(mainSet)}`]
         : [
               `A session built around ${withArticle(setTitle(mainSet))}`,
-              `${setTitle(mainSet)} at the heart of it`,
+              `${setTitle(mainSet)} at the focusSet of it`,
           ];
 }

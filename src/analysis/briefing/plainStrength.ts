@@ -5,9 +5,9 @@ import { formatClock, formatDistance, formatMetresIn, formatMinutes } from '../.
 import { maxBy, minBy } from '../../utils/maths';
 import { capitalised, inWords, spokenGap, spokenTime, withArticle } from '../../utils/words';
 import type { Finding } from '../insights/finding';
-import { splitDistance, splitTime, theSet } from '../insights/setTalk';
-import { distanceOf, metresOf, movingSecOf } from '../metrics';
-import type { Reading } from '../reading';
+import { splitDistance, splitTime, theSet } from '../insights/setPhrases';
+import { distanceOf, metresOf, movingSecOf } from '../metrics/totals';
+import type { SwimFacts } from '../measureSwim';
 import { writeSet } from '../sets/names';
 import { fadeOf, isEven, meanTimeSec, rangeOf, ROUGHLY_EVEN, thirds } from '../sets/pacing';
 import { againstLastTotals, recurringSwim, shareOfUsual, strokePaceAgainstUsual } from './comparisons';
@@ -22,21 +22,21 @@ export interface PlainStrength {
     sentences: readonly string[];
 }
 
-type StrengthRule = (reading: Reading, findings: readonly Finding[]) => PlainStrength | null;
+type StrengthRule = (facts: SwimFacts, findings: readonly Finding[]) => PlainStrength | null;
 
 const NO_FADE = 0.015;
 const BUILD = { gain: 0.03, spread: 0.12 };
 const QUICKER_THAN_USUAL_SEC = 2;
 const FURTHER_THAN_USUAL = 1.15;
 
-const lastedWell: StrengthRule = (reading, findings) => {
-    const set = reading.mainSet;
+const lastedWell: StrengthRule = (facts, findings) => {
+    const set = facts.mainSet;
     if (!set?.likeForLike || set.splits.length < 3 || findings.some((finding) => finding.set === set))
         return null;
     const { first, last } = thirds(set.splits);
     const [early, late] = [splitTime(meanTimeSec(first)), splitTime(meanTimeSec(last))];
     const fade = fadeOf(set.splits);
-    const name = theSet(set, reading);
+    const name = theSet(set, facts);
     const each = splitDistance(set);
 
     if (fade <= -BUILD.gain && isEven(set.splits, BUILD.spread)) {
@@ -57,9 +57,9 @@ const lastedWell: StrengthRule = (reading, findings) => {
     };
 };
 
-const quickerTotals: StrengthRule = (reading) => {
-    const last = againstLastTotals(reading);
-    if (!last || last.savedSec < movingSecOf(reading.swim.laps) * NO_FADE) return null;
+const quickerTotals: StrengthRule = (facts) => {
+    const last = againstLastTotals(facts);
+    if (!last || last.savedSec < movingSecOf(facts.swim.laps) * NO_FADE) return null;
     return {
         topic: 'last-totals',
         headlines: ['The same distance in less time', `${spokenTime(last.savedSec)} quicker than last time`],
@@ -67,8 +67,8 @@ const quickerTotals: StrengthRule = (reading) => {
     };
 };
 
-const evenRounds: StrengthRule = (reading) => {
-    const rounds = recurringSwim(reading);
+const evenRounds: StrengthRule = (facts) => {
+    const rounds = recurringSwim(facts);
     if (!rounds || !isEven(rounds.splits)) return null;
     const { quickestSec, slowestSec } = rangeOf(rounds.splits);
     const swims = `${inWords(rounds.splits.length)} ${rounds.name}`;
@@ -82,8 +82,8 @@ const evenRounds: StrengthRule = (reading) => {
     };
 };
 
-const quickerThanUsual: StrengthRule = (reading, findings) => {
-    const pace = strokePaceAgainstUsual(reading);
+const quickerThanUsual: StrengthRule = (facts, findings) => {
+    const pace = strokePaceAgainstUsual(facts);
     const wouldJar = findings.some(({ kind }) => kind === 'same_set' || kind === 'zone_heavy');
     if (!pace || wouldJar || pace.usualSec - pace.paceSec < QUICKER_THAN_USUAL_SEC) return null;
     const gap = spokenGap(pace.usualSec - pace.paceSec);
@@ -113,10 +113,10 @@ const benchmark: StrengthRule = ({ records, strokes, mainSet }) => {
     };
 };
 
-const furtherThanUsual: StrengthRule = (reading, findings) => {
-    const { swim, score, profile } = reading;
-    const isWarnedOf = reading.doubts.length > 0 || findings.some(({ kind }) => kind === 'volume_jump');
-    if (score.usualMetres === null || isWarnedOf || shareOfUsual(reading) < FURTHER_THAN_USUAL) return null;
+const furtherThanUsual: StrengthRule = (facts, findings) => {
+    const { swim, score, profile } = facts;
+    const isWarnedOf = facts.doubts.length > 0 || findings.some(({ kind }) => kind === 'volume_jump');
+    if (score.usualMetres === null || isWarnedOf || shareOfUsual(facts) < FURTHER_THAN_USUAL) return null;
     const extra = formatMetresIn(metresOf(swim) - score.usualMetres, profile.unit);
     return {
         topic: 'distance',
@@ -142,7 +142,7 @@ const quickestSwim: StrengthRule = ({ sets }) => {
     };
 };
 
-export function plainStrengthOf(reading: Reading, findings: readonly Finding[]): PlainStrength {
+export function plainStrengthOf(facts: SwimFacts, findings: readonly Finding[]): PlainStrength {
     for (const rule of [
         lastedWell,
         quickerTotals,
@@ -152,10 +152,10 @@ export function plainStrengthOf(reading: Reading, findings: readonly Finding[]):
         furtherThanUsual,
         quickestSwim,
     ]) {
-        const strength = rule(reading, findings);
+        const strength = rule(facts, findings);
         if (strength) return strength;
     }
-    const { swim } = reading;
+    const { swim } = facts;
     const distance = formatDistance(distanceOf(swim), swim.pool.unit);
     const movingSec = movingSecOf(swim.laps);
     const time = movingSec < 120 ? spokenTime(movingSec) : formatMinutes(movingSec);

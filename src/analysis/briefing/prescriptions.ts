@@ -6,9 +6,9 @@ import type { Zone } from '../../models/zone';
 import { clamp } from '../../utils/maths';
 import { pickOne, type Random } from '../../utils/random';
 import { spokenTime } from '../../utils/words';
-import { easyStroke, repeatDistance } from '../planner/repeatDistance';
+import { easyStroke, repeatDistance } from '../../planner/repeatDistance';
 import { repsTimesDistance, writeSet } from '../sets/names';
-import { targetSecFor } from '../targetTimes';
+import { targetSecFor } from '../history/targetTimes';
 
 export interface Swimmer {
     pool: Pool;

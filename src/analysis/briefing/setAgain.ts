@@ -6,10 +6,10 @@ import { clamp } from '../../utils/maths';
 import { pickOne } from '../../utils/random';
 import { toMetres } from '../../utils/units';
 import { inWords, spokenTime } from '../../utils/words';
-import { pacePer100 } from '../metrics';
-import { repeatDistance } from '../planner/repeatDistance';
+import { pacePer100 } from '../metrics/totals';
+import { repeatDistance } from '../../planner/repeatDistance';
 import { meanTimeSec } from '../sets/pacing';
-import { zoneOf } from '../zones';
+import { zoneOf } from '../metrics/zones';
 import { type Prescription, spokenSet, steady, type Swimmer } from './prescriptions';
 
 const REST = { stepSec: 5, leastSec: 5, mostSec: 240, assumedSec: 20 };

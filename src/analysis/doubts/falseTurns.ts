@@ -2,7 +2,7 @@
 import type { Doubt } from '../../models/doubt';
 import { isTechniqueWork, type Lap, type Length } from '../../models/swim';
 import { median } from '../../utils/maths';
-import { joinedLength } from '../lengthEdits';
+import { joinedLength } from '../corrections/lengthEdits';
 import { isNear, type UsualLength, usualWithin, type Yardstick } from './usualLength';
 
 const MOST_PIECES = 3;

@@ -1,7 +1,7 @@
 /** What accepting or dismissing a doubt does to a swim. Fixes keep its total time and strokes. */
 import type { Doubt } from '../../models/doubt';
 import type { Lap } from '../../models/swim';
-import { editLengths, joinLengths, makeExcessARest, splitLength } from '../lengthEdits';
+import { editLengths, joinLengths, makeExcessARest, splitLength } from '../corrections/lengthEdits';
 
 /** Swimming that is too fast needs the swimmer to say what was wrong: the pool, the lengths or the time. */
 export function hasFix(doubt: Doubt): boolean {

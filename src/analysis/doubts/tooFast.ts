@@ -3,7 +3,7 @@ import type { Doubt } from '../../models/doubt';
 import type { MedianPaces } from '../../models/summary';
 import type { Lap, Pool } from '../../models/swim';
 import { poolMetres } from '../../utils/units';
-import { distanceOfLengths } from '../metrics';
+import { distanceOfLengths } from '../metrics/totals';
 import { isNear, type Yardstick } from './usualLength';
 
 /** No one swims faster than 2.5 m/s. */

@@ -4,9 +4,9 @@ import { isTechniqueWork, type Recording, STROKES } from '../../models/swim';
 import { groupBy } from '../../utils/lists';
 import { median } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
-import { LATEST_SWIMS } from '../history';
-import { allLengthsOf } from '../laps';
-import { pacePer100 } from '../metrics';
+import { LATEST_SWIMS } from '../history/history';
+import { allLengthsOf } from '../metrics/laps';
+import { pacePer100 } from '../metrics/totals';
 import { withoutFragments } from './usualLength';
 
 const LENGTHS_FOR_A_MEDIAN = 5;

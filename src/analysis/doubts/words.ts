@@ -4,8 +4,8 @@ import type { Recording } from '../../models/swim';
 import { formatCount, formatDistance } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { capitalised, inWords, listed, spokenTime } from '../../utils/words';
-import { lengthsOrAverages } from '../laps';
-import { distanceOf, distanceOfLengths } from '../metrics';
+import { lengthsOrAverages } from '../metrics/laps';
+import { distanceOf, distanceOfLengths } from '../metrics/totals';
 import { lengthsGainedBy } from './fixes';
 
 export interface DoubtWords {

@@ -1,5 +1,5 @@
 /** Runs every insight rule over a swim, and ranks what they find. */
-import type { Reading } from '../reading';
+import type { SwimFacts } from '../measureSwim';
 import { comeback } from './comeback';
 import { fastStart } from './fastStart';
 import type { Finding, InsightRule } from './finding';
@@ -44,8 +44,8 @@ const RULES: readonly InsightRule[] = [
 /** What the last briefing said is less of a discovery today. */
 const SAID_LAST_TIME = 0.7;
 
-export function findInsights(reading: Reading): Finding[] {
-    const said = reading.history.recent.at(-1)?.said ?? [];
+export function findInsights(facts: SwimFacts): Finding[] {
+    const said = facts.history.recent.at(-1)?.said ?? [];
     const rank = ({ kind, weight }: Finding) => (said.includes(kind) ? weight * SAID_LAST_TIME : weight);
-    return RULES.flatMap((rule) => rule(reading) ?? []).sort((a, b) => rank(b) - rank(a));
+    return RULES.flatMap((rule) => rule(facts) ?? []).sort((a, b) => rank(b) - rank(a));
 }

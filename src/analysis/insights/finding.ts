@@ -1,7 +1,7 @@
 /** What an insight rule gives: the insight, its weight, and the words that a briefing can use for it. */
 import type { Figure, Insight } from '../../models/briefing';
 import type { LapRange, SwimSet } from '../../models/set';
-import type { Reading } from '../reading';
+import type { SwimFacts } from '../measureSwim';
 
 /** The kinds of next step. Those that work on a set need the finding's `set`. */
 export type Advice =
@@ -28,7 +28,7 @@ export interface Finding extends Omit<Insight, 'laps'> {
     advice: readonly Advice[];
 }
 
-export type InsightRule = (reading: Reading) => Finding | null;
+export type InsightRule = (facts: SwimFacts) => Finding | null;
 
 export function figures(values: Record<string, string>): Figure[] {
     return Object.entries(values).map(([label, value]) => ({ label, value }));

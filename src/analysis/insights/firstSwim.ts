@@ -1,6 +1,6 @@
 /** There is no earlier swim in the log. */
 import { formatDistance } from '../../utils/format';
-import { distanceOf } from '../metrics';
+import { distanceOf } from '../metrics/totals';
 import { figures, type InsightRule } from './finding';
 
 export const firstSwim: InsightRule = ({ swim, history, score }) => {

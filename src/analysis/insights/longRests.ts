@@ -2,7 +2,7 @@
 import { formatMinutes, formatPercent } from '../../utils/format';
 import { median, sumBy } from '../../utils/maths';
 import { spokenTime } from '../../utils/words';
-import { lapPaceSecPer100M, movingSecOf } from '../metrics';
+import { lapPaceSecPer100M, movingSecOf } from '../metrics/totals';
 import { figures, type InsightRule } from './finding';
 
 const LONG = { share: 1 / 3, leastRests: 3, leastSec: 180 };

@@ -2,8 +2,8 @@
 import { formatMetresIn } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
-import { LONGEST_KEY } from '../marks';
-import { metresOf } from '../metrics';
+import { LONGEST_KEY } from '../history/bestValues';
+import { metresOf } from '../metrics/totals';
 import { figures, type InsightRule } from './finding';
 
 /** A step up that calls for an easy swim next. */

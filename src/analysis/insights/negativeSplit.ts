@@ -2,13 +2,13 @@
 import type { Repeat, SwimSet } from '../../models/set';
 import type { Pool } from '../../models/swim';
 import { formatSplit } from '../../utils/format';
-import { maxBy, withoutDust } from '../../utils/maths';
+import { maxBy, roundFloatError } from '../../utils/maths';
 import { spokenGap } from '../../utils/words';
 import { writeSet } from '../sets/names';
 import { meanTimeSec, pacedLengths, splitPer100 } from '../sets/pacing';
 import { startedFast } from './fastStart';
 import { figures, type InsightRule } from './finding';
-import { setWhere, theSet, weightIn } from './setTalk';
+import { setWhere, theSet, weightIn } from './setPhrases';
 
 const LEAST_DISTANCE = 200;
 const LEAST_GAIN = 0.01;
@@ -22,7 +22,7 @@ function halvesOf(repeat: Repeat, pool: Pool) {
     // A turn that the watch placed early makes the first length short and the second long, which would look like a slow half.
     const isSkewed =
         meanTimeSec(repeat.lengths.slice(0, 1)) < meanTimeSec(repeat.lengths) * QUICKEST_PUSH_OFF;
-    return { repeat, firstSec, secondSec, gain: isSkewed ? 0 : withoutDust(1 - secondSec / firstSec) };
+    return { repeat, firstSec, secondSec, gain: isSkewed ? 0 : roundFloatError(1 - secondSec / firstSec) };
 }
 
 function bestIn(set: SwimSet, pool: Pool) {
@@ -38,22 +38,22 @@ function bestIn(set: SwimSet, pool: Pool) {
     return maxBy(gains, ({ gain }) => gain);
 }
 
-export const negativeSplit: InsightRule = (reading) => {
-    const { pool } = reading.swim;
-    const set = setWhere(reading, (candidate) => bestIn(candidate, pool) !== undefined);
+export const negativeSplit: InsightRule = (facts) => {
+    const { pool } = facts.swim;
+    const set = setWhere(facts, (candidate) => bestIn(candidate, pool) !== undefined);
     const best = set && bestIn(set, pool);
     if (!set || !best) return null;
 
     const event = writeSet(1, set.distance, set.stroke);
     const isAlone = set.repeats.length === 1;
-    const name = isAlone ? theSet(set, reading) : `the ${event} in lap ${best.repeat.laps.first + 1}`;
+    const name = isAlone ? theSet(set, facts) : `the ${event} in lap ${best.repeat.laps.first + 1}`;
     const gap = spokenGap(best.firstSec - best.secondSec);
     return {
         kind: 'negative_split',
         tone: 'strength',
         set,
         laps: best.repeat.laps,
-        weight: weightIn(set, reading, isAlone ? 64 : 44),
+        weight: weightIn(set, facts, isAlone ? 64 : 44),
         chip: 'Negative split',
         text: `The ${event} came home ${gap} per 100 faster`,
         figures: figures({

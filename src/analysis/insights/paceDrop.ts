@@ -5,7 +5,7 @@ import { setTitle } from '../sets/names';
 import { fadeOf, isEven, meanTimeSec, thirds } from '../sets/pacing';
 import { startedFast } from './fastStart';
 import { figures, type InsightRule } from './finding';
-import { setWhere, splitDistance, splitTime, theSet, weightIn } from './setTalk';
+import { setWhere, splitDistance, splitTime, theSet, weightIn } from './setPhrases';
 
 const LEAST_SPLITS = 3;
 const NO_SLIP = 0.02;
@@ -13,9 +13,9 @@ const NO_SLIP = 0.02;
 /** Tiredness seldom costs this much. It is as likely that the end was swum easy on purpose. */
 const MAYBE_DELIBERATE = 0.15;
 
-export const paceDrop: InsightRule = (reading) => {
+export const paceDrop: InsightRule = (facts) => {
     const set = setWhere(
-        reading,
+        facts,
         (candidate) =>
             candidate.verdict === 'faded' &&
             candidate.splits.length >= LEAST_SPLITS &&
@@ -28,7 +28,7 @@ export const paceDrop: InsightRule = (reading) => {
     const [early, late] = [splitTime(meanTimeSec(first)), splitTime(meanTimeSec(last))];
     const fade = fadeOf(splits);
     const percent = formatPercent(fade);
-    const name = theSet(set, reading);
+    const name = theSet(set, facts);
     const each = splitDistance(set);
     const third = first.length > 1 ? `${inWords(first.length)} ${each}s` : `${each}`;
     const took = first.length > 1 ? 'averaged' : 'took';
@@ -65,7 +65,7 @@ export const paceDrop: InsightRule = (reading) => {
         kind: 'pace_drop',
         tone: 'work-on',
         set,
-        weight: weightIn(set, reading, 56 + Math.min(splits.length, 10) + Math.min(fade * 200, 20)),
+        weight: weightIn(set, facts, 56 + Math.min(splits.length, 10) + Math.min(fade * 200, 20)),
         chip: `Faded ${percent}`,
         text: `${setTitle(set)} faded by ${percent}`,
         figures: figures({

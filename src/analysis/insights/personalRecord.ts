@@ -2,7 +2,7 @@
 import { formatSplit } from '../../utils/format';
 import { maxBy } from '../../utils/maths';
 import { capitalised, inWords, spokenGap, spokenSplit } from '../../utils/words';
-import { isBroken } from '../records';
+import { isBroken } from '../history/records';
 import { writeSet } from '../sets/names';
 import type { InsightRule } from './finding';
 

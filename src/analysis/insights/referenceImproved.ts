@@ -1,7 +1,7 @@
 /** A lap of this swim brought the automatic reference pace down. */
 import { formatClock, formatPace } from '../../utils/format';
 import { fromMetricPace } from '../../utils/units';
-import { referenceAt } from '../referencePace';
+import { referenceAt } from '../history/referencePace';
 import { writeSet } from '../sets/names';
 import { figures, type InsightRule } from './finding';
 

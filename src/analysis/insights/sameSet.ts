@@ -4,11 +4,11 @@ import type { SetSummary } from '../../models/summary';
 import { isRaceStroke, isSamePool } from '../../models/swim';
 import { formatSplit } from '../../utils/format';
 import { capitalised, spokenDate, spokenGap, spokenTime } from '../../utils/words';
-import type { Reading } from '../reading';
+import type { SwimFacts } from '../measureSwim';
 import { totalDistanceOf } from '../sets/findSets';
 import { setTitle } from '../sets/names';
 import { figures, type Finding, type InsightRule } from './finding';
-import { splitTime, theSet } from './setTalk';
+import { splitTime, theSet } from './setPhrases';
 
 const LEVEL = 0.01;
 const LEAST = { repeats: 3, distance: 400 };
@@ -26,14 +26,14 @@ function isComparable(set: SwimSet): boolean {
 }
 
 /** The main set comes first, so that it is the one found where a swim has two of a name. */
-export function comparableSets({ sets, mainSet }: Reading): SetSummary[] {
+export function comparableSets({ sets, mainSet }: SwimFacts): SetSummary[] {
     return sets
         .filter(isComparable)
         .sort((a, b) => Number(b === mainSet) - Number(a === mainSet))
         .map((set) => ({ title: setTitle(set), averageSec: set.averageSec, restSec: set.restSec }));
 }
 
-function lastTimeOf(title: string, { history, swim }: Reading) {
+function lastTimeOf(title: string, { history, swim }: SwimFacts) {
     for (const { pool, sets, startAt } of [...history.recent].reverse()) {
         const found = isSamePool(pool, swim.pool) && sets.find((set) => set.title === title);
         if (found) return { ...found, startAt };
@@ -41,15 +41,15 @@ function lastTimeOf(title: string, { history, swim }: Reading) {
     return null;
 }
 
-export const sameSet: InsightRule = (reading) => {
-    const set = reading.mainSet;
-    const before = set && isComparable(set) && lastTimeOf(setTitle(set), reading);
+export const sameSet: InsightRule = (facts) => {
+    const set = facts.mainSet;
+    const before = set && isComparable(set) && lastTimeOf(setTitle(set), facts);
     if (!set || !before) return null;
 
     const change = set.averageSec / before.averageSec - 1;
     const { title } = before;
-    const name = theSet(set, reading);
-    const date = spokenDate(before.startAt, reading.swim.startAt);
+    const name = theSet(set, facts);
+    const date = spokenDate(before.startAt, facts.swim.startAt);
     const isRepeated = set.repeats.length > 1;
     const gap = spokenGap(set.averageSec - before.averageSec);
     const gapEach = isRepeated ? `${gap} per ${Math.round(set.distance)}` : gap;

@@ -4,22 +4,22 @@ import { capitalised, spokenGap } from '../../utils/words';
 import { setTitle } from '../sets/names';
 import { rangeOf } from '../sets/pacing';
 import { figures, type InsightRule } from './finding';
-import { setWhere, splitDistance, splitTime, theSet, weightIn } from './setTalk';
+import { setWhere, splitDistance, splitTime, theSet, weightIn } from './setPhrases';
 
-export const setDescended: InsightRule = (reading) => {
-    const set = setWhere(reading, ({ verdict }) => verdict === 'descended');
+export const setDescended: InsightRule = (facts) => {
+    const set = setWhere(facts, ({ verdict }) => verdict === 'descended');
     if (!set) return null;
 
     const { quickestSec, slowestSec } = rangeOf(set.splits);
     const [from, to] = [splitTime(slowestSec), splitTime(quickestSec)];
     const gain = spokenGap(slowestSec - quickestSec);
-    const name = theSet(set, reading);
+    const name = theSet(set, facts);
     const each = splitDistance(set);
     return {
         kind: 'set_descended',
         tone: 'strength',
         set,
-        weight: weightIn(set, reading, 62 + Math.min(set.splits.length, 12)),
+        weight: weightIn(set, facts, 62 + Math.min(set.splits.length, 12)),
         chip: `Descended ${gain}`,
         text: `${setTitle(set)} descended from ${from} to ${to}`,
         figures: figures({

@@ -4,13 +4,13 @@ import { capitalised, inWords, spokenGap } from '../../utils/words';
 import { setTitle } from '../sets/names';
 import { isEven, meanTimeSec, rangeOf } from '../sets/pacing';
 import { figures, type InsightRule } from './finding';
-import { restClause, setWhere, splitDistance, splitTime, theSet, weightIn } from './setTalk';
+import { restClause, setWhere, splitDistance, splitTime, theSet, weightIn } from './setPhrases';
 
 const LEAST_SPLITS = 4;
 
-export const setHeld: InsightRule = (reading) => {
+export const setHeld: InsightRule = (facts) => {
     const set = setWhere(
-        reading,
+        facts,
         ({ verdict, splits, stroke }) =>
             verdict === 'held' && stroke !== 'drill' && splits.length >= LEAST_SPLITS && isEven(splits),
     );
@@ -19,7 +19,7 @@ export const setHeld: InsightRule = (reading) => {
     const { quickestSec, slowestSec } = rangeOf(set.splits);
     const spread = spokenGap(slowestSec - quickestSec);
     const average = splitTime(meanTimeSec(set.splits));
-    const name = theSet(set, reading);
+    const name = theSet(set, facts);
     const each = splitDistance(set);
     // One time typed for every repeat has no spread to admire.
     const isIdentical = slowestSec - quickestSec < 0.05;
@@ -27,7 +27,7 @@ export const setHeld: InsightRule = (reading) => {
         kind: 'set_held',
         tone: 'strength',
         set,
-        weight: weightIn(set, reading, 58 + Math.min(set.splits.length, 14)),
+        weight: weightIn(set, facts, 58 + Math.min(set.splits.length, 14)),
         chip: `Held ${average}`,
         text: `${setTitle(set)} held at ${average} per ${each}`,
         figures: figures({
@@ -45,7 +45,7 @@ export const setHeld: InsightRule = (reading) => {
             ? [`Every ${each} of ${name} is logged at ${average}${restClause(set)}: a pace you can repeat.`]
             : [
                   `You held ${name} at ${average} per ${each}${restClause(set)}, with only ${spread} between quickest and slowest.`,
-                  `${capitalised(name)} was well judged: the ${each}s averaged ${average} and stayed within ${spread} of each other.`,
+                  `${capitalised(name)} was well analyzed: the ${each}s averaged ${average} and stayed within ${spread} of each other.`,
                   `Just ${spread} separated the quickest and slowest ${each} of ${name}, so ${average} is a pace you control.`,
               ],
         advice: ['progress'],

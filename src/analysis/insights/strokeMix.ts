@@ -4,7 +4,7 @@ import { MEDLEY_ORDER } from '../../models/swim';
 import { formatDistance, formatPercent } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { capitalised, inWords, listed } from '../../utils/words';
-import { distanceOf, distanceOfLengths } from '../metrics';
+import { distanceOf, distanceOfLengths } from '../metrics/totals';
 import type { InsightRule } from './finding';
 
 const LEAST_STROKES = 3;

@@ -2,21 +2,21 @@
 import { STROKE_WORDS } from '../../data/labels';
 import { formatNumber, formatPool } from '../../utils/format';
 import { maxBy } from '../../utils/maths';
-import { swolfMarks } from '../marks';
+import { swolfValues } from '../history/bestValues';
 import { figures, type InsightRule } from './finding';
 
 const LEAST_GAIN = 0.1;
 
-export const swolfBest: InsightRule = (reading) => {
-    const improved = swolfMarks(reading)
-        .map((mark) => ({ ...mark, previous: reading.history.bests.get(mark.key) ?? NaN }))
+export const swolfBest: InsightRule = (facts) => {
+    const improved = swolfValues(facts)
+        .map((mark) => ({ ...mark, previous: facts.history.bests.get(mark.key) ?? NaN }))
         .filter(({ swolf, previous }) => previous - swolf >= LEAST_GAIN);
     const best = maxBy(improved, (mark) => mark.lengthCount);
     if (!best) return null;
 
     const [swolf, previous] = [formatNumber(best.swolf, 1), formatNumber(best.previous, 1)];
     const stroke = STROKE_WORDS[best.stroke].name;
-    const pool = formatPool(reading.swim.pool);
+    const pool = formatPool(facts.swim.pool);
     return {
         kind: 'swolf_best',
         tone: 'strength',

@@ -2,7 +2,7 @@
 import { formatDistance, formatPercent } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { capitalised, listed } from '../../utils/words';
-import { distanceOf, distanceOfLengths } from '../metrics';
+import { distanceOf, distanceOfLengths } from '../metrics/totals';
 import { figures, type InsightRule } from './finding';
 
 const LEAST_SHARE = 0.25;

@@ -2,7 +2,7 @@
 import { DAY_MS } from '../../utils/dates';
 import { formatMetresIn, formatPercent } from '../../utils/format';
 import { mean, sumBy } from '../../utils/maths';
-import { metresOf } from '../metrics';
+import { metresOf } from '../metrics/totals';
 import { figures, type InsightRule } from './finding';
 
 const WEEK_MS = 7 * DAY_MS;

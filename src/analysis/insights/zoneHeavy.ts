@@ -3,10 +3,10 @@ import { ZONE_NAMES } from '../../data/labels';
 import { type Zone, ZONES } from '../../models/zone';
 import { formatPercent } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
-import { movingSecOf } from '../metrics';
-import type { Reading } from '../reading';
-import { isBroken } from '../records';
-import { zoneShares } from '../zones';
+import { movingSecOf } from '../metrics/totals';
+import type { SwimFacts } from '../measureSwim';
+import { isBroken } from '../history/records';
+import { zoneShares } from '../metrics/zones';
 import type { Finding, InsightRule } from './finding';
 
 interface Emphasis extends Pick<Finding, 'tone' | 'weight' | 'headlines' | 'advice'> {
@@ -63,7 +63,7 @@ const EMPHASES: readonly Emphasis[] = [
 ];
 
 /** Zones say how hard a swim was only in the reference's own stroke: all breaststroke looks easy beside free. */
-function sharesInReferenceStroke({ reference, laps, swim }: Reading): Record<Zone, number> | null {
+function sharesInReferenceStroke({ reference, laps, swim }: SwimFacts): Record<Zone, number> | null {
     // A swim that set the reference sits in Z3 by definition.
     if (!reference || reference.from?.workoutId === swim.id) return null;
     const telling = laps.filter((lap) => !lap.doubted && lap.stroke === (reference.from?.stroke ?? 'free'));
@@ -73,21 +73,21 @@ function sharesInReferenceStroke({ reference, laps, swim }: Reading): Record<Zon
     return shares;
 }
 
-export function hadHardWork({ laps, swim, reference, records }: Reading): boolean {
+export function hadHardWork({ laps, swim, reference, records }: SwimFacts): boolean {
     const shares = reference && zoneShares(laps, swim.pool, reference.secPer100M);
     return records.some(isBroken) || (shares !== null && shares[3] + shares[4] + shares[5] >= SOME_HARD_WORK);
 }
 
-export const zoneHeavy: InsightRule = (reading) => {
-    const telling = sharesInReferenceStroke(reading);
+export const zoneHeavy: InsightRule = (facts) => {
+    const telling = sharesInReferenceStroke(facts);
     const emphasis =
         telling && EMPHASES.find(({ zones, outsized }) => sumBy(zones, (zone) => telling[zone]) >= outsized);
-    if (!emphasis || !reading.reference) return null;
+    if (!emphasis || !facts.reference) return null;
 
     const { zones, tone, weight, headlines, meanings, advice } = emphasis;
-    const shares = zoneShares(reading.laps, reading.swim.pool, reading.reference.secPer100M);
+    const shares = zoneShares(facts.laps, facts.swim.pool, facts.reference.secPer100M);
     // Easy swimming around a fast set is no easy day.
-    if (zones.includes(1) && hadHardWork(reading)) return null;
+    if (zones.includes(1) && hadHardWork(facts)) return null;
     const share = formatPercent(sumBy(zones, (zone) => shares[zone]));
     const name = zones.map((zone) => `Z${zone}`).join(' and ');
     return {

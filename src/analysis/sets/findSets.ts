@@ -4,7 +4,7 @@ import type { Repeat, Split, SwimSet } from '../../models/set';
 import { isRaceStroke, isTechniqueWork, type Pool } from '../../models/swim';
 import { type NonEmpty, runsOf } from '../../utils/lists';
 import { clamp, maxBy, median, sumBy } from '../../utils/maths';
-import { distanceOfLengths, efficiencyOf } from '../metrics';
+import { distanceOfLengths, efficiencyOf } from '../metrics/totals';
 import { hundredsOf, meanTimeSec, verdictOf } from './pacing';
 import { repeatsOf } from './repeats';
 

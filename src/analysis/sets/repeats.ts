@@ -1,8 +1,8 @@
 /** A swim as repeats: its laps, with those that had no rest between them taken as one. */
 import type { CheckedLap } from '../../models/doubt';
 import type { Repeat } from '../../models/set';
-import { allLengthsOf, strokeOfLengths, unbrokenRuns } from '../laps';
-import { movingSecOf } from '../metrics';
+import { allLengthsOf, strokeOfLengths, unbrokenRuns } from '../metrics/laps';
+import { movingSecOf } from '../metrics/totals';
 
 export function repeatsOf(laps: readonly CheckedLap[]): Repeat[] {
     let next = 0;

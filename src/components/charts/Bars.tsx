@@ -1,6 +1,6 @@
 /** Bars that grow from the base line. Each colour is one path, so that hundreds of bars cost little. */
 import { Path } from 'react-native-svg';
-import { useGrowth } from '../../hooks/useGrowth';
+import { useGrowth } from '../../hooks/ui/useGrowth';
 import { groupBy } from '../../utils/lists';
 import { PLOT_HEIGHT } from './ChartFrame';
 

@@ -2,7 +2,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useGrowth } from '../../hooks/useGrowth';
+import { useGrowth } from '../../hooks/ui/useGrowth';
 import { colors } from '../../theme';
 import { clamp } from '../../utils/maths';
 

@@ -1,7 +1,7 @@
 /** A Swim Score inside the ring that it fills. */
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useGrowth } from '../../hooks/useGrowth';
+import { useGrowth } from '../../hooks/ui/useGrowth';
 import { colors } from '../../theme';
 import AppText from './AppText';
 

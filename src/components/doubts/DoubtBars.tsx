@@ -1,7 +1,7 @@
 /** The doubted lengths among their neighbours, each as tall as the time that it took. */
 import { StyleSheet, View } from 'react-native';
-import { allLengthsOf } from '../../analysis/laps';
-import { lengthCountOf } from '../../analysis/metrics';
+import { allLengthsOf } from '../../analysis/metrics/laps';
+import { lengthCountOf } from '../../analysis/metrics/totals';
 import type { Span } from '../../models/doubt';
 import type { Lap } from '../../models/swim';
 import { colors } from '../../theme';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { dismissDoubts, fixDoubts, hasFix } from '../../analysis/doubts/fixes';
 import { doubtWords } from '../../analysis/doubts/words';
-import { distanceOf, lengthCountOf } from '../../analysis/metrics';
+import { distanceOf, lengthCountOf } from '../../analysis/metrics/totals';
 import type { Doubt } from '../../models/doubt';
 import type { Lap, Recording } from '../../models/swim';
 import { space } from '../../theme';
@@ -16,7 +16,7 @@ import Chip from '../common/Chip';
 import Divider from '../common/Divider';
 import Heading from '../common/Heading';
 import Row from '../common/Row';
-import type { CorrectionTarget } from '../laps/corrections';
+import type { CorrectionTarget } from '../corrections/corrections';
 import DoubtBars from './DoubtBars';
 
 interface DoubtCardProps {

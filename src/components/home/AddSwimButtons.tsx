@@ -1,5 +1,5 @@
 /** The two ways to bring a swim in. */
-import { useRoutes } from '../../hooks/useRoutes';
+import { useRoutes } from '../../hooks/ui/useRoutes';
 import Button from '../common/Button';
 import Row from '../common/Row';
 

@@ -1,7 +1,7 @@
 /** Progress towards the weekly goal, or the offer to set one. */
-import { goalProgress } from '../../analysis/goals';
-import { useProfile } from '../../hooks/useProfile';
-import { useRoutes } from '../../hooks/useRoutes';
+import { goalProgress } from '../../analysis/progress/goals';
+import { useProfile } from '../../hooks/queries/useProfile';
+import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { WeeklyGoal } from '../../models/profile';
 import type { WorkoutLine } from '../../models/views';
 import { formatGoal, formatMinutes, formatNumber } from '../../utils/format';

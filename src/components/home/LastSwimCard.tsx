@@ -1,6 +1,6 @@
 /** The last session: its score and its briefing's headline. */
-import { pacePer100 } from '../../analysis/metrics';
-import { useRoutes } from '../../hooks/useRoutes';
+import { pacePer100 } from '../../analysis/metrics/totals';
+import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { WorkoutLine } from '../../models/views';
 import { formatRecentDay } from '../../utils/dates';
 import { formatClock, formatDistance } from '../../utils/format';

@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
-import { useRoutes } from '../../hooks/useRoutes';
+import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { WorkoutLine } from '../../models/views';
 import { colors, radius, space, TOUCH_TARGET } from '../../theme';
 import { weekOf } from '../../utils/dates';

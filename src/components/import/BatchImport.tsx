@@ -1,9 +1,9 @@
 /** Importing many swims: one preview, in which each swim opens to be checked, and one Save. */
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { Importer } from '../../hooks/useImport';
-import { useToday } from '../../hooks/useToday';
-import type { ReadSwim } from '../../models/fileReading';
+import type { Importer } from '../../hooks/forms/useImport';
+import { useToday } from '../../hooks/ui/useToday';
+import type { ImportedSwim } from '../../models/fileReading';
 import { formatCount } from '../../utils/format';
 import Button from '../common/Button';
 import { pageContent } from '../common/Page';
@@ -31,7 +31,7 @@ export default function BatchImport({ importer }: { importer: Importer }) {
     const open = entries.find(({ key }) => key === openKey);
     const previewOf = ({ outcome, swim }: (typeof entries)[number]) => {
         const close = () => setOpenKey(null);
-        const replaceWith = (...swims: ReadSwim[]) =>
+        const replaceWith = (...swims: ImportedSwim[]) =>
             importer.changeSwims(
                 outcome,
                 outcome.swims.flatMap((other) => (other === swim ? swims : other)),

@@ -2,8 +2,8 @@
 import { useMemo } from 'react';
 import { findDoubts } from '../../analysis/doubts/findDoubts';
 import { medianPacesOf } from '../../analysis/doubts/usualPaces';
-import { distanceOf } from '../../analysis/metrics';
-import type { ReadSwim } from '../../models/fileReading';
+import { distanceOf } from '../../analysis/metrics/totals';
+import type { ImportedSwim } from '../../models/fileReading';
 import { formatStart } from '../../utils/dates';
 import { formatClock, formatCount, formatDistance } from '../../utils/format';
 import Chip from '../common/Chip';
@@ -11,7 +11,7 @@ import ListRow from '../common/ListRow';
 import { SOURCE_ICONS } from '../workouts/sourceIcons';
 
 interface BatchRowProps {
-    swim: ReadSwim;
+    swim: ImportedSwim;
     fileName: string;
     isDuplicate: boolean;
     today: number;

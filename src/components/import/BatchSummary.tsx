@@ -1,7 +1,7 @@
 /** The head of a many-swim preview: what is new, duplicate and refused, and what the files leave open. */
 import { useState } from 'react';
-import { inPool } from '../../analysis/amend';
-import type { Importer } from '../../hooks/useImport';
+import { inPool } from '../../analysis/corrections/amend';
+import type { Importer } from '../../hooks/forms/useImport';
 import type { FileOutcome } from '../../services/import/readFiles';
 import { formatCount, formatNumber, formatPool } from '../../utils/format';
 import Heading from '../common/Heading';

@@ -1,5 +1,5 @@
 /** The Import screen while there is no swim to preview: the help, and why the last pick gave none. */
-import type { Importer } from '../../hooks/useImport';
+import type { Importer } from '../../hooks/forms/useImport';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import Screen from '../common/Screen';

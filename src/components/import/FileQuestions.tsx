@@ -1,6 +1,6 @@
 /** What has to be said or asked about one file: why it was refused, its date order, or what its strokes count. */
-import { lengthCountOf } from '../../analysis/metrics';
-import type { Importer } from '../../hooks/useImport';
+import { lengthCountOf } from '../../analysis/metrics/totals';
+import type { Importer } from '../../hooks/forms/useImport';
 import type { DateOrder, StrokesPer } from '../../models/fileReading';
 import type { FileOutcome } from '../../services/import/readFiles';
 import { formatNumber } from '../../utils/format';

@@ -1,8 +1,8 @@
 /** Importing one swim: its preview, then Save, or the choice to skip a duplicate. */
 import { useState } from 'react';
-import type { Importer } from '../../hooks/useImport';
-import { useRoutes } from '../../hooks/useRoutes';
-import type { ReadSwim } from '../../models/fileReading';
+import type { Importer } from '../../hooks/forms/useImport';
+import { useRoutes } from '../../hooks/ui/useRoutes';
+import type { ImportedSwim } from '../../models/fileReading';
 import { showToast } from '../../services/device/toasts';
 import type { FileOutcome } from '../../services/import/readFiles';
 import Button from '../common/Button';
@@ -14,7 +14,7 @@ import SwimPreview from './SwimPreview';
 interface SingleImportProps {
     importer: Importer;
     outcome: FileOutcome;
-    swim: ReadSwim;
+    swim: ImportedSwim;
 }
 
 export default function SingleImport({ importer, outcome, swim }: SingleImportProps) {

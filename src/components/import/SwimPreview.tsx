@@ -1,10 +1,10 @@
 /** One swim as read from its file, with what the file lacks to fill in and any miscounts to fix. */
 import { type ReactNode, useState } from 'react';
-import { inPool } from '../../analysis/amend';
-import { distanceOf } from '../../analysis/metrics';
-import { usePreviewReading } from '../../hooks/usePreviewReading';
-import { useToday } from '../../hooks/useToday';
-import type { ReadSwim } from '../../models/fileReading';
+import { inPool } from '../../analysis/corrections/amend';
+import { distanceOf } from '../../analysis/metrics/totals';
+import { usePreviewFacts } from '../../hooks/queries/usePreviewFacts';
+import { useToday } from '../../hooks/ui/useToday';
+import type { ImportedSwim } from '../../models/fileReading';
 import { formatStart } from '../../utils/dates';
 import { formatClock, formatNumber, formatPool } from '../../utils/format';
 import Button from '../common/Button';
@@ -22,13 +22,13 @@ import { SOURCE_ICONS } from '../workouts/sourceIcons';
 import PrivateNote from './PrivateNote';
 
 interface SwimPreviewProps {
-    swim: ReadSwim;
+    swim: ImportedSwim;
     fileName: string;
     questions?: ReactNode;
     /** Shown once the swim has a date, unless `needsNoDate`. */
     footer: ReactNode;
     needsNoDate?: boolean;
-    onChange(swim: ReadSwim): unknown;
+    onChange(swim: ImportedSwim): unknown;
     onBack(): void;
 }
 
@@ -42,7 +42,7 @@ export default function SwimPreview({
     onBack,
 }: SwimPreviewProps) {
     const today = useToday();
-    const reading = usePreviewReading(swim);
+    const facts = usePreviewFacts(swim);
     const [asking, setAsking] = useState<'date' | 'pool' | null>(null);
     const close = () => setAsking(null);
     const { startAt, pool, poolAssumed, laps, fileLapCount } = swim;
@@ -93,7 +93,7 @@ export default function SwimPreview({
             onBack={onBack}
             footer={startAt === null && !needsNoDate ? askDate : footer}
         >
-            <Loaded query={reading}>
+            <Loaded query={facts}>
                 {({ doubts, reference }) => (
                     <SwimReview
                         swim={swim}

@@ -1,8 +1,8 @@
 /** The saved plan, with the way to log it, or else the way to make one. */
-import { planTitle } from '../../analysis/planner/words';
+import { planTitle } from '../../planner/words';
 import { STROKE_WORDS } from '../../data/labels';
-import { useRoutes } from '../../hooks/useRoutes';
-import { useTask } from '../../hooks/useTask';
+import { useRoutes } from '../../hooks/ui/useRoutes';
+import { useTask } from '../../hooks/mutations/useTask';
 import type { Plan } from '../../models/plan';
 import { clearNextPlan } from '../../services/database/plans';
 import { formatMinutes, formatPool } from '../../utils/format';

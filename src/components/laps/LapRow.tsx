@@ -1,6 +1,6 @@
 /** One lap. Tapping it shows or hides its lengths. */
 import { StyleSheet } from 'react-native';
-import { distanceOfLengths } from '../../analysis/metrics';
+import { distanceOfLengths } from '../../analysis/metrics/totals';
 import { writeSet } from '../../analysis/sets/names';
 import type { CheckedLap } from '../../models/doubt';
 import type { Pool } from '../../models/swim';

@@ -1,7 +1,7 @@
 /** A lap's lengths. A timed one opens to be corrected. */
 import { StyleSheet, View } from 'react-native';
-import { lengthsOrAverages } from '../../analysis/laps';
-import { efficiencyOf } from '../../analysis/metrics';
+import { lengthsOrAverages } from '../../analysis/metrics/laps';
+import { efficiencyOf } from '../../analysis/metrics/totals';
 import { STROKE_WORDS } from '../../data/labels';
 import type { CheckedLap } from '../../models/doubt';
 import { colors, radius, space } from '../../theme';

@@ -1,6 +1,6 @@
 /** A set's name, average and verdict. The verdict opens its glossary entry. */
 import { StyleSheet } from 'react-native';
-import { pacePer100 } from '../../analysis/metrics';
+import { pacePer100 } from '../../analysis/metrics/totals';
 import { setName } from '../../analysis/sets/names';
 import { isEven, rangeOf, ROUGHLY_EVEN } from '../../analysis/sets/pacing';
 import type { SwimSet } from '../../models/set';

@@ -1,11 +1,11 @@
 /** The body that the import preview and the workout detail share: doubts, sets and laps, and their corrections. */
 import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { amend, type Amendable, asRecorded } from '../../analysis/amend';
+import { amend, type Amendable, asRecorded } from '../../analysis/corrections/amend';
 import { checkedLaps } from '../../analysis/doubts/findDoubts';
-import { distanceOf } from '../../analysis/metrics';
-import { lapZone } from '../../analysis/zones';
-import type { Judgement } from '../../models/judgement';
+import { distanceOf } from '../../analysis/metrics/totals';
+import { lapZone } from '../../analysis/metrics/zones';
+import type { Analysis } from '../../models/analysis';
 import { colors, radius, space } from '../../theme';
 import { formatClock, formatDistance, formatPool } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -15,14 +15,14 @@ import ListRow from '../common/ListRow';
 import { pageContent } from '../common/Page';
 import Stack from '../common/Stack';
 import DoubtCard from '../doubts/DoubtCard';
-import type { CorrectionTarget } from './corrections';
-import CorrectionSheet from './CorrectionSheet';
+import type { CorrectionTarget } from '../corrections/corrections';
+import CorrectionSheet from '../corrections/CorrectionSheet';
 import { type LapListItem, lapListItems } from './lapListItems';
 import LapRow from './LapRow';
 import LengthTable from './LengthTable';
 import SetHeading from './SetHeading';
 
-interface SwimReviewProps<S> extends Pick<Judgement, 'doubts' | 'reference'> {
+interface SwimReviewProps<S> extends Pick<Analysis, 'doubts' | 'reference'> {
     swim: S;
     onChange(swim: S): unknown;
     /** Opens the manual log, where a lap's time can be changed too. */

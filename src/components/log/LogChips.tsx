@@ -1,8 +1,8 @@
 /** A typed swim's date, pool and total time. */
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { LogEditor } from '../../hooks/useLogForm';
-import { useToday } from '../../hooks/useToday';
+import type { LogEditor } from '../../hooks/forms/useLogForm';
+import { useToday } from '../../hooks/ui/useToday';
 import { formatRecentDay, formatStart } from '../../utils/dates';
 import { formatClock, formatPool } from '../../utils/format';
 import Chip from '../common/Chip';

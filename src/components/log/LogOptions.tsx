@@ -1,6 +1,6 @@
 /** The questions that only some typed swims raise: how strokes were counted, and whether one lap is just the totals. */
 import { COUNTING_NAMES } from '../../data/labels';
-import type { LogEditor } from '../../hooks/useLogForm';
+import type { LogEditor } from '../../hooks/forms/useLogForm';
 import type { Lap, StrokeCounting } from '../../models/swim';
 import HelpLabel from '../common/HelpLabel';
 import Pills from '../common/Pills';

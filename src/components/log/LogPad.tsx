@@ -1,9 +1,9 @@
 /** The number pad under the manual log, with the name and value of the cell that it is typing into. */
 import { StyleSheet, View } from 'react-native';
-import { entryAt } from '../../analysis/logForm/edits';
-import { distanceOfLengths } from '../../analysis/metrics';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import type { LogEditor } from '../../hooks/useLogForm';
+import { entryAt } from '../../logForm/edits';
+import { distanceOfLengths } from '../../analysis/metrics/totals';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
+import type { LogEditor } from '../../hooks/forms/useLogForm';
 import type { Cell, LogForm } from '../../models/logForm';
 import { colors, column, radius, space } from '../../theme';
 import AppText from '../common/AppText';

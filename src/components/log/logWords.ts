@@ -1,5 +1,5 @@
 /** What the manual log calls its cells, and how it shows what is in them. */
-import { ENTRY_KINDS } from '../../analysis/logForm/rows';
+import { ENTRY_KINDS } from '../../logForm/rows';
 import type { Cell } from '../../models/logForm';
 import { DASH } from '../../utils/format';
 import { entryOfSeconds, secondsOfEntry, showTimeEntry } from '../../utils/padEntry';

@@ -1,5 +1,5 @@
 /** Onboarding's second step: a reference pace, for swimmers who know theirs. */
-import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import type { Unit } from '../../models/swim';
 import type { Problem } from '../../models/validation';
 import AppText from '../common/AppText';

@@ -1,6 +1,6 @@
 /** Asks when a swim started. */
 import { useState } from 'react';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/app/useServices';
 import { startProblem } from '../../models/validation';
 import Button from '../common/Button';
 import FieldNote from '../common/FieldNote';

@@ -1,5 +1,5 @@
 /** The common pools, and the way to any other. */
-import { COMMON_POOLS } from '../../analysis/pools';
+import { COMMON_POOLS } from '../../analysis/metrics/pools';
 import { isSamePool, type Pool } from '../../models/swim';
 import { formatPool } from '../../utils/format';
 import Stack from '../common/Stack';

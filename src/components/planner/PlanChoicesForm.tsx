@@ -1,7 +1,7 @@
 /** What the planner asks: a goal, a distance or a time, and a stroke. */
 import { StyleSheet, View } from 'react-native';
 import { GOAL_TYPE_NAMES, PLAN_GOAL_NAMES, STROKE_WORDS } from '../../data/labels';
-import { PLAN_STEP, type PlanChoices } from '../../hooks/usePlanner';
+import { PLAN_STEP, type PlanChoices } from '../../hooks/forms/usePlanner';
 import { PLAN_DISTANCE, PLAN_MINUTES } from '../../models/limits';
 import { PLAN_GOALS } from '../../models/plan';
 import { GOAL_TYPES } from '../../models/profile';

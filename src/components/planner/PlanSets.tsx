@@ -1,7 +1,7 @@
 /** A plan's warm-up, main part and cool-down, set by set. */
 import { Fragment } from 'react';
-import { totalOf } from '../../analysis/planner/makePlan';
-import { plannedSetTitle } from '../../analysis/planner/words';
+import { totalOf } from '../../planner/makePlan';
+import { plannedSetTitle } from '../../planner/words';
 import { type Plan, PLAN_PARTS, type PlanSet } from '../../models/plan';
 import { formatClock, formatDistance } from '../../utils/format';
 import { capitalised } from '../../utils/words';

@@ -1,11 +1,11 @@
 /** Personal records by pool, stroke and distance. Each opens the swim that set it. */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RECORD_DISTANCES } from '../../analysis/records';
+import { RECORD_DISTANCES } from '../../analysis/history/records';
 import { STROKE_WORDS } from '../../data/labels';
-import { useProfile } from '../../hooks/useProfile';
-import { useRoutes } from '../../hooks/useRoutes';
-import { useToday } from '../../hooks/useToday';
+import { useProfile } from '../../hooks/queries/useProfile';
+import { useRoutes } from '../../hooks/ui/useRoutes';
+import { useToday } from '../../hooks/ui/useToday';
 import { isSamePool, type Pool, RACE_STROKES, type RaceStroke } from '../../models/swim';
 import type { PersonalRecord } from '../../models/views';
 import { TOUCH_TARGET } from '../../theme';

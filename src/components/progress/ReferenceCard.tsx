@@ -1,9 +1,9 @@
 /** The reference pace, and the five zones as this swimmer's own paces. */
 import { StyleSheet } from 'react-native';
-import { ZONE_FAST_EDGES } from '../../analysis/zones';
+import { ZONE_FAST_EDGES } from '../../analysis/metrics/zones';
 import { ZONE_NAMES } from '../../data/labels';
-import { useProfile } from '../../hooks/useProfile';
-import type { Reference } from '../../models/judgement';
+import { useProfile } from '../../hooks/queries/useProfile';
+import type { Reference } from '../../models/analysis';
 import type { Unit } from '../../models/swim';
 import { type Zone, ZONES } from '../../models/zone';
 import { space } from '../../theme';

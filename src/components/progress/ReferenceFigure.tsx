@@ -1,9 +1,9 @@
 /** A reference pace and where it came from. The swim that set it is a tap away. */
 import { writeSet } from '../../analysis/sets/names';
-import { useProfile } from '../../hooks/useProfile';
-import { useRoutes } from '../../hooks/useRoutes';
-import { useToday } from '../../hooks/useToday';
-import type { Reference } from '../../models/judgement';
+import { useProfile } from '../../hooks/queries/useProfile';
+import { useRoutes } from '../../hooks/ui/useRoutes';
+import { useToday } from '../../hooks/ui/useToday';
+import type { Reference } from '../../models/analysis';
 import { formatMetricPaceIn } from '../../utils/format';
 import { spokenDate } from '../../utils/words';
 import AppText from '../common/AppText';

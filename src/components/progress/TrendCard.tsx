@@ -1,9 +1,9 @@
 /** One trend: a headline figure and its chart, week by week. */
 import { scaleLinear } from 'd3-scale';
 import { useState } from 'react';
-import type { WeeklyValues } from '../../analysis/trends';
+import type { WeeklyValues } from '../../analysis/progress/trends';
 import type { TermKey } from '../../data/glossary';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/ui/useToday';
 import { colors } from '../../theme';
 import { formatDate, type Week } from '../../utils/dates';
 import { DASH } from '../../utils/format';

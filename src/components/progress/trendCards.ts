@@ -1,5 +1,5 @@
 /** The four trends, in the profile's unit, each with its average and how it has changed. */
-import { changeOver, type Trends, type WeeklyValues } from '../../analysis/trends';
+import { changeOver, type Trends, type WeeklyValues } from '../../analysis/progress/trends';
 import { COUNTING_NAMES } from '../../data/labels';
 import type { Unit } from '../../models/swim';
 import { formatClock, formatNumber, formatPool } from '../../utils/format';

@@ -1,10 +1,10 @@
 /** Sets, changes or removes the weekly goal, with targets suggested from recent weeks. */
 import { useState } from 'react';
-import { GOAL_FIGURES, goalOfTyped, suggestedTargets, typedFigureOf } from '../../analysis/goals';
+import { GOAL_FIGURES, goalOfTyped, suggestedTargets, typedFigureOf } from '../../analysis/progress/goals';
 import { GOAL_TYPE_NAMES } from '../../data/labels';
-import { useProfile } from '../../hooks/useProfile';
-import { useRoutes } from '../../hooks/useRoutes';
-import { useTask } from '../../hooks/useTask';
+import { useProfile } from '../../hooks/queries/useProfile';
+import { useRoutes } from '../../hooks/ui/useRoutes';
+import { useTask } from '../../hooks/mutations/useTask';
 import { GOAL_TYPES, type GoalType, type WeeklyGoal } from '../../models/profile';
 import { saveGoal } from '../../services/database/goals';
 import { formatGoal } from '../../utils/format';

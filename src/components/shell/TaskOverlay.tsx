@@ -1,7 +1,7 @@
 /** While a task runs, keeps other taps out. Once it has taken a moment, shows its progress too. */
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { type RunningTask, useTaskStore } from '../../stores/taskStore';
 import { colors, space } from '../../theme';
 import AppText from '../common/AppText';

@@ -1,7 +1,7 @@
 /** The Strava screen where there is secure storage: connecting, or syncing and disconnecting. */
-import { useStrava } from '../../hooks/useStrava';
-import { useToday } from '../../hooks/useToday';
-import type { StravaParts } from '../../services/appParts';
+import { useStrava } from '../../hooks/mutations/useStrava';
+import { useToday } from '../../hooks/ui/useToday';
+import type { StravaDependencies } from '../../services/dependencies';
 import type { StravaLink } from '../../services/database/stravaLink';
 import Button from '../common/Button';
 import ConfirmButton from '../common/ConfirmButton';
@@ -12,7 +12,7 @@ import ConnectForm from './ConnectForm';
 import { lastSyncWords } from './lastSyncWords';
 
 interface StravaPanelProps {
-    parts: StravaParts;
+    parts: StravaDependencies;
     link: StravaLink | null;
     hasHistory: boolean;
 }

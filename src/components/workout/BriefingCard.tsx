@@ -1,9 +1,9 @@
 /** The briefing, its insight chips, and the next step. */
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRoutes } from '../../hooks/useRoutes';
+import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { Insight } from '../../models/briefing';
-import type { Judgement } from '../../models/judgement';
+import type { Analysis } from '../../models/analysis';
 import { space } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -16,10 +16,10 @@ import Tap from '../common/Tap';
 import EvidenceSheet from '../insights/EvidenceSheet';
 import { insightLook } from '../insights/insightLook';
 
-export default function BriefingCard({ briefing, insights }: Pick<Judgement, 'briefing' | 'insights'>) {
+export default function BriefingCard({ briefing, insights }: Pick<Analysis, 'briefing' | 'insights'>) {
     const routes = useRoutes();
     const [opened, setOpened] = useState<Insight | null>(null);
-    const { headline, paragraph, nextStep, heart } = briefing;
+    const { headline, paragraph, nextStep, focusSet } = briefing;
     return (
         <Card>
             <Heading title="Briefing" />
@@ -42,9 +42,9 @@ export default function BriefingCard({ briefing, insights }: Pick<Judgement, 'br
                 </Row>
             )}
             <Inset tinted>
-                <Heading title="Next step" term={heart.set.drill ?? `z${heart.set.zone}`} />
+                <Heading title="Next step" term={focusSet.set.drill ?? `z${focusSet.set.zone}`} />
                 <AppText variant="lead">{nextStep}</AppText>
-                <Tap onPress={() => routes.navigate('Planner', { heart })} style={styles.link}>
+                <Tap onPress={() => routes.navigate('Planner', { focusSet })} style={styles.link}>
                     <Row gap="xs">
                         <AppText variant="label" ink="accent">
                             Plan this workout

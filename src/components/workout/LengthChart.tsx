@@ -1,12 +1,12 @@
 /** A bar for each length, taller when faster, in the colour of its lap's zone. */
 import { scaleLinear } from 'd3-scale';
 import { useMemo, useState } from 'react';
-import { lengthsOrAverages } from '../../analysis/laps';
-import { pacePer100 } from '../../analysis/metrics';
-import { lapZone } from '../../analysis/zones';
+import { lengthsOrAverages } from '../../analysis/metrics/laps';
+import { pacePer100 } from '../../analysis/metrics/totals';
+import { lapZone } from '../../analysis/metrics/zones';
 import { STROKE_WORDS } from '../../data/labels';
 import type { CheckedLap } from '../../models/doubt';
-import type { Reference } from '../../models/judgement';
+import type { Reference } from '../../models/analysis';
 import type { Pool } from '../../models/swim';
 import { colors, zoneColors } from '../../theme';
 import { formatClock, formatCount, formatPace, formatSplit } from '../../utils/format';

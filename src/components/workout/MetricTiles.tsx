@@ -1,7 +1,7 @@
 /** A workout's five metrics. */
-import { allLengthsOf } from '../../analysis/laps';
-import { distanceOf, efficiencyOf, movingSecOf, paceOf } from '../../analysis/metrics';
-import { useProfile } from '../../hooks/useProfile';
+import { allLengthsOf } from '../../analysis/metrics/laps';
+import { distanceOf, efficiencyOf, movingSecOf, paceOf } from '../../analysis/metrics/totals';
+import { useProfile } from '../../hooks/queries/useProfile';
 import type { Recording } from '../../models/swim';
 import { DASH, formatClock, formatNumber } from '../../utils/format';
 import Row from '../common/Row';

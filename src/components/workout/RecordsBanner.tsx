@@ -1,9 +1,9 @@
 /** Celebrates the records that a swim broke. */
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { isBroken } from '../../analysis/records';
+import { isBroken } from '../../analysis/history/records';
 import { writeSet } from '../../analysis/sets/names';
-import { useGrowth } from '../../hooks/useGrowth';
+import { useGrowth } from '../../hooks/ui/useGrowth';
 import type { RecordSet } from '../../models/record';
 import { buzz } from '../../services/device/haptics';
 import { formatEffort, formatSplit } from '../../utils/format';

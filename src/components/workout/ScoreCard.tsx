@@ -1,8 +1,8 @@
 /** The Swim Score, its three parts, and what each part stands on. */
 import { StyleSheet } from 'react-native';
-import { explainScore } from '../../analysis/scoreWords';
+import { explainScore } from '../../analysis/metrics/scoreWords';
 import { SOURCE_NAMES } from '../../data/labels';
-import { useProfile } from '../../hooks/useProfile';
+import { useProfile } from '../../hooks/queries/useProfile';
 import type { WorkoutDetail } from '../../models/views';
 import { formatPool } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -13,8 +13,8 @@ import Row from '../common/Row';
 import ScoreRing from '../common/ScoreRing';
 import Stack from '../common/Stack';
 
-export default function ScoreCard({ workout, judgement }: WorkoutDetail) {
-    const { parts, againstUsual } = explainScore(workout, judgement, useProfile().unit);
+export default function ScoreCard({ workout, analysis }: WorkoutDetail) {
+    const { parts, againstUsual } = explainScore(workout, analysis, useProfile().unit);
     return (
         <Card look="hero">
             <Heading title="Swim Score" term="swim-score">
@@ -25,11 +25,11 @@ export default function ScoreCard({ workout, judgement }: WorkoutDetail) {
             </Heading>
             <Row gap="lg" wrap style={styles.body}>
                 <Stack gap="sm" style={styles.ring}>
-                    <ScoreRing score={judgement.score.total} size={116} animated />
+                    <ScoreRing score={analysis.score.total} size={116} animated />
                     {againstUsual !== null && (
                         <AppText
                             variant="caption"
-                            ink={judgement.score.total > (judgement.usualScore ?? 0) ? 'accent' : 'secondary'}
+                            ink={analysis.score.total > (analysis.usualScore ?? 0) ? 'accent' : 'secondary'}
                         >
                             {againstUsual}
                         </AppText>

@@ -1,5 +1,5 @@
 /** Stands where zones would be, while there is no reference pace. */
-import { useRoutes } from '../../hooks/useRoutes';
+import { useRoutes } from '../../hooks/ui/useRoutes';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import HelpLabel from '../common/HelpLabel';

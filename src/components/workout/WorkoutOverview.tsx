@@ -1,7 +1,7 @@
 /** A workout's briefing and charts. */
 import { useMemo } from 'react';
 import { checkedLaps } from '../../analysis/doubts/findDoubts';
-import { zoneShares } from '../../analysis/zones';
+import { zoneShares } from '../../analysis/metrics/zones';
 import type { WorkoutDetail } from '../../models/views';
 import { openAddress } from '../../services/device/openAddress';
 import { activityAddress } from '../../services/strava/activities';
@@ -14,9 +14,9 @@ import SetPacePrompt from './SetPacePrompt';
 import StrokePaceCard from './StrokePaceCard';
 import ZoneBar from './ZoneBar';
 
-export default function WorkoutOverview({ workout, judgement }: WorkoutDetail) {
+export default function WorkoutOverview({ workout, analysis }: WorkoutDetail) {
     const { pool, totalsOnly, source, externalId } = workout;
-    const { briefing, insights, reference, doubts } = judgement;
+    const { briefing, insights, reference, doubts } = analysis;
     const laps = useMemo(() => checkedLaps(workout.laps, doubts), [workout.laps, doubts]);
     return (
         <>

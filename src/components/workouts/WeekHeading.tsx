@@ -1,7 +1,7 @@
 /** The heading over one week's workouts, with the week's distance. */
 import { StyleSheet, View } from 'react-native';
-import { useProfile } from '../../hooks/useProfile';
-import type { WeekLine } from '../../hooks/useWorkoutList';
+import { useProfile } from '../../hooks/queries/useProfile';
+import type { WeekLine } from '../../hooks/queries/useWorkoutList';
 import { space } from '../../theme';
 import { formatDate, weekOf } from '../../utils/dates';
 import { formatMetresIn } from '../../utils/format';

@@ -1,7 +1,7 @@
 /** The swimmer as of now: their reference pace, what it makes of each stroke, and their usual distance. */
-import { usualSwims } from '../../analysis/history';
-import { referenceAt } from '../../analysis/referencePace';
-import { strokePacesOf } from '../../analysis/targetTimes';
+import { usualSwims } from '../../analysis/history/history';
+import { referenceAt } from '../../analysis/history/referencePace';
+import { strokePacesOf } from '../../analysis/history/targetTimes';
 import { meanBy } from '../../utils/maths';
 import { loadProfile } from './profile';
 import type { Sql } from './sql';

@@ -1,5 +1,5 @@
 /** Checks incoming swims against the stored ones. */
-import { markDuplicates, SAME_START_MS, type SwimIdentity } from '../../analysis/duplicates';
+import { markDuplicates, SAME_START_MS, type SwimIdentity } from '../../analysis/duplicates/duplicates';
 import { IN_LIST, type Sql } from './sql';
 
 const IDENTITY = `start_at AS startAt, external_id AS externalId, metres, recorded_metres AS recordedMetres,

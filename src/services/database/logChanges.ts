@@ -5,7 +5,7 @@ import type { Swim, Workout } from '../../models/swim';
 import { validateSwim } from '../../models/validation';
 import { loadWorkouts } from './loadWorkouts';
 import { loadProfile } from './profile';
-import { judgeChange } from './rejudge';
+import { reanalyzeAfter } from './reanalyze';
 import { IN_LIST, type Sql } from './sql';
 import { summariesOf } from './summaries';
 
@@ -23,11 +23,11 @@ async function change(
     checkpoint?: Checkpoint,
 ) {
     const profile = await loadProfile(sql);
-    if (!profile) throw new Error('Swims cannot be judged before there is a profile.');
+    if (!profile) throw new Error('Swims cannot be analyzed before there is a profile.');
 
     const removed = await summariesOf(sql, removedIds);
     await sql.runAsync(`DELETE FROM workouts WHERE id ${IN_LIST}`, [JSON.stringify(removedIds)]);
-    await judgeChange(sql, { added, removed }, profile, checkpoint);
+    await reanalyzeAfter(sql, { added, removed }, profile, checkpoint);
 }
 
 /** Gives the new workouts' ids. */

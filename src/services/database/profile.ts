@@ -1,9 +1,9 @@
-/** The swimmer's profile, and the judgements that depend on it. */
-import { ANALYSIS_VERSION } from '../../analysis/judge';
+/** The swimmer's profile, and the analyses that depend on it. */
+import { ANALYSIS_VERSION } from '../../analysis/analyzeSwim';
 import type { Checkpoint } from '../../models/checkpoint';
 import type { Profile } from '../../models/profile';
 import type { Unit } from '../../models/swim';
-import { judgeEverything } from './rejudge';
+import { reanalyzeAll } from './reanalyze';
 import { firstRow, type Sql } from './sql';
 
 export async function loadProfile(sql: Sql): Promise<Profile | null> {
@@ -34,13 +34,13 @@ export async function saveProfile(
         [pool.length, pool.unit, unit, manualPaceSecPer100M, ANALYSIS_VERSION, now],
     );
     if (before?.unit !== unit || before.manualPaceSecPer100M !== manualPaceSecPer100M) {
-        await judgeEverything(sql, profile, checkpoint);
+        await reanalyzeAll(sql, profile, checkpoint);
     }
 }
 
-/** Judges every swim again if the stored judgements were made by other rules. */
+/** Analyses every swim again if the stored analyses were made by other rules. */
 export async function refreshAnalysis(sql: Sql, profile: Profile, checkpoint?: Checkpoint): Promise<void> {
     if (await firstRow(sql, 'SELECT 1 FROM profile WHERE analysis_version = ?', [ANALYSIS_VERSION])) return;
-    await judgeEverything(sql, profile, checkpoint);
+    await reanalyzeAll(sql, profile, checkpoint);
     await sql.runAsync('UPDATE profile SET analysis_version = ?', [ANALYSIS_VERSION]);
 }

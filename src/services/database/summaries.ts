@@ -1,6 +1,6 @@
 /** Reads the stored summaries of swims: as the history at an instant, or page by page from one. */
-import { type History, inSwimOrder, LATEST_SWIMS, Timeline } from '../../analysis/history';
-import { REFERENCE_WINDOW_MS } from '../../analysis/referencePace';
+import { type History, inSwimOrder, LATEST_SWIMS, Timeline } from '../../analysis/history/history';
+import { REFERENCE_WINDOW_MS } from '../../analysis/history/referencePace';
 import type { Summary } from '../../models/summary';
 import { IN_LIST, type Sql, type SqlValue } from './sql';
 
@@ -12,7 +12,7 @@ async function summariesWhere(sql: Sql, clause: string, params: SqlValue[]): Pro
     return rows.map((row) => JSON.parse(row.summary) as Summary);
 }
 
-/** What a swim that starts at this instant is judged against. Its cost doesn't grow with the log. */
+/** What a swim that starts at this instant is analyzed against. Its cost doesn't grow with the log. */
 export async function loadHistory(sql: Sql, instant: number): Promise<History> {
     const recent = await summariesWhere(
         sql,

@@ -1,6 +1,6 @@
 /** Workouts as the screens show them. No query here reads more as the log grows. */
 import type { Insight } from '../../models/briefing';
-import type { Judgement } from '../../models/judgement';
+import type { Analysis } from '../../models/analysis';
 import type { InsightLine, WorkoutDetail, WorkoutLine } from '../../models/views';
 import { type Week, weekOf } from '../../utils/dates';
 import { loadWorkouts } from './loadWorkouts';
@@ -17,9 +17,9 @@ const NEWEST_FIRST = 'ORDER BY start_at DESC, id DESC';
 
 export async function loadDetail(sql: Sql, id: string): Promise<WorkoutDetail | null> {
     const [workout] = await loadWorkouts(sql, [id]);
-    const stored = await firstRow<{ judgement: string }>(
+    const stored = await firstRow<{ analysis: string }>(
         sql,
-        'SELECT judgement FROM analyses WHERE workout_id = ?',
+        'SELECT analysis FROM analyses WHERE workout_id = ?',
         [id],
     );
     if (!workout || !stored) return null;
@@ -28,7 +28,7 @@ export async function loadDetail(sql: Sql, id: string): Promise<WorkoutDetail | 
         [id],
     );
     const insights = rows.map(({ evidence, ...row }) => ({ ...(JSON.parse(evidence) as Insight), ...row }));
-    return { workout, judgement: { ...(JSON.parse(stored.judgement) as Judgement), insights } };
+    return { workout, analysis: { ...(JSON.parse(stored.analysis) as Analysis), insights } };
 }
 
 export function linesWithin(sql: Sql, { from, to }: Week): Promise<WorkoutLine[]> {
@@ -61,7 +61,7 @@ export async function linesBefore(sql: Sql, before: number): Promise<LinePage> {
 export function lastWorkout(sql: Sql): Promise<(WorkoutLine & { headline: string }) | null> {
     return firstRow(
         sql,
-        `SELECT ${LINE}, (SELECT json_extract(judgement, '$.briefing.headline') FROM analyses WHERE workout_id = id) AS headline
+        `SELECT ${LINE}, (SELECT json_extract(analysis, '$.briefing.headline') FROM analyses WHERE workout_id = id) AS headline
         FROM workouts ${NEWEST_FIRST} LIMIT 1`,
     );
 }

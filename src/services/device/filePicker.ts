@@ -2,7 +2,7 @@
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import type { FilePicker } from '../appParts';
+import type { FilePicker } from '../dependencies';
 import type { SwimFile } from '../import/readSwimFile';
 
 /** iOS hands over temporary copies. Android hands over the swimmer's own files, which must never be deleted. */

@@ -1,13 +1,13 @@
 /** Strava's needs on a phone: the keychain or keystore, and the system browser for signing in. */
 import { AuthRequest } from 'expo-auth-session';
 import * as SecureStore from 'expo-secure-store';
-import type { StravaParts } from '../appParts';
+import type { StravaDependencies } from '../dependencies';
 import { createStravaHttp, STRAVA_SITE } from '../strava/http';
 
 /** Strava checks only the host, and always accepts localhost. The scheme is the one in app.json. */
 const REDIRECT_URI = 'lanenote://localhost/strava';
 
-export function stravaOnPhone(): StravaParts {
+export function stravaOnPhone(): StravaDependencies {
     // Never in a backup, and still writable if the phone locks while a token is being replaced.
     const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
     return {

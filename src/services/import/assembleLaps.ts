@@ -1,5 +1,5 @@
 /** Turns a device's timed lengths and pauses into laps, the same way for every file format. */
-import { lapOfLengths } from '../../analysis/laps';
+import { lapOfLengths } from '../../analysis/metrics/laps';
 import type { Lap, Length, Stroke } from '../../models/swim';
 import { roundTo } from '../../utils/maths';
 

@@ -1,12 +1,12 @@
 /** Completes what a reader found, so that every format gives the same draft. */
-import { fingerprintOf } from '../../analysis/fingerprint';
-import { elapsedSecOf } from '../../analysis/metrics';
-import type { ReadSwim } from '../../models/fileReading';
+import { fingerprintOf } from '../../analysis/duplicates/fingerprint';
+import { elapsedSecOf } from '../../analysis/metrics/totals';
+import type { ImportedSwim } from '../../models/fileReading';
 
-type Found = Pick<ReadSwim, 'source' | 'startAt' | 'pool' | 'poolAssumed' | 'laps'> &
-    Partial<Omit<ReadSwim, 'externalId' | 'recorded'>>;
+type Found = Pick<ImportedSwim, 'source' | 'startAt' | 'pool' | 'poolAssumed' | 'laps'> &
+    Partial<Omit<ImportedSwim, 'externalId' | 'recorded'>>;
 
-export function draftSwim(found: Found): ReadSwim {
+export function draftSwim(found: Found): ImportedSwim {
     return {
         hasClockTime: true,
         device: null,

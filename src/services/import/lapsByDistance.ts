@@ -1,5 +1,5 @@
 /** Makes laps for a swim that is known by its distances, with no lengths. */
-import { lengthsIn } from '../../analysis/pools';
+import { lengthsIn } from '../../analysis/metrics/pools';
 import type { Lap, Pool, Stroke } from '../../models/swim';
 import { sumBy } from '../../utils/maths';
 

@@ -1,7 +1,7 @@
 /** Turns Strava's swim activities into ordinary swims. */
-import type { SwimIdentity } from '../../analysis/duplicates';
-import { elapsedSecOf } from '../../analysis/metrics';
-import { COMMON_POOLS, isWholeLengths, poolThatFits } from '../../analysis/pools';
+import type { SwimIdentity } from '../../analysis/duplicates/duplicates';
+import { elapsedSecOf } from '../../analysis/metrics/totals';
+import { COMMON_POOLS, isWholeLengths, poolThatFits } from '../../analysis/metrics/pools';
 import type { Pool, Swim } from '../../models/swim';
 import { poolMetres } from '../../utils/units';
 import { lapsByDistance, type Stretch } from '../import/lapsByDistance';

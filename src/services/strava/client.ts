@@ -1,5 +1,5 @@
 /** Reads a swimmer's activities from Strava, keeping the access token fresh. */
-import type { KeyValueStore } from '../appParts';
+import type { KeyValueStore } from '../dependencies';
 import { isFailure, StravaFailure } from './failures';
 import { type Grant, loadGrant, saveGrant } from './grant';
 import { API_BASE, type Line, parsed, requestTokens, send } from './http';

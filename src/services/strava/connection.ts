@@ -1,5 +1,5 @@
 /** Connecting to Strava, and disconnecting from it. */
-import type { StravaParts } from '../appParts';
+import type { StravaDependencies } from '../dependencies';
 import type { Database } from '../database/database';
 import { saveStravaLink } from '../database/stravaLink';
 import { StravaFailure } from './failures';
@@ -10,7 +10,7 @@ import { ExchangeReply, idOf } from './replies';
 /** The narrower `activity:read` would silently leave out private swims. */
 const SCOPE = 'activity:read_all';
 
-export type Connector = StravaParts & { database: Database; now(): number };
+export type Connector = StravaDependencies & { database: Database; now(): number };
 
 export async function connect(connector: Connector, credentials: Credentials): Promise<void> {
     const { sentState, reply } = await connector.authorize(credentials.clientId, SCOPE);

@@ -1,5 +1,5 @@
 /** The swimmer's API application and tokens. They are kept in secure storage, and nowhere else. */
-import type { KeyValueStore } from '../appParts';
+import type { KeyValueStore } from '../dependencies';
 import type { TokenReply } from './replies';
 
 const KEY = 'strava-grant';

@@ -1,26 +1,26 @@
 import * as fc from 'fast-check';
 import { generateSwims } from '../../../../dev/samples/generateSwims';
 import { anyLog } from '../../../../test/arbitraries';
-import { day, judgeLast, PROFILE, swimOf, times, typedLap, typedSet, withIds } from '../../../../test/swims';
+import { day, analyzeLast, PROFILE, swimOf, times, typedLap, typedSet, withIds } from '../../../../test/swims';
 import { groupBy } from '../../../utils/lists';
-import { judgeAll } from '../../judge';
+import { analyzeAll } from '../../analyzeSwim';
 
-const briefingOf = (...swims) => judgeLast(swims).briefing;
+const briefingOf = (...swims) => analyzeLast(swims).briefing;
 
 test('every briefing keeps to its form, whatever was swum', () => {
     fc.assert(
         fc.property(anyLog(8), (swims) => {
-            for (const { swim, judgement } of judgeAll(withIds(swims), PROFILE)) {
-                const { headline, paragraph, nextStep, heart } = judgement.briefing;
+            for (const { swim, analysis } of analyzeAll(withIds(swims), PROFILE)) {
+                const { headline, paragraph, nextStep, focusSet } = analysis.briefing;
                 expect(headline).toMatch(/^.{10,60}$/);
                 expect(paragraph).toMatch(/^(\S+ ){29,89}\S+\.$/);
                 expect(paragraph).toMatch(/\d/);
                 expect(nextStep).toMatch(/\d+ .* in Z[1-5]/);
-                expect(JSON.stringify([judgement.briefing, judgement.insights])).not.toMatch(
+                expect(JSON.stringify([analysis.briefing, analysis.insights])).not.toMatch(
                     /NaN|undefined|Infinity| null| -\d| {2}|\b0 s\b(?<!\.0 s)/,
                 );
-                expect(heart.set.distance / swim.pool.length).toBeCloseTo(
-                    Math.round(heart.set.distance / swim.pool.length),
+                expect(focusSet.set.distance / swim.pool.length).toBeCloseTo(
+                    Math.round(focusSet.set.distance / swim.pool.length),
                 );
             }
         }),
@@ -30,7 +30,7 @@ test('every briefing keeps to its form, whatever was swum', () => {
 
 test('wording varies over a season, yet the same swims in any order give the same words', () => {
     const swims = generateSwims({ count: 200, days: 500, endAt: day(0), seed: 2 });
-    const briefingsOf = (log) => judgeAll(withIds(log), PROFILE).map(({ judgement }) => judgement.briefing);
+    const briefingsOf = (log) => analyzeAll(withIds(log), PROFILE).map(({ analysis }) => analysis.briefing);
     const briefings = briefingsOf(swims);
     expect(briefingsOf([...swims].reverse())).toEqual(briefings);
 
@@ -65,7 +65,7 @@ test('a low score on an easy day is called that', () => {
 });
 
 test('a totals-only swim is not read for pacing', () => {
-    const { insights, briefing } = judgeLast([swimOf([typedLap(60, 2100)], { totalsOnly: true })]);
+    const { insights, briefing } = analyzeLast([swimOf([typedLap(60, 2100)], { totalsOnly: true })]);
     expect(insights.map(({ kind }) => kind)).toEqual(['first_swim']);
     expect(briefing.paragraph).toContain('Only the totals are known');
 });

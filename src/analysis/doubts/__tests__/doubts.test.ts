@@ -1,6 +1,6 @@
 import {
     day,
-    judgeLast,
+    analyzeLast,
     POOL_50M,
     swimOf,
     timedLap,
@@ -9,13 +9,13 @@ import {
     typedSet,
 } from '../../../../test/swims';
 import { sumBy } from '../../../utils/maths';
-import { elapsedSecOf, lengthCountOf } from '../../metrics';
+import { elapsedSecOf, lengthCountOf } from '../../metrics/totals';
 import { dismissDoubts, fixDoubts } from '../fixes';
 import { doubtWords } from '../words';
 
 const length = (timeSec, strokeCount, stroke = 'free') => ({ timeSec, strokeCount, stroke });
 const among = (...odd) => swimOf([timedLap([...times(7, 28), ...odd, ...times(7, 28)])]);
-const doubtsOf = (...swims) => judgeLast(swims).doubts;
+const doubtsOf = (...swims) => analyzeLast(swims).doubts;
 
 describe.each([
     ['false-turn', [length(12, 4), length(16, 6)], 15, /took 12 s and 16 s.*about 28 s.*375 m/],
@@ -43,8 +43,8 @@ describe.each([
     });
 
     test('keeps the lap from setting a reference pace until it is dismissed', () => {
-        expect(judgeLast([swim]).reference).toBeNull();
-        expect(judgeLast([{ ...swim, laps: dismissDoubts(swim.laps, doubts) }])).toMatchObject({
+        expect(analyzeLast([swim]).reference).toBeNull();
+        expect(analyzeLast([{ ...swim, laps: dismissDoubts(swim.laps, doubts) }])).toMatchObject({
             doubts: [],
             reference: { from: { stroke: 'free' } },
         });
@@ -76,7 +76,7 @@ test('where the lengths agree on no usual one, no turn is offered and no record 
     const lengths = [30, 64, 41, 88, 33, 70, 35, 52, 95, 31, 76, 38, 84].map((timeSec) =>
         length(timeSec, Math.round(timeSec / 2)),
     );
-    expect(judgeLast([swimOf([timedLap(lengths)], { pool: POOL_50M })])).toMatchObject({
+    expect(analyzeLast([swimOf([timedLap(lengths)], { pool: POOL_50M })])).toMatchObject({
         doubts: [{ kind: 'too-fast' }],
         records: [],
     });
@@ -108,8 +108,8 @@ describe('too fast to be true', () => {
     });
 
     test('a whole swim with the watch set to the wrong pool sets no record', () => {
-        const judgement = judgeLast([...usual, swimOf([timedLap(times(16, 30))], { pool: POOL_50M })]);
-        expect(judgement).toMatchObject({
+        const analysis = analyzeLast([...usual, swimOf([timedLap(times(16, 30))], { pool: POOL_50M })]);
+        expect(analysis).toMatchObject({
             doubts: [{ kind: 'too-fast', count: 16 }],
             records: [],
             reference: null,

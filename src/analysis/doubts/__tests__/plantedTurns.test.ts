@@ -1,6 +1,6 @@
 import { swimOf, timedLap } from '../../../../test/swims';
 import { pickOne, seededRandom } from '../../../utils/random';
-import { editLengths, joinLengths } from '../../lengthEdits';
+import { editLengths, joinLengths } from '../../corrections/lengthEdits';
 import { findDoubts } from '../findDoubts';
 import { fixDoubts } from '../fixes';
 import { medianPacesOf } from '../usualPaces';

@@ -1,6 +1,6 @@
 import {
     day,
-    judgeLast,
+    analyzeLast,
     POOL_25YD,
     POOL_50M,
     PROFILE,
@@ -161,7 +161,7 @@ const CASES = {
 };
 
 const insightOf = (kind, swims, profile = PROFILE) =>
-    judgeLast(swims, profile).insights.find((insight) => insight.kind === kind);
+    analyzeLast(swims, profile).insights.find((insight) => insight.kind === kind);
 
 describe.each(Object.entries(CASES))('%s', (kind, [firing, text, silent]) => {
     test('fires, with the figures that it stands on', () => {
@@ -186,7 +186,7 @@ test('a manual reference pace never improves by itself', () => {
 
 test('what was said last time ranks lower', () => {
     const today = hundreds(times(6, 120), { restSec: 150 });
-    const leadAfter = (previous) => judgeLast([ago(3, previous), today]).insights[0].kind;
+    const leadAfter = (previous) => analyzeLast([ago(3, previous), today]).insights[0].kind;
     expect(leadAfter(mix('back', 'breast', 'back', 'breast'))).toBe('set_held');
     expect(leadAfter(mix('back', 'back', 'back', 'back'))).toBe('long_rests');
 });

@@ -25,7 +25,7 @@ test.each(MIGRATIONS.map((_, index) => index + 1))('a database of format %d open
         return {
             profile,
             swims: details.map(({ workout }) => workout),
-            headlines: details.map(({ judgement }) => judgement.briefing.headline),
+            headlines: details.map(({ analysis }) => analysis.briefing.headline),
             goal: await loadGoal(sql),
             plan: await loadNextPlan(sql),
             draft: await loadDraft(sql, { kind: 'new' }),

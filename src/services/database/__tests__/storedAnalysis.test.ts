@@ -3,11 +3,11 @@ import { generateSwims } from '../../../../dev/samples/generateSwims';
 import { anyLog, anyStart, anySwim } from '../../../../test/arbitraries';
 import { NOW, openLog } from '../../../../test/sqlite';
 import { day, POOL_25YD, PROFILE, swimOf, typedLap } from '../../../../test/swims';
-import { amend, asRecorded } from '../../../analysis/amend';
+import { amend, asRecorded } from '../../../analysis/corrections/amend';
 import { dismissDoubts, fixDoubts } from '../../../analysis/doubts/fixes';
-import { judgeAll } from '../../../analysis/judge';
-import { recordKey } from '../../../analysis/records';
-import { trendsOf } from '../../../analysis/trends';
+import { analyzeAll } from '../../../analysis/analyzeSwim';
+import { recordKey } from '../../../analysis/history/records';
+import { trendsOf } from '../../../analysis/progress/trends';
 import { weeksUpTo } from '../../../utils/dates';
 import { addSwims, deleteWorkout, restoreWorkouts, updateWorkout } from '../logChanges';
 import { loadProfile, refreshAnalysis, saveProfile } from '../profile';
@@ -28,16 +28,16 @@ async function expectAsFromScratch(sql) {
     const stored = new Map();
     for (const { id, score } of await allLines(sql))
         stored.set(id, { score, ...(await loadDetail(sql, id)) });
-    const scratch = judgeAll(
+    const scratch = analyzeAll(
         [...stored.values()].map(({ workout }) => workout),
         await loadProfile(sql),
     );
 
     const records = {};
-    for (const { swim, judgement } of scratch) {
-        expect(stored.get(swim.id).judgement).toEqual(judgement);
-        expect(stored.get(swim.id).score).toBe(judgement.score.total);
-        for (const record of judgement.records) {
+    for (const { swim, analysis } of scratch) {
+        expect(stored.get(swim.id).analysis).toEqual(analysis);
+        expect(stored.get(swim.id).score).toBe(analysis.score.total);
+        for (const record of analysis.records) {
             const key = recordKey(swim.pool, record);
             records[key] = Math.min(records[key] ?? Infinity, record.timeSec);
         }
@@ -63,8 +63,8 @@ const anyAction = fc.oneof(
     anyLog(6).map((swims) => (sql) => addSwims(sql, swims, NOW)),
     edit(anySwim, ({ workout }, { pool, laps, totalsOnly }) => amend(workout, { pool, laps, totalsOnly })),
     edit(anyStart, ({ workout }, startAt) => ({ ...workout, startAt })),
-    edit(fc.constantFrom(fixDoubts, dismissDoubts), ({ workout, judgement }, settle) =>
-        amend(workout, { laps: settle(workout.laps, judgement.doubts) }),
+    edit(fc.constantFrom(fixDoubts, dismissDoubts), ({ workout, analysis }, settle) =>
+        amend(workout, { laps: settle(workout.laps, analysis.doubts) }),
     ),
     edit(nothing, ({ workout }) => asRecorded(workout)),
     onWorkout(nothing, (sql, { workout }) => addSwims(sql, [workout], NOW)),
@@ -128,13 +128,13 @@ test('deleting an old record reaches the swim that now holds it, years later, an
     await database.read(expectAsFromScratch);
 });
 
-test('judgements made by other rules are made again, whatever their shape', async () => {
+test('analyses made by other rules are made again, whatever their shape', async () => {
     const { database, connection } = await openLog();
     await database.write((sql) =>
         addSwims(sql, generateSwims({ count: 5, days: 10, endAt: day(0), seed: 1 }), NOW),
     );
     await connection.execAsync(
-        "UPDATE profile SET analysis_version = 0; UPDATE analyses SET summary = '', judgement = ''",
+        "UPDATE profile SET analysis_version = 0; UPDATE analyses SET summary = '', analysis = ''",
     );
     await database.write((sql) => refreshAnalysis(sql, PROFILE));
     await database.read(expectAsFromScratch);

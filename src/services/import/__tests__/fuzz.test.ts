@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { csvOf, fitMessagesOf } from '../../../../dev/samples/swimFiles';
 import { sealFit, writeFit } from '../../../../dev/samples/writeFit';
 import { FORM_LINES, GARMIN_CSV, read } from '../../../../test/files';
-import { day, judgeLast, swimOf, timedLap } from '../../../../test/swims';
+import { day, analyzeLast, swimOf, timedLap } from '../../../../test/swims';
 import { Refusal } from '../../../models/errors';
 import { recordingProblem } from '../../../models/validation';
 
@@ -20,7 +20,7 @@ async function outcomeOf(content) {
     });
     for (const swim of reading?.swims ?? []) {
         expect(recordingProblem(swim)).toBeNull();
-        expect(String(judgeLast([{ ...swim, startAt: swim.startAt ?? day(0) }]).score.total)).toMatch(
+        expect(String(analyzeLast([{ ...swim, startAt: swim.startAt ?? day(0) }]).score.total)).toMatch(
             /^(\d\d?|100)$/,
         );
     }

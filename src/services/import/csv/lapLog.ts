@@ -1,5 +1,5 @@
 /** Reads Lanenote's own CSV: one row a lap, and any number of swims. */
-import { lengthCountOf } from '../../../analysis/metrics';
+import { lengthCountOf } from '../../../analysis/metrics/totals';
 import { Refusal } from '../../../models/errors';
 import type { StrokesPer } from '../../../models/fileReading';
 import type { Lap, Pool } from '../../../models/swim';

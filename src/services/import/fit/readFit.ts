@@ -1,7 +1,7 @@
 /** Reads the pool swims in a FIT file. */
-import { poolOfMetres, poolThatFits } from '../../../analysis/pools';
+import { poolOfMetres, poolThatFits } from '../../../analysis/metrics/pools';
 import { Refusal } from '../../../models/errors';
-import { NOT_A_POOL_SWIM, type ReadOptions, type ReadSwim } from '../../../models/fileReading';
+import { NOT_A_POOL_SWIM, type ReadOptions, type ImportedSwim } from '../../../models/fileReading';
 import type { Pool } from '../../../models/swim';
 import { lengthCountProblem, poolLengthProblem } from '../../../models/validation';
 import { poolMetres } from '../../../utils/units';
@@ -57,7 +57,7 @@ function fromDistances({ session, laps }: PoolSession, usualPool: Pool) {
     return { pool, ...lapsByDistance(laps.map(stretchOf), stretchOf(session), pool) };
 }
 
-function readSession(found: PoolSession, device: string | null, { pool, now }: ReadOptions): ReadSwim {
+function readSession(found: PoolSession, device: string | null, { pool, now }: ReadOptions): ImportedSwim {
     const { session, laps, lengths } = found;
     const startAt = instantOf(session.startSec ?? laps[0]?.startSec ?? lengths[0]?.startSec);
     return draftSwim({
@@ -71,7 +71,7 @@ function readSession(found: PoolSession, device: string | null, { pool, now }: R
     });
 }
 
-export function readFit(bytes: Uint8Array, options: ReadOptions): ReadSwim[] {
+export function readFit(bytes: Uint8Array, options: ReadOptions): ImportedSwim[] {
     const sessions = decodeFit(bytes).flatMap((file) => {
         const device = MANUFACTURERS[file.fileIds[0]?.manufacturer ?? -1] ?? null;
         return poolSessionsOf(file).map((found) => readSession(found, device, options));

@@ -1,0 +1,85 @@
+import { day, analyzeLast, POOL_25YD, swimOf, timedLap, times, typedLap } from '../../../../test/swims';
+
+const recordsOf = (...swims) =>
+    Object.fromEntries(
+        analyzeLast(swims).records.map(({ distance, stroke, timeSec }) => [`${distance} ${stroke}`, timeSec]),
+    );
+const inStroke = (stroke, timeSec = 25) => ({ stroke, timeSec });
+
+test('the best stretch inside a timed lap counts', () => {
+    expect(recordsOf(swimOf([timedLap([26, 27, 24, 24, 25, 25, 28, 28])]))).toEqual({
+        '50 free': 48,
+        '100 free': 98,
+        '200 free': 207,
+    });
+});
+
+test('a lap with no timed lengths counts only whole', () => {
+    expect(recordsOf(swimOf([typedLap(8, 200), typedLap(6, 140)]))).toEqual({ '200 free': 200 });
+});
+
+test.each([
+    [0, { '100 free': 100, '200 free': 200 }],
+    [null, { '100 free': 100 }],
+    [1, { '100 free': 100 }],
+])('two 100s with a rest of %s between them', (restSec, records) => {
+    expect(recordsOf(swimOf(times(2, typedLap(4, 100, { restSec }))))).toEqual(records);
+});
+
+test('kick, drill, mixed and totals-only swimming holds no records', () => {
+    expect(
+        recordsOf(swimOf(['kick', 'drill', 'mixed'].map((stroke) => typedLap(4, 110, { stroke })))),
+    ).toEqual({});
+    expect(recordsOf(swimOf([typedLap(16, 500)], { totalsOnly: true }))).toEqual({});
+});
+
+test('a medley counts as a whole lap only', () => {
+    const medley = timedLap(
+        ['fly', 'back', 'breast', 'free'].flatMap((stroke) => times(2, inStroke(stroke))),
+        { restSec: 0 },
+    );
+    expect(recordsOf(swimOf([medley, medley]))).toEqual({ '200 im': 200 });
+});
+
+test('one stray label in ten does not break a stretch, and two do', () => {
+    const withStrays = (...strays) =>
+        timedLap(
+            times(10, 25).map((timeSec, index) => (strays.includes(index) ? inStroke('breast') : timeSec)),
+        );
+    expect(recordsOf(swimOf([withStrays(4)]))).toHaveProperty('200 free', 200);
+    expect(recordsOf(swimOf([withStrays(4, 7)]))).toEqual({ '50 free': 50, '100 free': 100 });
+});
+
+test('a doubted length is in no record, and the rest of its lap can be', () => {
+    const halves = times(2, { timeSec: 12.5, strokeCount: 5 });
+    expect(recordsOf(swimOf([timedLap([25, 25, 25, 25, 25, ...halves, 25])]))).toEqual({
+        '50 free': 50,
+        '100 free': 100,
+    });
+});
+
+test('an 18 m pool scales the fewest lengths that cover the distance, and a 33.33 m pool need not', () => {
+    const hundredIn = (length, lengths) =>
+        analyzeLast([swimOf([timedLap(lengths)], { pool: { length, unit: 'm' } })]).records.find(
+            ({ distance }) => distance === 100,
+        );
+    expect(hundredIn(18, times(6, 18))).toMatchObject({ timeSec: 100, approximate: true });
+    expect(hundredIn(33.33, times(3, 33))).toMatchObject({ timeSec: 99, approximate: false });
+});
+
+test('yards never beat metres, and have their own distances', () => {
+    const { records } = analyzeLast([
+        swimOf([typedLap(4, 100)], { startAt: day(-1) }),
+        swimOf([typedLap(4, 90), typedLap(20, 480)], { pool: POOL_25YD }),
+    ]);
+    expect(records.map(({ distance, previousSec }) => [distance, previousSec])).toEqual([
+        [100, null],
+        [500, null],
+    ]);
+});
+
+test('equalling a record does not take it', () => {
+    expect(recordsOf(swimOf([typedLap(4, 100)], { startAt: day(-1) }), swimOf([typedLap(4, 100)]))).toEqual(
+        {},
+    );
+});

@@ -1,0 +1,44 @@
+/** The figures of a swim that have an all-time best. Lower is better. */
+import { RACE_STROKES, type RaceStroke } from '../../models/swim';
+import { roundFloatError } from '../../utils/maths';
+import { efficiencyOf, metresOf } from '../metrics/totals';
+import type { SwimFacts } from '../measureSwim';
+import { recordKey } from './records';
+
+/** Holds the distance in metres, negated. */
+export const LONGEST_KEY = 'longest';
+
+const LENGTHS_FOR_A_SWOLF = 8;
+
+export interface SwolfValue {
+    key: string;
+    stroke: RaceStroke;
+    swolf: number;
+    strokesPerLength: number;
+    lengthCount: number;
+}
+
+/** SWOLF compares only within one stroke, one pool and one way of counting strokes. */
+export function swolfValues({ swim: { pool, strokeCounting }, byStroke }: SwimFacts): SwolfValue[] {
+    return RACE_STROKES.flatMap((stroke) => {
+        const lengths = byStroke.get(stroke)?.filter((length) => length.strokeCount) ?? [];
+        const efficiency = lengths.length >= LENGTHS_FOR_A_SWOLF && efficiencyOf(lengths);
+        if (!efficiency) return [];
+        const key = `${pool.length}${pool.unit} swolf ${stroke} ${strokeCounting}`;
+        return {
+            ...efficiency,
+            swolf: roundFloatError(efficiency.swolf),
+            key,
+            stroke,
+            lengthCount: lengths.length,
+        };
+    });
+}
+
+export function bestValuesOf(facts: SwimFacts): Record<string, number> {
+    const { swim, efforts } = facts;
+    const bestValues: Record<string, number> = { [LONGEST_KEY]: -roundFloatError(metresOf(swim)) };
+    for (const effort of efforts) bestValues[recordKey(swim.pool, effort)] = effort.timeSec;
+    for (const { key, swolf } of swolfValues(facts)) bestValues[key] = swolf;
+    return bestValues;
+}

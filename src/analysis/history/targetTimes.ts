@@ -1,0 +1,44 @@
+/** The times to aim for, in plans and in a briefing's next step. */
+import type { Reference } from '../../models/analysis';
+import type { StrokePaces } from '../../models/plan';
+import type { Summary } from '../../models/summary';
+import { isRaceStroke, type Pool, RACE_STROKES, type Stroke } from '../../models/swim';
+import type { Zone } from '../../models/zone';
+import { toMetres } from '../../utils/units';
+import { strokePaceOver } from '../metrics/strokeTotals';
+
+/** A pace well inside each zone, as a multiple of the reference pace. */
+export const ZONE_TARGETS: Record<Zone, number> = { 1: 1.2, 2: 1.1, 3: 1.02, 4: 0.97, 5: 0.92 };
+
+/** Less than this of a stroke says too little about the swimmer's pace in it. */
+const MIN_RECENT_METRES = 90;
+
+type RecentSwims = readonly Pick<Summary, 'strokes'>[];
+
+/**
+ * The reference pace is freestyle's, unless a lap of another stroke set it. The other strokes scale it by
+ * how they compare with that one in recent swims.
+ */
+export function strokePacesOf(reference: Reference | null, recent: RecentSwims): StrokePaces {
+    if (!reference) return {};
+    const { secPer100M, from } = reference;
+    const anchor = from && isRaceStroke(from.stroke) ? from.stroke : 'free';
+    const paces: StrokePaces = { free: secPer100M, [anchor]: secPer100M };
+    const anchorPace = strokePaceOver(recent, anchor, MIN_RECENT_METRES);
+    for (const stroke of RACE_STROKES) {
+        const pace = anchorPace && stroke !== anchor && strokePaceOver(recent, stroke, MIN_RECENT_METRES);
+        if (pace) paces[stroke] = (secPer100M * pace) / anchorPace;
+    }
+    return paces;
+}
+
+/** Whole seconds for one repeat, or null when the swimmer's pace in its stroke is unknown. */
+export function targetSecFor(
+    { distance, stroke, zone }: { distance: number; stroke: Stroke; zone: Zone },
+    pool: Pool,
+    paces: StrokePaces,
+): number | null {
+    const pace = paces[stroke];
+    if (pace === undefined) return null;
+    return Math.round((pace * ZONE_TARGETS[zone] * toMetres(distance, pool.unit)) / 100);
+}

@@ -1,0 +1,69 @@
+/** A swim's plain figures: distance, time, pace, SWOLF and strokes. */
+import type { Lap, Length, Pool } from '../../models/swim';
+import { sumBy, roundFloatError } from '../../utils/maths';
+import { poolMetres } from '../../utils/units';
+
+interface LapsInPool {
+    pool: Pool;
+    laps: readonly Lap[];
+}
+
+export function lengthCountOf(laps: readonly Lap[]): number {
+    return sumBy(laps, (lap) => lap.lengthCount);
+}
+
+/** In the pool's unit. */
+export function distanceOfLengths(lengthCount: number, pool: Pool): number {
+    return roundFloatError(lengthCount * pool.length);
+}
+
+/** In the pool's unit. */
+export function distanceOf({ pool, laps }: LapsInPool): number {
+    return distanceOfLengths(lengthCountOf(laps), pool);
+}
+
+export function metresOf({ pool, laps }: LapsInPool): number {
+    return lengthCountOf(laps) * poolMetres(pool);
+}
+
+export function movingSecOf(laps: readonly Lap[]): number {
+    return sumBy(laps, (lap) => lap.timeSec);
+}
+
+/** Moving time plus the known rests between laps: the least that the swim can have taken. */
+export function elapsedSecOf(laps: readonly Lap[]): number {
+    return movingSecOf(laps) + sumBy(laps.slice(0, -1), (lap) => lap.restSec ?? 0);
+}
+
+/** Seconds per 100 of whatever unit the distance is in. */
+export function pacePer100(timeSec: number, distance: number): number {
+    return (timeSec * 100) / distance;
+}
+
+/** Seconds per 100 of the pool's unit. */
+export function paceOf(swim: LapsInPool): number {
+    return pacePer100(movingSecOf(swim.laps), distanceOf(swim));
+}
+
+export function lapPaceSecPer100M(lap: Pick<Lap, 'timeSec' | 'lengthCount'>, pool: Pool): number {
+    return pacePer100(lap.timeSec, lap.lengthCount * poolMetres(pool));
+}
+
+export interface Efficiency {
+    swolf: number;
+    strokesPerLength: number;
+}
+
+/** Means over the lengths that have strokes; null when none has. */
+export function efficiencyOf(lengths: readonly Length[]): Efficiency | null {
+    let counted = 0;
+    let timeSec = 0;
+    let strokes = 0;
+    for (const length of lengths) {
+        if (!length.strokeCount) continue;
+        counted++;
+        timeSec += length.timeSec;
+        strokes += length.strokeCount;
+    }
+    return counted > 0 ? { swolf: (timeSec + strokes) / counted, strokesPerLength: strokes / counted } : null;
+}

@@ -1,0 +1,50 @@
+/** Progress towards the weekly goal, and targets worth suggesting. */
+import type { Range } from '../../models/limits';
+import type { GoalType, WeeklyGoal } from '../../models/profile';
+import type { Unit } from '../../models/swim';
+import { mean, sumBy, roundFloatError } from '../../utils/maths';
+import { fromMetres, toMetres } from '../../utils/units';
+
+/** In the figures that are typed: the profile's unit, or minutes. */
+export const GOAL_FIGURES: Record<GoalType, { range: Range; step: number; starters: number[] }> = {
+    distance: { range: { min: 100, max: 200_000 }, step: 500, starters: [2000, 4000, 6000] },
+    time: { range: { min: 5, max: 3000 }, step: 15, starters: [45, 90, 120] },
+};
+
+const STRETCHES = [1, 1.1, 1.25];
+
+export function goalProgress(
+    { type, target }: WeeklyGoal,
+    swims: readonly { metres: number; movingSec: number }[],
+) {
+    const done = sumBy(swims, (swim) => (type === 'distance' ? swim.metres : swim.movingSec));
+    const share = roundFloatError(done / target);
+    // A goal that is a length short must not read 100%.
+    return {
+        done,
+        share,
+        percent: share < 1 ? Math.min(99, Math.round(share * 100)) : Math.round(share * 100),
+    };
+}
+
+export function typedFigureOf({ type, target }: WeeklyGoal, unit: Unit): number {
+    return Math.round(type === 'distance' ? fromMetres(target, unit) : target / 60);
+}
+
+export function goalOfTyped(type: GoalType, figure: number, unit: Unit): WeeklyGoal {
+    return { type, target: type === 'distance' ? toMetres(figure, unit) : figure * 60 };
+}
+
+/** Three round figures to type, from about the recent weeks with a swim upwards. */
+export function suggestedTargets(type: GoalType, recentWeeks: readonly number[], unit: Unit) {
+    const { step, starters } = GOAL_FIGURES[type];
+    const active = recentWeeks.filter(Boolean);
+    if (active.length === 0) return { usual: null, figures: starters };
+
+    const usual = typedFigureOf({ type, target: mean(active) }, unit);
+    let previous = 0;
+    const figures = STRETCHES.map(
+        (stretch) => (previous = Math.max(previous + step, step * Math.round((usual * stretch) / step))),
+    );
+    return { usual, figures };
+}

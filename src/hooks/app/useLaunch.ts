@@ -1,0 +1,50 @@
+/** Gets the app ready: its fonts, the database, and the profile. */
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import { useQuery } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import type { Dependencies, Services } from '../../services/dependencies';
+import { Database } from '../../services/database/database';
+import { loadProfile, refreshAnalysis } from '../../services/database/profile';
+import { useProfileStore } from '../../stores/profileStore';
+import { fonts } from '../../theme';
+import { createCheckpoint } from '../../utils/checkpoints';
+
+const FONTS = {
+    ...MaterialCommunityIcons.font,
+    [fonts.medium]: PlusJakartaSans_500Medium,
+    [fonts.semibold]: PlusJakartaSans_600SemiBold,
+    [fonts.extrabold]: PlusJakartaSans_800ExtraBold,
+};
+
+async function start(dependencies: Dependencies, onProgress: (shareDone: number) => void): Promise<Services> {
+    const database = await Database.open(await dependencies.openDatabase());
+    const profile = await database.read(loadProfile);
+    if (profile) await database.write((sql) => refreshAnalysis(sql, profile, createCheckpoint(onProgress)));
+    useProfileStore.setState({ profile });
+    return { ...dependencies, database };
+}
+
+export function useLaunch(dependencies: Dependencies) {
+    const [fontsLoaded, fontError] = useFonts(FONTS);
+    const [shareRescored, setShareRescored] = useState<number | null>(null);
+    const { data, error, refetch } = useQuery({
+        queryKey: ['startup'],
+        queryFn: () => start(dependencies, setShareRescored),
+        staleTime: 'static',
+    });
+    useEffect(() => {
+        // The system's font will do, so the app opens all the same.
+        if (fontError) console.error(fontError);
+    }, [fontError]);
+    return {
+        canShowText: fontsLoaded || fontError !== null,
+        services: data,
+        error,
+        shareRescored,
+        retry: refetch,
+    };
+}

@@ -1,0 +1,10 @@
+/** The swimmer's paces as of now, kept fresh. */
+import { loadCurrentPaces } from '../../services/database/currentPaces';
+import { useRead } from './useRead';
+import { useServices } from '../app/useServices';
+import { useToday } from '../ui/useToday';
+
+export function useCurrentPaces() {
+    const { now } = useServices();
+    return useRead(['paces', useToday()], (sql) => loadCurrentPaces(sql, now()));
+}

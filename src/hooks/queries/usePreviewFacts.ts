@@ -1,0 +1,24 @@
+/** What would be made of a swim that is not saved yet: its doubts, and its reference pace. */
+import { useMemo } from 'react';
+import { measureSwim } from '../../analysis/measureSwim';
+import type { ImportedSwim } from '../../models/fileReading';
+import { loadHistory } from '../../services/database/summaries';
+import { useProfile } from './useProfile';
+import { useRead } from './useRead';
+import { useToday } from '../ui/useToday';
+
+export function usePreviewFacts(swim: ImportedSwim) {
+    const profile = useProfile();
+    const today = useToday();
+    const startAt = swim.startAt ?? today;
+    const {
+        data: history,
+        isError,
+        refetch,
+    } = useRead(['history', startAt], (sql) => loadHistory(sql, startAt));
+    const data = useMemo(
+        () => history && measureSwim({ ...swim, startAt, id: 'preview' }, history, profile),
+        [swim, startAt, history, profile],
+    );
+    return { data, isError, refetch };
+}

@@ -1,0 +1,28 @@
+/** The start of today. It turns over at local midnight, and when the app comes back on another day. */
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useCallback, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../app/useServices';
+
+export function useToday(): number {
+    const { now } = useServices();
+    const subscribe = useCallback(
+        (onChange: () => void) => {
+            let timer: ReturnType<typeof setTimeout> | undefined;
+            const check = () => {
+                onChange();
+                clearTimeout(timer);
+                timer = setTimeout(check, startOfDay(addDays(now(), 1)).getTime() - now());
+            };
+            check();
+            const subscription = AppState.addEventListener('change', check);
+            return () => {
+                clearTimeout(timer);
+                subscription.remove();
+            };
+        },
+        [now],
+    );
+    return useSyncExternalStore(subscribe, () => startOfDay(now()).getTime());
+}
