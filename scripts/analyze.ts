@@ -1,13 +1,10 @@
 /** Prints what the app makes of swim files, one JSON line a file. See docs/development.md. */
 import { resolve } from 'node:path';
-import { fixDoubts } from '../src/analysis/doubts/fixes';
 import { analyzeAll } from '../src/analysis/analyzeSwim';
-import { distanceOf, lengthCountOf, movingSecOf } from '../src/analysis/metrics/totals';
 import { Refusal } from '../src/models/errors';
 import type { Profile } from '../src/models/profile';
 import { readSwimFile } from '../src/services/import/readSwimFile';
-import { sumBy, roundFloatError } from '../src/utils/maths';
-import { fromMetricPace } from '../src/utils/units';
+import { analyzedSwim } from './analyzedSwim';
 import { diskFile } from './diskFile';
 
 const PROFILE: Profile = { pool: { length: 25, unit: 'm' }, unit: 'm', manualPaceSecPer100M: null };
@@ -21,25 +18,7 @@ async function analyze(path: string) {
         startAt: swim.startAt ?? now,
         isDated: swim.startAt !== null,
     }));
-    return analyzeAll(log, PROFILE).map(
-        ({ swim, analysis: { doubts, reference, score, insights, briefing } }) => ({
-            startAt: swim.isDated ? new Date(swim.startAt).toISOString() : null,
-            poolLength: swim.pool.length,
-            unit: swim.pool.unit,
-            distance: distanceOf(swim),
-            lengths: lengthCountOf(swim.laps),
-            laps: swim.laps.length,
-            strokes: roundFloatError(sumBy(swim.laps, (lap) => lap.strokeCount ?? 0)) || null,
-            movingSec: roundFloatError(movingSecOf(swim.laps)),
-            distanceIfFixed: distanceOf({ pool: swim.pool, laps: fixDoubts(swim.laps, doubts) }),
-            referencePace: reference && roundFloatError(fromMetricPace(reference.secPer100M, swim.pool.unit)),
-            score: score.total,
-            insights: insights.map((insight) => insight.kind),
-            headline: briefing.headline,
-            briefing: briefing.paragraph,
-            nextStep: briefing.nextStep,
-        }),
-    );
+    return analyzeAll(log, PROFILE).map(({ swim, analysis }) => analyzedSwim(swim, analysis, PROFILE.unit));
 }
 
 async function main(paths: string[]) {

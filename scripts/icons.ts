@@ -1,8 +1,9 @@
 /** Draws the app's icons into assets/. The mark is the T at the end of a lane line, between two ropes. */
 import { chromium } from '@playwright/test';
-import { colors } from '../src/theme/colors';
+import { PALETTES } from '../src/theme/colors';
 import { chromiumPath } from './chromium';
 
+const colors = PALETTES.dark;
 const rope = (x: number) =>
     [26, 38, 50, 62, 74].map((y) => `<circle cx="${x}" cy="${y}" r="3.4" opacity="0.55"/>`).join('');
 

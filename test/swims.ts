@@ -42,6 +42,7 @@ export function timedLap(lengths, { stroke = 'free', strokeCount = 10, restSec =
 export function swimOf(laps, rest = {}) {
     return {
         startAt: day(0),
+        utcOffsetMin: 0,
         hasClockTime: true,
         source: 'manual',
         externalId: null,

@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { lapOfLengths } from '../../src/analysis/metrics/laps';
 import { elapsedSecOf } from '../../src/analysis/metrics/totals';
 import { type Length, MEDLEY_ORDER, type Pool, type Stroke, type Swim } from '../../src/models/swim';
+import { onPhoneClock } from '../../src/utils/days';
 import { roundTo } from '../../src/utils/maths';
 import { pickOne, type Random, seededRandom } from '../../src/utils/random';
 import { HUNDREDS, type SampleSet, SESSIONS } from './sessions';
@@ -54,7 +55,7 @@ export function generateSwim(
 ): Swim {
     const laps = session.flatMap((set) => swimSet(set, lengthSec, random));
     return {
-        startAt,
+        ...onPhoneClock(startAt),
         hasClockTime: true,
         source: 'fit',
         externalId: null,

@@ -1,15 +1,11 @@
 /** Analyses one swim. The result depends on nothing but the swim, the swims before it and the profile. */
-import type { Insight } from '../models/briefing';
 import type { Analysis } from '../models/analysis';
 import type { Summary } from '../models/summary';
-import { INSIGHTS_COVERED, writeBriefing } from './briefing/writeBriefing';
-import { type History, Timeline } from './history/history';
-import type { Finding } from './insights/finding';
-import { findInsights } from './insights/findInsights';
-import { comparableSets } from './insights/sameSet';
+import { coachSwim } from './briefing/coachSwim';
 import { bestValuesOf } from './history/bestValues';
-import { metresOf, movingSecOf } from './metrics/totals';
+import { type History, Timeline } from './history/history';
 import { type IdentifiedSwim, type AnalysisProfile, measureSwim } from './measureSwim';
+import { metresOf, movingSecOf } from './metrics/totals';
 
 /** Stored analyses are a cache. Raising this has them all made again at the next start. */
 export const ANALYSIS_VERSION = 1;
@@ -19,14 +15,14 @@ export interface AnalysisAndSummary {
     summary: Summary;
 }
 
-function asInsight({ kind, tone, chip, text, figures, laps, set }: Finding): Insight {
-    return { kind, tone, chip, text, figures, laps: laps ?? set?.laps ?? null };
-}
-
-export function analyzeSwim(swim: IdentifiedSwim, history: History, profile: AnalysisProfile): AnalysisAndSummary {
+export function analyzeSwim(
+    swim: IdentifiedSwim,
+    history: History,
+    profile: AnalysisProfile,
+): AnalysisAndSummary {
     const facts = measureSwim(swim, history, profile);
     const { score, usualScore, reference, doubts, records, longLap, strokes, medianPaces } = facts;
-    const findings = findInsights(facts);
+    const { coaching, notes } = coachSwim(facts);
     return {
         analysis: {
             score,
@@ -34,8 +30,7 @@ export function analyzeSwim(swim: IdentifiedSwim, history: History, profile: Ana
             reference,
             doubts,
             records,
-            insights: findings.map(asInsight),
-            briefing: writeBriefing(facts, findings),
+            ...coaching,
         },
         summary: {
             workoutId: swim.id,
@@ -47,8 +42,7 @@ export function analyzeSwim(swim: IdentifiedSwim, history: History, profile: Ana
             longLap,
             strokes,
             medianPaces,
-            sets: comparableSets(facts),
-            said: findings.slice(0, INSIGHTS_COVERED).map((finding) => finding.kind),
+            ...notes,
             bestValues: bestValuesOf(facts),
         },
     };

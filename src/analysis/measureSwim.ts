@@ -1,6 +1,6 @@
 /** Everything that is worked out about a swim before anything is said about it. */
-import type { CheckedLap, Doubt } from '../models/doubt';
 import type { Reference, Score } from '../models/analysis';
+import type { CheckedLap, Doubt } from '../models/doubt';
 import type { Profile } from '../models/profile';
 import type { Effort, RecordSet } from '../models/record';
 import type { SwimSet } from '../models/set';
@@ -13,8 +13,8 @@ import { type History, LATEST_SWIMS, usualSwims } from './history/history';
 import { bestEfforts, recordsAmong } from './history/records';
 import { bestLongLap, referenceAt } from './history/referencePace';
 import { scoreOf } from './metrics/score';
-import { findSets, mainSetOf } from './sets/findSets';
 import { type LengthsByStroke, lengthsByStroke, strokeTotalsOf } from './metrics/strokeTotals';
+import { findSets, mainSetOf } from './sets/findSets';
 
 /** The settings that an analysis depends on. */
 export type AnalysisProfile = Pick<Profile, 'unit' | 'manualPaceSecPer100M'>;

@@ -1,11 +1,12 @@
 /** Starts a log form from nothing, a workout or a plan, and makes a swim of a finished one. */
+import { amend } from '../analysis/corrections/amend';
+import { elapsedSecOf } from '../analysis/metrics/totals';
 import type { LogForm } from '../models/logForm';
 import type { Plan } from '../models/plan';
 import { isSamePool, type Pool, type Swim } from '../models/swim';
+import { onPhoneClock } from '../utils/days';
 import { runsOf } from '../utils/lists';
 import { entryOfSeconds, secondsOfEntry } from '../utils/padEntry';
-import { amend } from '../analysis/corrections/amend';
-import { elapsedSecOf } from '../analysis/metrics/totals';
 import { GHOST_ROW, lapsOfForm, rowOfLap } from './rows';
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
@@ -49,7 +50,7 @@ export function swimOfForm(form: LogForm): Swim {
     const { startAt, hasClockTime, pool, strokeCounting } = form;
     const laps = lapsOfForm(form);
     return {
-        startAt,
+        ...onPhoneClock(startAt),
         hasClockTime,
         pool,
         strokeCounting,

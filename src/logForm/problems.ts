@@ -1,4 +1,6 @@
 /** What is wrong with a log form, cell by cell, by the same rules that check every swim. */
+import { HUMAN_LIMIT_SEC_PER_100_M } from '../analysis/doubts/tooFast';
+import { distanceOfLengths, lapPaceSecPer100M, movingSecOf } from '../analysis/metrics/totals';
 import { type Cell, type LogForm, ROW_FIELDS, type RowField } from '../models/logForm';
 import type { Lap, Pool } from '../models/swim';
 import {
@@ -10,8 +12,6 @@ import {
 } from '../models/validation';
 import { formatClock, formatDistance } from '../utils/format';
 import { secondsOfEntry } from '../utils/padEntry';
-import { HUMAN_LIMIT_SEC_PER_100_M } from '../analysis/doubts/tooFast';
-import { distanceOfLengths, lapPaceSecPer100M, movingSecOf } from '../analysis/metrics/totals';
 import { type FilledRow, filledRows, lapOfRow, lapsOfForm } from './rows';
 
 export interface CellProblem {

@@ -1,9 +1,9 @@
 /** Reads a log form's rows: what each shows with its ghosts filled in, and the laps that they make. */
+import { lapInStroke } from '../analysis/corrections/lengthEdits';
 import type { LogForm, LogRow, RowField } from '../models/logForm';
 import type { Lap, Stroke } from '../models/swim';
 import { roundTo, roundFloatError } from '../utils/maths';
 import { type EntryKind, entryOfSeconds, secondsOfEntry } from '../utils/padEntry';
-import { lapInStroke } from '../analysis/corrections/lengthEdits';
 
 export type FilledRow = LogRow & Record<RowField, string> & { stroke: Stroke };
 

@@ -1,5 +1,5 @@
 /** What the app makes of a swim, given the swims before it and the profile. */
-import type { Briefing, Insight } from './briefing';
+import type { Coaching } from './briefing';
 import type { Doubt } from './doubt';
 import type { RecordSet } from './record';
 import type { Stroke } from './swim';
@@ -23,14 +23,11 @@ export interface Reference {
     from: { workoutId: string; startAt: number; distance: number; stroke: Stroke } | null;
 }
 
-export interface Analysis {
+export interface Analysis extends Coaching {
     score: Score;
     /** The mean score over the four weeks before; null with no such swim. */
     usualScore: number | null;
     reference: Reference | null;
     doubts: Doubt[];
     records: RecordSet[];
-    /** Ranked: the one that matters most is first. */
-    insights: Insight[];
-    briefing: Briefing;
 }

@@ -49,3 +49,25 @@ export interface Briefing {
     /** The set that the next step asks for. */
     focusSet: FocusSet;
 }
+
+/** What is stored of the coach's view of a swim. */
+export interface Coaching {
+    /** Ranked: the one that matters most is first. */
+    insights: Insight[];
+    briefing: Briefing;
+}
+
+/** What the coach remembers of a swim, for later ones. */
+export interface CoachNotes {
+    /** The sets that a later swim can be compared with. */
+    sets: SetSummary[];
+    /** What its briefing covered. */
+    said: InsightKind[];
+}
+
+export interface SetSummary {
+    /** "8 × 100 free". */
+    title: string;
+    averageSec: number;
+    restSec: number | null;
+}

@@ -1,5 +1,5 @@
 /** The little that later swims need to know of a swim, so that analysing never reads its history's lengths. */
-import type { InsightKind } from './briefing';
+import type { CoachNotes } from './briefing';
 import type { Pool, Stroke } from './swim';
 
 /** A lap of 200 or more, which can set the reference pace. */
@@ -15,14 +15,7 @@ export type StrokeTotals = Partial<Record<Stroke, { metres: number; timeSec: num
 /** A swim's median pace in each stroke that it has enough of, in seconds per 100 m. */
 export type MedianPaces = Partial<Record<Stroke, number>>;
 
-export interface SetSummary {
-    /** "8 × 100 free". */
-    title: string;
-    averageSec: number;
-    restSec: number | null;
-}
-
-export interface Summary {
+export interface Summary extends CoachNotes {
     workoutId: string;
     startAt: number;
     pool: Pool;
@@ -34,10 +27,6 @@ export interface Summary {
     /** Leaves out doubted swimming, and is empty for a totals-only swim. */
     strokes: StrokeTotals;
     medianPaces: MedianPaces;
-    /** The sets that a later swim can be compared with. */
-    sets: SetSummary[];
-    /** What its briefing covered. */
-    said: InsightKind[];
     /** Figures that have an all-time best, such as record times, by key. Lower is better. */
     bestValues: Record<string, number>;
 }

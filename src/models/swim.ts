@@ -17,6 +17,9 @@ export type Source = 'fit' | 'csv' | 'manual' | 'strava';
 /** Watches count one arm's strokes; people and FORM goggles count both. */
 export type StrokeCounting = 'one-arm' | 'both-arms';
 
+export const KITS = ['fins', 'paddles', 'pull-buoy'] as const;
+export type Kit = (typeof KITS)[number];
+
 export interface Pool {
     length: number;
     unit: Unit;
@@ -44,6 +47,20 @@ export interface Lap {
     lengths: readonly Length[];
     /** The swimmer said its pace is right, so it raises no doubt. */
     confirmed: boolean;
+    /** The average, in beats a minute. */
+    heartRate?: number;
+    /** Never empty. */
+    kit?: readonly Kit[];
+    /** As typed: from this lap's start to the next one's. */
+    sendOffSec?: number;
+    /** Nobody timed it: `timeSec` was worked out from a send-off or the swim's total. */
+    timeEstimated?: boolean;
+    /** Its distance, where that was stated and `lengthCount` only worked out from it. */
+    statedMetres?: number;
+    /** The swimmer took it out of records and the reference pace. */
+    excluded?: boolean;
+    /** The swimmer marked its block as the main set. */
+    inMainSet?: boolean;
 }
 
 /** The part of a swim that fixes and edits change. */
@@ -59,7 +76,9 @@ export interface Recording {
 export interface Swim extends Recording {
     /** Epoch milliseconds. */
     startAt: number;
-    /** False when only the day is known; `startAt` is then local midnight. */
+    /** How far ahead of UTC the clock at the pool was. */
+    utcOffsetMin: number;
+    /** False when only the day is known; `startAt` is then midnight at the pool. */
     hasClockTime: boolean;
     source: Source;
     /** Strava's activity id, or an id made from an imported swim's own content. */
@@ -69,6 +88,9 @@ export interface Swim extends Recording {
     strokeCounting: StrokeCounting;
     /** The swim as it arrived, kept from its first fix or edit onwards. */
     recorded: Recording | null;
+    note?: string;
+    /** How hard it felt, from 1 to 10. */
+    effort?: number;
 }
 
 /** A stored swim. */

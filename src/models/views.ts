@@ -1,5 +1,4 @@
 /** What screens read of the log. */
-import type { Insight } from './briefing';
 import type { Analysis } from './analysis';
 import type { Effort } from './record';
 import type { Pool, StrokeCounting, Unit, Workout } from './swim';
@@ -18,11 +17,6 @@ export interface WorkoutLine extends Pick<Workout, 'id' | 'startAt' | 'source' |
     score: number;
     recordsBroken: number;
     openDoubts: number;
-}
-
-export interface InsightLine extends Pick<Insight, 'kind' | 'tone' | 'text'> {
-    workoutId: string;
-    startAt: number;
 }
 
 export interface PersonalRecord extends Effort {
@@ -46,3 +40,12 @@ export interface WeekSlice {
     swolfSum: number;
     swolfSwims: number;
 }
+
+/** One block of a workout's session, by its index. */
+export interface SetInWorkout {
+    workoutId: string;
+    block: number;
+}
+
+/** What a record is held for. */
+export type RecordEvent = Pick<PersonalRecord, 'pool' | 'stroke' | 'distance'>;

@@ -1,9 +1,11 @@
 /** Five tabs under one stack, once there is a profile. Onboarding until then. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import Boundary from '../components/shell/Boundary';
+import { useColors } from '../hooks/ui/useTheme';
+import BackupScreen from '../screens/BackupScreen';
 import DeleteDataScreen from '../screens/DeleteDataScreen';
 import GlossaryScreen from '../screens/GlossaryScreen';
 import GoalScreen from '../screens/GoalScreen';
@@ -13,15 +15,19 @@ import InsightsScreen from '../screens/InsightsScreen';
 import LogScreen from '../screens/LogScreen';
 import OnboardingScreen from '../screens/OnboardingScreen';
 import PlannerScreen from '../screens/PlannerScreen';
+import PoolsideScreen from '../screens/PoolsideScreen';
 import PrivacyScreen from '../screens/PrivacyScreen';
 import ProgressScreen from '../screens/ProgressScreen';
+import RecordScreen from '../screens/RecordScreen';
 import ReferencePaceScreen from '../screens/ReferencePaceScreen';
+import RestoreScreen from '../screens/RestoreScreen';
+import SetHistoryScreen from '../screens/SetHistoryScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import StravaScreen from '../screens/StravaScreen';
 import WorkoutScreen from '../screens/WorkoutScreen';
 import WorkoutsScreen from '../screens/WorkoutsScreen';
 import { useProfileStore } from '../stores/profileStore';
-import { colors } from '../theme';
+import type { Palette } from '../theme';
 import type { StackRoutes, TabRoutes } from './routes';
 import TabBar from './TabBar';
 import TabScene from './TabScene';
@@ -29,10 +35,11 @@ import TabScene from './TabScene';
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const THEME = {
-    ...DarkTheme,
-    colors: { ...DarkTheme.colors, background: colors.page, primary: colors.accent },
-};
+function navigationTheme(colors: Palette) {
+    const base = colors.scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page, primary: colors.accent } };
+}
+
 const OWN_HEADERS = { headerShown: false };
 
 // Going back takes a swipe from the edge, as a drag across a chart reads its values.
@@ -58,10 +65,11 @@ function Tabs() {
 }
 
 export default function AppNavigator() {
+    const colors = useColors();
     const hasProfile = useProfileStore((state) => state.profile !== null);
     if (!hasProfile) return <OnboardingScreen />;
     return (
-        <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+        <NavigationContainer theme={navigationTheme(colors)} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={inBoundary}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 <Stack.Screen name="Workout" component={WorkoutScreen} />
@@ -74,6 +82,11 @@ export default function AppNavigator() {
                 <Stack.Screen name="Strava" component={StravaScreen} />
                 <Stack.Screen name="Privacy" component={PrivacyScreen} />
                 <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+                <Stack.Screen name="SetHistory" component={SetHistoryScreen} />
+                <Stack.Screen name="Record" component={RecordScreen} />
+                <Stack.Screen name="Poolside" component={PoolsideScreen} />
+                <Stack.Screen name="Backup" component={BackupScreen} />
+                <Stack.Screen name="Restore" component={RestoreScreen} />
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -1,11 +1,12 @@
 /** The five tabs, under a line of the accent. */
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Icon, { type IconName } from '../components/common/Icon';
 import Tap from '../components/common/Tap';
-import { colors, column, space } from '../theme';
+import { themedStyles, useColors } from '../hooks/ui/useTheme';
+import { column, space } from '../theme';
 import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, { idle: IconName; current: IconName }> = {
@@ -20,6 +21,8 @@ const ICONS: Record<keyof TabRoutes, { idle: IconName; current: IconName }> = {
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+    const colors = useColors();
+    const styles = useStyles();
     return (
         <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
             <LinearGradient
@@ -59,9 +62,9 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     bar: { backgroundColor: colors.page },
     line: { height: 2 },
     tabs: { ...column, flexDirection: 'row' },
     tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: space.md },
-});
+}));

@@ -3,15 +3,22 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LogSubject } from '../models/logForm';
 import type { FocusSet } from '../models/plan';
+import type { RecordEvent, SetInWorkout } from '../models/views';
+import type { SwimFile } from '../services/import/readSwimFile';
 
 export type TabRoutes = Record<'Home' | 'Workouts' | 'Progress' | 'Insights' | 'Settings', undefined>;
 
 export type StackRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes>;
     Workout: { id: string; justSaved?: boolean };
-    Import: undefined;
+    Import: { files: SwimFile[] } | undefined;
     Log: LogSubject;
     Planner: { focusSet: FocusSet } | undefined;
+    SetHistory: SetInWorkout;
+    Record: RecordEvent;
+    Poolside: undefined;
+    Backup: undefined;
+    Restore: { file: SwimFile } | undefined;
     Goal: undefined;
     Glossary: undefined;
     ReferencePace: { toType: boolean } | undefined;

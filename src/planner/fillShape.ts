@@ -1,11 +1,11 @@
 /** Turns a shape into sets that take exactly a given number of lengths. */
+import { distanceOfLengths } from '../analysis/metrics/totals';
 import { DRILLS } from '../data/drills';
 import type { Block, Shape } from '../data/setShapes';
 import type { Drill, PlanSet } from '../models/plan';
 import type { Pool, RaceStroke, Stroke } from '../models/swim';
 import type { Zone } from '../models/zone';
 import { minBy, sumBy } from '../utils/maths';
-import { distanceOfLengths } from '../analysis/metrics/totals';
 import { easyStroke, repeatDistance, repeatLengths } from './repeatDistance';
 
 export type DraftSet = Omit<PlanSet, 'part' | 'targetSec'>;

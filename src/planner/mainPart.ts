@@ -71,7 +71,13 @@ export function mainPart(
         : 0;
     const lead =
         focusSet && reps > 0
-            ? [{ ...focusSet, reps, note: focusSet.drill ? DRILLS[focusSet.drill].cue : 'From your briefing' }]
+            ? [
+                  {
+                      ...focusSet,
+                      reps,
+                      note: focusSet.drill ? DRILLS[focusSet.drill].cue : 'From your briefing',
+                  },
+              ]
             : [];
     const done = lengthsOf(lead, pool);
     if (done > 0 && (lengths - done) * pool.length < LEAST_FOR_A_SHAPE) {

@@ -1,4 +1,5 @@
 /** Writes a workout for a goal, a stroke, and a distance or a time. */
+import { targetSecFor, ZONE_TARGETS } from '../analysis/history/targetTimes';
 import { drillsFor } from '../data/drills';
 import { COOL_DOWNS, WARM_UPS } from '../data/setShapes';
 import { PLAN_DISTANCE } from '../models/limits';
@@ -7,7 +8,6 @@ import type { Pool, Stroke } from '../models/swim';
 import { clamp, sumBy } from '../utils/maths';
 import { inTurn, pickOne, seededRandom } from '../utils/random';
 import { fromMetricPace, toMetres } from '../utils/units';
-import { targetSecFor, ZONE_TARGETS } from '../analysis/history/targetTimes';
 import { type DraftSet, fillShape } from './fillShape';
 import { mainPart } from './mainPart';
 

@@ -1,6 +1,6 @@
 /** Fits a repeat to a pool and a stroke. */
-import { MEDLEY_ORDER, type Pool, type RaceStroke, type Stroke } from '../models/swim';
 import { distanceOfLengths } from '../analysis/metrics/totals';
+import { MEDLEY_ORDER, type Pool, type RaceStroke, type Stroke } from '../models/swim';
 
 /** The furthest that an amateur can be asked to go in one repeat. */
 const LONGEST_REPEAT: Partial<Record<Stroke, number>> = { fly: 50, im: 200, breast: 200, back: 200 };

@@ -1,9 +1,9 @@
 /** A plan as it is written on the board. */
+import { repsTimesDistance, writeSet } from '../analysis/sets/names';
 import { DRILLS } from '../data/drills';
 import { PLAN_GOAL_NAMES } from '../data/labels';
 import type { Plan, SetToSwim } from '../models/plan';
 import { formatDistance } from '../utils/format';
-import { repsTimesDistance, writeSet } from '../analysis/sets/names';
 import { totalOf } from './makePlan';
 
 /** "Endurance, 2,000 m". */

@@ -1,6 +1,5 @@
 /** Home: this week, the goal, the last swim and the next workout. */
 import { format } from 'date-fns/format';
-import { planGist, planTitle } from '../planner/words';
 import ListRow from '../components/common/ListRow';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
@@ -12,9 +11,11 @@ import WeekStrip from '../components/home/WeekStrip';
 import { useRead } from '../hooks/queries/useRead';
 import { useRoutes } from '../hooks/ui/useRoutes';
 import { useToday } from '../hooks/ui/useToday';
+import { planGist, planTitle } from '../planner/words';
 import { loadGoal } from '../services/database/goals';
 import { loadNextPlan } from '../services/database/plans';
-import { lastWorkout, linesWithin } from '../services/database/workoutViews';
+import { latestDetails } from '../services/database/workoutDetails';
+import { linesWithin } from '../services/database/workoutViews';
 import { weekOf } from '../utils/dates';
 
 export default function HomeScreen() {
@@ -23,7 +24,7 @@ export default function HomeScreen() {
     const home = useRead(['home', today], async (sql) => ({
         swims: await linesWithin(sql, weekOf(today)),
         goal: await loadGoal(sql),
-        last: await lastWorkout(sql),
+        last: (await latestDetails(sql, 1))[0],
         plan: await loadNextPlan(sql),
     }));
     return (
@@ -33,7 +34,7 @@ export default function HomeScreen() {
                     <>
                         <WeekStrip today={today} swims={swims} />
                         <GoalCard goal={goal} swims={swims} />
-                        {last && <LastSwimCard swim={last} today={today} />}
+                        {last && <LastSwimCard {...last} today={today} />}
                         {plan && (
                             <ListRow
                                 icon="clipboard-text-outline"

@@ -1,6 +1,6 @@
 /** First launch: the usual pool and the unit, then an optional reference pace. */
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Mark from '../components/common/Mark';
@@ -10,15 +10,17 @@ import Stack from '../components/common/Stack';
 import PaceStep from '../components/onboarding/PaceStep';
 import PoolStep from '../components/onboarding/PoolStep';
 import { useSaveProfile } from '../hooks/queries/useProfile';
+import { themedStyles } from '../hooks/ui/useTheme';
 import type { Profile } from '../models/profile';
 import { referencePaceProblem } from '../models/validation';
-import { colors, radius, space } from '../theme';
+import { radius, space } from '../theme';
 import { secondsOfEntry } from '../utils/padEntry';
 import { toMetricPace } from '../utils/units';
 
 const STEPS = [1, 2];
 
 export default function OnboardingScreen() {
+    const styles = useStyles();
     const saveProfile = useSaveProfile();
     const [step, setStep] = useState(1);
     const [place, setPlace] = useState<Pick<Profile, 'pool' | 'unit'>>({
@@ -74,9 +76,9 @@ export default function OnboardingScreen() {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     brand: { marginTop: space.xl },
     steps: { marginVertical: space.sm },
     segment: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.line },
     reached: { backgroundColor: colors.accent },
-});
+}));

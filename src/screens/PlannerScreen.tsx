@@ -1,8 +1,8 @@
 /** The planner, opened empty or around a briefing's next step. */
 import Loaded from '../components/common/Loaded';
 import Planner, { PLANNER_TITLE } from '../components/planner/Planner';
-import { useReadOnce } from '../hooks/queries/useRead';
 import { useServices } from '../hooks/app/useServices';
+import { useReadOnce } from '../hooks/queries/useRead';
 import type { RouteProps } from '../navigation/routes';
 import { loadCurrentPaces } from '../services/database/currentPaces';
 

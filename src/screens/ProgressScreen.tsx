@@ -12,9 +12,8 @@ import { LEAST_SWIMS, trendCards } from '../components/progress/trendCards';
 import { useCurrentPaces } from '../hooks/queries/useCurrentPaces';
 import { useProfile } from '../hooks/queries/useProfile';
 import { useRead } from '../hooks/queries/useRead';
-import { useTrends } from '../hooks/queries/useTrends';
+import { TREND_RANGES, useTrends } from '../hooks/queries/useTrends';
 import { standingRecords } from '../services/database/progressViews';
-import { TREND_RANGES } from '../services/flags';
 
 export default function ProgressScreen() {
     const { unit } = useProfile();

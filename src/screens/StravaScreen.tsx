@@ -4,9 +4,9 @@ import EmptyState from '../components/common/EmptyState';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
 import StravaPanel from '../components/strava/StravaPanel';
-import { useRoutes } from '../hooks/ui/useRoutes';
 import { useServices } from '../hooks/app/useServices';
 import { useStravaStatus } from '../hooks/mutations/useStrava';
+import { useRoutes } from '../hooks/ui/useRoutes';
 
 export default function StravaScreen() {
     const { strava } = useServices();

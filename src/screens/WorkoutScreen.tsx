@@ -1,5 +1,4 @@
 /** One workout: its score, briefing, charts, sets and laps. */
-import { distanceOf } from '../analysis/metrics/totals';
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import Loaded from '../components/common/Loaded';
@@ -10,29 +9,19 @@ import RecordsBanner from '../components/workout/RecordsBanner';
 import ScoreCard from '../components/workout/ScoreCard';
 import WorkoutOverview from '../components/workout/WorkoutOverview';
 import { useDeleteWorkout } from '../hooks/mutations/useDeleteWorkout';
-import { useRead } from '../hooks/queries/useRead';
-import { useTask } from '../hooks/mutations/useTask';
+import { useUpdateWorkout } from '../hooks/mutations/useUpdateWorkout';
+import { useWorkout } from '../hooks/queries/useWorkout';
 import { useToday } from '../hooks/ui/useToday';
-import type { Workout } from '../models/swim';
 import type { RouteProps } from '../navigation/routes';
-import { updateWorkout } from '../services/database/logChanges';
-import { loadDetail } from '../services/database/workoutViews';
-import { hideToast, showToast } from '../services/device/toasts';
+import { hideToast } from '../services/device/toasts';
 import { formatStart } from '../utils/dates';
-import { formatDistance } from '../utils/format';
 
 export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout'>) {
     const { id, justSaved = false } = route.params;
     const today = useToday();
-    const run = useTask();
+    const update = useUpdateWorkout();
     const deleteWorkout = useDeleteWorkout();
-    const query = useRead(['workout', id], (sql) => loadDetail(sql, id));
-    const update = (workout: Workout, before?: Workout): Promise<void> =>
-        run('Saving and scoring', async ({ database, now, checkpoint }) => {
-            await database.write((sql) => updateWorkout(sql, workout, now(), checkpoint));
-            const message = `Saved, at ${formatDistance(distanceOf(workout), workout.pool.unit)}`;
-            if (before) showToast(message, { label: 'Undo', onPress: () => update(before) });
-        });
+    const query = useWorkout(id);
     const edit = () => {
         // Undoing a correction after an edit would undo the edit too.
         hideToast();

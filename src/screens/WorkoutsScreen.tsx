@@ -11,8 +11,8 @@ import AddSwimButtons from '../components/home/AddSwimButtons';
 import NoWorkouts from '../components/home/NoWorkouts';
 import WeekHeading from '../components/workouts/WeekHeading';
 import WorkoutRow from '../components/workouts/WorkoutRow';
-import { useToday } from '../hooks/ui/useToday';
 import { useWorkoutList } from '../hooks/queries/useWorkoutList';
+import { useToday } from '../hooks/ui/useToday';
 import { space } from '../theme';
 
 export default function WorkoutsScreen() {

@@ -7,10 +7,10 @@ import { maxBy, sumBy } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
 import { spokenDate } from '../../utils/words';
 import { usualSwims } from '../history/history';
-import { metresOf, movingSecOf } from '../metrics/totals';
 import type { SwimFacts } from '../measureSwim';
-import { isWarmUp } from '../sets/findSets';
 import { mostSwumStroke, strokePaceOver } from '../metrics/strokeTotals';
+import { metresOf, movingSecOf } from '../metrics/totals';
+import { isWarmUp } from '../sets/findSets';
 
 /** Of the usual distance. */
 export const SHORT_DAY = 0.8;

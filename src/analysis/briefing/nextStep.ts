@@ -3,11 +3,11 @@ import type { Briefing } from '../../models/briefing';
 import type { SwimSet } from '../../models/set';
 import { isRaceStroke } from '../../models/swim';
 import { pickOne, type Random } from '../../utils/random';
+import { strokePacesOf } from '../history/targetTimes';
 import type { Advice, Finding } from '../insights/finding';
-import { distanceOf } from '../metrics/totals';
 import type { SwimFacts } from '../measureSwim';
 import { mostSwumStroke } from '../metrics/strokeTotals';
-import { strokePacesOf } from '../history/targetTimes';
+import { distanceOf } from '../metrics/totals';
 import {
     drill,
     easy,

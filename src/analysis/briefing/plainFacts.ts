@@ -9,8 +9,8 @@ import {
 } from '../../utils/format';
 import { inWords, spokenGap, withArticle } from '../../utils/words';
 import { restClause, splitDistance, splitTime, theSet } from '../insights/setPhrases';
-import { distanceOf } from '../metrics/totals';
 import type { SwimFacts } from '../measureSwim';
+import { distanceOf } from '../metrics/totals';
 import { totalDistanceOf } from '../sets/findSets';
 import { setTitle } from '../sets/names';
 import { rangeOf } from '../sets/pacing';

@@ -3,12 +3,12 @@ import { DRILLS, drillsFor } from '../../data/drills';
 import type { Drill, PlanGoal, SetToSwim, StrokePaces } from '../../models/plan';
 import type { Pool, RaceStroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
+import { easyStroke, repeatDistance } from '../../planner/repeatDistance';
 import { clamp } from '../../utils/maths';
 import { pickOne, type Random } from '../../utils/random';
 import { spokenTime } from '../../utils/words';
-import { easyStroke, repeatDistance } from '../../planner/repeatDistance';
-import { repsTimesDistance, writeSet } from '../sets/names';
 import { targetSecFor } from '../history/targetTimes';
+import { repsTimesDistance, writeSet } from '../sets/names';
 
 export interface Swimmer {
     pool: Pool;

@@ -2,14 +2,14 @@
 import { isWithin } from '../../models/limits';
 import type { SetToSwim } from '../../models/plan';
 import type { SwimSet } from '../../models/set';
+import { repeatDistance } from '../../planner/repeatDistance';
 import { clamp } from '../../utils/maths';
 import { pickOne } from '../../utils/random';
 import { toMetres } from '../../utils/units';
 import { inWords, spokenTime } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
-import { repeatDistance } from '../../planner/repeatDistance';
-import { meanTimeSec } from '../sets/pacing';
 import { zoneOf } from '../metrics/zones';
+import { meanTimeSec } from '../sets/pacing';
 import { type Prescription, spokenSet, steady, type Swimmer } from './prescriptions';
 
 const REST = { stepSec: 5, leastSec: 5, mostSec: 240, assumedSec: 20 };

@@ -1,8 +1,8 @@
 /** Changes a swim while keeping the way back to how it was recorded. */
 import { isSamePool, type Lap, type Pool, type Recording, type Swim } from '../../models/swim';
 import { poolMetres } from '../../utils/units';
-import { elapsedSecOf } from '../metrics/totals';
 import { lengthsIn } from '../metrics/pools';
+import { elapsedSecOf } from '../metrics/totals';
 
 export type Amendable = Recording & Pick<Swim, 'recorded' | 'source'>;
 

@@ -1,8 +1,8 @@
 /** The figures of a swim that have an all-time best. Lower is better. */
 import { RACE_STROKES, type RaceStroke } from '../../models/swim';
 import { roundFloatError } from '../../utils/maths';
-import { efficiencyOf, metresOf } from '../metrics/totals';
 import type { SwimFacts } from '../measureSwim';
+import { efficiencyOf, metresOf } from '../metrics/totals';
 import { recordKey } from './records';
 
 /** Holds the distance in metres, negated. */

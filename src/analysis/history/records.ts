@@ -4,8 +4,8 @@ import type { Effort, RecordSet } from '../../models/record';
 import { isRaceStroke, type Pool, type RaceStroke, type Stroke, type Unit } from '../../models/swim';
 import { runsOf } from '../../utils/lists';
 import { roundFloatError } from '../../utils/maths';
-import type { History } from './history';
 import { strokeWithin, unbrokenRuns } from '../metrics/laps';
+import type { History } from './history';
 
 export const RECORD_DISTANCES: Record<Unit, readonly number[]> = {
     m: [50, 100, 200, 400, 800, 1500],

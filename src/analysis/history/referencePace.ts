@@ -1,6 +1,6 @@
 /** The reference pace that zones, the score and target times stand on. */
-import type { CheckedLap } from '../../models/doubt';
 import type { Reference } from '../../models/analysis';
+import type { CheckedLap } from '../../models/doubt';
 import type { Profile } from '../../models/profile';
 import type { LongLap, Summary } from '../../models/summary';
 import { isTechniqueWork, type Lap, type Pool } from '../../models/swim';

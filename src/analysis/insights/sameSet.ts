@@ -1,6 +1,6 @@
 /** The main set was swum before: was it faster, level or slower? */
+import type { SetSummary } from '../../models/briefing';
 import type { SwimSet } from '../../models/set';
-import type { SetSummary } from '../../models/summary';
 import { isRaceStroke, isSamePool } from '../../models/swim';
 import { formatSplit } from '../../utils/format';
 import { capitalised, spokenDate, spokenGap, spokenTime } from '../../utils/words';

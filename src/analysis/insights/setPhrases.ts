@@ -3,8 +3,8 @@ import type { SwimSet } from '../../models/set';
 import { formatClock } from '../../utils/format';
 import { maxBy } from '../../utils/maths';
 import { spokenSplit, spokenTime } from '../../utils/words';
-import { distanceOf } from '../metrics/totals';
 import type { SwimFacts } from '../measureSwim';
+import { distanceOf } from '../metrics/totals';
 import { isWarmUp, totalDistanceOf } from '../sets/findSets';
 import { setTitle } from '../sets/names';
 

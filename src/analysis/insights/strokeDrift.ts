@@ -23,7 +23,8 @@ function drifted(set: SwimSet): boolean {
     if (!set.likeForLike || set.splits.length < DRIFT.leastSplits) return false;
     const { early, extra } = driftOf(set);
     return (
-        extra >= Math.max(DRIFT.strokes, roundFloatError(early * DRIFT.share)) && fadeOf(set.splits) > NO_FASTER
+        extra >= Math.max(DRIFT.strokes, roundFloatError(early * DRIFT.share)) &&
+        fadeOf(set.splits) > NO_FASTER
     );
 }
 

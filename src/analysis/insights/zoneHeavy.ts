@@ -3,9 +3,9 @@ import { ZONE_NAMES } from '../../data/labels';
 import { type Zone, ZONES } from '../../models/zone';
 import { formatPercent } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
-import { movingSecOf } from '../metrics/totals';
-import type { SwimFacts } from '../measureSwim';
 import { isBroken } from '../history/records';
+import type { SwimFacts } from '../measureSwim';
+import { movingSecOf } from '../metrics/totals';
 import { zoneShares } from '../metrics/zones';
 import type { Finding, InsightRule } from './finding';
 

@@ -2,7 +2,8 @@
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { colors, space } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { space } from '../../theme';
 import { clamp } from '../../utils/maths';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
@@ -31,6 +32,7 @@ export default function ChartFrame({
     onTouch,
     children,
 }: ChartFrameProps) {
+    const colors = useColors();
     const [width, setWidth] = useState(0);
     const slotWidth = width / slots;
     const touch = ({ nativeEvent }: GestureResponderEvent) =>

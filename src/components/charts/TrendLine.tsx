@@ -1,7 +1,7 @@
 /** A line through the weeks, with a gap where a week has no value. */
 import { area, line } from 'd3-shape';
 import { Circle, Path } from 'react-native-svg';
-import { colors } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { PLOT_HEIGHT } from './ChartFrame';
 
 interface TrendLineProps {
@@ -11,6 +11,7 @@ interface TrendLineProps {
 }
 
 export default function TrendLine({ tops, slotWidth }: TrendLineProps) {
+    const colors = useColors();
     const xOf = (_: unknown, slot: number) => (slot + 0.5) * slotWidth;
     const yOf = (top: number | null) => top ?? 0;
     const isKnown = (top: number | null) => top !== null;

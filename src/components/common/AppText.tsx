@@ -1,6 +1,7 @@
 /** All of the app's text. */
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, type Ink, typography } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { type Ink, typography } from '../../theme';
 
 export interface AppTextProps extends TextProps {
     variant?: keyof typeof typography;
@@ -21,6 +22,7 @@ export default function AppText({
     style,
     ...props
 }: AppTextProps) {
+    const colors = useColors();
     return (
         <Text
             maxFontSizeMultiplier={2}

@@ -1,19 +1,20 @@
 /** The app's one button, in its few looks. */
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { colors, fonts, type Ink, radius, space } from '../../theme';
+import { themedStyles, useColors } from '../../hooks/ui/useTheme';
+import { fonts, type Ink, type Palette, radius, space } from '../../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import Tap from './Tap';
 
 const LOOKS = {
-    primary: { fill: colors.accent, ink: 'onAccent' },
-    secondary: { fill: colors.raised, ink: 'text' },
-    gold: { fill: colors.gold, ink: 'onAccent' },
-    danger: { fill: colors.danger, ink: 'onAccent' },
-    link: { fill: 'transparent', ink: 'accent' },
-    dangerLink: { fill: 'transparent', ink: 'danger' },
-} satisfies Record<string, { fill: string; ink: Ink }>;
+    primary: { fill: 'accent', ink: 'onAccent' },
+    secondary: { fill: 'raised', ink: 'text' },
+    gold: { fill: 'gold', ink: 'onAccent' },
+    danger: { fill: 'danger', ink: 'onAccent' },
+    link: { fill: null, ink: 'accent' },
+    dangerLink: { fill: null, ink: 'danger' },
+} as const satisfies Record<string, { fill: keyof Palette | null; ink: Ink }>;
 
 interface ButtonProps {
     label: string;
@@ -28,6 +29,8 @@ interface ButtonProps {
 }
 
 export default function Button({ label, look = 'primary', icon, compact, grow, ...props }: ButtonProps) {
+    const colors = useColors();
+    const styles = useStyles();
     const { fill, ink } = LOOKS[look];
     return (
         <Tap
@@ -35,7 +38,7 @@ export default function Button({ label, look = 'primary', icon, compact, grow, .
             aria-label={label}
             style={[
                 styles.button,
-                { backgroundColor: fill },
+                fill && { backgroundColor: colors[fill] },
                 !compact && styles.tall,
                 look === 'primary' && styles.glow,
                 grow && styles.grow,
@@ -54,7 +57,7 @@ export default function Button({ label, look = 'primary', icon, compact, grow, .
                 variant={compact ? 'label' : 'strong'}
                 ink={ink}
                 align="center"
-                style={fill !== 'transparent' && styles.filledLabel}
+                style={fill && styles.filledLabel}
             >
                 {label}
             </AppText>
@@ -62,7 +65,7 @@ export default function Button({ label, look = 'primary', icon, compact, grow, .
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     button: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -77,4 +80,4 @@ const styles = StyleSheet.create({
     filledLabel: { fontFamily: fonts.extrabold },
     tall: { minHeight: 54 },
     grow: { flexGrow: 1, minWidth: '42%' },
-});
+}));

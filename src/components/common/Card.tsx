@@ -2,7 +2,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { themedStyles, useColors } from '../../hooks/ui/useTheme';
+import { radius, space } from '../../theme';
 import Tap from './Tap';
 
 interface CardProps {
@@ -13,6 +14,8 @@ interface CardProps {
 }
 
 export default function Card({ children, look = 'plain', onPress, style }: CardProps) {
+    const colors = useColors();
+    const styles = useStyles();
     const cardStyle = [styles.card, look === 'gold' && styles.gold, style];
     const content = (
         <>
@@ -36,7 +39,7 @@ export default function Card({ children, look = 'plain', onPress, style }: CardP
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     card: {
         gap: space.md,
         padding: space.lg,
@@ -47,4 +50,4 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     gold: { borderColor: colors.goldMuted },
-});
+}));

@@ -1,6 +1,6 @@
 /** A small round label. With `onPress`, its target is thumb-sized though it looks smaller. */
-import { StyleSheet } from 'react-native';
-import { colors, type Ink, space, TOUCH_TARGET } from '../../theme';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { type Ink, space, TOUCH_TARGET } from '../../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import Row from './Row';
@@ -21,6 +21,7 @@ interface ChipProps {
 const HEIGHT = 34;
 
 export default function Chip({ label, name, icon, ink = 'text', iconInk = ink, opens, onPress }: ChipProps) {
+    const styles = useStyles();
     const chip = (
         <Row gap="xs" style={styles.chip}>
             {icon && <Icon name={icon} size={16} ink={iconInk} />}
@@ -38,7 +39,7 @@ export default function Chip({ label, name, icon, ink = 'text', iconInk = ink, o
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     chip: {
         minHeight: HEIGHT,
         maxWidth: '100%',
@@ -48,4 +49,4 @@ const styles = StyleSheet.create({
     },
     label: { fontSize: 12 },
     target: { maxWidth: '100%', marginVertical: (HEIGHT - TOUCH_TARGET) / 2 },
-});
+}));

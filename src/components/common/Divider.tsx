@@ -1,9 +1,10 @@
 /** A line between the parts of a card. */
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles } from '../../hooks/ui/useTheme';
 
 export default function Divider() {
+    const styles = useStyles();
     return <View style={styles.line} />;
 }
 
-const styles = StyleSheet.create({ line: { height: 1, backgroundColor: colors.line } });
+const useStyles = themedStyles((colors) => ({ line: { height: 1, backgroundColor: colors.raised } }));

@@ -1,6 +1,6 @@
 /** A button that is only an icon. */
-import { StyleSheet } from 'react-native';
-import { colors, type Ink, radius } from '../../theme';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { type Ink, radius } from '../../theme';
 import Icon, { type IconName } from './Icon';
 import Tap from './Tap';
 
@@ -14,6 +14,7 @@ interface IconButtonProps {
 }
 
 export default function IconButton({ icon, label, ink = 'text', raised, ...props }: IconButtonProps) {
+    const styles = useStyles();
     return (
         <Tap {...props} aria-label={label} style={[styles.button, raised && styles.raised]}>
             <Icon name={icon} size={24} ink={ink} />
@@ -21,7 +22,7 @@ export default function IconButton({ icon, label, ink = 'text', raised, ...props
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     button: { alignItems: 'center', borderRadius: radius.tile },
     raised: { backgroundColor: colors.raised },
-});
+}));

@@ -1,6 +1,7 @@
 /** An icon on a raised square. */
-import { StyleSheet, View } from 'react-native';
-import { colors, type Ink } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { type Ink } from '../../theme';
 import Icon, { type IconName } from './Icon';
 
 interface IconTileProps {
@@ -10,6 +11,7 @@ interface IconTileProps {
 }
 
 export default function IconTile({ name, ink = 'accent', size = 38 }: IconTileProps) {
+    const styles = useStyles();
     return (
         <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.3 }]}>
             <Icon name={name} ink={ink} size={Math.round(size * 0.53)} />
@@ -17,6 +19,6 @@ export default function IconTile({ name, ink = 'accent', size = 38 }: IconTilePr
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
-});
+}));

@@ -1,7 +1,8 @@
 /** A panel set into a card. */
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { radius, space } from '../../theme';
 
 interface InsetProps {
     tinted?: boolean;
@@ -9,10 +10,11 @@ interface InsetProps {
 }
 
 export default function Inset({ tinted, children }: InsetProps) {
+    const styles = useStyles();
     return <View style={[styles.panel, tinted && styles.tinted]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     panel: { gap: space.sm, padding: space.md, borderRadius: radius.tile, backgroundColor: colors.page },
     tinted: { backgroundColor: colors.accentTint },
-});
+}));

@@ -1,13 +1,15 @@
-/** A row on a card of its own: icon tile, label, then a value, a control or a chevron. */
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+/** A row in a `ListGroup`, or on a card of its own: icon tile, label, then a value, a control or a chevron. */
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { type Ink, space } from '../../theme';
 import AppText from './AppText';
 import Card from './Card';
 import Icon, { type IconName } from './Icon';
 import IconTile from './IconTile';
+import { InListGroup } from './ListGroup';
 import Row from './Row';
 import Stack from './Stack';
+import Tap from './Tap';
 
 interface ListRowProps {
     icon: IconName;
@@ -20,8 +22,8 @@ interface ListRowProps {
 }
 
 export default function ListRow({ icon, ink, label, detail, value, onPress, children }: ListRowProps) {
-    return (
-        <Card onPress={onPress} style={styles.card}>
+    const content = (
+        <>
             <IconTile name={icon} ink={ink} />
             <Row wrap style={styles.middle}>
                 <Stack style={styles.words}>
@@ -40,12 +42,25 @@ export default function ListRow({ icon, ink, label, detail, value, onPress, chil
                 {children}
             </Row>
             {onPress && <Icon name="chevron-right" />}
-        </Card>
+        </>
+    );
+    if (!use(InListGroup))
+        return (
+            <Card onPress={onPress} style={styles.row}>
+                {content}
+            </Card>
+        );
+    return onPress ? (
+        <Tap onPress={onPress} style={styles.row}>
+            {content}
+        </Tap>
+    ) : (
+        <View style={styles.row}>{content}</View>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
+    row: { flexDirection: 'row', gap: space.md, alignItems: 'center', padding: space.md },
     middle: { flex: 1 },
     words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

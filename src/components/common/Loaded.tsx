@@ -1,7 +1,8 @@
 /** Shows what was read, or else that it is loading or couldn't be read. */
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, space } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { space } from '../../theme';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import Screen from './Screen';
@@ -18,6 +19,7 @@ export default function Loaded<T>({
     screenTitle,
     children,
 }: LoadedProps<T>) {
+    const colors = useColors();
     if (data !== undefined && !isError) return children(data);
     const state = isError ? (
         <EmptyState

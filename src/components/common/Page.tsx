@@ -1,8 +1,9 @@
 /** A full-height page that keeps clear of the notch, the home bar and the keyboard, with its actions pinned low. */
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, space } from '../../theme';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { column, space } from '../../theme';
 
 export interface PageProps {
     header?: ReactNode;
@@ -15,6 +16,7 @@ export interface PageProps {
 }
 
 export default function Page({ header, footer, ownScrolling, aboveBar, children }: PageProps) {
+    const styles = useStyles();
     const { top, bottom, left, right } = useSafeAreaInsets();
     return (
         <View
@@ -34,7 +36,7 @@ export default function Page({ header, footer, ownScrolling, aboveBar, children 
                     children
                 ) : (
                     <ScrollView
-                        contentContainerStyle={styles.content}
+                        contentContainerStyle={pageContent}
                         keyboardShouldPersistTaps="handled"
                         tabIndex={0}
                     >
@@ -47,9 +49,8 @@ export default function Page({ header, footer, ownScrolling, aboveBar, children 
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     page: { flex: 1, backgroundColor: colors.page },
-    content: { ...column, flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs },
     footer: {
         ...column,
         gap: space.sm,
@@ -57,6 +58,6 @@ const styles = StyleSheet.create({
         paddingTop: space.sm,
         paddingBottom: space.lg,
     },
-});
+}));
 
-export const pageContent = styles.content;
+export const pageContent = { ...column, flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs };

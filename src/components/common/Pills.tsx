@@ -1,6 +1,7 @@
 /** A choice of one from a few, side by side. */
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, TOUCH_TARGET } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { radius, space, TOUCH_TARGET } from '../../theme';
 import AppText from './AppText';
 import Tap from './Tap';
 
@@ -16,6 +17,7 @@ interface PillsProps<T> {
 const ROOMY = 3;
 
 export default function Pills<T>({ name, choices, chosen, labelOf, onChoose }: PillsProps<T>) {
+    const styles = useStyles();
     return (
         <View role="radiogroup" aria-label={name} style={styles.track}>
             {choices.map((choice) => (
@@ -47,7 +49,7 @@ export default function Pills<T>({ name, choices, chosen, labelOf, onChoose }: P
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     track: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -59,4 +61,4 @@ const styles = StyleSheet.create({
     pill: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.button },
     roomy: { paddingHorizontal: space.sm },
     chosen: { backgroundColor: colors.accent },
-});
+}));

@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useGrowth } from '../../hooks/ui/useGrowth';
-import { colors } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { clamp } from '../../utils/maths';
 
 interface ProgressBarProps {
@@ -14,6 +14,7 @@ interface ProgressBarProps {
 }
 
 export default function ProgressBar({ label, share, height = 10, animated = false }: ProgressBarProps) {
+    const colors = useColors();
     const gradientId = useId();
     const percent = clamp(share, 0, 1) * 100;
     const bar = { height, rx: height / 2 };

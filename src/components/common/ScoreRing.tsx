@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useGrowth } from '../../hooks/ui/useGrowth';
-import { colors } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
 import AppText from './AppText';
 
 interface ScoreRingProps {
@@ -13,6 +13,7 @@ interface ScoreRingProps {
 }
 
 export default function ScoreRing({ score, size, animated = false }: ScoreRingProps) {
+    const colors = useColors();
     const share = (useGrowth(animated) * score) / 100;
     const strokeWidth = size * 0.09;
     const ring = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth, fill: 'none' };

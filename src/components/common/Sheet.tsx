@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, radius, space } from '../../theme';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { column, radius, space } from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -18,11 +19,12 @@ interface SheetProps {
 const SLIDE = { duration: 220 };
 
 // The library's own background and handle tell screen readers that they are sliders.
-const Background = ({ style }: ViewProps) => <View style={[style, styles.background]} />;
-const Handle = () => <View style={styles.handle} />;
+const Background = ({ style }: ViewProps) => <View style={[style, useStyles().background]} />;
+const Handle = () => <View style={useStyles().handle} />;
 
 /** The modal gives it Android's Back, the Escape key, and a screen reader's whole attention. */
 export default function Sheet({ title, onClose, children }: SheetProps) {
+    const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
     return (
         <Modal
@@ -69,7 +71,7 @@ export default function Sheet({ title, onClose, children }: SheetProps) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     scrim: { flex: 1, backgroundColor: colors.scrim },
     column: { ...column, flex: 1, pointerEvents: 'box-none' },
     background: {
@@ -86,4 +88,4 @@ const styles = StyleSheet.create({
         backgroundColor: colors.line,
     },
     content: { gap: space.md, paddingHorizontal: space.lg },
-});
+}));

@@ -1,8 +1,9 @@
 /** A labelled field for the system keyboard, with its hint or its error under it. */
 import { useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { themedStyles, useColors } from '../../hooks/ui/useTheme';
 import type { Problem } from '../../models/validation';
-import { colors, fonts, radius, space } from '../../theme';
+import { fonts, radius, space } from '../../theme';
 import AppText from './AppText';
 import FieldNote from './FieldNote';
 import Stack from './Stack';
@@ -14,6 +15,8 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export default function TextField({ label, hint, problem, ...input }: TextFieldProps) {
+    const colors = useColors();
+    const styles = useStyles();
     const [isFocused, setFocused] = useState(false);
     return (
         <Stack gap="xs">
@@ -22,7 +25,7 @@ export default function TextField({ label, hint, problem, ...input }: TextFieldP
                 aria-label={label}
                 autoCapitalize="none"
                 autoCorrect={false}
-                keyboardAppearance="dark"
+                keyboardAppearance={colors.scheme}
                 maxFontSizeMultiplier={2}
                 placeholderTextColor={colors.secondary}
                 selectionColor={colors.accent}
@@ -36,7 +39,7 @@ export default function TextField({ label, hint, problem, ...input }: TextFieldP
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     input: {
         minHeight: 52,
         paddingHorizontal: space.lg,
@@ -52,4 +55,4 @@ const styles = StyleSheet.create({
     },
     focused: { borderColor: colors.accent },
     wrong: { borderColor: colors.danger },
-});
+}));

@@ -1,5 +1,10 @@
 /** Corrects one timed length by hand: join, split, delete, or change its stroke. */
-import { deleteLength, joinLengths, setLengthStroke, splitLength } from '../../analysis/corrections/lengthEdits';
+import {
+    deleteLength,
+    joinLengths,
+    setLengthStroke,
+    splitLength,
+} from '../../analysis/corrections/lengthEdits';
 import { lengthCountOf } from '../../analysis/metrics/totals';
 import { formatCount } from '../../utils/format';
 import { spokenSplit } from '../../utils/words';

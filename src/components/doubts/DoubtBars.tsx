@@ -1,10 +1,10 @@
 /** The doubted lengths among their neighbours, each as tall as the time that it took. */
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { lengthCountOf } from '../../analysis/metrics/totals';
+import { themedStyles } from '../../hooks/ui/useTheme';
 import type { Span } from '../../models/doubt';
 import type { Lap } from '../../models/swim';
-import { colors } from '../../theme';
 import { clamp, median } from '../../utils/maths';
 
 interface DoubtBarsProps {
@@ -19,6 +19,7 @@ const HEIGHT = 64;
 const TALLEST = 3;
 
 export default function DoubtBars({ laps, span }: DoubtBarsProps) {
+    const styles = useStyles();
     const times = allLengthsOf(laps).map((length) => length.timeSec);
     const first = lengthCountOf(laps.slice(0, span.lap)) + span.first;
     const from = clamp(first - BARS / 2 + 1, 0, Math.max(0, times.length - BARS));
@@ -43,8 +44,8 @@ export default function DoubtBars({ laps, span }: DoubtBarsProps) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     bars: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 3 },
     bar: { flex: 1, maxWidth: 28, borderRadius: 4, backgroundColor: colors.line },
     doubted: { backgroundColor: colors.gold },
-});
+}));

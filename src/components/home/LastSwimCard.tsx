@@ -1,7 +1,9 @@
 /** The last session: its score and its briefing's headline. */
-import { pacePer100 } from '../../analysis/metrics/totals';
+import { briefingOf } from '../../analysis/briefing/briefingOf';
+import { distanceOf, movingSecOf, pacePer100 } from '../../analysis/metrics/totals';
+import { useProfile } from '../../hooks/queries/useProfile';
 import { useRoutes } from '../../hooks/ui/useRoutes';
-import type { WorkoutLine } from '../../models/views';
+import type { WorkoutDetail } from '../../models/views';
 import { formatRecentDay } from '../../utils/dates';
 import { formatClock, formatDistance } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -12,14 +14,23 @@ import Row from '../common/Row';
 import ScoreRing from '../common/ScoreRing';
 import Stack from '../common/Stack';
 
-interface LastSwimCardProps {
-    swim: WorkoutLine & { headline: string };
+interface LastSwimCardProps extends WorkoutDetail {
     today: number;
 }
 
-export default function LastSwimCard({ swim, today }: LastSwimCardProps) {
+export default function LastSwimCard({ workout, analysis, today }: LastSwimCardProps) {
     const routes = useRoutes();
-    const { id, startAt, score, headline, distance, unit, movingSec } = swim;
+    const {
+        id,
+        startAt,
+        pool: { unit },
+    } = workout;
+    const { headline } = briefingOf(workout, analysis, useProfile().unit);
+    const [score, distance, movingSec] = [
+        analysis.score.total,
+        distanceOf(workout),
+        movingSecOf(workout.laps),
+    ];
     const figures = [
         formatDistance(distance, unit),
         formatClock(movingSec),

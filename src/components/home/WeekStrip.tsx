@@ -2,10 +2,11 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useRoutes } from '../../hooks/ui/useRoutes';
+import { themedStyles } from '../../hooks/ui/useTheme';
 import type { WorkoutLine } from '../../models/views';
-import { colors, radius, space, TOUCH_TARGET } from '../../theme';
+import { radius, space, TOUCH_TARGET } from '../../theme';
 import { weekOf } from '../../utils/dates';
 import { formatDistance } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -19,6 +20,7 @@ interface WeekStripProps {
 }
 
 export default function WeekStrip({ today, swims }: WeekStripProps) {
+    const styles = useStyles();
     const routes = useRoutes();
     const days = Array.from({ length: 7 }, (_, index) => addDays(weekOf(today).from, index));
     return (
@@ -62,7 +64,7 @@ export default function WeekStrip({ today, swims }: WeekStripProps) {
 
 const CIRCLE = 36;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     strip: { marginHorizontal: -10, marginBottom: space.xs },
     day: { flex: 1, minWidth: TOUCH_TARGET, alignItems: 'center', gap: space.xs },
     circle: {
@@ -76,4 +78,4 @@ const styles = StyleSheet.create({
     },
     today: { borderColor: colors.accent },
     swum: { borderColor: colors.accent, backgroundColor: colors.accent },
-});
+}));

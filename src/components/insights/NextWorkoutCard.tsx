@@ -1,9 +1,9 @@
 /** The saved plan, with the way to log it, or else the way to make one. */
-import { planTitle } from '../../planner/words';
 import { STROKE_WORDS } from '../../data/labels';
-import { useRoutes } from '../../hooks/ui/useRoutes';
 import { useTask } from '../../hooks/mutations/useTask';
+import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { Plan } from '../../models/plan';
+import { planTitle } from '../../planner/words';
 import { clearNextPlan } from '../../services/database/plans';
 import { formatMinutes, formatPool } from '../../utils/format';
 import { capitalised } from '../../utils/words';

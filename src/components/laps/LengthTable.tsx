@@ -1,10 +1,11 @@
 /** A lap's lengths. A timed one opens to be corrected. */
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { lengthsOrAverages } from '../../analysis/metrics/laps';
 import { efficiencyOf } from '../../analysis/metrics/totals';
 import { STROKE_WORDS } from '../../data/labels';
+import { themedStyles } from '../../hooks/ui/useTheme';
 import type { CheckedLap } from '../../models/doubt';
-import { colors, radius, space } from '../../theme';
+import { radius, space } from '../../theme';
 import { DASH, formatNumber, formatSplit } from '../../utils/format';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -19,6 +20,7 @@ interface LengthTableProps {
 }
 
 export default function LengthTable({ lap, onEditLap, onEditLength }: LengthTableProps) {
+    const styles = useStyles();
     const isTimed = lap.lengths.length > 0;
     return (
         <View style={styles.table}>
@@ -72,7 +74,7 @@ export default function LengthTable({ lap, onEditLap, onEditLength }: LengthTabl
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     table: {
         marginBottom: space.sm,
         paddingHorizontal: space.md,
@@ -82,4 +84,4 @@ const styles = StyleSheet.create({
     average: { paddingTop: space.md },
     name: { minWidth: 58 },
     strokes: { minWidth: 62 },
-});
+}));

@@ -1,12 +1,13 @@
 /** The body that the import preview and the workout detail share: doubts, sets and laps, and their corrections. */
 import { type ReactNode, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { amend, type Amendable, asRecorded } from '../../analysis/corrections/amend';
 import { checkedLaps } from '../../analysis/doubts/findDoubts';
 import { distanceOf } from '../../analysis/metrics/totals';
 import { lapZone } from '../../analysis/metrics/zones';
+import { themedStyles } from '../../hooks/ui/useTheme';
 import type { Analysis } from '../../models/analysis';
-import { colors, radius, space } from '../../theme';
+import { radius, space } from '../../theme';
 import { formatClock, formatDistance, formatPool } from '../../utils/format';
 import AppText from '../common/AppText';
 import Heading from '../common/Heading';
@@ -14,9 +15,9 @@ import HelpLabel from '../common/HelpLabel';
 import ListRow from '../common/ListRow';
 import { pageContent } from '../common/Page';
 import Stack from '../common/Stack';
-import DoubtCard from '../doubts/DoubtCard';
 import type { CorrectionTarget } from '../corrections/corrections';
 import CorrectionSheet from '../corrections/CorrectionSheet';
+import DoubtCard from '../doubts/DoubtCard';
 import { type LapListItem, lapListItems } from './lapListItems';
 import LapRow from './LapRow';
 import LengthTable from './LengthTable';
@@ -40,6 +41,7 @@ export default function SwimReview<S extends Amendable>({
     aboveDoubts,
     belowDoubts,
 }: SwimReviewProps<S>) {
+    const styles = useStyles();
     const { pool, laps, recorded, totalsOnly, durationSec } = swim;
     const [target, setTarget] = useState<CorrectionTarget | null>(null);
     const [openLaps, setOpenLaps] = useState<Partial<Record<number, boolean>>>({});
@@ -148,7 +150,7 @@ export default function SwimReview<S extends Amendable>({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     list: { gap: 0 },
     section: { paddingTop: space.sm },
     footer: { paddingTop: space.xl },
@@ -172,4 +174,4 @@ const styles = StyleSheet.create({
         borderBottomLeftRadius: radius.card,
         borderBottomRightRadius: radius.card,
     },
-});
+}));

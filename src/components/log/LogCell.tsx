@@ -1,6 +1,6 @@
 /** One cell of the manual log. */
-import { StyleSheet } from 'react-native';
-import { colors, fonts, radius } from '../../theme';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { fonts, radius } from '../../theme';
 import AppText from '../common/AppText';
 import Tap from '../common/Tap';
 
@@ -18,6 +18,7 @@ interface LogCellProps {
 const LONG_TEXT = 5;
 
 export default function LogCell({ name, text, weight, isGhost, isFocused, isWrong, onPress }: LogCellProps) {
+    const styles = useStyles();
     return (
         <Tap
             aria-label={`${name}: ${text}`}
@@ -38,7 +39,7 @@ export default function LogCell({ name, text, weight, isGhost, isFocused, isWron
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     cell: {
         alignItems: 'center',
         borderRadius: radius.tile,
@@ -49,4 +50,4 @@ const styles = StyleSheet.create({
     focused: { borderColor: colors.accent },
     wrong: { borderColor: colors.danger },
     typed: { fontFamily: fonts.extrabold },
-});
+}));

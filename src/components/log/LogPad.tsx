@@ -1,11 +1,12 @@
 /** The number pad under the manual log, with the name and value of the cell that it is typing into. */
-import { StyleSheet, View } from 'react-native';
-import { entryAt } from '../../logForm/edits';
+import { View } from 'react-native';
 import { distanceOfLengths } from '../../analysis/metrics/totals';
-import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import type { LogEditor } from '../../hooks/forms/useLogForm';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { entryAt } from '../../logForm/edits';
 import type { Cell, LogForm } from '../../models/logForm';
-import { colors, column, radius, space } from '../../theme';
+import { column, radius, space } from '../../theme';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
@@ -32,6 +33,7 @@ function promptFor(form: LogForm, { row, field }: Cell): string {
 }
 
 export default function LogPad({ editor: { form, press, next, focusOn }, cell, bottomInset }: LogPadProps) {
+    const styles = useStyles();
     const hide = () => focusOn(null);
     useAndroidBack(hide);
     return (
@@ -51,7 +53,7 @@ export default function LogPad({ editor: { form, press, next, focusOn }, cell, b
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     pad: {
         ...column,
         gap: space.sm,
@@ -62,4 +64,4 @@ const styles = StyleSheet.create({
         backgroundColor: colors.card,
     },
     prompt: { paddingHorizontal: space.xs },
-});
+}));

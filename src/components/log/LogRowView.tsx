@@ -1,11 +1,11 @@
 /** One row of the manual log: its cells, then what they add up to, or what is wrong with them. */
 import { StyleSheet } from 'react-native';
-import { hasOpenTarget, isSameCell } from '../../logForm/edits';
-import { type FilledRow, lapOfRow } from '../../logForm/rows';
 import { distanceOfLengths, pacePer100 } from '../../analysis/metrics/totals';
 import { repsTimesDistance } from '../../analysis/sets/names';
 import { STROKE_WORDS } from '../../data/labels';
 import type { LogEditor } from '../../hooks/forms/useLogForm';
+import { hasOpenTarget, isSameCell } from '../../logForm/edits';
+import { type FilledRow, lapOfRow } from '../../logForm/rows';
 import type { Pool } from '../../models/swim';
 import { space } from '../../theme';
 import { formatClock, formatPace } from '../../utils/format';

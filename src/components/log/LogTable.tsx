@@ -1,9 +1,9 @@
 /** The manual log's rows. The row in focus is kept in view above the number pad. */
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { LogEditor } from '../../hooks/forms/useLogForm';
 import { withNewRow, withoutRow, withRow } from '../../logForm/edits';
 import { filledRows } from '../../logForm/rows';
-import type { LogEditor } from '../../hooks/forms/useLogForm';
 import { space } from '../../theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';

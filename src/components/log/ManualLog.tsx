@@ -1,12 +1,12 @@
 /** The manual log: rows to type, live totals, Save, and the number pad. */
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hasOpenTarget, withTargetsAccepted } from '../../logForm/edits';
-import { formProblems } from '../../logForm/problems';
-import { lapsOfForm } from '../../logForm/rows';
 import { distanceOf, elapsedSecOf, movingSecOf, pacePer100 } from '../../analysis/metrics/totals';
 import { useLogForm } from '../../hooks/forms/useLogForm';
 import type { LogStart } from '../../hooks/forms/useLogStart';
+import { hasOpenTarget, withTargetsAccepted } from '../../logForm/edits';
+import { formProblems } from '../../logForm/problems';
+import { lapsOfForm } from '../../logForm/rows';
 import { column, space } from '../../theme';
 import { formatClock, formatNumber, formatPace } from '../../utils/format';
 import AppText from '../common/AppText';

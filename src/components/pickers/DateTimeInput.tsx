@@ -3,8 +3,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
+import { useColors } from '../../hooks/ui/useTheme';
 import { showError } from '../../services/device/toasts';
-import { colors, fonts, radius, space } from '../../theme';
+import { fonts, type Palette, radius, space } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import ListRow from '../common/ListRow';
 
@@ -19,6 +20,7 @@ const browserValue = (instant: number) =>
     Number.isNaN(instant) ? '' : format(instant, "yyyy-MM-dd'T'HH:mm");
 
 export default function DateTimeInput({ instant, latest, onChange }: DateTimeInputProps) {
+    const colors = useColors();
     if (Platform.OS === 'web') {
         return (
             <input
@@ -27,7 +29,7 @@ export default function DateTimeInput({ instant, latest, onChange }: DateTimeInp
                 defaultValue={browserValue(instant)}
                 max={browserValue(latest)}
                 onChange={(event) => onChange(parseISO(event.target.value).getTime())}
-                style={BROWSER_STYLE}
+                style={browserStyle(colors)}
             />
         );
     }
@@ -43,7 +45,7 @@ export default function DateTimeInput({ instant, latest, onChange }: DateTimeInp
                 {...picker}
                 mode="datetime"
                 display="inline"
-                themeVariant="dark"
+                themeVariant={colors.scheme}
                 accentColor={colors.accent}
             />
         );
@@ -73,12 +75,12 @@ export default function DateTimeInput({ instant, latest, onChange }: DateTimeInp
     );
 }
 
-const BROWSER_STYLE = {
+const browserStyle = (colors: Palette) => ({
     padding: space.lg,
     border: `2px solid ${colors.line}`,
     borderRadius: radius.tile,
     background: colors.page,
     color: colors.text,
-    colorScheme: 'dark',
+    colorScheme: colors.scheme,
     font: `16px ${fonts.semibold}`,
-};
+});

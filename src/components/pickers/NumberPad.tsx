@@ -1,8 +1,9 @@
 /** The app's own number pad. */
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { themedStyles } from '../../hooks/ui/useTheme';
 import { buzz } from '../../services/device/haptics';
-import { colors, radius, TOUCH_TARGET } from '../../theme';
+import { radius, TOUCH_TARGET } from '../../theme';
 import type { PadKey } from '../../utils/padEntry';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -28,6 +29,7 @@ const KEY_NAMES: Partial<Record<PadKey, string>> = { '.': 'Decimal point', delet
 const TALL_SCREEN = 740;
 
 export default function NumberPad({ onKey, enterLabel, onEnter, onHide }: NumberPadProps) {
+    const styles = useStyles();
     const height = useWindowDimensions().height >= TALL_SCREEN ? 50 : TOUCH_TARGET;
     const keyOf = (label: string, face: ReactNode, onPress: () => void, style: object) => (
         <Tap
@@ -84,10 +86,10 @@ export default function NumberPad({ onKey, enterLabel, onEnter, onHide }: Number
 
 const KEY_GAP = 6;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     row: { flexDirection: 'row', gap: KEY_GAP },
     digits: { flex: 3.15, gap: KEY_GAP },
     side: { flex: 1, gap: KEY_GAP },
     key: { alignItems: 'center', borderRadius: radius.tile, backgroundColor: colors.raised },
     enter: { flex: 1, backgroundColor: colors.accent },
-});
+}));

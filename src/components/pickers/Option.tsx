@@ -1,6 +1,6 @@
 /** One large choice in a list of them. */
-import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { radius, space } from '../../theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -14,6 +14,7 @@ interface OptionProps {
 }
 
 export default function Option({ label, detail, isChosen, onPress }: OptionProps) {
+    const styles = useStyles();
     return (
         <Tap
             role="radio"
@@ -38,7 +39,7 @@ export default function Option({ label, detail, isChosen, onPress }: OptionProps
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     option: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -51,4 +52,4 @@ const styles = StyleSheet.create({
         backgroundColor: colors.card,
     },
     chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-});
+}));

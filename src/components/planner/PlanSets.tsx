@@ -1,8 +1,8 @@
 /** A plan's warm-up, main part and cool-down, set by set. */
 import { Fragment } from 'react';
+import { type Plan, PLAN_PARTS, type PlanSet } from '../../models/plan';
 import { totalOf } from '../../planner/makePlan';
 import { plannedSetTitle } from '../../planner/words';
-import { type Plan, PLAN_PARTS, type PlanSet } from '../../models/plan';
 import { formatClock, formatDistance } from '../../utils/format';
 import { capitalised } from '../../utils/words';
 import AppText from '../common/AppText';

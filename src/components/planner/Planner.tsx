@@ -1,6 +1,6 @@
 /** The planner: its choices, the plan that follows them, and the buttons to regenerate or save it. */
-import { ASSUMED_PACE_SEC_PER_100_M, overruns, totalOf } from '../../planner/makePlan';
 import { type PlannerStart, usePlanner } from '../../hooks/forms/usePlanner';
+import { ASSUMED_PACE_SEC_PER_100_M, overruns, totalOf } from '../../planner/makePlan';
 import { formatDistance, formatMinutes, formatPace } from '../../utils/format';
 import { fromMetricPace } from '../../utils/units';
 import AppText from '../common/AppText';

@@ -3,8 +3,8 @@ import { scaleLinear } from 'd3-scale';
 import { useState } from 'react';
 import type { WeeklyValues } from '../../analysis/progress/trends';
 import type { TermKey } from '../../data/glossary';
+import { useColors } from '../../hooks/ui/useTheme';
 import { useToday } from '../../hooks/ui/useToday';
-import { colors } from '../../theme';
 import { formatDate, type Week } from '../../utils/dates';
 import { DASH } from '../../utils/format';
 import Bars from '../charts/Bars';
@@ -54,6 +54,7 @@ function scaleFor({ shape }: Trend, known: readonly number[]) {
 }
 
 export default function TrendCard({ trend, weeks }: TrendCardProps) {
+    const colors = useColors();
     const today = useToday();
     const [touched, setTouched] = useState<number | null>(null);
     const { title, term, shape, values, show, unit, average, change, note, lacking } = trend;

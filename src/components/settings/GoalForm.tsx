@@ -2,9 +2,9 @@
 import { useState } from 'react';
 import { GOAL_FIGURES, goalOfTyped, suggestedTargets, typedFigureOf } from '../../analysis/progress/goals';
 import { GOAL_TYPE_NAMES } from '../../data/labels';
+import { useTask } from '../../hooks/mutations/useTask';
 import { useProfile } from '../../hooks/queries/useProfile';
 import { useRoutes } from '../../hooks/ui/useRoutes';
-import { useTask } from '../../hooks/mutations/useTask';
 import { GOAL_TYPES, type GoalType, type WeeklyGoal } from '../../models/profile';
 import { saveGoal } from '../../services/database/goals';
 import { formatGoal } from '../../utils/format';

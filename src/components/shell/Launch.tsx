@@ -2,8 +2,8 @@
 import { hide } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
-import { ServicesContext } from '../../hooks/app/useServices';
 import { useLaunch } from '../../hooks/app/useLaunch';
+import { ServicesContext } from '../../hooks/app/useServices';
 import { Refusal } from '../../models/errors';
 import type { Dependencies } from '../../services/dependencies';
 import Button from '../common/Button';

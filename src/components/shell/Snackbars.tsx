@@ -1,10 +1,11 @@
 /** Where short messages appear, above the tab bar and the pinned buttons. */
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { themedStyles } from '../../hooks/ui/useTheme';
 import { hideToast, type ToastAction } from '../../services/device/toasts';
 import { useTaskStore } from '../../stores/taskStore';
-import { colors, column, radius, space } from '../../theme';
+import { column, radius, space } from '../../theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
@@ -12,12 +13,10 @@ import Row from '../common/Row';
 
 const ABOVE_THE_BUTTONS = 148;
 
-function snackbar({
-    type,
-    text1,
-    isVisible,
-    props: { action },
-}: ToastConfigParams<{ action?: ToastAction }>) {
+type SnackbarProps = ToastConfigParams<{ action?: ToastAction }>;
+
+function Snackbar({ type, text1, isVisible, props: { action } }: SnackbarProps) {
+    const styles = useStyles();
     // A hidden toast is only moved off screen, where a screen reader would still find it.
     if (!isVisible) return null;
     const isError = type === 'error';
@@ -49,6 +48,7 @@ function snackbar({
     );
 }
 
+const snackbar = (props: SnackbarProps) => <Snackbar {...props} />;
 const CONFIG = { info: snackbar, error: snackbar };
 
 export default function Snackbars() {
@@ -62,7 +62,7 @@ export default function Snackbars() {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     column: { ...column, paddingHorizontal: space.lg },
     bar: {
         paddingLeft: space.lg,
@@ -74,4 +74,4 @@ const styles = StyleSheet.create({
     },
     error: { borderColor: colors.danger },
     text: { paddingVertical: space.lg },
-});
+}));

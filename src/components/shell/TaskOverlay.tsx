@@ -2,8 +2,9 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
+import { themedStyles, useColors } from '../../hooks/ui/useTheme';
 import { type RunningTask, useTaskStore } from '../../stores/taskStore';
-import { colors, space } from '../../theme';
+import { space } from '../../theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -13,6 +14,8 @@ import Row from '../common/Row';
 const UNNOTICED_MS = 400;
 
 function Running({ label, shareDone, cancel }: RunningTask) {
+    const colors = useColors();
+    const styles = useStyles();
     const [isSlow, setSlow] = useState(false);
     useAndroidBack(() => cancel?.());
     useEffect(() => {
@@ -46,7 +49,7 @@ export default function TaskOverlay() {
     return task && <Running {...task} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     scrim: {
         alignItems: 'center',
         justifyContent: 'center',
@@ -54,4 +57,4 @@ const styles = StyleSheet.create({
         backgroundColor: colors.scrim,
     },
     card: { width: '100%', maxWidth: 360, gap: space.lg, padding: space.xl },
-});
+}));

@@ -1,8 +1,8 @@
 /** The Strava screen where there is secure storage: connecting, or syncing and disconnecting. */
 import { useStrava } from '../../hooks/mutations/useStrava';
 import { useToday } from '../../hooks/ui/useToday';
-import type { StravaDependencies } from '../../services/dependencies';
 import type { StravaLink } from '../../services/database/stravaLink';
+import type { StravaDependencies } from '../../services/dependencies';
 import Button from '../common/Button';
 import ConfirmButton from '../common/ConfirmButton';
 import ListRow from '../common/ListRow';

@@ -1,9 +1,11 @@
 /** The briefing, its insight chips, and the next step. */
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { briefingOf } from '../../analysis/briefing/briefingOf';
+import { useProfile } from '../../hooks/queries/useProfile';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { Insight } from '../../models/briefing';
-import type { Analysis } from '../../models/analysis';
+import type { WorkoutDetail } from '../../models/views';
 import { space } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -16,10 +18,14 @@ import Tap from '../common/Tap';
 import EvidenceSheet from '../insights/EvidenceSheet';
 import { insightLook } from '../insights/insightLook';
 
-export default function BriefingCard({ briefing, insights }: Pick<Analysis, 'briefing' | 'insights'>) {
+export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
     const routes = useRoutes();
     const [opened, setOpened] = useState<Insight | null>(null);
-    const { headline, paragraph, nextStep, focusSet } = briefing;
+    const { headline, paragraph, nextStep, focusSet, insights } = briefingOf(
+        workout,
+        analysis,
+        useProfile().unit,
+    );
     return (
         <Card>
             <Heading title="Briefing" />

@@ -5,10 +5,11 @@ import { lengthsOrAverages } from '../../analysis/metrics/laps';
 import { pacePer100 } from '../../analysis/metrics/totals';
 import { lapZone } from '../../analysis/metrics/zones';
 import { STROKE_WORDS } from '../../data/labels';
-import type { CheckedLap } from '../../models/doubt';
+import { useColors } from '../../hooks/ui/useTheme';
 import type { Reference } from '../../models/analysis';
+import type { CheckedLap } from '../../models/doubt';
 import type { Pool } from '../../models/swim';
-import { colors, zoneColors } from '../../theme';
+import type { Palette } from '../../theme';
 import { formatClock, formatCount, formatPace, formatSplit } from '../../utils/format';
 import { median } from '../../utils/maths';
 import Bars from '../charts/Bars';
@@ -27,10 +28,10 @@ const WIDEST_SCALE = { fast: 0.6, slow: 1.8 };
 
 const MOST_SLOTS = 140;
 
-function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | null) {
+function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | null, colors: Palette) {
     const lengths = laps.flatMap((lap, lapIndex) => {
         const lapColor = reference
-            ? zoneColors[lapZone(lap, pool, reference.secPer100M)]
+            ? colors.zones[lapZone(lap, pool, reference.secPer100M)]
             : lapIndex % 2
               ? colors.accentEnd
               : colors.accent;
@@ -69,10 +70,11 @@ function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | nu
 }
 
 export default function LengthChart({ laps, pool, reference }: LengthChartProps) {
+    const colors = useColors();
     const [touched, setTouched] = useState<number | null>(null);
     const { bars, lengthCount, ticks, summary } = useMemo(
-        () => plot(laps, pool, reference),
-        [laps, pool, reference],
+        () => plot(laps, pool, reference, colors),
+        [laps, pool, reference, colors],
     );
     const bar = bars[touched ?? -1];
     const readout = bar && [

@@ -1,6 +1,6 @@
 /** How far and how fast a swim went in each stroke. */
-import { pacePer100 } from '../../analysis/metrics/totals';
 import { lengthsByStroke, strokeTotalsOf } from '../../analysis/metrics/strokeTotals';
+import { pacePer100 } from '../../analysis/metrics/totals';
 import { STROKE_WORDS } from '../../data/labels';
 import type { CheckedLap } from '../../models/doubt';
 import { type Pool, STROKES } from '../../models/swim';

@@ -16,11 +16,11 @@ import ZoneBar from './ZoneBar';
 
 export default function WorkoutOverview({ workout, analysis }: WorkoutDetail) {
     const { pool, totalsOnly, source, externalId } = workout;
-    const { briefing, insights, reference, doubts } = analysis;
+    const { reference, doubts } = analysis;
     const laps = useMemo(() => checkedLaps(workout.laps, doubts), [workout.laps, doubts]);
     return (
         <>
-            <BriefingCard briefing={briefing} insights={insights} />
+            <BriefingCard workout={workout} analysis={analysis} />
             <Card>
                 {!totalsOnly && (
                     <>

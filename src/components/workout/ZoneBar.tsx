@@ -1,8 +1,8 @@
 /** Each zone's share of the moving time. */
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { useColors } from '../../hooks/ui/useTheme';
 import { type Zone, ZONES } from '../../models/zone';
-import { colors, zoneColors } from '../../theme';
 import { roundToTotal, sumBy } from '../../utils/maths';
 import AppText from '../common/AppText';
 import HelpLabel from '../common/HelpLabel';
@@ -12,6 +12,7 @@ import Stack from '../common/Stack';
 const HEIGHT = 14;
 
 export default function ZoneBar({ shares }: { shares: Record<Zone, number> }) {
+    const colors = useColors();
     const before = (zone: Zone) => sumBy(ZONES, (other) => (other < zone ? shares[other] : 0));
     const percents = roundToTotal(Object.fromEntries(ZONES.map((zone) => [zone, shares[zone] * 100])), 100);
     const summary = ZONES.map((zone) => `Z${zone} ${percents[zone]}%`).join(', ');
@@ -27,7 +28,7 @@ export default function ZoneBar({ shares }: { shares: Record<Zone, number> }) {
                             width={`${shares[zone] * 100}%`}
                             height={HEIGHT}
                             rx={5}
-                            fill={zoneColors[zone]}
+                            fill={colors.zones[zone]}
                             stroke={colors.card}
                             strokeWidth={2}
                         />
@@ -37,7 +38,7 @@ export default function ZoneBar({ shares }: { shares: Record<Zone, number> }) {
             <Row spread wrap gap="xs" aria-hidden>
                 {ZONES.map((zone) => (
                     <AppText key={zone} variant="caption">
-                        <AppText variant="badge" style={{ color: zoneColors[zone] }}>{`Z${zone} `}</AppText>
+                        <AppText variant="badge" style={{ color: colors.zones[zone] }}>{`Z${zone} `}</AppText>
                         {`${percents[zone]}%`}
                     </AppText>
                 ))}

@@ -1,12 +1,13 @@
 /** One workout in the list. Swiping it left deletes it. */
 import { memo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { SOURCE_NAMES } from '../../data/labels';
 import { useDeleteWorkout } from '../../hooks/mutations/useDeleteWorkout';
 import { useRoutes } from '../../hooks/ui/useRoutes';
+import { themedStyles } from '../../hooks/ui/useTheme';
 import type { WorkoutLine } from '../../models/views';
-import { colors, radius, space } from '../../theme';
+import { radius, space } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { formatClock, formatDistance } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -25,13 +26,14 @@ interface WorkoutRowProps {
 
 const SWIPE_TO_DELETE = 96;
 
-const deleteSign = () => (
-    <View aria-hidden style={styles.deleteSign}>
+const DeleteSign = () => (
+    <View aria-hidden style={useStyles().deleteSign}>
         <Icon name="trash-can-outline" size={24} ink="onAccent" />
     </View>
 );
 
 export default memo(function WorkoutRow({ line, today }: WorkoutRowProps) {
+    const styles = useStyles();
     const routes = useRoutes();
     const deleteWorkout = useDeleteWorkout();
     const swipeable = useRef<SwipeableMethods>(null);
@@ -41,7 +43,7 @@ export default memo(function WorkoutRow({ line, today }: WorkoutRowProps) {
         <Swipeable
             ref={swipeable}
             rightThreshold={SWIPE_TO_DELETE}
-            renderRightActions={deleteSign}
+            renderRightActions={() => <DeleteSign />}
             onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
             onSwipeableClose={() => (isSwiping.current = false)}
             onSwipeableWillOpen={() => deleteWorkout(line.id).then(() => swipeable.current?.close())}
@@ -74,7 +76,7 @@ export default memo(function WorkoutRow({ line, today }: WorkoutRowProps) {
     );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
     card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
     deleteSign: {
         width: SWIPE_TO_DELETE,
@@ -84,4 +86,4 @@ const styles = StyleSheet.create({
         borderRadius: radius.card,
         backgroundColor: colors.danger,
     },
-});
+}));

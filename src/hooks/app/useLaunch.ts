@@ -6,9 +6,9 @@ import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sa
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
-import type { Dependencies, Services } from '../../services/dependencies';
 import { Database } from '../../services/database/database';
 import { loadProfile, refreshAnalysis } from '../../services/database/profile';
+import type { Dependencies, Services } from '../../services/dependencies';
 import { useProfileStore } from '../../stores/profileStore';
 import { fonts } from '../../theme';
 import { createCheckpoint } from '../../utils/checkpoints';

@@ -9,10 +9,10 @@ import { showError, showToast } from '../../services/device/toasts';
 import { switchStrokesPer } from '../../services/import/csv/strokesPer';
 import { type FileOutcome, readFiles, readOutcome } from '../../services/import/readFiles';
 import { formatCount } from '../../utils/format';
-import { useProfile } from '../queries/useProfile';
-import { useRoutes } from '../ui/useRoutes';
 import { useServices } from '../app/useServices';
 import { useTask } from '../mutations/useTask';
+import { useProfile } from '../queries/useProfile';
+import { useRoutes } from '../ui/useRoutes';
 
 export interface ImportBatch {
     outcomes: readonly FileOutcome[];

@@ -13,10 +13,10 @@ import type { Sql } from '../../services/database/sql';
 import { buzz } from '../../services/device/haptics';
 import { showError } from '../../services/device/toasts';
 import { type PadKey, withKey } from '../../utils/padEntry';
-import type { LogStart } from './useLogStart';
-import { useRoutes } from '../ui/useRoutes';
 import { useServices } from '../app/useServices';
 import { useTask } from '../mutations/useTask';
+import { useRoutes } from '../ui/useRoutes';
+import type { LogStart } from './useLogStart';
 
 interface Typing {
     form: LogForm;

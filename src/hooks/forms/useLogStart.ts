@@ -5,9 +5,9 @@ import type { Workout } from '../../models/swim';
 import { loadDraft } from '../../services/database/drafts';
 import { loadWorkouts } from '../../services/database/loadWorkouts';
 import { loadNextPlan } from '../../services/database/plans';
+import { useServices } from '../app/useServices';
 import { useProfile } from '../queries/useProfile';
 import { useReadOnce } from '../queries/useRead';
-import { useServices } from '../app/useServices';
 
 export interface LogStart {
     subject: LogSubject;

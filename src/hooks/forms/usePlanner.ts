@@ -1,18 +1,18 @@
 /** What is asked of the planner, the plan that it gives, and saving that as the next workout. */
 import { useMemo, useState } from 'react';
-import { MAIN_SHARE, makePlan, type PlanInputs, seedForAnother } from '../../planner/makePlan';
 import { PLAN_DISTANCE } from '../../models/limits';
 import type { PlanGoal, FocusSet, StrokePaces } from '../../models/plan';
 import type { GoalType } from '../../models/profile';
 import type { RaceStroke } from '../../models/swim';
+import { MAIN_SHARE, makePlan, type PlanInputs, seedForAnother } from '../../planner/makePlan';
 import { saveNextPlan } from '../../services/database/plans';
 import { buzz } from '../../services/device/haptics';
 import { clamp } from '../../utils/maths';
 import { fromMetres } from '../../utils/units';
-import { useProfile } from '../queries/useProfile';
-import { useRoutes } from '../ui/useRoutes';
 import { useServices } from '../app/useServices';
 import { useTask } from '../mutations/useTask';
+import { useProfile } from '../queries/useProfile';
+import { useRoutes } from '../ui/useRoutes';
 
 export interface PlanChoices {
     goal: PlanGoal;
@@ -46,7 +46,9 @@ export function usePlanner({ focusSet, paces, usualMetres }: PlannerStart) {
                 PLAN_STEP.distance,
         );
         // A pair of lengths to spare, as the warm-up and cool-down may round up.
-        const roomForFocusSet = focusSet ? (focusSet.set.reps * focusSet.set.distance + 2 * pool.length) / MAIN_SHARE : 0;
+        const roomForFocusSet = focusSet
+            ? (focusSet.set.reps * focusSet.set.distance + 2 * pool.length) / MAIN_SHARE
+            : 0;
         const steps = Math.max(usualSteps, Math.ceil(roomForFocusSet / PLAN_STEP.distance));
         return {
             goal: focusSet?.goal ?? 'endurance',

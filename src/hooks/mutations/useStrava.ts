@@ -1,16 +1,16 @@
 /** Connecting to Strava, syncing and disconnecting, each with a line that says how it went. */
 import { useState } from 'react';
-import type { StravaDependencies } from '../../services/dependencies';
 import { hasStravaHistory, loadStravaLink, removeStravaHistory } from '../../services/database/stravaLink';
+import type { StravaDependencies } from '../../services/dependencies';
 import { createStravaClient } from '../../services/strava/client';
 import { connect, disconnect, forgetConnection } from '../../services/strava/connection';
 import { StravaFailure } from '../../services/strava/failures';
 import type { Credentials } from '../../services/strava/grant';
 import { describeSync, syncSwims } from '../../services/strava/sync';
 import { formatCount } from '../../utils/format';
+import { useServices } from '../app/useServices';
 import { useProfile } from '../queries/useProfile';
 import { useRead } from '../queries/useRead';
-import { useServices } from '../app/useServices';
 import { type Tools, useTask } from './useTask';
 
 export interface StravaReport {

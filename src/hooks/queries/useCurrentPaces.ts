@@ -1,8 +1,8 @@
 /** The swimmer's paces as of now, kept fresh. */
 import { loadCurrentPaces } from '../../services/database/currentPaces';
-import { useRead } from './useRead';
 import { useServices } from '../app/useServices';
 import { useToday } from '../ui/useToday';
+import { useRead } from './useRead';
 
 export function useCurrentPaces() {
     const { now } = useServices();

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { measureSwim } from '../../analysis/measureSwim';
 import type { ImportedSwim } from '../../models/fileReading';
 import { loadHistory } from '../../services/database/summaries';
+import { useToday } from '../ui/useToday';
 import { useProfile } from './useProfile';
 import { useRead } from './useRead';
-import { useToday } from '../ui/useToday';
 
 export function usePreviewFacts(swim: ImportedSwim) {
     const profile = useProfile();

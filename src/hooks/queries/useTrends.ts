@@ -1,23 +1,22 @@
 /** The trends over the chosen number of weeks. The choice is remembered. */
 import { trendsOf } from '../../analysis/progress/trends';
 import { weekSlices } from '../../services/database/progressViews';
-import { loadTrendWeeks, saveTrendWeeks, type TrendWeeks } from '../../services/flags';
 import { weeksUpTo } from '../../utils/dates';
-import { useRead } from './useRead';
-import { useServices } from '../app/useServices';
-import { useTask } from '../mutations/useTask';
+import { useFlag } from '../app/useFlag';
 import { useToday } from '../ui/useToday';
+import { useRead } from './useRead';
+
+export const TREND_RANGES = [4, 12, 52] as const;
 
 export function useTrends() {
-    const { flags } = useServices();
-    const run = useTask();
+    const [chosen, chooseRange] = useFlag('trendWeeks');
+    const range = chosen === 'all' ? 52 : chosen;
     const today = useToday();
     return {
-        query: useRead(['trends', today], async (sql) => {
-            const range = await loadTrendWeeks(flags);
+        query: useRead(['trends', today, range], async (sql) => {
             const weeks = weeksUpTo(today, range);
             return { range, trends: trendsOf(weeks, await weekSlices(sql, weeks)) };
         }),
-        chooseRange: (range: TrendWeeks) => run('Saving', () => saveTrendWeeks(flags, range)),
+        chooseRange,
     };
 }

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { POOL_25M, POOL_25YD, POOL_50M } from '../../../test/swims';
+import { strokePacesOf } from '../../analysis/history/targetTimes';
+import { zoneOf } from '../../analysis/metrics/zones';
 import { drillsFor } from '../../data/drills';
 import { PLAN_GOALS } from '../../models/plan';
 import { RACE_STROKES } from '../../models/swim';
-import { strokePacesOf } from '../../analysis/history/targetTimes';
-import { zoneOf } from '../../analysis/metrics/zones';
 import { makePlan, overruns, seedForAnother, totalOf } from '../makePlan';
 
 const POOLS = [

@@ -16,7 +16,7 @@ type LengthRow = Omit<Length, 'confirmed'> & { lapId: number; confirmed: number 
 export async function loadWorkouts(sql: Sql, ids: readonly string[]): Promise<Workout[]> {
     const list = [JSON.stringify(ids)];
     const workouts = await sql.getAllAsync<WorkoutRow>(
-        `SELECT id, start_at AS startAt, has_clock_time AS hasClockTime, source, external_id AS externalId, device,
+        `SELECT id, start_at AS startAt, utc_offset_min AS utcOffsetMin, has_clock_time AS hasClockTime, source, external_id AS externalId, device,
             pool_length AS poolLength, unit, stroke_counting AS strokeCounting, totals_only AS totalsOnly,
             duration_sec AS durationSec, created_at AS createdAt, updated_at AS updatedAt, recorded
         FROM workouts WHERE id ${IN_LIST}`,

@@ -23,7 +23,9 @@ export async function migrate(connection: Connection, { afresh = false } = {}): 
 
     await connection.withTransactionAsync(async () => {
         if (afresh) await dropTables(connection);
-        for (const migration of MIGRATIONS.slice(version)) await connection.execAsync(migration);
+        for (const step of MIGRATIONS.slice(version).flat()) {
+            await (typeof step === 'string' ? connection.execAsync(step) : step(connection));
+        }
         await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
     });
 }

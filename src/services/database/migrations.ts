@@ -1,4 +1,6 @@
 /** The schema, as the steps that build it. A released step is never changed: add another. */
+import { SECOND_FORMAT } from './format2';
+import type { Migration } from './sql';
 
 const FIRST_FORMAT = `
 CREATE TABLE profile (
@@ -131,4 +133,4 @@ CREATE TABLE strava_activities (
 ) WITHOUT ROWID;
 `;
 
-export const MIGRATIONS: readonly string[] = [FIRST_FORMAT];
+export const MIGRATIONS: readonly Migration[] = [[FIRST_FORMAT], SECOND_FORMAT];

@@ -1,6 +1,12 @@
 /** Keeps stored analyses right as the log changes, analysing again only the swims that a change reaches. */
-import { type History, improvedBests, isSameHistory, analyzesAlike, Timeline } from '../../analysis/history/history';
 import { analyzeSwim } from '../../analysis/analyzeSwim';
+import {
+    type History,
+    improvedBests,
+    isSameHistory,
+    analyzesAlike,
+    Timeline,
+} from '../../analysis/history/history';
 import type { AnalysisProfile } from '../../analysis/measureSwim';
 import type { Checkpoint } from '../../models/checkpoint';
 import type { Summary } from '../../models/summary';

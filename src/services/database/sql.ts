@@ -13,6 +13,9 @@ export interface Connection extends Sql {
     withTransactionAsync(task: () => Promise<void>): Promise<void>;
 }
 
+/** The steps from one format to the next: SQL, or a function where stored JSON changes shape. */
+export type Migration = readonly (string | ((sql: Sql) => Promise<void>))[];
+
 /** A statement costs far more than a row does. */
 const ROWS_A_STATEMENT = 500;
 

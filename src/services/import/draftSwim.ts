@@ -2,12 +2,14 @@
 import { fingerprintOf } from '../../analysis/duplicates/fingerprint';
 import { elapsedSecOf } from '../../analysis/metrics/totals';
 import type { ImportedSwim } from '../../models/fileReading';
+import { onPhoneClock } from '../../utils/days';
 
 type Found = Pick<ImportedSwim, 'source' | 'startAt' | 'pool' | 'poolAssumed' | 'laps'> &
     Partial<Omit<ImportedSwim, 'externalId' | 'recorded'>>;
 
 export function draftSwim(found: Found): ImportedSwim {
     return {
+        utcOffsetMin: onPhoneClock(found.startAt ?? 0).utcOffsetMin,
         hasClockTime: true,
         device: null,
         strokeCounting: 'one-arm',

@@ -1,8 +1,9 @@
 /** Turns Strava's swim activities into ordinary swims. */
 import type { SwimIdentity } from '../../analysis/duplicates/duplicates';
-import { elapsedSecOf } from '../../analysis/metrics/totals';
 import { COMMON_POOLS, isWholeLengths, poolThatFits } from '../../analysis/metrics/pools';
+import { elapsedSecOf } from '../../analysis/metrics/totals';
 import type { Pool, Swim } from '../../models/swim';
+import { onPhoneClock } from '../../utils/days';
 import { poolMetres } from '../../utils/units';
 import { lapsByDistance, type Stretch } from '../import/lapsByDistance';
 import { STRAVA_SITE } from './http';
@@ -51,7 +52,7 @@ export function swimOfActivity(
         poolThatFits(distances, usualPool) ?? poolThatFits([activity.distance], usualPool) ?? usualPool;
     const { laps, totalsOnly } = lapsByDistance(stravaLaps.map(stretchOf), stretchOf(activity), pool);
     return {
-        startAt: Date.parse(activity.start_date),
+        ...onPhoneClock(Date.parse(activity.start_date)),
         hasClockTime: true,
         source: 'strava',
         externalId: idOf(activity),

@@ -1,7 +1,7 @@
 /** Connecting to Strava, and disconnecting from it. */
-import type { StravaDependencies } from '../dependencies';
 import type { Database } from '../database/database';
 import { saveStravaLink } from '../database/stravaLink';
+import type { StravaDependencies } from '../dependencies';
 import { StravaFailure } from './failures';
 import { type Credentials, forgetGrant, loadGrant, saveGrant } from './grant';
 import { parsed, postForm, requestTokens } from './http';

@@ -1,4 +1,4 @@
-import { colors, inks, surfaces, zoneColors } from '../colors';
+import { PALETTES, SURFACES, TEXT_INKS } from '../colors';
 
 function luminance(hex) {
     const [red, green, blue] = [1, 3, 5]
@@ -7,12 +7,19 @@ function luminance(hex) {
     return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-const contrast = (light, dark) => (luminance(light) + 0.05) / (luminance(dark) + 0.05);
+function contrast(...pair) {
+    const [darker, lighter] = pair.map(luminance).sort((a, b) => a - b);
+    return (lighter + 0.05) / (darker + 0.05);
+}
 
-test.each(Object.entries({ ...inks, ...zoneColors, accentEnd: colors.accentEnd }))(
-    '%s has a contrast of 4.5 on every surface, and under page-coloured text',
-    (_name, color) => {
-        for (const dark of [...Object.values(surfaces), colors.onAccent])
-            expect(contrast(color, dark)).toBeGreaterThanOrEqual(4.5);
-    },
-);
+describe.each(Object.values(PALETTES))('in the $scheme palette', (colors) => {
+    const inks = [...TEXT_INKS, 'accentEnd'].map((name) => [name, colors[name]]);
+
+    test.each([...inks, ...Object.entries(colors.zones)])(
+        '%s has a contrast of 4.5 on every surface, and under a button’s text',
+        (_name, ink) => {
+            for (const ground of [...SURFACES, 'onAccent'])
+                expect(contrast(ink, colors[ground])).toBeGreaterThanOrEqual(4.5);
+        },
+    );
+});

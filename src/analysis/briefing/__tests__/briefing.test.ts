@@ -1,7 +1,16 @@
 import * as fc from 'fast-check';
 import { generateSwims } from '../../../../dev/samples/generateSwims';
 import { anyLog } from '../../../../test/arbitraries';
-import { day, analyzeLast, PROFILE, swimOf, times, typedLap, typedSet, withIds } from '../../../../test/swims';
+import {
+    day,
+    analyzeLast,
+    PROFILE,
+    swimOf,
+    times,
+    typedLap,
+    typedSet,
+    withIds,
+} from '../../../../test/swims';
 import { groupBy } from '../../../utils/lists';
 import { analyzeAll } from '../../analyzeSwim';
 

@@ -1,7 +1,7 @@
 import { POOL_25M, POOL_50M, swimOf, timedLap, typedLap } from '../../../../test/swims';
+import { distanceOf } from '../../metrics/totals';
 import { amend, asRecorded, inPool } from '../amend';
 import { deleteLength, joinLengths, lapInStroke, setLengthStroke, splitLength } from '../lengthEdits';
-import { distanceOf } from '../../metrics/totals';
 
 const laps = [timedLap([24, 26, 28, 30]), timedLap([{ timeSec: 51, strokeCount: 21 }])];
 const shapeOf = (edited) =>

@@ -1,7 +1,16 @@
-import { day, analyzeLast, POOL_25M, POOL_25YD, PROFILE, swimOf, times, typedLap } from '../../../../test/swims';
+import {
+    day,
+    analyzeLast,
+    POOL_25M,
+    POOL_25YD,
+    PROFILE,
+    swimOf,
+    times,
+    typedLap,
+} from '../../../../test/swims';
 import { toMetricPace } from '../../../utils/units';
-import { paceFromTimeTrials } from '../referencePace';
 import { lapZone, zoneOf, zoneShares } from '../../metrics/zones';
+import { paceFromTimeTrials } from '../referencePace';
 
 const paceOf = (swims, profile = PROFILE) => analyzeLast(swims, profile).reference?.secPer100M ?? null;
 const short = swimOf([typedLap(4, 100)]);

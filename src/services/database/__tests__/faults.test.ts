@@ -3,7 +3,7 @@ import { memoryStore, NOW, openLog, openSqlite } from '../../../../test/sqlite';
 import { day, PROFILE, swimOf, typedLap } from '../../../../test/swims';
 import { Cancelled } from '../../../models/errors';
 import { eraseEverything } from '../../eraseEverything';
-import { saveTrendWeeks } from '../../flags';
+import { saveFlags } from '../../flags';
 import { saveGrant } from '../../strava/grant';
 import { Database } from '../database';
 import { loadWorkouts } from '../loadWorkouts';
@@ -111,7 +111,7 @@ test('deleting all data leaves nothing in the file, the flags, the secrets or th
         ),
     );
     await database.write((sql) => deleteWorkout(sql, id));
-    await saveTrendWeeks(parts.flags, 52);
+    await saveFlags(parts.flags, { trendWeeks: 52 });
     await saveGrant(parts.strava.secrets, { clientSecret: 'secret' }, {});
 
     await eraseEverything(parts);

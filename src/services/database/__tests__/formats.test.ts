@@ -8,7 +8,8 @@ import { MIGRATIONS } from '../migrations';
 import { loadNextPlan } from '../plans';
 import { loadProfile, refreshAnalysis } from '../profile';
 import { loadStravaLink, seenActivities } from '../stravaLink';
-import { linesBefore, loadDetail } from '../workoutViews';
+import { loadDetail } from '../workoutDetails';
+import { linesBefore } from '../workoutViews';
 
 // Each format has a database that it wrote, and a list of what is in it. Neither is ever written again.
 const fixture = (name) => readFileSync(join(__dirname, 'formats', name));

@@ -3,16 +3,17 @@ import { generateSwims } from '../../../../dev/samples/generateSwims';
 import { anyLog, anyStart, anySwim } from '../../../../test/arbitraries';
 import { NOW, openLog } from '../../../../test/sqlite';
 import { day, POOL_25YD, PROFILE, swimOf, typedLap } from '../../../../test/swims';
+import { analyzeAll } from '../../../analysis/analyzeSwim';
 import { amend, asRecorded } from '../../../analysis/corrections/amend';
 import { dismissDoubts, fixDoubts } from '../../../analysis/doubts/fixes';
-import { analyzeAll } from '../../../analysis/analyzeSwim';
 import { recordKey } from '../../../analysis/history/records';
 import { trendsOf } from '../../../analysis/progress/trends';
 import { weeksUpTo } from '../../../utils/dates';
 import { addSwims, deleteWorkout, restoreWorkouts, updateWorkout } from '../logChanges';
 import { loadProfile, refreshAnalysis, saveProfile } from '../profile';
 import { standingRecords, weekSlices } from '../progressViews';
-import { linesBefore, loadDetail } from '../workoutViews';
+import { loadDetail } from '../workoutDetails';
+import { linesBefore } from '../workoutViews';
 
 async function allLines(sql) {
     const lines = [];

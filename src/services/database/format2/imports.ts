@@ -1,0 +1,4 @@
+/** What the second format changes for imports. */
+import type { Migration } from '../sql';
+
+export const IMPORTS: Migration = [];

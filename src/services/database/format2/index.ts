@@ -1,0 +1,23 @@
+/** The second format's migration, in the order in which its steps run. */
+import type { Migration } from '../sql';
+import { ANALYSES } from './analyses';
+import { BACKUPS } from './backups';
+import { DRAFTS } from './drafts';
+import { GOALS } from './goals';
+import { IMPORTS } from './imports';
+import { PLANS } from './plans';
+import { SEARCH } from './search';
+import { STRAVA } from './strava';
+import { SWIMS } from './swims';
+
+export const SECOND_FORMAT: Migration = [
+    SWIMS,
+    ANALYSES,
+    SEARCH,
+    GOALS,
+    PLANS,
+    DRAFTS,
+    IMPORTS,
+    STRAVA,
+    BACKUPS,
+].flat();
