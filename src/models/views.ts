@@ -10,6 +10,8 @@ export interface WorkoutDetail {
 
 /** A workout as one line of a list. */
 export interface WorkoutLine extends Pick<Workout, 'id' | 'startAt' | 'source' | 'durationSec'> {
+    /** The day at the pool, in days since 1970. */
+    day: number;
     distance: number;
     unit: Unit;
     metres: number;
@@ -19,7 +21,14 @@ export interface WorkoutLine extends Pick<Workout, 'id' | 'startAt' | 'source' |
     openDoubts: number;
 }
 
-export interface PersonalRecord extends Effort {
+/** Some swims, added up. */
+export interface Totals {
+    swims: number;
+    metres: number;
+    movingSec: number;
+}
+
+export interface PersonalRecord extends Pick<Effort, 'stroke' | 'distance' | 'timeSec' | 'approximate'> {
     pool: Pool;
     workoutId: string;
     achievedAt: number;

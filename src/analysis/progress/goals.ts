@@ -2,6 +2,7 @@
 import type { Range } from '../../models/limits';
 import type { GoalType, WeeklyGoal } from '../../models/profile';
 import type { Unit } from '../../models/swim';
+import type { Totals } from '../../models/views';
 import { mean, sumBy, roundFloatError } from '../../utils/maths';
 import { fromMetres, toMetres } from '../../utils/units';
 
@@ -24,6 +25,37 @@ export function goalProgress(
         done,
         share,
         percent: share < 1 ? Math.min(99, Math.round(share * 100)) : Math.round(share * 100),
+    };
+}
+
+export interface GoalProgress {
+    goal: WeeklyGoal;
+    /** In metres or seconds, as whole units or minutes. It equals the target only once the goal is reached. */
+    done: number;
+    /** The same for what is still to swim: 0 only once the goal is reached. */
+    left: number;
+    /** For the bar. It may pass 1. */
+    share: number;
+    percent: number;
+    isReached: boolean;
+}
+
+/** The figures never disagree: either all of them say that the goal is reached, or none does. */
+export function progressTowards(goal: WeeklyGoal, week: Totals, unit: Unit): GoalProgress {
+    const { type, target } = goal;
+    const swum = type === 'distance' ? week.metres : week.movingSec;
+    const [figure, wanted] = [typedFigureOf({ type, target: swum }, unit), typedFigureOf(goal, unit)];
+    // A fraction of a yard or of a second is not worth another swim. Twenty seconds are still to do.
+    const isReached = type === 'distance' ? figure >= wanted : Math.round(swum) >= target;
+    const done = isReached ? figure : Math.min(figure, wanted - 1);
+    const share = isReached ? Math.max(1, swum / target) : swum / target;
+    return {
+        goal,
+        done: goalOfTyped(type, done, unit).target,
+        left: goalOfTyped(type, Math.max(0, wanted - done), unit).target,
+        share,
+        percent: Math.min(isReached ? Infinity : 99, Math.round(roundFloatError(share * 100))),
+        isReached,
     };
 }
 
