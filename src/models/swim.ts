@@ -1,4 +1,5 @@
-/** A swim as it was swum: what a file, the form and Strava all produce. */
+/** A swim as it was swum: what a file, the form and Strava all produce. swimSchema.ts adds the limits. */
+import { z } from 'zod';
 
 export const STROKES = ['free', 'back', 'breast', 'fly', 'im', 'mixed', 'kick', 'drill'] as const;
 export type Stroke = (typeof STROKES)[number];
@@ -12,86 +13,125 @@ export const MEDLEY_ORDER = ['fly', 'back', 'breast', 'free'] as const;
 export const UNITS = ['m', 'yd'] as const;
 export type Unit = (typeof UNITS)[number];
 
-export type Source = 'fit' | 'csv' | 'manual' | 'strava';
+export const SOURCES = ['fit', 'csv', 'manual', 'strava'] as const;
+export type Source = (typeof SOURCES)[number];
 
 /** Watches count one arm's strokes; people and FORM goggles count both. */
-export type StrokeCounting = 'one-arm' | 'both-arms';
+export const STROKE_COUNTINGS = ['both-arms', 'one-arm'] as const;
+export type StrokeCounting = (typeof STROKE_COUNTINGS)[number];
 
 export const KITS = ['fins', 'paddles', 'pull-buoy'] as const;
 export type Kit = (typeof KITS)[number];
 
-export interface Pool {
-    length: number;
-    unit: Unit;
-}
+export const poolSchema = z.object({ length: z.number(), unit: z.enum(UNITS) });
+export type Pool = z.infer<typeof poolSchema>;
+
+const lengthSchema = z.object({
+    stroke: z.enum(STROKES),
+    timeSec: z.number(),
+    strokeCount: z.number().nullable(),
+    /** The swimmer said it is right, so it raises no doubt. */
+    confirmed: z.boolean(),
+    /** The swimmer set its stroke, so that is never taken for a watch's stray label. */
+    strokeByHand: z.boolean().optional(),
+});
 
 /** One timed crossing of the pool. */
-export interface Length {
-    stroke: Stroke;
-    timeSec: number;
-    strokeCount: number | null;
-    /** The swimmer said it is right, so it raises no doubt. */
-    confirmed: boolean;
-}
+export type Length = z.infer<typeof lengthSchema>;
+
+/** What few laps have: where a figure came from if it wasn't measured, and what the swimmer said of the lap. */
+export const lapMarksSchema = z
+    .object({
+        /** Nobody timed it: `timeSec` was worked out from a send-off, the swim's total or a recorded rest. */
+        timeEstimated: z.boolean(),
+        /** Its distance, where that was stated and `lengthCount` is only the nearest number of lengths. */
+        statedMetres: z.number().positive(),
+        /** Its strokes were given per length, and `strokeCount` only multiplied up. */
+        countedPerLength: z.boolean(),
+        /** As typed: from this lap's start to the next one's. */
+        sendOffSec: z.number().positive(),
+        kit: z.array(z.enum(KITS)).min(1).readonly(),
+        /** The swimmer took it out of records and the reference pace. */
+        excluded: z.boolean(),
+        /** The swimmer marked its block as the main set. */
+        inMainSet: z.boolean(),
+    })
+    .partial();
+export type LapMarks = z.infer<typeof lapMarksSchema>;
+
+export const lapSchema = z.object({
+    stroke: z.enum(STROKES),
+    lengthCount: z.number(),
+    timeSec: z.number(),
+    /** The lap's total. */
+    strokeCount: z.number().nullable(),
+    /** The rest that follows. Null is unknown; 0 means that the swimmer carried straight on. */
+    restSec: z.number().nullable(),
+    /** All `lengthCount` lengths, or none when they were not timed one by one. */
+    lengths: z.array(lengthSchema).readonly(),
+    /** The swimmer said its pace is right, so it raises no doubt. */
+    confirmed: z.boolean(),
+    /** The average, in beats a minute. */
+    heartRate: z.number().positive().optional(),
+    ...lapMarksSchema.shape,
+});
 
 /** Lengths swum without a rest. */
-export interface Lap {
-    stroke: Stroke;
-    lengthCount: number;
-    timeSec: number;
-    /** The lap's total. */
-    strokeCount: number | null;
-    /** The rest that follows. Null is unknown; 0 means that the swimmer carried straight on. */
-    restSec: number | null;
-    /** All `lengthCount` lengths, or none when they were not timed one by one. */
-    lengths: readonly Length[];
-    /** The swimmer said its pace is right, so it raises no doubt. */
-    confirmed: boolean;
-    /** The average, in beats a minute. */
-    heartRate?: number;
-    /** Never empty. */
-    kit?: readonly Kit[];
-    /** As typed: from this lap's start to the next one's. */
-    sendOffSec?: number;
-    /** Nobody timed it: `timeSec` was worked out from a send-off or the swim's total. */
-    timeEstimated?: boolean;
-    /** Its distance, where that was stated and `lengthCount` only worked out from it. */
-    statedMetres?: number;
-    /** The swimmer took it out of records and the reference pace. */
-    excluded?: boolean;
-    /** The swimmer marked its block as the main set. */
-    inMainSet?: boolean;
-}
+export type Lap = z.infer<typeof lapSchema>;
 
-/** The part of a swim that fixes and edits change. */
-export interface Recording {
-    pool: Pool;
-    laps: readonly Lap[];
+const recordingSchema = z.object({
+    pool: poolSchema,
+    laps: z.array(lapSchema).readonly(),
     /** Start to finish, rests included. */
-    durationSec: number;
+    durationSec: z.number().nonnegative(),
     /** Only the distance and time are known. It is one lap, whose time may include rests. */
-    totalsOnly: boolean;
-}
+    totalsOnly: z.boolean(),
+});
 
-export interface Swim extends Recording {
+/** What was swum, whenever that was. */
+export type Recording = z.infer<typeof recordingSchema>;
+
+const DAY_MIN = 24 * 60;
+
+export const startSchema = z.object({
     /** Epoch milliseconds. */
-    startAt: number;
+    startAt: z.number().min(Date.UTC(1899, 0)).max(Date.UTC(9999, 0)),
     /** How far ahead of UTC the clock at the pool was. */
-    utcOffsetMin: number;
+    utcOffsetMin: z.number().min(-DAY_MIN).max(DAY_MIN),
     /** False when only the day is known; `startAt` is then midnight at the pool. */
-    hasClockTime: boolean;
-    source: Source;
-    /** Strava's activity id, or an id made from an imported swim's own content. */
-    externalId: string | null;
-    /** What recorded it, such as "Garmin". */
-    device: string | null;
-    strokeCounting: StrokeCounting;
-    /** The swim as it arrived, kept from its first fix or edit onwards. */
-    recorded: Recording | null;
-    note?: string;
+    hasClockTime: z.boolean(),
+});
+export type Start = z.infer<typeof startSchema>;
+
+/** Its start and way of counting are there once they have been changed. */
+export const asRecordedSchema = z.object({
+    ...recordingSchema.shape,
+    ...startSchema.partial().shape,
+    strokeCounting: z.enum(STROKE_COUNTINGS).optional(),
+});
+
+export const remarksSchema = z.object({
+    note: z.string().optional(),
     /** How hard it felt, from 1 to 10. */
-    effort?: number;
-}
+    effort: z.number().optional(),
+});
+export type Remarks = z.infer<typeof remarksSchema>;
+
+export const swimFields = z.object({
+    ...recordingSchema.shape,
+    ...startSchema.shape,
+    ...remarksSchema.shape,
+    source: z.enum(SOURCES),
+    /** Strava's activity id, or an id made from an imported swim's own content. */
+    externalId: z.string().nullable(),
+    /** What recorded it, such as "Garmin". */
+    device: z.string().nullable(),
+    strokeCounting: z.enum(STROKE_COUNTINGS),
+    /** The swim as it arrived, kept from its first fix or edit onwards. */
+    recorded: asRecordedSchema.nullable(),
+});
+
+export type Swim = z.infer<typeof swimFields>;
 
 /** A stored swim. */
 export interface Workout extends Swim {
@@ -108,6 +148,12 @@ export function isTechniqueWork(stroke: Stroke): boolean {
     return stroke === 'kick' || stroke === 'drill';
 }
 
+/** Some pools take three lengths to the 100 or the 50, which no decimal gives: 33.3 and 33.33 are 33⅓. */
+export function exactLengthOf({ length }: Pick<Pool, 'length'>): number {
+    const third = length > 25 ? 100 / 3 : 50 / 3;
+    return Math.abs(length - third) < 0.04 ? third : length;
+}
+
 export function isSamePool(a: Pool, b: Pool): boolean {
-    return a.length === b.length && a.unit === b.unit;
+    return exactLengthOf(a) === exactLengthOf(b) && a.unit === b.unit;
 }

@@ -1,14 +1,16 @@
-/** The one set of checks on a swim, wherever it comes from. Each gives a sentence, or null when all is well. */
+/** The limits on each figure, for the swim's schema, the readers and the forms. Each gives a sentence, or null when all is well. */
 import { Refusal } from './errors';
 import {
+    EFFORT,
     isWithin,
     MAX_LAP_SEC,
     MAX_LENGTHS_PER_SWIM,
+    MAX_NOTE_LENGTH,
     POOL_LENGTH,
     REFERENCE_PACE_SEC,
     STROKES_PER_LENGTH,
 } from './limits';
-import type { Lap, Recording } from './swim';
+import type { Lap, Recording, Remarks } from './swim';
 
 export type Problem = string | null;
 
@@ -50,7 +52,21 @@ export function referencePaceProblem(secPer100: number): Problem {
     return isWithin(secPer100, REFERENCE_PACE_SEC) ? null : 'The pace must be between 0:40 and 6:00 per 100.';
 }
 
-function lapProblem(lap: Lap): Problem {
+export function remarksProblem({ note = '', effort = EFFORT.min }: Remarks): Problem {
+    if (note.length > MAX_NOTE_LENGTH)
+        return `A note can hold at most ${MAX_NOTE_LENGTH.toLocaleString('en')} characters.`;
+    return Number.isInteger(effort) && isWithin(effort, EFFORT)
+        ? null
+        : `Effort must be a whole number from ${EFFORT.min} to ${EFFORT.max}.`;
+}
+
+function timedLengthsProblem({ lengths, lengthCount }: Lap): Problem {
+    if (lengths.length > 0 && lengths.length !== lengthCount)
+        return 'Its timed lengths don’t match its count.';
+    return lengths.every((length) => length.timeSec > 0) ? null : 'Each length needs a time above 0.';
+}
+
+export function lapProblem(lap: Lap): Problem {
     // A timed length with too many strokes is a watch's miscount: a doubt to offer, not a reason to refuse.
     const typedStrokes = lap.lengths.length === 0 ? lap.strokeCount : null;
     return (
@@ -58,7 +74,7 @@ function lapProblem(lap: Lap): Problem {
         lapTimeProblem(lap.timeSec) ??
         restProblem(lap.restSec ?? 0) ??
         strokesPerLengthProblem((typedStrokes ?? 0) / lap.lengthCount) ??
-        (lap.lengths.every((length) => length.timeSec > 0) ? null : 'Each length needs a time above 0.')
+        timedLengthsProblem(lap)
     );
 }
 

@@ -1,5 +1,5 @@
 /** Conversions between metres and yards. */
-import type { Pool, Unit } from '../models/swim';
+import { exactLengthOf, type Pool, type Unit } from '../models/swim';
 
 const METRES_IN: Record<Unit, number> = { m: 1, yd: 0.9144 };
 
@@ -12,7 +12,7 @@ export function fromMetres(metres: number, unit: Unit): number {
 }
 
 export function poolMetres(pool: Pool): number {
-    return toMetres(pool.length, pool.unit);
+    return toMetres(exactLengthOf(pool), pool.unit);
 }
 
 /** Seconds per 100 of `unit`, as seconds per 100 m. */

@@ -1,36 +1,51 @@
-/** Changes a swim while keeping the way back to how it was recorded. */
-import { isSamePool, type Lap, type Pool, type Recording, type Swim } from '../../models/swim';
-import { poolMetres } from '../../utils/units';
-import { lengthsIn } from '../metrics/pools';
+/** Changes a swim while keeping the way back to how it was recorded. Every fix and edit goes through here. */
+import { isEqual, pick } from 'es-toolkit';
+import { isSamePool, type Pool, type Recording, type Start, type Swim } from '../../models/swim';
+import { lapInPool } from '../metrics/pools';
 import { elapsedSecOf } from '../metrics/totals';
 
 export type Amendable = Recording & Pick<Swim, 'recorded' | 'source'>;
+export type Amendment = Partial<NonNullable<Swim['recorded']>>;
 
-export function amend<S extends Amendable>(swim: S, change: Partial<Recording>): S {
+/** The swim's own values of the fields that `fields` has. */
+const valuesOf = (swim: Amendment, fields: Amendment): Amendment =>
+    pick(swim, Object.keys(fields) as (keyof Amendment)[]);
+
+export function amend<S extends Amendable>(swim: S, change: Amendment): S {
     const { pool, laps, durationSec, totalsOnly } = swim;
+    const amended = { ...swim, ...change };
+    amended.durationSec = Math.max(amended.durationSec, elapsedSecOf(amended.laps));
     // A typed swim is the swimmer's own word, so there is no recording to go back to.
-    const recorded =
-        swim.recorded ?? (swim.source === 'manual' ? null : { pool, laps, durationSec, totalsOnly });
-    const amended = { ...swim, ...change, recorded };
-    return { ...amended, durationSec: Math.max(amended.durationSec, elapsedSecOf(amended.laps)) };
+    if (swim.source === 'manual') return amended;
+
+    const recorded = { pool, laps, durationSec, totalsOnly, ...valuesOf(swim, change), ...swim.recorded };
+    return { ...amended, recorded: isEqual(valuesOf(amended, recorded), recorded) ? null : recorded };
 }
 
+/** Undoes every amendment. The note, the effort and the plan are no part of the recording, and stay. */
 export function asRecorded<S extends Amendable>(swim: S): S {
     return { ...swim, ...swim.recorded, recorded: null };
 }
 
-/** Strava and some watches give distances, from which the lengths were only worked out. */
-function isKnownByDistance({ source, laps }: Amendable): boolean {
-    const hasNoLengths = laps.every((lap) => lap.lengths.length === 0 && lap.stroke !== 'drill');
-    return source === 'strava' || (source === 'fit' && hasNoLengths);
+function movedTo(pool: Pool, { laps }: Recording) {
+    return { pool, laps: laps.map((lap) => lapInPool(lap, pool)) };
 }
 
-/** In another pool, whatever was measured stays: the number of lengths, or else the distance. */
 export function inPool<S extends Amendable>(swim: S, pool: Pool): S {
-    if (isSamePool(pool, swim.pool)) return swim;
-    const recount = (lap: Lap) => ({
-        ...lap,
-        lengthCount: Math.max(1, lengthsIn(lap.lengthCount * poolMetres(swim.pool), pool)),
-    });
-    return amend(swim, { pool, laps: isKnownByDistance(swim) ? swim.laps.map(recount) : swim.laps });
+    return isSamePool(pool, swim.pool) ? swim : amend(swim, movedTo(pool, swim));
+}
+
+/** A pool given in the preview is part of the recording, so going back to that keeps it. */
+export function answerPool<S extends Amendable>(swim: S, pool: Pool): S {
+    const { recorded } = swim;
+    return {
+        ...swim,
+        ...movedTo(pool, swim),
+        recorded: recorded && { ...recorded, ...movedTo(pool, recorded) },
+    };
+}
+
+/** The same for a date. */
+export function answerStart<S extends Amendable>(swim: S, start: Start): S & Start {
+    return { ...swim, ...start, recorded: swim.recorded && { ...swim.recorded, ...start } };
 }

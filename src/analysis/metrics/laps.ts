@@ -20,7 +20,8 @@ export function strokeOfLengths(lengths: readonly Length[]): Stroke {
     const counts: Partial<Record<Stroke, number>> = {};
     for (const { stroke } of lengths) {
         counts[stroke] = (counts[stroke] ?? 0) + 1;
-        if (counts[stroke] === needed) return stroke;
+        if (counts[stroke] !== needed) continue;
+        if (!lengths.some((length) => length.strokeByHand && length.stroke !== stroke)) return stroke;
     }
     return isMedley(lengths) ? 'im' : 'mixed';
 }
@@ -42,6 +43,16 @@ export function lapOfLengths(lengths: readonly Length[], restSec: number | null)
         lengths,
         confirmed: false,
     };
+}
+
+/** The same lap as another number of lengths. A counted total of strokes stays, and so does a count per length. */
+export function withLengthCount(lap: Lap, lengthCount: number): Lap {
+    if (lengthCount === lap.lengthCount) return lap;
+    const strokeCount =
+        lap.countedPerLength && lap.strokeCount
+            ? roundFloatError((lap.strokeCount / lap.lengthCount) * lengthCount)
+            : lap.strokeCount;
+    return { ...lap, lengthCount, strokeCount, lengths: [] };
 }
 
 /** A lap's timed lengths, or equal ones where it has none. */

@@ -1,7 +1,7 @@
 /** A swim's plain figures: distance, time, pace, SWOLF and strokes. */
-import type { Lap, Length, Pool } from '../../models/swim';
+import { exactLengthOf, type Lap, type Length, type Pool } from '../../models/swim';
 import { sumBy, roundFloatError } from '../../utils/maths';
-import { poolMetres } from '../../utils/units';
+import { fromMetres, poolMetres } from '../../utils/units';
 
 interface LapsInPool {
     pool: Pool;
@@ -14,16 +14,34 @@ export function lengthCountOf(laps: readonly Lap[]): number {
 
 /** In the pool's unit. */
 export function distanceOfLengths(lengthCount: number, pool: Pool): number {
-    return roundFloatError(lengthCount * pool.length);
+    return roundFloatError(lengthCount * exactLengthOf(pool));
+}
+
+type LapExtent = Pick<Lap, 'lengthCount' | 'statedMetres'>;
+
+/** A stated distance stands, whether or not it is whole lengths. */
+export function lapMetres(lap: LapExtent, pool: Pool): number {
+    return lap.statedMetres ?? lap.lengthCount * poolMetres(pool);
 }
 
 /** In the pool's unit. */
-export function distanceOf({ pool, laps }: LapsInPool): number {
-    return distanceOfLengths(lengthCountOf(laps), pool);
+export function lapDistance(lap: LapExtent, pool: Pool): number {
+    return roundFloatError(fromMetres(lapMetres(lap, pool), pool.unit));
 }
 
 export function metresOf({ pool, laps }: LapsInPool): number {
-    return lengthCountOf(laps) * poolMetres(pool);
+    let statedMetres = 0;
+    let lengthCount = 0;
+    for (const lap of laps) {
+        if (lap.statedMetres === undefined) lengthCount += lap.lengthCount;
+        else statedMetres += lap.statedMetres;
+    }
+    return roundFloatError(statedMetres + lengthCount * poolMetres(pool));
+}
+
+/** In the pool's unit. */
+export function distanceOf(swim: LapsInPool): number {
+    return roundFloatError(fromMetres(metresOf(swim), swim.pool.unit));
 }
 
 export function movingSecOf(laps: readonly Lap[]): number {
@@ -45,8 +63,8 @@ export function paceOf(swim: LapsInPool): number {
     return pacePer100(movingSecOf(swim.laps), distanceOf(swim));
 }
 
-export function lapPaceSecPer100M(lap: Pick<Lap, 'timeSec' | 'lengthCount'>, pool: Pool): number {
-    return pacePer100(lap.timeSec, lap.lengthCount * poolMetres(pool));
+export function lapPaceSecPer100M(lap: LapExtent & Pick<Lap, 'timeSec'>, pool: Pool): number {
+    return pacePer100(lap.timeSec, lapMetres(lap, pool));
 }
 
 export interface Efficiency {

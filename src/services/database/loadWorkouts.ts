@@ -1,62 +1,126 @@
 /** Reads whole workouts, with their laps and lengths. */
-import type { Lap, Length, Recording, Unit, Workout } from '../../models/swim';
-import { groupBy } from '../../utils/lists';
+import {
+    asRecordedSchema,
+    type Lap,
+    lapMarksSchema,
+    type Length,
+    type Stroke,
+    type Unit,
+    type Workout,
+} from '../../models/swim';
 import { IN_LIST, type Sql } from './sql';
 
-type WorkoutRow = Omit<Workout, 'pool' | 'laps' | 'recorded' | 'hasClockTime' | 'totalsOnly'> & {
+type PlainField =
+    | 'id'
+    | 'startAt'
+    | 'utcOffsetMin'
+    | 'source'
+    | 'externalId'
+    | 'device'
+    | 'strokeCounting'
+    | 'durationSec'
+    | 'createdAt'
+    | 'updatedAt';
+
+interface WorkoutRow extends Pick<Workout, PlainField> {
     poolLength: number;
     unit: Unit;
     hasClockTime: number;
     totalsOnly: number;
+    note: string | null;
+    effort: number | null;
     recorded: string | null;
-};
-type LapRow = Omit<Lap, 'lengths' | 'confirmed'> & { id: number; workoutId: string; confirmed: number };
-type LengthRow = Omit<Length, 'confirmed'> & { lapId: number; confirmed: number };
+    /** JSON of `LapCells`. */
+    laps: string;
+}
 
-export async function loadWorkouts(sql: Sql, ids: readonly string[]): Promise<Workout[]> {
-    const list = [JSON.stringify(ids)];
-    const workouts = await sql.getAllAsync<WorkoutRow>(
-        `SELECT id, start_at AS startAt, utc_offset_min AS utcOffsetMin, has_clock_time AS hasClockTime, source, external_id AS externalId, device,
-            pool_length AS poolLength, unit, stroke_counting AS strokeCounting, totals_only AS totalsOnly,
-            duration_sec AS durationSec, created_at AS createdAt, updated_at AS updatedAt, recorded
-        FROM workouts WHERE id ${IN_LIST}`,
-        list,
-    );
-    const lapRows = await sql.getAllAsync<LapRow>(
-        `SELECT id, workout_id AS workoutId, stroke, length_count AS lengthCount, time_sec AS timeSec,
-            stroke_count AS strokeCount, rest_sec AS restSec, confirmed
-        FROM laps WHERE workout_id ${IN_LIST} ORDER BY workout_id, position`,
-        list,
-    );
-    const lengthRows = await sql.getAllAsync<LengthRow>(
-        `SELECT lap_id AS lapId, stroke, time_sec AS timeSec, stroke_count AS strokeCount, confirmed
-        FROM lengths WHERE lap_id IN (SELECT id FROM laps WHERE workout_id ${IN_LIST}) ORDER BY lap_id, position`,
-        list,
-    );
+type LengthCells = [
+    stroke: Stroke,
+    timeSec: number,
+    strokeCount: number | null,
+    confirmed: number,
+    strokeByHand: number,
+];
 
-    const laps = groupBy(lapRows, (lap) => lap.workoutId);
-    const lengths = groupBy(lengthRows, (length) => length.lapId);
-    const lengthOf = ({ stroke, timeSec, strokeCount, confirmed }: LengthRow): Length => ({
-        stroke,
-        timeSec,
-        strokeCount,
-        confirmed: Boolean(confirmed),
-    });
-    const lapOf = ({ id, stroke, lengthCount, timeSec, strokeCount, restSec, confirmed }: LapRow): Lap => ({
+type LapCells = [
+    stroke: Stroke,
+    lengthCount: number,
+    timeSec: number,
+    strokeCount: number | null,
+    restSec: number | null,
+    confirmed: number,
+    heartRate: number | null,
+    marks: unknown,
+    lengths: LengthCells[],
+];
+
+/** `quote` keeps every digit of a number, where the JSON functions of the phone's SQLite keep 15. */
+const exact = (column: string) => `lower(quote(${column}))`;
+
+/** A table's rows as one JSON text, since each row that leaves SQLite by itself is slow. */
+const rowsAsJson = (cells: readonly string[], from: string) =>
+    `(SELECT concat('[', group_concat('[' || concat_ws(',', ${cells.join()}) || ']' ORDER BY position), ']') FROM ${from})`;
+
+const LENGTHS = rowsAsJson(
+    ['json_quote(stroke)', exact('time_sec'), exact('stroke_count'), 'confirmed', 'stroke_by_hand'],
+    'lengths WHERE lap_id = laps.id',
+);
+
+const LAPS = rowsAsJson(
+    [
+        'json_quote(stroke)',
+        'length_count',
+        ...['time_sec', 'stroke_count', 'rest_sec'].map(exact),
+        'confirmed',
+        exact('heart_rate'),
+        "ifnull(marks, 'null')",
+        LENGTHS,
+    ],
+    'laps WHERE workout_id = workouts.id',
+);
+
+function lengthOf([stroke, timeSec, strokeCount, confirmed, strokeByHand]: LengthCells): Length {
+    const length: Length = { stroke, timeSec, strokeCount, confirmed: Boolean(confirmed) };
+    if (strokeByHand) length.strokeByHand = true;
+    return length;
+}
+
+function lapOf(cells: LapCells): Lap {
+    const [stroke, lengthCount, timeSec, strokeCount, restSec, confirmed, heartRate, marks, lengths] = cells;
+    const lap: Lap = {
         stroke,
         lengthCount,
         timeSec,
         strokeCount,
         restSec,
-        lengths: lengths.get(id)?.map(lengthOf) ?? [],
+        lengths: lengths.map(lengthOf),
         confirmed: Boolean(confirmed),
-    });
-    return workouts.map(({ poolLength, unit, ...row }) => ({
+    };
+    if (heartRate !== null) lap.heartRate = heartRate;
+    return marks === null ? lap : { ...lap, ...lapMarksSchema.parse(marks) };
+}
+
+function workoutOf({ poolLength, unit, note, effort, ...row }: WorkoutRow): Workout {
+    return {
         ...row,
         pool: { length: poolLength, unit },
         hasClockTime: Boolean(row.hasClockTime),
         totalsOnly: Boolean(row.totalsOnly),
-        laps: laps.get(row.id)?.map(lapOf) ?? [],
-        recorded: row.recorded === null ? null : (JSON.parse(row.recorded) as Recording),
-    }));
+        laps: JSON.parse(row.laps).map(lapOf),
+        recorded: row.recorded === null ? null : asRecordedSchema.parse(JSON.parse(row.recorded)),
+        ...(note !== null && { note }),
+        ...(effort !== null && { effort }),
+    };
+}
+
+export async function loadWorkouts(sql: Sql, ids: readonly string[]): Promise<Workout[]> {
+    const rows = await sql.getAllAsync<WorkoutRow>(
+        `SELECT id, start_at AS startAt, utc_offset_min AS utcOffsetMin, has_clock_time AS hasClockTime, source,
+            external_id AS externalId, device, pool_length AS poolLength, unit, stroke_counting AS strokeCounting,
+            totals_only AS totalsOnly, duration_sec AS durationSec, note, effort,
+            created_at AS createdAt, updated_at AS updatedAt, recorded, ${LAPS} AS laps
+        FROM workouts WHERE id ${IN_LIST}`,
+        [JSON.stringify(ids)],
+    );
+    return rows.map(workoutOf);
 }

@@ -1,7 +1,7 @@
 /** The rows that hold what was swum. */
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { distanceOf, efficiencyOf, metresOf, movingSecOf } from '../../analysis/metrics/totals';
-import type { Workout } from '../../models/swim';
+import { type Lap, lapMarksSchema, type Workout } from '../../models/swim';
 import { dayOfSwim } from '../../utils/days';
 import { firstRow, insertRows, type Sql, type SqlValue } from './sql';
 
@@ -25,10 +25,19 @@ export function workoutRow(workout: Workout) {
         metres: metresOf(workout),
         recorded_metres: metresOf(workout.recorded ?? workout),
         swolf: efficiencyOf(allLengthsOf(workout.laps))?.swolf ?? null,
+        note: workout.note ?? null,
+        effort: workout.effort ?? null,
         created_at: workout.createdAt,
         updated_at: workout.updatedAt,
         recorded: workout.recorded && JSON.stringify(workout.recorded),
     };
+}
+
+const MARK_NAMES = lapMarksSchema.keyof().options;
+
+/** Most laps have no marks, so these share one column: a column each would nearly double the cost of a row. */
+function marksOf(lap: Lap): string | null {
+    return MARK_NAMES.some((name) => lap[name] !== undefined) ? JSON.stringify(lap, MARK_NAMES) : null;
 }
 
 export async function insertLaps(sql: Sql, workouts: readonly Workout[]): Promise<void> {
@@ -48,6 +57,8 @@ export async function insertLaps(sql: Sql, workouts: readonly Workout[]): Promis
                 stroke_count: lap.strokeCount,
                 rest_sec: lap.restSec,
                 confirmed: Number(lap.confirmed),
+                heart_rate: lap.heartRate ?? null,
+                marks: marksOf(lap),
             });
             lap.lengths.forEach((length, index) => {
                 lengthRows.push({
@@ -57,6 +68,7 @@ export async function insertLaps(sql: Sql, workouts: readonly Workout[]): Promis
                     time_sec: length.timeSec,
                     stroke_count: length.strokeCount,
                     confirmed: Number(length.confirmed),
+                    stroke_by_hand: Number(length.strokeByHand ?? false),
                 });
             });
         });

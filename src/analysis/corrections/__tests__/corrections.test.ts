@@ -39,6 +39,9 @@ test('after any number of changes, a swim can go back to how it was recorded', (
 });
 
 test('a swim known by its distance keeps that in another pool', () => {
-    const moved = inPool(swimOf([typedLap(40, 1200)], { source: 'strava' }), POOL_50M);
+    const moved = inPool(
+        swimOf([typedLap(40, 1200, { statedMetres: 1000 })], { source: 'strava' }),
+        POOL_50M,
+    );
     expect([distanceOf(moved), moved.laps[0].lengthCount]).toEqual([1000, 20]);
 });

@@ -1,11 +1,97 @@
-/** What the second format changes for swims. */
-import type { Migration } from '../sql';
+/** What the second format changes for swims: local time, notes, and where each figure came from. */
+import type { Migration, Sql } from '../sql';
+
+const DAY_MIN = 24 * 60;
+const METRES_IN: Record<string, number> = { m: 1, yd: 0.9144 };
+
+/**
+ * The first format kept no offset, so a swim takes the phone's on its date. One with no clock time was stored
+ * as midnight where it was read, which gives the offset of that place, wherever the phone is now.
+ */
+export function offsetOfFirstFormat(startAt: number, hasClockTime: boolean): number {
+    const phoneMin = 0 - new Date(startAt).getTimezoneOffset();
+    if (hasClockTime) return phoneMin;
+    const utcMin = startAt / 60_000;
+    const nearest = Math.round((utcMin + phoneMin) / DAY_MIN) * DAY_MIN - utcMin;
+    // Zones run from 11 hours behind UTC to 14 ahead.
+    if (nearest > 14 * 60) return nearest - DAY_MIN;
+    return nearest < -11 * 60 ? nearest + DAY_MIN : nearest;
+}
+
+async function addOffsets(sql: Sql): Promise<void> {
+    const swims = await sql.getAllAsync<{ id: string; start_at: number; has_clock_time: number }>(
+        'SELECT id, start_at, has_clock_time FROM workouts',
+        [],
+    );
+    const changes = swims.map(({ id, start_at, has_clock_time }) => {
+        const offset = offsetOfFirstFormat(start_at, Boolean(has_clock_time));
+        return [id, offset, Math.floor((start_at / 60_000 + offset) / DAY_MIN)];
+    });
+    await sql.runAsync(
+        `UPDATE workouts SET utc_offset_min = value ->> 1, local_day = value ->> 2
+        FROM json_each(?) WHERE workouts.id = value ->> 0`,
+        [JSON.stringify(changes)],
+    );
+}
+
+interface FirstRecording {
+    pool: { length: number; unit: string };
+    laps: { stroke: string; lengthCount: number; lengths: unknown[] }[];
+}
+
+/** Strava and some watches gave distances, from which the lengths were only worked out. */
+function withStatedDistances(recording: FirstRecording, source: string): FirstRecording {
+    const isThird = Math.abs(recording.pool.length - 100 / 3) < 0.04;
+    const pool = isThird ? { ...recording.pool, length: 33.33 } : recording.pool;
+    const lengthMetres = (isThird ? 100 / 3 : pool.length) * (METRES_IN[pool.unit] ?? 1);
+    const isStated =
+        source === 'strava' ||
+        (source === 'fit' &&
+            recording.laps.every((lap) => lap.lengths.length === 0 && lap.stroke !== 'drill'));
+    const laps = recording.laps.map((lap) =>
+        isStated ? { ...lap, statedMetres: lap.lengthCount * lengthMetres } : lap,
+    );
+    return { ...recording, pool, laps };
+}
+
+async function convertRecordings(sql: Sql): Promise<void> {
+    const swims = await sql.getAllAsync<{ id: string; source: string; recorded: string }>(
+        'SELECT id, source, recorded FROM workouts WHERE recorded IS NOT NULL',
+        [],
+    );
+    for (const { id, source, recorded } of swims) {
+        const converted = JSON.stringify(withStatedDistances(JSON.parse(recorded), source));
+        if (converted !== recorded)
+            await sql.runAsync('UPDATE workouts SET recorded = ? WHERE id = ?', [converted, id]);
+    }
+}
 
 export const SWIMS: Migration = [
     `
 ALTER TABLE workouts ADD COLUMN utc_offset_min INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE workouts ADD COLUMN local_day INTEGER NOT NULL DEFAULT 0;
-UPDATE workouts SET local_day = start_at / 86400000;
-CREATE INDEX workouts_by_day ON workouts (local_day, start_at, id);
+ALTER TABLE workouts ADD COLUMN note TEXT;
+ALTER TABLE workouts ADD COLUMN effort INTEGER;
+ALTER TABLE workouts ADD COLUMN plan TEXT;
+ALTER TABLE laps ADD COLUMN heart_rate REAL;
+ALTER TABLE laps ADD COLUMN marks TEXT;
+ALTER TABLE lengths ADD COLUMN stroke_by_hand INTEGER NOT NULL DEFAULT 0;
+
+UPDATE workouts SET pool_length = 33.33, distance = round(distance / pool_length) * 100.0 / 3,
+    metres = round(metres / pool_length * 100.0 / 3, 8),
+    recorded_metres = iif(recorded IS NULL, round(metres / pool_length * 100.0 / 3, 8), recorded_metres)
+WHERE abs(pool_length - 100.0 / 3) < 0.04;
+
+UPDATE laps SET marks = '{"countedPerLength":true}'
+WHERE stroke_count IS NOT NULL AND workout_id IN (SELECT id FROM workouts WHERE source = 'manual');
+
+UPDATE laps SET marks = json_object('statedMetres', length_count * metres / round(distance / pool_length))
+FROM workouts WHERE workouts.id = laps.workout_id AND (source = 'strava' OR source = 'fit' AND NOT EXISTS (
+    SELECT 1 FROM laps AS own WHERE own.workout_id = workouts.id
+        AND (own.stroke = 'drill' OR EXISTS (SELECT 1 FROM lengths WHERE lap_id = own.id))
+));
 `,
+    addOffsets,
+    convertRecordings,
+    'CREATE INDEX workouts_by_day ON workouts (local_day, start_at, id);',
 ];
