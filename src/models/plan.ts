@@ -1,23 +1,9 @@
 /** A planned workout and what is asked of the planner. */
+import type { Drill, PlanGoal } from './focusSet';
 import type { Pool, RaceStroke, Stroke } from './swim';
 import type { Zone } from './zone';
 
-export const PLAN_GOALS = ['endurance', 'speed', 'technique', 'recovery'] as const;
-export type PlanGoal = (typeof PLAN_GOALS)[number];
-
-export type Drill =
-    | 'closed-fists'
-    | 'sculling'
-    | 'single-arm'
-    | 'fingertip-drag'
-    | 'six-one-six'
-    | 'catch-up'
-    | 'six-kicks-and-switch'
-    | 'two-kicks-one-pull'
-    | 'counted-glide'
-    | 'three-three-three'
-    | 'body-dolphin'
-    | 'swim-golf';
+export { type Drill, PLAN_GOALS, type PlanGoal } from './focusSet';
 
 /** A set to swim, as a coach would write it on the board. */
 export interface SetToSwim {
@@ -66,4 +52,22 @@ export interface Plan extends PlanRequest {
     sets: PlanSet[];
     /** With rests. */
     estimatedSec: number;
+}
+
+/** What the log form starts from after a plan: the sets that were done, in order. */
+export interface PlanToLog {
+    pool: Pool;
+    /** When the swim began, if it was followed at the poolside. */
+    startedAt: number | null;
+    rows: {
+        reps: number;
+        distance: number;
+        stroke: Stroke;
+        /** With a pull buoy. */
+        pull: boolean;
+        restSec: number;
+        sendOffSec: number | null;
+        targetSec: number | null;
+        inMainSet: boolean;
+    }[];
 }

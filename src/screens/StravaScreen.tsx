@@ -5,7 +5,7 @@ import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
 import StravaPanel from '../components/strava/StravaPanel';
 import { useServices } from '../hooks/app/useServices';
-import { useStravaStatus } from '../hooks/mutations/useStrava';
+import { useStravaStatus } from '../hooks/queries/useStravaStatus';
 import { useRoutes } from '../hooks/ui/useRoutes';
 
 export default function StravaScreen() {

@@ -1,62 +1,112 @@
-/** Tells when a swim is one that the log already has. */
-import type { Swim } from '../../models/swim';
-import { poolMetres } from '../../utils/units';
-import { metresOf } from '../metrics/totals';
+/** Tells which incoming swims repeat each other, or one that the log already has. */
+import { sortBy } from 'es-toolkit';
+import type { Duplicate, SwimIdentity } from '../../models/duplicate';
+import {
+    type Dated,
+    OTHER_ZONE,
+    OVERLAP,
+    type Rule,
+    SAME_DATE,
+    SAME_DAY,
+    SAME_START,
+    type Shelf,
+} from './rules';
 
-export const SAME_START_MS = 2 * 60 * 1000;
+export { identityOf } from './identity';
 
-export interface SwimIdentity {
-    /** Null for a file's swim whose date is still to be asked for. */
-    startAt: number | null;
-    /** Only the day is known, so another swim of that day and distance in the same import is not a copy. */
-    isDayOnly?: boolean;
-    externalId: string | null;
-    metres: number;
-    /** Before any fixes. */
-    recordedMetres: number;
-    poolMetres: number;
+/** A swim that another may repeat, and where it is. */
+export type Candidate = Omit<Duplicate, 'reason'>;
+
+/** Swims that a rule can't tell apart. However many there are, they cost one comparison. */
+interface Pile {
+    sample: Dated;
+    candidates: Candidate[];
+    /** How many of them have been matched. */
+    taken: number;
 }
 
-export function identityOf(swim: Omit<Swim, 'startAt'> & { startAt: number | null }): SwimIdentity {
-    return {
-        startAt: swim.startAt,
-        isDayOnly: !swim.hasClockTime,
-        externalId: swim.externalId,
-        metres: metresOf(swim),
-        recordedMetres: metresOf(swim.recorded ?? swim),
-        poolMetres: poolMetres(swim.pool),
-    };
+const BEST_FIRST: readonly SwimIdentity['detail'][] = ['lengths', 'laps', 'totals'];
+
+const isDated = (swim: SwimIdentity): swim is Dated => swim.startAt !== null;
+
+class Shelves {
+    private readonly shelves = new Map<Shelf, Map<string, Pile>>();
+
+    constructor(private readonly rule: Rule) {}
+
+    add(swim: Dated, candidate: Candidate): void {
+        const likeness = `${swim.startAt} ${swim.metres} ${swim.recordedMetres} ${swim.hasClockTime && swim.durationSec}`;
+        for (const name of this.rule.filesOn(swim)) {
+            const shelf = this.shelves.get(name) ?? new Map<string, Pile>();
+            const pile = shelf.get(likeness) ?? { sample: swim, candidates: [], taken: 0 };
+            if (pile.candidates.at(-1) !== candidate) pile.candidates.push(candidate);
+            this.shelves.set(name, shelf.set(likeness, pile));
+        }
+    }
+
+    match(swim: Dated): Duplicate | null {
+        const { reason, looksOn, matches } = this.rule;
+        for (const name of this.shelves.size > 0 ? looksOn(swim) : []) {
+            for (const pile of this.shelves.get(name)?.values() ?? []) {
+                // Look-alikes pair off in order. One typed swim is not both of a day's two recordings.
+                const next = pile.candidates[pile.taken] ?? (reason !== 'same-day' && pile.candidates[0]);
+                if (!next || !matches(swim, pile.sample)) continue;
+                pile.taken++;
+                return { ...next, reason };
+            }
+        }
+        return null;
+    }
 }
 
-function isSameSwim(a: SwimIdentity, b: SwimIdentity): boolean {
-    const halfLength = Math.min(a.poolMetres, b.poolMetres) / 2;
-    const matches = (metres: number) =>
-        [b.metres, b.recordedMetres].some((other) => Math.abs(metres - other) <= halfLength);
-    return (
-        Math.abs((a.startAt ?? NaN) - (b.startAt ?? NaN)) <= SAME_START_MS &&
-        (matches(a.metres) || matches(a.recordedMetres))
-    );
+class KnownSwims {
+    private readonly byId = new Map<string | null, Candidate>();
+    private readonly byRule: Shelves[];
+
+    /** The surest rule comes first. */
+    constructor(...rules: Rule[]) {
+        this.byRule = rules.map((rule) => new Shelves(rule));
+    }
+
+    add(candidate: Candidate): void {
+        const swim = candidate.other;
+        if (swim.externalId !== null) this.byId.set(swim.externalId, candidate);
+        if (isDated(swim)) for (const shelves of this.byRule) shelves.add(swim, candidate);
+    }
+
+    match(swim: SwimIdentity): Duplicate | null {
+        const namesake = this.byId.get(swim.externalId);
+        if (namesake) return { ...namesake, reason: 'same-id' };
+        if (!isDated(swim)) return null;
+        for (const shelves of this.byRule) {
+            const duplicate = shelves.match(swim);
+            if (duplicate) return duplicate;
+        }
+        return null;
+    }
 }
 
-/** For each incoming swim, whether it repeats a known one or one ahead of it in the same list. */
-export function markDuplicates(incoming: readonly SwimIdentity[], known: readonly SwimIdentity[]): boolean[] {
-    const externalIds = new Set<string | null>();
-    const bySlot = new Map<number, SwimIdentity[]>();
-    const slotOf = ({ startAt }: SwimIdentity) => Math.floor((startAt ?? NaN) / SAME_START_MS);
-    const remember = (swim: SwimIdentity) => {
-        if (swim.externalId !== null) externalIds.add(swim.externalId);
-        if (swim.startAt !== null && !swim.isDayOnly)
-            bySlot.set(slotOf(swim), [...(bySlot.get(slotOf(swim)) ?? []), swim]);
-    };
+/** For each incoming swim, what it repeats. Of copies in the list, the one with the most detail stands. */
+export function matchDuplicates(
+    incoming: readonly SwimIdentity[],
+    stored: readonly Candidate[],
+): (Duplicate | null)[] {
+    const log = new KnownSwims(SAME_START, SAME_DATE, OVERLAP, OTHER_ZONE, SAME_DAY);
+    for (const candidate of stored) log.add(candidate);
+    // Two rows of one diary with the same date and distance are two swims.
+    const list = new KnownSwims(SAME_START, OVERLAP, SAME_DAY);
 
-    known.forEach(remember);
-    return incoming.map((swim) => {
-        const isDuplicate =
-            externalIds.has(swim.externalId) ||
-            [-1, 0, 1].some((step) =>
-                bySlot.get(slotOf(swim) + step)?.some((other) => isSameSwim(swim, other)),
-            );
-        if (!isDuplicate) remember(swim);
-        return isDuplicate;
-    });
+    const duplicates = incoming.map((): Duplicate | null => null);
+    const placed = incoming.map((swim, index) => ({ swim, index }));
+    for (const { swim, index } of sortBy(placed, [({ swim }) => BEST_FIRST.indexOf(swim.detail)])) {
+        const copy = list.match(swim);
+        if (!copy) list.add({ other: swim, keptIndex: index });
+        duplicates[index] = copy ?? log.match(swim);
+    }
+    return duplicates;
+}
+
+/** Whether it can be skipped without asking. */
+export function isCertain({ reason }: Duplicate): boolean {
+    return reason === 'same-id' || reason === 'same-start';
 }

@@ -1,25 +1,27 @@
 /** The Strava screen where there is secure storage: connecting, or syncing and disconnecting. */
 import { useStrava } from '../../hooks/mutations/useStrava';
-import { useToday } from '../../hooks/ui/useToday';
-import type { StravaLink } from '../../services/database/stravaLink';
+import { useDay } from '../../hooks/ui/useDay';
+import type { StravaLink } from '../../models/strava';
 import type { StravaDependencies } from '../../services/dependencies';
 import Button from '../common/Button';
 import ConfirmButton from '../common/ConfirmButton';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
+import ProgressBar from '../common/ProgressBar';
 import Screen from '../common/Screen';
-import ConnectForm from './ConnectForm';
 import { lastSyncWords } from './lastSyncWords';
+import NotConnected from './NotConnected';
+import SyncQuestions from './SyncQuestions';
 
 interface StravaPanelProps {
     parts: StravaDependencies;
     link: StravaLink | null;
-    hasHistory: boolean;
 }
 
-export default function StravaPanel({ parts, link, hasHistory }: StravaPanelProps) {
-    const today = useToday();
-    const { report, connect, sync, disconnect, removeWorkouts } = useStrava(parts);
+export default function StravaPanel({ parts, link }: StravaPanelProps) {
+    const today = useDay();
+    const strava = useStrava(parts);
+    const { report, syncing } = strava;
     const footer = Boolean(link ?? report.result ?? report.problem) && (
         <>
             {report.result !== undefined && (
@@ -28,7 +30,20 @@ export default function StravaPanel({ parts, link, hasHistory }: StravaPanelProp
             {report.problem !== undefined && (
                 <Notice icon="alert-circle-outline" ink="danger" title={report.problem} />
             )}
-            {link && <Button label="Sync now" icon="sync" onPress={sync} />}
+            {syncing && (
+                <Notice
+                    icon="sync"
+                    ink="accent"
+                    title="Syncing"
+                    text="You can use the rest of the app meanwhile."
+                >
+                    <ProgressBar label="Syncing with Strava" share={syncing.shareDone} />
+                    <Button compact look="secondary" label="Stop" onPress={syncing.stop} />
+                </Notice>
+            )}
+            {link && (
+                <Button label="Sync now" icon="sync" disabled={syncing !== null} onPress={strava.sync} />
+            )}
         </>
     );
     return (
@@ -36,38 +51,24 @@ export default function StravaPanel({ parts, link, hasHistory }: StravaPanelProp
             {link ? (
                 <>
                     <ListRow icon="link-variant" label="Connected" detail={lastSyncWords(link, today)} />
+                    <SyncQuestions questions={report.questions ?? []} onAnswer={strava.answer} />
                     <Notice
                         icon="information-outline"
                         ink="accent"
                         title="What a sync brings"
                         text="Your pool swims, with their laps and rests. Strava has no strokes or length times, so for SWOLF and records, import the watch’s own file instead."
                     />
-                    <ConfirmButton
-                        label="Disconnect"
-                        consequence="Your tokens and client secret are deleted from this phone. Your workouts are kept, and you can remove them next."
-                        confirmLabel="Yes, disconnect"
-                        onConfirm={disconnect}
-                    />
+                    {!syncing && (
+                        <ConfirmButton
+                            label="Disconnect"
+                            consequence="Your tokens and client secret are deleted from this phone. Your workouts are kept, and you can remove them next."
+                            confirmLabel="Yes, disconnect"
+                            onConfirm={strava.disconnect}
+                        />
+                    )}
                 </>
             ) : (
-                <>
-                    {hasHistory && (
-                        <Notice
-                            icon="sync-off"
-                            ink="accent"
-                            title="Workouts from Strava"
-                            text="Strava’s terms ask that you remove them once you have disconnected."
-                        >
-                            <ConfirmButton
-                                label="Remove Strava workouts"
-                                consequence="Every swim that was synced is deleted from this phone, with any edits that you made to it. They stay on Strava."
-                                confirmLabel="Yes, remove them"
-                                onConfirm={removeWorkouts}
-                            />
-                        </Notice>
-                    )}
-                    <ConnectForm onConnect={connect} />
-                </>
+                <NotConnected secrets={parts.secrets} strava={strava} />
             )}
         </Screen>
     );

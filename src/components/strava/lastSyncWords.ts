@@ -1,9 +1,9 @@
 /** When Strava was last synced, in words. */
-import type { StravaLink } from '../../services/database/stravaLink';
-import { formatRecentDay, formatStart } from '../../utils/dates';
+import type { StravaLink } from '../../models/strava';
+import { type Day, formatRecentDay, formatStart, onPhoneClock } from '../../utils/days';
 
-export function lastSyncWords({ lastSyncAt }: StravaLink, today: number): string {
+export function lastSyncWords({ lastSyncAt }: StravaLink, today: Day): string {
     return lastSyncAt === null
         ? 'Not synced yet'
-        : `Last sync: ${formatStart({ startAt: lastSyncAt, hasClockTime: true }, today, formatRecentDay)}`;
+        : `Last sync: ${formatStart({ ...onPhoneClock(lastSyncAt), hasClockTime: true }, today, formatRecentDay)}`;
 }

@@ -1,70 +1,102 @@
 /** Connecting to Strava, syncing and disconnecting, each with a line that says how it went. */
-import { useState } from 'react';
-import { hasStravaHistory, loadStravaLink, removeStravaHistory } from '../../services/database/stravaLink';
+import { difference } from 'es-toolkit';
+import type { DuplicateChoice } from '../../models/duplicate';
+import { removeStravaHistory } from '../../services/database/stravaLink';
 import type { StravaDependencies } from '../../services/dependencies';
+import { showToast } from '../../services/device/toasts';
 import { createStravaClient } from '../../services/strava/client';
-import { connect, disconnect, forgetConnection } from '../../services/strava/connection';
-import { StravaFailure } from '../../services/strava/failures';
+import { connect, disconnect, loseConnection } from '../../services/strava/connection';
+import { NOT_REVOKED, StravaFailure } from '../../services/strava/failures';
 import type { Credentials } from '../../services/strava/grant';
-import { describeSync, syncSwims } from '../../services/strava/sync';
+import {
+    answerQuestions,
+    type Question,
+    type SyncJob,
+    type SyncResult,
+    syncSwims,
+} from '../../services/strava/sync';
+import { describeProblem, describeSync } from '../../services/strava/syncWords';
+import { type StravaReport, useStravaStore } from '../../stores/stravaStore';
+import { createCheckpoint } from '../../utils/checkpoints';
 import { formatCount } from '../../utils/format';
 import { useServices } from '../app/useServices';
 import { useProfile } from '../queries/useProfile';
-import { useRead } from '../queries/useRead';
+import { useRoutes } from '../ui/useRoutes';
 import { type Tools, useTask } from './useTask';
 
-export interface StravaReport {
-    result?: string;
-    problem?: string;
-}
+export { useStravaStatus } from '../queries/useStravaStatus';
 
-const NOT_REVOKED = 'Strava couldn’t be told. To end the access there too, go to strava.com/settings/apps.';
 const FAULT = 'That didn’t work. Your workouts are safe. Try again.';
-
-export function useStravaStatus() {
-    return useRead(['strava'], async (sql) => ({
-        link: await loadStravaLink(sql),
-        hasHistory: await hasStravaHistory(sql),
-    }));
-}
 
 export function useStrava(parts: StravaDependencies) {
     const { database, now } = useServices();
     const { pool } = useProfile();
+    const routes = useRoutes();
     const run = useTask();
-    const [report, setReport] = useState<StravaReport>({});
+    const { report, syncing } = useStravaStore();
     const connector = { ...parts, database, now };
 
-    const attempt = (label: string, work: (tools: Tools) => Promise<StravaReport>, cancellable = false) =>
+    const attempt = (label: string, work: (tools: Tools) => Promise<StravaReport>, background = false) =>
         run(
             label,
             async (tools) => {
-                setReport({});
+                useStravaStore.setState({ report: {} });
                 try {
-                    setReport(await work(tools));
+                    useStravaStore.setState({ report: await work(tools) });
                 } catch (error) {
                     if (!(error instanceof StravaFailure)) throw error;
-                    setReport({ problem: error.message });
+                    useStravaStore.setState({ report: { problem: error.message } });
                 }
             },
-            { cancellable, onFault: FAULT },
+            { onFault: FAULT, ...(background && { background }) },
         );
 
-    async function sync({ checkpoint, signal }: Tools): Promise<StravaReport> {
-        const client = createStravaClient(connector, parts.secrets, signal);
-        const { counts, failure } = await syncSwims({ client, database, usualPool: pool, now, checkpoint });
-        if (failure?.kind === 'disconnected' || failure?.kind === 'missing-scope')
-            await forgetConnection(connector);
-        return {
-            result: failure && counts.added === 0 ? undefined : describeSync(counts),
-            problem: failure?.message,
-        };
+    async function runJob(work: (job: SyncJob) => Promise<SyncResult>): Promise<SyncResult> {
+        const stopper = new AbortController();
+        const show = (shareDone: number) =>
+            useStravaStore.setState({ syncing: { shareDone, stop: () => stopper.abort() } });
+        const client = createStravaClient(connector, parts.secrets, stopper.signal);
+        const checkpoint = createCheckpoint(show, stopper.signal);
+        show(0);
+        try {
+            return await work({ client, database, usualPool: pool, now, checkpoint });
+        } finally {
+            useStravaStore.setState({ syncing: null });
+        }
     }
+
+    const inBackground = (work: (job: SyncJob) => Promise<SyncResult>, stillOpen: Question[] = []) =>
+        attempt(
+            'Syncing with Strava',
+            async () => {
+                const done = await runJob(work);
+                const { failure, counts } = done;
+                if (failure?.kind === 'disconnected' || failure?.kind === 'missing-scope')
+                    await loseConnection(connector);
+
+                const questions = [...done.questions, ...stillOpen];
+                const summary = describeSync({ ...done, questions });
+                const problem = describeProblem(done);
+                if (!routes.isFocused() && failure?.kind !== 'stopped')
+                    showToast(problem ?? `Strava: ${summary}`, {
+                        label: 'Open',
+                        onPress: () => routes.navigate('Strava'),
+                    });
+                return { result: problem && !counts.added ? undefined : summary, problem, questions };
+            },
+            true,
+        );
 
     return {
         report,
-        sync: () => attempt('Syncing with Strava', sync, true),
-        connect: (credentials: Credentials) =>
+        syncing,
+        sync: () => inBackground(syncSwims),
+        answer: (questions: readonly Question[], choice: DuplicateChoice) =>
+            inBackground(
+                (job) => answerQuestions(questions, choice, job),
+                difference(report.questions ?? [], questions),
+            ),
+        connect: (credentials?: Credentials) =>
             attempt('Connecting to Strava', async () => {
                 await connect(connector, credentials);
                 return {};
@@ -81,3 +113,5 @@ export function useStrava(parts: StravaDependencies) {
             }),
     };
 }
+
+export type StravaActions = ReturnType<typeof useStrava>;

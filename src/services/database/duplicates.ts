@@ -1,20 +1,40 @@
-/** Checks incoming swims against the stored ones. */
-import { markDuplicates, SAME_START_MS, type SwimIdentity } from '../../analysis/duplicates/duplicates';
+/** Looks for incoming swims among those that are stored. */
+import { uniq } from 'es-toolkit';
+import { type Candidate, matchDuplicates } from '../../analysis/duplicates/duplicates';
+import type { Duplicate, SwimIdentity } from '../../models/duplicate';
+import type { Pool } from '../../models/swim';
+import { dayOfSwim } from '../../utils/days';
 import { IN_LIST, type Sql } from './sql';
 
-const IDENTITY = `start_at AS startAt, external_id AS externalId, metres, recorded_metres AS recordedMetres,
-    pool_length * metres / distance AS poolMetres`;
+type Flag = 'hasClockTime' | 'zoneUnknown';
+type Row = Omit<SwimIdentity, 'pool' | Flag> & Pool & Record<Flag, number> & { workoutId: string };
 
-export async function findDuplicates(sql: Sql, incoming: readonly SwimIdentity[]): Promise<boolean[]> {
-    const candidates = await sql.getAllAsync<SwimIdentity>(
-        `SELECT ${IDENTITY} FROM json_each(?) CROSS JOIN workouts ON start_at BETWEEN value - ? AND value + ?
-        UNION SELECT ${IDENTITY} FROM workouts WHERE external_id ${IN_LIST}`,
+function candidateOf({ workoutId, length, unit, hasClockTime, zoneUnknown, ...swim }: Row): Candidate {
+    const flags = { hasClockTime: Boolean(hasClockTime), zoneUnknown: Boolean(zoneUnknown) };
+    return { workoutId, other: { ...swim, pool: { length, unit }, ...flags } };
+}
+
+/** With the days either side: two recordings of one swim can disagree about the time zone. */
+function daysAround({ startAt, utcOffsetMin }: SwimIdentity): number[] {
+    return startAt === null ? [] : [-1, 0, 1].map((step) => dayOfSwim({ startAt, utcOffsetMin }) + step);
+}
+
+export async function findDuplicates(
+    sql: Sql,
+    incoming: readonly SwimIdentity[],
+): Promise<(Duplicate | null)[]> {
+    const rows = await sql.getAllAsync<Row>(
+        `SELECT id AS workoutId, start_at AS startAt, utc_offset_min AS utcOffsetMin, has_clock_time AS hasClockTime,
+            duration_sec AS durationSec, source, external_id AS externalId, pool_length AS length, unit, metres,
+            recorded_metres AS recordedMetres, external_id IN unknown_zones AS zoneUnknown,
+            CASE WHEN totals_only THEN 'totals'
+                WHEN EXISTS (SELECT 1 FROM laps JOIN lengths ON lap_id = laps.id WHERE workout_id = workouts.id)
+                THEN 'lengths' ELSE 'laps' END AS detail
+        FROM workouts WHERE local_day ${IN_LIST} OR external_id ${IN_LIST}`,
         [
-            JSON.stringify(incoming.map(({ startAt }) => startAt)),
-            SAME_START_MS,
-            SAME_START_MS,
-            JSON.stringify(incoming.map(({ externalId }) => externalId)),
+            JSON.stringify(uniq(incoming.flatMap(daysAround))),
+            JSON.stringify(incoming.flatMap(({ externalId }) => externalId ?? [])),
         ],
     );
-    return markDuplicates(incoming, candidates);
+    return matchDuplicates(incoming, rows.map(candidateOf));
 }

@@ -1,5 +1,5 @@
 /** The next workout. There is at most one. */
-import type { Plan, PlanSet } from '../../models/plan';
+import type { Plan, PlanSet, PlanToLog } from '../../models/plan';
 import type { Unit } from '../../models/swim';
 import { firstRow, insertRows, type Sql } from './sql';
 
@@ -34,4 +34,11 @@ export async function saveNextPlan(sql: Sql, plan: Plan, now: number): Promise<v
             saved_at: now,
         },
     ]);
+}
+
+export async function loadPlanToLog(sql: Sql, _now: number): Promise<PlanToLog | null> {
+    const plan = await loadNextPlan(sql);
+    if (!plan) return null;
+    const rows = plan.sets.map((set) => ({ ...set, pull: false, sendOffSec: null, inMainSet: false }));
+    return { pool: plan.pool, startedAt: null, rows };
 }

@@ -1,12 +1,8 @@
 /** What is stored about Strava that is no secret: who is connected, the last sync, and the activities seen. */
 import type { Checkpoint } from '../../models/checkpoint';
+import type { StravaLink } from '../../models/strava';
 import { deleteWorkouts } from './logChanges';
-import { firstRow, IN_LIST, type Sql } from './sql';
-
-export interface StravaLink {
-    athleteId: string;
-    lastSyncAt: number | null;
-}
+import { firstRow, type Sql } from './sql';
 
 export function loadStravaLink(sql: Sql): Promise<StravaLink | null> {
     return firstRow(sql, 'SELECT athlete_id AS athleteId, last_sync_at AS lastSyncAt FROM strava_link');
@@ -19,30 +15,30 @@ export async function saveStravaLink(sql: Sql, link: StravaLink | null): Promise
 }
 
 /** An activity stays seen when its workout is deleted, so that the next sync doesn't bring it back. */
-export async function markActivitySeen(sql: Sql, id: string): Promise<void> {
-    await sql.runAsync('INSERT OR IGNORE INTO strava_activities VALUES (?)', [id]);
+export async function markActivitiesSeen(sql: Sql, ids: readonly string[]): Promise<void> {
+    await sql.runAsync('INSERT OR IGNORE INTO strava_activities SELECT value FROM json_each(?)', [
+        JSON.stringify(ids),
+    ]);
 }
 
-export async function seenActivities(sql: Sql, ids: readonly string[]): Promise<Set<string>> {
-    const rows = await sql.getAllAsync<{ id: string }>(
-        `SELECT id FROM strava_activities WHERE id ${IN_LIST}`,
-        [JSON.stringify(ids)],
-    );
-    return new Set(rows.map(({ id }) => id));
+export async function loadSeenActivities(sql: Sql): Promise<string[]> {
+    const rows = await sql.getAllAsync<{ id: string }>('SELECT id FROM strava_activities', []);
+    return rows.map(({ id }) => id);
 }
 
-export async function hasStravaHistory(sql: Sql): Promise<boolean> {
-    return (await firstRow(sql, 'SELECT 1 FROM strava_activities LIMIT 1')) !== null;
+async function stravaWorkoutIds(sql: Sql): Promise<string[]> {
+    const rows = await sql.getAllAsync<{ id: string }>("SELECT id FROM workouts WHERE source = 'strava'", []);
+    return rows.map(({ id }) => id);
+}
+
+export async function countStravaWorkouts(sql: Sql): Promise<number> {
+    return (await stravaWorkoutIds(sql)).length;
 }
 
 /** Removes everything that came from Strava, and says how many workouts that was. */
 export async function removeStravaHistory(sql: Sql, checkpoint?: Checkpoint): Promise<number> {
-    const rows = await sql.getAllAsync<{ id: string }>("SELECT id FROM workouts WHERE source = 'strava'", []);
-    await deleteWorkouts(
-        sql,
-        rows.map(({ id }) => id),
-        checkpoint,
-    );
+    const ids = await stravaWorkoutIds(sql);
+    await deleteWorkouts(sql, ids, checkpoint);
     await sql.runAsync('DELETE FROM strava_activities', []);
-    return rows.length;
+    return ids.length;
 }

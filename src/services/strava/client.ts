@@ -1,4 +1,5 @@
 /** Reads a swimmer's activities from Strava, keeping the access token fresh. */
+import { sortBy } from 'es-toolkit';
 import type { KeyValueStore } from '../dependencies';
 import { isFailure, StravaFailure } from './failures';
 import { type Grant, loadGrant, saveGrant } from './grant';
@@ -15,7 +16,7 @@ import {
 
 export interface StravaClient {
     /** The swims that started after an instant, or all of them for null, oldest first. */
-    listSwims(since: number | null): Promise<StravaSwim[]>;
+    listSwims(since: number | null): Promise<{ swims: StravaSwim[]; malformed: number }>;
     laps(id: string): Promise<StravaLap[]>;
 }
 
@@ -37,6 +38,8 @@ export function createStravaClient(line: Line, secrets: KeyValueStore, signal?: 
         if (grant.accessToken !== stale.accessToken) return grant;
         const form = { grant_type: 'refresh_token', refresh_token: grant.refreshToken };
         const reply = await requestTokens(line, grant, form, 'disconnected');
+        // Secrets that were deleted meanwhile must not be written back.
+        await currentGrant();
         // The old refresh token is already dead, so the new one is stored before anything else can fail.
         return saveGrant(secrets, grant, parsed(RefreshReply, reply));
     }
@@ -69,6 +72,7 @@ export function createStravaClient(line: Line, secrets: KeyValueStore, signal?: 
             const after = since === null ? undefined : Math.floor(since / 1000);
             // An upload while paging shifts the pages, so that an activity can come twice.
             const swims = new Map<string, StravaSwim>();
+            let malformed = 0;
             // A short page need not be the last one.
             for (let page = 1; ; page++) {
                 const reply = await get('/athlete/activities', { after, page, per_page: ACTIVITIES_A_PAGE });
@@ -77,11 +81,12 @@ export function createStravaClient(line: Line, secrets: KeyValueStore, signal?: 
                 for (const activity of activities.filter(
                     ({ sport_type, type }) => (sport_type ?? type) === 'Swim',
                 )) {
-                    const swim = parsed(SwimActivity, activity);
-                    swims.set(idOf(swim), swim);
+                    const swim = SwimActivity.safeParse(activity).data;
+                    if (swim) swims.set(idOf(swim), swim);
+                    else malformed++;
                 }
             }
-            return [...swims.values()].sort((a, b) => Date.parse(a.start_date) - Date.parse(b.start_date));
+            return { swims: sortBy([...swims.values()], [(swim) => Date.parse(swim.start_date)]), malformed };
         },
 
         async laps(id) {

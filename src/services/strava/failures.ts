@@ -21,6 +21,9 @@ const MESSAGES = {
     'wrong-state': 'That sign-in didn’t start here, so it was ignored. Try again.',
 } as const;
 
+export const NOT_REVOKED =
+    'Strava couldn’t be told. To end the access there too, go to strava.com/settings/apps.';
+
 export type FailureKind = keyof typeof MESSAGES;
 
 /** It never carries the error that caused it, because that holds the request and so the tokens. */

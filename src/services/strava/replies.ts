@@ -1,7 +1,11 @@
 /** The parts of Strava's replies that the app reads. */
 import * as z from 'zod/mini';
 
-const amount = z.number().check(z.nonnegative());
+/** Strava leaves out, or gives null for, what a typed activity lacks. */
+const amount = z.pipe(
+    z.nullish(z.number().check(z.nonnegative())),
+    z.transform((value) => value ?? 0),
+);
 
 /** Ids may pass 2^53, where only `id_str` is exact. */
 const identified = { id: z.number(), id_str: z.nullish(z.string()) };
@@ -27,6 +31,7 @@ export const ActivitiesReply = z.array(
 export const SwimActivity = z.object({
     ...identified,
     start_date: z.iso.datetime({ offset: true }),
+    start_date_local: z.nullish(z.string()),
     distance: amount,
     moving_time: amount,
     elapsed_time: amount,

@@ -1,26 +1,37 @@
 /** Brings new swims in from Strava. Each is saved as it arrives, so a sync that is cut short loses nothing. */
+import { once } from 'es-toolkit';
+import { isCertain } from '../../analysis/duplicates/duplicates';
+import { identityOf } from '../../analysis/duplicates/identity';
 import type { Checkpoint } from '../../models/checkpoint';
-import { Cancelled } from '../../models/errors';
+import type { Duplicate, DuplicateChoice, SwimIdentity } from '../../models/duplicate';
+import { Cancelled, Refusal } from '../../models/errors';
 import type { Pool } from '../../models/swim';
-import { recordingProblem, startProblem } from '../../models/validation';
-import { DAY_MS } from '../../utils/dates';
-import { formatCount } from '../../utils/format';
-import type { Database } from '../database/database';
+import type { Database, Job } from '../database/database';
 import { findDuplicates } from '../database/duplicates';
-import { addSwims } from '../database/logChanges';
-import { loadStravaLink, markActivitySeen, saveStravaLink, seenActivities } from '../database/stravaLink';
-import { activityIdentity, isOpenWater, swimOfActivity } from './activities';
+import { saveNewSwims } from '../database/newSwims';
+import {
+    loadSeenActivities,
+    loadStravaLink,
+    markActivitiesSeen,
+    saveStravaLink,
+} from '../database/stravaLink';
+import { isOpenWater, swimOfActivity } from './activities';
 import type { StravaClient } from './client';
-import { StravaFailure } from './failures';
+import { type FailureKind, StravaFailure } from './failures';
 import { idOf, type StravaSwim } from './replies';
 
-/** Strava filters on when a swim started, and swims are often uploaded days later. */
-const LATE_UPLOAD_MS = 30 * DAY_MS;
+type Outcome = 'added' | 'replaced' | 'duplicate' | 'openWater' | 'noDistance' | 'unreadable' | 'notSent';
 
-type Outcome = 'added' | 'duplicate' | 'openWater' | 'noDistance' | 'unreadable';
+/** A swim that may be in the log already. It stays out until the swimmer answers. */
+export interface Question {
+    activity: StravaSwim;
+    swim: SwimIdentity;
+    duplicate: Duplicate;
+}
 
 export interface SyncResult {
-    counts: Record<Outcome, number>;
+    counts: Partial<Record<Outcome, number>>;
+    questions: Question[];
     /** What stopped it early, if anything did. */
     failure: StravaFailure | null;
 }
@@ -33,70 +44,109 @@ export interface SyncJob {
     checkpoint?: Checkpoint;
 }
 
+/** These can be about one activity's laps. Any other failure would meet every request. */
+const ONE_ACTIVITY_FAILURES: readonly FailureKind[] = ['server-error', 'bad-reply', 'timed-out'];
+
+/** The app stays in use during a sync, so the swimmer may have deleted everything since it began. */
+function writeIfLinked<T>(database: Database, job: Job<T>): Promise<T> {
+    return database.write(async (sql) => {
+        if (!(await loadStravaLink(sql))) throw new Cancelled();
+        return job(sql);
+    });
+}
+
+/** An activity is marked as seen only once it is settled, so one that was skipped is tried again next time. */
 async function bringIn(
     activity: StravaSwim,
     { client, database, usualPool, now }: SyncJob,
-): Promise<Outcome> {
+    choice?: DuplicateChoice,
+): Promise<Outcome | Question> {
     const id = idOf(activity);
+    const fetchLaps = once(async () => (activity.manual ? [] : client.laps(id)));
+    const settle = (outcome: Outcome) =>
+        writeIfLinked(database, (sql) => markActivitiesSeen(sql, [id])).then(() => outcome);
     if (activity.distance === 0) return 'noDistance';
-    if (isOpenWater(activity, usualPool)) return 'openWater';
+    if (choice === 'skip') return settle('duplicate');
+    if (await isOpenWater(activity, usualPool, fetchLaps)) return settle('openWater');
 
-    const [isDuplicate] = await database.read((sql) =>
-        findDuplicates(sql, [activityIdentity(activity, usualPool)]),
-    );
-    if (isDuplicate) {
-        await database.write((sql) => markActivitySeen(sql, id));
-        return 'duplicate';
-    }
-    const swim = swimOfActivity(activity, activity.manual ? [] : await client.laps(id), usualPool);
-    if (recordingProblem(swim) ?? startProblem(swim.startAt, now())) return 'unreadable';
-    await database.write(async (sql) => {
-        await addSwims(sql, [swim], now());
-        await markActivitySeen(sql, id);
+    // Its totals are enough to tell, which spares a request.
+    const totals = identityOf(swimOfActivity(activity, [], usualPool));
+    const [match] = choice ? [] : await database.read((sql) => findDuplicates(sql, [totals]));
+    if (match) return isCertain(match) ? settle('duplicate') : { activity, swim: totals, duplicate: match };
+
+    const swim = swimOfActivity(activity, await fetchLaps(), usualPool);
+    return writeIfLinked(database, async (sql) => {
+        // Its file may have been imported while the laps were on their way.
+        const [duplicate] = await findDuplicates(sql, [totals]);
+        if (duplicate && !choice) return 'duplicate';
+        await saveNewSwims(sql, [{ swim, duplicate, choice }], now());
+        await markActivitiesSeen(sql, [id]);
+        return duplicate && choice === 'replace' ? 'replaced' : 'added';
     });
-    return 'added';
 }
 
-export async function syncSwims(job: SyncJob): Promise<SyncResult> {
-    const { client, database, checkpoint } = job;
-    const counts = { added: 0, duplicate: 0, openWater: 0, noDistance: 0, unreadable: 0 };
-    const startedAt = job.now();
+function outcomeOfFailure(error: unknown): Outcome {
+    if (error instanceof StravaFailure) {
+        if (ONE_ACTIVITY_FAILURES.includes(error.kind)) return 'notSent';
+    } else if (error instanceof Refusal) return 'unreadable';
+    throw error;
+}
+
+async function bringAllIn(
+    activities: readonly StravaSwim[],
+    job: SyncJob,
+    result: SyncResult,
+    choice?: DuplicateChoice,
+) {
+    for (const [index, activity] of activities.entries()) {
+        await job.checkpoint?.(index / activities.length);
+        const outcome = await bringIn(activity, job, choice).catch(outcomeOfFailure);
+        if (typeof outcome === 'string') result.counts[outcome] = (result.counts[outcome] ?? 0) + 1;
+        else result.questions.push(outcome);
+    }
+}
+
+async function resultOf(work: (result: SyncResult) => Promise<void>): Promise<SyncResult> {
+    const result: SyncResult = { counts: {}, questions: [], failure: null };
     try {
-        const link = await database.read(loadStravaLink);
-        if (!link) throw new StravaFailure('disconnected');
-        const listed = await client.listSwims(
-            link.lastSyncAt === null ? null : link.lastSyncAt - LATE_UPLOAD_MS,
-        );
-        const seen = await database.read((sql) => seenActivities(sql, listed.map(idOf)));
-        const unseen = listed.filter((activity) => !seen.has(idOf(activity)));
-        for (const [index, activity] of unseen.entries()) {
-            await checkpoint?.(index / unseen.length);
-            counts[await bringIn(activity, job)]++;
-        }
-        await database.write((sql) => saveStravaLink(sql, { ...link, lastSyncAt: startedAt }));
-        return { counts, failure: null };
+        await work(result);
+        return result;
     } catch (error) {
-        if (error instanceof StravaFailure) return { counts, failure: error };
-        if (error instanceof Cancelled) return { counts, failure: new StravaFailure('stopped') };
+        if (error instanceof StravaFailure) return { ...result, failure: error };
+        if (error instanceof Cancelled) return { ...result, failure: new StravaFailure('stopped') };
         throw error;
     }
 }
 
-/** "3 new swims, 1 already here, 1 open water skipped". */
-export function describeSync({
-    added,
-    duplicate,
-    openWater,
-    noDistance,
-    unreadable,
-}: SyncResult['counts']): string {
-    return [
-        added > 0 ? formatCount(added, 'new swim') : 'No new swims',
-        duplicate > 0 && `${duplicate} already here`,
-        openWater > 0 && `${openWater} open water skipped`,
-        noDistance > 0 && `${noDistance} with no distance skipped`,
-        unreadable > 0 && `${unreadable} with impossible figures skipped`,
-    ]
-        .filter(Boolean)
-        .join(', ');
+export function syncSwims(job: SyncJob): Promise<SyncResult> {
+    const { client, database } = job;
+    const startedAt = job.now();
+    return resultOf(async (result) => {
+        const link = await database.read(loadStravaLink);
+        if (!link) throw new StravaFailure('disconnected');
+        const handled = new Set(await database.read(loadSeenActivities));
+        // Strava filters on when a swim started, and one can be added any time later. So the new ones come
+        // first, and then the whole list is looked over.
+        for (const since of new Set([link.lastSyncAt, null])) {
+            const { swims, malformed } = await client.listSwims(since);
+            const unseen = swims.filter((activity) => !handled.has(idOf(activity)));
+            for (const activity of unseen) handled.add(idOf(activity));
+            await bringAllIn(unseen, job, result);
+            if (since === null) result.counts.unreadable = (result.counts.unreadable ?? 0) + malformed;
+        }
+        if (!result.counts.notSent)
+            await writeIfLinked(database, (sql) => saveStravaLink(sql, { ...link, lastSyncAt: startedAt }));
+    });
+}
+
+/** Gives back the questions that it couldn't settle. */
+export async function answerQuestions(
+    questions: readonly Question[],
+    choice: DuplicateChoice,
+    job: SyncJob,
+): Promise<SyncResult> {
+    const activities = questions.map(({ activity }) => activity);
+    const result = await resultOf((soFar) => bringAllIn(activities, job, soFar, choice));
+    const seen = new Set(await job.database.read(loadSeenActivities));
+    return { ...result, questions: questions.filter(({ activity }) => !seen.has(idOf(activity))) };
 }

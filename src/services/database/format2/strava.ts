@@ -1,4 +1,2 @@
 /** What the second format changes for Strava. */
-import type { Migration } from '../sql';
-
-export const STRAVA: Migration = [];
+export { DUPLICATES as STRAVA } from './duplicates';

@@ -1,0 +1,27 @@
+/** Takes from a swim what the duplicate rule reads. */
+import type { SwimIdentity } from '../../models/duplicate';
+import type { Swim } from '../../models/swim';
+import { metresOf } from '../metrics/totals';
+
+type MaybeUndated = Omit<Swim, 'startAt'> & { startAt: number | null };
+
+function detailOf({ totalsOnly, laps }: MaybeUndated): SwimIdentity['detail'] {
+    if (totalsOnly) return 'totals';
+    return laps.some((lap) => lap.lengths.length > 0) ? 'lengths' : 'laps';
+}
+
+export function identityOf(swim: MaybeUndated): SwimIdentity {
+    const { startAt, utcOffsetMin, hasClockTime, durationSec, source, externalId, pool } = swim;
+    return {
+        startAt,
+        utcOffsetMin,
+        hasClockTime,
+        durationSec,
+        source,
+        externalId,
+        pool,
+        metres: metresOf(swim),
+        recordedMetres: metresOf(swim.recorded ?? swim),
+        detail: detailOf(swim),
+    };
+}
