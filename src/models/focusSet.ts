@@ -1,7 +1,7 @@
 /** The set that a briefing's next step asks for, for the planner to build a workout around. */
 import * as z from 'zod/mini';
 import { MAX_LENGTHS_PER_SWIM } from './limits';
-import { RACE_STROKES, STROKES, UNITS } from './swim';
+import { poolSchema, RACE_STROKES, STROKES } from './swim';
 import { type Zone, ZONES } from './zone';
 
 export const PLAN_GOALS = ['endurance', 'speed', 'technique', 'recovery'] as const;
@@ -44,7 +44,7 @@ export type SetToSwim = z.infer<typeof setToSwimSchema>;
 export const focusSetSchema = z.object({
     goal: z.enum(PLAN_GOALS),
     stroke: z.enum(RACE_STROKES),
-    pool: z.object({ length: amount, unit: z.enum(UNITS) }),
+    pool: poolSchema,
     rounds: count,
     sets: z.array(setToSwimSchema).check(z.minLength(1)),
 });
