@@ -24,7 +24,7 @@ export function workSteps({ steps }: Pick<Line, 'steps'>): Step[] {
 
 /** As written, easy swims included, in the pool's unit. */
 export function lineDistance({ rounds, steps }: Line): number {
-    return rounds * sumBy(steps, (step) => step.reps * step.distance);
+    return sumBy(steps, ({ reps, distance, between }) => (between ? rounds - 1 : rounds) * reps * distance);
 }
 
 function keyOfLine(line: Line): string {

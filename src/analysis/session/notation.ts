@@ -26,6 +26,9 @@ export const KIND_NAMES: Record<SessionKind, string> = {
 /** A set's name is cut to its largest line above this many characters. */
 const LONGEST_NAME = 44;
 
+/** Swimming with no pattern is spelled out up to this many steps. */
+const MOST_LISTED_STEPS = 3;
+
 const spaced = (...words: string[]) => words.filter(Boolean).join(' ');
 
 function writeStrokes(strokes: readonly Stroke[]): string {
@@ -47,8 +50,8 @@ function isEvenRun(rungs: readonly Step[]): boolean {
     const [a = 0, b = 0] = rungs.map((rung) => rung.distance);
     const follows = (distanceAt: (index: number) => number) =>
         rungs.every(
-            ({ reps, distance, stroke }, index) =>
-                reps === 1 && !stroke && Math.abs(distance - distanceAt(index)) < 1,
+            ({ reps, distance }, index) =>
+                reps === 1 && Math.abs(distance - distanceAt(index)) < 1,
         );
     return (
         rungs.length > 2 &&
@@ -65,37 +68,48 @@ function writeLadder(line: Line, rungs: readonly Step[]): string | null {
     return spaced(ends, isNamed ? STROKE_WORDS[stroke].word : '', line.shape);
 }
 
-/** The one easy swim that follows each step of work, where there is such a swim. */
-function easyBetween({ steps, rounds }: Line): Step | null {
-    const [, easy] = steps;
-    if (!easy?.easy || easy.reps > 1) return null;
-    if (rounds > 1) return steps.length === 2 && steps[0]?.reps === 1 ? easy : null;
+/** The step that is written apart, as "50 easy between", where there is one. */
+function stepBetween({ steps, rounds }: Line): Step | null {
+    const [first, second] = steps;
+    const last = steps.at(-1);
+    if (!first || !second || !last) return null;
+    if (rounds > 1) {
+        const isWorkAndEasy = steps.length === 2 && first.reps === 1 && last.reps === 1;
+        return (last.easy ? isWorkAndEasy : last.between) ? last : null;
+    }
     const alternates = steps.every((step, index) =>
-        index % 2 === 0 ? !step.easy : step.easy && step.reps === 1 && step.distance === easy.distance,
+        index % 2 === 0 ? !step.easy : step.easy && step.reps === 1 && step.distance === second.distance,
     );
-    return alternates && steps.length > 3 ? easy : null;
+    return alternates && steps.length > 3 ? second : null;
+}
+
+function writeSwims({ rounds, steps, strokes }: Line): string {
+    const [first] = steps;
+    if (first?.reps === 1 && steps.length === 1 && rounds > 1)
+        return writeSwims({ shape: 'repeats', rounds: 1, steps: [{ ...first, reps: rounds }], strokes });
+    const list = steps.map(writeStep).join(', ');
+    return spaced(
+        rounds > 1 ? `${rounds} × (${list})` : list,
+        steps.some((step) => step.stroke) ? '' : writeStrokes(strokes),
+    );
 }
 
 /** A line without its send-off: "8 × 200 free", "3 × (100, 200, 300) free" or "100 to 400 pyramid". */
 export function nameLine(line: Line): string {
     const { shape, rounds, steps, fast } = line;
     if (shape === 'test') return '400 and 200 test';
-    if (shape === 'mixed') {
+    if (shape === 'mixed' && steps.length > MOST_LISTED_STEPS) {
         const stroke = line.strokes.length === 1 ? writeStrokes(line.strokes) : 'mixed';
         const laps = formatNumber(sumBy(steps, (step) => step.reps));
         return `${formatNumber(lineDistance(line))} ${stroke}, in ${laps} laps`;
     }
 
-    const between = easyBetween(line);
-    const written = between ? workSteps(line).map((step) => ({ ...step, reps: step.reps * rounds })) : steps;
-    const list = written.map(writeStep).join(', ');
-    const swims = spaced(
-        rounds > 1 && !between ? `${rounds} × (${list})` : list,
-        steps.some((step) => step.stroke) ? '' : writeStrokes(line.strokes),
-    );
+    const between = stepBetween(line);
+    const written = !between ? steps : rounds > 1 ? steps.slice(0, -1) : workSteps(line);
     const ladder = shape === 'ladder' || shape === 'pyramid' ? writeLadder(line, written) : null;
-    if (between) return `${ladder ?? swims}, ${writeStep(between)} between`;
-    return fast === undefined ? (ladder ?? swims) : `${swims}, ${inWords(fast)} fast`;
+    const swims = ladder ?? writeSwims({ ...line, steps: written });
+    if (between) return `${swims}, ${writeStep(between)} between`;
+    return fast === undefined ? swims : `${swims}, ${inWords(fast)} fast`;
 }
 
 /** The whole line: "8 × 200 free on 3:30". */
