@@ -1,7 +1,7 @@
 /** A session as a coach writes it on the board: a few lines, each of them a block of laps. */
 import * as z from 'zod/mini';
 import type { CheckedLap } from './doubt';
-import { type Stroke, STROKES } from './swim';
+import { KITS, type Stroke, STROKES } from './swim';
 
 const strokeSchema = z.enum(STROKES);
 
@@ -45,6 +45,8 @@ export const lineSchema = z.object({
     /** How many of its repeats are fast, where the others are easy. */
     fast: z.optional(z.number()),
     sendOffSec: z.optional(z.number()),
+    /** Where all of its work was swum with the same kit. */
+    kit: z.optional(z.array(z.enum(KITS))),
 });
 export type Line = z.infer<typeof lineSchema>;
 

@@ -1,5 +1,5 @@
 /** Effort zones, from a lap's pace against the reference pace. */
-import type { Lap, Pool } from '../../models/swim';
+import { isTechniqueWork, type Lap, type Pool } from '../../models/swim';
 import type { Zone } from '../../models/zone';
 import { roundFloatError } from '../../utils/maths';
 import { lapPaceSecPer100M, movingSecOf } from './totals';
@@ -16,18 +16,26 @@ export function zoneOf(pace: number, referencePace: number): Zone {
     return ratio >= ZONE_FAST_EDGES[4] ? 4 : 5;
 }
 
-export function lapZone(lap: Lap, pool: Pool, referenceSecPer100M: number): Zone {
-    return zoneOf(lapPaceSecPer100M(lap, pool), referenceSecPer100M);
+/** Kick and drill are slow by design, and an estimated time was never measured, so they have no zone. */
+export function hasZone(lap: Lap): boolean {
+    return !isTechniqueWork(lap.stroke) && !lap.timeEstimated;
 }
 
-/** Each zone's share of the moving time. */
+export function lapZone(lap: Lap, pool: Pool, referenceSecPer100M: number): Zone | null {
+    return hasZone(lap) ? zoneOf(lapPaceSecPer100M(lap, pool), referenceSecPer100M) : null;
+}
+
+/** Each zone's share of the time of the laps that have a zone. All are 0 where no lap has one. */
 export function zoneShares(
     laps: readonly Lap[],
     pool: Pool,
     referenceSecPer100M: number,
 ): Record<Zone, number> {
-    const movingSec = movingSecOf(laps);
+    const zonedSec = movingSecOf(laps.filter(hasZone));
     const shares = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
-    for (const lap of laps) shares[lapZone(lap, pool, referenceSecPer100M)] += lap.timeSec / movingSec;
+    for (const lap of laps) {
+        const zone = lapZone(lap, pool, referenceSecPer100M);
+        if (zone) shares[zone] += lap.timeSec / zonedSec;
+    }
     return shares;
 }

@@ -39,7 +39,8 @@ function stepGroups({ repeats, period = repeats.length }: Pattern): { reps: numb
     repeats.forEach((repeat, index) => {
         if (index < period) {
             let step = steps.at(-1);
-            if (!step || repeat.lengthCount !== repeats[index - 1]?.lengthCount) steps.push((step = { reps: 0, group: [] }));
+            if (!step || repeat.lengthCount !== repeats[index - 1]?.lengthCount)
+                steps.push((step = { reps: 0, group: [] }));
             step.reps++;
             stepOfSlot.push(step.group);
         }
@@ -64,7 +65,9 @@ function easyAmong(repeats: Group): Group {
     const isSlow = (repeat?: MeasuredRepeat) => !!repeat && repeat.ease >= firstEasy;
     const easy = repeats.filter(isSlow);
     const fast = repeats.filter((repeat) => !isSlow(repeat));
-    const changes = repeats.filter((repeat, index) => index > 0 && isSlow(repeat) !== isSlow(repeats[index - 1]));
+    const changes = repeats.filter(
+        (repeat, index) => index > 0 && isSlow(repeat) !== isSlow(repeats[index - 1]),
+    );
     return changes.length >= FAST_AND_EASY.leastChanges && isEasyBeside(easy, fast) ? easy : [];
 }
 
@@ -114,6 +117,8 @@ export function draftOf(pattern: Pattern, isTyped: boolean): Draft {
         const sendOffSec = sendOffOf(repeats);
         if (sendOffSec !== undefined) line.sendOffSec = sendOffSec;
     }
+    const kit = work[0]?.swum[0].kit;
+    if (kit && work.every(({ swum }) => swum[0].kit?.join() === kit.join())) line.kit = [...kit];
     let distance = 0;
     for (const repeat of repeats) distance += repeat.distance;
     return { line, repeats, distance, ease: meanOf(work, 'ease') };

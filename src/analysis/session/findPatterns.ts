@@ -12,7 +12,16 @@ export interface Pattern {
 }
 
 /** What each thing costs to write. `unevenness` is for each unit of difference in pace between like swims. */
-const COST = { single: 2, repeats: 2.2, ladder: 3, pyramid: 3.2, rounds: 2, step: 1, openEnd: 0.4, unevenness: 3 };
+const COST = {
+    single: 2,
+    repeats: 2.2,
+    ladder: 3,
+    pyramid: 3.2,
+    rounds: 2,
+    step: 1,
+    openEnd: 0.4,
+    unevenness: 3,
+};
 
 /** Flaws must be earned: this much of their cost is allowed for each swim that bears the pattern out. */
 const FLAW_ALLOWANCE = 1.5;
@@ -40,9 +49,13 @@ class Search {
 
     constructor(private readonly repeats: readonly MeasuredRepeat[]) {
         this.counts = repeats.map((repeat) => repeat.lengthCount);
-        const exact = repeats.map(
-            (like, start): Place => ({ start, end: start + 1, lengthCount: like.lengthCount, like, cost: 0 }),
-        );
+        const exact = repeats.map((like, start): Place => ({
+            start,
+            end: start + 1,
+            lengthCount: like.lengthCount,
+            like,
+            cost: 0,
+        }));
         for (let start = 0; start < repeats.length; start++) {
             this.offer(this.costUpTo(start) + COST.single, 'single', 0, exact, start, start + 1);
             this.tryRounds(exact, start);
@@ -74,7 +87,10 @@ class Search {
                 change ||= last;
             }
             if (change === 0) continue;
-            if (counts[change + period] === counts[change] || counts[change + period - 1] === counts[change - 1])
+            if (
+                counts[change + period] === counts[change] ||
+                counts[change + period - 1] === counts[change - 1]
+            )
                 this.followRounds(exact.slice(start, last + 1), COST.rounds + steps * COST.step);
         }
     }
@@ -116,7 +132,8 @@ class Search {
             if (place.cost === 0) {
                 if (slot === 0 && flaws <= allowance) this.passing.set(passingKey(index), cost + flaws);
                 allowance += FLAW_ALLOWANCE;
-                if (period > 1) cost += this.unevenness(places[places.length - period], place) / Math.sqrt(period);
+                if (period > 1)
+                    cost += this.unevenness(places[places.length - period], place) / Math.sqrt(period);
             }
             flaws += place.cost;
             index = place.end;
@@ -141,7 +158,13 @@ class Search {
         const [a = 0, b = a] = [counts[start], counts[start + 1]];
         if (a === b) return;
         const step = b - a;
-        if (counts[start - 1] !== a - step && (counts[start + 2] === b + step || counts[start + 3] === b + 2 * step || counts[start - 2] === a - 2 * step || Math.abs(step) > 2))
+        if (
+            counts[start - 1] !== a - step &&
+            (counts[start + 2] === b + step ||
+                counts[start + 3] === b + 2 * step ||
+                counts[start - 2] === a - 2 * step ||
+                Math.abs(step) > 2)
+        )
             this.followLadder(exact.slice(start, start + 2), (rung) => a + step * rung);
         if ((b === 2 * a || a === 2 * b) && counts[start + 2] === (b * b) / a)
             this.followLadder(exact.slice(start, start + 2), (rung) => a * (b / a) ** rung);
@@ -154,10 +177,20 @@ class Search {
                 ? fit(this.repeats, direction > 0 ? edge.end : edge.start - 1, direction, lengthCount, like)
                 : null;
 
-        for (let place; rungs.length < RUNGS.most && (place = next(rungs.at(-1) as Place, 1, lengthsAt(rungs.length))); )
+        for (
+            let place;
+            rungs.length < RUNGS.most && (place = next(rungs.at(-1) as Place, 1, lengthsAt(rungs.length)));
+        )
             rungs.push(place);
+        // The first two rungs on a pyramid's way down may add up to one more on the way up.
+        const highest = rungs.at(-1) as Place;
+        if (highest.end - highest.start > 1) rungs.pop();
         let earlier = 0;
-        for (let place; earlier < 2 && (place = next(rungs[0] as Place, -1, lengthsAt(-earlier - 1))); earlier++)
+        for (
+            let place;
+            earlier < 2 && (place = next(rungs[0] as Place, -1, lengthsAt(-earlier - 1)));
+            earlier++
+        )
             rungs.unshift(place);
         if (rungs.length < RUNGS.least) return;
 
@@ -210,7 +243,7 @@ function mayLackLastStep(model: readonly Place[], lastStep: number, filled: numb
 export function findPatterns(repeats: readonly MeasuredRepeat[], pool: Pool): Pattern[] {
     const { cheapest } = new Search(repeats);
     const patterns: Pattern[] = [];
-    for (let writing = cheapest[repeats.length]; writing; ) {
+    for (let writing = cheapest[repeats.length]; writing;) {
         const { shape, period } = writing;
         const places = writing.places.slice(writing.from, writing.to);
         patterns.push({

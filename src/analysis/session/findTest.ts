@@ -18,7 +18,8 @@ function isTest(repeats: readonly MeasuredRepeat[], first: number, last: number)
     const [long, short] = a.distance > b.distance ? [a, b] : [b, a];
     const gain = long.logPace - short.logPace;
     const strokes = [long.stroke, short.stroke];
-    if (gain <= 0 || gain > MOST_GAIN || strokes.some((stroke) => isTechniqueWork(stroke) || stroke === 'im')) return false;
+    if (gain <= 0 || gain > MOST_GAIN || strokes.some((stroke) => isTechniqueWork(stroke) || stroke === 'im'))
+        return false;
     if (long.stroke !== short.stroke && !strokes.includes('mixed')) return false;
 
     const between = repeats.slice(first + 1, last);
@@ -30,7 +31,10 @@ function isTest(repeats: readonly MeasuredRepeat[], first: number, last: number)
     if (others.length === 0) return recoverySec >= RECOVERY.leastSec;
     return (
         meanOf(others, 'ease') - Math.max(long.ease, short.ease) >= STANDS_OUT &&
-        others.every(({ distance, logPace, trusted }) => distance < short.distance || !trusted || logPace > long.logPace + STANDS_OUT / 2)
+        others.every(
+            ({ distance, logPace, trusted }) =>
+                distance < short.distance || !trusted || logPace > long.logPace + STANDS_OUT / 2,
+        )
     );
 }
 
@@ -41,8 +45,11 @@ export function findTest(repeats: readonly MeasuredRepeat[]): [number, number] |
         if (distance < TEST_DISTANCES.short - 1) return;
         const rounded = Math.round(distance);
         if (rounded === TEST_DISTANCES.long && timeSec < (repeats[long]?.timeSec ?? Infinity)) long = index;
-        if (rounded === TEST_DISTANCES.short && timeSec < (repeats[short]?.timeSec ?? Infinity)) short = index;
+        if (rounded === TEST_DISTANCES.short && timeSec < (repeats[short]?.timeSec ?? Infinity))
+            short = index;
     });
     const [first, last] = [Math.min(long, short), Math.max(long, short)];
-    return first >= 0 && last - first <= RECOVERY.mostRepeats + 1 && isTest(repeats, first, last) ? [first, last] : null;
+    return first >= 0 && last - first <= RECOVERY.mostRepeats + 1 && isTest(repeats, first, last)
+        ? [first, last]
+        : null;
 }

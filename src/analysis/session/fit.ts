@@ -56,11 +56,19 @@ export function fit(
 
     if (Math.abs(missing) > MISCOUNT.mostLengths || !isMiscount(repeat, lengthCount, like)) return null;
     const isOdd = repeat.lengthCount % 2 > lengthCount % 2;
-    return { start: index, end: index + 1, lengthCount, like, cost: FLAW_COST[isOdd ? 'oddCount' : 'evenCount'] };
+    return {
+        start: index,
+        end: index + 1,
+        lengthCount,
+        like,
+        cost: FLAW_COST[isOdd ? 'oddCount' : 'evenCount'],
+    };
 }
 
 /** The repeat that fills a place, as the board has it. */
 export function repeatAt(place: Place, repeats: readonly MeasuredRepeat[], pool: Pool): MeasuredRepeat {
     const repeat = repeats.slice(place.start, place.end).reduce(rejoined);
-    return repeat.lengthCount === place.lengthCount ? repeat : recounted(repeat, place.lengthCount, place.like, pool);
+    return repeat.lengthCount === place.lengthCount
+        ? repeat
+        : recounted(repeat, place.lengthCount, place.like, pool);
 }

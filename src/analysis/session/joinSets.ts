@@ -18,7 +18,8 @@ const distanceOf = (drafts: readonly Draft[]) => sumBy(drafts, (draft) => draft.
 function isOneEffort(a: Draft, b: Draft): boolean {
     if (a.line.shape === 'test' || b.line.shape === 'test' || isTechnique(a) !== isTechnique(b)) return false;
     const opensSwim = a.repeats[0]?.laps.first === 0;
-    if (opensSwim && a.ease - b.ease > (a.line.shape === 'single' ? -WARM_UP_SLOWER : WARM_UP_SLOWER)) return false;
+    if (opensSwim && a.ease - b.ease > (a.line.shape === 'single' ? -WARM_UP_SLOWER : WARM_UP_SLOWER))
+        return false;
     const isSameStroke = a.line.strokes.join() === b.line.strokes.join();
     return Math.abs(a.ease - b.ease) <= ONE_EFFORT[isSameStroke ? 'sameStroke' : 'otherStroke'];
 }
@@ -37,7 +38,9 @@ const ratio = (a: number, b: number) => Math.max(a / b, b / a);
 /** How many steps a line adds to a progression that goes up (1) or down (-1); 0 if it can't be part of one. */
 function stepsOf({ line: { shape, steps } }: Draft, way: number): number {
     if (steps.length === 1) return 1;
-    return shape === 'ladder' && Math.sign((steps[1]?.distance ?? 0) - (steps[0]?.distance ?? 0)) === way ? steps.length : 0;
+    return shape === 'ladder' && Math.sign((steps[1]?.distance ?? 0) - (steps[0]?.distance ?? 0)) === way
+        ? steps.length
+        : 0;
 }
 
 /** The indexes of the lines from `start` that step one way in distance, as 6 × 150, 6 × 100, 6 × 50 do. */
@@ -53,7 +56,8 @@ function progressionFrom(drafts: readonly Draft[], start: number, way: number): 
             Math.sign(b - a) !== -way &&
             ratio(a, b) <= STEPS.mostRatio &&
             stepsOf(next, way) > 0 &&
-            ratio(last.distance / stepsOf(last, way), next.distance / stepsOf(next, way)) <= STEPS.mostTotalRatio &&
+            ratio(last.distance / stepsOf(last, way), next.distance / stepsOf(next, way)) <=
+                STEPS.mostTotalRatio &&
             isOneEffort(last, next) &&
             areFillers(drafts.slice(from + 1, index), last, next);
         if (!isNextStep) continue;
@@ -61,7 +65,9 @@ function progressionFrom(drafts: readonly Draft[], start: number, way: number): 
         members.push((from = index));
         last = next;
     }
-    return steps >= STEPS.least && members.some((index) => drafts[index]?.line.shape !== 'single') ? members : [start];
+    return steps >= STEPS.least && members.some((index) => drafts[index]?.line.shape !== 'single')
+        ? members
+        : [start];
 }
 
 /** A progression is one line, unless what lies between its steps varies. */
@@ -69,8 +75,12 @@ function asOneLine(drafts: Draft[], work: readonly Draft[], isTyped: boolean): D
     const fillers = drafts.filter((draft) => !work.includes(draft));
     const [first] = work;
     const isOneEasySwim = (filler: Draft) =>
-        !!first && filler.line.shape === 'single' && filler.distance === fillers[0]?.distance && isEasyBetween(filler, first, first);
-    const isRegular = fillers.length === 0 || (fillers.length === work.length - 1 && fillers.every(isOneEasySwim));
+        !!first &&
+        filler.line.shape === 'single' &&
+        filler.distance === fillers[0]?.distance &&
+        isEasyBetween(filler, first, first);
+    const isRegular =
+        fillers.length === 0 || (fillers.length === work.length - 1 && fillers.every(isOneEasySwim));
     const hasOwnWords = ({ line }: Draft) => line.rounds > 1 || line.fast || line.sendOffSec;
     if (!isRegular || work.some(hasOwnWords)) return drafts;
     for (const { repeats } of fillers) for (const repeat of repeats) repeat.easy = true;
@@ -79,11 +89,19 @@ function asOneLine(drafts: Draft[], work: readonly Draft[], isTyped: boolean): D
 
 function progressions(drafts: readonly Draft[], isTyped: boolean): Draft[][] {
     const sets: Draft[][] = [];
-    for (let start = 0; start < drafts.length; ) {
+    for (let start = 0; start < drafts.length;) {
         const [up, down] = [progressionFrom(drafts, start, 1), progressionFrom(drafts, start, -1)];
         const members = up.length > down.length ? up : down;
         const set = drafts.slice(start, (members.at(-1) ?? start) + 1);
-        sets.push(set.length > 1 ? asOneLine(set, members.flatMap((index) => drafts[index] ?? []), isTyped) : set);
+        sets.push(
+            set.length > 1
+                ? asOneLine(
+                      set,
+                      members.flatMap((index) => drafts[index] ?? []),
+                      isTyped,
+                  )
+                : set,
+        );
         start += set.length;
     }
     return sets;
@@ -94,7 +112,8 @@ function isEcho(a: Draft | undefined, b: Draft | undefined): boolean {
     if (!a || !b || a.line.steps.length !== b.line.steps.length) return false;
     const isAlike =
         a.line.steps.length > 1
-            ? a.line.shape === b.line.shape && a.line.steps.every(({ reps }, index) => reps === b.line.steps[index]?.reps)
+            ? a.line.shape === b.line.shape &&
+              a.line.steps.every(({ reps }, index) => reps === b.line.steps[index]?.reps)
             : a.line.steps[0]?.distance === b.line.steps[0]?.distance;
     return isAlike && isOneEffort(a, b);
 }
@@ -107,7 +126,8 @@ function lastEchoOf(drafts: readonly Draft[], start: number): number {
         if (!isEcho(first, echo)) continue;
         if (index > start + 1 && isEcho(drafts[start + 1], drafts[index + 1])) return index + 1;
         const smaller = Math.min(first.distance, echo.distance);
-        const isByChance = first.line.shape === 'single' && echo.line.shape === 'single' && smaller < SHORTEST_LONE_ECHO;
+        const isByChance =
+            first.line.shape === 'single' && echo.line.shape === 'single' && smaller < SHORTEST_LONE_ECHO;
         if (!isByChance && distanceOf(drafts.slice(start + 1, index)) <= smaller) return index;
     }
     return start;
@@ -123,7 +143,8 @@ export function joinSets(lines: readonly Draft[], isTyped: boolean): Draft[][] {
     for (const set of stepped) {
         if (index <= reach) sets.at(-1)?.push(...set);
         else sets.push([...set]);
-        for (const end = index + set.length; index < end; index++) reach = Math.max(reach, lastEchoOf(drafts, index));
+        for (const end = index + set.length; index < end; index++)
+            reach = Math.max(reach, lastEchoOf(drafts, index));
     }
     return sets;
 }

@@ -37,7 +37,7 @@ function keyOfLine(line: Line): string {
             ? stepKey({ ...only, reps: only.reps * line.rounds })
             : `${line.rounds}(${work.map(stepKey).join()})`;
     const hasEasy = work.length < line.steps.length || line.fast !== undefined;
-    return `${swims}${hasEasy ? `/${line.fast ?? 'easy'}` : ''} ${[...line.strokes].sort().join()}`;
+    return `${swims}${hasEasy ? `/${line.fast ?? 'easy'}` : ''} ${[...line.strokes, ...(line.kit ?? [])].sort().join()}`;
 }
 
 /** Equal for the same set on another day, in a pool of the same unit. Swimming with no pattern has none. */

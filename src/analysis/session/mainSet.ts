@@ -20,9 +20,21 @@ export const WARM_UP = { share: 0.3, most: 800 };
 
 function weightOf({ line, repeats, distance, ease }: Draft, sessionEase: number): number {
     const effort = Math.max(-WEIGHT.mostEffort, Math.min(WEIGHT.mostEffort, sessionEase - ease));
-    const structure = repeats.length === 1 ? WEIGHT.single : repeats.length === 2 ? WEIGHT.pair : line.steps.length > 1 ? WEIGHT.several : 1;
+    const structure =
+        repeats.length === 1
+            ? WEIGHT.single
+            : repeats.length === 2
+              ? WEIGHT.pair
+              : line.steps.length > 1
+                ? WEIGHT.several
+                : 1;
     if (line.strokes.every(isTechniqueWork)) return distance * structure * WEIGHT.technique;
-    return distance * structure * Math.exp(effort * WEIGHT.perEffort) * (distance / repeats.length < 40 ? WEIGHT.lengths : 1);
+    return (
+        distance *
+        structure *
+        Math.exp(effort * WEIGHT.perEffort) *
+        (distance / repeats.length < 40 ? WEIGHT.lengths : 1)
+    );
 }
 
 export function pickMainSet(sets: readonly Draft[][]): Draft[] {

@@ -36,6 +36,12 @@ function writeStrokes(strokes: readonly Stroke[]): string {
     return strokes.length > 3 ? 'mixed' : listed(strokes.map((stroke) => STROKE_WORDS[stroke].word));
 }
 
+/** "pull", "with fins" or "pull with paddles". */
+function writeKit({ kit = [] }: Line): string {
+    const worn = kit.filter((item) => item !== 'pull-buoy');
+    return spaced(worn.length < kit.length ? 'pull' : '', worn.length > 0 ? `with ${listed(worn)}` : '');
+}
+
 /** "8 × 100", or "1,500" for one repeat. */
 export function writeReps(reps: number, distance: number): string {
     return `${reps > 1 ? `${formatNumber(reps)} × ` : ''}${formatNumber(distance)}`;
@@ -49,10 +55,7 @@ function writeStep({ reps, distance, stroke, easy }: Step): string {
 function isEvenRun(rungs: readonly Step[]): boolean {
     const [a = 0, b = 0] = rungs.map((rung) => rung.distance);
     const follows = (distanceAt: (index: number) => number) =>
-        rungs.every(
-            ({ reps, distance }, index) =>
-                reps === 1 && Math.abs(distance - distanceAt(index)) < 1,
-        );
+        rungs.every(({ reps, distance }, index) => reps === 1 && Math.abs(distance - distanceAt(index)) < 1);
     return (
         rungs.length > 2 &&
         (follows((index) => a + (b - a) * index) || follows((index) => a * (b / a) ** index))
@@ -107,7 +110,9 @@ export function nameLine(line: Line): string {
     const between = stepBetween(line);
     const written = !between ? steps : rounds > 1 ? steps.slice(0, -1) : workSteps(line);
     const ladder = shape === 'ladder' || shape === 'pyramid' ? writeLadder(line, written) : null;
-    const swims = ladder ?? writeSwims({ ...line, steps: written });
+    const isPull = line.kit?.includes('pull-buoy') && line.strokes.join() === 'free';
+    const strokes = isPull ? [] : line.strokes;
+    const swims = spaced(ladder ?? writeSwims({ ...line, steps: written, strokes }), writeKit(line));
     if (between) return `${swims}, ${writeStep(between)} between`;
     return fast === undefined ? swims : `${swims}, ${inWords(fast)} fast`;
 }

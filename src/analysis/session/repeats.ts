@@ -4,8 +4,8 @@ import type { Repeat } from '../../models/session';
 import type { Pool, Stroke } from '../../models/swim';
 import type { NonEmpty } from '../../utils/lists';
 import { lengthsGainedBy } from '../doubts/fixes';
-import { allLengthsOf, strokeOfLengths, unbrokenRuns } from '../laps';
-import { distanceOf, distanceOfLengths } from '../metrics';
+import { allLengthsOf, strokeOfLengths, unbrokenRuns } from '../metrics/laps';
+import { distanceOf, distanceOfLengths } from '../metrics/totals';
 
 /** Paces are logarithms, so that a difference of 0.05 is 5% at any speed. */
 export interface MeasuredRepeat extends Repeat {
@@ -72,7 +72,11 @@ function measured(swum: NonEmpty<CheckedLap>, first: number, gained: number, poo
 }
 
 /** A lap with an offered fix takes the distance that the fix gives. */
-export function repeatsOf(laps: readonly CheckedLap[], pool: Pool, doubts: readonly Doubt[]): MeasuredRepeat[] {
+export function repeatsOf(
+    laps: readonly CheckedLap[],
+    pool: Pool,
+    doubts: readonly Doubt[],
+): MeasuredRepeat[] {
     const gains = new Int32Array(laps.length);
     for (const doubt of doubts) gains[doubt.lap] = (gains[doubt.lap] ?? 0) + lengthsGainedBy(doubt);
 

@@ -12,7 +12,8 @@ function scatter(values: readonly number[]): number {
 
 function shownByStarts(repeats: readonly Repeat[]): number | undefined {
     const followed = repeats.filter(({ round }, index) => repeats[index + 1]?.round === round);
-    if (followed.length < CLOCK.leastStarts || followed.some(({ restSec }) => restSec === null)) return undefined;
+    if (followed.length < CLOCK.leastStarts || followed.some(({ restSec }) => restSec === null))
+        return undefined;
 
     const cycleOf = ({ timeSec, restSec }: Repeat) => timeSec + (restSec ?? 0);
     const sendOffSec = Math.round(median(followed.map(cycleOf)) / CLOCK.stepSec) * CLOCK.stepSec;

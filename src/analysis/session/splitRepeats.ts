@@ -34,7 +34,9 @@ function paceSign(before: Side, after: Side): number {
     const size = Math.abs(step);
     if (size < needed * HINT) return 0;
 
-    const [lower, upper] = [before, after].map((side) => side.map(({ logPace }) => logPace * Math.sign(step))) as [number[], number[]];
+    const [lower, upper] = [before, after].map((side) =>
+        side.map(({ logPace }) => logPace * Math.sign(step)),
+    ) as [number[], number[]];
     const gap = Math.min(...upper) - Math.max(...lower);
     // A steady descent or fade also leaves its halves apart, but it slopes within them too.
     const slope = (rise(lower) + rise(upper)) / Math.max(1, before.length + after.length - 2);
@@ -69,7 +71,8 @@ function restSign(before: Side, after: Side): number {
     if (earlier.length === 0 || later.length === 0) return 0;
     const [short, long] = median(earlier) < median(later) ? [earlier, later] : [later, earlier];
     const longestShort = Math.max(...short);
-    const cycleOf = (side: Side, rests: number[]) => median(side.map(({ timeSec }) => timeSec)) + median(rests);
+    const cycleOf = (side: Side, rests: number[]) =>
+        median(side.map(({ timeSec }) => timeSec)) + median(rests);
     const isNewRest =
         Math.min(...long) >= Math.max(longestShort * NEW_REST.times, longestShort + NEW_REST.extraSec) &&
         Math.abs(cycleOf(before, earlier) - cycleOf(after, later)) > NEW_REST.sameCycleSec;
@@ -81,7 +84,12 @@ function isNewDescent(before: Side, after: Side): boolean {
     if ((after[0]?.logPace ?? 0) - (before.at(-1)?.logPace ?? 0) < DESCENT.reset) return false;
     return [before.slice(-3), after.slice(0, 3)].every(
         ([a, b, c]) =>
-            a && b && c && a.logPace > b.logPace - 0.005 && b.logPace > c.logPace - 0.005 && a.ease - c.ease > DESCENT.gain,
+            a &&
+            b &&
+            c &&
+            a.logPace > b.logPace - 0.005 &&
+            b.logPace > c.logPace - 0.005 &&
+            a.ease - c.ease > DESCENT.gain,
     );
 }
 
@@ -102,7 +110,11 @@ function splitAtBreaks(repeats: MeasuredRepeat[], isTyped: boolean): MeasuredRep
     const parts: MeasuredRepeat[][] = [];
     let start = 0;
     const signAt = (index: number) =>
-        breakSign(repeats.slice(Math.max(start, index - VIEW), index), repeats.slice(index, index + VIEW), isTyped);
+        breakSign(
+            repeats.slice(Math.max(start, index - VIEW), index),
+            repeats.slice(index, index + VIEW),
+            isTyped,
+        );
     for (let index = 1; index < repeats.length; index++) {
         const sign = signAt(index);
         if (sign < 1 || sign < signAt(index + 1)) continue;
@@ -112,7 +124,10 @@ function splitAtBreaks(repeats: MeasuredRepeat[], isTyped: boolean): MeasuredRep
     return [...parts, repeats.slice(start)];
 }
 
-const plain = (repeats: MeasuredRepeat[]): Pattern => ({ shape: repeats.length > 1 ? 'repeats' : 'single', repeats });
+const plain = (repeats: MeasuredRepeat[]): Pattern => ({
+    shape: repeats.length > 1 ? 'repeats' : 'single',
+    repeats,
+});
 
 /** Parts of one size and effort are rounds, whose stroke may change if there are three or more. */
 export function splitRepeats(repeats: MeasuredRepeat[], isTyped: boolean): Pattern[] {
@@ -124,11 +139,14 @@ export function splitRepeats(repeats: MeasuredRepeat[], isTyped: boolean): Patte
         !!b[0] &&
         !isMarkedApart(a[0], b[0]) &&
         isTechniqueWork(a[0].stroke) === isTechniqueWork(b[0].stroke) &&
-        Math.abs(meanOf(a, 'ease') - meanOf(b, 'ease')) < ALIKE_ROUNDS * (a[0].stroke === b[0].stroke ? 1 : 2);
+        Math.abs(meanOf(a, 'ease') - meanOf(b, 'ease')) <
+            ALIKE_ROUNDS * (a[0].stroke === b[0].stroke ? 1 : 2);
 
     return runsOf(parts, isNextRound).flatMap((rounds): Pattern[] => {
         const [first, second] = rounds;
         const areRounds = rounds.length > 2 || (second && first[0]?.stroke === second[0]?.stroke);
-        return areRounds ? [{ shape: 'rounds', repeats: rounds.flat(), period: first.length }] : rounds.map(plain);
+        return areRounds
+            ? [{ shape: 'rounds', repeats: rounds.flat(), period: first.length }]
+            : rounds.map(plain);
     });
 }

@@ -10,7 +10,9 @@ const STRAY = { mostMixed: 0.7, mostOther: 0.25, paceSlack: 0.04 };
 
 function isInMedleyOrder(repeats: readonly MeasuredRepeat[]): boolean {
     if (repeats.length % MEDLEY_ORDER.length > 0) return false;
-    const agreeing = repeats.filter(({ stroke }, index) => stroke === MEDLEY_ORDER[index % MEDLEY_ORDER.length]);
+    const agreeing = repeats.filter(
+        ({ stroke }, index) => stroke === MEDLEY_ORDER[index % MEDLEY_ORDER.length],
+    );
     return agreeing.length >= repeats.length * MEDLEY_AGREEMENT;
 }
 
@@ -23,14 +25,18 @@ export function mendStrayLabels(repeats: readonly MeasuredRepeat[]): void {
     const firstStroke = repeats[0]?.stroke;
     if (repeats.every(({ stroke }) => stroke === firstStroke)) return;
     if (isInMedleyOrder(repeats)) {
-        repeats.forEach((repeat, index) => relabel(repeat, MEDLEY_ORDER[index % MEDLEY_ORDER.length] ?? 'free'));
+        repeats.forEach((repeat, index) =>
+            relabel(repeat, MEDLEY_ORDER[index % MEDLEY_ORDER.length] ?? 'free'),
+        );
         return;
     }
 
     const byStroke = new Map<Stroke, MeasuredRepeat[]>();
-    for (const repeat of repeats) byStroke.get(repeat.stroke)?.push(repeat) ?? byStroke.set(repeat.stroke, [repeat]);
+    for (const repeat of repeats)
+        byStroke.get(repeat.stroke)?.push(repeat) ?? byStroke.set(repeat.stroke, [repeat]);
     let usual: MeasuredRepeat[] = [];
-    for (const [stroke, group] of byStroke) if (stroke !== 'mixed' && group.length > usual.length) usual = group;
+    for (const [stroke, group] of byStroke)
+        if (stroke !== 'mixed' && group.length > usual.length) usual = group;
     const [model] = usual;
     if (!model) return;
     const usualPace = meanOf(usual, 'logPace');

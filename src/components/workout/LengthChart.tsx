@@ -30,11 +30,9 @@ const MOST_SLOTS = 140;
 
 function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | null, colors: Palette) {
     const lengths = laps.flatMap((lap, lapIndex) => {
-        const lapColor = reference
-            ? colors.zones[lapZone(lap, pool, reference.secPer100M)]
-            : lapIndex % 2
-              ? colors.accentEnd
-              : colors.accent;
+        const zone = reference && lapZone(lap, pool, reference.secPer100M);
+        const plain = lapIndex % 2 ? colors.accentEnd : colors.accent;
+        const lapColor = zone ? colors.zones[zone] : reference ? colors.secondary : plain;
         return lengthsOrAverages(lap).map((length) => ({
             ...length,
             lapIndex,
