@@ -12,6 +12,9 @@ export const REFERENCE_PACE_SEC: Range = { min: 40, max: 360 };
 export const PLAN_DISTANCE: Range = { min: 500, max: 5000 };
 export const PLAN_MINUTES: Range = { min: 15, max: 120 };
 
+/** No one swims faster than 2.5 m/s. */
+export const HUMAN_LIMIT_SEC_PER_100_M = 40;
+
 export const MAX_LENGTHS_PER_SWIM = 5000;
 export const MAX_LAP_SEC = 24 * 60 * 60;
 export const MAX_NOTE_LENGTH = 5000;

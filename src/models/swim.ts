@@ -1,5 +1,6 @@
 /** A swim as it was swum: what a file, the form and Strava all produce. swimSchema.ts adds the limits. */
 import { z } from 'zod';
+import type { FollowedPlan } from './followedPlan';
 
 export const STROKES = ['free', 'back', 'breast', 'fly', 'im', 'mixed', 'kick', 'drill'] as const;
 export type Stroke = (typeof STROKES)[number];
@@ -131,7 +132,7 @@ export const swimFields = z.object({
     recorded: asRecordedSchema.nullable(),
 });
 
-export type Swim = z.infer<typeof swimFields>;
+export type Swim = z.infer<typeof swimFields> & { plan?: FollowedPlan };
 
 /** A stored swim. */
 export interface Workout extends Swim {

@@ -1,15 +1,18 @@
 /** The one check that a swim passes to be stored, wherever it comes from: its shape, then its limits. */
 import { z } from 'zod';
 import { Refusal } from './errors';
+import { followedPlanSchema } from './followedPlan';
 import { type Swim, swimFields, type Workout } from './swim';
 import { recordingProblem, remarksProblem, startProblem } from './validation';
 
 const limitsProblem = (swim: Swim) => recordingProblem(swim) ?? remarksProblem(swim);
 
-export const swimSchema = swimFields.superRefine((swim, context) => {
-    const problem = limitsProblem(swim);
-    if (problem) context.addIssue(problem);
-});
+export const swimSchema = swimFields
+    .extend({ plan: z.optional(followedPlanSchema) })
+    .superRefine((swim, context) => {
+        const problem = limitsProblem(swim);
+        if (problem) context.addIssue(problem);
+    });
 
 export const workoutSchema: z.ZodType<Workout> = swimSchema.safeExtend({
     id: z.string().min(1),

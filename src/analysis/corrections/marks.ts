@@ -1,12 +1,7 @@
 /** What the swimmer says about a swim or its laps, without changing a figure. */
+import type { LapRange } from '../../models/session';
 import type { Kit, Lap, LapMarks, Remarks } from '../../models/swim';
 import { amend, type Amendable } from './amend';
-
-/** Neighbouring laps, by index, both ends included. */
-export interface LapRange {
-    first: number;
-    last: number;
-}
 
 /** Sets optional fields. One that is off or empty is left out, so that equal swims are stored alike. */
 export function withOptional<T extends object>(item: T, fields: Partial<T>): T {

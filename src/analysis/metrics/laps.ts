@@ -79,6 +79,12 @@ export function strokeWithin(lap: Pick<Lap, 'stroke'>, length: Length): Stroke {
     return lap.stroke === 'mixed' ? length.stroke : lap.stroke;
 }
 
+/** A lap's timed lengths with stray labels put right, so that they count the same in any other lap. */
+export function labelledAsCounted(lap: Lap): readonly Length[] {
+    if (lap.stroke === 'im') return lap.lengths;
+    return lap.lengths.map((length) => ({ ...length, stroke: strokeWithin(lap, length) }));
+}
+
 /** Laps join into one unbroken swim only when the rest between them is known to be 0. */
 export function unbrokenRuns<L extends Lap>(laps: readonly L[]): NonEmpty<L>[] {
     return runsOf(laps, (previous) => previous.restSec === 0);

@@ -21,7 +21,7 @@ type LapExtent = Pick<Lap, 'lengthCount' | 'statedMetres'>;
 
 /** A stated distance stands, whether or not it is whole lengths. */
 export function lapMetres(lap: LapExtent, pool: Pool): number {
-    return lap.statedMetres ?? lap.lengthCount * poolMetres(pool);
+    return lap.statedMetres ?? roundFloatError(lap.lengthCount * poolMetres(pool));
 }
 
 /** In the pool's unit. */

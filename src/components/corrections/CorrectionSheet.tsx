@@ -1,16 +1,12 @@
 /** The sheet for whichever part of a swim is being corrected by hand. */
-import { amend, type Amendable, inPool } from '../../analysis/corrections/amend';
-import type { Lap } from '../../models/swim';
+import { type Amendable, inPool } from '../../analysis/corrections/amend';
 import PoolSheet from '../pickers/PoolSheet';
-import type { CorrectionTarget } from './corrections';
+import type { CorrectionProps, CorrectionTarget } from './corrections';
 import LapSheet from './LapSheet';
 import LengthSheet from './LengthSheet';
 
-interface CorrectionSheetProps<S> {
-    swim: S;
+interface CorrectionSheetProps<S> extends CorrectionProps<S> {
     target: CorrectionTarget;
-    onChange(swim: S): unknown;
-    onClose(): void;
 }
 
 export default function CorrectionSheet<S extends Amendable>({
@@ -24,11 +20,11 @@ export default function CorrectionSheet<S extends Amendable>({
             <PoolSheet pool={swim.pool} onChoose={(pool) => onChange(inPool(swim, pool))} onClose={onClose} />
         );
     }
-    const onCorrect = (laps: readonly Lap[]) => {
+    const finish = (changed: S) => {
         onClose();
-        onChange(amend(swim, { laps }));
+        onChange(changed);
     };
-    const common = { laps: swim.laps, onCorrect, onClose };
+    const common = { swim, onChange: finish, onClose };
     return target.kind === 'lap' ? (
         <LapSheet {...common} index={target.lap} />
     ) : (

@@ -1,4 +1,5 @@
 /** Corrects one timed length by hand: join, split, delete, or change its stroke. */
+import { amend, type Amendable } from '../../analysis/corrections/amend';
 import {
     deleteLength,
     joinLengths,
@@ -6,8 +7,8 @@ import {
     splitLength,
 } from '../../analysis/corrections/lengthEdits';
 import { lengthCountOf } from '../../analysis/metrics/totals';
-import { formatCount } from '../../utils/format';
-import { spokenSplit } from '../../utils/words';
+import type { Lap } from '../../models/swim';
+import { formatCount, formatSplit } from '../../utils/format';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Row from '../common/Row';
@@ -15,14 +16,22 @@ import Sheet from '../common/Sheet';
 import StrokeChoices from '../pickers/StrokeChoices';
 import type { CorrectionProps } from './corrections';
 
-interface LengthSheetProps extends CorrectionProps {
+interface LengthSheetProps<S> extends CorrectionProps<S> {
     lap: number;
     first: number;
 }
 
 const ACTION = { grow: true, compact: true, look: 'secondary' } as const;
 
-export default function LengthSheet({ laps, lap, first, onCorrect, onClose }: LengthSheetProps) {
+export default function LengthSheet<S extends Amendable>({
+    swim,
+    lap,
+    first,
+    onChange,
+    onClose,
+}: LengthSheetProps<S>) {
+    const { laps } = swim;
+    const onCorrect = (corrected: readonly Lap[]) => onChange(amend(swim, { laps: corrected }));
     const lengths = laps[lap]?.lengths ?? [];
     const length = lengths[first];
     if (!length) return null;
@@ -31,7 +40,7 @@ export default function LengthSheet({ laps, lap, first, onCorrect, onClose }: Le
     return (
         <Sheet title={`Lap ${lap + 1}, length ${first + 1}`} onClose={onClose}>
             <AppText ink="secondary">
-                {`${spokenSplit(length.timeSec)}${length.strokeCount ? ` and ${formatCount(length.strokeCount, 'stroke')}` : ''}. You can always go back to how it was recorded.`}
+                {`${formatSplit(length.timeSec)}${length.timeSec < 59.95 ? ' s' : ''}${length.strokeCount ? ` and ${formatCount(length.strokeCount, 'stroke')}` : ''}. You can always go back to how it was recorded.`}
             </AppText>
             <StrokeChoices
                 stroke={length.stroke}

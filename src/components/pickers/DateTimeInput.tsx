@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { useColors } from '../../hooks/ui/useTheme';
 import { showError } from '../../services/device/toasts';
 import { fonts, type Palette, radius, space } from '../../theme';
-import { formatDay } from '../../utils/dates';
+import { dayOnPhone, formatDay } from '../../utils/days';
 import ListRow from '../common/ListRow';
 
 interface DateTimeInputProps {
@@ -62,7 +62,7 @@ export default function DateTimeInput({ instant, latest, onChange }: DateTimeInp
             <ListRow
                 icon="calendar-outline"
                 label="Date"
-                value={formatDay(instant, latest)}
+                value={formatDay(dayOnPhone(instant), dayOnPhone(latest))}
                 onPress={() => open('date')}
             />
             <ListRow

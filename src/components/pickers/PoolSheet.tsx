@@ -1,5 +1,6 @@
 /** Asks for a pool: a common one, or any length in either unit. */
 import { useState } from 'react';
+import { poolOf } from '../../analysis/metrics/pools';
 import type { Pool } from '../../models/swim';
 import { poolLengthProblem } from '../../models/validation';
 import Sheet from '../common/Sheet';
@@ -31,7 +32,7 @@ export default function PoolSheet({ pool, startsCustom = false, onChoose, onClos
                         unit={unit}
                         hint="From 10 to 100"
                         problemOf={poolLengthProblem}
-                        onDone={(length) => choose({ length, unit })}
+                        onDone={(length) => choose(poolOf(length, unit))}
                     />
                 </>
             ) : (

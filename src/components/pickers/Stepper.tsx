@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isWithin, type Range } from '../../models/limits';
 import { formatNumber } from '../../utils/format';
-import { clamp } from '../../utils/maths';
+import { clamp, roundTo } from '../../utils/maths';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
@@ -25,7 +25,8 @@ export default function Stepper({ name, value, unit, range, step, large, onChang
     const [isKeying, setKeying] = useState(false);
     const shown = `${formatNumber(value)} ${unit}`;
     const bounds = `${formatNumber(range.min)} to ${formatNumber(range.max)} ${unit}`;
-    const moveTo = (steps: number) => onChange(clamp(steps * step, range.min, range.max));
+    const steps = roundTo(value / step, 6);
+    const moveTo = (count: number) => onChange(clamp(count * step, range.min, range.max));
     return (
         <Row gap="xs">
             <IconButton
@@ -33,7 +34,7 @@ export default function Stepper({ name, value, unit, range, step, large, onChang
                 icon="minus"
                 label={`${name}: less`}
                 disabled={value <= range.min}
-                onPress={() => moveTo(Math.ceil(value / step) - 1)}
+                onPress={() => moveTo(Math.ceil(steps) - 1)}
             />
             <Tap aria-label={`${name}: ${shown}`} onPress={() => setKeying(true)} style={styles.value}>
                 <AppText variant={large ? 'display' : 'strong'} align="center">
@@ -45,7 +46,7 @@ export default function Stepper({ name, value, unit, range, step, large, onChang
                 icon="plus"
                 label={`${name}: more`}
                 disabled={value >= range.max}
-                onPress={() => moveTo(Math.floor(value / step) + 1)}
+                onPress={() => moveTo(Math.floor(steps) + 1)}
             />
             {isKeying && (
                 <Sheet title={name} onClose={() => setKeying(false)}>

@@ -1,4 +1,5 @@
 /** Reads whole workouts, with their laps and lengths. */
+import { followedPlanSchema } from '../../models/followedPlan';
 import {
     asRecordedSchema,
     type Lap,
@@ -29,6 +30,7 @@ interface WorkoutRow extends Pick<Workout, PlainField> {
     totalsOnly: number;
     note: string | null;
     effort: number | null;
+    plan: string | null;
     recorded: string | null;
     /** JSON of `LapCells`. */
     laps: string;
@@ -100,7 +102,7 @@ function lapOf(cells: LapCells): Lap {
     return marks === null ? lap : { ...lap, ...lapMarksSchema.parse(marks) };
 }
 
-function workoutOf({ poolLength, unit, note, effort, ...row }: WorkoutRow): Workout {
+function workoutOf({ poolLength, unit, note, effort, plan, ...row }: WorkoutRow): Workout {
     return {
         ...row,
         pool: { length: poolLength, unit },
@@ -110,6 +112,7 @@ function workoutOf({ poolLength, unit, note, effort, ...row }: WorkoutRow): Work
         recorded: row.recorded === null ? null : asRecordedSchema.parse(JSON.parse(row.recorded)),
         ...(note !== null && { note }),
         ...(effort !== null && { effort }),
+        ...(plan !== null && { plan: followedPlanSchema.parse(JSON.parse(plan)) }),
     };
 }
 
@@ -117,7 +120,7 @@ export async function loadWorkouts(sql: Sql, ids: readonly string[]): Promise<Wo
     const rows = await sql.getAllAsync<WorkoutRow>(
         `SELECT id, start_at AS startAt, utc_offset_min AS utcOffsetMin, has_clock_time AS hasClockTime, source,
             external_id AS externalId, device, pool_length AS poolLength, unit, stroke_counting AS strokeCounting,
-            totals_only AS totalsOnly, duration_sec AS durationSec, note, effort,
+            totals_only AS totalsOnly, duration_sec AS durationSec, note, effort, plan,
             created_at AS createdAt, updated_at AS updatedAt, recorded, ${LAPS} AS laps
         FROM workouts WHERE id ${IN_LIST}`,
         [JSON.stringify(ids)],

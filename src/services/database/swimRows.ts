@@ -27,6 +27,7 @@ export function workoutRow(workout: Workout) {
         swolf: efficiencyOf(allLengthsOf(workout.laps))?.swolf ?? null,
         note: workout.note ?? null,
         effort: workout.effort ?? null,
+        plan: workout.plan ? JSON.stringify(workout.plan) : null,
         created_at: workout.createdAt,
         updated_at: workout.updatedAt,
         recorded: workout.recorded && JSON.stringify(workout.recorded),
