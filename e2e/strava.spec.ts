@@ -1,5 +1,6 @@
+import { cannedActivities } from '../dev/strava/cannedActivities';
 import { TEST_CLIENT_IDS, TEST_SECRET } from '../dev/strava/testLogins';
-import { expect, test } from './support/fixtures';
+import { csvFile, expect, test } from './support/fixtures';
 
 test.use({ entry: 'dev' });
 
@@ -68,11 +69,42 @@ test.describe('Strava', { tag: '@strava' }, () => {
         await hasWorkouts(swimmer, 3);
     });
 
-    test('a rejected refresh disconnects, and deletes the secrets', async ({ swimmer, page }) => {
+    test('a rejected refresh disconnects, and keeps the client ID and secret until asked', async ({
+        swimmer,
+        page,
+    }) => {
         await connect(swimmer, TEST_CLIENT_IDS.revoked);
         await syncs(swimmer, 'Strava has ended the connection');
-        await expect(swimmer.button('Connect')).toBeVisible();
+        await expect(swimmer.button('Remove Strava workouts')).toHaveCount(0);
+        await swimmer.tap('Connect again');
+        await syncs(swimmer, 'Strava has ended the connection');
+        await swimmer.tap('Forget my ID and secret', 'Yes, forget them');
+        await expect(swimmer.field('Client ID')).toBeVisible();
         expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
+    });
+
+    test('a sync goes on while the rest of the app is used', async ({ swimmer }) => {
+        await connect(swimmer, TEST_CLIENT_IDS.slow);
+        await syncs(swimmer, 'You can use the rest of the app meanwhile.');
+        await swimmer.backToTab('Insights');
+        await swimmer.tap('Plan a workout', 'Save workout');
+        await expect(swimmer.text('Endurance, 2,000 m')).toBeVisible();
+        await expect(swimmer.text('Strava: 3 new swims')).toBeInViewport();
+    });
+
+    test('a sync asks about a swim that may be in the log, and Replace leaves one', async ({ swimmer }) => {
+        const date = cannedActivities(Date.now()).at(-1).start_date_local.slice(0, 10);
+        await swimmer.backToTab('Home');
+        await swimmer.preview(csvFile('date,lap,stroke,lengths,time_sec', `${date},1,free,62,2000`));
+        await swimmer.save();
+        await swimmer.backToTab('Settings');
+        await swimmer.tap(/^Strava/);
+        await connect(swimmer);
+        await syncs(swimmer, '2 new swims, 1 to check');
+        await expect(swimmer.text('Possible duplicate')).toBeVisible();
+        await swimmer.tap('Replace');
+        await expect(swimmer.text('1 swim replaced')).toBeVisible();
+        await hasWorkouts(swimmer, 3);
     });
 
     test('disconnecting keeps the workouts, and offers to remove them', async ({ swimmer, page }) => {

@@ -1,6 +1,6 @@
 /** Activities for the stand-in Strava, in the shapes that the real one gives. */
-import { DAY_MS } from '../../src/utils/dates';
-import { sumBy } from '../../src/utils/maths';
+import { sumBy } from 'es-toolkit';
+import { DAY_MS, MINUTE_MS, onPhoneClock } from '../../src/utils/days';
 
 export interface FakeLap {
     distance: number;
@@ -15,6 +15,8 @@ const lap = (distance: number, timeSec: number): FakeLap => ({
     moving_time: timeSec,
     elapsed_time: timeSec,
 });
+
+const written = (instant: number) => new Date(instant).toISOString().replace(/\.\d+/, '');
 
 /** Repeats, each followed by a rest lap. */
 export function repeats(count: number, distance: number, timeSec: number): FakeLap[] {
@@ -35,7 +37,8 @@ export function swimActivity(
         id: Number(id),
         id_str: String(id),
         sport_type: 'Swim',
-        start_date: new Date(startAt).toISOString().replace(/\.\d+/, ''),
+        start_date: written(startAt),
+        start_date_local: written(startAt + onPhoneClock(startAt).utcOffsetMin * MINUTE_MS),
         ...lap(Math.round(sumBy(laps, (one) => one.distance) * 10) / 10, timeSec),
         trainer: true,
         manual: false,

@@ -6,7 +6,7 @@ import { cannedActivities } from './cannedActivities';
 import { FakeStrava, TEST_CODE } from './fakeStrava';
 import { TEST_CLIENT_IDS } from './testLogins';
 
-const LATENCY_MS = 100;
+const LATENCY_MS = { usual: 100, slow: 2000 };
 
 /** A browser has no secure storage. Only test logins get as far as this, which lasts until the tab closes. */
 const tabSecrets: KeyValueStore = {
@@ -20,7 +20,9 @@ export function fakeStravaDependencies(secrets = tabSecrets): StravaDependencies
     let connectedAs: string | null = null;
 
     const adapter: AxiosAdapter = async (config) => {
-        await new Promise((resolve) => setTimeout(resolve, LATENCY_MS));
+        await new Promise((resolve) =>
+            setTimeout(resolve, LATENCY_MS[connectedAs === TEST_CLIENT_IDS.slow ? 'slow' : 'usual']),
+        );
         const query = Object.entries<unknown>(config.params ?? {}).filter(([, value]) => value !== undefined);
         const params = new URLSearchParams(config.data ?? query);
         const isExchange = params.has('code');

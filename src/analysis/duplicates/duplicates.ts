@@ -35,7 +35,7 @@ class Shelves {
     constructor(private readonly rule: Rule) {}
 
     add(swim: Dated, candidate: Candidate): void {
-        const likeness = `${swim.startAt} ${swim.metres} ${swim.recordedMetres} ${swim.hasClockTime && swim.durationSec}`;
+        const likeness = this.rule.reads(swim).join();
         for (const name of this.rule.filesOn(swim)) {
             const shelf = this.shelves.get(name) ?? new Map<string, Pile>();
             const pile = shelf.get(likeness) ?? { sample: swim, candidates: [], taken: 0 };

@@ -14,6 +14,8 @@ export interface Rule {
     reason: Duplicate['reason'];
     filesOn(swim: Dated): Shelf[];
     looksOn(swim: Dated): Shelf[];
+    /** What `matches` reads of a filed swim. */
+    reads(swim: Dated): number[];
     matches(swim: Dated, other: Dated): boolean;
 }
 
@@ -66,6 +68,7 @@ export const SAME_START: Rule = {
     reason: 'same-start',
     filesOn: (swim) => startsOf(swim).flatMap((at) => timeShelves(at, at)),
     looksOn: (swim) => startsOf(swim).flatMap((at) => timeShelves(at - SAME_START_MS, at + SAME_START_MS)),
+    reads: (swim) => [...startsOf(swim), ...distancesOf(swim), swim.pool.length],
     matches: (a, b) =>
         Math.min(Math.abs(a.startAt - b.startAt), Math.abs(wallClockOf(a) - wallClockOf(b))) <=
             SAME_START_MS && isSameDistance(a, b),
@@ -76,6 +79,7 @@ export const SAME_DATE: Rule = {
     reason: 'same-start',
     filesOn: (swim) => (swim.hasClockTime ? [] : dayShelves(swim, 'diary', [0])),
     looksOn: (swim) => (swim.hasClockTime ? [] : dayShelves(swim, 'diary', [0, -1, 1])),
+    reads: (swim) => [...distancesOf(swim), swim.pool.length],
     matches: isSameDistance,
 };
 
@@ -87,6 +91,7 @@ export const OTHER_ZONE: Rule = {
     reason: 'same-day',
     filesOn: (swim) => (swim.zoneUnknown ? [contentShelf(swim, 0)] : []),
     looksOn: (swim) => (swim.source === 'csv' ? [0, -1, 1].map((step) => contentShelf(swim, step)) : []),
+    reads: (swim) => [swim.startAt],
     matches(a, b) {
         const apartMs = Math.abs(a.startAt - b.startAt);
         return apartMs < DAY_MS && apartMs % QUARTER_HOUR_MS === 0;
@@ -100,6 +105,7 @@ export const OVERLAP: Rule = {
     reason: 'overlap',
     filesOn: spanShelves,
     looksOn: spanShelves,
+    reads: (swim) => [swim.startAt, lastingMs(swim)],
     matches(a, b) {
         const endAt = Math.min(a.startAt + lastingMs(a), b.startAt + lastingMs(b));
         // Two swims back to back can seem to share a moment, as a sheet rounds its starts to the minute.
@@ -116,5 +122,6 @@ export const SAME_DAY: Rule = {
         (isRecording(swim) ? LOOSE_ORIGINS : ORIGINS)
             .filter((origin) => origin !== originOf(swim))
             .flatMap((origin) => dayShelves(swim, origin, [0, -1, 1])),
+    reads: distancesOf,
     matches: (a, b) => distancesAgree(a, b, (metres) => metres * SAME_DAY_TOLERANCE),
 };

@@ -1,6 +1,6 @@
 import { APPROVAL, LOGIN, startStrava } from '../../../../test/stravaServer';
 import { loadStravaLink } from '../../database/stravaLink';
-import { connect, disconnect } from '../connection';
+import { connect, disconnect, loseConnection, revokeAccess } from '../connection';
 
 let world;
 beforeEach(async () => {
@@ -29,6 +29,26 @@ test('disconnecting with no connection still deletes the grant, and says that St
     await connect(world.connector, LOGIN);
     world.intercept = () => 'drop';
     expect([await disconnect(world.connector), await stored()]).toEqual([false, [null, 0]]);
+});
+
+test('when Strava ends the access, the client ID and secret stay to connect again with', async () => {
+    await connect(world.connector, LOGIN);
+    await loseConnection(world.connector);
+    expect([await stored(), [...world.connector.secrets.items.values()]]).toEqual([
+        [null, 1],
+        [JSON.stringify(LOGIN)],
+    ]);
+    await connect(world.connector);
+    expect(await stored()).toEqual([{ athleteId: '42', lastSyncAt: null }, 1]);
+});
+
+test('revoking needs no database, and deletes a secret that has no tokens too', async () => {
+    await connect(world.connector, LOGIN);
+    await loseConnection(world.connector);
+    expect([await revokeAccess({ ...world.connector, database: null }), await stored()]).toEqual([
+        true,
+        [null, 0],
+    ]);
 });
 
 test.each([
