@@ -1,49 +1,43 @@
-/** Analyses one swim. The result depends on nothing but the swim, the swims before it and the profile. */
+/** Analyses one swim. The result depends on nothing but the swim, the swims before it and the swimmer's own paces. */
 import type { Analysis } from '../models/analysis';
 import type { Summary } from '../models/summary';
 import { coachSwim } from './briefing/coachSwim';
 import { bestValuesOf } from './history/bestValues';
-import { type History, Timeline } from './history/history';
-import { type IdentifiedSwim, type AnalysisProfile, measureSwim } from './measureSwim';
+import { Timeline } from './history/history';
+import { type AnalysisProfile, type IdentifiedSwim, measureSwim, type SwimFacts } from './measureSwim';
 import { metresOf, movingSecOf } from './metrics/totals';
 
 /** Stored analyses are a cache. Raising this has them all made again at the next start. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
 
 export interface AnalysisAndSummary {
     analysis: Analysis;
     summary: Summary;
 }
 
-export function analyzeSwim(
-    swim: IdentifiedSwim,
-    history: History,
-    profile: AnalysisProfile,
-): AnalysisAndSummary {
-    const facts = measureSwim(swim, history, profile);
-    const { score, usualScore, reference, doubts, records, longLap, strokes, medianPaces } = facts;
+export function analyzeSwim(facts: SwimFacts): AnalysisAndSummary {
+    const { swim, score, reference, paceOffer, doubts, records, session } = facts;
     const { coaching, notes } = coachSwim(facts);
     return {
-        analysis: {
-            score,
-            usualScore,
-            reference,
-            doubts,
-            records,
-            ...coaching,
-        },
+        analysis: { score, usualScore: null, reference, paceOffer, doubts, records, session, ...coaching },
         summary: {
             workoutId: swim.id,
             startAt: swim.startAt,
+            day: facts.day,
             pool: { length: swim.pool.length, unit: swim.pool.unit },
             metres: metresOf(swim),
-            totalsOnlySec: swim.totalsOnly ? movingSecOf(swim.laps) : null,
-            score: score.total,
-            longLap,
-            strokes,
-            medianPaces,
-            ...notes,
+            hasDoubts: doubts.length > 0,
+            mostlyInDoubt: facts.mostlyInDoubt,
+            medianPaces: facts.medianPaces,
+            bestLaps: facts.ownBestLaps,
+            longLap: facts.longLap,
+            setPace: facts.setPace,
+            strokes: facts.strokes,
+            mainSetKey: facts.mainSetKey,
             bestValues: bestValuesOf(facts),
+            notes,
+            totalsOnlySec: swim.totalsOnly ? movingSecOf(swim.laps) : null,
+            ...notes,
         },
     };
 }
@@ -57,8 +51,8 @@ export function analyzeAll<S extends IdentifiedSwim>(
     return [...swims]
         .sort((a, b) => a.startAt - b.startAt)
         .map((swim) => {
-            const analysis = analyzeSwim(swim, timeline.moveTo(swim.startAt), profile);
-            timeline.add(analysis.summary);
-            return { swim, ...analysis };
+            const analyzed = analyzeSwim(measureSwim(swim, timeline.moveTo(swim.startAt), profile));
+            timeline.add(analyzed.summary);
+            return { swim, ...analyzed };
         });
 }

@@ -1,33 +1,43 @@
-/** What the app makes of a swim, given the swims before it and the profile. */
+/** What the app makes of a swim, given the swims before it and the swimmer's own paces. */
+import * as z from 'zod/mini';
 import type { Coaching } from './briefing';
-import type { Doubt } from './doubt';
-import type { RecordSet } from './record';
-import type { Stroke } from './swim';
+import { doubtSchema } from './doubt';
+import { paceOfferSchema, referenceSchema } from './pace';
+import { recordSetSchema } from './record';
+import { type SessionKind, sessionSchema } from './session';
+
+export type { Reference } from './pace';
 
 export const SCORE_WEIGHTS = { distance: 40, pace: 30, consistency: 30 } as const;
-export type ScoreParts = Record<keyof typeof SCORE_WEIGHTS, number>;
 
-export interface Score {
-    total: number;
+const scoreSchema = z.object({
+    total: z.number(),
     /** Unrounded. */
-    parts: ScoreParts;
+    parts: z.object({ distance: z.number(), pace: z.number(), consistency: z.number() }),
     /** The mean distance per swim over the four weeks before; null with no such swim. */
-    usualMetres: number | null;
+    usualMetres: z.nullable(z.number()),
     /** The coefficient of variation of lap pace. */
-    variation: number;
-}
+    variation: z.number(),
+});
+export type Score = z.infer<typeof scoreSchema>;
+export type ScoreParts = Score['parts'];
 
-export interface Reference {
-    secPer100M: number;
-    /** The lap that it came from; null when the swimmer set it. */
-    from: { workoutId: string; startAt: number; distance: number; stroke: Stroke } | null;
-}
+export const analysisSchema = z.object({
+    score: scoreSchema,
+    usualScore: z.nullable(z.number()),
+    reference: z.nullable(referenceSchema),
+    paceOffer: z.nullable(paceOfferSchema),
+    doubts: z.array(doubtSchema),
+    records: z.array(recordSetSchema),
+    session: sessionSchema,
+    insights: z.custom<Coaching['insights']>(),
+    briefing: z.custom<Coaching['briefing']>(),
+});
+export type Analysis = z.infer<typeof analysisSchema>;
 
-export interface Analysis extends Coaching {
-    score: Score;
-    /** The mean score over the four weeks before; null with no such swim. */
-    usualScore: number | null;
-    reference: Reference | null;
-    doubts: Doubt[];
-    records: RecordSet[];
+/** What the swimmer's earlier swims mostly scored: those of one kind of day, or all of them. */
+export interface UsualScores {
+    low: number;
+    high: number;
+    kind: SessionKind | null;
 }

@@ -1,25 +1,35 @@
-/** Doubts: places where a watch seems to have miscounted. */
+/** Doubts: places where a watch seems to have miscounted, or a figure was mistyped. */
+import * as z from 'zod/mini';
 import type { Lap, Length } from './swim';
 
-/** Neighbouring lengths of one lap, by index. */
-export interface Span {
-    lap: number;
-    first: number;
-    count: number;
-}
+const span = { lap: z.number(), first: z.number(), count: z.number() };
 
-/** `usualSec` is what one such length usually takes this swimmer. */
-export type Doubt = Span &
-    (
-        | { kind: 'false-turn'; usualSec: number }
-        | { kind: 'missed-turn'; usualSec: number; parts: number }
-        | { kind: 'rest-inside'; usualSec: number }
-        | { kind: 'too-many-strokes' }
-        | { kind: 'too-fast'; usualSec: number | null }
-    );
+/** Neighbouring lengths of one lap, by index. */
+export type Span = Record<keyof typeof span, number>;
+
+/** What one such length usually takes this swimmer. */
+const usualSec = z.number();
+
+export const doubtSchema = z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('false-turn'), ...span, usualSec }),
+    z.object({ kind: z.literal('missed-turn'), ...span, usualSec, parts: z.number() }),
+    z.object({ kind: z.literal('rest-inside'), ...span, usualSec }),
+    z.object({ kind: z.literal('phantom'), ...span, usualStrokes: z.number() }),
+    z.object({ kind: z.literal('too-many-strokes'), ...span }),
+    z.object({ kind: z.literal('scrambled'), ...span }),
+    z.object({ kind: z.literal('too-fast'), ...span, usualSec: z.nullable(usualSec) }),
+    z.object({ kind: z.literal('too-slow'), ...span, usualSec: z.nullable(usualSec) }),
+    z.object({
+        kind: z.literal('beats-best'),
+        ...span,
+        bestSecPer100M: z.number(),
+        inAnyStroke: z.boolean(),
+    }),
+]);
+export type Doubt = z.infer<typeof doubtSchema>;
 
 export interface CheckedLength extends Length {
-    /** An open doubt covers it, so it stays out of records, the reference pace and insights. */
+    /** An open doubt covers it, so it stays out of records and insights. */
     doubted?: boolean;
 }
 

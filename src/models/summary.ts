@@ -1,32 +1,51 @@
 /** The little that later swims need to know of a swim, so that analysing never reads its history's lengths. */
+import * as z from 'zod/mini';
 import type { CoachNotes } from './briefing';
-import type { Pool, Stroke } from './swim';
+import { longLapSchema, setPaceSchema } from './pace';
+import { STROKES, UNITS } from './swim';
 
-/** A lap of 200 or more, which can set the reference pace. */
-export interface LongLap {
-    /** In the pool's unit. */
-    distance: number;
-    stroke: Stroke;
-    secPer100M: number;
-}
+const stroke = z.enum(STROKES);
 
-export type StrokeTotals = Partial<Record<Stroke, { metres: number; timeSec: number }>>;
+/** A lap that no lap of its stroke beats for both distance and pace. */
+const bestLapSchema = z.object({
+    stroke,
+    metres: z.number(),
+    secPer100M: z.number(),
+    /** How many laps of that stroke in its swim are at least as long. */
+    count: z.number(),
+});
+export type BestLap = z.infer<typeof bestLapSchema>;
 
-/** A swim's median pace in each stroke that it has enough of, in seconds per 100 m. */
-export type MedianPaces = Partial<Record<Stroke, number>>;
-
-export interface Summary extends CoachNotes {
-    workoutId: string;
-    startAt: number;
-    pool: Pool;
-    metres: number;
-    /** The time of a swim that is known only by its totals. */
-    totalsOnlySec: number | null;
-    score: number;
-    longLap: LongLap | null;
+const fields = z.object({
+    workoutId: z.string(),
+    startAt: z.number(),
+    day: z.number(),
+    pool: z.object({ length: z.number(), unit: z.enum(UNITS) }),
+    metres: z.number(),
+    hasDoubts: z.boolean(),
+    mostlyInDoubt: z.boolean(),
+    /** Its median pace in each stroke that it has enough of, in seconds per 100 m. */
+    medianPaces: z.partialRecord(stroke, z.number()),
+    bestLaps: z.array(bestLapSchema),
+    longLap: z.nullable(longLapSchema),
+    setPace: z.nullable(setPaceSchema),
     /** Leaves out doubted swimming, and is empty for a totals-only swim. */
-    strokes: StrokeTotals;
-    medianPaces: MedianPaces;
+    strokes: z.partialRecord(stroke, z.object({ metres: z.number(), timeSec: z.number() })),
+    /** Equal for swims with the same main set in the same pool. */
+    mainSetKey: z.nullable(z.string()),
     /** Figures that have an all-time best, such as record times, by key. Lower is better. */
-    bestValues: Record<string, number>;
-}
+    bestValues: z.record(z.string(), z.number()),
+    notes: z.custom<CoachNotes>(),
+    totalsOnlySec: z.nullable(z.number()),
+});
+export type Summary = z.infer<typeof fields> & CoachNotes;
+export const summarySchema = z.custom<Summary>((value) => fields.parse(value));
+
+export type MedianPaces = Summary['medianPaces'];
+export type StrokeTotals = Summary['strokes'];
+
+/** The part of a summary that a later swim's doubts depend on. */
+export type DoubtSummary = Pick<
+    Summary,
+    'workoutId' | 'startAt' | 'hasDoubts' | 'medianPaces' | 'bestLaps' | 'bestValues' | 'mainSetKey'
+>;

@@ -20,6 +20,9 @@ const ALLOWANCE_BY_TIME_ALONE = 1.15;
 
 const SEVERAL = 3;
 
+/** Keeps a swim of thousands of single lengths quick. */
+const MOST_TO_COMPARE = 60;
+
 const mayJoin = (length: Length) => !length.confirmed && !isTechniqueWork(length.stroke);
 
 function addsUpToOne({ timeSec, strokeCount }: Length, usual: UsualLength): boolean {
@@ -60,22 +63,34 @@ export function falseTurnsIn({ lengths }: Lap, lap: number, yardstick: Yardstick
     return best.joins;
 }
 
+/** Where the lengths are in pieces but short laps agree with each other, each lap was one length. */
+function agreedLapSec(laps: readonly Lap[], { inPieces }: Yardstick): number | null {
+    if (!inPieces || laps.length < SEVERAL) return null;
+    const lapSec = median(laps.map((lap) => lap.timeSec));
+    const isOneLength = ({ lengths, timeSec, stroke }: Lap) =>
+        lengths.length <= MOST_PIECES && stroke !== 'mixed' && isNear(timeSec, lapSec);
+    return laps.every(isOneLength) ? lapSec : null;
+}
+
 /**
  * For a swimmer who rests at every wall, the one-length laps say what a length can take, in whatever
  * stroke. Gives the time of those that a lap resembles, or null.
  */
-export function singleLengthMatcher(laps: readonly Lap[]): (lap: Lap) => number | null {
+export function singleLengthMatcher(laps: readonly Lap[], yardstick: Yardstick): (lap: Lap) => number | null {
     const singles = laps.filter((lap) => lap.lengths.length === 1);
+    const restsAtEveryWall = singles.length * 2 > laps.length;
+    const lapSec = restsAtEveryWall ? null : agreedLapSec(laps, yardstick);
+    const step = Math.ceil(singles.length / MOST_TO_COMPARE);
+    const samples = singles.filter((_, index) => index % step === 0);
     return (lap) => {
-        if (singles.length * 2 <= laps.length || lap.lengths.length > MOST_PIECES) return null;
-        const alike = singles.filter(
+        if (lap.lengths.length > MOST_PIECES || !lap.lengths.every(mayJoin)) return null;
+        if (!restsAtEveryWall) return lapSec;
+        const alike = samples.filter(
             (single) =>
                 single !== lap &&
                 isNear(lap.timeSec, single.timeSec) &&
                 (lap.strokeCount ?? 0) <= (single.strokeCount ?? 0) * 1.4,
         );
-        return alike.length >= SEVERAL && lap.lengths.every(mayJoin)
-            ? median(alike.map((single) => single.timeSec))
-            : null;
+        return alike.length >= SEVERAL ? median(alike.map((single) => single.timeSec)) : null;
     };
 }

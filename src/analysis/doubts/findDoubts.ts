@@ -1,46 +1,92 @@
 /** Finds a swim's doubts, and marks the swimming that they cover. */
 import type { CheckedLap, Doubt } from '../../models/doubt';
-import type { MedianPaces } from '../../models/summary';
-import type { Lap, Recording } from '../../models/swim';
+import type { DoubtSummary, MedianPaces } from '../../models/summary';
+import type { Lap, Length, Recording, Swim } from '../../models/swim';
 import { groupBy } from '../../utils/lists';
 import { sumBy } from '../../utils/maths';
+import { type History, Timeline } from '../history/history';
+import { allLengthsOf, lengthsOrAverages } from '../metrics/laps';
+import { lengthCountOf } from '../metrics/totals';
 import { falseTurnsIn, singleLengthMatcher } from './falseTurns';
 import { lengthsGainedBy } from './fixes';
 import { longLengthDoubt } from './longLengths';
-import { speedCheck } from './tooFast';
+import { phantomIn } from './phantoms';
+import { paceCheck, type PaceContext } from './tooFast';
 import { yardstickOf } from './usualLength';
+import { medianPacesOf, usualPacesOf } from './usualPaces';
+
+const NO_FIXES = { count: 0, lengthsGained: 0 };
 
 function covers(doubts: readonly Doubt[], index: number): boolean {
     return doubts.some(({ first, count }) => index >= first && index < first + count);
 }
 
-/** In the order swum. */
-export function findDoubts({ laps, pool }: Recording, usualPaces: MedianPaces): Doubt[] {
-    const yardstick = yardstickOf(laps.flatMap((lap) => lap.lengths));
-    const singleLengthSec = singleLengthMatcher(laps);
-    const tooFastIn = speedCheck(pool, usualPaces, yardstick);
+function doubtsInLaps(laps: readonly Lap[], context: PaceContext): Doubt[] {
+    const yardstick = yardstickOf(allLengthsOf(laps.filter((lap) => lap.lengths.length > 0)));
+    const singleLengthSec = singleLengthMatcher(laps, yardstick);
+    const paceDoubtsIn = paceCheck(context, yardstick);
 
     const fixableIn = (lap: Lap, lapIndex: number): Doubt[] => {
         const count = lap.lengths.length;
-        const usualSec = singleLengthSec(lap);
+        const phantom = phantomIn(lap, lapIndex, yardstick);
+        const usualSec = phantom ? null : singleLengthSec(lap);
         if (usualSec !== null)
             return count > 1 ? [{ kind: 'false-turn', lap: lapIndex, first: 0, count, usualSec }] : [];
 
-        const doubts = yardstick.agreed ? falseTurnsIn(lap, lapIndex, yardstick) : [];
-        lap.lengths.forEach((length, first) => {
-            const doubt = longLengthDoubt(length, lap, { lap: lapIndex, first, count: 1 }, yardstick);
+        const swum = phantom ? { ...lap, lengths: lap.lengths.slice(0, -1) } : lap;
+        const doubts = yardstick.agreed ? falseTurnsIn(swum, lapIndex, yardstick) : [];
+        swum.lengths.forEach((length, first) => {
+            const doubt = longLengthDoubt(length, swum, { lap: lapIndex, first, count: 1 }, yardstick);
             if (doubt && !covers(doubts, first)) doubts.push(doubt);
         });
-        return doubts;
+        return phantom ? [...doubts, phantom] : doubts;
     };
 
     return laps.flatMap((lap, lapIndex) => {
+        if (lap.lengths.length === 0) return paceDoubtsIn(lap, lapIndex, NO_FIXES);
         const fixable = fixableIn(lap, lapIndex);
-        const unexplained = tooFastIn(lap, lapIndex, sumBy(fixable, lengthsGainedBy)).filter(
+        const fixes = { count: fixable.length, lengthsGained: sumBy(fixable, lengthsGainedBy) };
+        const unexplained = paceDoubtsIn(lap, lapIndex, fixes).filter(
             ({ first, count }) => count > 1 || !covers(fixable, first),
         );
         return [...fixable, ...unexplained].sort((a, b) => a.first - b.first);
     });
+}
+
+/** A length is known by its figures, as a correction moves the indexes of those after it. */
+const figuresOf = ({ stroke, timeSec, strokeCount }: Length) => `${stroke} ${timeSec} ${strokeCount}`;
+
+function figuresUnder({ lap, first, count }: Doubt, laps: readonly Lap[]): string[] {
+    return lengthsOrAverages(laps[lap] as Lap)
+        .slice(first, first + count)
+        .map(figuresOf);
+}
+
+/**
+ * In the order swum. Each correction moves the swim's usual length a little, which could raise one doubt after
+ * another. So a length that was in no doubt as recorded stays so until it is changed itself.
+ */
+export function doubtsOf(
+    swim: Recording & Pick<Swim, 'startAt' | 'recorded'>,
+    medianPaces: MedianPaces,
+    history: History<DoubtSummary>,
+): Doubt[] {
+    const { laps, pool, startAt, totalsOnly, recorded } = swim;
+    const usual = usualPacesOf(medianPaces, startAt, history.recent);
+    const context = { pool, startAt, totalsOnly, usual, history };
+    const doubts = doubtsInLaps(laps, context);
+    if (!recorded || doubts.length === 0) return doubts;
+
+    const cleared = new Set(allLengthsOf(recorded.laps).map(figuresOf));
+    const usualThen = usualPacesOf(medianPacesOf({ ...recorded, pool }), startAt, history.recent);
+    for (const doubt of doubtsInLaps(recorded.laps, { ...context, usual: usualThen })) {
+        for (const figures of figuresUnder(doubt, recorded.laps)) cleared.delete(figures);
+    }
+    return doubts.filter((doubt) => !figuresUnder(doubt, laps).some((figures) => cleared.has(figures)));
+}
+
+export function findDoubts(swim: Recording, medianPaces: MedianPaces): Doubt[] {
+    return doubtsOf({ ...swim, startAt: 0, recorded: null }, medianPaces, new Timeline().moveTo(0));
 }
 
 export function checkedLaps(laps: readonly Lap[], doubts: readonly Doubt[]): CheckedLap[] {
@@ -51,4 +97,11 @@ export function checkedLaps(laps: readonly Lap[], doubts: readonly Doubt[]): Che
         const lengths = lap.lengths.map((length, index) => ({ ...length, doubted: covers(own, index) }));
         return { ...lap, lengths, doubted: true };
     });
+}
+
+/** As with the wrong pool. Its distance then says nothing. */
+export function isMostlyInDoubt(laps: readonly CheckedLap[]): boolean {
+    const doubtedIn = ({ doubted, lengths, lengthCount }: CheckedLap) =>
+        doubted ? lengthCount - lengths.filter((length) => !length.doubted).length : 0;
+    return sumBy(laps, doubtedIn) * 2 > lengthCountOf(laps);
 }

@@ -1,15 +1,29 @@
-/** What accepting or dismissing a doubt does to a swim. Fixes keep its total time and strokes. */
+/** What accepting or dismissing a doubt does to a swim. Fixes keep its total time. */
 import type { Doubt } from '../../models/doubt';
 import type { Lap } from '../../models/swim';
-import { editLengths, joinLengths, makeExcessARest, splitLength } from '../corrections/lengthEdits';
+import {
+    deleteLength,
+    editLengths,
+    joinLengths,
+    makeExcessARest,
+    splitLength,
+} from '../corrections/lengthEdits';
 
-/** Swimming that is too fast needs the swimmer to say what was wrong: the pool, the lengths or the time. */
+/** For these the swimmer must say what was wrong: the pool, the lengths or the time. */
+const BY_HAND: readonly Doubt['kind'][] = ['scrambled', 'too-fast', 'too-slow', 'beats-best'];
+
 export function hasFix(doubt: Doubt): boolean {
-    return doubt.kind !== 'too-fast';
+    return !BY_HAND.includes(doubt.kind);
+}
+
+/** It is about a lap's pace, not about some of its lengths. */
+export function isAboutTheLap(doubt: Doubt, laps: readonly Lap[]): boolean {
+    return !hasFix(doubt) && doubt.count === laps[doubt.lap]?.lengthCount;
 }
 
 export function lengthsGainedBy(doubt: Doubt): number {
     if (doubt.kind === 'false-turn') return 1 - doubt.count;
+    if (doubt.kind === 'phantom') return -1;
     return doubt.kind === 'missed-turn' ? doubt.parts - 1 : 0;
 }
 
@@ -21,9 +35,11 @@ function fix(laps: readonly Lap[], doubt: Doubt): readonly Lap[] {
             return splitLength(laps, doubt, doubt.parts);
         case 'rest-inside':
             return makeExcessARest(laps, doubt, doubt.usualSec);
+        case 'phantom':
+            return deleteLength(laps, doubt);
         case 'too-many-strokes':
             return editLengths(laps, doubt, (length) => [{ ...length, strokeCount: null }]);
-        case 'too-fast':
+        default:
             return laps;
     }
 }
@@ -34,8 +50,7 @@ export function fixDoubts(laps: readonly Lap[], doubts: readonly Doubt[]): reado
 }
 
 function dismiss(laps: readonly Lap[], doubt: Doubt): readonly Lap[] {
-    const isWholeLap = doubt.kind === 'too-fast' && doubt.count === laps[doubt.lap]?.lengthCount;
-    return isWholeLap
+    return isAboutTheLap(doubt, laps)
         ? laps.map((lap, index) => (index === doubt.lap ? { ...lap, confirmed: true } : lap))
         : editLengths(laps, doubt, (length) => [{ ...length, confirmed: true }]);
 }

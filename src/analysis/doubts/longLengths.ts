@@ -5,7 +5,11 @@ import { isTechniqueWork, type Lap, type Length } from '../../models/swim';
 import { clamp, median } from '../../utils/maths';
 import { isNear, type Yardstick } from './usualLength';
 
-const MISSED_TURN = { time: 1.7, strokes: 1.6, lengthsToJudgeBy: 12, mostParts: 4 };
+const MISSED_TURN = { time: 1.7, strokes: 1.6, lengthsToGoBy: 12, mostParts: 4 };
+
+/** Three times the time and the strokes is plain enough with only a few lengths to go by. */
+const TWO_MISSED_TURNS = 2.6;
+
 const REST_INSIDE = { time: 2, strokes: 1.3, leastSec: 20 };
 
 /** With no strokes counted, a slow length may well be kick. */
@@ -42,7 +46,8 @@ function slowLengthDoubt(length: Length, lap: Lap, span: Span, yardstick: Yardst
 
     if (
         yardstick.agreed &&
-        yardstick.lengths.length >= MISSED_TURN.lengthsToJudgeBy &&
+        (Math.min(time, strokes) >= TWO_MISSED_TURNS ||
+            yardstick.lengths.length >= MISSED_TURN.lengthsToGoBy) &&
         strokes >= MISSED_TURN.strokes &&
         length.timeSec >= localSec(lap, span.first, length, usualSec) * MISSED_TURN.time
     ) {

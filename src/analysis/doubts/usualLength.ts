@@ -17,19 +17,23 @@ export interface Yardstick {
     knows(stroke: Stroke): boolean;
     /** Enough lengths are near the usual one for a departure from it to mean something. */
     agreed: boolean;
+    /** They don't agree, yet the stroke rate is steady: they differ in how far they went, not in effort. */
+    inPieces: boolean;
 }
 
 const LENGTHS_FOR_OWN_USUAL = 5;
 const NEAR = 0.2;
 const SHARE_THAT_MUST_AGREE = 0.5;
-const FRAGMENT = 0.6;
+
+/** A length under this share of the median time is only a piece of one. */
+export const FRAGMENT = 0.6;
 
 export function isNear(timeSec: number, otherSec: number): boolean {
     return Math.abs(timeSec / otherSec - 1) <= NEAR;
 }
 
 /** The pieces that false turns leave would drag a median down. */
-export function withoutFragments(lengths: readonly Length[]): Length[] {
+function withoutFragments(lengths: readonly Length[]): Length[] {
     const roughSec = median(lengths.map((length) => length.timeSec));
     return lengths.filter((length) => length.timeSec >= roughSec * FRAGMENT);
 }
@@ -59,16 +63,24 @@ export function usualWithin(lapLengths: readonly Length[], { usualFor }: Yardsti
     };
 }
 
+function hasSteadyRate(lengths: readonly Length[]): boolean {
+    const rates = lengths.map(({ timeSec, strokeCount }) => (strokeCount ?? 0) / timeSec);
+    const usualRate = median(rates);
+    return lengths.length > LENGTHS_FOR_OWN_USUAL && rates.every((rate) => isNear(rate, usualRate));
+}
+
 export function yardstickOf(allLengths: readonly Length[]): Yardstick {
     const lengths = allLengths.filter((length) => !isTechniqueWork(length.stroke));
     const own = usualByStroke(lengths);
     let overall: UsualLength | undefined;
     const usualFor = (stroke: Stroke) => own.get(stroke) ?? (overall ??= usualOf(lengths));
     const near = lengths.filter((length) => isNear(length.timeSec, usualFor(length.stroke).timeSec));
+    const agreed = near.length >= Math.max(3, lengths.length * SHARE_THAT_MUST_AGREE);
     return {
         lengths,
         usualFor,
         knows: (stroke) => own.has(stroke),
-        agreed: near.length >= Math.max(3, lengths.length * SHARE_THAT_MUST_AGREE),
+        agreed,
+        inPieces: !agreed && hasSteadyRate(lengths),
     };
 }

@@ -1,36 +1,61 @@
 /** The paces that a swimmer usually swims at, stroke by stroke. */
-import type { MedianPaces } from '../../models/summary';
-import { isTechniqueWork, type Recording, STROKES } from '../../models/swim';
-import { groupBy } from '../../utils/lists';
-import { median } from '../../utils/maths';
+import type { DoubtSummary, MedianPaces } from '../../models/summary';
+import { isTechniqueWork, type Recording, type Stroke } from '../../models/swim';
+import { DAY_MS } from '../../utils/days';
+import { median, roundTo } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
-import { LATEST_SWIMS } from '../history/history';
-import { allLengthsOf } from '../metrics/laps';
-import { pacePer100 } from '../metrics/totals';
-import { withoutFragments } from './usualLength';
+import { mayCount } from '../history/countedLaps';
+import { swimsSince } from '../history/history';
+import { lapPaceSecPer100M, pacePer100 } from '../metrics/totals';
+import { FRAGMENT } from './usualLength';
 
 const LENGTHS_FOR_A_MEDIAN = 5;
 
+/** Fewer or older swims than these say too little of the swimmer today. */
+const EARLIER_SWIMS = { least: 3, most: 9, withinMs: 120 * DAY_MS };
+
 export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPaces {
-    const lengths = withoutFragments(
-        totalsOnly ? [] : allLengthsOf(laps).filter(({ stroke }) => !isTechniqueWork(stroke)),
-    );
-    const enough = Math.min(LENGTHS_FOR_A_MEDIAN, lengths.length / 2);
-    const paces: MedianPaces = {};
-    for (const [stroke, ofStroke] of groupBy(lengths, (length) => length.stroke)) {
-        if (ofStroke.length < enough) continue;
-        paces[stroke] = pacePer100(median(ofStroke.map((length) => length.timeSec)), poolMetres(pool));
+    const byStroke: Partial<Record<Stroke, number[]>> = {};
+    for (const lap of totalsOnly ? [] : laps.filter(mayCount)) {
+        if (lap.lengths.length === 0) {
+            const each = new Array<number>(lap.lengthCount).fill(lapPaceSecPer100M(lap, pool));
+            (byStroke[lap.stroke] ??= []).push(...each);
+        }
+        for (const { stroke, timeSec } of lap.lengths) {
+            if (!isTechniqueWork(stroke))
+                (byStroke[stroke] ??= []).push(pacePer100(timeSec, poolMetres(pool)));
+        }
     }
-    return paces;
+
+    const all = ([] as number[]).concat(...Object.values(byStroke));
+    const fragmentPace = median(all) * FRAGMENT;
+    const enough = Math.min(LENGTHS_FOR_A_MEDIAN, all.length / 2);
+    const medians: MedianPaces = {};
+    for (const [stroke, paces] of Object.entries(byStroke)) {
+        const whole = paces.filter((pace) => pace >= fragmentPace);
+        if (whole.length >= enough) medians[stroke as Stroke] = roundTo(median(whole), 3);
+    }
+    return medians;
 }
 
-/** The swimmer's median pace in each stroke over their latest swims. */
-export function usualPacesOf(swims: readonly MedianPaces[]): MedianPaces {
-    const latest = swims.slice(-LATEST_SWIMS);
-    const usual: MedianPaces = {};
-    for (const stroke of STROKES) {
-        const paces = latest.flatMap((swim) => swim[stroke] ?? []);
-        if (paces.length > 0) usual[stroke] = median(paces);
+/** The median in each stroke, over a swim and those just before it. */
+export function usualPacesOf(
+    own: MedianPaces,
+    startAt: number,
+    recent: readonly DoubtSummary[],
+): MedianPaces {
+    const earlier = swimsSince(recent.slice(-EARLIER_SWIMS.most), startAt - EARLIER_SWIMS.withinMs);
+    const byStroke: Partial<Record<Stroke, number[]>> = {};
+    for (const { medianPaces } of earlier) {
+        for (const name in medianPaces) {
+            const stroke = name as Stroke;
+            (byStroke[stroke] ??= []).push(medianPaces[stroke] as number);
+        }
+    }
+    const usual = { ...own };
+    for (const [name, paces] of Object.entries(byStroke)) {
+        const stroke = name as Stroke;
+        if (paces.length >= EARLIER_SWIMS.least) usual[stroke] = median(paces.concat(own[stroke] ?? []));
     }
     return usual;
 }

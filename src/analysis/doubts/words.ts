@@ -1,11 +1,14 @@
 /** A doubt in plain words, with the names of its two answers. */
 import type { Doubt } from '../../models/doubt';
-import type { Recording } from '../../models/swim';
-import { formatCount, formatDistance } from '../../utils/format';
+import type { Lap, Pool, Recording } from '../../models/swim';
+import { formatCount, formatDistance, formatPercent } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
-import { capitalised, inWords, listed, spokenTime } from '../../utils/words';
+import { fromMetricPace } from '../../utils/units';
+import { capitalised, inWords, listed, spokenSplit, spokenTime } from '../../utils/words';
 import { lengthsOrAverages } from '../metrics/laps';
-import { distanceOf, distanceOfLengths } from '../metrics/totals';
+import { distanceOf, distanceOfLengths, lapDistance, pacePer100 } from '../metrics/totals';
+import { repeatsLine } from '../session/lines';
+import { nameLine } from '../session/notation';
 import { lengthsGainedBy } from './fixes';
 
 export interface DoubtWords {
@@ -15,27 +18,53 @@ export interface DoubtWords {
     dismiss: string;
 }
 
+const dismiss = 'It’s right';
+const BY_HAND = { accept: 'Correct it', dismiss };
+
+function beatsBestWords(doubt: Extract<Doubt, { kind: 'beats-best' }>, lap: Lap, pool: Pool): DoubtWords {
+    const distance = lapDistance(lap, pool);
+    const bestPace = fromMetricPace(doubt.bestSecPer100M, pool.unit);
+    const gain = 1 - pacePer100(lap.timeSec, distance) / bestPace;
+    const swum = `Lap ${doubt.lap + 1} is ${nameLine(repeatsLine(1, distance, lap.stroke))} in ${spokenSplit(lap.timeSec)}.`;
+    const best = `Your best pace ${doubt.inAnyStroke ? 'in any stroke' : 'in that stroke'}, over this far or further, would take ${spokenSplit((bestPace * distance) / 100)}.`;
+    return {
+        title:
+            lap.stroke === 'mixed' && doubt.inAnyStroke
+                ? 'A lap of mixed strokes beats your best'
+                : `This beats your best by ${formatPercent(gain)}`,
+        detail: `${swum} ${best} It sets no record or pace until you say that it’s right.`,
+        ...BY_HAND,
+    };
+}
+
 export function doubtWords(doubt: Doubt, swim: Recording): DoubtWords {
     const { pool } = swim;
-    const lap = swim.laps[doubt.lap];
-    const lengths = lap ? lengthsOrAverages(lap).slice(doubt.first, doubt.first + doubt.count) : [];
+    const lap = swim.laps[doubt.lap] as Lap;
+    const lengths = lengthsOrAverages(lap).slice(doubt.first, doubt.first + doubt.count);
+    const times = lengths.map((length) => length.timeSec);
     const time = spokenTime(sumBy(lengths, (length) => length.timeSec));
     const strokes = formatCount(
         sumBy(lengths, (length) => length.strokeCount ?? 0),
         'stroke',
     );
-    const which = `Length ${doubt.first + 1} of lap ${doubt.lap + 1}`;
+    const isWholeLap = doubt.count === lap.lengthCount;
+    const theLap = swim.totalsOnly ? 'The swim' : `Lap ${doubt.lap + 1}`;
+    const which = isWholeLap ? theLap : `Length ${doubt.first + 1} of lap ${doubt.lap + 1}`;
     const fixedDistance = formatDistance(
         distanceOf(swim) + distanceOfLengths(lengthsGainedBy(doubt), pool),
         pool.unit,
     );
-    const dismiss = 'It’s right';
+    const covered = (usualSec: number | null) => {
+        const distance = isWholeLap ? lapDistance(lap, pool) : distanceOfLengths(doubt.count, pool);
+        const usual = usualSec ? `, where you usually take about ${spokenTime(usualSec * doubt.count)}` : '';
+        return `${which} covers ${formatDistance(distance, pool.unit)} in ${time}${usual}.`;
+    };
 
     switch (doubt.kind) {
         case 'false-turn':
             return {
                 title: `Your watch may have counted one length ${doubt.count === 2 ? 'twice' : 'three times'}`,
-                detail: `${capitalised(inWords(doubt.count))} lengths in lap ${doubt.lap + 1} took ${listed(lengths.map((length) => spokenTime(length.timeSec)))}. Your others take about ${spokenTime(doubt.usualSec)}. Joined, the swim is ${fixedDistance}.`,
+                detail: `${capitalised(inWords(doubt.count))} lengths in lap ${doubt.lap + 1} took ${listed(times.map(spokenTime))}. A whole length takes you about ${spokenTime(doubt.usualSec)}. Joined, the swim is ${fixedDistance}.`,
                 accept: 'Join them',
                 dismiss: 'They’re right',
             };
@@ -53,6 +82,13 @@ export function doubtWords(doubt: Doubt, swim: Recording): DoubtWords {
                 accept: 'Make it a rest',
                 dismiss,
             };
+        case 'phantom':
+            return {
+                title: 'Your watch may have counted a rest as a length',
+                detail: `${isWholeLap ? theLap : `The last length of lap ${doubt.lap + 1}`} has ${strokes}, where your others have about ${Math.round(doubt.usualStrokes)}. As a rest, the swim is ${fixedDistance}.`,
+                accept: 'Make it a rest',
+                dismiss,
+            };
         case 'too-many-strokes':
             return {
                 title: 'One stroke count looks too high',
@@ -60,18 +96,25 @@ export function doubtWords(doubt: Doubt, swim: Recording): DoubtWords {
                 accept: 'Drop the count',
                 dismiss,
             };
-        case 'too-fast': {
-            const what = doubt.count === lap?.lengthCount ? `Lap ${doubt.lap + 1}` : which;
-            const usual =
-                doubt.usualSec === null
-                    ? ''
-                    : `, where you usually take about ${spokenTime(doubt.usualSec * doubt.count)}`;
+        case 'scrambled':
+            return {
+                title: 'Your watch may have lost count',
+                detail: `The lengths of lap ${doubt.lap + 1} took anything from ${spokenTime(Math.min(...times))} to ${spokenTime(Math.max(...times))}, so its distance may be wrong.`,
+                ...BY_HAND,
+            };
+        case 'too-fast':
             return {
                 title: 'This looks too fast to be true',
-                detail: `${what} covers ${formatDistance(distanceOfLengths(doubt.count, pool), pool.unit)} in ${time}${usual}. Check the pool length, the lengths and the time.`,
-                accept: 'Correct it',
-                dismiss,
+                detail: `${covered(doubt.usualSec)} Check the pool length, the lengths and the time.`,
+                ...BY_HAND,
             };
-        }
+        case 'too-slow':
+            return {
+                title: 'This looks too slow to be swimming',
+                detail: `${covered(doubt.usualSec)} The time may be mistyped, or the watch left running.`,
+                ...BY_HAND,
+            };
+        case 'beats-best':
+            return beatsBestWords(doubt, lap, pool);
     }
 }

@@ -1,9 +1,10 @@
 /** The figures of a swim that have an all-time best. Lower is better. */
 import { RACE_STROKES, type RaceStroke } from '../../models/swim';
 import { roundFloatError } from '../../utils/maths';
+import { lapPaceValues } from '../doubts/beatsBest';
 import type { SwimFacts } from '../measureSwim';
 import { efficiencyOf, metresOf } from '../metrics/totals';
-import { recordKey } from './records';
+import { poolKey, recordKey } from './records';
 
 /** Holds the distance in metres, negated. */
 export const LONGEST_KEY = 'longest';
@@ -24,7 +25,7 @@ export function swolfValues({ swim: { pool, strokeCounting }, byStroke }: SwimFa
         const lengths = byStroke.get(stroke)?.filter((length) => length.strokeCount) ?? [];
         const efficiency = lengths.length >= LENGTHS_FOR_A_SWOLF && efficiencyOf(lengths);
         if (!efficiency) return [];
-        const key = `${pool.length}${pool.unit} swolf ${stroke} ${strokeCounting}`;
+        const key = `${poolKey(pool)} swolf ${stroke} ${strokeCounting}`;
         return {
             ...efficiency,
             swolf: roundFloatError(efficiency.swolf),
@@ -36,8 +37,9 @@ export function swolfValues({ swim: { pool, strokeCounting }, byStroke }: SwimFa
 }
 
 export function bestValuesOf(facts: SwimFacts): Record<string, number> {
-    const { swim, efforts } = facts;
-    const bestValues: Record<string, number> = { [LONGEST_KEY]: -roundFloatError(metresOf(swim)) };
+    const { swim, efforts, ownBestLaps, mostlyInDoubt } = facts;
+    const bestValues = lapPaceValues(ownBestLaps);
+    if (!mostlyInDoubt) bestValues[LONGEST_KEY] = -roundFloatError(metresOf(swim));
     for (const effort of efforts) bestValues[recordKey(swim.pool, effort)] = effort.timeSec;
     for (const { key, swolf } of swolfValues(facts)) bestValues[key] = swolf;
     return bestValues;

@@ -1,114 +1,127 @@
-/** What a swim is analyzed against: the swims before it, as a recent window and all-time bests. */
-import type { Summary } from '../../models/summary';
-import { DAY_MS } from '../../utils/dates';
-import { REFERENCE_WINDOW_MS } from './referencePace';
+/** What a swim is analysed against: the swims before it, as a recent window and all-time bests. */
+import type { DoubtSummary, Summary } from '../../models/summary';
+import { DAY_MS } from '../../utils/days';
+import { meanBy } from '../../utils/maths';
+
+export const RECENT_MS = 90 * DAY_MS;
 
 /** However long ago they were, this many of the latest swims stay in view. */
-export const LATEST_SWIMS = 10;
+export const LATEST_SWIMS = 20;
 
-const USUAL_WINDOW_MS = 28 * DAY_MS;
+const USUAL_MS = 28 * DAY_MS;
 
-export interface History {
-    /** The swims of the last 90 days, and at least the latest ten, oldest first. */
-    recent: readonly Summary[];
+/** Its size doesn't grow with the log. */
+export interface History<S extends DoubtSummary = Summary> {
+    /** The swims of the last 90 days, and at least the latest twenty, oldest first. */
+    recent: readonly S[];
     /**
-     * The best of every earlier swim's `bestValues`. An analysis may depend on a best only where the swim's
-     * own mark is the first or at least as good: that is how a change finds the swims it affects.
+     * The best of every earlier swim's `bestValues`. They may make a difference only to a swim that has a
+     * doubt or improves on one of them: that is how a change finds the swims that it affects.
      */
     bests: ReadonlyMap<string, number>;
+    /** The latest swim of each main set, among those that a timeline has passed. */
+    mainSets: ReadonlyMap<string, S>;
 }
 
-const NO_HISTORY: History = { recent: [], bests: new Map() };
+export function swimsSince<S extends { startAt: number }>(swims: readonly S[], instant: number): S[] {
+    return swims.filter((swim) => swim.startAt >= instant);
+}
 
-/** The swims of the four weeks before an instant, which give the usual distance and score. */
-export function usualSwims({ recent }: History, instant: number): Summary[] {
-    return recent.filter((swim) => swim.startAt >= instant - USUAL_WINDOW_MS);
+/** The swims of the four weeks before an instant. */
+export function usualSwims({ recent }: Pick<History, 'recent'>, instant: number): Summary[] {
+    return swimsSince(recent, instant - USUAL_MS);
+}
+
+/** Their mean distance. */
+export function usualMetresAt(history: Pick<History, 'recent'>, instant: number): number | null {
+    return meanBy(usualSwims(history, instant), (swim) => swim.metres) || null;
 }
 
 /** Oldest first. Content orders swims that share a start, so that the order of imports can't. */
-export function inSwimOrder(swims: readonly Summary[]): Summary[] {
-    const contentOf = (swim: Summary) => JSON.stringify({ ...swim, workoutId: null }) + swim.workoutId;
+export function inSwimOrder<S extends DoubtSummary>(swims: readonly S[]): S[] {
+    const contentOf = ({ bestLaps, workoutId }: S) =>
+        `${bestLaps.map((lap) => lap.secPer100M).join()} ${workoutId}`;
     return [...swims].sort((a, b) => a.startAt - b.startAt || (contentOf(a) < contentOf(b) ? -1 : 1));
 }
 
-/** Carries a history forward through swims taken in order of their start. */
-export class Timeline {
-    private recent: readonly Summary[];
-    private readonly bests: Map<string, number>;
-    /** Swims with the same start don't count for each other, so they wait here until time moves on. */
-    private simultaneous: Summary[] = [];
+/** The values of a swim that are a first, or better than the best so far. */
+export function improvedValues({ bestValues }: DoubtSummary, bests: History['bests']): [string, number][] {
+    const improved: [string, number][] = [];
+    for (const key in bestValues) {
+        const value = bestValues[key] as number;
+        if (value < (bests.get(key) ?? Infinity)) improved.push([key, value]);
+    }
+    return improved;
+}
 
-    constructor({ recent, bests }: History = NO_HISTORY) {
-        this.recent = recent;
-        this.bests = new Map(bests);
+/** Carries a history forward through swims taken in order of their start. */
+export class Timeline<S extends DoubtSummary = Summary> {
+    private readonly history: { recent: S[]; bests: Map<string, number>; mainSets: Map<string, S> };
+    /** Swims with the same start don't count for each other, so they wait here until time moves on. */
+    private simultaneous: S[] = [];
+
+    constructor(from?: Pick<History<S>, 'recent' | 'bests'>) {
+        this.history = {
+            recent: [...(from?.recent ?? [])],
+            bests: new Map(from?.bests),
+            mainSets: new Map(),
+        };
     }
 
     /** The history as of `instant`, which holds until the timeline moves on. */
-    moveTo(instant: number): History {
-        if (this.simultaneous.some((swim) => swim.startAt < instant)) this.admitSimultaneous();
-        const firstKept = this.recent.findIndex(
-            (swim, index) =>
-                swim.startAt >= instant - REFERENCE_WINDOW_MS || index >= this.recent.length - LATEST_SWIMS,
-        );
-        if (firstKept > 0) this.recent = this.recent.slice(firstKept);
-        return { recent: this.recent, bests: this.bests };
+    moveTo(instant: number): History<S> {
+        if ((this.simultaneous[0]?.startAt ?? instant) < instant) this.admitSimultaneous();
+        const { recent } = this.history;
+        while (recent.length > LATEST_SWIMS && (recent[0] as S).startAt < instant - RECENT_MS) recent.shift();
+        return this.history;
     }
 
-    add(swim: Summary): void {
+    add(swim: S): void {
         this.moveTo(swim.startAt);
         this.simultaneous.push(swim);
     }
 
     private admitSimultaneous(): void {
-        for (const swim of this.simultaneous) {
-            for (const [key, value] of improvedBests(swim, this.bests)) this.bests.set(key, value);
+        const { recent, bests, mainSets } = this.history;
+        for (const swim of inSwimOrder(this.simultaneous)) {
+            recent.push(swim);
+            for (const [key, value] of improvedValues(swim, bests)) bests.set(key, value);
+            if (swim.mainSetKey !== null) mainSets.set(swim.mainSetKey, swim);
         }
-        this.recent = [...this.recent, ...inSwimOrder(this.simultaneous)];
         this.simultaneous = [];
     }
 }
 
-/** The bestValues of a swim that are a first, or better than the best so far. */
-export function improvedBests(
-    { bestValues }: Pick<Summary, 'bestValues'>,
-    bests: History['bests'],
-): [string, number][] {
-    return Object.entries(bestValues).filter(([key, value]) => value < (bests.get(key) ?? Infinity));
+/** A summary that has not changed is the same object in both. */
+export function hasSameRecent(
+    { recent: a }: History<DoubtSummary>,
+    { recent: b }: History<DoubtSummary>,
+): boolean {
+    return a.length === b.length && a.every((swim, index) => swim === b[index]);
 }
 
-const factsCache = new WeakMap<Summary, string>();
-
-/** All of a summary but what was said, which matters to the very next swim only. */
-function factsOf(swim: Summary): string {
-    let facts = factsCache.get(swim);
-    if (facts === undefined) factsCache.set(swim, (facts = JSON.stringify({ ...swim, said: null })));
-    return facts;
-}
-
-function hasSameRecent({ recent: a }: History, { recent: b }: History): boolean {
+/** Whether a swim that was analysed against one history may come out otherwise against another. */
+export function isAffected<S extends DoubtSummary>(swim: S, a: History<S>, b: History<S>): boolean {
+    const { hasDoubts, mainSetKey } = swim;
+    const setsABest = ({ bests }: History<S>) => improvedValues(swim, bests).length > 0;
     return (
-        a.length === b.length &&
-        a.at(-1)?.said.join() === b.at(-1)?.said.join() &&
-        a.every((swim, index) => swim === b[index] || factsOf(swim) === factsOf(b[index] as Summary))
+        !hasSameRecent(a, b) ||
+        (mainSetKey !== null && a.mainSets.get(mainSetKey) !== b.mainSets.get(mainSetKey)) ||
+        hasDoubts ||
+        setsABest(a) ||
+        setsABest(b)
     );
 }
 
-/** Whether a swim is analyzed the same against either history. */
-export function analyzesAlike(a: History, b: History, { bestValues }: Summary): boolean {
-    return (
-        hasSameRecent(a, b) &&
-        Object.entries(bestValues).every(([key, value]) => {
-            const [bestA = Infinity, bestB = Infinity] = [a.bests.get(key), b.bests.get(key)];
-            return bestA === bestB || value > Math.max(bestA, bestB);
-        })
-    );
+/** Whether two histories differ in nothing but their main sets. */
+export function haveConverged<S extends DoubtSummary>(a: History<S>, b: History<S>): boolean {
+    if (a.bests.size !== b.bests.size) return false;
+    for (const [key, value] of a.bests) if (b.bests.get(key) !== value) return false;
+    return hasSameRecent(a, b);
 }
 
-/** Whether every swim is analyzed the same against either history. */
-export function isSameHistory(a: History, b: History): boolean {
-    return (
-        hasSameRecent(a, b) &&
-        a.bests.size === b.bests.size &&
-        [...a.bests].every(([key, value]) => b.bests.get(key) === value)
-    );
+/** The main sets whose latest swim is not the same in both. */
+export function differingMainSets<S extends DoubtSummary>(a: History<S>, b: History<S>): string[] {
+    const keys = new Set([...a.mainSets.keys(), ...b.mainSets.keys()]);
+    return [...keys].filter((key) => a.mainSets.get(key) !== b.mainSets.get(key));
 }

@@ -1,10 +1,20 @@
 /** A swim's best efforts over the record distances, and which of them are records. */
 import type { CheckedLap } from '../../models/doubt';
-import type { Effort, RecordSet } from '../../models/record';
-import { isRaceStroke, type Pool, type RaceStroke, type Stroke, type Unit } from '../../models/swim';
-import { runsOf } from '../../utils/lists';
-import { roundFloatError } from '../../utils/maths';
+import type { Effort, RecordSet, SwumEffort } from '../../models/record';
+import {
+    exactLengthOf,
+    isRaceStroke,
+    type Pool,
+    type RaceStroke,
+    type Stroke,
+    type Unit,
+} from '../../models/swim';
+import { type NonEmpty, runsOf } from '../../utils/lists';
+import { roundFloatError, roundTo, sumBy } from '../../utils/maths';
+import { poolMetres } from '../../utils/units';
 import { strokeWithin, unbrokenRuns } from '../metrics/laps';
+import { distanceOf, lengthCountOf } from '../metrics/totals';
+import { mayCount } from './countedLaps';
 import type { History } from './history';
 
 export const RECORD_DISTANCES: Record<Unit, readonly number[]> = {
@@ -21,25 +31,42 @@ interface Piece {
     stroke: RaceStroke | null;
     lengthCount: number;
     timeSec: number;
+    lap: number;
 }
 
-function piecesOf(lap: CheckedLap): Piece[] {
-    const counted = (stroke: Stroke, doubted?: boolean) => (isRaceStroke(stroke) && !doubted ? stroke : null);
-    if (lap.lengths.length === 0 || lap.stroke === 'im') {
-        return [
-            { stroke: counted(lap.stroke, lap.doubted), lengthCount: lap.lengthCount, timeSec: lap.timeSec },
-        ];
-    }
-    return lap.lengths.map((length) => ({
-        stroke: length.stroke === 'im' ? null : counted(strokeWithin(lap, length), length.doubted),
-        lengthCount: 1,
-        timeSec: length.timeSec,
-    }));
+/** A stated 75 m in a 50 m pool is two lengths, but no 100. */
+function isWholeLengths({ statedMetres, lengthCount }: CheckedLap, pool: Pool): boolean {
+    return (
+        statedMetres === undefined ||
+        Math.abs(statedMetres / (lengthCount * poolMetres(pool)) - 1) <= WHOLE_LENGTHS_TOLERANCE
+    );
 }
 
-/** The quickest run of neighbours that is exactly this many lengths; Infinity when there is none. */
-function quickestSec(pieces: readonly Piece[], lengthCount: number): number {
-    let best = Infinity;
+function piecesOf(run: readonly CheckedLap[], firstLap: number, pool: Pool): Piece[] {
+    const pieces: Piece[] = [];
+    run.forEach((lap, index) => {
+        const counts = mayCount(lap) && isWholeLengths(lap, pool);
+        const add = (stroke: Stroke, lengthCount: number, timeSec: number, isOut?: boolean) =>
+            pieces.push({
+                stroke: counts && !isOut && isRaceStroke(stroke) ? stroke : null,
+                lengthCount,
+                timeSec,
+                lap: firstLap + index,
+            });
+        if (lap.lengths.length === 0 || lap.stroke === 'im') {
+            add(lap.stroke, lap.lengthCount, lap.timeSec, lap.doubted);
+            return;
+        }
+        for (const length of lap.lengths) {
+            add(strokeWithin(lap, length), 1, length.timeSec, length.doubted || length.stroke === 'im');
+        }
+    });
+    return pieces;
+}
+
+/** The quickest neighbours that are exactly this many lengths; a time of Infinity when there are none. */
+function quickestOf(pieces: readonly Piece[], lengthCount: number) {
+    const best = { timeSec: Infinity, first: 0, last: 0 };
     let first = 0;
     let lengths = 0;
     let timeSec = 0;
@@ -51,44 +78,75 @@ function quickestSec(pieces: readonly Piece[], lengthCount: number): number {
             lengths -= dropped.lengthCount;
             timeSec -= dropped.timeSec;
         }
-        if (lengths === lengthCount && timeSec < best) best = timeSec;
+        if (lengths === lengthCount && timeSec < best.timeSec) {
+            best.timeSec = timeSec;
+            best.first = (pieces[first] as Piece).lap;
+            best.last = piece.lap;
+        }
     }
     return best;
 }
 
-export function recordKey(pool: Pool, { stroke, distance }: Pick<Effort, 'stroke' | 'distance'>): string {
-    return `${pool.length}${pool.unit} ${distance} ${stroke}`;
-}
-
-export function bestEfforts(laps: readonly CheckedLap[], pool: Pool): Effort[] {
-    const stretches = unbrokenRuns(laps).flatMap((run) =>
-        // A medley counts as a whole lap only.
-        runsOf(
-            run.flatMap(piecesOf),
-            (previous, piece) => piece.stroke === previous.stroke && piece.stroke !== 'im',
-        ),
-    );
-    return RECORD_DISTANCES[pool.unit].flatMap((distance) => {
-        const best = new Map<RaceStroke, Effort>();
-        const lengthCount = Math.ceil((distance / pool.length) * (1 - WHOLE_LENGTHS_TOLERANCE));
-        const scale = distance / (lengthCount * pool.length);
-        const approximate = scale < 1 - WHOLE_LENGTHS_TOLERANCE;
-        for (const stretch of stretches) {
-            const [{ stroke }] = stretch;
-            if (stroke === null) continue;
-            const timeSec = roundFloatError(quickestSec(stretch, lengthCount) * (approximate ? scale : 1));
-            if (timeSec < (best.get(stroke)?.timeSec ?? Infinity))
-                best.set(stroke, { stroke, distance, timeSec, approximate });
-        }
-        return [...best.values()];
+/** For each record distance: the fewest lengths that cover it, and what their time is scaled by. */
+function eventsIn(pool: Pool) {
+    return RECORD_DISTANCES[pool.unit].map((distance) => {
+        const lengthCount = Math.ceil((distance / exactLengthOf(pool)) * (1 - WHOLE_LENGTHS_TOLERANCE));
+        const share = distance / (lengthCount * exactLengthOf(pool));
+        const scale = share < 1 - WHOLE_LENGTHS_TOLERANCE ? share : 1;
+        return { distance, lengthCount, scale, best: new Map<RaceStroke, SwumEffort>() };
     });
 }
 
+/** A medley counts as a whole lap only. */
+const isOneStroke = (previous: Piece, piece: Piece) =>
+    piece.stroke === previous.stroke && piece.stroke !== 'im';
+
+/** Shortest distance first. */
+export function bestEfforts(laps: readonly CheckedLap[], pool: Pool): SwumEffort[] {
+    const events = eventsIn(pool);
+    const tryStretch = (stretch: NonEmpty<Piece>, run: readonly CheckedLap[]) => {
+        const { stroke } = stretch[0];
+        const stretchLengths = sumBy(stretch, (piece) => piece.lengthCount);
+        for (const { distance, lengthCount, scale, best } of events) {
+            if (stroke === null || lengthCount > stretchLengths) return;
+            const { timeSec: swumSec, first, last } = quickestOf(stretch, lengthCount);
+            const timeSec = roundFloatError(swumSec * scale);
+            if (timeSec >= (best.get(stroke)?.timeSec ?? Infinity)) continue;
+            const within =
+                lengthCountOf(run) > lengthCount ? Math.round(distanceOf({ pool, laps: run })) : null;
+            best.set(stroke, {
+                stroke,
+                distance,
+                timeSec,
+                approximate: scale < 1,
+                laps: { first, last },
+                within,
+            });
+        }
+    };
+
+    let firstLap = 0;
+    for (const run of unbrokenRuns(laps)) {
+        for (const stretch of runsOf(piecesOf(run, firstLap, pool), isOneStroke)) tryStretch(stretch, run);
+        firstLap += run.length;
+    }
+    return events.flatMap(({ best }) => [...best.values()]);
+}
+
+export function poolKey(pool: Pool): string {
+    return `${roundTo(exactLengthOf(pool), 2)}${pool.unit}`;
+}
+
+export function recordKey(pool: Pool, { stroke, distance }: Pick<Effort, 'stroke' | 'distance'>): string {
+    return `${poolKey(pool)} ${distance} ${stroke}`;
+}
+
 /** The efforts that beat an earlier record, or are a first time at their distance. */
-export function recordsAmong(efforts: readonly Effort[], pool: Pool, { bests }: History): RecordSet[] {
+export function recordsAmong(efforts: readonly SwumEffort[], pool: Pool, { bests }: History): RecordSet[] {
+    const previousOf = (effort: Effort) => bests.get(recordKey(pool, effort));
     return efforts
-        .map((effort) => ({ ...effort, previousSec: bests.get(recordKey(pool, effort)) ?? null }))
-        .filter(({ timeSec, previousSec }) => timeSec < (previousSec ?? Infinity));
+        .filter((effort) => effort.timeSec < (previousOf(effort) ?? Infinity))
+        .map((effort) => ({ ...effort, previousSec: previousOf(effort) ?? null }));
 }
 
 export function isBroken(record: RecordSet): record is RecordSet & { previousSec: number } {

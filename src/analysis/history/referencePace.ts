@@ -1,57 +1,110 @@
 /** The reference pace that zones, the score and target times stand on. */
-import type { Reference } from '../../models/analysis';
-import type { CheckedLap } from '../../models/doubt';
-import type { Profile } from '../../models/profile';
-import type { LongLap, Summary } from '../../models/summary';
-import { isTechniqueWork, type Lap, type Pool } from '../../models/swim';
+import type { LongLap, PaceOffer, Reference } from '../../models/pace';
+import type { ManualPaces } from '../../models/profile';
+import type { SwumEffort } from '../../models/record';
+import type { Summary } from '../../models/summary';
+import type { Unit } from '../../models/swim';
 import { type Problem, referencePaceProblem } from '../../models/validation';
-import { DAY_MS } from '../../utils/dates';
-import { type NonEmpty, runsOf } from '../../utils/lists';
-import { minBy } from '../../utils/maths';
-import { unbrokenRuns } from '../metrics/laps';
-import { distanceOf, metresOf, movingSecOf, pacePer100 } from '../metrics/totals';
-
-export const REFERENCE_WINDOW_MS = 90 * DAY_MS;
+import type { Day } from '../../utils/days';
+import { runsOf } from '../../utils/lists';
+import { minBy, roundFloatError, sumBy } from '../../utils/maths';
+import { fromMetres, toMetres } from '../../utils/units';
+import { pacePer100 } from '../metrics/totals';
+import type { CountedLap } from './countedLaps';
+import { RECENT_MS } from './history';
+import { manualPacesOn } from './manualPaces';
 
 /** In the pool's own unit. */
 const LONG_LAP_DISTANCE = 200;
 
-const counts = (lap: CheckedLap) => !lap.doubted && !isTechniqueWork(lap.stroke);
+/** At this, 100s that were held on short rests would fall in Z5, where no one can hold a set. */
+const TOO_SLOW = 1.02;
 
-function asLongLap(laps: NonEmpty<Lap>, pool: Pool): LongLap {
-    const [{ stroke }] = laps;
+export type PaceSummary = Pick<Summary, 'workoutId' | 'startAt' | 'day' | 'longLap' | 'setPace'>;
+
+function joined(laps: readonly CountedLap[]): CountedLap {
+    const stroke = laps[0]?.stroke;
     return {
-        // Six lengths of a 33.33 m pool are a 200.
-        distance: Math.round(distanceOf({ pool, laps })),
-        stroke: laps.every((lap) => lap.stroke === stroke) ? stroke : 'mixed',
-        secPer100M: pacePer100(movingSecOf(laps), metresOf({ pool, laps })),
+        stroke: stroke && laps.every((lap) => lap.stroke === stroke) ? stroke : 'mixed',
+        metres: sumBy(laps, (lap) => lap.metres),
+        timeSec: roundFloatError(sumBy(laps, (lap) => lap.timeSec)),
+        restSec: null,
+        inDoubt: laps.some((lap) => lap.inDoubt),
     };
 }
 
 /** The quickest lap of 200 or more. Laps with no rest between them also count together. */
-export function bestLongLap(laps: readonly CheckedLap[], pool: Pool): LongLap | null {
-    const stretches = unbrokenRuns(laps)
-        .flatMap((run) => runsOf(run, (previous, lap) => counts(previous) && counts(lap)))
-        .filter((stretch) => stretch.length > 1);
-    const candidates = [...laps.filter(counts).map((lap): NonEmpty<Lap> => [lap]), ...stretches]
-        .map((stretch) => asLongLap(stretch, pool))
-        .filter(({ distance }) => distance >= LONG_LAP_DISTANCE);
-    return minBy(candidates, (lap) => lap.secPer100M) ?? null;
+export function bestLongLap(
+    laps: readonly (CountedLap | null)[],
+    unit: Unit,
+    efforts: readonly SwumEffort[],
+): LongLap | null {
+    const stretches = runsOf(laps, (previous, lap) => previous?.restSec === 0 && lap !== null)
+        .filter((stretch) => stretch.length > 1)
+        .map((stretch) => joined(stretch as CountedLap[]));
+    // Six lengths of a 33.33 m pool are a 200.
+    const leastMetres = toMetres(LONG_LAP_DISTANCE - 0.5, unit);
+    const best = minBy([...laps, ...stretches], (lap) =>
+        lap && lap.metres >= leastMetres ? lap.timeSec / lap.metres : Infinity,
+    );
+    if (!best) return null;
+
+    const { stroke, timeSec, metres, inDoubt } = best;
+    const distance = Math.round(fromMetres(metres, unit));
+    const split = minBy(efforts, (effort) =>
+        effort.distance === LONG_LAP_DISTANCE ? effort.timeSec : Infinity,
+    );
+    const quickerSplit =
+        split?.within && split.timeSec < roundFloatError((timeSec * LONG_LAP_DISTANCE) / distance)
+            ? { timeSec: split.timeSec, within: split.within }
+            : null;
+    return {
+        distance,
+        unit,
+        stroke,
+        timeSec,
+        secPer100M: pacePer100(timeSec, metres),
+        inDoubt,
+        quickerSplit,
+    };
 }
 
-/** The pace in force at an instant, given the swims up to it. */
-export function referenceAt(
-    instant: number,
-    swims: readonly Pick<Summary, 'workoutId' | 'startAt' | 'longLap'>[],
-    { manualPaceSecPer100M }: Pick<Profile, 'manualPaceSecPer100M'>,
-): Reference | null {
-    if (manualPaceSecPer100M !== null) return { secPer100M: manualPaceSecPer100M, from: null };
-    const best = minBy(swims, ({ startAt, longLap }) =>
-        longLap && startAt >= instant - REFERENCE_WINDOW_MS ? longLap.secPer100M : Infinity,
-    );
+/** The quickest pace that a set suggests, in the 90 days up to an instant. */
+export function quickestSetPace(instant: number, swims: readonly PaceSummary[]): PaceOffer | null {
+    const best = quickestAt(instant, swims, 'setPace');
+    return best?.setPace ? { ...best.setPace, workoutId: best.workoutId, day: best.day, basis: 'set' } : null;
+}
+
+function quickestAt(instant: number, swims: readonly PaceSummary[], figure: 'longLap' | 'setPace') {
+    const since = instant - RECENT_MS;
+    return minBy(swims, (swim) => (swim.startAt >= since && swim[figure]?.secPer100M) || Infinity);
+}
+
+export function isTooSlowFor(secPer100M: number, suggested: { secPer100M: number } | null): boolean {
+    return suggested !== null && secPer100M > suggested.secPer100M * TOO_SLOW;
+}
+
+/** That of the best long lap in the 90 days up to an instant. */
+export function automaticPaceAt(instant: number, swims: readonly PaceSummary[]): Reference | null {
+    const best = quickestAt(instant, swims, 'longLap');
     if (!best?.longLap) return null;
-    const { secPer100M, distance, stroke } = best.longLap;
-    return { secPer100M, from: { workoutId: best.workoutId, startAt: best.startAt, distance, stroke } };
+    const { workoutId, day, longLap } = best;
+    return {
+        secPer100M: longLap.secPer100M,
+        from: { ...longLap, workoutId, day },
+        provisional: isTooSlowFor(longLap.secPer100M, quickestSetPace(instant, swims)),
+    };
+}
+
+/** The pace in force on a day, given the automatic one. */
+export function referenceOn(day: Day, automatic: Reference | null, paces: ManualPaces): Reference | null {
+    const { inForce, next } = manualPacesOn(paces, day);
+    const manual = automatic ? inForce : next;
+    return manual === null ? automatic : { secPer100M: manual, from: null, provisional: false };
+}
+
+export function referenceAt(instant: number, swims: readonly PaceSummary[], paces: ManualPaces) {
+    return referenceOn(Number.MAX_SAFE_INTEGER, automaticPaceAt(instant, swims), paces);
 }
 
 /** Seconds per 100 from a 400 and a 200 time trial: the pace of the extra 200. */

@@ -1,9 +1,9 @@
 /** The times to aim for, in plans and in a briefing's next step. */
-import type { Reference } from '../../models/analysis';
-import type { StrokePaces } from '../../models/plan';
+import type { Reference, StrokePaces } from '../../models/pace';
 import type { Summary } from '../../models/summary';
-import { isRaceStroke, type Pool, RACE_STROKES, type Stroke } from '../../models/swim';
+import { isRaceStroke, type Pool, RACE_STROKES, type RaceStroke, type Stroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
+import { maxBy, sumBy } from '../../utils/maths';
 import { toMetres } from '../../utils/units';
 import { strokePaceOver } from '../metrics/strokeTotals';
 
@@ -15,15 +15,20 @@ const MIN_RECENT_METRES = 90;
 
 type RecentSwims = readonly Pick<Summary, 'strokes'>[];
 
+function mostSwumIn(recent: RecentSwims): RaceStroke {
+    const metresIn = (stroke: Stroke) => sumBy(recent, ({ strokes }) => strokes[stroke]?.metres ?? 0);
+    return maxBy(RACE_STROKES, metresIn) ?? 'free';
+}
+
 /**
- * The reference pace is freestyle's, unless a lap of another stroke set it. The other strokes scale it by
- * how they compare with that one in recent swims.
+ * The reference pace is for the stroke of the lap that set it, or else for the one that is swum most. The other
+ * strokes scale it by how they compare with that one in recent swims.
  */
 export function strokePacesOf(reference: Reference | null, recent: RecentSwims): StrokePaces {
     if (!reference) return {};
     const { secPer100M, from } = reference;
-    const anchor = from && isRaceStroke(from.stroke) ? from.stroke : 'free';
-    const paces: StrokePaces = { free: secPer100M, [anchor]: secPer100M };
+    const anchor = from && isRaceStroke(from.stroke) ? from.stroke : mostSwumIn(recent);
+    const paces: StrokePaces = { [anchor]: secPer100M };
     const anchorPace = strokePaceOver(recent, anchor, MIN_RECENT_METRES);
     for (const stroke of RACE_STROKES) {
         const pace = anchorPace && stroke !== anchor && strokePaceOver(recent, stroke, MIN_RECENT_METRES);

@@ -1,11 +1,12 @@
 /** A reference pace and where it came from. The swim that set it is a tap away. */
-import { writeSet } from '../../analysis/sets/names';
+import { repeatsLine } from '../../analysis/session/lines';
+import { nameLine } from '../../analysis/session/notation';
 import { useProfile } from '../../hooks/queries/useProfile';
 import { useRoutes } from '../../hooks/ui/useRoutes';
-import { useToday } from '../../hooks/ui/useToday';
+import { useDay } from '../../hooks/ui/useDay';
 import type { Reference } from '../../models/analysis';
+import { formatDate } from '../../utils/days';
 import { formatMetricPaceIn } from '../../utils/format';
-import { spokenDate } from '../../utils/words';
 import AppText from '../common/AppText';
 import Figure from '../common/Figure';
 import Icon from '../common/Icon';
@@ -16,7 +17,7 @@ import Tap from '../common/Tap';
 export default function ReferenceFigure({ reference: { secPer100M, from } }: { reference: Reference }) {
     const { unit } = useProfile();
     const routes = useRoutes();
-    const today = useToday();
+    const today = useDay();
     const figure = (
         <Figure
             value={formatMetricPaceIn(secPer100M, unit)}
@@ -32,7 +33,7 @@ export default function ReferenceFigure({ reference: { secPer100M, from } }: { r
                     <AppText
                         variant="caption"
                         ink="secondary"
-                    >{`From your ${writeSet(1, from.distance, from.stroke)} on ${spokenDate(from.startAt, today)}`}</AppText>
+                    >{`From your ${nameLine(repeatsLine(1, from.distance, from.stroke))} on ${formatDate(from.day, today)}`}</AppText>
                 </Stack>
                 <Icon name="chevron-right" />
             </Row>

@@ -1,22 +1,30 @@
-/** The swimmer as of now: their reference pace, what it makes of each stroke, and their usual distance. */
-import { usualSwims } from '../../analysis/history/history';
-import { referenceAt } from '../../analysis/history/referencePace';
+/** The swimmer as of now: their reference pace, what it makes of each stroke, and what they have been swimming. */
+import { recentBestLaps } from '../../analysis/history/bestLaps';
+import { usualMetresAt } from '../../analysis/history/history';
+import { automaticPaceAt, quickestSetPace, referenceOn } from '../../analysis/history/referencePace';
 import { strokePacesOf } from '../../analysis/history/targetTimes';
-import { meanBy } from '../../utils/maths';
+import { dayOnPhone } from '../../utils/days';
 import { loadProfile } from './profile';
 import type { Sql } from './sql';
 import { loadHistory } from './summaries';
 
-const AUTOMATIC = { manualPaceSecPer100M: null };
-
 export async function loadCurrentPaces(sql: Sql, now: number) {
     // A swim that starts this very millisecond counts too.
     const history = await loadHistory(sql, now + 1);
-    const reference = referenceAt(now, history.recent, (await loadProfile(sql)) ?? AUTOMATIC);
+    const { recent } = history;
+    const manualPaceSecPer100M = (await loadProfile(sql))?.manualPaceSecPer100M ?? null;
+    const automatic = automaticPaceAt(now, recent);
+    const reference = referenceOn(dayOnPhone(now), automatic, { manualPaceSecPer100M });
     return {
         reference,
-        automatic: referenceAt(now, history.recent, AUTOMATIC),
-        paces: strokePacesOf(reference, history.recent),
-        usualMetres: meanBy(usualSwims(history, now), (swim) => swim.metres) || null,
+        automatic,
+        /** What their sets suggest, while there is no pace or only a provisional one. */
+        offer: !reference || reference.provisional ? quickestSetPace(now, recent) : null,
+        paces: strokePacesOf(reference, recent),
+        usualMetres: usualMetresAt(history, now),
+        recent,
+        bestLaps: recentBestLaps(recent, now),
     };
 }
+
+export type CurrentPaces = Awaited<ReturnType<typeof loadCurrentPaces>>;

@@ -1,20 +1,38 @@
-/** Writes analyzed workouts: all of a new one, and only the analysis of one that is already stored. */
+/** Writes analysed workouts: all of a new one, and only what is derived of one that is already stored. */
 import type { AnalysisAndSummary } from '../../analysis/analyzeSwim';
+import { improvedValues } from '../../analysis/history/history';
+import type { SwimFacts } from '../../analysis/measureSwim';
+import type { Analysis } from '../../models/analysis';
 import type { Workout } from '../../models/swim';
+import { CACHE_TABLES } from './cacheTables';
 import { IN_LIST, insertRows, type Sql, type SqlValue } from './sql';
 import { insertLaps, workoutRow } from './swimRows';
 
-export interface AnalyzedWorkout extends AnalysisAndSummary {
+type RowsByTable = Record<string, Record<string, SqlValue>[]>;
+
+export interface AnalyzedWorkout {
     workout: Workout;
     isNew: boolean;
-    /** The all-time bests that it set. */
-    bests: readonly (readonly [string, number])[];
+    analysis: Analysis;
+    rows: RowsByTable;
 }
 
-function analysisRows({ workout, summary, analysis: { insights, ...analysis }, bests }: AnalyzedWorkout) {
-    const workout_id = workout.id;
+export function cacheRowsOf(facts: SwimFacts, analyzed: AnalysisAndSummary): RowsByTable {
+    const { summary } = analyzed;
+    const { insights, ...analysis } = analyzed.analysis;
+    const { workoutId: workout_id, startAt } = summary;
     return {
-        analyses: [{ workout_id, summary: JSON.stringify(summary), analysis: JSON.stringify(analysis) }],
+        analyses: [
+            {
+                workout_id,
+                started_at: startAt,
+                has_automatic_pace: Number(facts.hasAutomaticPace),
+                session_kind: analysis.session.kind,
+                main_set_key: summary.mainSetKey,
+                summary: JSON.stringify(summary),
+                analysis: JSON.stringify(analysis),
+            },
+        ],
         insights: insights.map((insight, rank) => ({
             workout_id,
             rank,
@@ -29,7 +47,12 @@ function analysisRows({ workout, summary, analysis: { insights, ...analysis }, b
             approximate: Number(record.approximate),
             previous_sec: record.previousSec,
         })),
-        bests: bests.map(([mark, value]) => ({ workout_id, mark, value, achieved_at: workout.startAt })),
+        bests: improvedValues(summary, facts.history.bests).map(([name, value]) => ({
+            workout_id,
+            name,
+            value,
+            achieved_at: startAt,
+        })),
     };
 }
 
@@ -38,27 +61,26 @@ export async function storeWorkouts(sql: Sql, analyzed: readonly AnalyzedWorkout
     if (storedIds.length > 0) {
         await sql.runAsync(`DELETE FROM analyses WHERE workout_id ${IN_LIST}`, [JSON.stringify(storedIds)]);
     }
-    await insertRows(
-        sql,
-        'workouts',
-        analyzed.map(({ workout, analysis }) => ({
-            ...workoutRow(workout),
-            score: analysis.score.total,
-            open_doubts: analysis.doubts.length,
-        })),
-        'ON CONFLICT (id) DO UPDATE SET score = excluded.score, open_doubts = excluded.open_doubts',
-    );
+
+    const workoutRows = analyzed.map(({ workout, analysis }) => ({
+        ...workoutRow(workout),
+        score: analysis.score.total,
+        open_doubts: analysis.doubts.length,
+    }));
+    const updates = Object.keys(workoutRows[0] ?? {})
+        .filter((column) => column !== 'id')
+        .map((column) => `${column} = excluded.${column}`);
+    await insertRows(sql, 'workouts', workoutRows, `ON CONFLICT (id) DO UPDATE SET ${updates.join()}`);
     await insertLaps(
         sql,
         analyzed.filter(({ isNew }) => isNew).map(({ workout }) => workout),
     );
 
-    const rows = analyzed.map(analysisRows);
-    for (const table of ['analyses', 'insights', 'personal_records', 'bests'] as const) {
+    for (const table of CACHE_TABLES) {
         await insertRows(
             sql,
             table,
-            rows.flatMap((tables): Record<string, SqlValue>[] => tables[table]),
+            analyzed.flatMap(({ rows }) => rows[table] ?? []),
         );
     }
 }

@@ -1,40 +1,69 @@
 /** Reads the stored summaries of swims: as the history at an instant, or page by page from one. */
-import { type History, inSwimOrder, LATEST_SWIMS, Timeline } from '../../analysis/history/history';
-import { REFERENCE_WINDOW_MS } from '../../analysis/history/referencePace';
-import type { Summary } from '../../models/summary';
+import { type History, inSwimOrder, LATEST_SWIMS, RECENT_MS, Timeline } from '../../analysis/history/history';
+import { type Summary, summarySchema } from '../../models/summary';
 import { IN_LIST, type Sql, type SqlValue } from './sql';
+
+export type SwimPlace = Pick<Summary, 'startAt' | 'workoutId'>;
 
 async function summariesWhere(sql: Sql, clause: string, params: SqlValue[]): Promise<Summary[]> {
     const rows = await sql.getAllAsync<{ summary: string }>(
         `SELECT summary FROM workouts JOIN analyses ON workout_id = id WHERE ${clause}`,
         params,
     );
-    return rows.map((row) => JSON.parse(row.summary) as Summary);
+    return rows.map((row) => summarySchema.parse(JSON.parse(row.summary)));
 }
 
-/** What a swim that starts at this instant is analyzed against. Its cost doesn't grow with the log. */
+/** What a swim that starts at this instant is analysed against. Its cost doesn't grow with the log. */
 export async function loadHistory(sql: Sql, instant: number): Promise<History> {
     const recent = await summariesWhere(
         sql,
         `start_at < ? AND start_at >= MIN(?, (
             SELECT MIN(start_at) FROM (SELECT start_at FROM workouts WHERE start_at < ? ORDER BY start_at DESC LIMIT ?)
         ))`,
-        [instant, instant - REFERENCE_WINDOW_MS, instant, LATEST_SWIMS],
+        [instant, instant - RECENT_MS, instant, LATEST_SWIMS],
     );
-    const bests = await sql.getAllAsync<{ mark: string; value: number }>(
-        'SELECT mark, MIN(value) AS value FROM bests WHERE achieved_at < ? GROUP BY mark',
+    const bests = await sql.getAllAsync<{ name: string; value: number }>(
+        'SELECT name, MIN(value) AS value FROM bests WHERE achieved_at < ? GROUP BY name',
         [instant],
     );
     const history = {
         recent: inSwimOrder(recent),
-        bests: new Map(bests.map(({ mark, value }) => [mark, value])),
+        bests: new Map(bests.map(({ name, value }) => [name, value])),
     };
     return new Timeline(history).moveTo(instant);
 }
 
+/** The latest swim before an instant that had this main set. */
+export async function lastTimeOf(sql: Sql, mainSetKey: string, instant: number): Promise<Summary | null> {
+    const latest = await summariesWhere(
+        sql,
+        `main_set_key = ? AND started_at = (
+            SELECT MAX(started_at) FROM analyses WHERE main_set_key = ? AND started_at < ?
+        )`,
+        [mainSetKey, mainSetKey, instant],
+    );
+    return inSwimOrder(latest).at(-1) ?? null;
+}
+
+/** For each of some main sets, the first swim from an instant on that has it. */
+export async function nextTimesOf(
+    sql: Sql,
+    mainSetKeys: readonly string[],
+    instant: number,
+): Promise<SwimPlace[]> {
+    if (mainSetKeys.length === 0) return [];
+    return sql.getAllAsync(
+        `SELECT workout_id AS workoutId, started_at AS startAt FROM json_each(?) AS wanted CROSS JOIN analyses
+        ON main_set_key = wanted.value AND started_at = (
+            SELECT MIN(started_at) FROM analyses WHERE main_set_key = wanted.value AND started_at >= ?
+        )`,
+        [JSON.stringify(mainSetKeys), instant],
+    );
+}
+
 export function summariesAfter(
     sql: Sql,
-    { startAt, workoutId }: Pick<Summary, 'startAt' | 'workoutId'>,
+    { startAt, workoutId }: SwimPlace,
     count: number,
 ): Promise<Summary[]> {
     return summariesWhere(sql, '(start_at, id) > (?, ?) ORDER BY start_at, id LIMIT ?', [
@@ -44,6 +73,6 @@ export function summariesAfter(
     ]);
 }
 
-export function summariesOf(sql: Sql, workoutIds: readonly string[]): Promise<Summary[]> {
-    return summariesWhere(sql, `id ${IN_LIST}`, [JSON.stringify(workoutIds)]);
+export async function summariesOf(sql: Sql, workoutIds: readonly string[]): Promise<Summary[]> {
+    return workoutIds.length > 0 ? summariesWhere(sql, `id ${IN_LIST}`, [JSON.stringify(workoutIds)]) : [];
 }

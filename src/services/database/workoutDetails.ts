@@ -1,25 +1,46 @@
 /** Reads whole workouts together with their analyses. */
-import type { Analysis } from '../../models/analysis';
-import type { Insight } from '../../models/briefing';
-import type { WorkoutDetail } from '../../models/views';
+import * as z from 'zod/mini';
+import { SCORES_FROM, usualScoresOf } from '../../analysis/history/usualScores';
+import { analysisSchema, type UsualScores } from '../../models/analysis';
+import { sessionSchema } from '../../models/session';
+import type { WorkoutDetail as Detail } from '../../models/views';
 import { loadWorkouts } from './loadWorkouts';
 import { IN_LIST, type Sql } from './sql';
+
+type WorkoutDetail = Detail & { usualScores: UsualScores | null };
+
+const earlierScoresSchema = z.array(z.tuple([z.number(), sessionSchema.shape.kind]));
+
+const INSIGHTS = 'SELECT group_concat(facts ORDER BY rank) FROM insights WHERE workout_id = own.workout_id';
+
+const EARLIER_SCORES = `SELECT json_group_array(json_array(score, session_kind) ORDER BY start_at DESC) FROM (
+    SELECT score, session_kind, start_at FROM workouts CROSS JOIN analyses ON workout_id = id
+    WHERE start_at < own.started_at AND start_at >= own.started_at - ${SCORES_FROM.withinMs}
+    ORDER BY start_at DESC LIMIT ${SCORES_FROM.swims}
+)`;
 
 /** In the order of `ids`, without those that are gone. */
 export async function loadDetails(sql: Sql, ids: readonly string[]): Promise<WorkoutDetail[]> {
     const workouts = await loadWorkouts(sql, ids);
-    const rows = await sql.getAllAsync<{ id: string; analysis: string; insights: string }>(
-        `SELECT workout_id AS id, analysis, (
-            SELECT json_group_array(json(facts) ORDER BY rank) FROM insights WHERE workout_id = analyses.workout_id
-        ) AS insights FROM analyses WHERE workout_id ${IN_LIST}`,
+    const rows = await sql.getAllAsync<{
+        id: string;
+        analysis: string;
+        insights: string | null;
+        scores: string;
+    }>(
+        `SELECT workout_id AS id, analysis, (${INSIGHTS}) AS insights, (${EARLIER_SCORES}) AS scores
+        FROM analyses AS own WHERE workout_id ${IN_LIST}`,
         [JSON.stringify(ids)],
     );
+    const workoutsById = new Map(workouts.map((workout) => [workout.id, workout]));
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
     return ids.flatMap((id) => {
-        const workout = workouts.find((found) => found.id === id);
-        const row = rows.find((found) => found.id === id);
+        const [workout, row] = [workoutsById.get(id), rowsById.get(id)];
         if (!workout || !row) return [];
-        const insights = JSON.parse(row.insights) as Insight[];
-        return { workout, analysis: { ...(JSON.parse(row.analysis) as Analysis), insights } };
+        const insights: unknown = JSON.parse(`[${row.insights ?? ''}]`);
+        const analysis = analysisSchema.parse({ ...JSON.parse(row.analysis), insights });
+        const earlier = earlierScoresSchema.parse(JSON.parse(row.scores));
+        return { workout, analysis, usualScores: usualScoresOf(earlier, analysis.session.kind) };
     });
 }
 

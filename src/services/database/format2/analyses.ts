@@ -1,16 +1,5 @@
-/** What the second format changes for analyses and paces. */
+/** What the second format changes for analyses and paces. A pace with no earlier ones holds for all swims. */
+import { resetCache } from '../cacheTables';
 import type { Migration } from '../sql';
 
-export const ANALYSES: Migration = [
-    `
-ALTER TABLE analyses RENAME COLUMN judgement TO analysis;
-DROP TABLE insights;
-CREATE TABLE insights (
-    workout_id TEXT NOT NULL REFERENCES analyses ON DELETE CASCADE,
-    rank INTEGER NOT NULL,
-    kind TEXT NOT NULL,
-    facts TEXT NOT NULL,
-    PRIMARY KEY (workout_id, rank)
-) WITHOUT ROWID;
-`,
-];
+export const ANALYSES: Migration = ['ALTER TABLE profile ADD COLUMN earlier_paces TEXT', resetCache];

@@ -1,0 +1,31 @@
+/** The first stage of an analysis: what can be believed of a swim. */
+import type { Doubt } from '../../models/doubt';
+import type { BestLap, DoubtSummary, MedianPaces } from '../../models/summary';
+import type { Swim } from '../../models/swim';
+import { bestLapsOf } from '../history/bestLaps';
+import { type CountedLap, countedLaps } from '../history/countedLaps';
+import type { History } from '../history/history';
+import { lapPaceValues } from './beatsBest';
+import { doubtsOf } from './findDoubts';
+import { medianPacesOf } from './usualPaces';
+
+export interface SwimCheck {
+    medianPaces: MedianPaces;
+    doubts: Doubt[];
+    counted: (CountedLap | null)[];
+    bestLaps: BestLap[];
+}
+
+export function checkSwim(swim: Swim, history: History<DoubtSummary>): SwimCheck {
+    const medianPaces = medianPacesOf(swim);
+    const doubts = doubtsOf(swim, medianPaces, history);
+    const counted = swim.totalsOnly ? [] : countedLaps(swim.laps, swim.pool, doubts);
+    return { medianPaces, doubts, counted, bestLaps: bestLapsOf(counted) };
+}
+
+/** Enough to find later swims' doubts without analysing this one further. */
+export function doubtSummaryOf(swim: Omit<DoubtSummary, 'bestValues' | 'mainSetKey'>): DoubtSummary {
+    const { workoutId, startAt, hasDoubts, medianPaces, bestLaps } = swim;
+    const bestValues = lapPaceValues(bestLaps);
+    return { workoutId, startAt, hasDoubts, medianPaces, bestLaps, bestValues, mainSetKey: null };
+}

@@ -1,0 +1,84 @@
+/** The reference pace that a set or a test suggests, and when it is offered. */
+import { REFERENCE_PACE_SEC, isWithin } from '../../models/limits';
+import type { PaceOffer, Reference, SetPace } from '../../models/pace';
+import type { Repeat, SwumBlock } from '../../models/session';
+import type { Unit } from '../../models/swim';
+import { meanBy, median, minBy, roundTo } from '../../utils/maths';
+import { toMetricPace } from '../../utils/units';
+import { pacePer100 } from '../metrics/totals';
+import { alikeRepeats, mainSetOf, testOf } from '../session/blocks';
+import { mayCount } from './countedLaps';
+import { isTooSlowFor, paceFromTimeTrials, type PaceSummary, quickestSetPace } from './referencePace';
+
+/** Less than this says nothing of the pace that a swimmer can hold. */
+const LEAST = { reps: 3, each: 50, total: 400 };
+
+/** Repeats this long are swum at about the reference pace. */
+const HELD_DISTANCE = 200;
+
+/** How much quicker repeats go for each halving of that distance. */
+const GAIN = { shortRests: 0.035, unknownRests: 0.08, longRests: 0.13 };
+
+/** Of a repeat's own time. */
+const SHORT_REST = 0.4;
+
+function paceOfRepeats(repeats: readonly Repeat[], unit: Unit): SetPace | null {
+    const { distance, stroke } = repeats[0] as Repeat;
+    const reps = repeats.length;
+    if (reps < LEAST.reps || distance < LEAST.each || reps * distance < LEAST.total) return null;
+    if (!repeats.every((repeat) => repeat.swum.every(mayCount))) return null;
+
+    const timeSec = meanBy(repeats, (repeat) => repeat.timeSec);
+    const restSec = median(repeats.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []));
+    const knownGain = restSec <= timeSec * SHORT_REST ? GAIN.shortRests : GAIN.longRests;
+    const gain = Number.isNaN(restSec) ? GAIN.unknownRests : knownGain;
+    const halvings = Math.max(0, Math.log2(HELD_DISTANCE / distance));
+    const secPer100 = Math.round(pacePer100(timeSec, distance) * (1 + gain * halvings));
+    if (!isWithin(secPer100, REFERENCE_PACE_SEC)) return null;
+    return {
+        distance,
+        unit,
+        stroke,
+        timeSec: roundTo(timeSec, 2),
+        reps,
+        secPer100M: toMetricPace(secPer100, unit),
+    };
+}
+
+/** What the main set suggests or, failing that, another set. */
+export function setPaceOf(blocks: readonly SwumBlock[], unit: Unit): SetPace | null {
+    const quickestIn = (groups: readonly (readonly Repeat[])[]) =>
+        minBy(
+            groups.map((repeats) => paceOfRepeats(repeats, unit)),
+            (pace) => pace?.secPer100M ?? Infinity,
+        );
+    const others = () => blocks.flatMap((block) => (block.part === 'other' ? alikeRepeats([block]) : []));
+    return quickestIn(alikeRepeats(mainSetOf(blocks))) ?? quickestIn(others()) ?? null;
+}
+
+function testOffer(
+    blocks: readonly SwumBlock[],
+    unit: Unit,
+    { workoutId, day }: PaceSummary,
+): PaceOffer | null {
+    const test = testOf(blocks);
+    if (!test || ![test.long, test.short].every(({ swum }) => swum.every(mayCount))) {
+        return null;
+    }
+    const [sec400, sec200] = [test.long.timeSec, test.short.timeSec];
+    const { secPer100, problem } = paceFromTimeTrials(sec400, sec200);
+    if (problem) return null;
+    return { workoutId, day, basis: 'test', secPer100M: toMetricPace(secPer100, unit), sec400, sec200 };
+}
+
+/** A test offers its pace. A set does where there is none, or where it shows that one to be too slow. */
+export function paceOfferOf(
+    blocks: readonly SwumBlock[],
+    unit: Unit,
+    reference: Reference | null,
+    { own, recent }: { own: PaceSummary; recent: readonly PaceSummary[] },
+): PaceOffer | null {
+    const suggested = quickestSetPace(own.startAt, reference?.provisional ? [...recent, own] : [own]);
+    const isWanted = !reference || isTooSlowFor(reference.secPer100M, suggested);
+    return testOffer(blocks, unit, own) ?? (isWanted ? suggested : null);
+}
