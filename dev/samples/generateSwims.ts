@@ -7,7 +7,7 @@ import { type Length, MEDLEY_ORDER, type Pool, type Stroke, type Swim } from '..
 import { onPhoneClock } from '../../src/utils/days';
 import { roundTo } from '../../src/utils/maths';
 import { pickOne, type Random, seededRandom } from '../../src/utils/random';
-import { HUNDREDS, type SampleSet, SESSIONS } from './sessions';
+import { DESCENDING_ROUNDS, type SampleSet, SESSIONS } from './sessions';
 
 export const HOME_POOL: Pool = { length: 25, unit: 'm' };
 
@@ -20,12 +20,16 @@ const STYLES: Partial<Record<Stroke, readonly [number, number]>> = {
 };
 const DRILL_STYLE = [1.22, 0] as const;
 
-const LENGTH_SEC = { atFirst: 26.6, atLast: 24.6 };
+export const LENGTH_SEC = { atFirst: 26.6, atLast: 24.6 };
+const LENGTHS_TO_TIRE = 20;
+const BETWEEN_SETS_SEC = 50;
+const LEAST_REST_SEC = 10;
 const HOUR_MS = 60 * 60 * 1000;
 
 function swimSet([reps, lengthCount, stroke, effort, restSec]: SampleSet, lengthSec: number, random: Random) {
     const wobble = (size: number) => 1 + (random() + random() - 1) * size;
-    const fade = pickOne([0, 0, 0.01, 0.06, -0.04], random);
+    const fade = reps * lengthCount < LENGTHS_TO_TIRE ? 0 : pickOne([0, 0, 0.01, 0.06, -0.04], random);
+    let sendOffSec: number | undefined;
     return Array.from({ length: reps }, (_, rep) => {
         const lengths = Array.from({ length: lengthCount }, (_unused, index): Length => {
             const own = stroke === 'im' ? (MEDLEY_ORDER[index] ?? 'free') : stroke;
@@ -39,11 +43,19 @@ function swimSet([reps, lengthCount, stroke, effort, restSec]: SampleSet, length
                 confirmed: false,
             };
         });
-        const lap = lapOfLengths(
-            lengths,
-            restSec === 0 ? null : Math.round((rep < reps - 1 ? restSec : restSec + 50) * wobble(0.1)),
-        );
-        return stroke === 'drill' ? { ...lap, lengths: [] } : lap;
+        const lap = lapOfLengths(lengths, null);
+        // Repeats leave on the pace clock. Anything else goes when the lane is ready.
+        sendOffSec ??= Math.round((lap.timeSec + restSec) / 5) * 5;
+        const isOnTheClock = rep < reps - 1;
+        const waitSec = isOnTheClock
+            ? sendOffSec - lap.timeSec
+            : (restSec + (reps > 2 ? BETWEEN_SETS_SEC : 0)) * wobble(0.1);
+        return {
+            ...lap,
+            lengths: stroke === 'drill' ? [] : lengths,
+            restSec: restSec === 0 ? null : Math.max(LEAST_REST_SEC, Math.round(waitSec)),
+            heartRate: Math.round((stroke === 'drill' ? 118 : 152 / effort ** 1.4) * wobble(0.02)),
+        };
     });
 }
 
@@ -90,7 +102,7 @@ export function generateSwims({
         const lengthSec =
             LENGTH_SEC.atLast + (LENGTH_SEC.atFirst - LENGTH_SEC.atLast) * (toGo / count) + random() * 0.8;
         return generateSwim(
-            toGo === 0 ? HUNDREDS : pickOne(SESSIONS, random),
+            toGo === 0 ? DESCENDING_ROUNDS : pickOne(SESSIONS, random),
             Math.min(endAt, startAt),
             lengthSec,
             random,

@@ -44,7 +44,12 @@ export function fitMessagesOf(swim: Swim): FitMessage[] {
                 active: 1,
             });
         }
-        add('lap', { ...lapSpan, distanceCm: lap.lengthCount * poolCm, activeLengths: lap.lengthCount });
+        add('lap', {
+            ...lapSpan,
+            distanceCm: lap.lengthCount * poolCm,
+            activeLengths: lap.lengthCount,
+            heartRate: lap.heartRate,
+        });
         if (!lap.restSec) continue;
         const rest = advance(lap.restSec);
         add('length', { ...rest, active: 0 });
