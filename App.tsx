@@ -1,4 +1,4 @@
-/** The app: its providers, the start-up gate and navigation. */
+/** The app: its providers, the launch and navigation. */
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useState } from 'react';
@@ -6,7 +6,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import TermSheet from './src/components/glossary/TermSheet';
 import Boundary from './src/components/shell/Boundary';
+import DoubleTapShield from './src/components/shell/DoubleTapShield';
 import Launch from './src/components/shell/Launch';
+import SheetHost from './src/components/shell/SheetHost';
 import Snackbars from './src/components/shell/Snackbars';
 import TaskOverlay from './src/components/shell/TaskOverlay';
 import Theme from './src/components/shell/Theme';
@@ -34,12 +36,15 @@ export default function App({ dependencies }: { dependencies: Dependencies }) {
                 <QueryClientProvider client={queries}>
                     <Theme store={dependencies.flags}>
                         <Boundary>
-                            <Launch dependencies={dependencies}>
-                                <AppNavigator />
-                                <TermSheet />
-                                <Snackbars />
-                                <TaskOverlay />
-                            </Launch>
+                            <SheetHost>
+                                <Launch dependencies={dependencies}>
+                                    <AppNavigator />
+                                    <TermSheet />
+                                </Launch>
+                            </SheetHost>
+                            <Snackbars />
+                            <TaskOverlay />
+                            <DoubleTapShield />
                         </Boundary>
                     </Theme>
                 </QueryClientProvider>

@@ -29,7 +29,7 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
         await expect(swimmer.tile('Lap')).toContainText('18');
         await swimmer.save();
         await swimmer.backToTab('Workouts');
-        await expect(swimmer.workoutRows()).toHaveText([/2,025 m/]);
+        await expect(swimmer.workoutRows()).toHaveText([/2,025\sm/]);
     });
 
     test('5. the same file again is a possible duplicate, and Skip adds nothing', async ({ swimmer }) => {

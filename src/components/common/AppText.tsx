@@ -1,7 +1,9 @@
 /** All of the app's text. */
+import { Children } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useColors } from '../../hooks/ui/useTheme';
 import { type Ink, typography } from '../../theme';
+import { keepTogether } from '../../utils/keepTogether';
 
 export interface AppTextProps extends TextProps {
     variant?: keyof typeof typography;
@@ -20,6 +22,7 @@ export default function AppText({
     grow,
     tabular,
     style,
+    children,
     ...props
 }: AppTextProps) {
     const colors = useColors();
@@ -35,7 +38,9 @@ export default function AppText({
                 tabular && styles.tabular,
                 style,
             ]}
-        />
+        >
+            {Children.map(children, (child) => (typeof child === 'string' ? keepTogether(child) : child))}
+        </Text>
     );
 }
 

@@ -13,7 +13,7 @@ export default function FieldNote({ hint, problem }: FieldNoteProps) {
     useEffect(() => announce(problem), [problem]);
     if (problem) {
         return (
-            <AppText variant="caption" ink="danger" role="alert" aria-live="polite">
+            <AppText variant="caption" ink="danger" role="alert" accessibilityLiveRegion="polite">
                 {problem}
             </AppText>
         );

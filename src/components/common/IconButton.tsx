@@ -10,6 +10,7 @@ interface IconButtonProps {
     onPress(): unknown;
     ink?: Ink;
     raised?: boolean;
+    repeatable?: boolean;
     disabled?: boolean;
 }
 

@@ -21,7 +21,12 @@ export default function Notice({ icon, ink = 'gold', title, text, children }: No
     useEffect(() => announce(alert), [alert]);
     return (
         <Card look={ink === 'gold' ? 'gold' : 'plain'}>
-            <Stack gap="xs" role={alert ? 'alert' : undefined} aria-live={alert ? 'polite' : undefined}>
+            <Stack
+                gap="xs"
+                collapsable={false}
+                role={alert ? 'alert' : undefined}
+                aria-live={alert ? 'polite' : undefined}
+            >
                 <Row>
                     <Icon name={icon} ink={ink} />
                     <AppText variant="strong">{title}</AppText>

@@ -1,9 +1,10 @@
 /** A bar that fills to a share, and stops at full. */
-import { useId } from 'react';
-import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useGrowth } from '../../hooks/ui/useGrowth';
-import { useColors } from '../../hooks/ui/useTheme';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useEntrance } from '../../hooks/ui/useEntrance';
+import { themedStyles, useColors } from '../../hooks/ui/useTheme';
+import { radius } from '../../theme';
 import { clamp } from '../../utils/maths';
 
 interface ProgressBarProps {
@@ -15,9 +16,10 @@ interface ProgressBarProps {
 
 export default function ProgressBar({ label, share, height = 10, animated = false }: ProgressBarProps) {
     const colors = useColors();
-    const gradientId = useId();
+    const styles = useStyles();
     const percent = clamp(share, 0, 1) * 100;
-    const bar = { height, rx: height / 2 };
+    const entrance = useEntrance(animated);
+    const growing = useAnimatedStyle(() => ({ transform: [{ scaleX: entrance.get() }] }));
     return (
         <View
             accessible
@@ -26,17 +28,21 @@ export default function ProgressBar({ label, share, height = 10, animated = fals
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={Math.round(percent)}
+            style={[styles.track, { height }]}
         >
-            <Svg width="100%" height={height}>
-                <Defs>
-                    <LinearGradient id={gradientId}>
-                        <Stop offset="0" stopColor={colors.accentEnd} />
-                        <Stop offset="1" stopColor={colors.accent} />
-                    </LinearGradient>
-                </Defs>
-                <Rect {...bar} width="100%" fill={colors.line} />
-                <Rect {...bar} width={`${percent * useGrowth(animated)}%`} fill={`url(#${gradientId})`} />
-            </Svg>
+            <Animated.View style={[styles.fill, { width: `${percent}%` }, growing]}>
+                <LinearGradient
+                    colors={[colors.accentEnd, colors.accent]}
+                    start={{ x: 0, y: 0 }}
+                    end={{ x: 1, y: 0 }}
+                    style={StyleSheet.absoluteFill}
+                />
+            </Animated.View>
         </View>
     );
 }
+
+const useStyles = themedStyles((colors) => ({
+    track: { borderRadius: radius.round, backgroundColor: colors.line, overflow: 'hidden' },
+    fill: { height: '100%', borderRadius: radius.round, overflow: 'hidden', transformOrigin: 'left' },
+}));

@@ -1,7 +1,8 @@
 /** A Swim Score inside the ring that it fills. */
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
-import { useGrowth } from '../../hooks/ui/useGrowth';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Circle, type CircleProps } from 'react-native-svg';
+import { useEntrance } from '../../hooks/ui/useEntrance';
 import { useColors } from '../../hooks/ui/useTheme';
 import AppText from './AppText';
 
@@ -12,12 +13,31 @@ interface ScoreRingProps {
     animated?: boolean;
 }
 
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** Its one dash is `filled` long, and slides into view. */
+function FillingArc({ filled, ...arc }: CircleProps & { filled: number }) {
+    const entrance = useEntrance();
+    return (
+        <AnimatedCircle
+            {...arc}
+            animatedProps={useAnimatedProps(() => ({ strokeDashoffset: filled * (1 - entrance.get()) }))}
+        />
+    );
+}
+
 export default function ScoreRing({ score, size, animated = false }: ScoreRingProps) {
     const colors = useColors();
-    const share = (useGrowth(animated) * score) / 100;
     const strokeWidth = size * 0.09;
     const ring = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth, fill: 'none' };
     const around = 2 * Math.PI * ring.r;
+    const filled = (around * score) / 100;
+    const arc: CircleProps = {
+        ...ring,
+        stroke: colors.accent,
+        strokeLinecap: 'round',
+        strokeDasharray: [filled, around],
+    };
     return (
         <View
             accessible
@@ -28,12 +48,7 @@ export default function ScoreRing({ score, size, animated = false }: ScoreRingPr
             <View style={styles.fromTheTop}>
                 <Svg width={size} height={size}>
                     <Circle {...ring} stroke={colors.line} />
-                    <Circle
-                        {...ring}
-                        stroke={colors.accent}
-                        strokeLinecap="round"
-                        strokeDasharray={[around * share, around]}
-                    />
+                    {animated ? <FillingArc {...arc} filled={filled} /> : <Circle {...arc} />}
                 </Svg>
             </View>
             <AppText

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import { hideToast, type ToastAction } from '../../services/device/toasts';
-import { useTaskStore } from '../../stores/taskStore';
 import { column, radius, space } from '../../theme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -22,7 +21,12 @@ function Snackbar({ type, text1, isVisible, props: { action } }: SnackbarProps) 
     const isError = type === 'error';
     return (
         <View style={styles.column}>
-            <Row role="alert" aria-live="polite" style={[styles.bar, isError && styles.error]}>
+            <Row
+                collapsable={false}
+                role="alert"
+                aria-live="polite"
+                style={[styles.bar, isError && styles.error]}
+            >
                 <Icon
                     name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
                     ink={isError ? 'danger' : 'accent'}
@@ -36,8 +40,6 @@ function Snackbar({ type, text1, isVisible, props: { action } }: SnackbarProps) 
                         look="link"
                         compact
                         onPress={() => {
-                            // It would be ignored during another task, and then the offer would be gone.
-                            if (useTaskStore.getState().task) return;
                             hideToast();
                             action.onPress();
                         }}

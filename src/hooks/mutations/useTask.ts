@@ -1,11 +1,11 @@
-/** Runs what the swimmer asks for, one thing at a time: with progress, a message on failure, and fresh screens after. */
-import { useQueryClient } from '@tanstack/react-query';
+/** Runs what the swimmer asks for as a mutation: with progress, a message on failure, and fresh screens after. */
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import type { Checkpoint } from '../../models/checkpoint';
 import { Cancelled } from '../../models/errors';
 import type { Services } from '../../services/dependencies';
 import { showError } from '../../services/device/toasts';
-import { useTaskStore } from '../../stores/taskStore';
 import { createCheckpoint } from '../../utils/checkpoints';
 import { useServices } from '../app/useServices';
 
@@ -14,40 +14,59 @@ type Work = (tools: Tools) => Promise<void>;
 
 interface TaskOptions {
     cancellable?: boolean;
+    /** The swimmer carries on using the app meanwhile. */
+    background?: boolean;
     /** What to say when it fails for no reason that the swimmer could act on. */
     onFault?: string;
     retry?: () => unknown;
 }
 
+export interface Task extends TaskOptions {
+    label: string;
+    work: Work;
+    stop: AbortController;
+    shareDone: StoreApi<number>;
+}
+
+const TASKS = { mutationKey: ['task'] };
 const NOTHING_CHANGED = 'That didn’t work, and nothing was changed. Try again.';
 
+/** What it gives resolves once the screens show the outcome. It never rejects, as a failure has been shown by then. */
 export function useTask(): (label: string, work: Work, options?: TaskOptions) => Promise<void> {
     const services = useServices();
     const queries = useQueryClient();
+    const { mutateAsync } = useMutation({
+        ...TASKS,
+        // Its work may hold a whole import.
+        gcTime: 0,
+        mutationFn: ({ work, stop: { signal }, shareDone, onFault = NOTHING_CHANGED, retry }: Task) =>
+            Promise.resolve({ ...services, signal, checkpoint: createCheckpoint(shareDone.setState, signal) })
+                .then(work)
+                .catch((error: unknown) => {
+                    if (!(error instanceof Cancelled))
+                        showError(error, onFault, retry && { label: 'Try again', onPress: retry });
+                }),
+        // It stays pending until then, so that the next tap can't act on what was there before.
+        onSettled: () => queries.invalidateQueries(),
+    });
+
     return useCallback(
-        async (label, work, { cancellable = false, onFault = NOTHING_CHANGED, retry } = {}) => {
-            // This is also why a double tap saves once.
-            if (useTaskStore.getState().task) return;
-            const stop = new AbortController();
-            const cancel = cancellable ? () => stop.abort() : null;
-            const report = (shareDone: number) =>
-                useTaskStore.setState({ task: { label, shareDone, cancel } });
-            report(0);
-            try {
-                await work({
-                    ...services,
-                    signal: stop.signal,
-                    checkpoint: createCheckpoint(report, stop.signal),
-                });
-            } catch (error) {
-                if (!(error instanceof Cancelled))
-                    showError(error, onFault, retry && { label: 'Try again', onPress: retry });
-            } finally {
-                // Held until the screen shows the result, so that the next tap can't act on what was there before.
-                await queries.invalidateQueries();
-                useTaskStore.setState({ task: null });
-            }
-        },
-        [services, queries],
+        (label, work, options) =>
+            mutateAsync({
+                ...options,
+                label,
+                work,
+                stop: new AbortController(),
+                shareDone: createStore(() => 0),
+            }),
+        [mutateAsync],
     );
+}
+
+/** Oldest first. */
+export function useRunningTasks(): Task[] {
+    return useMutationState({
+        filters: { ...TASKS, status: 'pending' },
+        select: ({ state }) => state.variables as Task,
+    });
 }

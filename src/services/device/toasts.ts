@@ -5,7 +5,7 @@ import { announce } from './announce';
 
 export interface ToastAction {
     label: string;
-    onPress(): void;
+    onPress(): unknown;
 }
 
 const SHORT_MS = 3500;
