@@ -1,5 +1,5 @@
 /** What the app calls strokes, zones, units and the like. */
-import type { PlanGoal } from '../models/plan';
+import type { PlanGoal } from '../models/focusSet';
 import type { GoalType } from '../models/profile';
 import type { Source, Stroke, StrokeCounting, Unit } from '../models/swim';
 import type { Zone } from '../models/zone';

@@ -7,6 +7,7 @@ export const FLAGS = {
     recordsPeriod: ['all', 'year'],
     logDistanceAs: ['lengths', 'distance'],
     logMode: ['sets', 'total'],
+    logRestAs: ['rest', 'sendOff'],
     hasImported: [false, true],
     plansFitRests: [false, true],
 } as const;

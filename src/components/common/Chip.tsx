@@ -15,15 +15,26 @@ interface ChipProps {
     iconInk?: Ink;
     /** Shows that it opens a list. */
     opens?: boolean;
+    /** For a chip that is switched on and off, as a filter is. */
+    selected?: boolean;
     onPress?: () => unknown;
 }
 
 const HEIGHT = 34;
 
-export default function Chip({ label, name, icon, ink = 'text', iconInk = ink, opens, onPress }: ChipProps) {
+export default function Chip({
+    label,
+    name,
+    icon,
+    selected,
+    ink = selected ? 'onAccent' : 'text',
+    iconInk = ink,
+    opens,
+    onPress,
+}: ChipProps) {
     const styles = useStyles();
     const chip = (
-        <Row gap="xs" style={styles.chip}>
+        <Row gap="xs" style={[styles.chip, selected && styles.selected]}>
             {icon && <Icon name={icon} size={16} ink={iconInk} />}
             <AppText variant="label" ink={ink} style={styles.label}>
                 {label}
@@ -33,7 +44,13 @@ export default function Chip({ label, name, icon, ink = 'text', iconInk = ink, o
     );
     if (!onPress) return chip;
     return (
-        <Tap onPress={onPress} aria-label={name ? `${name}: ${label}` : label} style={styles.target}>
+        <Tap
+            onPress={onPress}
+            aria-pressed={selected}
+            accessibilityState={{ selected }}
+            aria-label={name ? `${name}: ${label}` : label}
+            style={styles.target}
+        >
             {chip}
         </Tap>
     );
@@ -47,6 +64,7 @@ const useStyles = themedStyles((colors) => ({
         borderRadius: HEIGHT / 2,
         backgroundColor: colors.raised,
     },
+    selected: { backgroundColor: colors.accent },
     label: { fontSize: 12 },
     target: { maxWidth: '100%', marginVertical: (HEIGHT - TOUCH_TARGET) / 2 },
 }));

@@ -3,11 +3,11 @@ import type { Migration } from '../sql';
 import { ANALYSES } from './analyses';
 import { BACKUPS } from './backups';
 import { DRAFTS } from './drafts';
+import { DUPLICATES } from './duplicates';
 import { GOALS } from './goals';
 import { IMPORTS } from './imports';
 import { PLANS } from './plans';
 import { SEARCH } from './search';
-import { STRAVA } from './strava';
 import { SWIMS } from './swims';
 
 export const SECOND_FORMAT: Migration = [
@@ -18,6 +18,6 @@ export const SECOND_FORMAT: Migration = [
     PLANS,
     DRAFTS,
     IMPORTS,
-    STRAVA,
+    DUPLICATES,
     BACKUPS,
 ].flat();
