@@ -1,11 +1,13 @@
 /** What screens read of the log. */
-import type { Analysis } from './analysis';
+import type { Analysis, UsualScores } from './analysis';
 import type { Effort } from './record';
+import type { Part } from './session';
 import type { Pool, StrokeCounting, Unit, Workout } from './swim';
 
 export interface WorkoutDetail {
     workout: Workout;
     analysis: Analysis;
+    usualScores?: UsualScores | null;
 }
 
 /** A workout as one line of a list. */
@@ -58,3 +60,11 @@ export interface SetInWorkout {
 
 /** What a record is held for. */
 export type RecordEvent = Pick<PersonalRecord, 'pool' | 'stroke' | 'distance'>;
+
+/** One time that a set was swum. */
+export interface SetOuting extends SetInWorkout {
+    day: number;
+    part: Part;
+    /** Seconds per 100 of the pool's unit. Null when none of its times can be quoted. */
+    pace: number | null;
+}
