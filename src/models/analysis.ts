@@ -1,5 +1,5 @@
 /** What the app makes of a swim, given the swims before it and the swimmer's own paces. */
-import * as z from 'zod/mini';
+import { z } from 'zod';
 import type { Coaching } from './briefing';
 import { doubtSchema } from './doubt';
 import { paceOfferSchema, referenceSchema } from './pace';
@@ -15,7 +15,7 @@ const scoreSchema = z.object({
     /** Unrounded. */
     parts: z.object({ distance: z.number(), pace: z.number(), consistency: z.number() }),
     /** The mean distance per swim over the four weeks before; null with no such swim. */
-    usualMetres: z.nullable(z.number()),
+    usualMetres: z.number().nullable(),
     /** The coefficient of variation of lap pace. */
     variation: z.number(),
 });
@@ -24,9 +24,9 @@ export type ScoreParts = Score['parts'];
 
 export const analysisSchema = z.object({
     score: scoreSchema,
-    usualScore: z.nullable(z.number()),
-    reference: z.nullable(referenceSchema),
-    paceOffer: z.nullable(paceOfferSchema),
+    usualScore: z.number().nullable(),
+    reference: referenceSchema.nullable(),
+    paceOffer: paceOfferSchema.nullable(),
     doubts: z.array(doubtSchema),
     records: z.array(recordSetSchema),
     session: sessionSchema,

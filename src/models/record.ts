@@ -1,5 +1,5 @@
 /** Personal records, kept per pool, stroke and distance. */
-import * as z from 'zod/mini';
+import { z } from 'zod';
 import { lapRangeSchema } from './session';
 import { RACE_STROKES } from './swim';
 
@@ -15,16 +15,16 @@ const effortSchema = z.object({
 export type Effort = z.infer<typeof effortSchema>;
 
 /** A swim's best time over one record distance, and where it was swum. */
-const swumEffortSchema = z.extend(effortSchema, {
+const swumEffortSchema = effortSchema.extend({
     laps: lapRangeSchema,
     /** The distance of the longer unbroken swim that it was part of. */
-    within: z.nullable(z.number()),
+    within: z.number().nullable(),
 });
 export type SwumEffort = z.infer<typeof swumEffortSchema>;
 
 /** An effort that was the swimmer's best when it was swum. */
-export const recordSetSchema = z.extend(swumEffortSchema, {
+export const recordSetSchema = swumEffortSchema.extend({
     /** The record that it beat. Null makes it a benchmark: a first time at the distance. */
-    previousSec: z.nullable(z.number()),
+    previousSec: z.number().nullable(),
 });
 export type RecordSet = z.infer<typeof recordSetSchema>;

@@ -1,8 +1,8 @@
 /** The little that later swims need to know of a swim, so that analysing never reads its history's lengths. */
-import * as z from 'zod/mini';
+import { z } from 'zod';
 import type { CoachNotes } from './briefing';
 import { longLapSchema, setPaceSchema } from './pace';
-import { STROKES, UNITS } from './swim';
+import { poolSchema, STROKES } from './swim';
 
 const stroke = z.enum(STROKES);
 
@@ -20,23 +20,23 @@ const fields = z.object({
     workoutId: z.string(),
     startAt: z.number(),
     day: z.number(),
-    pool: z.object({ length: z.number(), unit: z.enum(UNITS) }),
+    pool: poolSchema,
     metres: z.number(),
     hasDoubts: z.boolean(),
     mostlyInDoubt: z.boolean(),
     /** Its median pace in each stroke that it has enough of, in seconds per 100 m. */
     medianPaces: z.partialRecord(stroke, z.number()),
     bestLaps: z.array(bestLapSchema),
-    longLap: z.nullable(longLapSchema),
-    setPace: z.nullable(setPaceSchema),
+    longLap: longLapSchema.nullable(),
+    setPace: setPaceSchema.nullable(),
     /** Leaves out doubted swimming, and is empty for a totals-only swim. */
     strokes: z.partialRecord(stroke, z.object({ metres: z.number(), timeSec: z.number() })),
     /** Equal for swims with the same main set in the same pool. */
-    mainSetKey: z.nullable(z.string()),
+    mainSetKey: z.string().nullable(),
     /** Figures that have an all-time best, such as record times, by key. Lower is better. */
     bestValues: z.record(z.string(), z.number()),
     notes: z.custom<CoachNotes>(),
-    totalsOnlySec: z.nullable(z.number()),
+    totalsOnlySec: z.number().nullable(),
 });
 export type Summary = z.infer<typeof fields> & CoachNotes;
 export const summarySchema = z.custom<Summary>((value) => fields.parse(value));

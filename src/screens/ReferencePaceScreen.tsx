@@ -1,113 +1,112 @@
-/** Chooses the reference pace: automatic, typed, or worked out from a 400 and a 200. */
-import { useState } from 'react';
-import { paceFromTimeTrials } from '../analysis/history/referencePace';
+/** Chooses the reference pace, which is automatic, typed or from a test, and the swims that it holds for. */
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
-import FieldNote from '../components/common/FieldNote';
 import Figure from '../components/common/Figure';
 import Heading from '../components/common/Heading';
 import Loaded from '../components/common/Loaded';
 import Pills from '../components/common/Pills';
 import Screen from '../components/common/Screen';
 import TimeField from '../components/common/TimeField';
+import PaceOfferPanel from '../components/paces/PaceOfferPanel';
 import ReferenceFigure from '../components/progress/ReferenceFigure';
 import { GLOSSARY } from '../data/glossary';
+import {
+    PACE_REACHES,
+    PACE_WAYS,
+    type PaceReach,
+    type PaceWay,
+    usePaceForm,
+} from '../hooks/forms/usePaceForm';
 import { useCurrentPaces } from '../hooks/queries/useCurrentPaces';
-import { useProfile, useSaveProfile } from '../hooks/queries/useProfile';
-import { referencePaceProblem } from '../models/validation';
+import { useProfile } from '../hooks/queries/useProfile';
 import type { RouteProps } from '../navigation/routes';
 import { formatClock } from '../utils/format';
-import { entryOfSeconds, secondsOfEntry } from '../utils/padEntry';
-import { fromMetricPace, toMetricPace } from '../utils/units';
 
-const WAYS = {
+const WAY_HELP: Record<PaceWay, string> = {
     Automatic: 'Your best lap of 200 or more in the last 90 days. It follows you as you get faster.',
-    Typed: 'One pace for every swim, old and new: about what you could hold for 1,500.',
+    Typed: 'About the pace that you could hold for 1,500. It stays until you change it.',
     'From a test': GLOSSARY['pace-test'].tip,
 };
-type Way = keyof typeof WAYS;
 
-export default function ReferencePaceScreen({ route, navigation }: RouteProps<'ReferencePace'>) {
-    const profile = useProfile();
-    const saveProfile = useSaveProfile();
-    const current = useCurrentPaces();
-    const { unit, manualPaceSecPer100M: stored } = profile;
+const REACH_HELP: Record<PaceReach, string> = {
+    'From today':
+        'Earlier swims keep the pace, zones and score that they had. One that had no pace takes this one.',
+    'All swims': 'Every swim, however old, is scored again with this pace, and its zones move.',
+};
 
-    const storedEntry = stored === null ? '' : entryOfSeconds(Math.round(fromMetricPace(stored, unit)));
-    const [way, setWay] = useState<Way>(stored === null && !route.params?.toType ? 'Automatic' : 'Typed');
-    const [entries, setEntries] = useState({ pace: storedEntry, trial400: '', trial200: '' });
-    const [hasTried, setTried] = useState(false);
-    const field = (name: keyof typeof entries) => ({
-        entry: entries[name],
-        onChange: (entry: string) => setEntries({ ...entries, [name]: entry }),
-    });
+function AutomaticPace({ onType }: { onType(): void }) {
+    return (
+        <Loaded query={useCurrentPaces()}>
+            {({ automatic, offer }) => (
+                <>
+                    {automatic && <ReferenceFigure reference={automatic} />}
+                    {offer && <PaceOfferPanel offer={offer} reference={automatic} />}
+                    {!automatic && (
+                        <Button
+                            compact
+                            look={offer ? 'link' : 'secondary'}
+                            label="No such lap yet. Type a pace"
+                            onPress={onType}
+                        />
+                    )}
+                </>
+            )}
+        </Loaded>
+    );
+}
 
-    const typedSec = secondsOfEntry(entries.pace);
-    const { secPer100, problem } =
-        way === 'Typed'
-            ? { secPer100: typedSec, problem: referencePaceProblem(typedSec) }
-            : paceFromTimeTrials(secondsOfEntry(entries.trial400), secondsOfEntry(entries.trial200));
-    const shownProblem = hasTried ? problem : null;
-
-    function save() {
-        const store = (pace: number | null) =>
-            saveProfile({ ...profile, manualPaceSecPer100M: pace }, navigation.goBack);
-        if (way === 'Automatic') return store(null);
-        if (problem) return setTried(true);
-        // The field shows the pace rounded, which must not replace the exact one.
-        return store(
-            way === 'Typed' && entries.pace === storedEntry ? stored : toMetricPace(secPer100, unit),
-        );
-    }
-
+function PaceForm({ route, navigation }: RouteProps<'ReferencePace'>) {
+    const { unit } = useProfile();
+    const { way, setWay, reach, setReach, field, secPer100, problem, save } = usePaceForm(
+        route.params?.toType ?? false,
+        navigation.goBack,
+    );
     return (
         <Screen title="Reference pace" footer={<Button label="Save pace" onPress={save} />}>
-            <Pills
-                name="How it is set"
-                choices={Object.keys(WAYS) as Way[]}
-                chosen={way}
-                labelOf={(one) => one}
-                onChoose={setWay}
-            />
+            <Pills name="How it is set" choices={PACE_WAYS} chosen={way} labelOf={String} onChoose={setWay} />
             <Card>
                 <Heading title={way} term={way === 'From a test' ? 'pace-test' : 'reference-pace'} />
                 <AppText variant="small" ink="secondary">
-                    {WAYS[way]}
+                    {WAY_HELP[way]}
                 </AppText>
-                {way === 'Automatic' && (
-                    <Loaded query={current}>
-                        {({ automatic }) =>
-                            automatic ? (
-                                <ReferenceFigure reference={automatic} />
-                            ) : (
-                                <Button
-                                    compact
-                                    look="secondary"
-                                    label="No such lap yet. Type a pace"
-                                    onPress={() => setWay('Typed')}
-                                />
-                            )
-                        }
-                    </Loaded>
-                )}
+                {way === 'Automatic' && <AutomaticPace onType={() => setWay('Typed')} />}
                 {way === 'Typed' && (
                     <TimeField
                         {...field('pace')}
                         label={`Pace per 100 ${unit}`}
                         hint="Type 150 for 1:50."
-                        problem={shownProblem}
+                        problem={problem}
                     />
                 )}
                 {way === 'From a test' && (
                     <>
                         <TimeField {...field('trial400')} label={`400 ${unit} time`} />
-                        <TimeField {...field('trial200')} label={`200 ${unit} time`} problem={shownProblem} />
-                        {!problem && <Figure value={formatClock(secPer100)} unit={`/100 ${unit}`} />}
+                        <TimeField {...field('trial200')} label={`200 ${unit} time`} problem={problem} />
+                        {secPer100 !== null && (
+                            <Figure value={formatClock(secPer100)} unit={`/100 ${unit}`} />
+                        )}
                     </>
                 )}
             </Card>
-            <FieldNote hint="Changing this scores all your swims again, and moves their zones." />
+            <Card>
+                <Heading title="Holds for" />
+                <Pills
+                    name="Which swims it holds for"
+                    choices={PACE_REACHES}
+                    chosen={reach}
+                    labelOf={String}
+                    onChoose={setReach}
+                />
+                <AppText variant="small" ink="secondary">
+                    {REACH_HELP[reach]}
+                </AppText>
+            </Card>
         </Screen>
     );
+}
+
+/** The form starts afresh when an offered pace is taken from inside it. */
+export default function ReferencePaceScreen(props: RouteProps<'ReferencePace'>) {
+    return <PaceForm key={useProfile().manualPaceSecPer100M} {...props} />;
 }

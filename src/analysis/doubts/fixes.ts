@@ -59,3 +59,9 @@ function dismiss(laps: readonly Lap[], doubt: Doubt): readonly Lap[] {
 export function dismissDoubts(laps: readonly Lap[], doubts: readonly Doubt[]): readonly Lap[] {
     return doubts.reduce(dismiss, laps);
 }
+
+/** The swimmer can't say what was wrong, so the laps stay out of records and the reference pace for good. */
+export function leaveOutLaps(laps: readonly Lap[], doubts: readonly Doubt[]): readonly Lap[] {
+    const doubted = new Set(doubts.map((doubt) => doubt.lap));
+    return laps.map((lap, index) => (doubted.has(index) ? { ...lap, excluded: true } : lap));
+}

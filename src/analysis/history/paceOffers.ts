@@ -1,13 +1,17 @@
 /** The reference pace that a set or a test suggests, and when it is offered. */
 import { REFERENCE_PACE_SEC, isWithin } from '../../models/limits';
 import type { PaceOffer, Reference, SetPace } from '../../models/pace';
+import type { ManualPaces } from '../../models/profile';
 import type { Repeat, SwumBlock } from '../../models/session';
 import type { Unit } from '../../models/swim';
+import { type Day, DAY_MS } from '../../utils/days';
 import { meanBy, median, minBy, roundTo } from '../../utils/maths';
 import { toMetricPace } from '../../utils/units';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, mainSetOf, testOf } from '../session/blocks';
 import { mayCount } from './countedLaps';
+import { RECENT_MS } from './history';
+import { paceSetOn } from './manualPaces';
 import { isTooSlowFor, paceFromTimeTrials, type PaceSummary, quickestSetPace } from './referencePace';
 
 /** Less than this says nothing of the pace that a swimmer can hold. */
@@ -81,4 +85,13 @@ export function paceOfferOf(
     const suggested = quickestSetPace(own.startAt, reference?.provisional ? [...recent, own] : [own]);
     const isWanted = !reference || isTooSlowFor(reference.secPer100M, suggested);
     return testOffer(blocks, unit, own) ?? (isWanted ? suggested : null);
+}
+
+/** A swim's offer lapses once it is taken, a later pace is set, or the log has moved on by 90 days. */
+export function isStillOffered(offer: PaceOffer, day: Day, latestSwimDay: Day, paces: ManualPaces): boolean {
+    return (
+        offer.secPer100M !== paces.manualPaceSecPer100M &&
+        (paceSetOn(paces) ?? day) <= day &&
+        (latestSwimDay - day) * DAY_MS <= RECENT_MS
+    );
 }

@@ -1,46 +1,64 @@
-/** The doubted lengths among their neighbours, each as tall as the time that it took. */
+/** What is in doubt among its neighbours, as bars of the figure that raised the doubt. */
 import { View } from 'react-native';
+import { isAboutTheLap } from '../../analysis/doubts/fixes';
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { lengthCountOf } from '../../analysis/metrics/totals';
 import { themedStyles } from '../../hooks/ui/useTheme';
-import type { Span } from '../../models/doubt';
+import type { Doubt } from '../../models/doubt';
 import type { Lap } from '../../models/swim';
 import { clamp, median } from '../../utils/maths';
+import AppText from '../common/AppText';
+import Stack from '../common/Stack';
 
 interface DoubtBarsProps {
     laps: readonly Lap[];
-    span: Span;
+    doubt: Doubt;
 }
 
 const BARS = 20;
 const HEIGHT = 64;
+const LEAST_HEIGHT = 3;
 
-/** Against the median. Any taller, and the ordinary lengths would vanish. */
+/** Against the median. Any taller, and the ordinary bars would vanish. */
 const TALLEST = 3;
 
-export default function DoubtBars({ laps, span }: DoubtBarsProps) {
+function seriesOf({ laps, doubt }: DoubtBarsProps) {
+    if (isAboutTheLap(doubt, laps) && doubt.kind !== 'scrambled') {
+        const values = laps.map((lap) => lap.timeSec / lap.lengthCount);
+        return { name: 'Pace of each lap; lower is quicker', values, first: doubt.lap, count: 1 };
+    }
+    const byStrokes = doubt.kind === 'phantom' || doubt.kind === 'too-many-strokes';
+    return {
+        name: byStrokes ? 'Strokes in each length' : 'Time for each length',
+        values: allLengthsOf(laps).map((length) => (byStrokes ? (length.strokeCount ?? 0) : length.timeSec)),
+        first: lengthCountOf(laps.slice(0, doubt.lap)) + doubt.first,
+        count: doubt.count,
+    };
+}
+
+export default function DoubtBars(props: DoubtBarsProps) {
     const styles = useStyles();
-    const times = allLengthsOf(laps).map((length) => length.timeSec);
-    const first = lengthCountOf(laps.slice(0, span.lap)) + span.first;
-    const from = clamp(first - BARS / 2 + 1, 0, Math.max(0, times.length - BARS));
-    const shown = times.slice(from, from + BARS);
-    const fullSec = Math.min(Math.max(...shown), median(shown) * TALLEST);
+    const { name, values, first, count } = seriesOf(props);
+    if (values.length === 1) return null;
+
+    const from = clamp(first - BARS / 2 + 1, 0, Math.max(0, values.length - BARS));
+    const shown = values.slice(from, from + BARS);
+    const full = Math.min(Math.max(...shown), median(shown.filter(Boolean)) * TALLEST);
     return (
-        <View aria-hidden style={styles.bars}>
-            {shown.map((timeSec, offset) => {
-                const isDoubted = from + offset >= first && from + offset < first + span.count;
-                return (
-                    <View
-                        key={offset}
-                        style={[
-                            styles.bar,
-                            isDoubted && styles.doubted,
-                            { height: Math.min(1, timeSec / fullSec) * HEIGHT },
-                        ]}
-                    />
-                );
-            })}
-        </View>
+        <Stack gap="xs" aria-hidden>
+            <View style={styles.bars}>
+                {shown.map((value, offset) => {
+                    const isDoubted = from + offset >= first && from + offset < first + count;
+                    const height = clamp((value / full) * HEIGHT, LEAST_HEIGHT, HEIGHT);
+                    return (
+                        <View key={offset} style={[styles.bar, isDoubted && styles.doubted, { height }]} />
+                    );
+                })}
+            </View>
+            <AppText variant="caption" ink="secondary" align="center">
+                {name}
+            </AppText>
+        </Stack>
     );
 }
 

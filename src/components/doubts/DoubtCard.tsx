@@ -1,14 +1,14 @@
 /** Offers a swim's open doubts one at a time, with a tap to fix and a tap to say that the watch was right. */
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { dismissDoubts, fixDoubts, hasFix } from '../../analysis/doubts/fixes';
+import { dismissDoubts, fixDoubts, hasFix, isAboutTheLap, leaveOutLaps } from '../../analysis/doubts/fixes';
 import { doubtWords } from '../../analysis/doubts/words';
 import { distanceOf, lengthCountOf } from '../../analysis/metrics/totals';
 import type { Doubt } from '../../models/doubt';
 import type { Lap, Recording } from '../../models/swim';
 import { space } from '../../theme';
 import { formatDistance } from '../../utils/format';
-import { sumBy } from '../../utils/maths';
+import { minBy, sumBy } from '../../utils/maths';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -27,14 +27,14 @@ interface DoubtCardProps {
 }
 
 /** When most of a swim is too fast, the watch was set to the wrong pool. */
-function likeliestCause(
-    { lap, first }: Doubt,
-    doubts: readonly Doubt[],
-    laps: readonly Lap[],
-): CorrectionTarget {
-    const tooFastLengths = sumBy(doubts, (doubt) => (hasFix(doubt) ? 0 : doubt.count));
-    if (tooFastLengths * 2 > lengthCountOf(laps)) return { kind: 'pool' };
-    return laps[lap]?.lengths.length ? { kind: 'length', lap, first } : { kind: 'lap', lap };
+function likeliestCause(doubt: Doubt, doubts: readonly Doubt[], laps: readonly Lap[]): CorrectionTarget {
+    const { kind, lap, first } = doubt;
+    const tooFastLengths = sumBy(doubts, (other) => (other.kind === 'too-fast' ? other.count : 0));
+    if (kind !== 'too-slow' && tooFastLengths * 2 > lengthCountOf(laps)) return { kind: 'pool' };
+
+    const lengths = laps[lap]?.lengths.slice(first, first + doubt.count) ?? [];
+    const oddest = minBy(lengths, ({ timeSec }) => (kind === 'too-slow' ? -timeSec : timeSec));
+    return oddest ? { kind: 'length', lap, first: first + lengths.indexOf(oddest) } : { kind: 'lap', lap };
 }
 
 export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: DoubtCardProps) {
@@ -48,6 +48,8 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
     const fixable = doubts.filter(hasFix);
     const allFixed = fixDoubts(laps, fixable);
     const fixedDistance = distanceOf({ pool, laps: allFixed });
+    const aboutLaps = doubts.filter((other) => isAboutTheLap(other, laps));
+    const canLeaveOut = aboutLaps.includes(doubt) && !swim.totalsOnly;
     return (
         <Card look="gold">
             <Heading title="Check this swim" ink="gold" term="doubt">
@@ -61,7 +63,7 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
                 )}
             </Heading>
             <AppText variant="heading">{title}</AppText>
-            <DoubtBars laps={laps} span={doubt} />
+            <DoubtBars laps={laps} doubt={doubt} />
             <AppText variant="small" ink="secondary">
                 {detail}
             </AppText>
@@ -85,7 +87,7 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
                     onPress={() => onCorrect(dismissDoubts(laps, [doubt]))}
                 />
             </Row>
-            {doubts.length > 1 && (
+            {(doubts.length > 1 || canLeaveOut) && (
                 <>
                     <Divider />
                     <Row wrap style={styles.forAll}>
@@ -102,13 +104,28 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
                                 onPress={() => onCorrect(allFixed)}
                             />
                         )}
-                        <Button
-                            grow
-                            compact
-                            look="link"
-                            label="All are right"
-                            onPress={() => onCorrect(dismissDoubts(laps, doubts))}
-                        />
+                        {canLeaveOut && (
+                            <Button
+                                grow
+                                compact
+                                look="link"
+                                label={
+                                    aboutLaps.length > 1
+                                        ? `Don’t count ${aboutLaps.length} laps`
+                                        : 'Don’t count this lap'
+                                }
+                                onPress={() => onCorrect(leaveOutLaps(laps, aboutLaps))}
+                            />
+                        )}
+                        {doubts.length > 1 && (
+                            <Button
+                                grow
+                                compact
+                                look="link"
+                                label="All are right"
+                                onPress={() => onCorrect(dismissDoubts(laps, doubts))}
+                            />
+                        )}
                     </Row>
                 </>
             )}

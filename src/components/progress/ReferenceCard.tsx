@@ -2,8 +2,9 @@
 import { StyleSheet } from 'react-native';
 import { ZONE_FAST_EDGES } from '../../analysis/metrics/zones';
 import { ZONE_NAMES } from '../../data/labels';
+import { useCurrentPaces } from '../../hooks/queries/useCurrentPaces';
 import { useProfile } from '../../hooks/queries/useProfile';
-import type { Reference } from '../../models/analysis';
+import type { PaceOffer, Reference } from '../../models/pace';
 import type { Unit } from '../../models/swim';
 import { type Zone, ZONES } from '../../models/zone';
 import { space } from '../../theme';
@@ -13,8 +14,10 @@ import Card from '../common/Card';
 import Divider from '../common/Divider';
 import Heading from '../common/Heading';
 import HelpLabel from '../common/HelpLabel';
+import Loaded from '../common/Loaded';
 import Row from '../common/Row';
 import ZoneBadge from '../common/ZoneBadge';
+import PaceOfferPanel from '../paces/PaceOfferPanel';
 import SetPacePrompt from '../workout/SetPacePrompt';
 import ReferenceFigure from './ReferenceFigure';
 
@@ -25,16 +28,18 @@ function pacesOf(zone: Zone, { secPer100M }: Reference, unit: Unit): string {
     return fast ? `${fast} – ${slow}` : `faster than ${slow}`;
 }
 
-export default function ReferenceCard({ reference }: { reference: Reference | null }) {
+function PaceAndZones({ reference, offer }: { reference: Reference | null; offer: PaceOffer | null }) {
     const { unit } = useProfile();
+    const offerPanel = offer && <PaceOfferPanel offer={offer} reference={reference} />;
     return (
         <Card>
             <Heading title="Reference pace" term="reference-pace" />
             {reference ? (
                 <>
                     <ReferenceFigure reference={reference} />
+                    {offerPanel}
                     <Divider />
-                    <HelpLabel term="zones">{`Zones, per 100 ${unit}`}</HelpLabel>
+                    <HelpLabel term="zones">{`${reference.provisional ? 'Provisional zones' : 'Zones'}, per 100 ${unit}`}</HelpLabel>
                     {ZONES.map((zone) => (
                         <Row key={zone} wrap style={styles.zone}>
                             <ZoneBadge zone={zone} />
@@ -48,9 +53,17 @@ export default function ReferenceCard({ reference }: { reference: Reference | nu
                     ))}
                 </>
             ) : (
-                <SetPacePrompt />
+                <SetPacePrompt>{offerPanel}</SetPacePrompt>
             )}
         </Card>
+    );
+}
+
+export default function ReferenceCard(_props: { reference?: unknown }) {
+    return (
+        <Loaded query={useCurrentPaces()}>
+            {({ reference, offer }) => <PaceAndZones reference={reference} offer={offer} />}
+        </Loaded>
     );
 }
 

@@ -1,10 +1,10 @@
-/** A reference pace and where it came from. The swim that set it is a tap away. */
-import { repeatsLine } from '../../analysis/session/lines';
-import { nameLine } from '../../analysis/session/notation';
+/** Today's reference pace and where it came from. The swim that set it is a tap away. */
+import { paceSetOn } from '../../analysis/history/manualPaces';
+import { originNote, originWords } from '../../analysis/history/paceWords';
 import { useProfile } from '../../hooks/queries/useProfile';
-import { useRoutes } from '../../hooks/ui/useRoutes';
 import { useDay } from '../../hooks/ui/useDay';
-import type { Reference } from '../../models/analysis';
+import { useRoutes } from '../../hooks/ui/useRoutes';
+import type { Reference } from '../../models/pace';
 import { formatDate } from '../../utils/days';
 import { formatMetricPaceIn } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -14,29 +14,42 @@ import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 
-export default function ReferenceFigure({ reference: { secPer100M, from } }: { reference: Reference }) {
-    const { unit } = useProfile();
+export default function ReferenceFigure({ reference }: { reference: Reference }) {
+    const { secPer100M, from, provisional } = reference;
+    const profile = useProfile();
     const routes = useRoutes();
     const today = useDay();
-    const figure = (
-        <Figure
-            value={formatMetricPaceIn(secPer100M, unit)}
-            unit={`/100 ${unit} · ${from ? 'automatic' : 'set by you'}`}
-        />
+    const { unit } = profile;
+
+    const figure = (how: string, origin: string) => (
+        <Stack grow>
+            <Figure value={formatMetricPaceIn(secPer100M, unit)} unit={`/100 ${unit} · ${how}`} />
+            <AppText variant="small" ink="secondary">
+                {origin}
+            </AppText>
+        </Stack>
     );
-    if (!from) return figure;
+    if (!from) {
+        const setOn = paceSetOn(profile);
+        const holds =
+            setOn === null ? 'For all your swims.' : `For swims from ${formatDate(setOn, today)} on.`;
+        return <Row>{figure('set by you', holds)}</Row>;
+    }
+
+    const note = originNote(from);
     return (
-        <Tap onPress={() => routes.push('Workout', { id: from.workoutId })}>
-            <Row>
-                <Stack grow>
-                    {figure}
-                    <AppText
-                        variant="caption"
-                        ink="secondary"
-                    >{`From your ${nameLine(repeatsLine(1, from.distance, from.stroke))} on ${formatDate(from.day, today)}`}</AppText>
-                </Stack>
-                <Icon name="chevron-right" />
-            </Row>
-        </Tap>
+        <Stack gap="sm">
+            <Tap onPress={() => routes.push('Workout', { id: from.workoutId })}>
+                <Row>
+                    {figure(provisional ? 'provisional' : 'automatic', originWords(from, { unit, today }))}
+                    <Icon name="chevron-right" />
+                </Row>
+            </Tap>
+            {note !== null && (
+                <AppText variant="caption" ink="secondary">
+                    {note}
+                </AppText>
+            )}
+        </Stack>
     );
 }

@@ -1,4 +1,5 @@
 /** The tables that hold only what is worked out. They need no migration: a new ANALYSIS_VERSION makes them again. */
+import { HISTORY_TABLES } from './historyRows';
 import type { Sql } from './sql';
 
 const CACHE = `
@@ -39,7 +40,7 @@ CREATE TABLE bests (
     achieved_at INTEGER NOT NULL,
     PRIMARY KEY (workout_id, name)
 ) WITHOUT ROWID;
-`;
+${HISTORY_TABLES}`;
 
 /** Each comes before those that refer to it. */
 export const CACHE_TABLES = CACHE.split('CREATE TABLE ')

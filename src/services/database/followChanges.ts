@@ -8,7 +8,7 @@
  * - On 9 July a swim beat the old record. The timelines now agree, and the walk ends.
  * - The next 8 × 200, two years on, had been compared with the deleted one. It gets a walk of its own.
  */
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 import {
     differingMainSets,
     hasSameRecent,

@@ -5,6 +5,7 @@ import type { SwimFacts } from '../../analysis/measureSwim';
 import type { Analysis } from '../../models/analysis';
 import type { Workout } from '../../models/swim';
 import { CACHE_TABLES } from './cacheTables';
+import { historyRows } from './historyRows';
 import { IN_LIST, insertRows, type Sql, type SqlValue } from './sql';
 import { insertLaps, workoutRow } from './swimRows';
 
@@ -53,6 +54,7 @@ export function cacheRowsOf(facts: SwimFacts, analyzed: AnalysisAndSummary): Row
             value,
             achieved_at: startAt,
         })),
+        ...historyRows(facts),
     };
 }
 

@@ -1,5 +1,5 @@
 /** Reads whole workouts together with their analyses. */
-import * as z from 'zod/mini';
+import { z } from 'zod';
 import { SCORES_FROM, usualScoresOf } from '../../analysis/history/usualScores';
 import { analysisSchema, type UsualScores } from '../../models/analysis';
 import { sessionSchema } from '../../models/session';
