@@ -1,4 +1,5 @@
 /** Real SQLite for tests, behind the same few calls that the app makes of expo-sqlite. */
+import { attempt } from 'es-toolkit';
 import initSqlJs from 'sql.js';
 import { Database } from '../src/services/database/database';
 import { saveProfile } from '../src/services/database/profile';
@@ -8,7 +9,7 @@ export const NOW = day(400);
 
 /** `onStatement` runs before each statement, and can throw to fail it. */
 export async function openSqlite(bytes?) {
-    const sqlite = new (await initSqlJs()).Database(bytes);
+    const sqlite = new (await initSqlJs()).Database(bytes && new Uint8Array(bytes));
     const connection = {
         onStatement: (_source) => {},
         /** Closes and reopens the file, as a restart would. */
@@ -27,15 +28,9 @@ export async function openSqlite(bytes?) {
                 Object.fromEntries(columns.map((column, index) => [column, row[index]])),
             );
         },
-        async withTransactionAsync(task) {
-            await connection.execAsync('BEGIN');
-            try {
-                await task();
-                await connection.execAsync('COMMIT');
-            } catch (error) {
-                sqlite.run('ROLLBACK');
-                throw error;
-            }
+        async isInTransactionAsync() {
+            const [alreadyBegun] = attempt(() => sqlite.run('BEGIN; ROLLBACK'));
+            return alreadyBegun !== null;
         },
         /** Every row of every table, and the schema's version. */
         dump() {
@@ -56,6 +51,35 @@ export async function openLog(profile = PROFILE) {
     const database = await Database.open(connection);
     await database.write((sql) => saveProfile(sql, profile, NOW));
     return { connection, database };
+}
+
+/** The database's files, in memory. `connections` holds those that exist. */
+export async function memoryFiles(logBytes?) {
+    const connections = { log: await openSqlite(logBytes) };
+    return {
+        connections,
+        open: async (slot) => (connections[slot] ??= await openSqlite()),
+        remove: async (slot) => void delete connections[slot],
+        copy: async (from, to) => void (connections[to] = await openSqlite(connections[from].fileBytes())),
+        bytes: async (slot) => connections[slot].fileBytes(),
+    };
+}
+
+/** Fails the first statement, then the second, and so on until the action gets through. */
+export async function expectAllOrNothing(connection, action) {
+    const before = connection.dump();
+    for (let failing = 0; ; failing++) {
+        let statements = 0;
+        connection.onStatement = () => {
+            if (statements++ === failing) throw new Error('interrupted');
+        };
+        const [outcome] = await Promise.allSettled([action()]);
+        if (statements <= failing) break;
+        expect(outcome.reason.message).toBe('interrupted');
+        expect(connection.dump()).toEqual(before);
+    }
+    connection.onStatement = () => {};
+    expect(connection.dump()).not.toEqual(before);
 }
 
 export function memoryStore() {

@@ -1,7 +1,6 @@
 /** What the app needs from the world around it. An entry point builds these and hands them to App. */
 import type { AxiosInstance } from 'axios';
-import type { Database } from './database/database';
-import type { Connection } from './database/sql';
+import type { StoredDatabase } from './database/storedDatabase';
 import type { SwimFile } from './import/readSwimFile';
 
 export interface KeyValueStore {
@@ -10,11 +9,29 @@ export interface KeyValueStore {
     removeItem(key: string): Promise<void>;
 }
 
-export interface FilePicker {
+export interface OutgoingFile {
+    title: string;
+    /** With its dot. */
+    extension: string;
+    mimeType: string;
+    bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface SavedFile {
+    name: string;
+    /** A browser doesn't say where, or whether, it kept the file. */
+    isDownload: boolean;
+}
+
+export interface Files {
     /** None when the swimmer cancels. */
-    pick(): Promise<SwimFile[]>;
-    /** Removes the copies that picking made. */
+    pick(options?: { multiple: boolean }): Promise<SwimFile[]>;
+    /** Tells of each file that is opened with Lanenote, the one that launched it included. Gives the way to stop. */
+    watchOpened(onFile: (file: SwimFile) => void): () => void;
+    /** Removes the copies that picking and opening made. */
     forget(): void;
+    /** Asks where, writes the file and reads it back. Rejects with `Cancelled` when no place is chosen. */
+    save(file: OutgoingFile): Promise<SavedFile>;
 }
 
 export interface Authorization {
@@ -31,8 +48,9 @@ export interface StravaDependencies {
 }
 
 export interface Dependencies {
-    openDatabase(): Promise<Connection>;
-    files: FilePicker;
+    /** One for the process, however often App is mounted. */
+    database: StoredDatabase;
+    files: Files;
     /** For small choices that are not data, such as the trend range. */
     flags: KeyValueStore;
     /** Null where there is no secure storage to keep its tokens in. */
@@ -40,5 +58,4 @@ export interface Dependencies {
     now(): number;
 }
 
-/** The dependencies, once the database is open. */
-export type Services = Dependencies & { database: Database };
+export type Services = Dependencies;

@@ -1,12 +1,19 @@
 /** Removes all that the app has stored, wherever it is. */
-import type { Services } from './dependencies';
+import type { Dependencies } from './dependencies';
 import { forgetFlags } from './flags';
-import { forgetGrant } from './strava/grant';
+import { revokeAccess } from './strava/connection';
 
-/** The database goes last, so that after a failure the swimmer is still in the app and can try again. */
-export async function eraseEverything({ strava, flags, files, database }: Services): Promise<void> {
-    if (strava) await forgetGrant(strava.secrets);
-    await forgetFlags(flags);
+/** Gives false when there was access to Strava, and Strava couldn't be told to end it. */
+export async function eraseEverything({
+    strava,
+    flags,
+    files,
+    database,
+    now,
+}: Dependencies): Promise<boolean> {
+    // Files go first: on a full phone, the other stores need room even to remove something.
     files.forget();
     await database.erase();
+    await forgetFlags(flags);
+    return strava ? revokeAccess({ ...strava, now }) : true;
 }

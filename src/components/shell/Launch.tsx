@@ -1,59 +1,34 @@
-/** Holds the app back until it is ready, and explains when the swims can't be opened. */
+/** Holds the app back behind the splash screen until its log is open. */
 import { hide } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
-import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { useOpenedFiles } from '../../hooks/app/useIncomingFile';
 import { useLaunch } from '../../hooks/app/useLaunch';
 import { ServicesContext } from '../../hooks/app/useServices';
-import { Refusal } from '../../models/errors';
 import type { Dependencies } from '../../services/dependencies';
-import Button from '../common/Button';
-import EmptyState from '../common/EmptyState';
-import Page from '../common/Page';
-import ProgressBar from '../common/ProgressBar';
+import Rescoring from '../backup/Rescoring';
+import LaunchFailure from './LaunchFailure';
 
 interface LaunchProps {
     dependencies: Dependencies;
     children: ReactNode;
 }
 
-const CANNOT_OPEN = Platform.select({
-    web: 'Lanenote may be open in another tab, or still finishing a save. Close any other tab, then reload. Nothing has been deleted.',
-    default: 'Check that the phone has some free storage, then try again. Nothing has been deleted.',
-});
-
 export default function Launch({ dependencies, children }: LaunchProps) {
-    const { canShowText, services, error, shareRescored, retry } = useLaunch(dependencies);
-    const hasSomethingToShow = canShowText && Boolean(services ?? error ?? shareRescored);
+    const { canShowText, isOpen, error, shareRescored, retry } = useLaunch(dependencies);
+    const isRecovering = useStore(dependencies.database.recovery, ({ stage }) => stage !== 'none');
+    useOpenedFiles(dependencies.files);
+
+    const hasSomethingToShow = canShowText && (isOpen || isRecovering || Boolean(error ?? shareRescored));
     useEffect(() => {
         if (hasSomethingToShow) hide();
     }, [hasSomethingToShow]);
 
     if (!hasSomethingToShow) return null;
-    if (services) return <ServicesContext value={services}>{children}</ServicesContext>;
-    return (
-        <Page>
-            {error ? (
-                <EmptyState
-                    icon="database-alert-outline"
-                    ink="gold"
-                    title="Your swims can’t be opened"
-                    text={error instanceof Refusal ? error.message : CANNOT_OPEN}
-                >
-                    {Platform.OS === 'web' ? (
-                        <Button label="Reload" onPress={() => location.reload()} />
-                    ) : (
-                        <Button label="Try again" onPress={retry} />
-                    )}
-                </EmptyState>
-            ) : (
-                <EmptyState
-                    icon="swim"
-                    title="Bringing your scores up to date"
-                    text="This happens once after an update."
-                >
-                    <ProgressBar label="Swims scored" share={shareRescored ?? 0} />
-                </EmptyState>
-            )}
-        </Page>
+    const meanwhile = error ? (
+        <LaunchFailure error={error} onRetry={retry} />
+    ) : (
+        <Rescoring shareDone={shareRescored ?? 1} />
     );
+    return <ServicesContext value={dependencies}>{isOpen ? children : meanwhile}</ServicesContext>;
 }

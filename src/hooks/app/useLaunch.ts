@@ -6,9 +6,8 @@ import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sa
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
-import { Database } from '../../services/database/database';
 import { loadProfile, refreshAnalysis } from '../../services/database/profile';
-import type { Dependencies, Services } from '../../services/dependencies';
+import type { Dependencies } from '../../services/dependencies';
 import { useProfileStore } from '../../stores/profileStore';
 import { fonts } from '../../theme';
 import { createCheckpoint } from '../../utils/checkpoints';
@@ -20,20 +19,22 @@ const FONTS = {
     [fonts.extrabold]: PlusJakartaSans_800ExtraBold,
 };
 
-async function start(dependencies: Dependencies, onProgress: (shareDone: number) => void): Promise<Services> {
-    const database = await Database.open(await dependencies.openDatabase());
-    const profile = await database.read(loadProfile);
-    if (profile) await database.write((sql) => refreshAnalysis(sql, profile, createCheckpoint(onProgress)));
+async function openLog({ database }: Dependencies, onProgress: (shareDone: number) => void): Promise<true> {
+    const profile = await database.write(async (sql) => {
+        const stored = await loadProfile(sql);
+        if (stored) await refreshAnalysis(sql, stored, createCheckpoint(onProgress));
+        return stored;
+    });
     useProfileStore.setState({ profile });
-    return { ...dependencies, database };
+    return true;
 }
 
 export function useLaunch(dependencies: Dependencies) {
     const [fontsLoaded, fontError] = useFonts(FONTS);
     const [shareRescored, setShareRescored] = useState<number | null>(null);
-    const { data, error, refetch } = useQuery({
-        queryKey: ['startup'],
-        queryFn: () => start(dependencies, setShareRescored),
+    const { isSuccess, error, refetch } = useQuery({
+        queryKey: ['launch'],
+        queryFn: () => openLog(dependencies, setShareRescored),
         staleTime: 'static',
     });
     useEffect(() => {
@@ -42,9 +43,9 @@ export function useLaunch(dependencies: Dependencies) {
     }, [fontError]);
     return {
         canShowText: fontsLoaded || fontError !== null,
-        services: data,
+        isOpen: isSuccess,
         error,
         shareRescored,
-        retry: refetch,
+        retry: () => refetch(),
     };
 }

@@ -1,5 +1,5 @@
 /** The part of expo-sqlite that the app uses, and helpers for many rows at once. */
-import { chunksOf } from '../../utils/lists';
+import { chunk } from 'es-toolkit/array';
 
 export type SqlValue = string | number | null;
 
@@ -10,7 +10,7 @@ export interface Sql {
 }
 
 export interface Connection extends Sql {
-    withTransactionAsync(task: () => Promise<void>): Promise<void>;
+    isInTransactionAsync(): Promise<boolean>;
 }
 
 /** The steps from one format to the next: SQL, or a function where stored JSON changes shape. */
@@ -26,19 +26,41 @@ export async function firstRow<Row>(sql: Sql, source: string, params: SqlValue[]
     return (await sql.getAllAsync<Row>(source, params))[0] ?? null;
 }
 
+export async function inTransaction<T>(connection: Connection, work: (sql: Sql) => Promise<T>): Promise<T> {
+    await connection.execAsync('BEGIN');
+    try {
+        const result = await work(connection);
+        await connection.execAsync('COMMIT');
+        return result;
+    } catch (error) {
+        // Full storage ends the transaction: SQLite rolls it back, or in a browser leaves a COMMIT half done.
+        // A bare ROLLBACK would then fail and hide the cause, and without one the next write would finish that COMMIT.
+        await connection.execAsync(
+            (await connection.isInTransactionAsync()) ? 'ROLLBACK' : 'BEGIN; ROLLBACK',
+        );
+        throw error;
+    }
+}
+
 /** Every row has the same keys, which name the columns. */
-export async function insertRows(
-    sql: Sql,
-    table: string,
-    rows: readonly Record<string, SqlValue>[],
-    onConflict = '',
-): Promise<void> {
+type Rows = readonly Record<string, SqlValue>[];
+
+async function inBatches(sql: Sql, insertInto: string, rows: Rows, onConflict = ''): Promise<void> {
     const columns = Object.keys(rows[0] ?? {});
     const slots = `(${columns.map(() => '?').join()})`;
-    for (const chunk of chunksOf(rows, ROWS_A_STATEMENT)) {
+    for (const batch of chunk(rows, ROWS_A_STATEMENT)) {
         const params: SqlValue[] = [];
-        for (const row of chunk) params.push(...Object.values(row));
-        const values = chunk.map(() => slots).join();
-        await sql.runAsync(`INSERT INTO ${table} (${columns.join()}) VALUES ${values} ${onConflict}`, params);
+        for (const row of batch) params.push(...Object.values(row));
+        const values = batch.map(() => slots).join();
+        await sql.runAsync(`${insertInto} (${columns.join()}) VALUES ${values} ${onConflict}`, params);
     }
+}
+
+export function insertRows(sql: Sql, table: string, rows: Rows, onConflict?: string): Promise<void> {
+    return inBatches(sql, `INSERT INTO ${table}`, rows, onConflict);
+}
+
+/** Leaves out the rows that break a constraint. */
+export function insertSoundRows(sql: Sql, table: string, rows: Rows): Promise<void> {
+    return inBatches(sql, `INSERT OR IGNORE INTO ${table}`, rows);
 }

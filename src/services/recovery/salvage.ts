@@ -1,0 +1,85 @@
+/** Saves what a damaged database still holds into an empty one, and works out its caches afresh. */
+import { chunk } from 'es-toolkit/array';
+import type { Losses } from '../../models/backup';
+import type { Checkpoint } from '../../models/checkpoint';
+import type { Pool } from '../../models/swim';
+import { partOf } from '../../utils/checkpoints';
+import { prepare } from '../database/database';
+import { loadWorkouts } from '../database/loadWorkouts';
+import { formatOf, migrate } from '../database/migrate';
+import { loadProfile, rebuildAnalyses, saveProfile } from '../database/profile';
+import { type Connection, firstRow, inTransaction, type Sql } from '../database/sql';
+import { copyTables } from './copyTables';
+import { unlessDamaged } from './readableRows';
+
+const SWIMS_AT_A_TIME = 64;
+
+/** An index holds these apart from the table, so they can often be read for swims that can't. */
+const listSwims = (sql: Sql) =>
+    sql.getAllAsync<{ id: string; startAt: number }>(
+        'SELECT id, start_at AS startAt FROM workouts ORDER BY start_at, id',
+        [],
+    );
+
+/** A swim that lost laps would show wrong figures, so it goes. A lap that lost lengths keeps its own. */
+const REMOVE_PARTS_OF_SWIMS = `
+    DELETE FROM workouts
+    WHERE abs(moving_sec - (SELECT total(time_sec) FROM laps WHERE workout_id = workouts.id)) > 0.01;
+    DELETE FROM lengths WHERE lap_id IN (
+        SELECT id FROM laps WHERE length_count <> (SELECT COUNT(*) FROM lengths WHERE lap_id = laps.id)
+    )`;
+
+async function removeGarbled(sql: Sql, ids: readonly string[]): Promise<void> {
+    if (await unlessDamaged(loadWorkouts(sql, ids))) return;
+    if (ids.length === 1) await sql.runAsync('DELETE FROM workouts WHERE id = ?', [...ids]);
+    else for (const id of ids) await removeGarbled(sql, [id]);
+}
+
+/** Swims can't be analysed without a profile, so a lost one is made again from the latest swim. */
+async function ensureProfile(sql: Sql): Promise<void> {
+    if (await loadProfile(sql)) return;
+    const latest = await firstRow<Pool & { savedAt: number }>(
+        sql,
+        'SELECT pool_length AS length, unit, created_at AS savedAt FROM workouts ORDER BY start_at DESC LIMIT 1',
+    );
+    if (!latest) return;
+    const { savedAt, ...pool } = latest;
+    await saveProfile(sql, { pool, unit: pool.unit, manualPaceSecPer100M: null }, savedAt);
+}
+
+/** Null when nothing was lost but caches. The damaged database is only read. */
+export async function salvage(
+    damaged: Connection,
+    fresh: Connection,
+    checkpoint: Checkpoint,
+): Promise<Losses | null> {
+    // With this on, SQLite reads a file that is cut off, or whose list of tables is damaged.
+    await damaged.execAsync('PRAGMA writable_schema = ON');
+    await migrate(fresh, (await unlessDamaged(formatOf(damaged))) || undefined);
+    const torn = await inTransaction(fresh, (sql) => copyTables(damaged, sql, partOf(checkpoint, 0, 0.4)));
+    const listed = await unlessDamaged(listSwims(damaged));
+    const copied = await listSwims(fresh);
+
+    await prepare(fresh);
+    return inTransaction(fresh, async (sql) => {
+        await sql.execAsync(REMOVE_PARTS_OF_SWIMS);
+        for (const page of chunk(copied, SWIMS_AT_A_TIME)) {
+            await removeGarbled(
+                sql,
+                page.map(({ id }) => id),
+            );
+            await checkpoint(0.4);
+        }
+        const others: string[] = [];
+        if (torn.has('lengths')) others.push('The lengths of some laps');
+        await ensureProfile(sql);
+        await rebuildAnalyses(sql, partOf(checkpoint, 0.4, 1));
+
+        const saved = new Set((await listSwims(sql)).map(({ id }) => id));
+        const known = torn.has('workouts') ? listed : copied;
+        const lostStarts = known && known.filter(({ id }) => !saved.has(id)).map(({ startAt }) => startAt);
+        return lostStarts?.length === 0 && others.length === 0
+            ? null
+            : { savedSwims: saved.size, lostStarts, others };
+    });
+}
