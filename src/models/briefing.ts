@@ -1,28 +1,81 @@
-/** What the coach has to say about a swim. */
-import type { FocusSet } from './plan';
-import type { LapRange } from './set';
+/** What the coach makes of a swim: the facts that are stored, and the words that are shown. */
+import * as z from 'zod/mini';
+import { type FocusSet, focusSetSchema, type SetToSwim, setToSwimSchema } from './focusSet';
+import { alikeSchema, type InsightKind, insightSchema, setFiguresSchema, setResultSchema } from './insight';
+import { type LapRange, lineSchema } from './session';
 
-export type InsightKind =
-    | 'pr'
-    | 'set_held'
-    | 'set_descended'
-    | 'pace_drop'
-    | 'fast_start'
-    | 'negative_split'
-    | 'stroke_drift'
-    | 'swolf_best'
-    | 'same_set'
-    | 'zone_heavy'
-    | 'reference_improved'
-    | 'longest_swim'
-    | 'volume_jump'
-    | 'comeback'
-    | 'long_rests'
-    | 'technique_day'
-    | 'stroke_mix'
-    | 'first_swim';
+/** Why a swim of the main set has no say in its figures. */
+export const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'other'] as const;
 
-export type Tone = 'strength' | 'work-on';
+/** What the session was about. */
+const subjectSchema = z.discriminatedUnion('about', [
+    z.extend(setFiguresSchema, {
+        about: z.literal('set'),
+        /** Only where the rests were much alike. */
+        restSec: z.nullable(z.number()),
+        leftOut: z.nullable(z.object({ count: z.number(), why: z.enum(LEFT_OUT_REASONS) })),
+        isEasyDay: z.boolean(),
+    }),
+    z.object({ about: z.literal('totals') }),
+    z.object({ about: z.literal('doubts') }),
+]);
+export type Subject = z.infer<typeof subjectSchema>;
+
+export const NEXT_STEP_REASONS = [
+    'start-slower',
+    'even-out',
+    'hold-middle',
+    'add-repeat',
+    'quicker',
+    'less-rest',
+    'go-further',
+    'consolidate',
+    'compare',
+    'settle-in',
+    'pick-up',
+    'add-structure',
+    'use-test',
+    'recover',
+    'lengthen-stroke',
+    'check-pool',
+    'clean-turns',
+    'time-it',
+    'no-kit',
+    'full-stroke',
+] as const;
+export type NextStepReason = (typeof NEXT_STEP_REASONS)[number];
+
+const nextStepSchema = z.object({
+    reason: z.enum(NEXT_STEP_REASONS),
+    lines: z.array(lineSchema),
+    /** The repeats that the time and the zone are for. */
+    key: setToSwimSchema,
+    toldBy: alikeSchema.shape.toldBy,
+    /** A zone goes by feel where there is no sound reference pace, and reads low in a slower stroke. */
+    zoneBy: z.enum(['pace', 'slower-stroke', 'feel']),
+    focusSet: focusSetSchema,
+});
+export type NextStep = z.infer<typeof nextStepSchema>;
+
+/** What is stored. It holds no words, and nothing that depends on the profile's unit. */
+export const coachingSchema = z.object({
+    /** Ranked: the one that matters most is first. */
+    insights: z.array(insightSchema),
+    briefing: z.object({ subject: subjectSchema, nextStep: nextStepSchema }),
+});
+export type Coaching = z.infer<typeof coachingSchema>;
+
+/** What the coach remembers of a swim for later ones. It depends on no other swim's briefing. */
+export const coachNotesSchema = z.object({
+    /** Null where the main set can't be compared with another day's. */
+    mainSet: z.nullable(setResultSchema),
+    /** The time of a swim that is known only by its totals. */
+    totalsSec: z.nullable(z.number()),
+});
+export type CoachNotes = z.infer<typeof coachNotesSchema>;
+
+/** A `note` is neither praise nor something to mend. */
+export type Tone = 'strength' | 'work-on' | 'note';
 
 /** One of the figures that an insight stands on, ready to show. */
 export interface Figure {
@@ -30,14 +83,23 @@ export interface Figure {
     value: string;
 }
 
-export interface Insight {
+/** Times side by side, for a chart. */
+export interface TimeChart {
+    title: string;
+    bars: { label: string; timeSec: number }[];
+}
+
+export interface WordedInsight {
     kind: InsightKind;
     tone: Tone;
-    /** A few words: "Faded 5%". */
+    /** A few words: "300s descended". */
     chip: string;
-    /** One line that stands alone in a list: "The last four 100s faded by 5%". */
+    /** One line that stands alone in a list: "4 × 200 free slowed by 5%". */
     text: string;
+    /** Why it matters to a swimmer. */
+    meaning?: string;
     figures: Figure[];
+    chart?: TimeChart;
     /** Null when it is about the whole swim. */
     laps: LapRange | null;
 }
@@ -46,28 +108,9 @@ export interface Briefing {
     headline: string;
     paragraph: string;
     nextStep: string;
-    /** The set that the next step asks for. */
+    /** The repeats that the next step's time and zone are for. */
+    keySet: SetToSwim;
+    /** All that the next step asks for. */
     focusSet: FocusSet;
-}
-
-/** What is stored of the coach's view of a swim. */
-export interface Coaching {
-    /** Ranked: the one that matters most is first. */
-    insights: Insight[];
-    briefing: Briefing;
-}
-
-/** What the coach remembers of a swim, for later ones. */
-export interface CoachNotes {
-    /** The sets that a later swim can be compared with. */
-    sets: SetSummary[];
-    /** What its briefing covered. */
-    said: InsightKind[];
-}
-
-export interface SetSummary {
-    /** "8 × 100 free". */
-    title: string;
-    averageSec: number;
-    restSec: number | null;
+    insights: WordedInsight[];
 }

@@ -1,7 +1,10 @@
 /** Numbers and lists as they are written inside a sentence. */
 import { format } from 'date-fns/format';
 import { DAY_MS } from './dates';
+import { type Day, formatDayAs } from './days';
 import { formatClock, formatNumber, formatSplit } from './format';
+
+const TENTHS_BELOW_SEC = 600;
 
 const NUMBER_WORDS = 'no one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
@@ -29,8 +32,9 @@ export function spokenTime(seconds: number): string {
     return Math.round(seconds) < 60 ? `${Math.round(seconds)} s` : formatClock(seconds);
 }
 
-/** A time to the tenth: "41.2 s" or "1:31.4". */
+/** A time as swum: "41.2 s" or "1:31.4". A whole number of seconds, or a long time, needs no tenths. */
 export function spokenSplit(seconds: number): string {
+    if (seconds >= TENTHS_BELOW_SEC || Math.round(seconds * 10) % 10 === 0) return spokenTime(seconds);
     const split = formatSplit(seconds);
     return split.includes(':') ? split : `${split} s`;
 }
@@ -44,4 +48,9 @@ export function spokenGap(seconds: number): string {
 /** "18 December", with the year when it is most of a year before `from`. */
 export function spokenDate(instant: number, from: number): string {
     return format(instant, from - instant < 300 * DAY_MS ? 'd MMMM' : 'd MMMM yyyy');
+}
+
+/** "18 December", with the year when it is most of a year before `from`. */
+export function spokenDay(day: Day, from: Day): string {
+    return formatDayAs(day, from - day < 300 ? 'd MMMM' : 'd MMMM yyyy');
 }

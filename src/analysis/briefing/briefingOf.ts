@@ -1,7 +1,70 @@
-/** A swim's briefing and insights in words. */
+/** A swim's briefing and insights in words. They are written when shown, from the facts that were stored. */
 import type { Analysis } from '../../models/analysis';
+import type { Briefing } from '../../models/briefing';
+import type { InsightKind } from '../../models/insight';
 import type { Swim, Unit } from '../../models/swim';
+import { dayOfSwim } from '../../utils/days';
+import { ABOUT_THE_SET, describeInsight, STANDBY, topInsights } from '../insights/rules';
+import type { Wording } from '../insights/wording';
+import { describeNextStep } from './nextStepWords';
+import { describeSubject, type SubjectWords } from './subjectWords';
 
-export function briefingOf(_swim: Swim, { briefing, insights }: Analysis, _unit: Unit) {
-    return { ...briefing, insights };
+type Said = Wording & { kind: InsightKind };
+
+const LONGEST_HEADLINE = 60;
+const PARAGRAPH_WORDS = { least: 15, most: 90 };
+const MOST_CHIPS = 5;
+
+const wordsIn = (text: string) => text.split(' ');
+
+/** The top three, and the best strength where none of them is one. */
+function coveredOf(insights: readonly Said[]): Said[] {
+    const top = topInsights(insights);
+    const strength = insights.find(({ tone }) => tone === 'strength');
+    return strength && !top.includes(strength) ? [...top, strength] : top;
+}
+
+/** A record or a test, then the main set and how it went, then the rest. A test is its own main set. */
+function inTellingOrder(covered: readonly Said[], { opening, caveat }: SubjectWords): string {
+    const placeOf = ({ kind, headlines }: Said) => {
+        if (kind === 'test' || (kind === 'pr' && headlines.length > 0)) return 'first';
+        return ABOUT_THE_SET.has(kind) ? 'set' : kind === 'second_set' ? 'next' : 'last';
+    };
+    const said = (place: ReturnType<typeof placeOf>) =>
+        covered.filter((insight) => placeOf(insight) === place).map(({ sentence }) => sentence);
+    const isTest = covered.some(({ kind }) => kind === 'test');
+    return [...said('first'), !isTest && opening, ...said('set'), caveat, ...said('next'), ...said('last')]
+        .filter(Boolean)
+        .join(' ');
+}
+
+function paragraphOf(covered: readonly Said[], subject: SubjectWords): string {
+    const paragraph = inTellingOrder(covered, subject);
+    const words = wordsIn(paragraph);
+    if (words.length > PARAGRAPH_WORDS.most && covered.length > 0)
+        return paragraphOf(covered.slice(0, -1), subject);
+    const isShort = words.filter((word) => word !== '×').length < PARAGRAPH_WORDS.least;
+    return isShort ? `${paragraph} ${subject.overview}` : paragraph;
+}
+
+export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing {
+    const { subject, nextStep } = analysis.briefing;
+    const voice = { pool: swim.pool, unit, day: dayOfSwim(swim) };
+    const insights = analysis.insights.map((insight) => ({
+        kind: insight.kind,
+        ...describeInsight(insight, voice),
+    }));
+    const covered = coveredOf(insights);
+    const subjectWords = describeSubject(subject, swim, analysis.doubts.length > 0);
+    const headlines = [...covered, subjectWords].flatMap((words) => words.headlines);
+    return {
+        headline: headlines.find(({ length }) => length <= LONGEST_HEADLINE) ?? '',
+        paragraph: paragraphOf(covered, subjectWords),
+        nextStep: describeNextStep(nextStep),
+        keySet: nextStep.key,
+        focusSet: nextStep.focusSet,
+        insights: insights.filter(
+            (insight, rank) => covered.includes(insight) || (rank < MOST_CHIPS && !STANDBY.has(insight.kind)),
+        ),
+    };
 }

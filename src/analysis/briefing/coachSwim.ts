@@ -1,22 +1,25 @@
-/** What a coach makes of a swim's facts. */
-import type { Coaching, CoachNotes, Insight } from '../../models/briefing';
-import type { Finding } from '../insights/finding';
-import { findInsights } from '../insights/findInsights';
-import { comparableSets } from '../insights/sameSet';
+/** What a coach makes of a swim's facts. All of it is figures: `briefingOf` finds the words. */
+import type { Coaching, CoachNotes } from '../../models/briefing';
+import { focusOf } from '../insights/focus';
+import { findInsights, topInsights } from '../insights/rules';
+import { resultOf } from '../insights/sameSet';
 import type { SwimFacts } from '../measureSwim';
-import { INSIGHTS_COVERED, writeBriefing } from './writeBriefing';
+import { movingSecOf } from '../metrics/totals';
+import { nextStepOf } from './nextStep';
+import { subjectOf } from './subject';
 
-function asInsight({ kind, tone, chip, text, figures, laps, set }: Finding): Insight {
-    return { kind, tone, chip, text, figures, laps: laps ?? set?.laps ?? null };
-}
-
-export function coachSwim(facts: SwimFacts): { coaching: Coaching; notes: CoachNotes } {
-    const findings = findInsights(facts);
+export function coachSwim(swimFacts: SwimFacts): { coaching: Coaching; notes: CoachNotes } {
+    const facts = { ...swimFacts, focus: focusOf(swimFacts) };
+    const insights = findInsights(facts);
+    const { swim, focus } = facts;
     return {
-        coaching: { insights: findings.map(asInsight), briefing: writeBriefing(facts, findings) },
+        coaching: {
+            insights,
+            briefing: { subject: subjectOf(facts), nextStep: nextStepOf(facts, topInsights(insights)) },
+        },
         notes: {
-            sets: comparableSets(facts),
-            said: findings.slice(0, INSIGHTS_COVERED).map(({ kind }) => kind),
+            mainSet: facts.mostlyInDoubt ? null : resultOf(focus),
+            totalsSec: swim.totalsOnly ? movingSecOf(swim.laps) : null,
         },
     };
 }

@@ -1,98 +1,131 @@
 /** Chooses the one thing to swim next. */
-import type { Briefing } from '../../models/briefing';
-import type { SwimSet } from '../../models/set';
-import { isRaceStroke } from '../../models/swim';
-import { pickOne, type Random } from '../../utils/random';
-import { strokePacesOf } from '../history/targetTimes';
-import type { Advice, Finding } from '../insights/finding';
-import type { SwimFacts } from '../measureSwim';
+import { DRILLS, drillsFor } from '../../data/drills';
+import type { NextStep, NextStepReason } from '../../models/briefing';
+import type { Alike, Insight } from '../../models/insight';
+import type { Repeat } from '../../models/session';
+import { isRaceStroke, isTechniqueWork, type Stroke } from '../../models/swim';
+import { clamp, median, minBy } from '../../utils/maths';
+import { fromMetricPace } from '../../utils/units';
+import { ZONE_TARGETS } from '../history/targetTimes';
+import { type CoachFacts, distanceIn, paceIn, usualRestAfter } from '../insights/focus';
+import { LEAST_FOR_A_VERDICT } from '../insights/pacing';
 import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOf } from '../metrics/totals';
-import {
-    drill,
-    easy,
-    lengthen,
-    type Prescription,
-    speed,
-    steady,
-    type Swimmer,
-    threshold,
-    timeTrial,
-} from './prescriptions';
-import { evenOut, holdMiddle, progress } from './setAgain';
+import { workOf } from '../session/blocks';
+import { moveOn } from './moveOn';
+import { askForRepeats, inWholeLengths, onTheClock, soundReference, type Wish } from './setsToSwim';
+import { leftOutOf } from './subject';
 
-const MAIN_SET = { share: 0.4, allOfASwimUpTo: 400 };
-const SHORT_REST_SEC = 30;
-const ANY_DAY: readonly Advice[] = ['steady', 'threshold', 'speed', 'drill'];
+const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500];
+const TEST_SET = { reps: 8, distance: 100, restSec: 15 };
+const DRILL_SET = { reps: 6, distance: 50 };
+const REST_SEC = 20;
 
-function swimmerOf(facts: SwimFacts, set: SwimSet | undefined, random: Random): Swimmer {
-    const { swim, strokes, history, reference, sets } = facts;
-    const longestSwum = Math.max(0, ...sets.map(({ distance }) => distance));
+/** With no set, like swims that are this much of the work are built on as if they were one. */
+const CARRIES_THE_SWIM = 0.5;
+
+/** Modest repeats that anyone who did this swim can do: about a third of it, in no longer swims than it had. */
+function modestSet({ swim, blocks, strokes }: CoachFacts, wanted = 100): Wish {
+    const longest = swim.totalsOnly ? wanted : Math.max(...workOf(blocks).map(({ distance }) => distance));
+    const distance = inWholeLengths(
+        Math.min(wanted, longest, distanceOf(swim) < 800 ? 50 : wanted),
+        swim.pool,
+    );
     return {
-        pool: swim.pool,
-        stroke: set && isRaceStroke(set.stroke) ? set.stroke : mostSwumStroke(strokes),
-        paces: strokePacesOf(reference, [...history.recent, { strokes }]),
-        setDistance: Math.max(
-            distanceOf(swim) * MAIN_SET.share,
-            Math.min(distanceOf(swim), MAIN_SET.allOfASwimUpTo),
-        ),
-        // Someone who rests at every wall is not ready for 200s.
-        longestRepeat: reference?.from || swim.totalsOnly ? Infinity : longestSwum,
-        random,
+        reps: clamp(2 * Math.round(distanceOf(swim) / distance / 6), 4, 8),
+        distance,
+        stroke: mostSwumStroke(strokes) === 'breast' ? 'breast' : 'free',
+        restSec: Math.max(REST_SEC, onTheClock(usualRestAfter(workOf(blocks), blocks) ?? 0)),
     };
 }
 
-/** A hard set is no step forward when today's main set already beat its target. */
-function isOutswum({ set }: Prescription, mainSet: SwimSet): boolean {
-    return (
-        set.zone >= 3 &&
-        mainSet.stroke === set.stroke &&
-        mainSet.repeats.length >= 3 &&
-        mainSet.distance >= set.distance &&
-        mainSet.averageSec / mainSet.distance < (set.targetSec ?? 0) / set.distance
+/** Equal repeats in place of some swims: their middle distance, as far in all, on their usual rest. */
+function evenedOut(swims: readonly Repeat[], stroke: Stroke, { swim, focus }: CoachFacts): Wish {
+    const middle = median(swims.map(({ distance }) => distance));
+    const isCommon = swims.filter(({ distance }) => distance === middle).length * 2 >= swims.length;
+    const usual = minBy(USUAL_DISTANCES, (distance) => Math.abs(distance - middle)) ?? middle;
+    const distance = inWholeLengths(isCommon ? middle : usual, swim.pool);
+    const reps = clamp(Math.round(distanceIn(swims) / distance), 1, 12);
+    const restSec = usualRestAfter(swims, focus.blocks);
+    return { reps, distance, stroke, restSec: restSec && reps > 1 ? onTheClock(restSec) : null };
+}
+
+function recover(facts: CoachFacts): NextStep {
+    const set = modestSet(facts);
+    const reference = soundReference(facts);
+    const isItsStroke = set.stroke === (reference?.from?.stroke ?? 'free') || set.stroke === 'free';
+    const paceSec =
+        reference &&
+        isItsStroke &&
+        fromMetricPace(reference.secPer100M, facts.swim.pool.unit) * ZONE_TARGETS[1];
+    return askForRepeats(
+        'recover',
+        { ...set, timeSec: paceSec ? (paceSec * set.distance) / 100 : null, feel: 1 },
+        facts,
     );
 }
 
-function prescribe(
-    advice: Advice,
-    swimmer: Swimmer,
-    set: SwimSet | undefined,
-    { mainSet }: SwimFacts,
-): Prescription {
-    if (advice === 'even-out') return set ? evenOut(swimmer, set) : steady(swimmer);
-    if (advice === 'progress' || advice === 'hold-middle') {
-        // Cutting a long swim that went well into repeats at its own pace would be a step back.
-        if (!set || set.repeats.length === 1) return speed(swimmer);
-        return advice === 'progress' ? progress(swimmer, set) : holdMiddle(swimmer, set);
-    }
-    const general = { lengthen, drill, easy, steady, threshold, speed }[advice](swimmer);
-    return mainSet && isOutswum(general, mainSet) ? progress(swimmer, mainSet) : general;
+function lengthenStroke(stroke: Stroke, facts: CoachFacts): NextStep {
+    const helpful = drillsFor(isRaceStroke(stroke) ? stroke : 'free').filter(
+        (name) => DRILLS[name].lengthensStroke,
+    );
+    const drill = helpful.includes('catch-up') ? 'catch-up' : helpful[0];
+    const set = modestSet(facts, DRILL_SET.distance);
+    const reps = Math.min(set.reps, DRILL_SET.reps);
+    return askForRepeats(
+        'lengthen-stroke',
+        { ...set, reps, restSec: REST_SEC, stroke: 'drill', drill, feel: 1 },
+        facts,
+    );
 }
 
-/** No one holds a sprint on short rests, so a set like that means the automatic pace came from easy swimming. */
-function needsTimeTrial({ set }: Prescription, { reference, doubts }: SwimFacts, swimmer: Swimmer): boolean {
-    if (reference)
-        return (
-            reference.from !== null && set.zone === 5 && set.restSec <= SHORT_REST_SEC && set.distance >= 100
+/** With no time to build on, the step is to get one. */
+function withoutTimes(facts: CoachFacts): NextStep {
+    const swims = workOf(facts.focus.blocks).filter(({ stroke }) => !isTechniqueWork(stroke));
+    const why = leftOutOf(swims)?.why;
+    if (facts.mostlyInDoubt) return askForRepeats('check-pool', modestSet(facts), facts);
+    if (!why)
+        return askForRepeats(
+            facts.swim.totalsOnly ? 'time-it' : 'full-stroke',
+            modestSet(facts, facts.swim.totalsOnly ? 100 : 50),
+            facts,
         );
-    // Not every time, or it would be all that a swimmer of 100s ever heard.
-    return doubts.length === 0 && swimmer.longestRepeat >= 100 && swimmer.random() < 0.5;
+
+    const reason: NextStepReason =
+        why === 'kit' ? 'no-kit' : facts.doubts.length > 0 ? 'clean-turns' : 'time-it';
+    const longest = minBy(swims, ({ distance }) => -distance);
+    return askForRepeats(reason, evenedOut(swims, longest?.stroke ?? 'free', facts), facts);
 }
 
-/** Something to work on comes before building on a strength, and recovering from a big week comes before both. */
-export function nextStepOf(
-    facts: SwimFacts,
-    covered: readonly Finding[],
-    random: Random,
-): Pick<Briefing, 'nextStep' | 'focusSet'> {
-    const advising = covered.filter(({ advice }) => advice.length > 0);
-    const toWorkOn = advising.filter(({ tone }) => tone === 'work-on');
-    const finding = toWorkOn.find(({ kind }) => kind === 'volume_jump') ?? toWorkOn[0] ?? advising[0];
-    const swimmer = swimmerOf(facts, finding?.set, random);
+function addStructure({ stroke }: Alike, facts: CoachFacts): NextStep {
+    const swims = facts.focus.work.filter((swim) => swim.stroke === stroke);
+    const set = evenedOut(swims, stroke, facts);
+    return askForRepeats('add-structure', { ...set, timeSec: (paceIn(swims) * set.distance) / 100 }, facts);
+}
 
-    const advised = prescribe(pickOne(finding?.advice ?? ANY_DAY, random), swimmer, finding?.set, facts);
-    const { text, goal, set } =
-        toWorkOn.length === 0 && needsTimeTrial(advised, facts, swimmer) ? timeTrial(swimmer) : advised;
-    const stroke = isRaceStroke(set.stroke) ? set.stroke : swimmer.stroke;
-    return { nextStep: text, focusSet: { goal, stroke, pool: swimmer.pool, set } };
+/** `said` are the insights that the briefing speaks of, so that a step never follows from one that it doesn't. */
+export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextStep {
+    const has = (kind: Insight['kind']) => said.some((insight) => insight.kind === kind);
+    if (has('volume_jump')) return recover(facts);
+    for (const insight of said) {
+        if (insight.kind === 'stroke_drift') return lengthenStroke(insight.stroke, facts);
+        if (insight.kind === 'test' && insight.paceSec !== null) {
+            const distance = inWholeLengths(TEST_SET.distance, facts.swim.pool);
+            const timeSec = Math.ceil((insight.paceSec * distance) / 100);
+            return askForRepeats(
+                'use-test',
+                { ...TEST_SET, distance, stroke: insight.stroke, timeSec, feel: 3 },
+                facts,
+            );
+        }
+    }
+
+    const { key, groups, lines, work } = facts.focus;
+    const [group] = groups;
+    if (!key || !group || facts.mostlyInDoubt) return withoutTimes(facts);
+    const ofItsStroke = work.filter(({ stroke }) => stroke === key.stroke);
+    const standsAlone =
+        ofItsStroke.length < LEAST_FOR_A_VERDICT || distanceIn(group) >= distanceIn(work) * CARRIES_THE_SWIM;
+    if (lines.length === 0 && !standsAlone) return addStructure(key, facts);
+    return moveOn(key, group, facts, { isComeback: has('comeback'), hadLongRests: has('long_rests') });
 }

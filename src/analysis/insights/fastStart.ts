@@ -1,55 +1,27 @@
-/** The first 100 was 5 s quicker than a level remainder. */
-import type { SwimSet } from '../../models/set';
-import { formatSplit } from '../../utils/format';
-import { roundFloatError } from '../../utils/maths';
-import { spokenGap, spokenTime } from '../../utils/words';
-import { setTitle } from '../sets/names';
-import { fadeOf, isEven, meanTimeSec, ROUGHLY_EVEN } from '../sets/pacing';
-import { figures, type InsightRule } from './finding';
-import { setWhere, splitDistance, theSet, weightIn } from './setPhrases';
+/** A long swim's first split was well ahead of all the others, push-off aside. */
+import type { InsightOf } from '../../models/insight';
+import { capitalised, spokenSplit, withArticle } from '../../utils/words';
+import type { CoachFacts } from './focus';
+import { firstOf } from './pacing';
+import { between, evidenceOfLongSwim, nameSwims, plural } from './setPhrases';
+import type { Wording } from './wording';
 
-const LEAD_SEC = 5;
-const LEAST_REMAINDER = 3;
-const LEVEL_FADE = 0.03;
+type FastStart = InsightOf<'fast_start'>;
 
-export function startedFast(set: SwimSet): boolean {
-    const [first, ...remainder] = set.splits;
-    return (
-        first !== undefined &&
-        set.likeForLike &&
-        !set.repeats[0]?.doubted &&
-        splitDistance(set) === 100 &&
-        remainder.length >= LEAST_REMAINDER &&
-        roundFloatError(meanTimeSec(remainder) - first.timeSec) >= LEAD_SEC &&
-        isEven(remainder, ROUGHLY_EVEN) &&
-        Math.abs(fadeOf(remainder)) < LEVEL_FADE
-    );
+export function detect({ focus: { longSwim } }: CoachFacts): FastStart | null {
+    return longSwim?.pacing === 'fast-start' ? { kind: 'fast_start', swim: longSwim } : null;
 }
 
-export const fastStart: InsightRule = (facts) => {
-    const set = setWhere(facts, startedFast);
-    if (!set) return null;
-
-    const openingSec = meanTimeSec(set.splits.slice(0, 1));
-    const settledSec = meanTimeSec(set.splits.slice(1));
-    const lead = spokenGap(Math.round(settledSec) - Math.round(openingSec));
-    const name = theSet(set, facts);
+export function describe({ swim }: FastStart): Wording {
+    const { distance, splitDistance, splits } = swim;
+    const text = `${capitalised(withArticle(nameSwims(swim)))}, steady after a fast start`;
     return {
-        kind: 'fast_start',
         tone: 'work-on',
-        set,
-        weight: weightIn(set, facts, 60 + Math.min(settledSec - openingSec, 15)),
-        chip: `Went out ${lead} fast`,
-        text: `${setTitle(set)} opened ${lead} per 100 too fast`,
-        figures: figures({
-            'Opening pace': formatSplit(openingSec),
-            'Pace after that': formatSplit(settledSec),
-        }),
-        headlines: ['A quick first 100, then you settled', `Out fast in ${name}, level after that`],
-        sentences: [
-            `You opened ${name} at ${spokenTime(openingSec)} pace, ${lead} per 100 quicker than the ${spokenTime(settledSec)} you then settled into.`,
-            `The first 100 of ${name} was ${lead} quicker than the rest, which sat level at about ${spokenTime(settledSec)}.`,
-        ],
-        advice: ['even-out'],
+        chip: 'Fast start',
+        text,
+        headlines: [text],
+        sentence: `The ${plural(distance, 1)} opened with ${withArticle(plural(splitDistance, 1))} split of ${spokenSplit(firstOf(splits))}, then settled ${between(splits.slice(1))}.`,
+        meaning: 'The start of a long swim always feels easy. Hold back there, and spend it at the end.',
+        ...evidenceOfLongSwim(swim),
     };
-};
+}

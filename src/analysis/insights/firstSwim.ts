@@ -1,23 +1,25 @@
 /** There is no earlier swim in the log. */
+import type { InsightOf } from '../../models/insight';
 import { formatDistance } from '../../utils/format';
 import { distanceOf } from '../metrics/totals';
-import { figures, type InsightRule } from './finding';
+import type { CoachFacts } from './focus';
+import { figures, type Voice, type Wording } from './wording';
 
-export const firstSwim: InsightRule = ({ swim, history, score }) => {
-    if (history.recent.length > 0) return null;
-    const distance = formatDistance(distanceOf(swim), swim.pool.unit);
+type FirstSwim = InsightOf<'first_swim'>;
+
+export function detect({ swim, history }: CoachFacts): FirstSwim | null {
+    return history.recent.length === 0 ? { kind: 'first_swim', distance: distanceOf(swim) } : null;
+}
+
+export function describe({ distance }: FirstSwim, { pool }: Voice): Wording {
     return {
-        kind: 'first_swim',
         tone: 'strength',
-        weight: 40,
         chip: 'First swim',
-        text: `The first swim in your log, ${distance}`,
-        figures: figures({ 'Starting distance': distance, 'Starting score': String(score.total) }),
-        headlines: ['Your starting point is set', `${distance} to open your log`],
-        sentences: [
-            `This is the first swim in your log, so the next one will be scored against these ${distance}.`,
-            `With no earlier swim to compare, this ${distance} becomes your baseline.`,
-        ],
-        advice: [],
+        text: 'The first swim in your log',
+        headlines: [],
+        sentence: 'As your first logged swim, it gives you a mark to build on.',
+        meaning: 'Later swims are held against this one. Swim the same set again to see what changes.',
+        figures: figures({ 'Distance as recorded': formatDistance(distance, pool.unit) }),
+        laps: null,
     };
-};
+}

@@ -1,50 +1,45 @@
-/** Much of the session was spent at the wall, and not to recover from sprints. */
-import { formatMinutes, formatPercent } from '../../utils/format';
-import { median, sumBy } from '../../utils/maths';
+/** Steady swims had rests that were long beside them. Sprints and a beginner's 50s have earned theirs. */
+import type { InsightOf } from '../../models/insight';
+import { formatClock } from '../../utils/format';
+import { median } from '../../utils/maths';
 import { spokenTime } from '../../utils/words';
-import { lapPaceSecPer100M, movingSecOf } from '../metrics/totals';
-import { figures, type InsightRule } from './finding';
+import { workOf } from '../session/blocks';
+import { type CoachFacts, isTelling, lapsSpanning, paceIn, restsAfter } from './focus';
+import { figures, type Wording } from './wording';
 
-const LONG = { share: 1 / 3, leastRests: 3, leastSec: 180 };
+type LongRests = InsightOf<'long_rests'>;
 
-/** A lap this much quicker than the swim's median pace has earned a long rest. */
-const SPRINT = 0.9;
+/** The usual rest is a median, so that one break doesn't make a session of long rests. */
+const LONG = { leastRests: 3, leastSec: 90, ofSwimTime: 0.6, leastDistance: 100 };
 
-export const longRests: InsightRule = ({ laps, swim: { pool }, medianPaces, reference }) => {
-    const rested = laps.slice(0, -1).filter((lap) => lap.restSec);
-    const restSecOf = (some: typeof rested) => sumBy(some, (lap) => lap.restSec ?? 0);
-    const unearned = rested.filter((lap) => {
-        const hardPace = Math.max(
-            (medianPaces[lap.stroke] ?? 0) * SPRINT,
-            (reference?.secPer100M ?? 0) * 0.95,
-        );
-        return lapPaceSecPer100M(lap, pool) >= hardPace;
-    });
-    const restSec = restSecOf(rested);
-    const movingSec = movingSecOf(laps);
-    const isLong = restSecOf(unearned) >= Math.max(LONG.leastSec, (restSec + movingSec) * LONG.share);
-    // Someone who can't yet swim two lengths together needs their rests.
-    if (unearned.length < LONG.leastRests || !isLong || laps.every((lap) => lap.lengthCount === 1))
-        return null;
+/** Work this much quicker than the whole session was hard. */
+const HARD = 0.95;
 
-    const share = formatPercent(restSec / (restSec + movingSec));
-    const usual = spokenTime(median(rested.map((lap) => lap.restSec ?? 0)));
+export function detect({
+    focus: { work, blocks },
+    blocks: all,
+    session: { kind },
+}: CoachFacts): LongRests | null {
+    const rests = restsAfter(work, blocks);
+    if (rests.length < LONG.leastRests || kind === 'sprint' || kind === 'test') return null;
+    const [restSec, swimSec] = [median(rests), median(work.map(({ timeSec }) => timeSec))];
+    const isLong =
+        restSec >= Math.max(LONG.leastSec, swimSec * LONG.ofSwimTime) &&
+        median(work.map(({ distance }) => distance)) >= LONG.leastDistance &&
+        paceIn(work) > paceIn(workOf(all).filter(isTelling)) * HARD;
+    return isLong ? { kind: 'long_rests', restSec, swimSec, laps: lapsSpanning(blocks) } : null;
+}
+
+export function describe({ restSec, swimSec, laps }: LongRests): Wording {
     return {
-        kind: 'long_rests',
         tone: 'work-on',
-        weight: 52,
-        chip: `${share} resting`,
-        text: `Rests took ${share} of the session`,
-        figures: figures({
-            Resting: formatMinutes(restSec),
-            Swimming: formatMinutes(movingSec),
-            'Usual rest': usual,
-        }),
-        headlines: ['A lot of this session was spent at the wall', `Rests took ${share} of your pool time`],
-        sentences: [
-            `Rests added up to ${formatMinutes(restSec)}, ${share} of the session, so there is room to swim more in the same time.`,
-            `You spent ${formatMinutes(restSec)} at the wall and ${formatMinutes(movingSec)} swimming; shorter rests would build more endurance.`,
-        ],
-        advice: ['steady'],
+        chip: 'Long rests',
+        text: `A typical rest of ${spokenTime(restSec)} between swims`,
+        headlines: [],
+        sentence: `Your typical rest was ${spokenTime(restSec)}, and trimming it is the simplest way to build endurance.`,
+        meaning:
+            'Long rests suit speed work. Endurance grows when you start again before you are fully fresh.',
+        figures: figures({ 'Typical rest': formatClock(restSec), 'Typical swim': formatClock(swimSec) }),
+        laps,
     };
-};
+}

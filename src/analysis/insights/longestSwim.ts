@@ -1,34 +1,35 @@
 /** The furthest that the swimmer has gone in one session. */
-import { formatMetresIn } from '../../utils/format';
-import { sumBy } from '../../utils/maths';
-import { poolMetres } from '../../utils/units';
+import type { InsightOf } from '../../models/insight';
+import { formatDistance } from '../../utils/format';
+import { roundFloatError, sumBy } from '../../utils/maths';
+import { fromMetres, poolMetres } from '../../utils/units';
 import { LONGEST_KEY } from '../history/bestValues';
-import { metresOf } from '../metrics/totals';
-import { figures, type InsightRule } from './finding';
+import { distanceOf, metresOf } from '../metrics/totals';
+import type { CoachFacts } from './focus';
+import { figures, type Voice, type Wording } from './wording';
 
-/** A step up that calls for an easy swim next. */
-const BIG_STEP = { share: 1.25, leastMetres: 1000 };
+type LongestSwim = InsightOf<'longest_swim'>;
 
-export const longestSwim: InsightRule = ({ swim, history, profile, doubts }) => {
+export function detect({ swim, history, doubts }: CoachFacts): LongestSwim | null {
     const previousMetres = -(history.bests.get(LONGEST_KEY) ?? NaN);
-    const metres = metresOf(swim);
     const doubtedMetres = sumBy(doubts, (doubt) => doubt.count) * poolMetres(swim.pool);
-    if (!(metres - doubtedMetres >= previousMetres + 1)) return null;
+    if (!(metresOf(swim) - doubtedMetres >= previousMetres + 1)) return null;
+    const previous = roundFloatError(fromMetres(previousMetres, swim.pool.unit));
+    return { kind: 'longest_swim', distance: distanceOf(swim), previous };
+}
 
-    const shown = (value: number) => formatMetresIn(value, profile.unit);
+export function describe(insight: LongestSwim, { pool: { unit } }: Voice): Wording {
+    const [distance, previous] = [
+        formatDistance(insight.distance, unit),
+        formatDistance(insight.previous, unit),
+    ];
     return {
-        kind: 'longest_swim',
         tone: 'strength',
-        // Every other swim is the longest so far in a log that is only days old.
-        weight: 50 + Math.min(history.recent.length, 10) * 3,
-        chip: 'Longest swim',
-        text: `Your longest swim so far, ${shown(metres)}`,
-        figures: figures({ 'This swim': shown(metres), 'Previous longest': shown(previousMetres) }),
-        headlines: ['Your longest swim so far', `${shown(metres)}, your furthest yet`],
-        sentences: [
-            `This is the longest swim in your log, ${shown(metres - previousMetres)} beyond the next.`,
-            `No earlier swim in your log went this far: the longest was ${shown(previousMetres)}.`,
-        ],
-        advice: metres > Math.max(previousMetres * BIG_STEP.share, BIG_STEP.leastMetres) ? ['easy'] : [],
+        chip: 'Longest session',
+        text: `Your longest session so far, ${distance}`,
+        headlines: [`${distance}, your furthest yet`],
+        sentence: `At ${distance}, this is the longest session in your log, up from ${previous}.`,
+        figures: figures({ 'This swim': distance, 'Previous longest': previous }),
+        laps: null,
     };
-};
+}

@@ -1,85 +1,74 @@
-/** The last third of a set or long swim was 3% slower than the first. */
-import { formatPercent, formatSplit } from '../../utils/format';
-import { capitalised, inWords, withArticle } from '../../utils/words';
-import { setTitle } from '../sets/names';
-import { fadeOf, isEven, meanTimeSec, thirds } from '../sets/pacing';
-import { startedFast } from './fastStart';
-import { figures, type InsightRule } from './finding';
-import { setWhere, splitDistance, splitTime, theSet, weightIn } from './setPhrases';
+/** The last key swims of the main set were slower than its first. */
+import type { Alike, InsightOf } from '../../models/insight';
+import { mean } from '../../utils/maths';
+import { capitalised, spokenSplit } from '../../utils/words';
+import type { CoachFacts } from './focus';
+import { firstOf, lastOf, thirds } from './pacing';
+import {
+    acrossGroups,
+    between,
+    earlyAndLate,
+    evidenceOfRepeats,
+    nameRepeats,
+    plural,
+    theRepeats,
+} from './setPhrases';
+import type { Wording } from './wording';
 
-const LEAST_SPLITS = 3;
-const NO_SLIP = 0.02;
+type PaceDrop = InsightOf<'pace_drop'>;
 
-/** Tiredness seldom costs this much. It is as likely that the end was swum easy on purpose. */
-const MAYBE_DELIBERATE = 0.15;
-
-export const paceDrop: InsightRule = (facts) => {
-    const set = setWhere(
-        facts,
-        (candidate) =>
-            candidate.verdict === 'faded' &&
-            candidate.splits.length >= LEAST_SPLITS &&
-            !startedFast(candidate),
+export function gotSlower({ pacing }: Alike): boolean {
+    return (
+        pacing === 'faded' ||
+        pacing === 'faded-in-groups' ||
+        pacing === 'faded-but-last' ||
+        pacing === 'fast-first'
     );
-    if (!set) return null;
+}
 
-    const { splits } = set;
-    const { first, last } = thirds(splits);
-    const [early, late] = [splitTime(meanTimeSec(first)), splitTime(meanTimeSec(last))];
-    const fade = fadeOf(splits);
-    const percent = formatPercent(fade);
-    const name = theSet(set, facts);
-    const each = splitDistance(set);
-    const third = first.length > 1 ? `${inWords(first.length)} ${each}s` : `${each}`;
-    const took = first.length > 1 ? 'averaged' : 'took';
+export function detect({ focus: { key } }: CoachFacts): PaceDrop | null {
+    return key && gotSlower(key) ? { kind: 'pace_drop', repeats: key } : null;
+}
 
-    const steadyCount = splits.findIndex((_, index) => !isEven(splits.slice(0, index + 1)));
-    const steadySec = meanTimeSec(splits.slice(0, steadyCount));
-    const heldThenSlipped =
-        steadyCount >= Math.max(LEAST_SPLITS, splits.length / 2) &&
-        fadeOf(splits.slice(0, steadyCount)) < NO_SLIP &&
-        splits.slice(steadyCount).every((split) => split.timeSec > steadySec * (1 + NO_SLIP));
-    const slipCount = splits.length - steadyCount;
-    const slip = `the last ${slipCount > 1 ? `${inWords(slipCount)} slowed to an average of` : 'one slowed to'}`;
-
-    const words = heldThenSlipped
-        ? {
-              headlines: [`Steady for ${inWords(steadyCount)} ${each}s, then the pace slipped`],
-              sentences: [
-                  `In ${name} you held about ${splitTime(steadySec)} for ${inWords(steadyCount)} ${each}s, then ${slip} ${splitTime(meanTimeSec(splits.slice(steadyCount)))}.`,
-              ],
-          }
-        : {
-              headlines: [
-                  `${capitalised(name)} slowed towards the end`,
-                  `${capitalised(withArticle(percent))} fade across ${name}`,
-                  `The opening pace of ${name} didn’t last`,
-              ],
-              sentences: [
-                  `${capitalised(name)} faded by ${percent}: the first ${third} ${took} ${early} and the last ${first.length > 1 ? `${inWords(first.length)} ` : ''}${late}.`,
-                  `You opened ${name} at ${early} per ${each} and closed it at ${late}, ${percent} slower.`,
-                  `Over ${name} the pace slipped from ${early} to ${late} per ${each}.`,
-              ],
-          };
+function wordsOf(repeats: Alike): { text: string; sentence: string } {
+    const { times, pacing } = repeats;
+    const [name, them] = [nameRepeats(repeats), theRepeats(repeats)];
+    if (pacing === 'fast-first')
+        return {
+            text: `${name}, steady after a quick first one`,
+            sentence: `The first of ${them} went out in ${spokenSplit(firstOf(times))}, and the others settled ${between(times.slice(1))}.`,
+        };
+    if (pacing === 'faded-in-groups')
+        return {
+            text: `${name}, slowing within each group`,
+            sentence: `${capitalised(them)} slowed within each group, ${acrossGroups(repeats)}.`,
+        };
+    if (pacing === 'faded-but-last') {
+        const { first, last } = thirds(times.slice(0, -1));
+        return {
+            text: `${name}: a fade, then a good finish`,
+            sentence: `${capitalised(them)} drifted from an average of ${spokenSplit(mean(first))} early on to ${spokenSplit(mean(last))}, before you brought the last back to ${spokenSplit(lastOf(times))}.`,
+        };
+    }
     return {
-        kind: 'pace_drop',
-        tone: 'work-on',
-        set,
-        weight: weightIn(set, facts, 56 + Math.min(splits.length, 10) + Math.min(fade * 200, 20)),
-        chip: `Faded ${percent}`,
-        text: `${setTitle(set)} faded by ${percent}`,
-        figures: figures({
-            [`First ${third}`]: formatSplit(meanTimeSec(first)),
-            [`Last ${third}`]: formatSplit(meanTimeSec(last)),
-            Slower: percent,
-        }),
-        headlines: words.headlines,
-        sentences:
-            fade < MAYBE_DELIBERATE
-                ? words.sentences
-                : [
-                      `${capitalised(name)} slowed from ${early} to ${late} per ${each}, so unless you eased off on purpose, it started too fast.`,
-                  ],
-        advice: ['even-out'],
+        text: `${name}, slower towards the end`,
+        sentence: `${capitalised(them)} slowed: ${earlyAndLate(times)}.`,
     };
-};
+}
+
+export function describe({ repeats }: PaceDrop): Wording {
+    const { text, sentence } = wordsOf(repeats);
+    const { distance, times, pacing } = repeats;
+    return {
+        tone: 'work-on',
+        chip:
+            pacing === 'fast-first'
+                ? `Quick first ${plural(distance, 1)}`
+                : `${plural(distance, times.length)} faded`,
+        text: capitalised(text),
+        headlines: [capitalised(text)],
+        sentence,
+        meaning: 'A fade usually comes from the start. Going out a little slower often lowers the average.',
+        ...evidenceOfRepeats(repeats),
+    };
+}

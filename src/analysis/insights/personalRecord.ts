@@ -1,54 +1,71 @@
 /** An earlier record was beaten. A first time at a distance is only a benchmark. */
-import { formatSplit } from '../../utils/format';
-import { maxBy } from '../../utils/maths';
+import type { BestTime, InsightOf } from '../../models/insight';
+import type { SwumEffort } from '../../models/record';
+import { formatPool, formatSplit } from '../../utils/format';
+import { maxBy, roundTo } from '../../utils/maths';
 import { capitalised, inWords, spokenGap, spokenSplit } from '../../utils/words';
 import { isBroken } from '../history/records';
-import { writeSet } from '../sets/names';
-import type { InsightRule } from './finding';
+import type { CoachFacts } from './focus';
+import { nameSwims, plural } from './setPhrases';
+import type { Voice, Wording } from './wording';
 
-/** Watches time a length to a few tenths, so a smaller margin is not worth quoting. */
-const QUOTABLE_SEC = 0.1;
+type PersonalRecord = InsightOf<'pr'>;
 
-export const personalRecord: InsightRule = ({ records }) => {
-    const broken = records.filter(isBroken);
-    const best = maxBy(broken, (record) => record.distance);
-    if (!best) return null;
+export function bestTimeOf(effort: SwumEffort, previousSec: number): BestTime {
+    const { stroke, distance, timeSec, approximate, within, laps } = effort;
+    return { stroke, distance, timeSec, previousSec, approximate, within, laps };
+}
 
-    const event = writeSet(1, best.distance, best.stroke);
-    const time = `${best.approximate ? 'about ' : ''}${spokenSplit(best.timeSec)}`;
-    const marginSec = best.previousSec - best.timeSec;
-    const margin = marginSec < QUOTABLE_SEC ? 'a fraction' : spokenGap(marginSec);
-    const [other, ...more] = broken.filter((record) => record !== best);
-    const others =
-        more.length > 0
-            ? `${inWords(more.length + 1)} other records`
-            : other && `the ${writeSet(1, other.distance, other.stroke)} record`;
-    const too = others ? `, and ${others} fell too` : '';
+/** Swum in a warm-up or a cool-down, as happens while a log is young. */
+export function isIncidental({ laps }: Pick<SwumEffort, 'laps'>, { blocks }: CoachFacts): boolean {
+    const part = blocks.find((block) => block.laps.last >= laps.first)?.part;
+    return part === 'warm-up' || part === 'cool-down';
+}
+
+export function detect(facts: CoachFacts): PersonalRecord | null {
+    const broken = facts.records.filter(isBroken).map((record) => bestTimeOf(record, record.previousSec));
+    const earned = broken.filter((record) => !isIncidental(record, facts));
+    const record = maxBy(earned.length > 0 ? earned : broken, ({ distance }) => distance);
+    if (!record) return null;
+    const others = broken.filter((other) => other !== record);
+    return { kind: 'pr', record, others, isIncidental: earned.length === 0 };
+}
+
+const timeOf = ({ timeSec, approximate }: BestTime) =>
+    `${approximate ? 'about ' : ''}${spokenSplit(timeSec)}`;
+
+/** "200 free in 2:40.8", or "200 free split of 2:40.8 in the 400". */
+export function nameBestTime(best: BestTime): string {
+    return best.within === null
+        ? `${nameSwims(best)} in ${timeOf(best)}`
+        : `${nameSwims(best)} split of ${timeOf(best)} in the ${plural(best.within, 1)}`;
+}
+
+export function describe({ record, others, isIncidental }: PersonalRecord, { pool }: Voice): Wording {
+    const marginSec = roundTo(record.previousSec, 1) - roundTo(record.timeSec, 1);
+    const margin = marginSec > 0 ? spokenGap(marginSec) : 'a fraction';
+    const [other] = others;
+    const too =
+        others.length > 1
+            ? `, and ${inWords(others.length)} other records fell too`
+            : other
+              ? `, and your ${nameSwims(other)} record is now ${timeOf(other)}`
+              : '';
+    const text = `A new ${nameSwims(record)} record, ${timeOf(record)}`;
+    const count = `${capitalised(inWords(others.length + 1))} records`;
     return {
-        kind: 'pr',
         tone: 'strength',
-        weight: 100 + broken.length,
-        chip: other ? `${broken.length} records` : `${event} record`,
-        text: `New ${event} record, ${time}`,
-        figures: broken.map((record) => ({
-            label: writeSet(1, record.distance, record.stroke),
-            value: `${formatSplit(record.timeSec)}, was ${formatSplit(record.previousSec)}`,
+        chip: other ? count : `${nameSwims(record)} record`,
+        text,
+        headlines: isIncidental
+            ? []
+            : [other ? `${count}, led by the ${nameSwims(record)} in ${timeOf(record)}` : text, text],
+        sentence: `Your ${nameBestTime(record)} took ${margin} off your ${formatPool(pool)} pool record${too}.`,
+        meaning: 'Records are kept for each length of pool, because turns change your times.',
+        figures: [record, ...others].map((best) => ({
+            label: nameSwims(best),
+            value: `${formatSplit(best.timeSec)}, was ${formatSplit(best.previousSec)}`,
         })),
-        headlines: other
-            ? [
-                  `${capitalised(inWords(broken.length))} records in one swim`,
-                  `Your fastest ${event}, and more records besides`,
-              ]
-            : [
-                  `A new ${event} record`,
-                  `Your fastest ${event} yet`,
-                  `${capitalised(margin)} off your ${event} record`,
-              ],
-        sentences: [
-            `Your ${event} in ${time} beat your record by ${margin}${too}.`,
-            `You took ${margin} off your ${event} record with ${time}${too}.`,
-            `The ${event} record now stands at ${time}, better by ${margin}${too}.`,
-        ],
-        advice: [],
+        laps: record.laps,
     };
-};
+}

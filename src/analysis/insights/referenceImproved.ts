@@ -1,40 +1,41 @@
 /** A lap of this swim brought the automatic reference pace down. */
+import type { InsightOf } from '../../models/insight';
 import { formatClock, formatPace } from '../../utils/format';
+import { roundFloatError } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
-import { referenceAt } from '../history/referencePace';
-import { writeSet } from '../sets/names';
-import { figures, type InsightRule } from './finding';
+import type { CoachFacts } from './focus';
+import { nameSwims } from './setPhrases';
+import { figures, type Voice, type Wording } from './wording';
+
+type ReferenceImproved = InsightOf<'reference_improved'>;
 
 const LEAST_GAIN_SEC = 1;
 
-export const referenceImproved: InsightRule = ({ swim, history, profile, reference }) => {
-    if (reference?.from?.workoutId !== swim.id) return null;
-    const previous = referenceAt(swim.startAt, history.recent, profile);
-    if (!previous) return null;
+export function detect({ swim, reference, referenceBefore }: CoachFacts): ReferenceImproved | null {
+    if (reference?.from?.workoutId !== swim.id || !referenceBefore) return null;
+    if (reference.provisional || referenceBefore.provisional) return null;
+    const inPool = (secPer100M: number) => roundFloatError(fromMetricPace(secPer100M, swim.pool.unit));
+    const [paceSec, previousSec] = [inPool(reference.secPer100M), inPool(referenceBefore.secPer100M)];
+    const { distance, stroke } = reference.from;
+    return previousSec - paceSec >= LEAST_GAIN_SEC
+        ? { kind: 'reference_improved', distance, stroke, paceSec, previousSec }
+        : null;
+}
 
-    const { unit } = profile;
-    const nowSec = fromMetricPace(reference.secPer100M, unit);
-    const beforeSec = fromMetricPace(previous.secPer100M, unit);
-    if (beforeSec - nowSec < LEAST_GAIN_SEC) return null;
-
-    const lap = writeSet(1, reference.from.distance, reference.from.stroke);
-    const [now, before] = [formatClock(nowSec), formatClock(beforeSec)];
+export function describe(insight: ReferenceImproved, { pool: { unit } }: Voice): Wording {
+    const { paceSec, previousSec } = insight;
     return {
-        kind: 'reference_improved',
         tone: 'strength',
-        weight: 74 + Math.min(beforeSec - nowSec, 8),
-        chip: `Reference now ${now}`,
-        text: `Your reference pace improved to ${formatPace(nowSec, unit)}`,
+        chip: `Reference now ${formatClock(paceSec)}`,
+        text: `Your reference pace improved to ${formatPace(paceSec, unit)}`,
+        headlines: [],
+        sentence: `Today’s best ${nameSwims(insight)} brings your reference pace down from ${formatClock(previousSec)} to ${formatClock(paceSec)} per 100 ${unit}.`,
+        meaning: 'Your zones are measured from this pace, so they have all moved with it.',
         figures: figures({
-            Now: formatPace(nowSec, unit),
-            Before: formatPace(beforeSec, unit),
-            'Set by': lap,
+            Now: formatPace(paceSec, unit),
+            Before: formatPace(previousSec, unit),
+            'Set by': nameSwims(insight),
         }),
-        headlines: [`Your reference pace improves to ${now}`, `That ${lap} moved your zones`],
-        sentences: [
-            `Your best ${lap} brings your reference pace down from ${before} to ${now} per 100 ${unit}, so your zones move with it.`,
-            `Your reference pace improves from ${before} to ${now} per 100 ${unit}, thanks to the ${lap}.`,
-        ],
-        advice: ['threshold'],
+        laps: null,
     };
-};
+}

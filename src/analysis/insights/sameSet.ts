@@ -1,105 +1,82 @@
-/** The main set was swum before: was it faster, level or slower? */
-import type { SetSummary } from '../../models/briefing';
-import type { SwimSet } from '../../models/set';
-import { isRaceStroke, isSamePool } from '../../models/swim';
-import { formatSplit } from '../../utils/format';
-import { capitalised, spokenDate, spokenGap, spokenTime } from '../../utils/words';
-import type { SwimFacts } from '../measureSwim';
-import { totalDistanceOf } from '../sets/findSets';
-import { setTitle } from '../sets/names';
-import { figures, type Finding, type InsightRule } from './finding';
-import { splitTime, theSet } from './setPhrases';
+/** The main set against the last time that it was the main set in this pool. */
+import type { InsightOf, SetResult } from '../../models/insight';
+import { formatClock, formatNumber, formatSplit } from '../../utils/format';
+import { roundTo } from '../../utils/maths';
+import { capitalised, spokenDay, spokenGap, spokenTime } from '../../utils/words';
+import { heartRateOf, lapsOf, workOf } from '../session/blocks';
+import { shortNameOfSet } from '../session/notation';
+import { type CoachFacts, distanceIn, type Focus, paceIn, usualRestAfter } from './focus';
+import { figures, type Voice, type Wording } from './wording';
 
-const LEVEL = 0.01;
-const LEAST = { repeats: 3, distance: 400 };
+type SameSet = InsightOf<'same_set'>;
 
-/** A different rest makes it a different set to swim, which is worth saying. */
-const REST_DIFFERENCE_SEC = 5;
-const FAIR_PRICE_FOR_LESS_REST = 0.03;
+/** Mixed laps may be other strokes on another day, so most of the work must be known. */
+const LEAST_SHARE_KNOWN = 0.75;
 
-function isComparable(set: SwimSet): boolean {
-    return (
-        isRaceStroke(set.stroke) &&
-        set.repeats.some((repeat) => !repeat.doubted) &&
-        (set.repeats.length >= LEAST.repeats || Math.round(totalDistanceOf(set)) >= LEAST.distance)
-    );
-}
+/** A wider gap than this was swum with another aim, and is no change in form. */
+const WIDEST_GAP = 0.08;
 
-/** The main set comes first, so that it is the one found where a swim has two of a name. */
-export function comparableSets({ sets, mainSet }: SwimFacts): SetSummary[] {
-    return sets
-        .filter(isComparable)
-        .sort((a, b) => Number(b === mainSet) - Number(a === mainSet))
-        .map((set) => ({ title: setTitle(set), averageSec: set.averageSec, restSec: set.restSec }));
-}
+const NO_CHANGE = { paceSec: 1, restSec: 5, heartRate: 3 };
 
-function lastTimeOf(title: string, { history, swim }: SwimFacts) {
-    for (const { pool, sets, startAt } of [...history.recent].reverse()) {
-        const found = isSamePool(pool, swim.pool) && sets.find((set) => set.title === title);
-        if (found) return { ...found, startAt };
-    }
-    return null;
-}
-
-export const sameSet: InsightRule = (facts) => {
-    const set = facts.mainSet;
-    const before = set && isComparable(set) && lastTimeOf(setTitle(set), facts);
-    if (!set || !before) return null;
-
-    const change = set.averageSec / before.averageSec - 1;
-    const { title } = before;
-    const name = theSet(set, facts);
-    const date = spokenDate(before.startAt, facts.swim.startAt);
-    const isRepeated = set.repeats.length > 1;
-    const gap = spokenGap(set.averageSec - before.averageSec);
-    const gapEach = isRepeated ? `${gap} per ${Math.round(set.distance)}` : gap;
-    const swum = `${isRepeated ? 'averaged' : 'took'} ${splitTime(set.averageSec)}`;
-    const restChange = (before.restSec ?? NaN) - (set.restSec ?? NaN);
-    const rested =
-        Math.abs(restChange) >= REST_DIFFERENCE_SEC
-            ? `, when you rested ${spokenTime(Math.abs(restChange))} ${restChange > 0 ? 'longer' : 'less'}`
-            : '';
-
-    const common = {
-        kind: 'same_set',
-        set,
-        figures: figures({
-            'This time': formatSplit(set.averageSec),
-            [`On ${date}`]: formatSplit(before.averageSec),
-        }),
-    } satisfies Partial<Finding>;
-
-    if (Math.abs(change) < LEVEL) {
-        return {
-            ...common,
-            tone: 'strength',
-            weight: 50,
-            chip: 'Same set, level',
-            text: `${title} was level with last time`,
-            headlines: [`${title}, level with last time`, `Same set, same speed as on ${date}`],
-            sentences: [
-                `${capitalised(name)} ${swum}, much as it did on ${date}${rested}.`,
-                `${capitalised(name)} ${swum}, within 1% of your time on ${date}${rested}.`,
-            ],
-            advice: ['progress'],
-        };
-    }
-    const isFaster = change < 0;
-    const wasHarder = restChange >= REST_DIFFERENCE_SEC && change < FAIR_PRICE_FOR_LESS_REST;
-    const way = isFaster ? 'faster' : 'slower';
+export function resultOf({ blocks, lines, work }: Focus): SetResult | null {
+    const known = distanceIn(work.filter(({ stroke }) => stroke !== 'mixed'));
+    if (lines.length === 0 || known === 0 || known < distanceIn(workOf(blocks)) * LEAST_SHARE_KNOWN)
+        return null;
     return {
-        ...common,
-        tone: isFaster || wasHarder ? 'strength' : 'work-on',
-        weight: (isFaster ? 68 : 52) + Math.min(Math.abs(change) * 200, 10),
-        chip: `Same set, ${gap} ${way}`,
-        text: `${title} was ${gapEach} ${way} than last time`,
-        headlines: rested
-            ? [`${title}, ${gap} ${way} on ${restChange > 0 ? 'less' : 'more'} rest`]
-            : [`${title}, ${gap} ${way} than last time`, `The same ${title}, ${way} this time`],
-        sentences: [
-            `${capitalised(name)} ${swum}, which is ${gapEach} ${way} than on ${date}${rested}.`,
-            `In ${name} you were ${gapEach} ${way} than on ${date}${rested}.`,
-        ],
-        advice: isFaster || wasHarder ? ['progress'] : ['steady', 'drill'],
+        paceSec: paceIn(work),
+        restSec: usualRestAfter(work, blocks),
+        heartRate: heartRateOf(lapsOf(work)),
     };
-};
+}
+
+export function detect({ focus, lastTime }: CoachFacts): SameSet | null {
+    const then = lastTime?.notes.mainSet;
+    const now = then && resultOf(focus);
+    if (!now || Math.abs(now.paceSec / then.paceSec - 1) > WIDEST_GAP) return null;
+    return { kind: 'same_set', lines: focus.lines, now, then, day: lastTime.day };
+}
+
+/** What else differed, since a pace means little without its cost. */
+function atWhatCost({ now, then }: SameSet): string {
+    const moreRest = now.restSec !== null && then.restSec !== null ? now.restSec - then.restSec : 0;
+    if (Math.abs(moreRest) >= NO_CHANGE.restSec)
+        return `, on ${spokenTime(Math.abs(moreRest))} ${moreRest > 0 ? 'more' : 'less'} rest`;
+    if (now.heartRate === null || then.heartRate === null) return '';
+    const beats = Math.round(now.heartRate) - Math.round(then.heartRate);
+    return Math.abs(beats) < NO_CHANGE.heartRate
+        ? ', at much the same heart rate'
+        : `, with your heart rate ${Math.abs(beats)} beats ${beats > 0 ? 'higher' : 'lower'}`;
+}
+
+function nowAndThen(now: number | null, then: number | null, format: (value: number) => string) {
+    return now === null || then === null ? null : `${format(now)}, was ${format(then)}`;
+}
+
+export function describe(insight: SameSet, voice: Voice): Wording {
+    const { lines, now, then } = insight;
+    const savedSec = roundTo(roundTo(then.paceSec, 1) - roundTo(now.paceSec, 1), 1);
+    const isLevel = Math.abs(savedSec) < NO_CHANGE.paceSec;
+    const way = savedSec > 0 ? 'quicker' : 'slower';
+    const change = isLevel ? 'level with' : `${spokenGap(savedSec)} per 100 ${way} than`;
+    const date = spokenDay(insight.day, voice.day);
+    const name = capitalised(shortNameOfSet(lines));
+    const tone = isLevel ? 'note' : savedSec > 0 ? 'strength' : 'work-on';
+    const rest = nowAndThen(now.restSec, then.restSec, formatClock);
+    const heartRate = nowAndThen(now.heartRate, then.heartRate, formatNumber);
+    return {
+        tone,
+        chip: `Same set, ${isLevel ? 'level' : `${spokenGap(savedSec)} ${way}`}`,
+        text: `${name}, ${change} ${isLevel ? '' : 'on '}${date}`,
+        headlines: tone === 'strength' ? [`${name}, quicker than last time`] : [],
+        sentence: `Your average was ${change} the same set on ${date}${atWhatCost(insight)}.`,
+        meaning:
+            'The same set in the same pool is the fairest measure of form, though one day proves little.',
+        figures: figures({
+            'Last time': date,
+            [`Average per 100 ${voice.pool.unit}`]: `${formatSplit(now.paceSec)}, was ${formatSplit(then.paceSec)}`,
+            ...(rest && { 'Usual rest': rest }),
+            ...(heartRate && { 'Heart rate': heartRate }),
+        }),
+        laps: null,
+    };
+}

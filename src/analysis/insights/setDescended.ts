@@ -1,42 +1,62 @@
-/** Each repeat was faster than the one before. */
-import { formatPercent, formatSplit } from '../../utils/format';
-import { capitalised, spokenGap } from '../../utils/words';
-import { setTitle } from '../sets/names';
-import { rangeOf } from '../sets/pacing';
-import { figures, type InsightRule } from './finding';
-import { setWhere, splitDistance, splitTime, theSet, weightIn } from './setPhrases';
+/** The key swims of the main set got quicker. */
+import type { Alike, InsightOf } from '../../models/insight';
+import { capitalised, inWords, spokenSplit } from '../../utils/words';
+import type { CoachFacts } from './focus';
+import { firstOf, lastOf } from './pacing';
+import {
+    acrossGroups,
+    earlyAndLate,
+    evidenceOfRepeats,
+    listTimes,
+    MOST_LISTED,
+    nameRepeats,
+    plural,
+    theRepeats,
+} from './setPhrases';
+import type { Wording } from './wording';
 
-export const setDescended: InsightRule = (facts) => {
-    const set = setWhere(facts, ({ verdict }) => verdict === 'descended');
-    if (!set) return null;
+type SetDescended = InsightOf<'set_descended'>;
 
-    const { quickestSec, slowestSec } = rangeOf(set.splits);
-    const [from, to] = [splitTime(slowestSec), splitTime(quickestSec)];
-    const gain = spokenGap(slowestSec - quickestSec);
-    const name = theSet(set, facts);
-    const each = splitDistance(set);
+export function gotQuicker({ pacing }: Alike): boolean {
+    return pacing === 'descended' || pacing === 'descended-in-groups' || pacing === 'quickened';
+}
+
+export function detect({ focus: { key } }: CoachFacts): SetDescended | null {
+    return key && gotQuicker(key) ? { kind: 'set_descended', repeats: key } : null;
+}
+
+function wordsOf(repeats: Alike): { text: string; sentence: string } {
+    const { times, pacing, groups = [] } = repeats;
+    const name = nameRepeats(repeats);
+    if (pacing === 'descended-in-groups')
+        return {
+            text: `${name}, descended in ${inWords(groups.length)} groups`,
+            sentence: `You descended ${theRepeats(repeats)} in ${inWords(groups.length)} groups, ${acrossGroups(repeats)}.`,
+        };
+    if (pacing === 'quickened')
+        return {
+            text: `${name}, quicker at the end`,
+            sentence: `You finished ${theRepeats(repeats)} quicker than you began: ${earlyAndLate(times)}.`,
+        };
+    const descent =
+        times.length > MOST_LISTED
+            ? `, from ${spokenSplit(firstOf(times))} to ${spokenSplit(lastOf(times))}`
+            : `: ${listTimes(times)}`;
     return {
-        kind: 'set_descended',
-        tone: 'strength',
-        set,
-        weight: weightIn(set, facts, 62 + Math.min(set.splits.length, 12)),
-        chip: `Descended ${gain}`,
-        text: `${setTitle(set)} descended from ${from} to ${to}`,
-        figures: figures({
-            [`First ${each}`]: formatSplit(slowestSec),
-            [`Last ${each}`]: formatSplit(quickestSec),
-            Gain: formatPercent(1 - quickestSec / slowestSec),
-        }),
-        headlines: [
-            `Each ${each} quicker than the last`,
-            `${setTitle(set)}, descended by ${gain}`,
-            `You saved the best ${each} for last`,
-        ],
-        sentences: [
-            `You descended ${name} from ${from} to ${to}, each ${each} quicker than the one before.`,
-            `${capitalised(name)} got faster all the way, from ${from} for the first ${each} to ${to} for the last.`,
-            `Every ${each} of ${name} beat the one before it, ending on ${to} after opening on ${from}.`,
-        ],
-        advice: ['hold-middle'],
+        text: `${name}, each one quicker`,
+        sentence: `You took ${theRepeats(repeats)} down every time${descent}.`,
     };
-};
+}
+
+export function describe({ repeats }: SetDescended): Wording {
+    const { text, sentence } = wordsOf(repeats);
+    return {
+        tone: 'strength',
+        chip: `${plural(repeats.distance, repeats.times.length)} ${repeats.pacing === 'quickened' ? 'quickened' : 'descended'}`,
+        text: capitalised(text),
+        headlines: [capitalised(text)],
+        sentence,
+        meaning: 'Getting quicker as you tire takes control early on, and is how good races are swum.',
+        ...evidenceOfRepeats(repeats),
+    };
+}

@@ -1,53 +1,57 @@
-/** Four or more repeats, or the 100s of a long swim, stayed within 2% of their mean. */
-import { formatSplit } from '../../utils/format';
-import { capitalised, inWords, spokenGap } from '../../utils/words';
-import { setTitle } from '../sets/names';
-import { isEven, meanTimeSec, rangeOf } from '../sets/pacing';
-import { figures, type InsightRule } from './finding';
-import { restClause, setWhere, splitDistance, splitTime, theSet, weightIn } from './setPhrases';
+/** The key swims of the main set were all at one pace, or all but one were. */
+import type { Alike, InsightOf } from '../../models/insight';
+import { roundTo } from '../../utils/maths';
+import { capitalised, inWords, spokenSplit } from '../../utils/words';
+import type { CoachFacts } from './focus';
+import { lastOf, rangeOf } from './pacing';
+import { between, evidenceOfRepeats, nameRepeats, plural, theRepeats } from './setPhrases';
+import type { Wording } from './wording';
 
-const LEAST_SPLITS = 4;
+type SetHeld = InsightOf<'set_held'>;
 
-export const setHeld: InsightRule = (facts) => {
-    const set = setWhere(
-        facts,
-        ({ verdict, splits, stroke }) =>
-            verdict === 'held' && stroke !== 'drill' && splits.length >= LEAST_SPLITS && isEven(splits),
-    );
-    if (!set) return null;
+export function wasHeld({ pacing }: Alike): boolean {
+    return pacing === 'held' || pacing === 'held-but-one' || pacing === 'fast-last';
+}
 
-    const { quickestSec, slowestSec } = rangeOf(set.splits);
-    const spread = spokenGap(slowestSec - quickestSec);
-    const average = splitTime(meanTimeSec(set.splits));
-    const name = theSet(set, facts);
-    const each = splitDistance(set);
-    // One time typed for every repeat has no spread to admire.
-    const isIdentical = slowestSec - quickestSec < 0.05;
+export function detect({ focus: { key } }: CoachFacts): SetHeld | null {
+    return key && wasHeld(key) ? { kind: 'set_held', repeats: key } : null;
+}
+
+function wordsOf(repeats: Alike): { text: string; sentence: string } {
+    const { times, pacing, toldBy } = repeats;
+    const { quickestSec, slowestSec } = rangeOf(times);
+    const name = nameRepeats(repeats);
+    if (pacing === 'fast-last') {
+        const last = spokenSplit(lastOf(times));
+        return {
+            text: `${name}, steady with a ${last} to finish`,
+            sentence: `You held ${theRepeats(repeats)} ${between(times.slice(0, -1))} until the last, which was your quickest at ${last}.`,
+        };
+    }
+    if (pacing === 'held-but-one') {
+        const others = times.filter((_, index) => index !== times.indexOf(slowestSec));
+        return {
+            text: `${name}, all but one on pace`,
+            sentence: `Apart from one in ${spokenSplit(slowestSec)}, you held ${theRepeats(repeats)} ${between(others)}.`,
+        };
+    }
+    const spreadSec = Math.ceil(roundTo(slowestSec - quickestSec, 1));
+    const all = toldBy === 'nothing' ? `all ${inWords(times.length)}` : theRepeats(repeats);
     return {
-        kind: 'set_held',
-        tone: 'strength',
-        set,
-        weight: weightIn(set, facts, 58 + Math.min(set.splits.length, 14)),
-        chip: `Held ${average}`,
-        text: `${setTitle(set)} held at ${average} per ${each}`,
-        figures: figures({
-            [`Average ${each}`]: formatSplit(meanTimeSec(set.splits)),
-            Quickest: formatSplit(quickestSec),
-            Slowest: formatSplit(slowestSec),
-        }),
-        headlines: [
-            `${setTitle(set)}, even from first to last`,
-            `No drift in ${name}`,
-            `You held ${name} to the end`,
-            `${capitalised(inWords(set.splits.length))} steady ${each}s at ${average}`,
-        ],
-        sentences: isIdentical
-            ? [`Every ${each} of ${name} is logged at ${average}${restClause(set)}: a pace you can repeat.`]
-            : [
-                  `You held ${name} at ${average} per ${each}${restClause(set)}, with only ${spread} between quickest and slowest.`,
-                  `${capitalised(name)} was well analyzed: the ${each}s averaged ${average} and stayed within ${spread} of each other.`,
-                  `Just ${spread} separated the quickest and slowest ${each} of ${name}, so ${average} is a pace you control.`,
-              ],
-        advice: ['progress'],
+        text: `${name}, all ${spreadSec > 0 ? `within ${spreadSec} s` : between(times)}`,
+        sentence: `Your pacing was even: you held ${all} ${between(times)}.`,
     };
-};
+}
+
+export function describe({ repeats }: SetHeld): Wording {
+    const { text, sentence } = wordsOf(repeats);
+    return {
+        tone: 'strength',
+        chip: `${plural(repeats.distance, repeats.times.length)} held`,
+        text: capitalised(text),
+        headlines: [capitalised(text)],
+        sentence,
+        meaning: 'Even times show a pace that you own, and a set that is ready to grow.',
+        ...evidenceOfRepeats(repeats),
+    };
+}

@@ -1,55 +1,147 @@
-/** Choosing which set an insight is about, and referring to it. */
-import type { SwimSet } from '../../models/set';
-import { formatClock } from '../../utils/format';
-import { maxBy } from '../../utils/maths';
-import { spokenSplit, spokenTime } from '../../utils/words';
-import type { SwimFacts } from '../measureSwim';
-import { distanceOf } from '../metrics/totals';
-import { isWarmUp, totalDistanceOf } from '../sets/findSets';
-import { setTitle } from '../sets/names';
+/** Phrases and figures that several insights use for a set's swims. */
+import { STROKE_WORDS } from '../../data/labels';
+import type { Alike, LongSwim, SetFigures } from '../../models/insight';
+import type { Line } from '../../models/session';
+import type { Stroke } from '../../models/swim';
+import { formatClock, formatNumber, formatSplit } from '../../utils/format';
+import { mean } from '../../utils/maths';
+import { inWords, listed, spokenSplit, withArticle } from '../../utils/words';
+import { pacePer100 } from '../metrics/totals';
+import { repeatsLine } from '../session/lines';
+import { nameLine, nameSet, writeLine } from '../session/notation';
+import { firstOf, inGroups, lastOf, rangeOf, thirds } from './pacing';
+import { figures, type Wording } from './wording';
 
-/** Anything smaller, beside the main set, is a warm-up or a cool-down. */
-const SHARE_WORTH_A_REMARK = 0.2;
+/** Up to this many times are quoted one by one. */
+export const MOST_LISTED = 4;
 
-/** The main set if it fits, or else the largest sizeable set that does. */
-export function setWhere(
-    { sets, mainSet, swim }: SwimFacts,
-    fits: (set: SwimSet) => boolean,
-): SwimSet | undefined {
-    if (mainSet && fits(mainSet)) return mainSet;
-    const least = distanceOf(swim) * SHARE_WORTH_A_REMARK;
-    return maxBy(
-        sets.filter((set) => totalDistanceOf(set) >= least && !isWarmUp(set) && fits(set)),
-        totalDistanceOf,
-    );
+/** From this distance a time says less than its pace. */
+export const PACED_FROM = 400;
+
+/** "8 × 100 free", or "400 free". */
+export function nameSwims({ distance, stroke }: { distance: number; stroke: Stroke }, reps = 1): string {
+    return nameLine(repeatsLine(reps, distance, stroke));
 }
 
-/** What happened in the main set matters more. */
-export function weightIn(set: SwimSet, { mainSet }: SwimFacts, weight: number): number {
-    return set === mainSet ? weight : weight * 0.75;
+/** A set inside a sentence: "8 × 100 free on 1:45", "a 400 free" or "a 100 to 400 pyramid". */
+export function aSet(lines: readonly Line[]): string {
+    const [only] = lines;
+    const name = only && lines.length === 1 ? writeLine(only) : nameSet(lines);
+    const isOneThing = only?.shape === 'single' || only?.shape === 'test' || /^[\d,]+ to /.test(name);
+    return isOneThing && lines.length === 1 ? withArticle(name) : name;
 }
 
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+/** "300s", or "300" for one. */
+export const plural = (distance: number, count: number) => `${formatNumber(distance)}${count > 1 ? 's' : ''}`;
 
-/** "the 8 × 100 free", or "the second 4 × 100 free" when the swim has more than one. */
-export function theSet(set: SwimSet, { sets }: SwimFacts): string {
-    const title = setTitle(set);
-    const twins = sets.filter((other) => setTitle(other) === title);
-    return twins.length > 1 ? `the ${ORDINALS[twins.indexOf(set)] ?? 'later'} ${title}` : `the ${title}`;
+export const per100 = (paceSec: number) => `${formatClock(paceSec)} per 100`;
+
+/** Within their set: "the 300s", "the fast 100s", "the free 400s" or "the 400 free". */
+export function theSwims(repeats: Pick<Alike, 'distance' | 'stroke' | 'toldBy'>, count: number): string {
+    const { distance, stroke, toldBy } = repeats;
+    if (count === 1) return `the ${nameSwims(repeats)}`;
+    const which = toldBy === 'speed' ? 'fast ' : toldBy === 'stroke' ? `${STROKE_WORDS[stroke].word} ` : '';
+    return `the ${which}${plural(distance, count)}`;
 }
 
-/** The distance that each of a set's splits is timed over: "50", or "100" for a long swim. */
-export function splitDistance(set: SwimSet): number {
-    return set.repeats.length > 1 ? Math.round(set.distance) : 100;
+export const theRepeats = (repeats: Alike) => theSwims(repeats, repeats.times.length);
+
+/** Standing alone: "8 × 100 free" for a whole set, and "three 300s free" for part of one. */
+export function nameRepeats(repeats: Alike): string {
+    const { distance, stroke, times, toldBy } = repeats;
+    if (toldBy === 'nothing' || times.length === 1) return nameSwims(repeats, times.length);
+    const which = [
+        toldBy === 'speed' && 'fast',
+        (toldBy === 'stroke' || stroke !== 'free') && STROKE_WORDS[stroke].word,
+    ];
+    return [inWords(times.length), ...which, plural(distance, times.length)].filter(Boolean).join(' ');
 }
 
-/** Short repeats differ by tenths. */
-export function splitTime(timeSec: number): string {
-    return timeSec < 60 ? spokenSplit(timeSec) : spokenTime(timeSec);
+export const listTimes = (times: readonly number[]) => listed(times.map(spokenSplit));
+
+/** "between 1:38 and 1:41", or "at 1:40" where they are all the same. */
+export function between(times: readonly number[]): string {
+    const [quickest, slowest] = [spokenSplit(Math.min(...times)), spokenSplit(Math.max(...times))];
+    return quickest === slowest ? `at ${quickest}` : `between ${quickest} and ${slowest}`;
 }
 
-/** " on 2:00", " with 20 s rest" or nothing. */
-export function restClause({ intervalSec, restSec }: Pick<SwimSet, 'intervalSec' | 'restSec'>): string {
-    if (intervalSec !== null) return ` on ${formatClock(intervalSec)}`;
-    return restSec === null ? '' : ` with ${spokenTime(restSec)} rest`;
+/** "the first three averaged 1:38 and the last three 1:44", or each time of a short set. */
+export function earlyAndLate(times: readonly number[]): string {
+    if (times.length <= MOST_LISTED) return listTimes(times);
+    const { first, last } = thirds(times);
+    const count = inWords(first.length);
+    return `the first ${count} averaged ${spokenSplit(mean(first))} and the last ${count} ${spokenSplit(mean(last))}`;
+}
+
+/** "from an average of 42.9 s on the first of each to 35.5 s on the last". */
+export function acrossGroups({ times, groups = [] }: Alike): string {
+    const [first, last] = [firstOf, lastOf].map((end) => spokenSplit(mean(inGroups(times, groups).map(end))));
+    return `from an average of ${first} on the first of each to ${last} on the last`;
+}
+
+/** "in 5:12 (1:18 per 100)", "in 4:08 and 4:05" or "averaging 1:40". */
+export function inTimes({ distance, times }: Alike): string {
+    if (times.length > 2) return `averaging ${spokenSplit(mean(times))}`;
+    const isPaced = times.length === 1 && distance >= PACED_FROM;
+    return `in ${listTimes(times)}${isPaced ? ` (${per100(pacePer100(firstOf(times), distance))})` : ''}`;
+}
+
+/** What follows a set's name: " in 4:08 and 4:05", ", averaging 1:22 per 100" or ", with the 200s averaging 2:41". */
+export function withFigures({ key, paceSec, lines }: SetFigures): string {
+    if (paceSec !== null) return `, averaging ${per100(paceSec)}`;
+    if (!key) return '';
+    if (key.toldBy !== 'nothing' || lines.length === 0) return `, with ${theRepeats(key)} ${inTimes(key)}`;
+    return `${key.times.length > 2 ? ',' : ''} ${inTimes(key)}`;
+}
+
+type Evidence = Pick<Wording, 'figures' | 'chart' | 'laps'>;
+
+export function evidenceOfRepeats({ times, laps }: Alike): Evidence {
+    const { quickestSec, slowestSec } = rangeOf(times);
+    const range = { first: firstOf(laps), last: lastOf(laps) };
+    if (times.length === 1) return { laps: range, figures: figures({ Time: formatSplit(quickestSec) }) };
+    return {
+        laps: range,
+        figures: figures({
+            Average: formatSplit(mean(times)),
+            Quickest: formatSplit(quickestSec),
+            Slowest: formatSplit(slowestSec),
+        }),
+        chart: {
+            title: 'Each repeat',
+            bars: times.map((timeSec, index) => ({ label: `Lap ${(laps[index] ?? 0) + 1}`, timeSec })),
+        },
+    };
+}
+
+/** "first half" and "second half", or "first 225" and "last 225" where a middle length is in neither. */
+export function nameHalves({ distance, halfDistance }: LongSwim): [string, string] {
+    const half = formatNumber(halfDistance);
+    return Math.abs(halfDistance * 2 - distance) < 1
+        ? ['first half', 'second half']
+        : [`first ${half}`, `last ${half}`];
+}
+
+/** "the first half took 8:02 and the second half 7:51". */
+export function halvesTook(swim: LongSwim): string {
+    const [first, last] = nameHalves(swim);
+    return `the ${first} took ${spokenSplit(swim.firstHalfSec)} and the ${last} ${spokenSplit(swim.lastHalfSec)}`;
+}
+
+export function evidenceOfLongSwim(swim: LongSwim): Evidence {
+    const [first, last] = nameHalves(swim);
+    return {
+        laps: swim.laps,
+        figures: figures({
+            [`The ${first}`]: formatSplit(swim.firstHalfSec),
+            [`The ${last}`]: formatSplit(swim.lastHalfSec),
+        }),
+        chart: {
+            title: `Each ${formatNumber(swim.splitDistance)} split`,
+            bars: swim.splits.map((timeSec, index) => ({
+                label: `To ${formatNumber(swim.splitDistance * (index + 1))}`,
+                timeSec,
+            })),
+        },
+    };
 }

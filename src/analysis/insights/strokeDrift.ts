@@ -1,54 +1,60 @@
-/** Late in a set, each length took 8% and one stroke more than early on, for no more speed. */
-import type { Split, SwimSet } from '../../models/set';
-import { formatNumber } from '../../utils/format';
-import { meanBy, roundFloatError } from '../../utils/maths';
-import { setTitle } from '../sets/names';
-import { fadeOf, thirds } from '../sets/pacing';
-import { figures, type InsightRule } from './finding';
-import { setWhere, theSet, weightIn } from './setPhrases';
+/** Late in the key swims, each length took 8% and one stroke more than early on, for no more speed. */
+import type { InsightOf } from '../../models/insight';
+import type { Length } from '../../models/swim';
+import { formatCount, formatNumber } from '../../utils/format';
+import { meanBy, roundFloatError, roundTo } from '../../utils/maths';
+import { allLengthsOf } from '../metrics/laps';
+import { efficiencyOf } from '../metrics/totals';
+import { lapsOf } from '../session/blocks';
+import { type CoachFacts, type Focus, lapsSpanning } from './focus';
+import { LEAST_FOR_A_VERDICT, thirds } from './pacing';
+import { nameSwims, plural } from './setPhrases';
+import { figures, type Wording } from './wording';
 
-const DRIFT = { share: 0.08, strokes: 1, leastSplits: 3 };
+type StrokeDrift = InsightOf<'stroke_drift'>;
+
+const DRIFT = { share: 0.08, strokes: 1 };
 
 /** Up to 1% quicker is no more speed. */
-const NO_FASTER = -0.01;
+const NO_FASTER = 0.99;
 
-function driftOf({ splits }: SwimSet) {
-    const { first, last } = thirds(splits);
-    const strokesIn = (part: readonly Split[]) => meanBy(part, (split) => split.strokesPerLength ?? NaN);
-    const [early, late] = [strokesIn(first), strokesIn(last)];
-    return { early, late, extra: roundFloatError(late - early) };
+/** The lengths of the first and last third: of the repeats, or of one long swim after its push-off. */
+function endsOf({ groups: [key], longSwim, lines }: Focus): { first: Length[]; last: Length[] } | null {
+    if (!key) return null;
+    if (key.length >= LEAST_FOR_A_VERDICT && lines.length > 0) {
+        const { first, last } = thirds(key);
+        return { first: allLengthsOf(lapsOf(first)), last: allLengthsOf(lapsOf(last)) };
+    }
+    return longSwim?.laps === key[0].laps ? thirds(allLengthsOf(key[0].swum).slice(1)) : null;
 }
 
-function drifted(set: SwimSet): boolean {
-    if (!set.likeForLike || set.splits.length < DRIFT.leastSplits) return false;
-    const { early, extra } = driftOf(set);
-    return (
-        extra >= Math.max(DRIFT.strokes, roundFloatError(early * DRIFT.share)) &&
-        fadeOf(set.splits) > NO_FASTER
-    );
+export function detect({ focus }: CoachFacts): StrokeDrift | null {
+    const [key] = focus.groups;
+    if (!key?.[0].swum[0]?.strokeCount || key[0].stroke === 'mixed') return null;
+    const ends = endsOf(focus);
+    const early = ends && efficiencyOf(ends.first)?.strokesPerLength;
+    const late = ends && efficiencyOf(ends.last)?.strokesPerLength;
+    if (!early || !late) return null;
+
+    const lengthSec = (lengths: Length[]) => meanBy(lengths, ({ timeSec }) => timeSec);
+    const hasDrifted = roundFloatError(late - early - Math.max(DRIFT.strokes, early * DRIFT.share)) >= 0;
+    if (!hasDrifted || lengthSec(ends.last) < lengthSec(ends.first) * NO_FASTER) return null;
+    const [{ distance, stroke }] = key;
+    return { kind: 'stroke_drift', distance, stroke, reps: key.length, early, late, laps: lapsSpanning(key) };
 }
 
-export const strokeDrift: InsightRule = (facts) => {
-    const set = setWhere(facts, drifted);
-    if (!set) return null;
-
-    const drift = driftOf(set);
-    const [early, late] = [formatNumber(drift.early, 1), formatNumber(drift.late, 1)];
-    const extra = formatNumber(drift.extra, 1);
-    const name = theSet(set, facts);
+export function describe(insight: StrokeDrift): Wording {
+    const { distance, reps, laps } = insight;
+    const [early, late] = [formatNumber(insight.early, 1), formatNumber(insight.late, 1)];
     return {
-        kind: 'stroke_drift',
         tone: 'work-on',
-        set,
-        weight: weightIn(set, facts, 54 + Math.min((drift.extra / drift.early) * 60, 12)),
-        chip: `+${extra} ${extra === '1' ? 'stroke' : 'strokes'}`,
-        text: `Strokes per length rose from ${early} to ${late} in the ${setTitle(set)}`,
-        figures: figures({ 'Strokes per length, early': early, 'Strokes per length, late': late }),
-        headlines: ['More strokes late on, for no more speed', `Your stroke count crept up in ${name}`],
-        sentences: [
-            `Your count rose from ${early} to ${late} strokes a length over ${name}, with no gain in speed.`,
-            `By the end of ${name} a length took ${late} strokes instead of ${early}, and was no quicker for it.`,
-        ],
-        advice: ['lengthen'],
+        chip: `Up ${formatCount(roundTo(insight.late - insight.early, 0), 'stroke')}`,
+        text: `Strokes per length rose from ${early} to ${late} in the ${nameSwims(insight, reps)}`,
+        headlines: [`${nameSwims(insight, reps)}, with a shorter stroke by the end`],
+        sentence: `Your stroke shortened through the ${plural(distance, reps)}, from an average of ${early} strokes a length to ${late}, for no more speed.`,
+        meaning:
+            'More strokes for the same speed means that each one holds less water, usually from tiredness.',
+        figures: figures({ 'Strokes a length, first third': early, 'Strokes a length, last third': late }),
+        laps,
     };
-};
+}

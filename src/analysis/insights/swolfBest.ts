@@ -1,38 +1,41 @@
 /** The best SWOLF yet in a stroke, among swims in the same pool whose strokes were counted the same way. */
 import { STROKE_WORDS } from '../../data/labels';
+import type { InsightOf } from '../../models/insight';
 import { formatNumber, formatPool } from '../../utils/format';
 import { maxBy } from '../../utils/maths';
 import { swolfValues } from '../history/bestValues';
-import { figures, type InsightRule } from './finding';
+import type { CoachFacts } from './focus';
+import { figures, type Voice, type Wording } from './wording';
 
-const LEAST_GAIN = 0.1;
+type SwolfBest = InsightOf<'swolf_best'>;
 
-export const swolfBest: InsightRule = (facts) => {
+const LEAST_GAIN = 0.3;
+
+export function detect(facts: CoachFacts): SwolfBest | null {
     const improved = swolfValues(facts)
-        .map((mark) => ({ ...mark, previous: facts.history.bests.get(mark.key) ?? NaN }))
+        .map((value) => ({ ...value, previous: facts.history.bests.get(value.key) ?? NaN }))
         .filter(({ swolf, previous }) => previous - swolf >= LEAST_GAIN);
-    const best = maxBy(improved, (mark) => mark.lengthCount);
+    const best = maxBy(improved, ({ lengthCount }) => lengthCount);
     if (!best) return null;
+    const { stroke, swolf, previous, strokesPerLength } = best;
+    return { kind: 'swolf_best', stroke, swolf, previous, strokesPerLength };
+}
 
-    const [swolf, previous] = [formatNumber(best.swolf, 1), formatNumber(best.previous, 1)];
-    const stroke = STROKE_WORDS[best.stroke].name;
-    const pool = formatPool(facts.swim.pool);
+export function describe(insight: SwolfBest, { pool }: Voice): Wording {
+    const [swolf, previous] = [formatNumber(insight.swolf, 1), formatNumber(insight.previous, 1)];
+    const stroke = STROKE_WORDS[insight.stroke].name;
     return {
-        kind: 'swolf_best',
         tone: 'strength',
-        weight: 66 + Math.min(best.previous - best.swolf, 4) * 2,
         chip: `Best SWOLF, ${swolf}`,
         text: `Your best ${stroke} SWOLF so far, ${swolf}`,
+        headlines: [],
+        sentence: `Your ${stroke} SWOLF averaged ${swolf}, your best in the ${formatPool(pool)} pool and down from ${previous}.`,
+        meaning: 'SWOLF adds the seconds and the strokes of a length, so a lower one is more efficient.',
         figures: figures({
             SWOLF: swolf,
             'Previous best': previous,
-            'Strokes per length': formatNumber(best.strokesPerLength, 1),
+            'Strokes per length': formatNumber(insight.strokesPerLength, 1),
         }),
-        headlines: [`Your best ${stroke} SWOLF so far`, `A new low for your ${stroke} SWOLF`],
-        sentences: [
-            `Your ${stroke} SWOLF of ${swolf} is your best in the ${pool} pool, down from ${previous}.`,
-            `Seconds plus strokes came to ${swolf} a length in ${stroke}, better than your previous best SWOLF of ${previous}.`,
-        ],
-        advice: ['lengthen'],
+        laps: null,
     };
-};
+}

@@ -1,36 +1,35 @@
 /** A quarter or more of the distance was drill or kick. */
+import type { InsightOf } from '../../models/insight';
 import { formatDistance, formatPercent } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { capitalised, listed } from '../../utils/words';
 import { distanceOf, distanceOfLengths } from '../metrics/totals';
-import { figures, type InsightRule } from './finding';
+import type { CoachFacts } from './focus';
+import { figures, type Voice, type Wording } from './wording';
+
+type TechniqueDay = InsightOf<'technique_day'>;
 
 const LEAST_SHARE = 0.25;
 
-export const techniqueDay: InsightRule = ({ swim, byStroke }) => {
-    const kinds = (['drill', 'kick'] as const).filter((kind) => byStroke.has(kind));
-    const distance = distanceOfLengths(
-        sumBy(kinds, (kind) => byStroke.get(kind)?.length ?? 0),
-        swim.pool,
-    );
+export function detect({ swim, byStroke }: CoachFacts): TechniqueDay | null {
+    const work = (['drill', 'kick'] as const).filter((stroke) => byStroke.has(stroke));
+    const lengthCount = sumBy(work, (stroke) => byStroke.get(stroke)?.length ?? 0);
+    const distance = distanceOfLengths(lengthCount, swim.pool);
     const share = distance / distanceOf(swim);
-    if (share < LEAST_SHARE) return null;
+    return share >= LEAST_SHARE ? { kind: 'technique_day', work, distance, share } : null;
+}
 
-    const work = listed(kinds);
-    const amount = formatDistance(distance, swim.pool.unit);
-    const percent = formatPercent(share);
+export function describe({ work, distance, share }: TechniqueDay, { pool }: Voice): Wording {
+    const [what, amount, percent] = [listed(work), formatDistance(distance, pool.unit), formatPercent(share)];
+    const text = `A technique day, with ${amount} of ${what}`;
     return {
-        kind: 'technique_day',
         tone: 'strength',
-        weight: 42 + share * 50,
-        chip: `${percent} ${work}`,
-        text: `A technique day, with ${amount} of ${work}`,
-        figures: figures({ [capitalised(work)]: amount, 'Share of the swim': percent }),
-        headlines: ['A day for technique', `${amount} given to ${work}`],
-        sentences: [
-            `You gave ${amount} to ${work}, where the aim is feel and not speed, so pace says little today.`,
-            `${capitalised(work)} made up ${percent} of the distance: useful work that a score built on pace can’t reward.`,
-        ],
-        advice: ['steady'],
+        chip: `${percent} ${what}`,
+        text,
+        headlines: [text],
+        sentence: `You gave ${amount} to ${what}, where feel matters and pace doesn’t.`,
+        meaning: 'Drill and kick slow the average pace, and have no zone. They pay off in full stroke.',
+        figures: figures({ [capitalised(what)]: amount, 'Share of the swim': percent }),
+        laps: null,
     };
-};
+}

@@ -1,20 +1,22 @@
-/** The figures that an insight stands on. */
-import type { Insight } from '../../models/briefing';
+/** The times and figures that an insight stands on, and why it matters. */
+import type { WordedInsight } from '../../models/briefing';
 import AppText from '../common/AppText';
+import Divider from '../common/Divider';
 import IconTile from '../common/IconTile';
 import Inset from '../common/Inset';
 import Row from '../common/Row';
 import Sheet from '../common/Sheet';
 import Stack from '../common/Stack';
 import { insightLook } from './insightLook';
+import TimeBars from './TimeBars';
 
 interface EvidenceSheetProps {
-    insight: Insight;
+    insight: WordedInsight;
     onClose(): void;
 }
 
 export default function EvidenceSheet({ insight, onClose }: EvidenceSheetProps) {
-    const { chip, text, figures, laps } = insight;
+    const { chip, text, figures, chart, meaning, laps } = insight;
     const { icon, ink } = insightLook(insight);
     return (
         <Sheet title={chip} onClose={onClose}>
@@ -32,8 +34,10 @@ export default function EvidenceSheet({ insight, onClose }: EvidenceSheetProps) 
                 </Stack>
             </Row>
             <Inset>
-                {figures.map(({ label, value }) => (
-                    <Row key={label} spread wrap>
+                {chart && <TimeBars {...chart} />}
+                {chart && <Divider />}
+                {figures.map(({ label, value }, index) => (
+                    <Row key={index} spread wrap>
                         <AppText variant="small" ink="secondary">
                             {label}
                         </AppText>
@@ -41,6 +45,11 @@ export default function EvidenceSheet({ insight, onClose }: EvidenceSheetProps) 
                     </Row>
                 ))}
             </Inset>
+            {meaning && (
+                <AppText variant="small" ink="secondary">
+                    {meaning}
+                </AppText>
+            )}
         </Sheet>
     );
 }

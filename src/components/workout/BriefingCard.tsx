@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { briefingOf } from '../../analysis/briefing/briefingOf';
 import { useProfile } from '../../hooks/queries/useProfile';
 import { useRoutes } from '../../hooks/ui/useRoutes';
-import type { Insight } from '../../models/briefing';
+import type { WordedInsight } from '../../models/briefing';
 import type { WorkoutDetail } from '../../models/views';
 import { space } from '../../theme';
 import AppText from '../common/AppText';
@@ -20,17 +20,17 @@ import { insightLook } from '../insights/insightLook';
 
 export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
     const routes = useRoutes();
-    const [opened, setOpened] = useState<Insight | null>(null);
-    const { headline, paragraph, nextStep, focusSet, insights } = briefingOf(
+    const [opened, setOpened] = useState<WordedInsight | null>(null);
+    const { paragraph, nextStep, keySet, focusSet, insights } = briefingOf(
         workout,
         analysis,
         useProfile().unit,
     );
+    const toPlan = { ...focusSet, set: { ...keySet, restSec: keySet.restSec ?? 20 } };
     return (
         <Card>
             <Heading title="Briefing" />
-            <AppText variant="heading">{headline}</AppText>
-            <AppText ink="secondary">{paragraph}</AppText>
+            <AppText>{paragraph}</AppText>
             {insights.length > 0 && (
                 <Row wrap style={styles.chips}>
                     {insights.map((insight) => {
@@ -48,9 +48,9 @@ export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
                 </Row>
             )}
             <Inset tinted>
-                <Heading title="Next step" term={focusSet.set.drill ?? `z${focusSet.set.zone}`} />
+                <Heading title="Next step" term={keySet.drill ?? `z${keySet.zone}`} />
                 <AppText variant="lead">{nextStep}</AppText>
-                <Tap onPress={() => routes.navigate('Planner', { focusSet })} style={styles.link}>
+                <Tap onPress={() => routes.navigate('Planner', { focusSet: toPlan })} style={styles.link}>
                     <Row gap="xs">
                         <AppText variant="label" ink="accent">
                             Plan this workout

@@ -1,0 +1,152 @@
+/** Turns a wish for a set into one that can be swum: a time within reach, and the zone of that time. */
+import type { NextStep, NextStepReason } from '../../models/briefing';
+import { goalOfZone, type SetToSwim } from '../../models/focusSet';
+import type { Line, Repeat, SwumBlock } from '../../models/session';
+import { exactLengthOf, isRaceStroke, type Pool, type Stroke } from '../../models/swim';
+import type { Zone } from '../../models/zone';
+import { runsOf } from '../../utils/lists';
+import { meanBy } from '../../utils/maths';
+import { toMetres } from '../../utils/units';
+import { quickestAllowedSec } from '../history/bestLaps';
+import { type CoachFacts, isTelling, lineOfBlock } from '../insights/focus';
+import { mostSwumStroke } from '../metrics/strokeTotals';
+import { distanceOfLengths, pacePer100 } from '../metrics/totals';
+import { zoneOf } from '../metrics/zones';
+import { repeatsLine } from '../session/lines';
+
+export interface Wish extends Partial<Pick<SetToSwim, 'restSec' | 'sendOffSec' | 'drill'>> {
+    reps: number;
+    distance: number;
+    stroke: Stroke;
+    /** The time wanted for each. Without one, the set goes by feel. */
+    timeSec?: number | null;
+    /** The zone to name where the time can't tell it. */
+    feel?: Zone;
+}
+
+const CLOCK_STEP_SEC = 5;
+const MOST_SETS_IN_A_ROUND = 16;
+
+/** To the nearest five seconds of the pace clock. */
+export function onTheClock(seconds: number): number {
+    return Math.max(1, Math.round(seconds / CLOCK_STEP_SEC)) * CLOCK_STEP_SEC;
+}
+
+export function inWholeLengths(distance: number, pool: Pool): number {
+    return distanceOfLengths(Math.max(1, Math.round(distance / exactLengthOf(pool))), pool);
+}
+
+/** A provisional pace is known to be too slow, so zones go by the pace that the swimmer's sets suggest. */
+export const soundReference = ({ reference }: CoachFacts) => (reference?.provisional ? null : reference);
+
+export function setToSwim(wish: Wish, facts: CoachFacts): SetToSwim {
+    const { reps, distance, stroke, timeSec, restSec = null, sendOffSec = null, drill = null } = wish;
+    const { unit } = facts.swim.pool;
+    const targetSec = timeSec
+        ? Math.max(Math.round(timeSec), quickestAllowedSec(facts.bestLaps, wish, unit) ?? 1)
+        : null;
+    const pace = soundReference(facts) ?? facts.paceOffer;
+    const zone =
+        targetSec && pace
+            ? zoneOf(pacePer100(targetSec, toMetres(distance, unit)), pace.secPer100M)
+            : (wish.feel ?? (facts.session.kind === 'sprint' ? 5 : 2));
+    return { reps, distance, stroke, zone, targetSec, restSec, sendOffSec, drill };
+}
+
+function stepOf(
+    reason: NextStepReason,
+    key: SetToSwim,
+    { lines, rounds, sets }: { lines: Line[]; rounds: number; sets: SetToSwim[] },
+    facts: CoachFacts,
+): NextStep {
+    const reference = key.targetSec !== null && soundReference(facts);
+    const isSlowerStroke =
+        reference && key.zone === 1 && key.stroke !== 'free' && key.stroke !== reference.from?.stroke;
+    const stroke =
+        [key.stroke, facts.focus.key?.stroke ?? 'mixed'].find(isRaceStroke) ?? mostSwumStroke(facts.strokes);
+    const { length, unit } = facts.swim.pool;
+    return {
+        reason,
+        lines,
+        key,
+        toldBy: sets.length > 1 ? (facts.focus.key?.toldBy ?? 'distance') : 'nothing',
+        zoneBy: !reference ? 'feel' : isSlowerStroke ? 'slower-stroke' : 'pace',
+        focusSet: {
+            goal: key.drill ? 'technique' : goalOfZone(key.zone),
+            stroke,
+            pool: { length, unit },
+            rounds,
+            sets,
+        },
+    };
+}
+
+/** Plain repeats. */
+export function askForRepeats(reason: NextStepReason, wish: Wish, facts: CoachFacts): NextStep {
+    const key = setToSwim(wish, facts);
+    const line = {
+        ...repeatsLine(key.reps, key.distance, key.stroke),
+        ...(key.sendOffSec && { sendOffSec: key.sendOffSec }),
+    };
+    return stepOf(reason, key, { lines: [line], rounds: 1, sets: [key] }, facts);
+}
+
+const isAlike = (a: Repeat, b: Repeat) =>
+    a.distance === b.distance && a.easy === b.easy && (a.easy || a.stroke === b.stroke);
+
+/** The shortest run of sets that repeats to give them all. The last round may lack its easy swim. */
+function inRounds(sets: SetToSwim[]): { rounds: number; sets: SetToSwim[] } {
+    const isSame = (a: SetToSwim, b?: SetToSwim) =>
+        a.reps === b?.reps &&
+        a.distance === b.distance &&
+        a.stroke === b.stroke &&
+        a.targetSec === b.targetSec;
+    for (let size = 1; size <= Math.min(MOST_SETS_IN_A_ROUND, Math.ceil(sets.length / 2)); size++) {
+        const missing = (size - (sets.length % size)) % size;
+        const isWhole = missing === 0 || (missing === 1 && sets[size - 1]?.targetSec === null);
+        if (isWhole && sets.every((set, index) => isSame(set, sets[index % size])))
+            return { rounds: Math.ceil(sets.length / size), sets: sets.slice(0, size) };
+    }
+    return { rounds: 1, sets };
+}
+
+/** Blocks again as they were swum, with the wish for their key repeats. All else keeps today's times. */
+export function askForBlocks(
+    reason: NextStepReason,
+    blocks: readonly SwumBlock[],
+    wish: Wish,
+    facts: CoachFacts,
+): NextStep {
+    const key = setToSwim(wish, facts);
+    const averages = new Map(
+        facts.focus.groups.map((group) => [
+            `${group[0].distance}${group[0].stroke}`,
+            meanBy(group, ({ timeSec }) => timeSec),
+        ]),
+    );
+    const sets = runsOf(
+        blocks.flatMap(({ repeats }) => repeats),
+        isAlike,
+    ).map((run): SetToSwim => {
+        const [{ distance, stroke, easy }] = run;
+        const reps = run.length;
+        if (easy) return setToSwim({ reps, distance, stroke: 'free', feel: 1 }, facts);
+        if (distance === key.distance && stroke === key.stroke) return { ...key, reps };
+        const timeSec = averages.get(`${distance}${stroke}`);
+        return setToSwim(
+            {
+                reps,
+                distance,
+                stroke,
+                timeSec,
+                restSec: key.restSec,
+                ...(!run.some(isTelling) && { feel: 1 }),
+            },
+            facts,
+        );
+    });
+    const lines = blocks
+        .map(lineOfBlock)
+        .map((line) => (line.sendOffSec && key.sendOffSec ? { ...line, sendOffSec: key.sendOffSec } : line));
+    return stepOf(reason, key, { lines, ...inRounds(sets) }, facts);
+}

@@ -1,0 +1,40 @@
+/** A word on how one block was paced, for its heading among the laps. */
+import type { TermKey } from '../../data/glossary';
+import type { Tone } from '../../models/briefing';
+import type { SwumBlock } from '../../models/session';
+import { alikeOf, groupsIn } from './focus';
+import { gotSlower } from './paceDrop';
+import { gotQuicker } from './setDescended';
+import { wasHeld } from './setHeld';
+import { plural } from './setPhrases';
+
+export interface BlockVerdict {
+    /** "Held", or "300s descended" where the block has other swims too. */
+    label: string;
+    term: TermKey;
+    tone: Tone;
+}
+
+/** Warm-ups and cool-downs get none. Only the main set can fade, as another may have been meant to ease off. */
+export function verdictOf(block: SwumBlock): BlockVerdict | null {
+    if (block.part === 'warm-up' || block.part === 'cool-down' || block.shape === 'mixed') return null;
+    const [group] = groupsIn([block]);
+    if (!group) return null;
+    const key = alikeOf(group, [block]);
+    const labelled = (word: string) =>
+        key.toldBy === 'nothing' ? word : `${plural(key.distance, key.times.length)} ${word.toLowerCase()}`;
+
+    if (wasHeld(key)) return { label: labelled('Held'), term: 'held', tone: 'strength' };
+    if (gotQuicker(key))
+        return {
+            label: labelled(key.pacing === 'quickened' ? 'Quickened' : 'Descended'),
+            term: 'descended',
+            tone: 'strength',
+        };
+    if (!gotSlower(key) || block.part !== 'main') return null;
+    return {
+        label: key.pacing === 'fast-first' ? 'Quick start' : labelled('Faded'),
+        term: 'faded',
+        tone: 'work-on',
+    };
+}

@@ -1,0 +1,86 @@
+/** How one unbroken swim was paced. Its figures are as swum, and a verdict must hold without the push-off too. */
+import type { LongSwim } from '../../models/insight';
+import type { Repeat } from '../../models/session';
+import { chunksOf } from '../../utils/lists';
+import { mean, roundFloatError, sumBy } from '../../utils/maths';
+import { allLengthsOf } from '../metrics/laps';
+import { firstOf, isEven, isSlower } from './pacing';
+
+const LEAST_SPLITS = 4;
+const CHANGE = { negative: 0.01, positive: 0.03, fastStart: 0.05 };
+
+/** Splits this near their mean are level, and one this much slower than the one before is a lurch. */
+const LEVEL = 0.035;
+const LURCH = 0.05;
+
+const totalSec = (times: readonly number[]) => roundFloatError(sumBy(times, (timeSec) => timeSec));
+
+/** The equal parts that have a time of their own: lengths, or else laps swum with no rest between. */
+function piecesOf({ swum, stroke }: Repeat): number[] {
+    const lengths = allLengthsOf(swum);
+    const isOneStroke =
+        stroke === 'mixed' ? lengths.every((length) => length.stroke === 'mixed') : stroke !== 'im';
+    if (!isOneStroke) return [];
+    if (swum.every((lap) => lap.lengths.length > 0)) return lengths.map(({ timeSec }) => timeSec);
+    return swum.every((lap) => lap.lengthCount === swum[0]?.lengthCount)
+        ? swum.map((lap) => lap.timeSec)
+        : [];
+}
+
+function timesOf(pieces: readonly number[], piecesPerSplit: number) {
+    const half = Math.floor(pieces.length / 2);
+    return {
+        splits: chunksOf(pieces, piecesPerSplit)
+            .filter((split) => split.length === piecesPerSplit)
+            .map(totalSec),
+        firstHalfSec: totalSec(pieces.slice(0, half)),
+        lastHalfSec: totalSec(pieces.slice(-half)),
+    };
+}
+
+type Times = ReturnType<typeof timesOf>;
+
+function isFastStart({ splits }: Times): boolean {
+    const rest = splits.slice(1);
+    return (
+        isSlower(mean(rest), firstOf(splits), CHANGE.fastStart) &&
+        isSlower(Math.min(...rest), firstOf(splits), CHANGE.fastStart / 2) &&
+        isEven(rest, LEVEL)
+    );
+}
+
+function isNegative({ splits, firstHalfSec, lastHalfSec }: Times): boolean {
+    // The second split is slower than the first in almost any swim.
+    const lurches = splits.slice(2).some((split, index) => isSlower(split, splits[index + 1] ?? NaN, LURCH));
+    return isSlower(firstHalfSec, lastHalfSec, CHANGE.negative) && !lurches;
+}
+
+function pacingOf(asSwum: Times, withoutPushOff: Times): LongSwim['pacing'] {
+    const holds = (test: (times: Times) => boolean) => test(asSwum) && test(withoutPushOff);
+    if (holds(isFastStart)) return 'fast-start';
+    if (holds((times) => isSlower(times.lastHalfSec, times.firstHalfSec, CHANGE.positive))) return 'positive';
+    if (holds(isNegative)) return 'negative';
+    return isEven(withoutPushOff.splits, LEVEL) && isEven(asSwum.splits, LURCH) ? 'even' : 'uneven';
+}
+
+/** Null for a swim that is short, changes stroke, or whose 100s were not timed. */
+export function longSwimOf(repeat: Repeat): LongSwim | null {
+    const pieces = piecesOf(repeat);
+    const pieceDistance = repeat.distance / pieces.length;
+    const piecesPerSplit = Math.max(1, Math.round(100 / pieceDistance));
+    if (pieces.length < piecesPerSplit * LEAST_SPLITS) return null;
+
+    const asSwum = timesOf(pieces, piecesPerSplit);
+    // A watch times the first length short, as it starts with a push from rest.
+    const hasPushOff = repeat.swum[0]?.lengths.length !== 0;
+    const opening = hasPushOff ? Math.max(...pieces.slice(0, 2)) : firstOf(pieces);
+    return {
+        distance: repeat.distance,
+        stroke: repeat.stroke,
+        laps: repeat.laps,
+        splitDistance: roundFloatError(pieceDistance * piecesPerSplit),
+        halfDistance: roundFloatError(pieceDistance * Math.floor(pieces.length / 2)),
+        ...asSwum,
+        pacing: pacingOf(asSwum, timesOf([opening, ...pieces.slice(1)], piecesPerSplit)),
+    };
+}

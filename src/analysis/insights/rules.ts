@@ -1,0 +1,124 @@
+/** Every insight's rule, in order of how much its finding matters. */
+import type { Insight, InsightKind, InsightOf } from '../../models/insight';
+import * as comeback from './comeback';
+import * as fastStart from './fastStart';
+import * as firstSwim from './firstSwim';
+import type { CoachFacts } from './focus';
+import * as ladderPace from './ladderPace';
+import * as longestSwim from './longestSwim';
+import * as longRests from './longRests';
+import * as negativeSplit from './negativeSplit';
+import * as paceDrop from './paceDrop';
+import * as paceTest from './paceTest';
+import * as personalRecord from './personalRecord';
+import * as positiveSplit from './positiveSplit';
+import * as pyramid from './pyramid';
+import * as referenceImproved from './referenceImproved';
+import * as regular from './regular';
+import * as sameDistance from './sameDistance';
+import * as sameSet from './sameSet';
+import * as seasonBest from './seasonBest';
+import * as secondSet from './secondSet';
+import * as setDescended from './setDescended';
+import * as setHeld from './setHeld';
+import * as setUneven from './setUneven';
+import * as splitRange from './splitRange';
+import * as strokeDrift from './strokeDrift';
+import * as swolfBest from './swolfBest';
+import * as techniqueDay from './techniqueDay';
+import * as volumeJump from './volumeJump';
+import type { Voice, Wording } from './wording';
+import * as zoneHeavy from './zoneHeavy';
+
+interface Rule<Fact extends Insight> {
+    detect(facts: CoachFacts): Fact | null;
+    describe(insight: Fact, voice: Voice): Wording;
+}
+
+const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
+    test: paceTest,
+    pr: personalRecord,
+    set_descended: setDescended,
+    pace_drop: paceDrop,
+    pyramid,
+    set_held: setHeld,
+    ladder_pace: ladderPace,
+    negative_split: negativeSplit,
+    positive_split: positiveSplit,
+    fast_start: fastStart,
+    split_range: splitRange,
+    set_uneven: setUneven,
+    comeback,
+    volume_jump: volumeJump,
+    stroke_drift: strokeDrift,
+    same_set: sameSet,
+    same_distance: sameDistance,
+    second_set: secondSet,
+    season_best: seasonBest,
+    long_rests: longRests,
+    longest_swim: longestSwim,
+    reference_improved: referenceImproved,
+    technique_day: techniqueDay,
+    swolf_best: swolfBest,
+    zone_heavy: zoneHeavy,
+    regular,
+    first_swim: firstSwim,
+};
+
+/** How the main set went. These follow straight on from its name, and an easy day has none of them. */
+export const ABOUT_THE_SET: ReadonlySet<InsightKind> = new Set([
+    'set_descended',
+    'pace_drop',
+    'pyramid',
+    'set_held',
+    'ladder_pace',
+    'negative_split',
+    'positive_split',
+    'fast_start',
+    'split_range',
+    'set_uneven',
+    'stroke_drift',
+    'same_set',
+    'same_distance',
+    'long_rests',
+] as const);
+
+/** True of many swims, so they are said only for want of another strength. They need no distance or time. */
+export const STANDBY: ReadonlySet<InsightKind> = new Set(['regular', 'first_swim'] as const);
+
+const INSIGHTS_COVERED = 3;
+
+const ALL_RULES = Object.entries(RULES) as [InsightKind, Rule<Insight>][];
+
+/** A long time away comes before all else but a record, and a record set in a warm-up after all else. */
+function rankOf(insight: Insight): number {
+    if (insight.kind === 'test') return -2;
+    if (insight.kind === 'pr') return insight.isIncidental ? 1 : -2;
+    if (STANDBY.has(insight.kind) || insight.kind === 'zone_heavy') return 2;
+    return insight.kind === 'comeback' && insight.days >= comeback.LONG_AWAY_DAYS ? -1 : 0;
+}
+
+export function findInsights(facts: CoachFacts): Insight[] {
+    const found: Insight[] = [];
+    for (const [kind, rule] of ALL_RULES) {
+        if (
+            facts.mostlyInDoubt
+                ? !STANDBY.has(kind)
+                : facts.session.kind === 'recovery' && ABOUT_THE_SET.has(kind)
+        )
+            continue;
+        const insight = rule.detect(facts);
+        if (insight) found.push(insight);
+    }
+    return found.sort((a, b) => rankOf(a) - rankOf(b));
+}
+
+/** Those that a briefing always speaks of. */
+export function topInsights<Ranked extends { kind: InsightKind }>(insights: readonly Ranked[]): Ranked[] {
+    return insights.filter(({ kind }) => !STANDBY.has(kind)).slice(0, INSIGHTS_COVERED);
+}
+
+export function describeInsight(insight: Insight, voice: Voice): Wording {
+    const rule: Rule<Insight> = RULES[insight.kind];
+    return rule.describe(insight, voice);
+}

@@ -1,0 +1,36 @@
+/** The times of the key swims differed, with no trend to judge. */
+import type { InsightOf } from '../../models/insight';
+import { capitalised, spokenSplit } from '../../utils/words';
+import type { CoachFacts } from './focus';
+import { lastOf, rangeOf } from './pacing';
+import { evidenceOfRepeats, listTimes, MOST_LISTED, nameRepeats, plural, theRepeats } from './setPhrases';
+import type { Wording } from './wording';
+
+type SetUneven = InsightOf<'set_uneven'>;
+
+export function detect({ focus: { key } }: CoachFacts): SetUneven | null {
+    return key?.pacing === 'uneven' ? { kind: 'set_uneven', repeats: key } : null;
+}
+
+export function describe({ repeats }: SetUneven): Wording {
+    const { distance, times, stroke } = repeats;
+    const { quickestSec, slowestSec } = rangeOf(times);
+    const range = `from ${spokenSplit(quickestSec)} to ${spokenSplit(slowestSec)}`;
+    const went = times.length > MOST_LISTED ? `ranged ${range}` : `took ${listTimes(times)}`;
+    const endedBest = stroke !== 'mixed' && lastOf(times) === quickestSec;
+    const remark = endedBest
+        ? ', and you saved the quickest for last'
+        : stroke === 'mixed'
+          ? ', a spread that may only be the strokes in them'
+          : '';
+    return {
+        tone: endedBest ? 'strength' : 'note',
+        chip: endedBest ? `Last ${plural(distance, 1)} quickest` : `${plural(distance, times.length)} varied`,
+        text: `${capitalised(nameRepeats(repeats))}, ${range}`,
+        headlines: [],
+        sentence: `${capitalised(theRepeats(repeats))} ${went}${remark}.`,
+        meaning:
+            'Times that go up and down are right if the set asked for it. If not, pick one pace and keep to it.',
+        ...evidenceOfRepeats(repeats),
+    };
+}

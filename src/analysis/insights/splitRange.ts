@@ -1,0 +1,46 @@
+/** A long swim with no trend: how close together its splits were. */
+import type { InsightOf } from '../../models/insight';
+import { capitalised, spokenSplit, withArticle } from '../../utils/words';
+import type { CoachFacts } from './focus';
+import { isEven, rangeOf } from './pacing';
+import { between, evidenceOfLongSwim, halvesTook, nameSwims, plural } from './setPhrases';
+import type { Wording } from './wording';
+
+type SplitRange = InsightOf<'split_range'>;
+
+const LEVEL_HALVES = 0.0075;
+
+export function detect({ focus: { longSwim } }: CoachFacts): SplitRange | null {
+    const hasNoTrend = longSwim?.pacing === 'even' || longSwim?.pacing === 'uneven';
+    return hasNoTrend ? { kind: 'split_range', swim: longSwim } : null;
+}
+
+export function describe({ swim }: SplitRange): Wording {
+    const [whole, split] = [plural(swim.distance, 1), plural(swim.splitDistance, 1)];
+    const shared = {
+        meaning: 'Level splits are the cheapest way to cover a distance.',
+        ...evidenceOfLongSwim(swim),
+    };
+    if (swim.pacing === 'even') {
+        const text = `An evenly paced ${nameSwims(swim)}`;
+        const sentence = `You paced the ${whole} evenly, with every ${split} split ${between(swim.splits)}.`;
+        return { ...shared, tone: 'strength', chip: 'Even splits', text, headlines: [text], sentence };
+    }
+    const { quickestSec, slowestSec } = rangeOf(swim.splits);
+    const range = `${split} splits from ${spokenSplit(quickestSec)} to ${spokenSplit(slowestSec)}`;
+    const name = capitalised(withArticle(nameSwims(swim)));
+    if (!isEven([swim.firstHalfSec, swim.lastHalfSec], LEVEL_HALVES)) {
+        const sentence = `In the ${whole}, ${halvesTook(swim)}, with ${range}.`;
+        return {
+            ...shared,
+            tone: 'note',
+            chip: 'Splits varied',
+            text: `${name} with ${range}`,
+            headlines: [],
+            sentence,
+        };
+    }
+    const text = `${name} with level halves`;
+    const sentence = `You lasted the ${whole} well: ${halvesTook(swim)}, with ${range}.`;
+    return { ...shared, tone: 'strength', chip: 'Level halves', text, headlines: [text], sentence };
+}

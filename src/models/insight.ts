@@ -1,0 +1,147 @@
+/** Insights as typed facts. Times are seconds; distances and paces are in the pool's unit unless named. */
+import * as z from 'zod/mini';
+import { lapRangeSchema, lineSchema } from './session';
+import { RACE_STROKES, STROKES } from './swim';
+import { ZONES } from './zone';
+
+const number = z.number();
+const numberOrNull = z.nullable(number);
+const stroke = z.enum(STROKES);
+const raceStroke = z.enum(RACE_STROKES);
+
+/** How three or more like swims went. `in-groups` is a pattern that starts again with each group. */
+export const PACINGS = [
+    'held',
+    'held-but-one',
+    'fast-last',
+    'descended',
+    'descended-in-groups',
+    'quickened',
+    'faded',
+    'faded-in-groups',
+    'faded-but-last',
+    'fast-first',
+    'uneven',
+] as const;
+export type Pacing = (typeof PACINGS)[number];
+
+/** Trusted swims of one distance and stroke, such as the 300s of a ladder. */
+export const alikeSchema = z.object({
+    distance: number,
+    stroke,
+    /** As swum, in order. */
+    times: z.array(number),
+    /** The index of each one's first lap. */
+    laps: z.array(number),
+    /** What tells them from the rest of their set. */
+    toldBy: z.enum(['nothing', 'distance', 'stroke', 'speed']),
+    /** Null for fewer than three. */
+    pacing: z.nullable(z.enum(PACINGS)),
+    /** The size of each group, where the pacing goes by groups. */
+    groups: z.optional(z.array(number)),
+});
+export type Alike = z.infer<typeof alikeSchema>;
+
+/** A set and the figures that sum it up. */
+export const setFiguresSchema = z.object({
+    /** None for swimming with no pattern, or for part of a set. */
+    lines: z.array(lineSchema),
+    /** The swims that carry it. Null when none can be trusted. */
+    key: z.nullable(alikeSchema),
+    /** The average per 100, where its work is one stroke over several distances. */
+    paceSec: numberOrNull,
+});
+export type SetFigures = z.infer<typeof setFiguresSchema>;
+
+/** One unbroken swim by its splits, all as swum. */
+const longSwimSchema = z.object({
+    distance: number,
+    stroke,
+    laps: lapRangeSchema,
+    /** A 100, or the whole lengths nearest to it. Lengths left over at the end have no split. */
+    splitDistance: number,
+    splits: z.array(number),
+    /** The first and the last stretch of this distance: the halves, less any middle length. */
+    halfDistance: number,
+    firstHalfSec: number,
+    lastHalfSec: number,
+    pacing: z.enum(['even', 'negative', 'positive', 'fast-start', 'uneven']),
+});
+export type LongSwim = z.infer<typeof longSwimSchema>;
+
+/** A best time over a record distance, and the one that it beat. */
+const bestTimeSchema = z.object({
+    stroke: raceStroke,
+    distance: number,
+    timeSec: number,
+    previousSec: number,
+    approximate: z.boolean(),
+    /** The distance of the longer swim that it was part of. */
+    within: numberOrNull,
+    laps: lapRangeSchema,
+});
+export type BestTime = z.infer<typeof bestTimeSchema>;
+
+/** How a main set went on one day. */
+export const setResultSchema = z.object({ paceSec: number, restSec: numberOrNull, heartRate: numberOrNull });
+export type SetResult = z.infer<typeof setResultSchema>;
+
+const rungSchema = z.object({ reps: number, distance: number, paceSec: number });
+export type Rung = z.infer<typeof rungSchema>;
+
+const fact = <Kind extends string, Shape extends z.core.$ZodLooseShape>(kind: Kind, shape: Shape) =>
+    z.object({ kind: z.literal(kind), ...shape });
+
+export const insightSchema = z.discriminatedUnion('kind', [
+    fact('pr', { record: bestTimeSchema, others: z.array(bestTimeSchema), isIncidental: z.boolean() }),
+    fact('test', { stroke, longSec: number, shortSec: number, paceSec: numberOrNull, laps: lapRangeSchema }),
+    fact('set_held', { repeats: alikeSchema }),
+    fact('set_descended', { repeats: alikeSchema }),
+    fact('pace_drop', { repeats: alikeSchema }),
+    fact('set_uneven', { repeats: alikeSchema }),
+    fact('ladder_pace', {
+        trend: z.enum(['held', 'quickened', 'varied']),
+        stroke,
+        rungs: z.array(rungSchema),
+        laps: lapRangeSchema,
+    }),
+    fact('pyramid', {
+        pairs: z.array(z.object({ distance: number, upSec: number, downSec: number })),
+        laps: lapRangeSchema,
+    }),
+    fact('negative_split', { swim: longSwimSchema }),
+    fact('positive_split', { swim: longSwimSchema }),
+    fact('fast_start', { swim: longSwimSchema }),
+    fact('split_range', { swim: longSwimSchema }),
+    fact('same_set', {
+        lines: z.array(lineSchema),
+        now: setResultSchema,
+        then: setResultSchema,
+        day: number,
+    }),
+    fact('same_distance', { distance: number, timeSec: number, previousSec: number, day: number }),
+    fact('second_set', { set: z.extend(setFiguresSchema, { key: alikeSchema }) }),
+    fact('stroke_drift', {
+        distance: number,
+        stroke,
+        reps: number,
+        early: number,
+        late: number,
+        laps: lapRangeSchema,
+    }),
+    fact('long_rests', { restSec: number, swimSec: number, laps: lapRangeSchema }),
+    fact('volume_jump', { weekMetres: number, usualMetres: number }),
+    fact('comeback', { days: number }),
+    fact('reference_improved', { distance: number, stroke, paceSec: number, previousSec: number }),
+    fact('season_best', { best: bestTimeSchema }),
+    fact('longest_swim', { distance: number, previous: number }),
+    fact('swolf_best', { stroke: raceStroke, swolf: number, previous: number, strokesPerLength: number }),
+    fact('technique_day', { work: z.array(z.enum(['drill', 'kick'])), distance: number, share: number }),
+    fact('zone_heavy', { repeats: alikeSchema, zone: z.literal(ZONES), count: number, referenceSec: number }),
+    fact('regular', { swims: number, weeks: number }),
+    fact('first_swim', { distance: number }),
+]);
+
+export type Insight = z.infer<typeof insightSchema>;
+export type InsightKind = Insight['kind'];
+export type InsightOf<Kind extends InsightKind> = Extract<Insight, { kind: Kind }>;
