@@ -1,5 +1,5 @@
 /** Making lines for plans and next steps, and what can be told from a line alone. */
-import { sumBy } from 'es-toolkit';
+import { sumBy } from '../../utils/maths';
 import type { Line, Step } from '../../models/session';
 import type { Stroke } from '../../models/swim';
 
@@ -27,21 +27,34 @@ export function lineDistance({ rounds, steps }: Line): number {
     return sumBy(steps, ({ reps, distance, between }) => (between ? rounds - 1 : rounds) * reps * distance);
 }
 
-function keyOfLine(line: Line): string {
-    const work = workSteps(line);
-    const stepKey = ({ reps, distance }: Step) => `${reps}x${Math.round(distance)}`;
-    const [only] = work;
-    // A breather that turns 12 × 100 into 3 × (4 × 100) doesn't make it another set.
-    const swims =
-        only && line.steps.length === 1
-            ? stepKey({ ...only, reps: only.reps * line.rounds })
-            : `${line.rounds}(${work.map(stepKey).join()})`;
-    const hasEasy = work.length < line.steps.length || line.fast !== undefined;
-    return `${swims}${hasEasy ? `/${line.fast ?? 'easy'}` : ''} ${[...line.strokes, ...(line.kit ?? [])].sort().join()}`;
-}
-
-/** Equal for the same set on another day, in a pool of the same unit. Swimming with no pattern has none. */
+/**
+ * Equal for the same set on another day, in a pool of the same unit. A breather that cuts 12 × 100 into rounds
+ * or into two lines doesn't make it another set, and nor does a different easy swim. No pattern has no key.
+ */
 export function setKeyOf(lines: readonly Line[]): string | null {
-    const patterned = lines.filter((line) => line.shape !== 'mixed' && workSteps(line).length > 0);
-    return patterned.length > 0 ? patterned.map(keyOfLine).join(' + ') : null;
+    const swims: { reps: number; name: string }[] = [];
+    const marks = new Set<string>();
+    const add = (reps: number, name: string) => {
+        const last = swims.at(-1);
+        if (last?.name === name) last.reps += reps;
+        else swims.push({ reps, name });
+    };
+    for (const line of lines) {
+        if (line.shape === 'mixed') continue;
+        const work = workSteps(line);
+        if (line.rounds > 1 && work.length > 1)
+            add(
+                line.rounds,
+                `(${work.map(({ reps, distance }) => `${reps}x${Math.round(distance)}`).join()})`,
+            );
+        else work.forEach(({ reps, distance }) => add(reps * line.rounds, String(Math.round(distance))));
+
+        line.strokes.forEach((stroke) => marks.add(stroke));
+        line.kit?.forEach((kit) => marks.add(kit));
+        if (line.shape === 'test') marks.add('test');
+        else if (line.fast !== undefined) marks.add(`${line.fast}-fast`);
+        else if (work.length < line.steps.length) marks.add('easy-between');
+    }
+    if (swims.length === 0) return null;
+    return `${swims.map(({ reps, name }) => `${reps}x${name}`).join()} ${[...marks].sort().join()}`;
 }

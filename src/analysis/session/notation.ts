@@ -1,5 +1,5 @@
 /** Lines as a coach writes them. Sessions, plans and next steps all take their words from here. */
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy, sumBy } from '../../utils/maths';
 import { STROKE_WORDS } from '../../data/labels';
 import type { Line, Part, SessionKind, Step } from '../../models/session';
 import { MEDLEY_ORDER, type Stroke } from '../../models/swim';
@@ -51,11 +51,11 @@ function writeStep({ reps, distance, stroke, easy }: Step): string {
     return spaced(writeReps(reps, distance), easy ? 'easy' : stroke ? STROKE_WORDS[stroke].word : '');
 }
 
-/** Single swims that grow or shrink by one amount, or double or halve, so that their ends tell the rest. */
+/** Distances that grow or shrink by one amount, or double or halve, so that their ends tell the rest. */
 function isEvenRun(rungs: readonly Step[]): boolean {
     const [a = 0, b = 0] = rungs.map((rung) => rung.distance);
     const follows = (distanceAt: (index: number) => number) =>
-        rungs.every(({ reps, distance }, index) => reps === 1 && Math.abs(distance - distanceAt(index)) < 1);
+        rungs.every(({ distance }, index) => Math.abs(distance - distanceAt(index)) < 1);
     return (
         rungs.length > 2 &&
         (follows((index) => a + (b - a) * index) || follows((index) => a * (b / a) ** index))
@@ -64,7 +64,9 @@ function isEvenRun(rungs: readonly Step[]): boolean {
 
 function writeLadder(line: Line, rungs: readonly Step[]): string | null {
     const way = line.shape === 'pyramid' ? rungs.slice(0, Math.ceil(rungs.length / 2)) : rungs;
-    if (!isEvenRun(way)) return null;
+    // A pyramid's top may be swum twice.
+    const mostReps = (index: number) => (line.shape === 'pyramid' && index === way.length - 1 ? 2 : 1);
+    if (way.some(({ reps }, index) => reps > mostReps(index)) || !isEvenRun(way)) return null;
     const ends = [way[0], way.at(-1)].map((rung) => formatNumber(rung?.distance ?? 0)).join(' to ');
     const [stroke, ...others] = line.strokes;
     const isNamed = stroke && others.length === 0 && stroke !== 'free' && stroke !== 'mixed';

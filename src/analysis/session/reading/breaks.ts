@@ -1,0 +1,125 @@
+/** The signs that one set ends and another starts inside a run of one distance. Signs add up, and 1 is a break. */
+import { isTechniqueWork } from '../../../models/swim';
+import { median } from '../../../utils/maths';
+import { meanOf, type MeasuredRepeat } from './repeats';
+
+type Side = readonly MeasuredRepeat[];
+
+/** How many repeats on each side are looked at. */
+const VIEW = 4;
+
+/** A sign that is not enough alone. */
+const HINT = 0.5;
+
+/**
+ * The step in pace that is a break by itself. The least is needed to leave a warm-up, and the most to slow
+ * down, since a set may fade. A side of one or two repeats adds to it.
+ */
+const PACE_STEP = {
+    fromWarmUp: 0.06,
+    quicker: 0.1,
+    slower: 0.12,
+    forTwo: 0.03,
+    forOne: 0.07,
+    leastGap: 0.03,
+};
+
+/** A long rest is both this many times the usual one and this much longer. */
+const LONG_REST = { times: 2, extraSec: 30, leastBeside: 3, leastInAll: 6 };
+const NEW_REST = { times: 1.4, extraSec: 8, sameCycleSec: 4 };
+
+/** Rests above this are long ones. It takes the lower median, as every other rest may be long. */
+export function longRestSecOf(repeats: Side): number {
+    if (repeats[0]?.restSec === null) return Infinity;
+    const rests = repeats.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []);
+    const usualSec = rests.sort((a, b) => a - b)[(rests.length - 1) >> 1] ?? Infinity;
+    return Math.max(usualSec * LONG_REST.times, usualSec + LONG_REST.extraSec);
+}
+
+/** Kit and a typed send-off are the swimmer's own word. */
+export function isMarkedApart(a: MeasuredRepeat, b: MeasuredRepeat): boolean {
+    const { sendOffSec, kit } = a.swum[0];
+    return sendOffSec !== b.swum[0].sendOffSec || kit?.join() !== b.swum[0].kit?.join();
+}
+
+function paceSign(before: Side, after: Side, isWarmUp: boolean): number {
+    const step = meanOf(after, 'logPace') - meanOf(before, 'logPace');
+    const fewest = Math.min(before.length, after.length);
+    const needed =
+        (step > 0
+            ? PACE_STEP.slower
+            : isWarmUp && after.length > 2
+              ? PACE_STEP.fromWarmUp
+              : PACE_STEP.quicker) + (fewest === 1 ? PACE_STEP.forOne : fewest === 2 ? PACE_STEP.forTwo : 0);
+    const size = Math.abs(step);
+    if (size < needed * HINT) return 0;
+
+    const along = ({ logPace }: MeasuredRepeat) => (step > 0 ? logPace : -logPace);
+    const lower = before.map(along);
+    const upper = after.map(along);
+    const gap = Math.min(...upper) - Math.max(...lower);
+    // A steady descent or fade also leaves its halves apart, but it slopes within them too.
+    const rise = (values: number[]) => (values.at(-1) ?? 0) - (values[0] ?? 0);
+    const slope = (rise(lower) + rise(upper)) / Math.max(1, before.length + after.length - 2);
+    const leastGap = fewest < 3 ? size / 2 : isWarmUp && step < 0 && fewest === VIEW ? 0 : PACE_STEP.leastGap;
+    return gap >= leastGap && gap > 3 * slope ? size / needed : 0;
+}
+
+function strokeSign(before: Side, after: Side): number {
+    const last = before[before.length - 1] as MeasuredRepeat;
+    const next = after[0] as MeasuredRepeat;
+    if (last.stroke === next.stroke) return 0;
+    const count = (side: Side, { stroke }: MeasuredRepeat) =>
+        side.filter((repeat) => repeat.stroke === stroke).length;
+    // Strokes that come by turns are one set.
+    if (count(before, next) > 0 || count(after, last) > 0) return 0;
+
+    const fewer = Math.min(count(before, last), count(after, next));
+    const more = Math.max(count(before, last), count(after, next));
+    if (last.typed || isTechniqueWork(last.stroke) !== isTechniqueWork(next.stroke))
+        return more > 1 || before.length + after.length < VIEW ? 1 : 0;
+    if (more < 3) return 0;
+    return fewer >= 3 && last.stroke !== 'mixed' && next.stroke !== 'mixed' ? 1 : HINT;
+}
+
+function restSign(before: Side, after: Side, longRestSec: number): number {
+    const betweenSec = before[before.length - 1]?.restSec;
+    if (!betweenSec) return 0;
+    if (betweenSec > longRestSec)
+        return before.length + after.length >= LONG_REST.leastInAll &&
+            Math.max(before.length, after.length) >= LONG_REST.leastBeside
+            ? 1
+            : HINT;
+
+    const restsIn = (side: Side) => side.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []);
+    const [earlier, later] = [restsIn(before), restsIn(after)];
+    if (earlier.length === 0 || later.length === 0) return 0;
+    const [short, long] = median(earlier) < median(later) ? [earlier, later] : [later, earlier];
+    const longestShort = Math.max(...short);
+    const cycleOf = (side: Side, rests: number[]) =>
+        median(side.map(({ timeSec }) => timeSec)) + median(rests);
+    const isNewRest =
+        Math.min(...long) >= Math.max(longestShort * NEW_REST.times, longestShort + NEW_REST.extraSec) &&
+        Math.abs(cycleOf(before, earlier) - cycleOf(after, later)) > NEW_REST.sameCycleSec;
+    return isNewRest ? HINT : 0;
+}
+
+/** The signs of a break just before `index`, in a set that began at `start`. */
+export function breakSign(repeats: Side, start: number, index: number, longRestSec: number): number {
+    const last = repeats[index - 1];
+    const next = repeats[index];
+    if (!last || !next) return 0;
+    if (isMarkedApart(last, next)) return Infinity;
+    const isSeamless =
+        last.stroke === next.stroke &&
+        Math.abs(next.logPace - last.logPace) < PACE_STEP.leastGap &&
+        (last.restSec ?? 0) <= longRestSec;
+    if (isSeamless) return 0;
+
+    const before = repeats.slice(Math.max(start, index - VIEW), index);
+    const after = repeats.slice(index, index + VIEW);
+    const isWarmUp = repeats[start]?.early === true;
+    return (
+        paceSign(before, after, isWarmUp) + strokeSign(before, after) + restSign(before, after, longRestSec)
+    );
+}

@@ -1,0 +1,109 @@
+/** Turns a pattern into its line: its steps, their strokes, which are easy, and the send-off. */
+import type { Line, Step } from '../../../models/session';
+import { markEasyAmong, markEasyInRounds, periodOfEasySwims } from './easySwims';
+import type { Pattern } from './findPatterns';
+import { meanOf, type MeasuredRepeat } from './repeats';
+import { sendOffOf } from './sendOff';
+import { mendStrayLabels, strokesOf } from './strayLabels';
+
+/** A block that has no part yet. */
+export interface Draft {
+    line: Line;
+    repeats: MeasuredRepeat[];
+    /** The repeats that are not easy. */
+    work: MeasuredRepeat[];
+    /** Of all of it, in the pool's unit. */
+    distance: number;
+    /** Of its work. */
+    ease: number;
+}
+
+/** A step's repeats, from every round. */
+interface StepGroup {
+    reps: number;
+    repeats: MeasuredRepeat[];
+}
+
+/** In "3 × (100 free, 100 breast, 300)", two neighbours keep their own strokes in every round. */
+function isOwnStroke(repeats: readonly MeasuredRepeat[], place: number, period: number): boolean {
+    const { stroke, lengthCount } = repeats[place] as MeasuredRepeat;
+    const before = repeats[place - 1]?.stroke;
+    if (stroke === before || period === repeats.length) return false;
+    const isPair =
+        (place < 2 || repeats[place - 2]?.lengthCount !== lengthCount) &&
+        (place + 1 === period || repeats[place + 1]?.lengthCount !== lengthCount);
+    return (
+        isPair &&
+        repeats.every(
+            (repeat, index) =>
+                index % period !== place ||
+                (repeat.stroke === stroke && repeats[index - 1]?.stroke === before),
+        )
+    );
+}
+
+function stepGroups(repeats: MeasuredRepeat[], period: number): StepGroup[] {
+    const groups: StepGroup[] = [];
+    const groupOfPlace: StepGroup[] = [];
+    repeats.forEach((repeat, index) => {
+        if (index < period) {
+            const previous = index > 0 ? repeats[index - 1] : undefined;
+            if (
+                repeat.lengthCount !== previous?.lengthCount ||
+                repeat.easy !== previous.easy ||
+                isOwnStroke(repeats, index, period)
+            )
+                groups.push({ reps: 0, repeats: [] });
+            const group = groups[groups.length - 1] as StepGroup;
+            group.reps++;
+            groupOfPlace.push(group);
+        }
+        repeat.round = Math.floor(index / period);
+        groupOfPlace[index % period]?.repeats.push(repeat);
+    });
+    return groups;
+}
+
+/** Steps name their strokes where they differ, unless all change stroke together, round by round. */
+function stepsOf(groups: readonly StepGroup[], hasManyStrokes: boolean, lacksLastStep: boolean): Step[] {
+    const strokes =
+        hasManyStrokes && groups.length > 1 ? groups.map(({ repeats }) => strokesOf(repeats)) : [];
+    const differ = strokes.some((own, index) => own.length === 1 && !groups[index]?.repeats[0]?.easy);
+    return groups.map(({ reps, repeats }, index) => {
+        const { distance, easy, stroke } = repeats[0] as MeasuredRepeat;
+        const step: Step = { reps, distance };
+        if (easy && groups.length > 1) step.easy = true;
+        else if (differ) step.stroke = strokes[index]?.length === 1 ? stroke : 'mixed';
+        if (lacksLastStep && index === groups.length - 1) step.between = true;
+        return step;
+    });
+}
+
+/** Marks the repeats' rounds and easy swims, and puts their stray labels right, as it goes. */
+export function draftOf(pattern: Pattern, sessionEase: number): Draft {
+    const { repeats } = pattern;
+    let { shape, period = repeats.length } = pattern;
+    if (shape === 'rounds') markEasyInRounds(pattern, sessionEase);
+    if (shape === 'repeats') {
+        markEasyAmong(repeats, sessionEase);
+        period = periodOfEasySwims(repeats) ?? period;
+        if (period < repeats.length) shape = 'rounds';
+    }
+    const isOneStep = shape === 'single' || shape === 'repeats';
+    const groups = isOneStep ? [{ reps: repeats.length, repeats }] : stepGroups(repeats, period);
+    const work = repeats.filter(({ easy }) => !easy);
+    if (shape === 'rounds') groups.forEach((group) => mendStrayLabels(group.repeats));
+    else if (shape !== 'mixed' && shape !== 'single') mendStrayLabels(work);
+
+    const strokes = strokesOf(work);
+    const steps = stepsOf(groups, strokes.length > 1, repeats.length % period > 0);
+    const line: Line = { shape, rounds: Math.ceil(repeats.length / period), steps, strokes };
+    if (shape === 'repeats' && work.length < repeats.length) line.fast = work.length;
+    const sendOffSec = steps.length === 1 && repeats.length > 1 ? sendOffOf(repeats) : undefined;
+    if (sendOffSec !== undefined) line.sendOffSec = sendOffSec;
+    const kit = work[0]?.swum[0].kit;
+    if (kit && work.every(({ swum }) => swum[0].kit?.join() === kit.join())) line.kit = [...kit];
+
+    const distance = repeats.reduce((sum, repeat) => sum + repeat.distance, 0);
+    return { line, repeats, work, distance, ease: meanOf(work, 'ease') };
+}

@@ -1,0 +1,76 @@
+/** Tells the easy swims of a pattern from its work. */
+import { isTechniqueWork } from '../../../models/swim';
+import type { Pattern } from './findPatterns';
+import { meanOf, type MeasuredRepeat } from './repeats';
+
+type Group = readonly MeasuredRepeat[];
+
+/**
+ * How much slower than the work an easy swim is. Swimmers differ widely in their other strokes. It must be
+ * slow for the session too, or any steady swim beside a sprint would be easy.
+ */
+const EASY = { slower: 0.1, inAnotherStroke: 0.18, byTheClock: 0.08, thanSession: 0.02 };
+const FAST_AND_EASY = { leastRepeats: 5, leastGap: 0.06, leastChanges: 3 };
+
+export function isEasyBeside(group: Group, work: Group, sessionEase: number): boolean {
+    const stroke = group[0]?.stroke ?? 'free';
+    const workStroke = work[0]?.stroke ?? 'free';
+    const ease = meanOf(group, 'ease');
+    if (ease < sessionEase + EASY.thanSession || isTechniqueWork(stroke) || isTechniqueWork(workStroke))
+        return false;
+    const isComparable = group.every((repeat) => repeat.stroke === 'free' || repeat.stroke === 'mixed' || repeat.stroke === workStroke);
+    return ease - meanOf(work, 'ease') >= (isComparable ? EASY.slower : EASY.inAnotherStroke) && (meanOf(group, 'logPace') - meanOf(work, 'logPace') >= EASY.byTheClock || (stroke === 'free' && workStroke !== 'free'));
+}
+
+/** Marks the places of a round that are easy in every round taken together. */
+export function markEasyInRounds({ repeats, period = 1 }: Pattern, sessionEase: number): void {
+    const places = repeats
+        .slice(0, period)
+        .map((_, place) => repeats.filter((_, index) => index % period === place));
+    // Places of one distance side by side are one step, and are judged as one.
+    const steps: MeasuredRepeat[][] = [];
+    places.forEach((group, place) => {
+        if (place > 0 && group[0]?.lengthCount === repeats[place - 1]?.lengthCount)
+            steps.at(-1)?.push(...group);
+        else steps.push(group);
+    });
+    const hardest = steps.reduce((a, b) => (meanOf(b, 'ease') < meanOf(a, 'ease') ? b : a));
+    for (const step of steps)
+        if (isEasyBeside(step, hardest, sessionEase)) for (const repeat of step) repeat.easy = true;
+}
+
+/** Marks, among repeats of one distance, those that are far slower than the others and scattered among them. */
+export function markEasyAmong(repeats: Group, sessionEase: number): void {
+    if (repeats.length < FAST_AND_EASY.leastRepeats) return;
+    const eases = new Float64Array(repeats.map(({ ease }) => ease)).sort();
+    let widest = FAST_AND_EASY.leastGap;
+    let firstEasy = Infinity;
+    for (let index = 2; index < eases.length - 1; index++) {
+        const gap = (eases[index] ?? 0) - (eases[index - 1] ?? 0);
+        if (gap > widest) [widest, firstEasy] = [gap, eases[index] ?? 0];
+    }
+    if (firstEasy === Infinity) return;
+
+    const areSlow = repeats.map(({ ease }) => ease >= firstEasy);
+    const easy = repeats.filter((_, index) => areSlow[index]);
+    const fast = repeats.filter((_, index) => !areSlow[index]);
+    const changes = areSlow.filter((isSlow, index) => index > 0 && isSlow !== areSlow[index - 1]).length;
+    // Fast repeats are closer to each other than to the easy ones. Erratic swimming is neither.
+    const fastSpread = firstEasy - widest - (eases[0] ?? 0);
+    if (
+        changes >= FAST_AND_EASY.leastChanges &&
+        fastSpread < 2 * widest &&
+        isEasyBeside(easy, fast, sessionEase)
+    )
+        for (const repeat of easy) repeat.easy = true;
+}
+
+/** How many repeats make a round, where each run of fast ones is as long as the first and one easy swim follows it. */
+export function periodOfEasySwims(repeats: Group): number | undefined {
+    const period = repeats.findIndex(({ easy }) => easy) + 1;
+    const isRegular =
+        period > 1 &&
+        (repeats.length + 1) % period <= 1 &&
+        repeats.every(({ easy }, index) => easy === (index % period === period - 1));
+    return isRegular ? period : undefined;
+}

@@ -1,0 +1,36 @@
+/** What lines must share to be one set. */
+import { isTechniqueWork } from '../../../models/swim';
+import type { Draft } from './draftBlock';
+import { meanOf } from './repeats';
+
+/** The most that two lines of one set differ in effort. */
+export const EFFORT_SLACK = 0.08;
+const WARM_UP_SLOWER = 0.025;
+
+/** The most that the lines of one set differ in size. */
+export const MOST_SIZE_RATIO = 3;
+
+export const ratio = (a: number, b: number) => (a > b ? a / b : b / a);
+export const isLone = ({ repeats }: Draft) => repeats.length === 1;
+export const isTechnique = ({ line }: Draft) => line.strokes.every(isTechniqueWork);
+
+/** An early line is the warm-up if it is `slower` than what follows. A short first line is, unless it is harder. */
+export function isWarmUp({ repeats }: Draft, slower: number): boolean {
+    if (repeats[0]?.laps.first === 0 && repeats[repeats.length - 1]?.early) return slower > -WARM_UP_SLOWER;
+    return repeats[(repeats.length - 1) >> 1]?.early === true && slower > WARM_UP_SLOWER;
+}
+
+/** `a` is the earlier line. */
+export function isOneEffort(a: Draft, b: Draft): boolean {
+    const gap = a.ease - b.ease;
+    if (isWarmUp(a, gap) || isTechnique(a) !== isTechnique(b)) return false;
+    if (Math.abs(gap) <= EFFORT_SLACK) return true;
+    // A set may hold one pace as its distance changes.
+    return a.line.strokes[0] === b.line.strokes[0] && Math.abs(meanOf(a.work, 'logPace') - meanOf(b.work, 'logPace')) <= EFFORT_SLACK;
+}
+
+export function distanceBetween(drafts: readonly Draft[], first: number, last: number): number {
+    let distance = 0;
+    for (let index = first + 1; index < last; index++) distance += drafts[index]?.distance ?? 0;
+    return distance;
+}

@@ -1,0 +1,97 @@
+/** Fitting what was recorded to what a pattern expects, with a cost for each flaw. */
+import { isTechniqueWork, type Pool } from '../../../models/swim';
+import { type MeasuredRepeat, recounted, rejoined, slowerIfMiscounted } from './repeats';
+
+/** A place in a pattern, filled by the repeats from `start` up to `end`. */
+export interface Place {
+    start: number;
+    end: number;
+    lengthCount: number;
+    /** The repeat that it was expected to resemble. */
+    like: MeasuredRepeat;
+    cost: number;
+    /** How far it bears the pattern out. A flaw counts against it, and a pattern needs a sum of 0 or more. */
+    support: number;
+}
+
+/**
+ * A line of its own costs 2, so only a flaw below that is taken in at a pattern's edge. An odd count ends at
+ * the far wall, which few sets do.
+ */
+const FLAW_COST = { oddCount: 1.5, evenCount: 2.2, cutInTwo: 2.3, cutInHalf: 4.5 };
+const FLAW_SUPPORT = { slight: 0, miscount: -2, cut: -3 };
+
+export const MOST_LENGTHS_OUT = 2;
+const MISCOUNT = { mostShare: 1 / 4, slightShare: 1 / 12, paceSlack: 0.1 };
+const LONGEST_STUMBLE_SEC = 8;
+
+/** Either the watch miscounted, and the time is as expected, or the swimmer did, and the pace is. */
+function isMiscount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredRepeat): boolean {
+    if (repeat.stroke !== like.stroke && repeat.stroke !== 'mixed' && like.stroke !== 'mixed') return false;
+    const gap = repeat.logPace - like.logPace;
+    const isNear = Math.abs(repeat.lengthCount - lengthCount) <= lengthCount * MISCOUNT.mostShare;
+    return (
+        (isNear && Math.abs(gap) < MISCOUNT.paceSlack) ||
+        Math.abs(gap + slowerIfMiscounted(repeat, lengthCount)) < MISCOUNT.paceSlack
+    );
+}
+
+function mayBeOneSwim(a: MeasuredRepeat, b: MeasuredRepeat, like: MeasuredRepeat): boolean {
+    const logPace = Math.log((a.timeSec + b.timeSec) / (a.distance + b.distance));
+    return (
+        !a.typed &&
+        (a.restSec ?? 0) <= LONGEST_STUMBLE_SEC &&
+        isTechniqueWork(a.stroke) === isTechniqueWork(b.stroke) &&
+        Math.abs(logPace - like.logPace) < MISCOUNT.paceSlack
+    );
+}
+
+/** The place that a repeat fills as it stands. */
+export function exactPlace(repeat: MeasuredRepeat, start: number): Place {
+    return { start, end: start + 1, lengthCount: repeat.lengthCount, like: repeat, cost: 0, support: 1 };
+}
+
+/** Fills a place with what stands at an index, or with that and its neighbour in the given direction. */
+export function fit(
+    recorded: readonly Place[],
+    index: number,
+    direction: 1 | -1,
+    lengthCount: number,
+    like: MeasuredRepeat,
+): Place | null {
+    const place = index < 0 ? undefined : recorded[index];
+    if (!place || lengthCount < 1) return null;
+    const missing = lengthCount - place.lengthCount;
+    if (missing === 0) return place;
+
+    const neighbour = missing > 0 && index + direction >= 0 ? recorded[index + direction] : undefined;
+    if (neighbour?.lengthCount === missing) {
+        const first = direction > 0 ? place : neighbour;
+        const cost = missing === place.lengthCount ? FLAW_COST.cutInHalf : FLAW_COST.cutInTwo;
+        if (mayBeOneSwim(first.like, (direction > 0 ? neighbour : place).like, like))
+            return {
+                start: first.start,
+                end: first.start + 2,
+                lengthCount,
+                like,
+                cost,
+                support: FLAW_SUPPORT.cut,
+            };
+    }
+
+    if (Math.abs(missing) > MOST_LENGTHS_OUT || !isMiscount(place.like, lengthCount, like)) return null;
+    const isOdd = place.lengthCount % 2 > lengthCount % 2;
+    const cost = isOdd ? FLAW_COST.oddCount : FLAW_COST.evenCount;
+    const support =
+        Math.abs(missing) <= lengthCount * MISCOUNT.slightShare ? FLAW_SUPPORT.slight : FLAW_SUPPORT.miscount;
+    return { start: index, end: index + 1, lengthCount, like, cost, support };
+}
+
+/** The repeat that fills a place, as the board has it. */
+export function repeatAt(place: Place, repeats: readonly MeasuredRepeat[], pool: Pool): MeasuredRepeat {
+    if (place.cost === 0) return place.like;
+    const repeat = repeats.slice(place.start, place.end).reduce(rejoined);
+    return repeat.lengthCount === place.lengthCount
+        ? repeat
+        : recounted(repeat, place.lengthCount, place.like, pool);
+}

@@ -1,0 +1,90 @@
+/** Offers the ladders and pyramids whose way is set by two neighbours: by their difference, or by doubling. */
+import { isTechniqueWork } from '../../../models/swim';
+import { fit, type Place } from './fit';
+import { COST, offer, type Search, unevenness } from './search';
+
+const RUNGS = { least: 3, most: 20, mostBefore: 2 };
+
+/** Three distances fall in a row by chance often enough, so a ladder must be swum at about one effort. */
+const UNEVENNESS = { slack: 0.05, cost: 45 };
+
+/** A rung beside repeats of its own distance belongs to the ladder, unless its pace says otherwise. */
+const RUNG_CREDIT = 0.15;
+
+function offerRungs(search: Search, shape: 'ladder' | 'pyramid', rungs: readonly Place[]): void {
+    const first = rungs[0] as Place;
+    let cost =
+        (search.costs[first.start] ?? 0) +
+        COST[shape] -
+        RUNG_CREDIT * Math.min(rungs.length - RUNGS.least, 6);
+    // The rungs that set its way prove little.
+    let support = -1;
+    rungs.forEach((rung, index) => {
+        cost +=
+            rung.cost +
+            (index && (Math.max(0, unevenness(rungs[index - 1] as Place, rung) - UNEVENNESS.slack) * UNEVENNESS.cost) / (rungs.length - 1));
+        support +=
+            isTechniqueWork(rung.like.stroke) === isTechniqueWork(first.like.stroke)
+                ? rung.support
+                : -Infinity;
+    });
+    if (support >= 0) offer(search, cost, shape, rungs);
+}
+
+function followLadder(search: Search, start: number, lengthsAt: (rung: number) => number): void {
+    const { recorded, lengthCounts } = search;
+    const rungs = recorded.slice(start, start + 2);
+    const last = () => rungs[rungs.length - 1] as Place;
+    const append = (lengthCount: number) => {
+        const place = Number.isInteger(lengthCount) && fit(recorded, last().end, 1, lengthCount, last().like);
+        return place && rungs.push(place);
+    };
+    const prepend = (lengthCount: number) => {
+        const first = rungs[0] as Place;
+        const place =
+            Number.isInteger(lengthCount) && fit(recorded, first.start - 1, -1, lengthCount, first.like);
+        return place && rungs.unshift(place);
+    };
+    const isTurning = () => {
+        const next = lengthCounts[last().end];
+        return next === lengthsAt(rungs.length - 1) || next === lengthsAt(rungs.length - 2);
+    };
+
+    while (rungs.length < RUNGS.most && !isTurning() && append(lengthsAt(rungs.length)));
+    let earlier = 0;
+    while (earlier < RUNGS.mostBefore && prepend(lengthsAt(-earlier - 1))) earlier++;
+    if (rungs.length < RUNGS.least) return;
+
+    const height = rungs.length;
+    if (lengthCounts[last().end] === last().lengthCount) append(last().lengthCount);
+    const turn = rungs.length;
+    for (let rung = height - 2; rung >= 0 && append((rungs[rung] as Place).lengthCount);) rung--;
+
+    // Its first rung may rather end the line before, and its last start the line after.
+    for (let from = 0; from <= earlier + 1 && height - from >= RUNGS.least; from++) {
+        for (let to = from + RUNGS.least; to <= height; to++)
+            if (to >= height - 1 || rungs[to]?.cost) offerRungs(search, 'ladder', rungs.slice(from, to));
+        const end = turn + height - 1 - from;
+        if (end <= rungs.length) offerRungs(search, 'pyramid', rungs.slice(from, end));
+    }
+}
+
+export function offerLadders(search: Search, start: number): void {
+    const counts = search.lengthCounts;
+    const a = counts[start] ?? 0;
+    const b = counts[start + 1] ?? a;
+    const step = b - a;
+    // Rungs are multiples of their step: 200, 300, 400, and not 500, 300, 100.
+    if (step === 0 || a % step !== 0) return;
+    if (start === 0 || counts[start - 1] !== a - step) {
+        const hasThirdRung =
+            counts[start + 2] === b + step ||
+            counts[start + 3] === b + 2 * step ||
+            counts[start + 4] === b + 2 * step ||
+            (start > 1 && counts[start - 2] === a - 2 * step);
+        if (hasThirdRung || Math.abs((counts[start + 2] ?? 0) - b - step) === 1)
+            followLadder(search, start, (rung) => a + step * rung);
+    }
+    if ((b === 2 * a || a === 2 * b) && counts[start + 2] === (b * b) / a)
+        followLadder(search, start, (rung) => a * (b / a) ** rung);
+}

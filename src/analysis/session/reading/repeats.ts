@@ -1,0 +1,187 @@
+/** A swim as repeats, each measured so that it can be held against any other. */
+import type { CheckedLap, Doubt } from '../../../models/doubt';
+import type { Repeat } from '../../../models/session';
+import type { Pool, Stroke, Swim } from '../../../models/swim';
+import type { NonEmpty } from '../../../utils/lists';
+import { lengthsGainedBy } from '../../doubts/fixes';
+import { allLengthsOf, strokeOfLengths, unbrokenRuns } from '../../metrics/laps';
+import { distanceOf, distanceOfLengths, lapDistance } from '../../metrics/totals';
+
+/** Paces are logarithms, so that a difference of 0.05 is 5% at any speed. */
+export interface MeasuredRepeat extends Repeat {
+    swum: NonEmpty<CheckedLap>;
+    /** As on the board. */
+    lengthCount: number;
+    /** The swimmer typed it, so its stroke is no stray label and it is no half of another. */
+    typed: boolean;
+    /** It lies mostly within the distance that a warm-up commonly takes. */
+    early: boolean;
+    logPace: number;
+    /** Its pace as if it were a 100 free: higher is easier swimming. */
+    ease: number;
+}
+
+export type Setting = Pick<Swim, 'pool' | 'source'>;
+
+/** How much slower than freestyle a stroke commonly is, at one effort. */
+const STROKE_ALLOWANCE: Record<Stroke, number> = {
+    free: 0,
+    fly: 0,
+    mixed: 0.05,
+    im: 0.1,
+    back: 0.13,
+    breast: 0.14,
+    drill: 0.15,
+    kick: 0.3,
+};
+
+/** Pace slows by about 3% as the distance doubles, up to a 400. A lone short length is much of it push-off. */
+const DISTANCE_ALLOWANCE = { perLog: 0.04, longest: 400, loneLength: 0.05 };
+
+const USUAL_WARM_UP = { share: 0.3, most: 800 };
+
+function measured(
+    swum: NonEmpty<CheckedLap>,
+    first: number,
+    gained: number,
+    { pool, source }: Setting,
+): MeasuredRepeat {
+    const opening = swum[0];
+    let lengthCount = gained;
+    let timeSec = 0;
+    let restSec: number | null = null;
+    let trusted = true;
+    let isOneStroke = true;
+    for (let index = 0; index < swum.length; index++) {
+        const lap = swum[index] as CheckedLap;
+        lengthCount += lap.lengthCount;
+        timeSec += lap.timeSec;
+        restSec = lap.restSec;
+        if (lap.doubted || lap.timeEstimated || lap.excluded) trusted = false;
+        if (lap.stroke !== opening.stroke) isOneStroke = false;
+    }
+    const stroke = isOneStroke ? opening.stroke : strokeOfLengths(allLengthsOf(swum));
+    const recorded = swum.length > 1 ? distanceOf({ pool, laps: swum }) : lapDistance(opening, pool);
+    const distance = gained === 0 ? recorded : distanceOfLengths(lengthCount, pool);
+
+    const logPace = Math.log(timeSec / distance);
+    const allowance =
+        STROKE_ALLOWANCE[stroke] +
+        DISTANCE_ALLOWANCE.perLog * Math.log(Math.min(distance, DISTANCE_ALLOWANCE.longest) / 100) -
+        (distance < 50 ? DISTANCE_ALLOWANCE.loneLength : 0);
+    return {
+        laps: { first, last: first + swum.length - 1 },
+        swum,
+        distance,
+        stroke,
+        timeSec,
+        restSec,
+        round: 0,
+        easy: false,
+        trusted,
+        lengthCount,
+        typed: source === 'manual',
+        early: false,
+        logPace,
+        ease: logPace - allowance,
+    };
+}
+
+function markEarly(repeats: readonly MeasuredRepeat[]): void {
+    const total = repeats.reduce((sum, { distance }) => sum + distance, 0);
+    let warmUpLeft = Math.min(USUAL_WARM_UP.most, total * USUAL_WARM_UP.share);
+    for (let index = 0; warmUpLeft > 0; index++) {
+        const repeat = repeats[index] as MeasuredRepeat;
+        repeat.early = index === 0 || repeat.distance < 2 * warmUpLeft;
+        warmUpLeft -= repeat.distance;
+    }
+}
+
+/** A doubted lap is no evidence of hard swimming, so it counts as no harder than the hardest sure one. */
+function levelImplausible(repeats: readonly MeasuredRepeat[]): void {
+    const hardest = repeats.reduce((least, { ease, trusted }) => (trusted ? Math.min(least, ease) : least), Infinity);
+    if (hardest < Infinity) for (const repeat of repeats) repeat.ease = Math.max(repeat.ease, hardest);
+}
+
+/** A lap with an offered fix takes the distance that the fix gives. */
+export function repeatsOf(
+    laps: readonly CheckedLap[],
+    setting: Setting,
+    doubts: readonly Doubt[],
+): MeasuredRepeat[] {
+    const gains = new Array<number>(laps.length).fill(0);
+    for (const doubt of doubts) gains[doubt.lap] = (gains[doubt.lap] ?? 0) + lengthsGainedBy(doubt);
+
+    let next = 0;
+    const repeats = unbrokenRuns(laps).map((swum) => {
+        const first = next;
+        let gained = 0;
+        while (next < first + swum.length) gained += gains[next++] ?? 0;
+        return measured(swum, first, gained, setting);
+    });
+    markEarly(repeats);
+    if (doubts.length > 0) levelImplausible(repeats);
+    return repeats;
+}
+
+/** Puts a stray label right. */
+export function relabel(repeat: MeasuredRepeat, stroke: Stroke): void {
+    repeat.ease += STROKE_ALLOWANCE[repeat.stroke] - STROKE_ALLOWANCE[stroke];
+    repeat.stroke = stroke;
+}
+
+/** One swim that the watch cut in two. */
+export function rejoined(a: MeasuredRepeat, b: MeasuredRepeat): MeasuredRepeat {
+    return {
+        ...(a.lengthCount >= b.lengthCount ? a : b),
+        laps: { first: a.laps.first, last: b.laps.last },
+        swum: [...a.swum, ...b.swum],
+        lengthCount: a.lengthCount + b.lengthCount,
+        distance: a.distance + b.distance,
+        timeSec: a.timeSec + b.timeSec,
+        restSec: b.restSec,
+        trusted: false,
+    };
+}
+
+/** How much slower a repeat really was, if the watch miscounted it and it was this long. */
+export function slowerIfMiscounted(repeat: MeasuredRepeat, lengthCount: number): number {
+    return Math.log(repeat.lengthCount / lengthCount);
+}
+
+/** A repeat that is a length or two out, at the board's distance, and whichever of its two paces is nearer `like`'s. */
+export function recounted(
+    repeat: MeasuredRepeat,
+    lengthCount: number,
+    like: MeasuredRepeat,
+    pool: Pool,
+): MeasuredRepeat {
+    const gap = repeat.logPace - like.logPace;
+    const slower = slowerIfMiscounted(repeat, lengthCount);
+    const shift = Math.abs(gap + slower) < Math.abs(gap) ? slower : 0;
+    return {
+        ...repeat,
+        lengthCount,
+        distance: distanceOfLengths(lengthCount, pool),
+        logPace: repeat.logPace + shift,
+        ease: repeat.ease + shift,
+        trusted: false,
+    };
+}
+
+/** The mean of a pace over some or all of the repeats, by their distance. */
+export function meanOf(
+    repeats: readonly MeasuredRepeat[],
+    pace: 'ease' | 'logPace',
+    start = 0,
+    end = repeats.length,
+): number {
+    let sum = 0;
+    let lengths = 0;
+    for (let index = start; index < end; index++) {
+        const repeat = repeats[index] as MeasuredRepeat;
+        sum += (pace === 'ease' ? repeat.ease : repeat.logPace) * repeat.lengthCount;
+        lengths += repeat.lengthCount;
+    }
+    return sum / lengths;
+}

@@ -1,0 +1,91 @@
+/** Parts a run of one distance into the rounds or sets that pace, rests and strokes show. */
+import { isTechniqueWork } from '../../../models/swim';
+import { breakSign, isMarkedApart, longRestSecOf } from './breaks';
+import type { Pattern } from './findPatterns';
+import { meanOf, type MeasuredRepeat } from './repeats';
+
+const LONGEST_ROUND = 12;
+const DESCENT = { leastRepeats: 3, gain: 0.04, wobble: 0.01 };
+
+/** The most that one round differs from the next in effort. Across strokes the measure is rougher. */
+const ONE_EFFORT = { sameStroke: 0.06, otherStroke: 0.15 };
+
+type Round = readonly MeasuredRepeat[];
+
+function isDescent(round: Round): boolean {
+    const gain = (round[0]?.logPace ?? 0) - (round.at(-1)?.logPace ?? 0);
+    return (
+        round.length >= DESCENT.leastRepeats &&
+        gain >= DESCENT.gain &&
+        round.every(
+            ({ logPace }, index) =>
+                index === 0 || logPace < (round[index - 1]?.logPace ?? 0) + DESCENT.wobble,
+        ) &&
+        // One easy swim and then level ones is no descent.
+        (round[1]?.logPace ?? 0) - (round.at(-1)?.logPace ?? 0) >= gain / 4
+    );
+}
+
+const isOneStroke = (round: Round) => round.every(({ stroke }) => stroke === round[0]?.stroke);
+
+/** Rounds show by a long rest after each, by descending and starting again, or by three strokes in turn. */
+function areRounds(repeats: Round, period: number, end: number, longRestSec: number): boolean {
+    for (let index = period; index < end; index += period) {
+        const last = repeats[index - 1] as MeasuredRepeat;
+        const next = repeats[index] as MeasuredRepeat;
+        const rests = (last.restSec ?? 0) > longRestSec && end > 4;
+        const startsAgain = next.logPace - last.logPace >= DESCENT.gain;
+        const changesStroke = next.stroke !== last.stroke;
+        if (!rests && !startsAgain && !changesStroke) return false;
+
+        const before = repeats.slice(index - period, index);
+        const after = repeats.slice(index, index + period);
+        const isNewRound =
+            rests ||
+            (isDescent(before) && isDescent(after)) ||
+            (changesStroke && period > 2 && end > 2 * period && isOneStroke(before) && isOneStroke(after));
+        if (
+            !isNewRound ||
+            isMarkedApart(last, next) ||
+            isTechniqueWork(before[0]?.stroke ?? 'free') !== isTechniqueWork(next.stroke)
+        )
+            return false;
+        const slack = before[0]?.stroke === next.stroke ? ONE_EFFORT.sameStroke : ONE_EFFORT.otherStroke;
+        if (Math.abs(meanOf(before, 'ease') - meanOf(after, 'ease')) > slack) return false;
+    }
+    return true;
+}
+
+const plain = (repeats: MeasuredRepeat[]): Pattern => ({
+    shape: repeats.length > 1 ? 'repeats' : 'single',
+    repeats,
+});
+
+/** One swim may be left over after three rounds or more. */
+function asRounds(repeats: MeasuredRepeat[], longRestSec: number): Pattern[] | null {
+    for (let period = 2; period <= LONGEST_ROUND && period * 2 <= repeats.length; period++) {
+        const spare = repeats.length % period;
+        const end = repeats.length - spare;
+        if (spare > (end > 2 * period ? 1 : 0) || !areRounds(repeats, period, end, longRestSec)) continue;
+        const rounds: Pattern = { shape: 'rounds', repeats: repeats.slice(0, end), period };
+        return spare > 0 ? [rounds, plain(repeats.slice(end))] : [rounds];
+    }
+    return null;
+}
+
+export function splitRepeats(repeats: MeasuredRepeat[]): Pattern[] {
+    const longRestSec = longRestSecOf(repeats);
+    const whole = asRounds(repeats, longRestSec);
+    if (whole) return whole;
+
+    const parts: MeasuredRepeat[][] = [];
+    let start = 0;
+    for (let index = 1; index < repeats.length; index++) {
+        const sign = breakSign(repeats, start, index, longRestSec);
+        if (sign < 1 || sign < breakSign(repeats, start, index + 1, longRestSec)) continue;
+        parts.push(repeats.slice(start, index));
+        start = index;
+    }
+    if (start === 0) return [plain(repeats)];
+    return [...parts, repeats.slice(start)].flatMap((part) => asRounds(part, longRestSec) ?? plain(part));
+}
