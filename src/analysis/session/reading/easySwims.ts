@@ -18,8 +18,14 @@ export function isEasyBeside(group: Group, work: Group, sessionEase: number): bo
     const ease = meanOf(group, 'ease');
     if (ease < sessionEase + EASY.thanSession || isTechniqueWork(stroke) || isTechniqueWork(workStroke))
         return false;
-    const isComparable = group.every((repeat) => repeat.stroke === 'free' || repeat.stroke === 'mixed' || repeat.stroke === workStroke);
-    return ease - meanOf(work, 'ease') >= (isComparable ? EASY.slower : EASY.inAnotherStroke) && (meanOf(group, 'logPace') - meanOf(work, 'logPace') >= EASY.byTheClock || (stroke === 'free' && workStroke !== 'free'));
+    const isComparable = group.every(
+        (repeat) => repeat.stroke === 'free' || repeat.stroke === 'mixed' || repeat.stroke === workStroke,
+    );
+    return (
+        ease - meanOf(work, 'ease') >= (isComparable ? EASY.slower : EASY.inAnotherStroke) &&
+        (meanOf(group, 'logPace') - meanOf(work, 'logPace') >= EASY.byTheClock ||
+            (stroke === 'free' && workStroke !== 'free'))
+    );
 }
 
 /** Marks the places of a round that are easy in every round taken together. */

@@ -1,7 +1,15 @@
 /** Lines that come round again, and so are one set though they make no exact rounds. */
 import type { Step } from '../../../models/session';
 import type { Draft } from './draftBlock';
-import { distanceBetween, isLone, isOneEffort, isTechnique, isWarmUp, MOST_SIZE_RATIO, ratio } from './effort';
+import {
+    distanceBetween,
+    isLone,
+    isOneEffort,
+    isTechnique,
+    isWarmUp,
+    MOST_SIZE_RATIO,
+    ratio,
+} from './effort';
 import { meanOf } from './repeats';
 
 /** The most that swims of one distance differ in effort within a set. A whole line swum again may differ more. */
@@ -102,12 +110,7 @@ export function endOfEcho(drafts: readonly Draft[], start: number): number {
         if (index > start + 1 && areLooseRounds(drafts, start, index)) return index + 1;
         const echo = drafts[index] as Draft;
         const between = distanceBetween(drafts, start, index);
-        if (
-            between > Math.min(first.distance, echo.distance) ||
-            isSlight(first) ||
-            isSlight(echo)
-        )
-            continue;
+        if (between > Math.min(first.distance, echo.distance) || isSlight(first) || isSlight(echo)) continue;
         const isNextInSeries =
             first.line.steps.length > 1 &&
             areBuiltAlike(first, echo) &&
@@ -117,4 +120,3 @@ export function endOfEcho(drafts: readonly Draft[], start: number): number {
     }
     return start;
 }
-

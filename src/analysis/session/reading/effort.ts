@@ -26,7 +26,10 @@ export function isOneEffort(a: Draft, b: Draft): boolean {
     if (isWarmUp(a, gap) || isTechnique(a) !== isTechnique(b)) return false;
     if (Math.abs(gap) <= EFFORT_SLACK) return true;
     // A set may hold one pace as its distance changes.
-    return a.line.strokes[0] === b.line.strokes[0] && Math.abs(meanOf(a.work, 'logPace') - meanOf(b.work, 'logPace')) <= EFFORT_SLACK;
+    return (
+        a.line.strokes[0] === b.line.strokes[0] &&
+        Math.abs(meanOf(a.work, 'logPace') - meanOf(b.work, 'logPace')) <= EFFORT_SLACK
+    );
 }
 
 export function distanceBetween(drafts: readonly Draft[], first: number, last: number): number {

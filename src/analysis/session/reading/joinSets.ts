@@ -12,7 +12,7 @@ export function joinSets(found: readonly Draft[], sessionEase: number): Draft[][
 
     const drafts: Draft[] = [];
     const progressionEnds: number[] = [];
-    for (let start = 0; start < found.length; ) {
+    for (let start = 0; start < found.length;) {
         const end = endOfProgression(found, start) + 1;
         drafts.push(...written(found.slice(start, end)));
         while (progressionEnds.length < drafts.length) progressionEnds.push(drafts.length - 1);

@@ -22,7 +22,10 @@ function offerRungs(search: Search, shape: 'ladder' | 'pyramid', rungs: readonly
     rungs.forEach((rung, index) => {
         cost +=
             rung.cost +
-            (index && (Math.max(0, unevenness(rungs[index - 1] as Place, rung) - UNEVENNESS.slack) * UNEVENNESS.cost) / (rungs.length - 1));
+            (index &&
+                (Math.max(0, unevenness(rungs[index - 1] as Place, rung) - UNEVENNESS.slack) *
+                    UNEVENNESS.cost) /
+                    (rungs.length - 1));
         support +=
             isTechniqueWork(rung.like.stroke) === isTechniqueWork(first.like.stroke)
                 ? rung.support

@@ -40,8 +40,12 @@ function countWarmUps(before: readonly Draft[], main: Draft): number {
 /** Short repeats are quick without being hard, so they must be slower by the clock too. */
 function isNoHarder({ ease, work, line }: Draft, main: Draft, slower: number): boolean {
     const isSlowerByClock = meanOf(work, 'logPace') - meanOf(main.work, 'logPace') >= slower;
-    const isFreeAfterStroke = line.strokes[0] === 'free' && main.line.strokes.some((stroke) => stroke !== 'free');
-    return (isSlowerByClock || (isFreeAfterStroke && (work[0]?.distance ?? 0) >= 50)) && ease - main.ease >= slower - COOL_DOWN.slack;
+    const isFreeAfterStroke =
+        line.strokes[0] === 'free' && main.line.strokes.some((stroke) => stroke !== 'free');
+    return (
+        (isSlowerByClock || (isFreeAfterStroke && (work[0]?.distance ?? 0) >= 50)) &&
+        ease - main.ease >= slower - COOL_DOWN.slack
+    );
 }
 
 /** The last line if it is no harder than the main set, and before it those that are clearly easier. */
@@ -49,7 +53,10 @@ function countCoolDowns(after: readonly Draft[], main: Draft): number {
     let swum = 0;
     const count = [...after].reverse().findIndex((draft, index) => {
         swum += draft.distance;
-        return swum > COOL_DOWN.longest || !isNoHarder(draft, main, index === 0 ? COOL_DOWN.last : COOL_DOWN.earlier);
+        return (
+            swum > COOL_DOWN.longest ||
+            !isNoHarder(draft, main, index === 0 ? COOL_DOWN.last : COOL_DOWN.earlier)
+        );
     });
     return count < 0 ? after.length : count;
 }

@@ -11,7 +11,9 @@ const BETWEEN = { mostLines: 2, mostShare: 0.6 };
 /** How many steps a line gives to a progression that goes up (1) or down (-1); 0 if it can't be part of one. */
 function stepsOf({ line: { shape, steps } }: Draft, way: number): number {
     if (shape === 'single' || shape === 'repeats') return 1;
-    return shape === 'ladder' && ((steps[1]?.distance ?? 0) - (steps[0]?.distance ?? 0)) * way > 0 ? steps.length : 0;
+    return shape === 'ladder' && ((steps[1]?.distance ?? 0) - (steps[0]?.distance ?? 0)) * way > 0
+        ? steps.length
+        : 0;
 }
 
 function endOfWay(drafts: readonly Draft[], start: number, way: number): number {
@@ -19,16 +21,29 @@ function endOfWay(drafts: readonly Draft[], start: number, way: number): number 
     let last = drafts[start] as Draft;
     let steps = stepsOf(last, way);
     let loneSwims = isLone(last) ? 1 : 0;
-    for (let index = start + 1; steps > 0 && index <= end + 1 + BETWEEN.mostLines && index < drafts.length; index++) {
+    for (
+        let index = start + 1;
+        steps > 0 && index <= end + 1 + BETWEEN.mostLines && index < drafts.length;
+        index++
+    ) {
         const next = drafts[index] as Draft;
         const a = last.line.steps[last.line.steps.length - 1];
         const b = next.line.steps[0];
-        if (!a || !b || (b.distance - a.distance) * way < 0 || ratio(a.distance, b.distance) > STEPS.mostRatio) continue;
+        if (
+            !a ||
+            !b ||
+            (b.distance - a.distance) * way < 0 ||
+            ratio(a.distance, b.distance) > STEPS.mostRatio
+        )
+            continue;
         const isLevel = a.distance === b.distance;
         const isNextStep =
-            (isLevel ? index === end + 1 : ratio(a.reps * a.distance, b.reps * b.distance) <= MOST_SIZE_RATIO) &&
+            (isLevel
+                ? index === end + 1
+                : ratio(a.reps * a.distance, b.reps * b.distance) <= MOST_SIZE_RATIO) &&
             stepsOf(next, way) > 0 &&
-            distanceBetween(drafts, end, index) <= BETWEEN.mostShare * Math.min(last.distance, next.distance) &&
+            distanceBetween(drafts, end, index) <=
+                BETWEEN.mostShare * Math.min(last.distance, next.distance) &&
             // An easier lone swim, or last line, is more likely a recovery or the cool-down.
             ((!isLone(next) && index < drafts.length - 1) || next.ease - last.ease < EFFORT_SLACK * 0.6) &&
             isOneEffort(last, next);
@@ -48,21 +63,39 @@ export function endOfProgression(drafts: readonly Draft[], start: number): numbe
 
 /** Plain steps are one line when they go one way, or up and back, with nothing or the same easy swim between them. */
 export function asOneLine(set: readonly Draft[], sessionEase: number): Draft | null {
-    if (set.length < 2 || set.some(({ line }) => line.rounds > 1 || line.shape === 'pyramid' || line.fast || line.kit || line.steps[1]?.easy)) return null;
+    if (
+        set.length < 2 ||
+        set.some(
+            ({ line }) =>
+                line.rounds > 1 || line.shape === 'pyramid' || line.fast || line.kit || line.steps[1]?.easy,
+        )
+    )
+        return null;
     if (set.some(({ repeats }) => repeats[0]?.swum[0].sendOffSec)) return null;
     const { work } = set[0] as Draft;
     const easy = set.filter((draft) => isLone(draft) && isEasyBeside(draft.repeats, work, sessionEase));
     const isRegular =
         easy.length === 0 ||
-        (easy.length === set.length >> 1 && easy.every((draft, index) => draft === set[2 * index + 1] && draft.distance === easy[0]?.distance));
+        (easy.length === set.length >> 1 &&
+            easy.every(
+                (draft, index) => draft === set[2 * index + 1] && draft.distance === easy[0]?.distance,
+            ));
 
-    const distances = set.flatMap((draft) => (easy.includes(draft) ? [] : draft.line.steps.map(({ distance }) => distance)));
+    const distances = set.flatMap((draft) =>
+        easy.includes(draft) ? [] : draft.line.steps.map(({ distance }) => distance),
+    );
     const steps = distances.filter((distance, index) => index === 0 || distance !== distances[index - 1]);
     if (!isRegular || steps.length < STEPS.least || distances.length > steps.length + 1) return null;
     const ways = new Set(steps.slice(1).map((distance, index) => distance > (steps[index] ?? 0)));
-    const isMirrored = steps.length > STEPS.least && steps.every((distance, index) => distance === steps.at(-1 - index)) && new Set(steps).size * 2 > steps.length;
+    const isMirrored =
+        steps.length > STEPS.least &&
+        steps.every((distance, index) => distance === steps.at(-1 - index)) &&
+        new Set(steps).size * 2 > steps.length;
     if (ways.size > 1 && !isMirrored) return null;
 
     for (const { repeats } of easy) for (const repeat of repeats) repeat.easy = true;
-    return draftOf({ shape: isMirrored ? 'pyramid' : 'ladder', repeats: set.flatMap(({ repeats }) => repeats) }, sessionEase);
+    return draftOf(
+        { shape: isMirrored ? 'pyramid' : 'ladder', repeats: set.flatMap(({ repeats }) => repeats) },
+        sessionEase,
+    );
 }

@@ -99,7 +99,10 @@ function markEarly(repeats: readonly MeasuredRepeat[]): void {
 
 /** A doubted lap is no evidence of hard swimming, so it counts as no harder than the hardest sure one. */
 function levelImplausible(repeats: readonly MeasuredRepeat[]): void {
-    const hardest = repeats.reduce((least, { ease, trusted }) => (trusted ? Math.min(least, ease) : least), Infinity);
+    const hardest = repeats.reduce(
+        (least, { ease, trusted }) => (trusted ? Math.min(least, ease) : least),
+        Infinity,
+    );
     if (hardest < Infinity) for (const repeat of repeats) repeat.ease = Math.max(repeat.ease, hardest);
 }
 
