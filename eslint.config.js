@@ -11,6 +11,7 @@ const LAYERS = [
     ['hooks'],
     ['stores'],
     ['services'],
+    ['logForm', 'planner'],
     ['analysis'],
     ['data', 'theme', 'utils'],
     ['models'],
@@ -31,6 +32,20 @@ const toolingImports = {
     message: 'The app knows nothing of its development tools.',
 };
 
+const databaseImports = {
+    target: inSrc(['navigation', 'screens', 'components']),
+    from: './src/services/database',
+    message: 'Screens read and change the log through the named hooks in src/hooks.',
+};
+
+/** Metro bundles all that an entry point exports. */
+const WHOLE_LIBRARIES = [
+    { name: 'date-fns', message: 'Import each function by its own path.', allowTypeImports: true },
+    { name: 'date-fns/locale', message: 'Import each locale by its own path.', allowTypeImports: true },
+    { name: 'es-toolkit', message: 'Import from es-toolkit/array, es-toolkit/math and so on.' },
+    { name: 'zod', message: 'Import zod/mini.' },
+];
+
 const MISSING_IN_HERMES = ['RelativeTimeFormat', 'ListFormat', 'PluralRules', 'Segmenter', 'DisplayNames'];
 
 module.exports = defineConfig([
@@ -49,7 +64,11 @@ module.exports = defineConfig([
                 },
             ],
             'import/no-cycle': ['error', { ignoreExternal: true }],
-            'import/no-restricted-paths': ['error', { zones: [...upwardImports, toolingImports] }],
+            'import/no-restricted-paths': [
+                'error',
+                { zones: [...upwardImports, toolingImports, databaseImports] },
+            ],
+            'no-restricted-imports': ['error', { paths: WHOLE_LIBRARIES }],
             'no-restricted-properties': [
                 'error',
                 ...MISSING_IN_HERMES.map((property) => ({ object: 'Intl', property })),
@@ -65,10 +84,19 @@ module.exports = defineConfig([
         },
     },
     {
-        files: ['src/{analysis,models}/**'],
+        files: ['{src,dev,scripts}/**/*.{ts,tsx}', '*.{ts,tsx}'],
+        ignores: ['**/__tests__/**', '*.config.ts'],
+        languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
+        rules: { '@typescript-eslint/no-floating-promises': 'error' },
+    },
+    {
+        files: ['src/{analysis,logForm,planner,models}/**'],
         ignores: ['**/__tests__/**'],
         rules: {
-            'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo*'] }],
+            'no-restricted-imports': [
+                'error',
+                { paths: WHOLE_LIBRARIES, patterns: ['react*', '@react*', 'expo*', '@expo*'] },
+            ],
             'no-restricted-syntax': [
                 'error',
                 ...[

@@ -1,54 +1,56 @@
 /** Home: this week, the goal, the last swim and the next workout. */
-import { format } from 'date-fns/format';
+import type { SwimWeek } from '../analysis/progress/week';
 import ListRow from '../components/common/ListRow';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
 import AddSwimButtons from '../components/home/AddSwimButtons';
-import GoalCard from '../components/home/GoalCard';
 import LastSwimCard from '../components/home/LastSwimCard';
 import NoWorkouts from '../components/home/NoWorkouts';
-import WeekStrip from '../components/home/WeekStrip';
-import { useRead } from '../hooks/queries/useRead';
+import WeekCard from '../components/home/WeekCard';
+import { together } from '../hooks/queries/together';
+import { useLastWorkout } from '../hooks/queries/useLastWorkout';
+import { useProfile } from '../hooks/queries/useProfile';
+import { useThisWeek } from '../hooks/queries/useThisWeek';
+import { useDay } from '../hooks/ui/useDay';
 import { useRoutes } from '../hooks/ui/useRoutes';
-import { useToday } from '../hooks/ui/useToday';
-import { planGist, planTitle } from '../planner/words';
-import { loadGoal } from '../services/database/goals';
-import { loadNextPlan } from '../services/database/plans';
-import { latestDetails } from '../services/database/workoutDetails';
-import { linesWithin } from '../services/database/workoutViews';
-import { weekOf } from '../utils/dates';
+import type { Unit } from '../models/swim';
+import { formatDayAs } from '../utils/days';
+import { formatCount, formatMetresIn, formatMinutes } from '../utils/format';
+
+/** The count, and whichever of distance and time the week's card doesn't show. */
+function weekInBrief({ totals, progress }: SwimWeek, unit: Unit): string | undefined {
+    const other =
+        progress?.goal.type === 'time'
+            ? formatMetresIn(totals.metres, unit)
+            : formatMinutes(totals.movingSec);
+    return totals.swims > 0 ? `${formatCount(totals.swims, 'swim')} · ${other}` : undefined;
+}
 
 export default function HomeScreen() {
     const routes = useRoutes();
-    const today = useToday();
-    const home = useRead(['home', today], async (sql) => ({
-        swims: await linesWithin(sql, weekOf(today)),
-        goal: await loadGoal(sql),
-        last: (await latestDetails(sql, 1))[0],
-        plan: await loadNextPlan(sql),
-    }));
+    const today = useDay();
+    const { unit } = useProfile();
+    const home = together(useThisWeek(), useLastWorkout());
+
     return (
-        <Screen isTab title="This week" eyebrow={format(today, 'EEEE d MMMM')} footer={<AddSwimButtons />}>
+        <Screen
+            isTab
+            title="This week"
+            eyebrow={formatDayAs(today, 'EEEE d MMMM')}
+            aside={home.data && weekInBrief(home.data[0], unit)}
+            footer={<AddSwimButtons />}
+        >
             <Loaded query={home}>
-                {({ swims, goal, last, plan }) => (
+                {([week, last]) => (
                     <>
-                        <WeekStrip today={today} swims={swims} />
-                        <GoalCard goal={goal} swims={swims} />
-                        {last && <LastSwimCard {...last} today={today} />}
-                        {plan && (
+                        {(last ?? week.progress) && <WeekCard {...week} />}
+                        {last && <LastSwimCard {...last} />}
+                        {!week.progress && (
                             <ListRow
-                                icon="clipboard-text-outline"
-                                label={`Next: ${planTitle(plan)}`}
-                                detail={planGist(plan)}
-                                onPress={() => routes.navigate('Tabs', { screen: 'Insights' })}
-                            />
-                        )}
-                        {last && !plan && (
-                            <ListRow
-                                icon="clipboard-text-outline"
-                                label="Plan your next workout"
-                                detail="A session written for your paces"
-                                onPress={() => routes.navigate('Planner')}
+                                icon="target"
+                                label="Set a weekly goal"
+                                detail="A distance or a time to reach by Sunday"
+                                onPress={() => routes.navigate('Goal')}
                             />
                         )}
                         {!last && <NoWorkouts />}

@@ -1,119 +1,79 @@
-/** Settings: the profile, the goal, Strava, help, and the swimmer's data. */
+/** Settings: the profile, the goal, the look, the swimmer's data, and help. */
 import Constants from 'expo-constants';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
+import ListGroup from '../components/common/ListGroup';
 import ListRow from '../components/common/ListRow';
-import Loaded from '../components/common/Loaded';
+import Pills from '../components/common/Pills';
 import Screen from '../components/common/Screen';
 import Section from '../components/common/Section';
-import PoolSheet from '../components/pickers/PoolSheet';
-import UnitPills from '../components/pickers/UnitPills';
+import SwimmingSettings from '../components/settings/SwimmingSettings';
 import { lastSyncWords } from '../components/strava/lastSyncWords';
-import { useProfile, useSaveProfile } from '../hooks/queries/useProfile';
-import { useRead } from '../hooks/queries/useRead';
+import { useFlag } from '../hooks/app/useFlag';
+import { useStravaStatus } from '../hooks/queries/useStravaStatus';
+import { useDay } from '../hooks/ui/useDay';
 import { useRoutes } from '../hooks/ui/useRoutes';
-import { useToday } from '../hooks/ui/useToday';
-import { loadGoal } from '../services/database/goals';
-import { loadStravaLink } from '../services/database/stravaLink';
-import { formatGoal, formatMetricPaceIn, formatPool } from '../utils/format';
+import { FLAGS } from '../services/flags';
 
+const THEME_NAMES = { phone: 'As the phone', light: 'Light', dark: 'Dark' };
+
+/** It waits for no read, so that the way to restore or delete is there when the database is damaged. */
 export default function SettingsScreen() {
     const routes = useRoutes();
-    const today = useToday();
-    const profile = useProfile();
-    const saveProfile = useSaveProfile();
-    const [isChoosingPool, setChoosingPool] = useState(false);
-    const query = useRead(['settings'], async (sql) => ({
-        goal: await loadGoal(sql),
-        link: await loadStravaLink(sql),
-    }));
-    const { pool, unit, manualPaceSecPer100M: pace } = profile;
+    const today = useDay();
+    const [theme, setTheme] = useFlag('theme');
+    const { data: strava } = useStravaStatus();
+
     return (
         <Screen isTab title="Settings">
-            <Loaded query={query}>
-                {({ goal, link }) => (
-                    <>
-                        <Section title="Swimming">
-                            <ListRow
-                                icon="pool"
-                                label="Usual pool"
-                                value={formatPool(pool)}
-                                onPress={() => setChoosingPool(true)}
-                            />
-                            <ListRow icon="ruler" label="Unit">
-                                <View style={styles.units}>
-                                    <UnitPills
-                                        unit={unit}
-                                        onChoose={(chosen) => saveProfile({ ...profile, unit: chosen })}
-                                    />
-                                </View>
-                            </ListRow>
-                            <ListRow
-                                icon="timer-outline"
-                                label="Reference pace"
-                                value={
-                                    pace === null
-                                        ? 'Automatic'
-                                        : `${formatMetricPaceIn(pace, unit)} /100 ${unit}`
-                                }
-                                onPress={() => routes.navigate('ReferencePace')}
-                            />
-                            <ListRow
-                                icon="target"
-                                label="Weekly goal"
-                                value={goal ? formatGoal(goal, unit) : 'None'}
-                                onPress={() => routes.navigate('Goal')}
-                            />
-                        </Section>
-                        <Section title="Sync">
-                            <ListRow
-                                icon="sync"
-                                label="Strava"
-                                detail={link ? lastSyncWords(link, today) : undefined}
-                                value={link ? 'Connected' : 'Not connected'}
-                                onPress={() => routes.navigate('Strava')}
-                            />
-                        </Section>
-                        <Section title="About">
-                            <ListRow
-                                icon="book-open-variant"
-                                label="Glossary"
-                                onPress={() => routes.navigate('Glossary')}
-                            />
-                            <ListRow
-                                icon="lock-outline"
-                                label="Privacy"
-                                detail="Your swims stay on this phone"
-                                onPress={() => routes.navigate('Privacy')}
-                            />
-                        </Section>
-                        <Section title="Your data">
-                            <ListRow
-                                icon="trash-can-outline"
-                                ink="danger"
-                                label="Delete all data"
-                                onPress={() => routes.navigate('DeleteData')}
-                            />
-                        </Section>
-                        <AppText
-                            variant="caption"
-                            ink="secondary"
-                            align="center"
-                        >{`Lanenote ${Constants.expoConfig?.version ?? ''}`}</AppText>
-                    </>
-                )}
-            </Loaded>
-            {isChoosingPool && (
-                <PoolSheet
-                    pool={pool}
-                    onChoose={(chosen) => saveProfile({ ...profile, pool: chosen })}
-                    onClose={() => setChoosingPool(false)}
+            <Section title="Swimming">
+                <SwimmingSettings />
+            </Section>
+            <Section title="Theme">
+                <Pills
+                    name="Theme"
+                    choices={FLAGS.theme}
+                    chosen={theme}
+                    labelOf={(choice) => THEME_NAMES[choice]}
+                    onChoose={setTheme}
                 />
-            )}
+            </Section>
+            <Section title="Your data">
+                <ListGroup>
+                    <ListRow
+                        icon="sync"
+                        label="Strava"
+                        detail={strava?.link ? lastSyncWords(strava.link, today) : undefined}
+                        value={strava && (strava.link ? 'Connected' : 'Not connected')}
+                        onPress={() => routes.navigate('Strava')}
+                    />
+                    <ListRow
+                        icon="trash-can-outline"
+                        ink="danger"
+                        label="Delete all data"
+                        onPress={() => routes.navigate('DeleteData')}
+                    />
+                </ListGroup>
+            </Section>
+            <Section title="About">
+                <ListGroup>
+                    <ListRow
+                        icon="book-open-variant"
+                        label="Glossary"
+                        onPress={() => routes.navigate('Glossary')}
+                    />
+                    <ListRow
+                        icon="lock-outline"
+                        label="Privacy"
+                        detail="Your swims stay on this phone"
+                        onPress={() => routes.navigate('Privacy')}
+                    />
+                </ListGroup>
+            </Section>
+            <AppText
+                variant="caption"
+                ink="secondary"
+                align="center"
+            >{`Lanenote ${Constants.expoConfig?.version ?? ''}`}</AppText>
         </Screen>
     );
 }
-
-// On a phone, pills with no width of their own take a whole line.
-const styles = StyleSheet.create({ units: { flexBasis: 140, flexGrow: 1 } });

@@ -12,13 +12,15 @@ export interface ScreenHeaderProps {
     title: string;
     /** A small line above the title. */
     eyebrow?: string;
+    /** A small line across from the title. */
+    aside?: string;
     isTab?: boolean;
     actions?: ReactNode;
     /** A step back within the screen, which Android's Back and the iOS swipe then take too. */
     onBack?: () => void;
 }
 
-export default function ScreenHeader({ title, eyebrow, isTab, actions, onBack }: ScreenHeaderProps) {
+export default function ScreenHeader({ title, eyebrow, aside, isTab, actions, onBack }: ScreenHeaderProps) {
     const navigation = useNavigation();
     usePreventRemove(onBack !== undefined, ({ data: { action } }) =>
         action.type === 'GO_BACK' || action.type === 'POP' ? onBack?.() : navigation.dispatch(action),
@@ -32,14 +34,21 @@ export default function ScreenHeader({ title, eyebrow, isTab, actions, onBack }:
                         {eyebrow}
                     </AppText>
                 ) : null}
-                <AppText
-                    variant={isTab ? 'display' : 'heading'}
-                    role="heading"
-                    aria-level={1}
-                    maxFontSizeMultiplier={1.4}
-                >
-                    {title}
-                </AppText>
+                <Row spread wrap gap="xs" style={styles.titles}>
+                    <AppText
+                        variant={isTab ? 'display' : 'heading'}
+                        role="heading"
+                        aria-level={1}
+                        maxFontSizeMultiplier={1.4}
+                    >
+                        {title}
+                    </AppText>
+                    {aside ? (
+                        <AppText variant="small" ink="secondary" maxFontSizeMultiplier={1.4}>
+                            {aside}
+                        </AppText>
+                    ) : null}
+                </Row>
             </Stack>
             {actions}
         </Row>
@@ -48,5 +57,6 @@ export default function ScreenHeader({ title, eyebrow, isTab, actions, onBack }:
 
 const styles = StyleSheet.create({
     header: { ...column, paddingHorizontal: space.sm, paddingVertical: space.sm },
+    titles: { alignItems: 'baseline' },
     onTab: { minHeight: 68, paddingHorizontal: space.lg, paddingTop: space.lg },
 });

@@ -18,3 +18,16 @@ test('a search ignores case, and puts matching titles first', () => {
     expect(searchGlossary('critical swim speed')).toEqual(['pace-test']);
     expect(searchGlossary('.*')).toEqual([]);
 });
+
+test.each([
+    ['warm up', 'warm-up'],
+    ['cooldown', 'warm-up'],
+    ['send off', 'send-off'],
+    ['catch up', 'catch-up'],
+    ['personal best', 'personal-record'],
+    ['PR', 'personal-record'],
+    ['CSS', 'pace-test'],
+    ['IM', 'medley'],
+])('"%s" finds its term first', (query, key) => {
+    expect(searchGlossary(query)[0]).toBe(key);
+});
