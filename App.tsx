@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import RecoveryGate from './src/components/backup/RecoveryGate';
 import TermSheet from './src/components/glossary/TermSheet';
 import Boundary from './src/components/shell/Boundary';
 import DoubleTapShield from './src/components/shell/DoubleTapShield';
@@ -12,6 +13,7 @@ import SheetHost from './src/components/shell/SheetHost';
 import Snackbars from './src/components/shell/Snackbars';
 import TaskOverlay from './src/components/shell/TaskOverlay';
 import Theme from './src/components/shell/Theme';
+import { ServicesContext } from './src/hooks/app/useServices';
 import AppNavigator from './src/navigation/AppNavigator';
 import type { Dependencies } from './src/services/dependencies';
 
@@ -36,15 +38,19 @@ export default function App({ dependencies }: { dependencies: Dependencies }) {
                 <QueryClientProvider client={queries}>
                     <Theme store={dependencies.flags}>
                         <Boundary>
-                            <SheetHost>
-                                <Launch dependencies={dependencies}>
-                                    <AppNavigator />
-                                    <TermSheet />
-                                </Launch>
-                            </SheetHost>
-                            <Snackbars />
-                            <TaskOverlay />
-                            <DoubleTapShield />
+                            <ServicesContext value={dependencies}>
+                                <RecoveryGate>
+                                    <SheetHost>
+                                        <Launch dependencies={dependencies}>
+                                            <AppNavigator />
+                                            <TermSheet />
+                                        </Launch>
+                                    </SheetHost>
+                                    <Snackbars />
+                                    <TaskOverlay />
+                                    <DoubleTapShield />
+                                </RecoveryGate>
+                            </ServicesContext>
                         </Boundary>
                     </Theme>
                 </QueryClientProvider>

@@ -4,6 +4,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import Boundary from '../components/shell/Boundary';
+import { useOpenWith } from '../hooks/app/useIncomingFile';
 import { useColors } from '../hooks/ui/useTheme';
 import BackupScreen from '../screens/BackupScreen';
 import DeleteDataScreen from '../screens/DeleteDataScreen';
@@ -49,6 +50,7 @@ const inBoundary = ({ children }: { children: ReactNode }) => <Boundary>{childre
 const inTabScene = ({ children }: { children: ReactNode }) => <TabScene>{children}</TabScene>;
 
 function Tabs() {
+    useOpenWith();
     return (
         <Tab.Navigator
             screenOptions={OWN_HEADERS}
@@ -67,26 +69,31 @@ function Tabs() {
 export default function AppNavigator() {
     const colors = useColors();
     const hasProfile = useProfileStore((state) => state.profile !== null);
-    if (!hasProfile) return <OnboardingScreen />;
     return (
         <NavigationContainer theme={navigationTheme(colors)} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={inBoundary}>
-                <Stack.Screen name="Tabs" component={Tabs} />
-                <Stack.Screen name="Workout" component={WorkoutScreen} />
-                <Stack.Screen name="Import" component={ImportScreen} />
-                <Stack.Screen name="Log" component={LogScreen} />
-                <Stack.Screen name="Planner" component={PlannerScreen} />
-                <Stack.Screen name="Goal" component={GoalScreen} />
-                <Stack.Screen name="Glossary" component={GlossaryScreen} />
-                <Stack.Screen name="ReferencePace" component={ReferencePaceScreen} />
-                <Stack.Screen name="Strava" component={StravaScreen} />
-                <Stack.Screen name="Privacy" component={PrivacyScreen} />
-                <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
-                <Stack.Screen name="SetHistory" component={SetHistoryScreen} />
-                <Stack.Screen name="Record" component={RecordScreen} />
-                <Stack.Screen name="Poolside" component={PoolsideScreen} />
-                <Stack.Screen name="Backup" component={BackupScreen} />
-                <Stack.Screen name="Restore" component={RestoreScreen} />
+                {hasProfile ? (
+                    <>
+                        <Stack.Screen name="Tabs" component={Tabs} />
+                        <Stack.Screen name="Workout" component={WorkoutScreen} />
+                        <Stack.Screen name="Import" component={ImportScreen} />
+                        <Stack.Screen name="Log" component={LogScreen} />
+                        <Stack.Screen name="Planner" component={PlannerScreen} />
+                        <Stack.Screen name="Goal" component={GoalScreen} />
+                        <Stack.Screen name="Glossary" component={GlossaryScreen} />
+                        <Stack.Screen name="ReferencePace" component={ReferencePaceScreen} />
+                        <Stack.Screen name="Strava" component={StravaScreen} />
+                        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+                        <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+                        <Stack.Screen name="SetHistory" component={SetHistoryScreen} />
+                        <Stack.Screen name="Record" component={RecordScreen} />
+                        <Stack.Screen name="Poolside" component={PoolsideScreen} />
+                        <Stack.Screen name="Backup" component={BackupScreen} />
+                    </>
+                ) : (
+                    <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+                )}
+                <Stack.Screen name="Restore" component={RestoreScreen} navigationKey={String(hasProfile)} />
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -4,21 +4,21 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { LogSubject } from '../models/logForm';
 import type { FocusSet } from '../models/plan';
 import type { RecordEvent, SetInWorkout } from '../models/views';
-import type { SwimFile } from '../services/import/readSwimFile';
 
 export type TabRoutes = Record<'Home' | 'Workouts' | 'Progress' | 'Insights' | 'Settings', undefined>;
 
 export type StackRoutes = {
+    Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabRoutes>;
     Workout: { id: string; justSaved?: boolean };
-    Import: { files: SwimFile[] } | undefined;
+    Import: undefined;
     Log: LogSubject;
     Planner: { focusSet: FocusSet } | undefined;
     SetHistory: SetInWorkout;
     Record: RecordEvent;
     Poolside: undefined;
     Backup: undefined;
-    Restore: { file: SwimFile } | undefined;
+    Restore: undefined;
     Goal: undefined;
     Glossary: undefined;
     ReferencePace: { toType: boolean } | undefined;

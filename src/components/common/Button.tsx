@@ -23,12 +23,22 @@ interface ButtonProps {
     icon?: IconName;
     /** For use inside a card. */
     compact?: boolean;
+    /** For a wet hand at the poolside. */
+    large?: boolean;
     /** Shares its row with the other buttons in it. */
     grow?: boolean;
     disabled?: boolean;
 }
 
-export default function Button({ label, look = 'primary', icon, compact, grow, ...props }: ButtonProps) {
+export default function Button({
+    label,
+    look = 'primary',
+    icon,
+    compact,
+    large,
+    grow,
+    ...props
+}: ButtonProps) {
     const colors = useColors();
     const styles = useStyles();
     const { fill, ink } = LOOKS[look];
@@ -40,6 +50,7 @@ export default function Button({ label, look = 'primary', icon, compact, grow, .
                 styles.button,
                 fill && { backgroundColor: colors[fill] },
                 !compact && styles.tall,
+                large && styles.large,
                 look === 'primary' && styles.glow,
                 grow && styles.grow,
             ]}
@@ -54,7 +65,7 @@ export default function Button({ label, look = 'primary', icon, compact, grow, .
             )}
             {icon && <Icon name={icon} ink={ink} size={compact ? 18 : 20} />}
             <AppText
-                variant={compact ? 'label' : 'strong'}
+                variant={compact ? 'label' : large ? 'title' : 'strong'}
                 ink={ink}
                 align="center"
                 style={fill && styles.filledLabel}
@@ -78,6 +89,7 @@ const useStyles = themedStyles((colors) => ({
     },
     glow: { boxShadow: `0 4px 14px ${colors.glow}` },
     filledLabel: { fontFamily: fonts.extrabold },
+    large: { minHeight: 76 },
     tall: { minHeight: 54 },
     grow: { flexGrow: 1, minWidth: '42%' },
 }));

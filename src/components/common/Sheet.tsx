@@ -16,7 +16,6 @@ import {
 } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ServicesContext } from '../../hooks/app/useServices';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import { listSheet } from '../../stores/sheetStore';
@@ -76,22 +75,21 @@ export default function Sheet({ title, onClose, children }: SheetProps) {
             accessibilityRole={null}
             accessibilityLabel={null}
         >
-            {/* The library draws a sheet at the app's root, outside these providers. */}
-            <ServicesContext value={use(ServicesContext)}>
-                <NavigationContext value={use(NavigationContext)}>
-                    <BottomSheetScrollView keyboardShouldPersistTaps="always">
-                        <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
-                            <Row>
-                                <AppText variant="title" grow role="heading" aria-level={2}>
-                                    {title}
-                                </AppText>
-                                <IconButton icon="close" label="Close" ink="secondary" onPress={onClose} />
-                            </Row>
-                            <InSheet value>{children}</InSheet>
-                        </View>
-                    </BottomSheetScrollView>
-                </NavigationContext>
-            </ServicesContext>
+            {/* The library draws a sheet at the app's root, outside its screen. */}
+
+            <NavigationContext value={use(NavigationContext)}>
+                <BottomSheetScrollView keyboardShouldPersistTaps="always">
+                    <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
+                        <Row>
+                            <AppText variant="title" grow role="heading" aria-level={2}>
+                                {title}
+                            </AppText>
+                            <IconButton icon="close" label="Close" ink="secondary" onPress={onClose} />
+                        </Row>
+                        <InSheet value>{children}</InSheet>
+                    </View>
+                </BottomSheetScrollView>
+            </NavigationContext>
         </BottomSheetModal>
     );
 }

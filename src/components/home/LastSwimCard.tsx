@@ -39,7 +39,7 @@ export default function LastSwimCard({ workout, analysis }: WorkoutDetail) {
     const records = analysis.records.filter(isBroken);
     const figures = [
         formatDistance(distanceOf(workout), workout.pool.unit),
-        kind ? KIND_NAMES[kind] : formatClock(workout.durationSec),
+        kind ? `${KIND_NAMES[kind]} day` : formatClock(workout.durationSec),
     ];
     return (
         <Card look="hero" onPress={() => routes.navigate('Workout', { id: workout.id })}>

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGoal } from '../../hooks/queries/useGoal';
-import { useSaveProfile , useProfile } from '../../hooks/queries/useProfile';
+import { useSaveProfile, useProfile } from '../../hooks/queries/useProfile';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import { formatGoal, formatMetricPaceIn, formatPool } from '../../utils/format';
 import ListGroup from '../common/ListGroup';
