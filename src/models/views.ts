@@ -1,8 +1,8 @@
-/** What screens read of the log. */
+/** What screens read of the log. A `day` is the day at the pool, in days since 1970. */
 import type { Analysis, UsualScores } from './analysis';
-import type { Effort } from './record';
-import type { Part } from './session';
-import type { Pool, StrokeCounting, Unit, Workout } from './swim';
+import type { SwumEffort } from './record';
+import type { Block, Part, SessionKind } from './session';
+import type { Pool, StrokeCounting, Workout } from './swim';
 
 export interface WorkoutDetail {
     workout: Workout;
@@ -11,16 +11,28 @@ export interface WorkoutDetail {
 }
 
 /** A workout as one line of a list. */
-export interface WorkoutLine extends Pick<Workout, 'id' | 'startAt' | 'source' | 'durationSec'> {
-    /** The day at the pool, in days since 1970. */
+export interface WorkoutLine extends Pick<Workout, 'id' | 'startAt' | 'source' | 'durationSec' | 'pool'> {
     day: number;
+    /** In `unit`, which is the pool's. */
     distance: number;
-    unit: Unit;
+    unit: Pool['unit'];
     metres: number;
     movingSec: number;
     score: number;
     recordsBroken: number;
     openDoubts: number;
+    blocks: Block[];
+    note: string | null;
+}
+
+/** What narrows the list of workouts. A swim must meet all of it. */
+export interface WorkoutFilter {
+    text?: string;
+    records?: boolean;
+    doubts?: boolean;
+    kind?: SessionKind;
+    /** As it is written: "25 yd". */
+    pool?: string;
 }
 
 /** Some swims, added up. */
@@ -30,26 +42,39 @@ export interface Totals {
     movingSec: number;
 }
 
-export interface PersonalRecord extends Pick<Effort, 'stroke' | 'distance' | 'timeSec' | 'approximate'> {
-    pool: Pool;
-    workoutId: string;
-    achievedAt: number;
-}
-
-/** The swims of one week that share a pool and a way of counting strokes, added up. */
-export interface WeekSlice {
-    weekIndex: number;
-    pool: Pool;
+/** The swims of one week or month that share a pool and a way of counting strokes, added up. */
+export interface PeriodSlice extends Totals {
+    periodIndex: number;
+    /** As it is written: "25 yd". */
+    pool: string;
     strokeCounting: StrokeCounting;
-    swims: number;
-    metres: number;
-    movingSec: number;
-    /** Leaves out totals-only swims, whose time may include rests. */
-    pacedMetres: number;
-    pacedSec: number;
+    /** These three leave out estimated times, and totals-only swims, whose time may include rests. */
+    timedSwims: number;
+    timedMetres: number;
+    timedSec: number;
     scoreSum: number;
     swolfSum: number;
     swolfSwims: number;
+    /** The reference pace of the last swim that had one, and that swim's start. */
+    referenceSecPer100M: number | null;
+    referenceAt: number | null;
+}
+
+/** A swim's best time over a record distance. */
+export interface DatedEffort extends SwumEffort {
+    pool: Pool;
+    workoutId: string;
+    day: number;
+}
+
+/** What a record is held for. */
+export type RecordEvent = Pick<DatedEffort, 'pool' | 'stroke' | 'distance'>;
+
+export interface RecordHistory {
+    /** Each time that beat all before it, oldest first. The last one stands. */
+    progression: DatedEffort[];
+    /** The best of each month that has a time, oldest first. */
+    monthlyBests: DatedEffort[];
 }
 
 /** One block of a workout's session, by its index. */
@@ -57,9 +82,6 @@ export interface SetInWorkout {
     workoutId: string;
     block: number;
 }
-
-/** What a record is held for. */
-export type RecordEvent = Pick<PersonalRecord, 'pool' | 'stroke' | 'distance'>;
 
 /** One time that a set was swum. */
 export interface SetOuting extends SetInWorkout {

@@ -1,62 +1,73 @@
-/** Insights: the next workout, and what stood out in recent swims. */
-import { briefingOf } from '../analysis/briefing/briefingOf';
+/** Insights: what holds across weeks, the next workout, and what stood out in each recent swim. */
+import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
-import ListRow from '../components/common/ListRow';
+import Heading from '../components/common/Heading';
+import ListGroup from '../components/common/ListGroup';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
 import Section from '../components/common/Section';
+import Stack from '../components/common/Stack';
+import PatternRow from '../components/history/PatternRow';
+import SwimInsights from '../components/history/SwimInsights';
 import AddSwimButtons from '../components/home/AddSwimButtons';
-import { insightLook } from '../components/insights/insightLook';
 import NextWorkoutCard from '../components/insights/NextWorkoutCard';
-import { useProfile } from '../hooks/queries/useProfile';
+import { useInsights } from '../hooks/queries/useInsights';
 import { useRead } from '../hooks/queries/useRead';
-import { useRoutes } from '../hooks/ui/useRoutes';
-import { useToday } from '../hooks/ui/useToday';
+import { useDay } from '../hooks/ui/useDay';
 import { loadNextPlan } from '../services/database/plans';
-import { latestDetails } from '../services/database/workoutDetails';
-import { formatRecentDay } from '../utils/dates';
+import { dayOfSwim, formatDate } from '../utils/days';
+
+/** After this long without a swim, the patterns say when they are from. */
+const STALE_DAYS = 7;
 
 export default function InsightsScreen() {
-    const routes = useRoutes();
-    const today = useToday();
-    const { unit } = useProfile();
-    const query = useRead(['insights'], async (sql) => ({
-        plan: await loadNextPlan(sql),
-        insights: (await latestDetails(sql, 8)).flatMap(({ workout, analysis }) =>
-            briefingOf(workout, analysis, unit)
-                .insights.slice(0, 3)
-                .map((insight) => ({ ...insight, workoutId: workout.id, startAt: workout.startAt })),
-        ),
-    }));
+    const today = useDay();
+    const query = useInsights();
+    const plan = useRead(['next plan'], loadNextPlan);
     return (
         <Screen isTab title="Insights">
             <Loaded query={query}>
-                {({ plan, insights }) => (
-                    <>
-                        <NextWorkoutCard plan={plan} />
-                        {insights.length > 0 ? (
-                            <Section title="Recent">
-                                {insights.map((insight) => (
-                                    <ListRow
-                                        key={insight.workoutId + insight.kind}
-                                        {...insightLook(insight)}
-                                        label={insight.text}
-                                        detail={formatRecentDay(insight.startAt, today)}
-                                        onPress={() => routes.navigate('Workout', { id: insight.workoutId })}
-                                    />
-                                ))}
-                            </Section>
-                        ) : (
-                            <EmptyState
-                                icon="lightbulb-on-outline"
-                                title="No insights yet"
-                                text="Records, pacing and changes in your training show here as you add swims."
-                            >
-                                <AddSwimButtons />
-                            </EmptyState>
-                        )}
-                    </>
-                )}
+                {({ patterns, swims }) => {
+                    const lastDay = swims[0] ? dayOfSwim(swims[0].detail.workout) : today;
+                    const telling = swims.filter(({ insights }) => insights.length > 0);
+                    return (
+                        <>
+                            {patterns.length > 0 && (
+                                <Stack gap="sm">
+                                    <Heading title="Across the weeks" ink="secondary">
+                                        {today - lastDay > STALE_DAYS && (
+                                            <AppText
+                                                variant="caption"
+                                                ink="secondary"
+                                            >{`Up to ${formatDate(lastDay, today)}`}</AppText>
+                                        )}
+                                    </Heading>
+                                    <ListGroup>
+                                        {patterns.map((pattern, rank) => (
+                                            <PatternRow key={rank} pattern={pattern} />
+                                        ))}
+                                    </ListGroup>
+                                </Stack>
+                            )}
+                            <Loaded query={plan}>{(next) => <NextWorkoutCard plan={next} />}</Loaded>
+                            {telling.length > 0 ? (
+                                <Section title="Recent swims">
+                                    {telling.map((swim) => (
+                                        <SwimInsights key={swim.detail.workout.id} {...swim} />
+                                    ))}
+                                </Section>
+                            ) : (
+                                <EmptyState
+                                    icon="lightbulb-on-outline"
+                                    title="No insights yet"
+                                    text="Records, pacing and changes in your training show here as you add swims."
+                                >
+                                    <AddSwimButtons />
+                                </EmptyState>
+                            )}
+                        </>
+                    );
+                }}
             </Loaded>
         </Screen>
     );

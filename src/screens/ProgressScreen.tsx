@@ -1,59 +1,36 @@
-/** Progress: trends, personal records, the reference pace and zones. */
-import Card from '../components/common/Card';
-import EmptyState from '../components/common/EmptyState';
+/** Progress: personal records, trends, the reference pace and zones. */
+import { TREND_RANGES } from '../analysis/progress/periods';
 import Loaded from '../components/common/Loaded';
 import Pills from '../components/common/Pills';
 import Screen from '../components/common/Screen';
-import AddSwimButtons from '../components/home/AddSwimButtons';
 import RecordsCard from '../components/progress/RecordsCard';
 import ReferenceCard from '../components/progress/ReferenceCard';
-import TrendCard from '../components/progress/TrendCard';
-import { LEAST_SWIMS, trendCards } from '../components/progress/trendCards';
-import { useCurrentPaces } from '../hooks/queries/useCurrentPaces';
-import { useProfile } from '../hooks/queries/useProfile';
-import { useRead } from '../hooks/queries/useRead';
-import { TREND_RANGES, useTrends } from '../hooks/queries/useTrends';
-import { standingRecords } from '../services/database/progressViews';
+import TrendCharts from '../components/progress/TrendCharts';
+import { useFlag } from '../hooks/app/useFlag';
+import { useRecords } from '../hooks/queries/useRecords';
+import { useTrends } from '../hooks/queries/useTrends';
 
 export default function ProgressScreen() {
-    const { unit } = useProfile();
-    const { query, chooseRange } = useTrends();
-    const records = useRead(['records'], standingRecords);
-    const paces = useCurrentPaces();
+    const [range, setRange] = useFlag('trendWeeks');
+    const records = useRecords();
+    const trends = useTrends(range);
     return (
         <Screen isTab title="Progress">
-            <Loaded query={query}>
-                {({ range, trends }) => (
+            <Loaded query={trends}>
+                {(shown) => (
                     <>
+                        <Loaded query={records}>
+                            {(standing) => standing && <RecordsCard records={standing} />}
+                        </Loaded>
                         <Pills
                             name="Trend range"
                             choices={TREND_RANGES}
                             chosen={range}
-                            labelOf={(weeks) => `${weeks} weeks`}
-                            onChoose={chooseRange}
+                            labelOf={(weeks) => (weeks === 'all' ? 'All' : `${weeks} weeks`)}
+                            onChoose={setRange}
                         />
-                        {trends.swims < LEAST_SWIMS ? (
-                            <Card>
-                                <EmptyState
-                                    icon="chart-line"
-                                    title="Need more sessions"
-                                    text={`Distance, pace, SWOLF and score are charted once the last ${range} weeks hold two swims.`}
-                                />
-                                <AddSwimButtons />
-                            </Card>
-                        ) : (
-                            trendCards(trends, unit).map((trend) => (
-                                <TrendCard
-                                    key={`${trend.title} ${range}`}
-                                    trend={trend}
-                                    weeks={trends.weeks}
-                                />
-                            ))
-                        )}
-                        <Loaded query={records}>{(standing) => <RecordsCard records={standing} />}</Loaded>
-                        <Loaded query={paces}>
-                            {({ reference }) => <ReferenceCard reference={reference} />}
-                        </Loaded>
+                        <TrendCharts key={shown.range} trends={shown} onShowAll={() => setRange('all')} />
+                        <ReferenceCard />
                     </>
                 )}
             </Loaded>

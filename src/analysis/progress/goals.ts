@@ -3,7 +3,7 @@ import type { Range } from '../../models/limits';
 import type { GoalType, WeeklyGoal } from '../../models/profile';
 import type { Unit } from '../../models/swim';
 import type { Totals } from '../../models/views';
-import { mean, sumBy, roundFloatError } from '../../utils/maths';
+import { mean, roundFloatError } from '../../utils/maths';
 import { fromMetres, toMetres } from '../../utils/units';
 
 /** In the figures that are typed: the profile's unit, or minutes. */
@@ -14,19 +14,7 @@ export const GOAL_FIGURES: Record<GoalType, { range: Range; step: number; starte
 
 const STRETCHES = [1, 1.1, 1.25];
 
-export function goalProgress(
-    { type, target }: WeeklyGoal,
-    swims: readonly { metres: number; movingSec: number }[],
-) {
-    const done = sumBy(swims, (swim) => (type === 'distance' ? swim.metres : swim.movingSec));
-    const share = roundFloatError(done / target);
-    // A goal that is a length short must not read 100%.
-    return {
-        done,
-        share,
-        percent: share < 1 ? Math.min(99, Math.round(share * 100)) : Math.round(share * 100),
-    };
-}
+const amountOf = (type: GoalType, week: Totals) => (type === 'distance' ? week.metres : week.movingSec);
 
 export interface GoalProgress {
     goal: WeeklyGoal;
@@ -43,7 +31,7 @@ export interface GoalProgress {
 /** The figures never disagree: either all of them say that the goal is reached, or none does. */
 export function progressTowards(goal: WeeklyGoal, week: Totals, unit: Unit): GoalProgress {
     const { type, target } = goal;
-    const swum = type === 'distance' ? week.metres : week.movingSec;
+    const swum = amountOf(type, week);
     const [figure, wanted] = [typedFigureOf({ type, target: swum }, unit), typedFigureOf(goal, unit)];
     // A fraction of a yard or of a second is not worth another swim. Twenty seconds are still to do.
     const isReached = type === 'distance' ? figure >= wanted : Math.round(swum) >= target;
@@ -67,10 +55,21 @@ export function goalOfTyped(type: GoalType, figure: number, unit: Unit): WeeklyG
     return { type, target: type === 'distance' ? toMetres(figure, unit) : figure * 60 };
 }
 
+/** A figure that wasn't changed keeps the stored target, which in another unit it only rounds. */
+export function goalToSave(
+    stored: WeeklyGoal | null,
+    type: GoalType,
+    figure: number,
+    unit: Unit,
+): WeeklyGoal {
+    const isUnchanged = stored?.type === type && typedFigureOf(stored, unit) === figure;
+    return isUnchanged ? stored : goalOfTyped(type, figure, unit);
+}
+
 /** Three round figures to type, from about the recent weeks with a swim upwards. */
-export function suggestedTargets(type: GoalType, recentWeeks: readonly number[], unit: Unit) {
+export function suggestedTargets(type: GoalType, recentWeeks: readonly Totals[], unit: Unit) {
     const { step, starters } = GOAL_FIGURES[type];
-    const active = recentWeeks.filter(Boolean);
+    const active = recentWeeks.map((week) => amountOf(type, week)).filter(Boolean);
     if (active.length === 0) return { usual: null, figures: starters };
 
     const usual = typedFigureOf({ type, target: mean(active) }, unit);

@@ -1,5 +1,6 @@
 /** Turns a swim's sets, note and date, and what is typed into Search, into terms that can be matched as text. */
-import { deburr, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
+import { deburr } from 'es-toolkit/string';
 import type { Line } from '../../models/session';
 import { STROKES } from '../../models/swim';
 import { type Day, DAY_MS } from '../../utils/days';

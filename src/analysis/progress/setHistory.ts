@@ -1,5 +1,5 @@
 /** One set over time: which of its outings compare, and one outing against another. */
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math';
 import type { Line, Part, Repeat, SwumBlock } from '../../models/session';
 import type { Pool, StrokeCounting } from '../../models/swim';
 import type { SetOuting } from '../../models/views';

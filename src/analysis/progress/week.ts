@@ -1,5 +1,5 @@
 /** One week as Home shows it: each day's swims, their totals and the goal. */
-import { range, sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit/math';
 import type { WeeklyGoal } from '../../models/profile';
 import type { Unit } from '../../models/swim';
 import type { Totals, WorkoutLine } from '../../models/views';

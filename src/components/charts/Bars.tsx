@@ -1,6 +1,5 @@
-/** Bars that grow from the base line. Each colour is one path, so that hundreds of bars cost little. */
+/** Bars that stand on the base line. Each colour is one path, so that hundreds of bars cost little. */
 import { Path } from 'react-native-svg';
-import { useGrowth } from '../../hooks/ui/useGrowth';
 import { groupBy } from '../../utils/lists';
 import { PLOT_HEIGHT } from './ChartFrame';
 
@@ -13,13 +12,11 @@ interface BarsProps {
 const WIDEST = 36;
 const ROUNDEST = 5;
 const LOWEST = 2;
-const MOST_BARS_TO_ANIMATE = 120;
 
 export default function Bars({ bars, slotWidth }: BarsProps) {
-    const growth = useGrowth(bars.length <= MOST_BARS_TO_ANIMATE);
     const width = slotWidth < 2 ? slotWidth : Math.min(WIDEST, slotWidth * 0.74);
     const outline = ({ top, slot }: { top: number; slot: number }) => {
-        const height = Math.max(LOWEST, (PLOT_HEIGHT - top) * growth);
+        const height = Math.max(LOWEST, PLOT_HEIGHT - top);
         const r = Math.min(ROUNDEST, width / 2, height);
         const left = (slot + 0.5) * slotWidth - width / 2;
         return `M${left} ${PLOT_HEIGHT}v${r - height}q0 ${-r} ${r} ${-r}h${width - 2 * r}q${r} 0 ${r} ${r}V${PLOT_HEIGHT}z`;

@@ -1,10 +1,10 @@
 /** What every chart has: a labelled scale, a labelled base line, a text summary, and a value on touch. */
+import { clamp } from 'es-toolkit/math';
 import { type ReactNode, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { useColors } from '../../hooks/ui/useTheme';
-import { space } from '../../theme';
-import { clamp } from '../../utils/maths';
+import { themedStyles, useColors } from '../../hooks/ui/useTheme';
+import { radius, space } from '../../theme';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
 
@@ -15,12 +15,15 @@ interface ChartFrameProps {
     /** The plot is this many equal slots wide. */
     slots: number;
     touched: number | null;
-    onTouch(slot: number): void;
+    /** The touched slot in words, which take the place of the end labels. */
+    readout?: string;
+    /** Null when the touch turns out to be a scroll. */
+    onTouch(slot: number | null): void;
     children(slotWidth: number): ReactNode;
 }
 
 export const PLOT_HEIGHT = 116;
-const SCALE_WIDTH = 44;
+const SCALE_WIDTH = 48;
 const AXIS_TEXT = { variant: 'caption', ink: 'secondary', maxFontSizeMultiplier: 1.1 } as const;
 
 export default function ChartFrame({
@@ -29,10 +32,12 @@ export default function ChartFrame({
     ends,
     slots,
     touched,
+    readout,
     onTouch,
     children,
 }: ChartFrameProps) {
     const colors = useColors();
+    const styles = useStyles();
     const [width, setWidth] = useState(0);
     const slotWidth = width / slots;
     const touch = ({ nativeEvent }: GestureResponderEvent) =>
@@ -53,6 +58,7 @@ export default function ChartFrame({
                 onStartShouldSetResponder={() => true}
                 onResponderGrant={touch}
                 onResponderMove={touch}
+                onResponderTerminate={() => onTouch(null)}
                 style={styles.plot}
             >
                 {width > 0 && (
@@ -75,16 +81,39 @@ export default function ChartFrame({
                     </Svg>
                 )}
             </View>
-            <Row spread>
-                <AppText {...AXIS_TEXT}>{ends[0]}</AppText>
-                <AppText {...AXIS_TEXT}>{ends[1]}</AppText>
-            </Row>
+            {touched !== null && readout ? (
+                <Row gap="none" style={styles.base}>
+                    <View style={{ flexGrow: touched + 0.5 }} />
+                    <AppText
+                        {...AXIS_TEXT}
+                        variant="badge"
+                        ink="text"
+                        numberOfLines={1}
+                        style={styles.readout}
+                    >
+                        {readout}
+                    </AppText>
+                    <View style={{ flexGrow: slots - touched - 0.5 }} />
+                </Row>
+            ) : (
+                <Row spread style={styles.base}>
+                    <AppText {...AXIS_TEXT}>{ends[0]}</AppText>
+                    <AppText {...AXIS_TEXT}>{ends[1]}</AppText>
+                </Row>
+            )}
         </View>
     );
 }
 
-const styles = StyleSheet.create({
-    chart: { gap: space.xs, paddingLeft: SCALE_WIDTH },
+const useStyles = themedStyles((colors) => ({
+    chart: { gap: 2, paddingLeft: SCALE_WIDTH },
     tick: { position: 'absolute', left: 0 },
     plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
-});
+    base: { minHeight: space.xl },
+    readout: {
+        paddingHorizontal: space.sm,
+        paddingVertical: 3,
+        borderRadius: radius.small,
+        backgroundColor: colors.raised,
+    },
+}));

@@ -1,109 +1,127 @@
-/** Personal records by pool, stroke and distance. Each opens the swim that set it. */
+/** Personal records by pool, stroke and distance, for all time or the last 12 months. Each opens its history. */
+import { countBy, uniqBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RECORD_DISTANCES } from '../../analysis/history/records';
 import { STROKE_WORDS } from '../../data/labels';
+import { useFlag } from '../../hooks/app/useFlag';
 import { useProfile } from '../../hooks/queries/useProfile';
+import { useDay } from '../../hooks/ui/useDay';
 import { useRoutes } from '../../hooks/ui/useRoutes';
-import { useToday } from '../../hooks/ui/useToday';
 import { isSamePool, type Pool, RACE_STROKES, type RaceStroke } from '../../models/swim';
-import type { PersonalRecord } from '../../models/views';
-import { TOUCH_TARGET } from '../../theme';
-import { DAY_MS, formatDate } from '../../utils/dates';
-import { DASH, formatEffort, formatPool } from '../../utils/format';
+import type { DatedEffort } from '../../models/views';
+import { FLAGS } from '../../services/flags';
+import { space } from '../../theme';
+import { formatDistance, formatEffort, formatPool } from '../../utils/format';
+import { capitalised } from '../../utils/words';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Chip from '../common/Chip';
 import Heading from '../common/Heading';
+import Icon from '../common/Icon';
 import Pills from '../common/Pills';
 import Row from '../common/Row';
-import Sheet from '../common/Sheet';
-import Stack from '../common/Stack';
 import Tap from '../common/Tap';
-import Option from '../pickers/Option';
+import ChoiceChip from '../history/ChoiceChip';
+import { PERIOD_NAMES, whenSwum } from './recordWords';
 
-const STILL_NEW_MS = 28 * DAY_MS;
+const STILL_NEW_DAYS = 28;
 
-export default function RecordsCard({ records }: { records: readonly PersonalRecord[] }) {
+function RecordRow({ record }: { record: DatedEffort }) {
     const routes = useRoutes();
-    const today = useToday();
-    const usualPool = useProfile().pool;
-    const [chosen, setChosen] = useState<{ pool?: Pool; stroke?: RaceStroke }>({});
-    const [isChoosingPool, setChoosingPool] = useState(false);
-
-    const pools = [...new Map(records.map(({ pool }) => [formatPool(pool), pool])).values()];
-    const pool = pools.find((one) => isSamePool(one, chosen.pool ?? usualPool)) ?? pools[0] ?? usualPool;
-    const inPool = records.filter((record) => isSamePool(record.pool, pool));
-    const stroke =
-        chosen.stroke ?? RACE_STROKES.find((one) => inPool.some((record) => record.stroke === one)) ?? 'free';
-
-    const lineFor = (distance: number) => {
-        const record = inPool.find((one) => one.stroke === stroke && one.distance === distance);
-        const line = (
-            <Row key={distance} wrap style={styles.line}>
-                <AppText variant="label" grow>{`${distance} ${pool.unit}`}</AppText>
-                <AppText variant="caption" ink="secondary">
-                    {record ? formatDate(record.achievedAt, today) : 'No time yet'}
+    const today = useDay();
+    const { pool, stroke, distance, day } = record;
+    return (
+        <Tap onPress={() => routes.navigate('Record', { pool, stroke, distance })}>
+            <Row>
+                <AppText variant="label" style={styles.distance}>
+                    {formatDistance(distance, pool.unit)}
                 </AppText>
-                <AppText
-                    variant="strong"
-                    ink={record && today - record.achievedAt < STILL_NEW_MS ? 'gold' : 'text'}
-                    align="right"
-                    tabular
-                    style={styles.time}
-                >
-                    {record ? formatEffort(record) : DASH}
+                <AppText variant="caption" ink="secondary" style={styles.when}>
+                    {whenSwum(record, today)}
                 </AppText>
+                <AppText variant="strong" ink={today - day < STILL_NEW_DAYS ? 'gold' : 'text'} tabular>
+                    {formatEffort(record)}
+                </AppText>
+                <Icon name="chevron-right" />
             </Row>
-        );
-        return record ? (
-            <Tap key={distance} onPress={() => routes.navigate('Workout', { id: record.workoutId })}>
-                {line}
-            </Tap>
-        ) : (
-            line
-        );
-    };
+        </Tap>
+    );
+}
+
+/** The pool with the most records is first. */
+function poolsOf(records: readonly DatedEffort[]): Pool[] {
+    const pools = records.map(({ pool }) => pool);
+    const counts = countBy(pools, formatPool);
+    const countOf = (pool: Pool) => counts[formatPool(pool)] ?? 0;
+    return uniqBy(pools, formatPool).sort((a, b) => countOf(b) - countOf(a));
+}
+
+export default function RecordsCard({ records }: { records: readonly DatedEffort[] }) {
+    const usualPool = useProfile().pool;
+    const [period, setPeriod] = useFlag('recordsPeriod');
+    const [chosen, setChosen] = useState<{ pool: Pool; stroke: RaceStroke }>({
+        pool: usualPool,
+        stroke: 'free',
+    });
+
+    const pools = poolsOf(records);
+    const pool = pools.find((one) => isSamePool(one, chosen.pool)) ?? pools[0];
+    const inPool = records.filter((record) => pool && isSamePool(record.pool, pool));
+    const strokes = RACE_STROKES.filter((one) => inPool.some((record) => record.stroke === one));
+    const stroke = strokes.find((one) => one === chosen.stroke) ?? strokes[0];
+    const shown = inPool.filter((record) => record.stroke === stroke).sort((a, b) => a.distance - b.distance);
     return (
         <Card>
             <Heading title="Personal records" term="personal-record">
-                <Chip
-                    name="Records for"
-                    label={`${formatPool(pool)} pool`}
-                    opens={pools.length > 1}
-                    onPress={pools.length > 1 ? () => setChoosingPool(true) : undefined}
-                />
+                {stroke && strokes.length === 1 && (
+                    <AppText variant="caption" ink="secondary">
+                        {capitalised(STROKE_WORDS[stroke].name)}
+                    </AppText>
+                )}
             </Heading>
-            <Pills
-                name="Stroke"
-                choices={RACE_STROKES}
-                chosen={stroke}
-                labelOf={(one) => STROKE_WORDS[one].label}
-                onChoose={(one) => setChosen({ pool, stroke: one })}
-            />
-            <View>{RECORD_DISTANCES[pool.unit].map(lineFor)}</View>
-            {isChoosingPool && (
-                <Sheet title="Records for" onClose={() => setChoosingPool(false)}>
-                    <Stack gap="sm" role="radiogroup" aria-label="Pool">
-                        {pools.map((one) => (
-                            <Option
-                                key={formatPool(one)}
-                                label={`${formatPool(one)} pool`}
-                                isChosen={one === pool}
-                                onPress={() => {
-                                    setChosen({ pool: one });
-                                    setChoosingPool(false);
-                                }}
-                            />
-                        ))}
-                    </Stack>
-                </Sheet>
+            <Row wrap>
+                <ChoiceChip
+                    name="Period"
+                    choices={FLAGS.recordsPeriod}
+                    chosen={period}
+                    labelOf={(one) => PERIOD_NAMES[one]}
+                    onChoose={setPeriod}
+                />
+                {pool && (
+                    <ChoiceChip
+                        name="Records for"
+                        choices={pools}
+                        chosen={pool}
+                        labelOf={(one) => `${formatPool(one)} pool`}
+                        onChoose={(one) => setChosen({ ...chosen, pool: one })}
+                    />
+                )}
+            </Row>
+            {stroke && strokes.length > 1 && (
+                <Pills
+                    name="Stroke"
+                    choices={strokes}
+                    chosen={stroke}
+                    labelOf={(one) => STROKE_WORDS[one].label}
+                    onChoose={(one) => setChosen({ ...chosen, stroke: one })}
+                />
+            )}
+            {shown.length > 0 ? (
+                <View style={styles.rows}>
+                    {shown.map((record) => (
+                        <RecordRow key={record.distance} record={record} />
+                    ))}
+                </View>
+            ) : (
+                <AppText variant="small" ink="secondary">
+                    You have no timed swim of a record distance in the last 12 months.
+                </AppText>
             )}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    line: { minHeight: TOUCH_TARGET, alignContent: 'center' },
-    time: { minWidth: 72 },
+    rows: { marginVertical: -space.sm },
+    distance: { minWidth: 60 },
+    when: { flex: 1 },
 });

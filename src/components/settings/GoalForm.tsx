@@ -1,12 +1,18 @@
 /** Sets, changes or removes the weekly goal, with targets suggested from recent weeks. */
 import { useState } from 'react';
-import { GOAL_FIGURES, goalOfTyped, suggestedTargets, typedFigureOf } from '../../analysis/progress/goals';
+import {
+    GOAL_FIGURES,
+    goalOfTyped,
+    goalToSave,
+    suggestedTargets,
+    typedFigureOf,
+} from '../../analysis/progress/goals';
 import { GOAL_TYPE_NAMES } from '../../data/labels';
-import { useTask } from '../../hooks/mutations/useTask';
+import { useSaveGoal } from '../../hooks/mutations/useSaveGoal';
 import { useProfile } from '../../hooks/queries/useProfile';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import { GOAL_TYPES, type GoalType, type WeeklyGoal } from '../../models/profile';
-import { saveGoal } from '../../services/database/goals';
+import type { Totals } from '../../models/views';
 import { formatGoal } from '../../utils/format';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -20,7 +26,7 @@ import Stepper from '../pickers/Stepper';
 
 interface GoalFormProps {
     goal: WeeklyGoal | null;
-    recentWeeks: Record<GoalType, readonly number[]>;
+    recentWeeks: readonly Totals[];
 }
 
 export const GOAL_TITLE = 'Weekly goal';
@@ -31,26 +37,22 @@ const FOR_STARTERS = ['One or two swims', 'Two or three swims', 'Three swims or 
 export default function GoalForm({ goal, recentWeeks }: GoalFormProps) {
     const { unit } = useProfile();
     const routes = useRoutes();
-    const run = useTask();
+    const saveGoal = useSaveGoal();
     const [type, setType] = useState(goal?.type ?? 'distance');
     const [typed, setTyped] = useState<Partial<Record<GoalType, number>>>(
         goal ? { [goal.type]: typedFigureOf(goal, unit) } : {},
     );
 
-    const { usual, figures } = suggestedTargets(type, recentWeeks[type], unit);
+    const { usual, figures } = suggestedTargets(type, recentWeeks, unit);
     const figure = typed[type] ?? Math.min(...figures);
     const setFigure = (value: number) => setTyped({ ...typed, [type]: value });
     const shown = (value: number) => formatGoal(goalOfTyped(type, value, unit), unit);
-    const save = (saved: WeeklyGoal | null) =>
-        run('Saving', async ({ database, now }) => {
-            await database.write((sql) => saveGoal(sql, saved, now()));
-            routes.goBack();
-        });
+    const save = (saved: WeeklyGoal | null) => saveGoal(saved, () => routes.goBack());
 
     const footer = (
         <>
             {goal && <Button compact look="dangerLink" label="Remove goal" onPress={() => save(null)} />}
-            <Button label="Save goal" onPress={() => save(goalOfTyped(type, figure, unit))} />
+            <Button label="Save goal" onPress={() => save(goalToSave(goal, type, figure, unit))} />
         </>
     );
     return (

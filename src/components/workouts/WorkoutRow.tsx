@@ -7,83 +7,97 @@ import { useDeleteWorkout } from '../../hooks/mutations/useDeleteWorkout';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import type { WorkoutLine } from '../../models/views';
-import { radius, space } from '../../theme';
-import { formatDay } from '../../utils/dates';
-import { formatClock, formatDistance } from '../../utils/format';
+import { type Ink, space } from '../../theme';
+import type { Day } from '../../utils/days';
 import AppText from '../common/AppText';
-import Card from '../common/Card';
-import Chip from '../common/Chip';
-import Icon from '../common/Icon';
+import Icon, { type IconName } from '../common/Icon';
 import Row from '../common/Row';
 import ScoreRing from '../common/ScoreRing';
 import Stack from '../common/Stack';
+import Tap from '../common/Tap';
+import { foundBy, rowWords } from './rowWords';
 import { SOURCE_ICONS } from './sourceIcons';
 
 interface WorkoutRowProps {
     line: WorkoutLine;
-    today: number;
+    today: Day;
+    /** What was searched for. */
+    query?: string;
 }
 
 const SWIPE_TO_DELETE = 96;
 
-const DeleteSign = () => (
-    <View aria-hidden style={useStyles().deleteSign}>
-        <Icon name="trash-can-outline" size={24} ink="onAccent" />
-    </View>
-);
+function Sign({ label, ...icon }: { label: string; name: IconName; ink?: Ink; size?: number }) {
+    return (
+        <View role="img" aria-label={label}>
+            <Icon {...icon} />
+        </View>
+    );
+}
 
-export default memo(function WorkoutRow({ line, today }: WorkoutRowProps) {
+export default memo(function WorkoutRow({ line, today, query }: WorkoutRowProps) {
     const styles = useStyles();
     const routes = useRoutes();
     const deleteWorkout = useDeleteWorkout();
     const swipeable = useRef<SwipeableMethods>(null);
     // With a mouse, the end of a swipe is also a press.
     const isSwiping = useRef(false);
+    const { title, detail } = rowWords(line, today);
+    const found = query && foundBy(line, query);
     return (
         <Swipeable
             ref={swipeable}
             rightThreshold={SWIPE_TO_DELETE}
-            renderRightActions={() => <DeleteSign />}
+            renderRightActions={() => (
+                <View aria-hidden style={styles.deleteSign}>
+                    <Icon name="trash-can-outline" size={24} ink="onAccent" />
+                </View>
+            )}
             onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
             onSwipeableClose={() => (isSwiping.current = false)}
-            onSwipeableWillOpen={() => deleteWorkout(line.id).then(() => swipeable.current?.close())}
+            onSwipeableWillOpen={() => void deleteWorkout(line.id).then(() => swipeable.current?.close())}
         >
-            <Card
-                style={styles.card}
-                onPress={() => isSwiping.current || routes.navigate('Workout', { id: line.id })}
-            >
-                <ScoreRing score={line.score} size={48} />
-                <Stack grow>
-                    <Row gap="xs">
-                        <AppText variant="strong">{formatDistance(line.distance, line.unit)}</AppText>
-                        {line.recordsBroken > 0 && (
-                            <View role="img" aria-label="Set a record">
-                                <Icon name="trophy" size={16} ink="gold" />
-                            </View>
+            <View style={styles.face}>
+                <Tap
+                    style={styles.row}
+                    onPress={() => isSwiping.current || routes.navigate('Workout', { id: line.id })}
+                >
+                    <ScoreRing score={line.score} size={46} />
+                    <Stack grow>
+                        <Row gap="xs">
+                            <AppText variant="strong">{title}</AppText>
+                            {line.recordsBroken > 0 && (
+                                <Sign label="Set a record" name="trophy" size={16} ink="gold" />
+                            )}
+                        </Row>
+                        <AppText variant="caption" ink="secondary">
+                            {detail}
+                        </AppText>
+                        {found ? (
+                            <AppText variant="caption" ink="accent" numberOfLines={2}>
+                                {found}
+                            </AppText>
+                        ) : null}
+                    </Stack>
+                    <Stack gap="xs">
+                        {line.openDoubts > 0 && (
+                            <Sign label="To check" name="alert-circle-outline" ink="gold" />
                         )}
-                    </Row>
-                    <AppText
-                        variant="caption"
-                        ink="secondary"
-                    >{`${formatDay(line.startAt, today)} · ${formatClock(line.durationSec)}`}</AppText>
-                </Stack>
-                {line.openDoubts > 0 && <Chip label="Check" ink="gold" />}
-                <View role="img" aria-label={SOURCE_NAMES[line.source]}>
-                    <Icon name={SOURCE_ICONS[line.source]} />
-                </View>
-            </Card>
+                        <Sign label={SOURCE_NAMES[line.source]} name={SOURCE_ICONS[line.source]} />
+                    </Stack>
+                </Tap>
+            </View>
         </Swipeable>
     );
 });
 
 const useStyles = themedStyles((colors) => ({
-    card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+    face: { backgroundColor: colors.card },
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
     deleteSign: {
         width: SWIPE_TO_DELETE,
-        marginLeft: space.sm,
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: radius.card,
         backgroundColor: colors.danger,
     },
 }));

@@ -1,22 +1,10 @@
-/** The trends over the chosen number of weeks. The choice is remembered. */
-import { trendsOf } from '../../analysis/progress/trends';
-import { weekSlices } from '../../services/database/progressViews';
-import { weeksUpTo } from '../../utils/dates';
-import { useFlag } from '../app/useFlag';
-import { useToday } from '../ui/useToday';
+/** The trends over a range that ends today. */
+import type { TrendRange } from '../../analysis/progress/periods';
+import { loadTrends } from '../../services/database/progressViews';
+import { useDay } from '../ui/useDay';
 import { useRead } from './useRead';
 
-export const TREND_RANGES = [4, 12, 52] as const;
-
-export function useTrends() {
-    const [chosen, chooseRange] = useFlag('trendWeeks');
-    const range = chosen === 'all' ? 52 : chosen;
-    const today = useToday();
-    return {
-        query: useRead(['trends', today, range], async (sql) => {
-            const weeks = weeksUpTo(today, range);
-            return { range, trends: trendsOf(weeks, await weekSlices(sql, weeks)) };
-        }),
-        chooseRange,
-    };
+export function useTrends(range: TrendRange) {
+    const today = useDay();
+    return useRead(['trends', range, today], (sql) => loadTrends(sql, range, today));
 }

@@ -1,39 +1,41 @@
-/** Records and weekly sums, for the Progress screen. */
-import type { Unit } from '../../models/swim';
-import type { PersonalRecord, WeekSlice } from '../../models/views';
-import type { Week } from '../../utils/dates';
+/** Swims added up by week or month, for trends, goals and the calendar. */
+import { calendarOf, type TrendRange } from '../../analysis/progress/periods';
+import { byPeriod, type RangeTrends, totalsOf, trendsOf } from '../../analysis/progress/trends';
+import type { PeriodSlice, Totals } from '../../models/views';
+import type { Day, DayRange } from '../../utils/days';
 import type { Sql } from './sql';
+import { loggedDays } from './workoutViews';
 
-type WithFlatPool<T> = Omit<T, 'pool'> & { length: number; unit: Unit };
-
-/** The table keeps every record that was ever set. The standing one is the quickest, and the first of equals. */
-export async function standingRecords(sql: Sql): Promise<PersonalRecord[]> {
-    const rows = await sql.getAllAsync<WithFlatPool<PersonalRecord>>(
-        `SELECT length, unit, stroke, distance, timeSec, approximate, workoutId, achievedAt FROM (
-            SELECT pool_length AS length, unit, stroke, record.distance, time_sec AS timeSec, approximate,
-                id AS workoutId, start_at AS achievedAt,
-                ROW_NUMBER() OVER (PARTITION BY pool_length, unit, stroke, record.distance ORDER BY time_sec, id) AS place
-            FROM personal_records AS record CROSS JOIN workouts ON id = workout_id
-        ) WHERE place = 1`,
-        [],
+export function periodSlices(sql: Sql, periods: readonly DayRange[]): Promise<PeriodSlice[]> {
+    // Beside a lone MAX, SQLite takes a bare column from the row that holds the maximum.
+    return sql.getAllAsync(
+        `SELECT period.key AS periodIndex, pool, stroke_counting AS strokeCounting,
+            COUNT(*) AS swims, TOTAL(metres) AS metres, TOTAL(moving_sec) AS movingSec,
+            COUNT(timed_sec) AS timedSwims, TOTAL(timed_metres) AS timedMetres, TOTAL(timed_sec) AS timedSec,
+            TOTAL(score) AS scoreSum, TOTAL(swolf) AS swolfSum, COUNT(swolf) AS swolfSwims,
+            reference_sec_per_100_m AS referenceSecPer100M,
+            MAX(iif(reference_sec_per_100_m IS NULL, NULL, start_at)) AS referenceAt
+        FROM json_each(?) AS period CROSS JOIN trend_figures
+            ON local_day >= period.value ->> 'from' AND local_day < period.value ->> 'to'
+        GROUP BY period.key, pool, stroke_counting`,
+        [JSON.stringify(periods)],
     );
-    return rows.map(({ length, unit, ...row }) => ({
-        ...row,
-        pool: { length, unit },
-        approximate: Boolean(row.approximate),
-    }));
 }
 
-export async function weekSlices(sql: Sql, weeks: readonly Week[]): Promise<WeekSlice[]> {
-    const rows = await sql.getAllAsync<WithFlatPool<WeekSlice>>(
-        `SELECT week.key AS weekIndex, pool_length AS length, unit, stroke_counting AS strokeCounting,
-            COUNT(*) AS swims, TOTAL(metres) AS metres, TOTAL(moving_sec) AS movingSec,
-            TOTAL(metres * (1 - totals_only)) AS pacedMetres, TOTAL(moving_sec * (1 - totals_only)) AS pacedSec,
-            TOTAL(score) AS scoreSum, TOTAL(swolf) AS swolfSum, COUNT(swolf) AS swolfSwims
-        FROM json_each(?) AS week CROSS JOIN workouts
-            ON start_at >= json_extract(week.value, '$.from') AND start_at < json_extract(week.value, '$.to')
-        GROUP BY week.key, pool_length, unit, stroke_counting`,
-        [JSON.stringify(weeks)],
-    );
-    return rows.map(({ length, unit, ...row }) => ({ ...row, pool: { length, unit } }));
+export async function periodTotals(sql: Sql, periods: readonly DayRange[]): Promise<(DayRange & Totals)[]> {
+    const each = byPeriod(periods, await periodSlices(sql, periods));
+    return periods.map((period, index) => ({ ...period, ...totalsOf(each[index] ?? []) }));
+}
+
+export async function loadTrends(sql: Sql, range: TrendRange, today: Day): Promise<RangeTrends> {
+    const logged = await loggedDays(sql);
+    const { step, periods } = calendarOf(range, today, logged);
+    const firstDay = logged?.from ?? today;
+    return {
+        range,
+        step,
+        periods,
+        firstDay,
+        ...trendsOf(periods, await periodSlices(sql, periods), firstDay),
+    };
 }

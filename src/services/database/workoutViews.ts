@@ -1,49 +1,113 @@
-/** Workouts as the screens show them. No query here reads more as the log grows. */
-import type { WorkoutLine } from '../../models/views';
-import { type Week, weekOf } from '../../utils/dates';
-import type { DayRange } from '../../utils/days';
-import { firstRow, type Sql } from './sql';
+/** Workouts as lines of a list: a page at a time, searched and filtered. */
+import { searchNeedles } from '../../analysis/progress/searchTerms';
+import { type SessionKind, sessionSchema } from '../../models/session';
+import type { WorkoutFilter, WorkoutLine } from '../../models/views';
+import { type Day, type DayRange, weekOfDay } from '../../utils/days';
+import { firstRow, type Sql, type SqlValue } from './sql';
 
 const LINES_A_PAGE = 20;
 
-const LINE = `id, start_at AS startAt, local_day AS day, source, duration_sec AS durationSec, distance, unit, metres,
-    moving_sec AS movingSec, score, open_doubts AS openDoubts,
-    (SELECT COUNT(previous_sec) FROM personal_records WHERE workout_id = id) AS recordsBroken`;
-
-const NEWEST_FIRST = 'ORDER BY start_at DESC, id DESC';
-
-export function linesWithin(sql: Sql, { from, to }: Week): Promise<WorkoutLine[]> {
-    return sql.getAllAsync(
-        `SELECT ${LINE} FROM workouts WHERE start_at >= ? AND start_at < ? ${NEWEST_FIRST}`,
-        [from, to],
-    );
+/** A filter as conditions on `search_entries`. What the swimmer typed is only ever a bound value. */
+function conditionsOf({ text = '', records, doubts, kind, pool }: WorkoutFilter): [string, ...SqlValue[]][] {
+    const conditions: [string, ...SqlValue[]][] = [];
+    if (records) conditions.push(['has_record']);
+    if (doubts) conditions.push(['has_doubt']);
+    if (kind) conditions.push(['entry.kind = ?', kind]);
+    if (pool) conditions.push(['pool = ?', pool]);
+    for (const needle of searchNeedles(text)) conditions.push(['instr(terms, ?)', needle]);
+    return conditions;
 }
 
+export function narrowsTheList(filter: WorkoutFilter): boolean {
+    return conditionsOf(filter).length > 0;
+}
+
+function whereOf({ from, to }: DayRange, filter: WorkoutFilter) {
+    const conditions = conditionsOf(filter);
+    return {
+        where: ['entry.local_day >= ? AND entry.local_day < ?', ...conditions.map(([test]) => test)].join(
+            ' AND ',
+        ),
+        params: [from, to, ...conditions.flatMap(([, ...values]) => values)],
+    };
+}
+
+const daysBefore = (to: Day): DayRange => ({ from: Number.MIN_SAFE_INTEGER, to });
+
+type LineRow = Omit<WorkoutLine, 'pool' | 'blocks'> & { poolLength: number; session: string };
+
 /** Newest first. */
-export function linesOfDays(sql: Sql, { from, to }: DayRange): Promise<WorkoutLine[]> {
-    return sql.getAllAsync(
-        `SELECT ${LINE} FROM workouts WHERE local_day >= ? AND local_day < ?
-        ORDER BY local_day DESC, start_at DESC, id DESC`,
-        [from, to],
+export async function linesOfDays(
+    sql: Sql,
+    days: DayRange,
+    filter: WorkoutFilter = {},
+): Promise<WorkoutLine[]> {
+    const { where, params } = whereOf(days, filter);
+    const rows = await sql.getAllAsync<LineRow>(
+        `SELECT id, swim.start_at AS startAt, entry.local_day AS day, source, duration_sec AS durationSec, distance,
+            pool_length AS poolLength, unit, metres, moving_sec AS movingSec, swim.score, open_doubts AS openDoubts, note,
+            (SELECT COUNT(previous_sec) FROM personal_records WHERE workout_id = id) AS recordsBroken,
+            (SELECT analysis -> 'session' FROM analyses WHERE workout_id = id) AS session
+        FROM search_entries AS entry CROSS JOIN workouts AS swim ON id = entry.workout_id
+        WHERE ${where} ORDER BY entry.local_day DESC, swim.start_at DESC, id DESC`,
+        params,
     );
+    return rows.map(({ poolLength, session, ...line }) => ({
+        ...line,
+        pool: { length: poolLength, unit: line.unit },
+        blocks: sessionSchema.parse(JSON.parse(session)).blocks,
+    }));
 }
 
 export interface LinePage {
     lines: WorkoutLine[];
     /** Where the next page starts; null when there are no older workouts. */
-    nextBefore: number | null;
+    nextBefore: Day | null;
 }
 
 /** A page holds whole weeks, so that each week's total is complete. */
-export async function linesBefore(sql: Sql, before: number): Promise<LinePage> {
-    const last = await firstRow<{ startAt: number }>(
+export async function linesBefore(sql: Sql, before: Day, filter: WorkoutFilter = {}): Promise<LinePage> {
+    const { where, params } = whereOf(daysBefore(before), filter);
+    const last = await firstRow<{ day: Day }>(
         sql,
-        `SELECT start_at AS startAt FROM workouts WHERE start_at < ? ${NEWEST_FIRST} LIMIT 1 OFFSET ?`,
-        [before, LINES_A_PAGE],
+        `SELECT local_day AS day FROM search_entries AS entry WHERE ${where} ORDER BY local_day DESC LIMIT 1 OFFSET ?`,
+        [...params, LINES_A_PAGE],
     );
-    const nextBefore = last && weekOf(last.startAt).from;
-    return {
-        lines: await linesWithin(sql, { from: nextBefore ?? Number.MIN_SAFE_INTEGER, to: before }),
-        nextBefore,
-    };
+    const nextBefore = last && weekOfDay(last.day).from;
+    const days = nextBefore === null ? daysBefore(before) : { from: nextBefore, to: before };
+    return { lines: await linesOfDays(sql, days, filter), nextBefore };
+}
+
+/** From the day of the first swim to that of the last; null for an empty log. */
+export async function loggedDays(sql: Sql): Promise<DayRange | null> {
+    return firstRow(
+        sql,
+        `SELECT (SELECT MIN(local_day) FROM workouts) AS "from", (SELECT MAX(local_day) FROM workouts) + 1 AS "to"
+        WHERE "from" IS NOT NULL`,
+    );
+}
+
+/** The filters that would find something in this log. With one pool, that filter would find all of it. */
+export async function usefulFilters(sql: Sql): Promise<(keyof WorkoutFilter)[]> {
+    const some = (condition: string) => `EXISTS (SELECT 1 FROM search_entries WHERE ${condition})`;
+    const rows = await sql.getAllAsync<{ name: keyof WorkoutFilter }>(
+        `SELECT 'records' AS name WHERE ${some('has_record')}
+        UNION ALL SELECT 'doubts' WHERE ${some('has_doubt')}
+        UNION ALL SELECT 'kind' WHERE ${some('kind IS NOT NULL')}
+        UNION ALL SELECT 'pool' WHERE (SELECT MIN(pool) FROM search_entries) < (SELECT MAX(pool) FROM search_entries)`,
+        [],
+    );
+    return rows.map(({ name }) => name);
+}
+
+/** The kinds or the pools in the log, the commonest first. */
+export function filterChoices<Name extends 'kind' | 'pool'>(
+    sql: Sql,
+    name: Name,
+): Promise<{ value: NonNullable<WorkoutFilter[Name]>; swims: number }[]> {
+    return sql.getAllAsync(
+        `SELECT ${name} AS value, COUNT(*) AS swims FROM search_entries WHERE ${name} IS NOT NULL
+        GROUP BY ${name} ORDER BY swims DESC`,
+        [],
+    );
 }

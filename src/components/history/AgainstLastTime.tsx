@@ -1,0 +1,133 @@
+/** This time beside the last, repeat by repeat or round by round. A first time stands alone. */
+import { StyleSheet } from 'react-native';
+import {
+    type Compared,
+    isLikeEffort,
+    type SetComparison,
+    type SetHistory,
+} from '../../analysis/progress/setHistory';
+import type { TermKey } from '../../data/glossary';
+import { useDay } from '../../hooks/ui/useDay';
+import { DASH, formatClock, formatNumber, formatSplit } from '../../utils/format';
+import { roundTo } from '../../utils/maths';
+import { capitalised } from '../../utils/words';
+import AppText, { type AppTextProps } from '../common/AppText';
+import Card from '../common/Card';
+import FieldNote from '../common/FieldNote';
+import Heading from '../common/Heading';
+import HelpLabel from '../common/HelpLabel';
+import Row from '../common/Row';
+import Stack from '../common/Stack';
+import { dateOfOuting, roleOfOuting } from './outingWords';
+
+interface ComparedRow extends Compared {
+    label: string;
+    term?: TermKey;
+    decimals: number;
+    show(value: number): string;
+    /** Less of it is neither better nor worse. */
+    isNeutral?: boolean;
+}
+
+function rowsOf(
+    { by, times, restSec, strokesPerLength, heartRate }: SetComparison,
+    pace: Compared,
+): ComparedRow[] {
+    const isLadder = by === 'repeat' && times.some(({ distance }) => distance !== times[0]?.distance);
+    // Typed times are whole seconds, and tenths would claim more than is known.
+    const hasTenths = by === 'repeat' && times.some(({ before, now }) => (before ?? 0) % 1 || (now ?? 0) % 1);
+    const timeRows = times.map(({ distance, ...time }, index) => ({
+        ...time,
+        label: isLadder ? `${index + 1} · ${formatNumber(distance)}` : `${capitalised(by)} ${index + 1}`,
+        decimals: hasTenths ? 1 : 0,
+        show: hasTenths ? formatSplit : formatClock,
+    }));
+    const averages: ComparedRow[] = [
+        { ...pace, label: 'Pace /100', term: 'pace', decimals: 0, show: formatClock },
+        { ...restSec, label: 'Rest', term: 'rest', decimals: 0, show: formatClock, isNeutral: true },
+        {
+            ...strokesPerLength,
+            label: 'Strokes /len',
+            term: 'stroke-count',
+            decimals: 1,
+            show: (value) => value.toFixed(1),
+        },
+        { ...heartRate, label: 'Heart rate', term: 'heart-rate', decimals: 0, show: String },
+    ];
+    return [
+        ...timeRows.map((row) => (times.length === 1 ? { ...row, label: 'Time' } : row)),
+        ...averages.filter(({ now }) => now !== null),
+    ];
+}
+
+const Cell = (props: AppTextProps) => (
+    <AppText variant="small" align="right" tabular style={styles.cell} {...props} />
+);
+
+function Figures({ row, isAlone }: { row: ComparedRow; isAlone: boolean }) {
+    // The change is that of the figures as they are shown, so that each line adds up.
+    const [before = null, now = null] = [row.before, row.now].map(
+        (value) => value && roundTo(value, row.decimals),
+    );
+    const change = before === null || now === null ? null : roundTo(now - before, row.decimals);
+    const nowCell = <Cell variant="label">{now === null ? DASH : row.show(now)}</Cell>;
+    if (isAlone) return nowCell;
+    return (
+        <>
+            <Cell ink="secondary">{before === null ? DASH : row.show(before)}</Cell>
+            {nowCell}
+            <Cell
+                ink={change !== null && change < 0 && !row.isNeutral ? 'accent' : 'secondary'}
+                style={styles.change}
+            >
+                {change ? `${change < 0 ? '−' : '+'}${Math.abs(change).toFixed(row.decimals)}` : change}
+            </Cell>
+        </>
+    );
+}
+
+export default function AgainstLastTime({ history: { current, last, comparison } }: { history: SetHistory }) {
+    const today = useDay();
+    const rows = rowsOf(comparison, { before: last?.pace ?? null, now: current.pace });
+    const hasGaps = comparison.times.some(({ before, now }) => now === null || (last && before === null));
+    const lastRole = last && roleOfOuting(last).toLowerCase();
+    return (
+        <Card>
+            <Heading title={last ? 'Against last time' : 'This time'} />
+            {last && (
+                <Row gap="xs" style={styles.headings}>
+                    {[last, current].map((outing) => (
+                        <Cell key={outing.workoutId} variant="caption" ink="secondary" tabular={false}>
+                            {dateOfOuting(outing, today)}
+                        </Cell>
+                    ))}
+                    <Cell style={styles.change} />
+                </Row>
+            )}
+            {rows.map((row) => (
+                <Row key={row.label} gap="xs">
+                    <Stack grow>
+                        <HelpLabel term={row.term} variant="label" ink="text">
+                            {row.label}
+                        </HelpLabel>
+                    </Stack>
+                    <Figures row={row} isAlone={!last} />
+                </Row>
+            ))}
+            {last && !isLikeEffort(last, current) && (
+                <FieldNote hint={`Last time it was ${lastRole ? `your ${lastRole}` : 'part of the work'}.`} />
+            )}
+            {hasGaps && (
+                <FieldNote
+                    hint={`A ${DASH} is a time that is miscounted, estimated, in doubt or not counted.`}
+                />
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    headings: { justifyContent: 'flex-end', alignItems: 'flex-end' },
+    cell: { width: '23%' },
+    change: { width: '16%' },
+});

@@ -1,0 +1,80 @@
+/** The times that one set was swum in one pool. */
+import {
+    compareSets,
+    earlierOutings,
+    type SetHistory,
+    type SwumSet,
+    type TimedOuting,
+} from '../../analysis/progress/setHistory';
+import { blocksOf } from '../../analysis/session/readBlocks';
+import type { Pool } from '../../models/swim';
+import type { SetInWorkout, SetOuting } from '../../models/views';
+import type { Day } from '../../utils/days';
+import type { Sql } from './sql';
+import { loadDetails } from './workoutDetails';
+
+const OUTING = 'workout_id AS workoutId, block, local_day AS day, part, pace';
+
+/** How often each block of a workout has been swum, by the block's index. One with no pattern is missing. */
+export async function timesSwum(sql: Sql, workoutId: string): Promise<Partial<Record<number, number>>> {
+    const rows = await sql.getAllAsync<{ block: number; times: number }>(
+        `SELECT block, (SELECT COUNT(*) FROM swum_sets WHERE set_key = own.set_key) AS times
+        FROM swum_sets AS own WHERE workout_id = ?`,
+        [workoutId],
+    );
+    return Object.fromEntries(rows.map(({ block, times }) => [block, times]));
+}
+
+/** The last few timed outings of a set as work, oldest first. */
+export async function latestOutings(
+    sql: Sql,
+    key: string,
+    since: Day,
+    count: number,
+): Promise<TimedOuting[]> {
+    const outings = await sql.getAllAsync<TimedOuting>(
+        `SELECT ${OUTING} FROM swum_sets
+        WHERE set_key = ? AND local_day >= ? AND part IN ('main', 'other') AND pace IS NOT NULL
+        ORDER BY start_at DESC, workout_id DESC, block DESC LIMIT ?`,
+        [key, since, count],
+    );
+    return outings.reverse();
+}
+
+/** Null once the workout is gone, or no longer has such a block. */
+export async function loadSetHistory(
+    sql: Sql,
+    { workoutId, block }: SetInWorkout,
+): Promise<SetHistory | null> {
+    const outings = await sql.getAllAsync<SetOuting>(
+        `SELECT ${OUTING} FROM swum_sets
+        WHERE set_key = (SELECT set_key FROM swum_sets WHERE workout_id = ? AND block = ?)
+        ORDER BY start_at, workout_id, block`,
+        [workoutId, block],
+    );
+    const current = outings.find((outing) => outing.workoutId === workoutId && outing.block === block);
+    if (!current) return null;
+
+    const { first, last } = earlierOutings(outings, current);
+    const compared = last ? [current, last] : [current];
+    const details = await loadDetails(
+        sql,
+        compared.map((outing) => outing.workoutId),
+    );
+    const [now, before = null] = details.flatMap(
+        ({ workout, analysis }, index): (SwumSet & { pool: Pool })[] => {
+            const swum = blocksOf(workout, analysis.doubts)[compared[index]?.block ?? -1];
+            return swum ? [{ block: swum, strokeCounting: workout.strokeCounting, pool: workout.pool }] : [];
+        },
+    );
+    if (!now) return null;
+    return {
+        line: now.block,
+        pool: now.pool,
+        outings,
+        current,
+        first,
+        last,
+        comparison: compareSets(before, now),
+    };
+}
