@@ -16,8 +16,18 @@ const SUMMARY = {
 
 const MESSAGES = {
     fileId: [0, { type: [0, 1], manufacturer: [1, 2] }],
-    session: [18, { ...SUMMARY, sport: [5, 1], subSport: [6, 1], poolCm: [44, 2], poolUnit: [46, 1] }],
-    lap: [19, { ...SUMMARY, stroke: [38, 1], activeLengths: [40, 2] }],
+    session: [
+        18,
+        {
+            ...SUMMARY,
+            sport: [5, 1],
+            subSport: [6, 1],
+            heartRate: [16, 1],
+            poolCm: [44, 2],
+            poolUnit: [46, 1],
+        },
+    ],
+    lap: [19, { ...SUMMARY, heartRate: [15, 1], stroke: [38, 1], activeLengths: [40, 2] }],
     record: [20, { timestamp: [253, 4], latitude: [0, 4], heartRate: [3, 1] }],
     length: [
         101,
@@ -31,6 +41,7 @@ const MESSAGES = {
             active: [12, 1],
         },
     ],
+    activity: [34, { timestamp: [253, 4], localTimestamp: [5, 4] }],
 } satisfies Record<string, [number, Record<string, Field>]>;
 
 export interface FitMessage {

@@ -1,5 +1,5 @@
 /** What each column of a sheet holds: the app's guess, or the swimmer's word. */
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 const TIME_UNITS = ['sec', 'min', 'min.sec', 'hours'] as const;
 
@@ -44,15 +44,15 @@ export const JOINED_FIELDS: readonly Field[] = ['date', 'note'];
 
 const columnUseSchema = z.object({
     field: z.enum(FIELDS),
-    unit: z.enum(Object.values(FIELD_UNITS).flat()).optional(),
+    unit: z.optional(z.enum(Object.values(FIELD_UNITS).flat())),
 });
 
 const columnMatchSchema = z.object({
     rowIs: z.enum(['lap', 'swim']),
     /** One for each column. Null leaves it out. */
-    columns: z.array(columnUseSchema.nullable()),
+    columns: z.array(z.nullable(columnUseSchema)),
     /** The values of the sport column that mean a pool swim, once the swimmer has picked them. */
-    poolSports: z.array(z.string()).optional(),
+    poolSports: z.optional(z.array(z.string())),
 });
 
 export const rememberedMatchSchema = z.object({ header: z.string(), match: columnMatchSchema });

@@ -1,112 +1,103 @@
 /** Importing many swims: one preview, in which each swim opens to be checked, and one Save. */
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { Importer } from '../../hooks/forms/useImport';
-import { useToday } from '../../hooks/ui/useToday';
-import type { ImportedSwim } from '../../models/fileReading';
+import { identityOf } from '../../analysis/duplicates/identity';
+import { useDay } from '../../hooks/ui/useDay';
+import { type BatchSwim, isWaiting } from '../../services/import/batch';
 import { formatCount } from '../../utils/format';
 import Button from '../common/Button';
 import { pageContent } from '../common/Page';
 import Screen from '../common/Screen';
+import Sheet from '../common/Sheet';
+import DuplicatePrompt from '../duplicates/DuplicatePrompt';
 import BatchRow from './BatchRow';
 import BatchSummary from './BatchSummary';
+import type { ImportStep } from './importStep';
+import OpenedSwim from './OpenedSwim';
 import PrivateNote from './PrivateNote';
-import SwimPreview from './SwimPreview';
 
-export default function BatchImport({ importer }: { importer: Importer }) {
-    const { outcomes, duplicates } = importer;
-    const today = useToday();
-    const [keepsDuplicates, setKeepsDuplicates] = useState(false);
-    const [openKey, setOpenKey] = useState<string | null>(null);
-    const entries = useMemo(
-        () =>
-            outcomes
-                .flatMap((outcome, file) =>
-                    outcome.swims.map((swim, index) => ({ key: `${file} ${index}`, outcome, swim })),
-                )
-                .sort((a, b) => (b.swim.startAt ?? Number.MAX_VALUE) - (a.swim.startAt ?? Number.MAX_VALUE)),
-        [outcomes],
-    );
+const startOf = ({ swim }: BatchSwim) => swim.startAt ?? Number.MAX_VALUE;
 
-    const open = entries.find(({ key }) => key === openKey);
-    const previewOf = ({ outcome, swim }: (typeof entries)[number]) => {
-        const close = () => setOpenKey(null);
-        const replaceWith = (...swims: ImportedSwim[]) =>
-            importer.changeSwims(
-                outcome,
-                outcome.swims.flatMap((other) => (other === swim ? swims : other)),
-            );
-        const leaveOut = () => {
-            close();
-            return replaceWith();
-        };
-        return (
-            <SwimPreview
-                swim={swim}
-                fileName={outcome.file.name}
-                questions={
-                    <Button compact look="dangerLink" label="Leave this swim out" onPress={leaveOut} />
-                }
-                footer={<Button label="Done" onPress={close} />}
-                onChange={replaceWith}
-                onBack={close}
-            />
-        );
-    };
+export default function BatchImport({ onBack, ...step }: ImportStep & { onBack(): void }) {
+    const { importer } = step;
+    const { batch, kept, doubts } = importer;
+    const today = useDay();
+    const list = useRef<FlatList<BatchSwim>>(null);
+    const [shown, setShown] = useState<{ key: string; as: 'swim' | 'duplicate' } | null>(null);
+    const close = () => setShown(null);
+    const entries = useMemo(() => [...batch.swims].sort((a, b) => startOf(b) - startOf(a)), [batch.swims]);
+    const entry = shown && entries.find(({ key }) => key === shown.key);
+    const opened = shown?.as === 'swim' ? entry : null;
 
-    const wanted = entries.filter(({ swim }) => keepsDuplicates || !duplicates.has(swim));
-    const undated = wanted.filter(({ swim }) => swim.startAt === null);
+    const waiting = batch.outcomes.filter(isWaiting).length;
+    const undated = kept.filter(({ swim }) => swim.startAt === null);
+    const firstUndated = undated[0] && entries.find(({ swim }) => swim === undated[0]?.swim);
     const footer =
-        undated.length > 0 ? (
+        waiting > 0 ? (
+            <Button
+                look="gold"
+                label={`${formatCount(waiting, 'file needs', 'files need')} an answer`}
+                onPress={() => list.current?.scrollToOffset({ offset: 0 })}
+            />
+        ) : firstUndated ? (
             <Button
                 look="gold"
                 label={`${formatCount(undated.length, 'swim needs', 'swims need')} a date`}
-                onPress={() => setOpenKey(undated[0]?.key ?? null)}
+                onPress={() => setShown({ key: firstUndated.key, as: 'swim' })}
             />
-        ) : wanted.length > 0 ? (
-            <Button
-                label={`Save ${formatCount(wanted.length, 'workout')}`}
-                onPress={() => importer.save(keepsDuplicates)}
-            />
+        ) : kept.length > 0 ? (
+            <Button label={`Save ${formatCount(kept.length, 'workout')}`} onPress={() => importer.save()} />
         ) : (
             <Button label="Choose other files" look="secondary" onPress={importer.pick} />
         );
-    const list = (
-        <Screen title="Import" ownScrolling onBack={open ? undefined : importer.clear} footer={footer}>
-            <FlatList
-                data={entries}
-                windowSize={5}
-                keyboardShouldPersistTaps="always"
-                contentContainerStyle={pageContent}
-                ListHeaderComponent={
-                    <BatchSummary
-                        importer={importer}
-                        keepsDuplicates={keepsDuplicates}
-                        onKeepDuplicates={setKeepsDuplicates}
-                    />
-                }
-                ListFooterComponent={PrivateNote}
-                renderItem={({ item: { key, swim, outcome } }) => (
-                    <BatchRow
-                        swim={swim}
-                        fileName={outcome.file.name}
-                        isDuplicate={duplicates.has(swim)}
-                        today={today}
-                        onPress={() => setOpenKey(key)}
-                    />
-                )}
-            />
-        </Screen>
-    );
+
     // The list stays under an opened swim, so that it keeps its place. Back then belongs to the swim alone.
     return (
         <View style={styles.fill}>
-            <View style={styles.fill} aria-hidden={open !== undefined}>
-                {list}
+            <View style={styles.fill} aria-hidden={Boolean(opened)}>
+                <Screen title="Import" ownScrolling onBack={opened ? undefined : onBack} footer={footer}>
+                    <FlatList
+                        ref={list}
+                        data={entries}
+                        windowSize={5}
+                        keyboardShouldPersistTaps="always"
+                        contentContainerStyle={[pageContent, styles.list]}
+                        ListHeaderComponent={<BatchSummary {...step} />}
+                        ListFooterComponent={entries.length > 0 ? PrivateNote : null}
+                        renderItem={({ item, index }) => (
+                            <BatchRow
+                                entry={item}
+                                hasDoubts={Boolean(doubts.get(item.swim)?.length)}
+                                isFirst={index === 0}
+                                isLast={index === entries.length - 1}
+                                today={today}
+                                onOpen={() => setShown({ key: item.key, as: 'swim' })}
+                                onAskDuplicate={() => setShown({ key: item.key, as: 'duplicate' })}
+                            />
+                        )}
+                    />
+                </Screen>
             </View>
-            {open && <View style={StyleSheet.absoluteFill}>{previewOf(open)}</View>}
+            {opened && (
+                <View style={StyleSheet.absoluteFill}>
+                    <OpenedSwim importer={importer} entry={opened} onClose={close} />
+                </View>
+            )}
+            {shown?.as === 'duplicate' && entry?.duplicate && (
+                <Sheet title="Keep this swim?" onClose={close}>
+                    <DuplicatePrompt
+                        duplicate={entry.duplicate}
+                        swim={identityOf(entry.swim)}
+                        chosen={entry.choice ?? 'skip'}
+                        onChoose={(choice) => {
+                            close();
+                            importer.choose([entry], choice);
+                        }}
+                    />
+                </Sheet>
+            )}
         </View>
     );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, list: { gap: 0 } });

@@ -1,44 +1,107 @@
-/** One swim in a many-swim preview, marked when it needs a look. */
-import { useMemo } from 'react';
-import { findDoubts } from '../../analysis/doubts/findDoubts';
-import { medianPacesOf } from '../../analysis/doubts/usualPaces';
+/** One swim in a many-swim preview, marked when it needs a look. The rows together look like one card. */
+import { View } from 'react-native';
 import { distanceOf } from '../../analysis/metrics/totals';
-import type { ImportedSwim } from '../../models/fileReading';
-import { formatStart } from '../../utils/dates';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import type { BatchSwim } from '../../services/import/batch';
+import { radius, space } from '../../theme';
+import { type Day, formatStart } from '../../utils/days';
 import { formatClock, formatCount, formatDistance } from '../../utils/format';
+import AppText from '../common/AppText';
 import Chip from '../common/Chip';
-import ListRow from '../common/ListRow';
+import Divider from '../common/Divider';
+import Icon from '../common/Icon';
+import IconTile from '../common/IconTile';
+import Row from '../common/Row';
+import Stack from '../common/Stack';
+import Tap from '../common/Tap';
+import { CHOICE_LABELS } from '../duplicates/duplicateWords';
 import { SOURCE_ICONS } from '../workouts/sourceIcons';
 
 interface BatchRowProps {
-    swim: ImportedSwim;
-    fileName: string;
-    isDuplicate: boolean;
-    today: number;
-    onPress(): void;
+    entry: BatchSwim;
+    hasDoubts: boolean;
+    isFirst: boolean;
+    isLast: boolean;
+    today: Day;
+    onOpen(): void;
+    onAskDuplicate(): void;
 }
 
-export default function BatchRow({ swim, fileName, isDuplicate, today, onPress }: BatchRowProps) {
-    const { startAt, pool, durationSec, fileLapCount } = swim;
-    const needsCheck = useMemo(
-        () => !isDuplicate && findDoubts(swim, medianPacesOf(swim)).length > 0,
-        [swim, isDuplicate],
-    );
+export default function BatchRow({
+    entry,
+    hasDoubts,
+    isFirst,
+    isLast,
+    today,
+    onOpen,
+    onAskDuplicate,
+}: BatchRowProps) {
+    const styles = useStyles();
+    const { swim, file, duplicate, choice = 'skip', isLeftOut } = entry;
+    const { startAt } = swim;
+    const title = startAt === null ? `No date in ${file.name}` : formatStart({ ...swim, startAt }, today);
     const facts = [
-        formatDistance(distanceOf(swim), pool.unit),
-        formatClock(durationSec),
-        formatCount(fileLapCount, 'lap'),
-        isDuplicate && 'duplicate',
+        formatDistance(distanceOf(swim), swim.pool.unit),
+        formatClock(swim.durationSec),
+        !swim.totalsOnly && formatCount(swim.fileLapCount, 'lap'),
     ];
     return (
-        <ListRow
-            icon={isDuplicate ? 'content-copy' : SOURCE_ICONS[swim.source]}
-            ink={isDuplicate || startAt === null ? 'gold' : 'accent'}
-            label={startAt === null ? `No date in ${fileName}` : formatStart({ ...swim, startAt }, today)}
-            detail={facts.filter(Boolean).join(' · ')}
-            onPress={onPress}
-        >
-            {needsCheck && <Chip label="Check" ink="gold" />}
-        </ListRow>
+        <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
+            {!isFirst && <Divider />}
+            <Row>
+                <Tap onPress={onOpen} style={styles.swim}>
+                    <IconTile
+                        name={duplicate ? 'content-copy' : SOURCE_ICONS[swim.source]}
+                        ink={isLeftOut ? 'secondary' : duplicate || startAt === null ? 'gold' : 'accent'}
+                    />
+                    <Stack grow>
+                        <AppText variant="label" ink={isLeftOut ? 'secondary' : 'text'}>
+                            {title}
+                        </AppText>
+                        <AppText variant="caption" ink="secondary">
+                            {facts.filter(Boolean).join(' · ')}
+                        </AppText>
+                    </Stack>
+                    {isLeftOut ? (
+                        <Chip label="Left out" ink="secondary" />
+                    ) : (
+                        hasDoubts && !duplicate && <Chip label="Check" ink="gold" />
+                    )}
+                    {!duplicate && <Icon name="chevron-right" />}
+                </Tap>
+                {duplicate && (
+                    <Chip
+                        opens
+                        name={`Possible duplicate, ${title}`}
+                        label={CHOICE_LABELS[choice]}
+                        ink="gold"
+                        onPress={onAskDuplicate}
+                    />
+                )}
+            </Row>
+        </View>
     );
 }
+
+const useStyles = themedStyles((colors) => ({
+    card: {
+        paddingHorizontal: space.md,
+        borderLeftWidth: 1,
+        borderRightWidth: 1,
+        borderColor: colors.raised,
+        backgroundColor: colors.card,
+    },
+    first: {
+        marginTop: space.sm,
+        borderTopWidth: 1,
+        borderTopLeftRadius: radius.card,
+        borderTopRightRadius: radius.card,
+    },
+    last: {
+        marginBottom: space.md,
+        borderBottomWidth: 1,
+        borderBottomLeftRadius: radius.card,
+        borderBottomRightRadius: radius.card,
+    },
+    swim: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+}));

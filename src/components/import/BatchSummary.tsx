@@ -1,89 +1,120 @@
-/** The head of a many-swim preview: what is new, duplicate and refused, and what the files leave open. */
-import { useState } from 'react';
-import { inPool } from '../../analysis/corrections/amend';
-import type { Importer } from '../../hooks/forms/useImport';
-import type { FileOutcome } from '../../services/import/readFiles';
-import { formatCount, formatNumber, formatPool } from '../../utils/format';
+/** The head of a many-swim preview: what the files came to, and what they leave open. */
+import { useMemo } from 'react';
+import { useProfile } from '../../hooks/queries/useProfile';
+import { useDay } from '../../hooks/ui/useDay';
+import { type Batch, groupsOf, isWaiting, wantedOf } from '../../services/import/batch';
+import { type Day, dayOfSwim, formatDate } from '../../utils/days';
+import { formatCount } from '../../utils/format';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Card from '../common/Card';
 import Heading from '../common/Heading';
-import ListRow from '../common/ListRow';
+import ListGroup from '../common/ListGroup';
 import Notice from '../common/Notice';
-import Pills from '../common/Pills';
-import Row from '../common/Row';
 import Stack from '../common/Stack';
-import StatTile from '../common/StatTile';
-import PoolSheet from '../pickers/PoolSheet';
-import FileQuestions from './FileQuestions';
+import DuplicateChoices from '../duplicates/DuplicateChoices';
+import { poolRows, readingRows } from './files/fileRows';
+import RefusedFiles from './files/RefusedFiles';
+import StoppedFile from './files/StoppedFile';
+import type { ImportStep } from './importStep';
+import { nameOfGroup, passedOverLine, swimsLine } from './importWords';
 
-interface BatchSummaryProps {
-    importer: Importer;
-    keepsDuplicates: boolean;
-    onKeepDuplicates(keeps: boolean): void;
+/** "14 Mar 2024 to 8 Jan · 3 of 4 files". */
+function originLine({ swims, outcomes }: Batch, today: Day): string {
+    const days = swims.flatMap(({ swim: { startAt, utcOffsetMin } }) =>
+        startAt === null ? [] : dayOfSwim({ startAt, utcOffsetMin }),
+    );
+    days.sort((a, b) => a - b);
+    const ends = new Set([...days.slice(0, 1), ...days.slice(-1)].map((day) => formatDate(day, today)));
+    const read = outcomes.filter(({ refusal }) => !refusal).length;
+    const files = `${read < outcomes.length ? `${read} of ` : ''}${formatCount(outcomes.length, 'file')}`;
+    return [[...ends].join(' to '), outcomes.length > 1 && files].filter(Boolean).join(' · ');
 }
 
-const assumedPoolOf = (outcome: FileOutcome | null) => outcome?.swims.find((swim) => swim.poolAssumed)?.pool;
+function Duplicates({ importer }: Pick<ImportStep, 'importer'>) {
+    const duplicates = wantedOf(importer.batch).filter(({ duplicate }) => duplicate);
+    if (duplicates.length === 0) return null;
+    const inLog = duplicates.filter(({ duplicate }) => duplicate?.workoutId);
+    const copies = duplicates.length - inLog.length;
+    const [shared = null, ...others] = new Set(inLog.map(({ choice = 'skip' }) => choice));
+    const sentences = [
+        inLog.length > 0 &&
+            `${formatCount(inLog.length, 'swim seems', 'swims seem')} to be in your log already.`,
+        copies > 0 &&
+            `${formatCount(copies, 'swim is', 'swims are')} here twice, and the copy with more detail is kept.`,
+    ];
+    return (
+        <Notice
+            icon="content-copy"
+            title={duplicates.length > 1 ? 'Possible duplicates' : 'Possible duplicate'}
+            text={sentences.filter(Boolean).join(' ')}
+        >
+            {inLog.length > 0 && (
+                <DuplicateChoices
+                    chosen={others.length > 0 ? null : shared}
+                    onChoose={(choice) => importer.choose(inLog, choice)}
+                />
+            )}
+        </Notice>
+    );
+}
 
-export default function BatchSummary({ importer, keepsDuplicates, onKeepDuplicates }: BatchSummaryProps) {
-    const { outcomes, swims, duplicates, changeSwims } = importer;
-    const [asked, setAsked] = useState<FileOutcome | null>(null);
-    const askedPool = assumedPoolOf(asked);
+export default function BatchSummary(step: ImportStep) {
+    const { importer } = step;
+    const { batch } = importer;
+    const { unit } = useProfile();
+    const today = useDay();
+    const [title, origin] = useMemo(() => {
+        const swims = batch.swims
+            .filter(({ duplicate }) => duplicate?.keptIndex === undefined)
+            .map(({ swim }) => swim);
+        return [swims.length > 0 ? swimsLine(swims, unit) : 'No swims yet', originLine(batch, today)];
+    }, [batch, unit, today]);
+    const passedOver = passedOverLine(batch);
+    const refused = batch.outcomes.filter((file) => file.refusal && !isWaiting(file));
     return (
         <Stack gap="md">
-            <Row wrap>
-                <StatTile label="New" value={formatNumber(swims.length - duplicates.size)} />
-                <StatTile label="Duplicate" value={formatNumber(duplicates.size)} />
-                <StatTile
-                    label="Refused"
-                    value={formatNumber(outcomes.filter(({ refusal }) => refusal !== null).length)}
-                />
-            </Row>
-            {duplicates.size > 0 && (
-                <Notice
-                    icon="content-copy"
-                    title={duplicates.size > 1 ? 'Possible duplicates' : 'Possible duplicate'}
-                    text={`${formatCount(duplicates.size, 'swim is', 'swims are')} in your log already, or picked twice.`}
-                >
-                    <Pills
-                        name="Duplicates"
-                        choices={[false, true]}
-                        chosen={keepsDuplicates}
-                        labelOf={(keeps) => (keeps ? 'Keep both' : 'Skip')}
-                        onChoose={onKeepDuplicates}
+            <Card look="hero">
+                <Stack gap="xs">
+                    <AppText variant="title" role="heading" aria-level={2}>
+                        {title}
+                    </AppText>
+                    <AppText variant="small" ink="secondary">
+                        {origin}
+                    </AppText>
+                    {passedOver && (
+                        <AppText variant="small" ink="secondary">
+                            {passedOver}
+                        </AppText>
+                    )}
+                </Stack>
+            </Card>
+            {groupsOf(batch.outcomes.filter(isWaiting)).map((files, index) => (
+                <StoppedFile key={index} {...step} files={files}>
+                    <Button
+                        compact
+                        look="dangerLink"
+                        label={files.length > 1 ? 'Leave these files out' : 'Leave this file out'}
+                        onPress={() => importer.leaveFilesOut(files)}
                     />
-                </Notice>
-            )}
-            {outcomes.map((outcome, index) => (
-                <FileQuestions key={index} outcome={outcome} importer={importer} />
+                </StoppedFile>
             ))}
-            {outcomes.map((outcome, index) => {
-                const pool = assumedPoolOf(outcome);
+            {refused.length > 0 && <RefusedFiles files={refused} />}
+            <Duplicates importer={importer} />
+            {groupsOf(batch.outcomes.filter(({ refusal }) => !refusal)).map((files, index) => {
+                const rows = [...poolRows(step, files), ...readingRows(step, files)];
                 return (
-                    pool && (
-                        <ListRow
-                            key={index}
-                            icon="pool"
-                            ink="gold"
-                            label={`Was it a ${formatPool(pool)} pool?`}
-                            detail={`${outcome.file.name} doesn’t say.`}
-                            onPress={() => setAsked(outcome)}
-                        />
+                    rows.length > 0 && (
+                        <Stack key={index} gap="sm">
+                            <AppText variant="label" ink="secondary" role="heading" aria-level={2}>
+                                {nameOfGroup(files)}
+                            </AppText>
+                            <ListGroup>{rows}</ListGroup>
+                        </Stack>
                     )
                 );
             })}
-            {swims.length > 0 && <Heading title="Swims" ink="secondary" />}
-            {asked && askedPool && (
-                <PoolSheet
-                    pool={askedPool}
-                    onChoose={(pool) =>
-                        changeSwims(
-                            asked,
-                            asked.swims.map((swim) =>
-                                swim.poolAssumed ? { ...inPool(swim, pool), poolAssumed: false } : swim,
-                            ),
-                        )
-                    }
-                    onClose={() => setAsked(null)}
-                />
-            )}
+            {batch.swims.length > 0 && <Heading title="Swims" ink="secondary" />}
         </Stack>
     );
 }

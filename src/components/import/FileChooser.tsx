@@ -1,28 +1,48 @@
 /** The Import screen while there is no swim to preview: the help, and why the last pick gave none. */
-import type { Importer } from '../../hooks/forms/useImport';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
+import Notice from '../common/Notice';
 import Screen from '../common/Screen';
-import FileQuestions from './FileQuestions';
+import StoppedFile from './files/StoppedFile';
 import ImportHelp from './ImportHelp';
+import type { ImportStep } from './importStep';
+import { passedOverLine } from './importWords';
+import { isWaiting } from '../../services/import/batch';
 
-export default function FileChooser({ importer }: { importer: Importer }) {
-    const [outcome] = importer.outcomes;
+export default function FileChooser(step: ImportStep) {
+    const { batch, pick } = step.importer;
+    const [file] = batch.outcomes;
+    const passedOver = passedOverLine(batch);
+    const isAsking = file !== undefined && isWaiting(file);
     return (
         <Screen
             title="Import"
-            footer={<Button label="Choose files" icon="folder-open-outline" onPress={importer.pick} />}
+            footer={
+                <Button
+                    label="Choose files"
+                    look={isAsking ? 'secondary' : 'primary'}
+                    icon="folder-open-outline"
+                    onPress={pick}
+                />
+            }
         >
-            {outcome ? (
-                <FileQuestions outcome={outcome} importer={importer} />
-            ) : (
+            {file && <StoppedFile {...step} files={[file]} />}
+            {passedOver && (
+                <Notice
+                    icon="run"
+                    ink="accent"
+                    title={file ? 'The other files' : 'No pool swims'}
+                    text={passedOver}
+                />
+            )}
+            {!file && !passedOver && (
                 <EmptyState
                     icon="tray-arrow-down"
                     title="One swim, or years of them"
-                    text="Pick FIT or CSV files. They are read on this phone, and you see a preview before anything is kept."
+                    text="Pick FIT, CSV or ZIP files. They are read on this phone, and you see a preview before anything is kept."
                 />
             )}
-            <ImportHelp />
+            {!isAsking && <ImportHelp />}
         </Screen>
     );
 }

@@ -1,16 +1,19 @@
-/** How to get a file from the common watches, and how to write a CSV. */
+/** How to get a file from the common watches, and how to write a CSV. It folds away once a file has been imported. */
+import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { useFlag } from '../../hooks/app/useFlag';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Heading from '../common/Heading';
 import Inset from '../common/Inset';
+import ListRow from '../common/ListRow';
 import Stack from '../common/Stack';
 
 const WAYS_TO_A_FILE = {
-    Garmin: 'On the Garmin Connect website, open the swim and export the original file. Unzip it for the FIT file. The splits CSV works too.',
+    Garmin: 'On the Garmin Connect website, open the swim and export the original. Pick the ZIP as it is.',
     'Apple Watch': 'Export the workout as FIT with an app such as HealthFit or RunGap.',
-    'Coros and Suunto': 'Open the swim in the watch’s own app, and export it as FIT.',
-    'Anything that uploads to Strava': 'On the Strava website, open the swim and choose Export Original.',
+    'Coros, Suunto and FORM': 'Open the swim in their own app, and export it as FIT, or FORM’s as CSV.',
+    'Years at once': 'Export Garmin Connect’s activity list as CSV, or download your archive from Strava.',
 };
 
 const EXAMPLE = [
@@ -20,6 +23,13 @@ const EXAMPLE = [
 ];
 
 export default function ImportHelp() {
+    const [hasImported] = useFlag('hasImported');
+    const [isUnfolded, setUnfolded] = useState(false);
+    if (hasImported && !isUnfolded) {
+        return (
+            <ListRow icon="help-circle-outline" label="How to get a file" onPress={() => setUnfolded(true)} />
+        );
+    }
     return (
         <>
             <Card>
@@ -34,9 +44,10 @@ export default function ImportHelp() {
                 ))}
             </Card>
             <Card>
-                <Heading title="Your own CSV" />
+                <Heading title="Your own sheet" />
                 <AppText variant="small" ink="secondary">
-                    One row a lap, and as many swims as you like. The CSV from FORM goggles is read as it is.
+                    Save it as CSV. It needs a date, a distance and a time, and you say which column is which.
+                    These columns, with one row a lap, are read as they are:
                 </AppText>
                 <Inset>
                     <AppText variant="caption" selectable style={styles.code}>
@@ -44,7 +55,7 @@ export default function ImportHelp() {
                     </AppText>
                 </Inset>
                 <AppText variant="small" ink="secondary">
-                    You can add the columns strokes, rest_sec, pool_length and unit.
+                    You can add strokes, rest_sec, pool_length, unit and note.
                 </AppText>
             </Card>
         </>

@@ -1,60 +1,48 @@
-/** Importing one swim: its preview, then Save, or the choice to skip a duplicate. */
-import { useState } from 'react';
-import type { Importer } from '../../hooks/forms/useImport';
+/** Importing one swim: its preview, then Save, or what to do about a duplicate. */
 import { useRoutes } from '../../hooks/ui/useRoutes';
-import type { ImportedSwim } from '../../models/fileReading';
+import type { DuplicateChoice } from '../../models/duplicate';
 import { showToast } from '../../services/device/toasts';
-import type { FileOutcome } from '../../services/import/readFiles';
+import type { BatchSwim } from '../../services/import/batch';
 import Button from '../common/Button';
-import Notice from '../common/Notice';
-import Row from '../common/Row';
-import FileQuestions from './FileQuestions';
+import FieldNote from '../common/FieldNote';
+import DuplicatePrompt from '../duplicates/DuplicatePrompt';
+import { readingRows } from './files/fileRows';
+import type { ImportStep } from './importStep';
+import { passedOverLine } from './importWords';
 import SwimPreview from './SwimPreview';
 
-interface SingleImportProps {
-    importer: Importer;
-    outcome: FileOutcome;
-    swim: ImportedSwim;
+interface SingleImportProps extends ImportStep {
+    entry: BatchSwim;
+    onBack(): void;
 }
 
-export default function SingleImport({ importer, outcome, swim }: SingleImportProps) {
+export default function SingleImport({ entry, onBack, ...step }: SingleImportProps) {
+    const { importer } = step;
     const routes = useRoutes();
-    const [keepsBoth, setKeepsBoth] = useState(false);
-    const asksAboutDuplicate = importer.duplicates.has(swim) && !keepsBoth;
-    const save = () => importer.save(true);
-    const skip = () => {
+    const passedOver = passedOverLine(importer.batch);
+    const duplicate = entry.choice ? null : entry.duplicate;
+    const choose = (choice: DuplicateChoice) => {
+        if (choice !== 'skip')
+            return entry.swim.startAt === null ? importer.choose([entry], choice) : importer.save(choice);
         routes.popToTop();
         showToast('Skipped. Nothing was added.');
     };
-    const footer = asksAboutDuplicate ? (
-        <Notice
-            icon="content-copy"
-            title="Possible duplicate"
-            text="This swim seems to be in your log already."
-        >
-            <Row wrap>
-                <Button grow compact look="gold" label="Skip" onPress={skip} />
-                <Button
-                    grow
-                    compact
-                    look="secondary"
-                    label="Keep both"
-                    onPress={swim.startAt === null ? () => setKeepsBoth(true) : save}
-                />
-            </Row>
-        </Notice>
-    ) : (
-        <Button label="Save workout" onPress={save} />
-    );
     return (
         <SwimPreview
-            swim={swim}
-            fileName={outcome.file.name}
-            questions={<FileQuestions outcome={outcome} importer={importer} />}
-            footer={footer}
-            needsNoDate={asksAboutDuplicate}
-            onChange={(changed) => importer.changeSwims(outcome, [changed])}
-            onBack={importer.clear}
-        />
+            importer={importer}
+            entry={entry}
+            rows={readingRows(step, [entry.file])}
+            footer={
+                duplicate ? (
+                    <DuplicatePrompt duplicate={duplicate} onChoose={choose} />
+                ) : (
+                    <Button label="Save workout" onPress={() => importer.save()} />
+                )
+            }
+            needsNoDate={Boolean(duplicate)}
+            onBack={onBack}
+        >
+            {passedOver && <FieldNote hint={passedOver} />}
+        </SwimPreview>
     );
 }

@@ -1,14 +1,18 @@
 /** One swim as read from its file, with what the file lacks to fill in and any miscounts to fix. */
 import { type ReactNode, useState } from 'react';
-import { inPool } from '../../analysis/corrections/amend';
+import { answerPool, answerStart } from '../../analysis/corrections/amend';
 import { distanceOf } from '../../analysis/metrics/totals';
+import type { Importer } from '../../hooks/forms/useImport';
 import { usePreviewFacts } from '../../hooks/queries/usePreviewFacts';
-import { useToday } from '../../hooks/ui/useToday';
+import { useDay } from '../../hooks/ui/useDay';
 import type { ImportedSwim } from '../../models/fileReading';
-import { formatStart } from '../../utils/dates';
-import { formatClock, formatNumber, formatPool } from '../../utils/format';
+import type { Pool } from '../../models/swim';
+import type { BatchSwim } from '../../services/import/batch';
+import { formatStart } from '../../utils/days';
+import { formatClock, formatNumber } from '../../utils/format';
 import Button from '../common/Button';
 import FieldNote from '../common/FieldNote';
+import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Loaded from '../common/Loaded';
 import Row from '../common/Row';
@@ -16,53 +20,56 @@ import Screen from '../common/Screen';
 import Stack from '../common/Stack';
 import StatTile from '../common/StatTile';
 import SwimReview from '../laps/SwimReview';
-import DateSheet from '../pickers/DateSheet';
-import PoolSheet from '../pickers/PoolSheet';
+import StartSheet from '../pickers/StartSheet';
 import { SOURCE_ICONS } from '../workouts/sourceIcons';
+import PoolRow from './files/PoolRow';
 import PrivateNote from './PrivateNote';
 
 interface SwimPreviewProps {
-    swim: ImportedSwim;
-    fileName: string;
-    questions?: ReactNode;
+    importer: Importer;
+    entry: BatchSwim;
+    /** More rows under the date and the pool. */
+    rows?: ReactNode;
+    children?: ReactNode;
     /** Shown once the swim has a date, unless `needsNoDate`. */
     footer: ReactNode;
-    needsNoDate?: boolean;
-    onChange(swim: ImportedSwim): unknown;
+    needsNoDate: boolean;
     onBack(): void;
 }
 
 export default function SwimPreview({
-    swim,
-    fileName,
-    questions,
+    importer,
+    entry,
+    rows,
+    children,
     footer,
     needsNoDate,
-    onChange,
     onBack,
 }: SwimPreviewProps) {
-    const today = useToday();
+    const { swim, asRead, file } = entry;
+    const { startAt, pool, laps, fileLapCount } = swim;
+    const today = useDay();
     const facts = usePreviewFacts(swim);
-    const [asking, setAsking] = useState<'date' | 'pool' | null>(null);
-    const close = () => setAsking(null);
-    const { startAt, pool, poolAssumed, laps, fileLapCount } = swim;
+    const [isAskingStart, setAskingStart] = useState(false);
+    const onChange = (changed: ImportedSwim) => importer.changeSwim(entry, changed);
+    const start =
+        startAt === null
+            ? null
+            : { startAt, utcOffsetMin: swim.utcOffsetMin, hasClockTime: swim.hasClockTime };
+
+    const lacksUnit =
+        pool === asRead.pool && file.open.unitless?.some(({ length }) => length === pool.length);
+    // A file's only swim answers for the file, whose bare distances are in the pool's unit.
+    const choosePool = (chosen: Pool) => {
+        const units = lacksUnit && chosen.length === pool.length && { units: { [pool.length]: chosen.unit } };
+        const answers = file.swims.length === 1 && (file.open.pool ? { pool: chosen } : units);
+        return answers
+            ? importer.answer([file], answers)
+            : onChange({ ...answerPool(swim, chosen), poolAssumed: false });
+    };
 
     const summary = (
         <Stack gap="sm">
-            <ListRow
-                icon={SOURCE_ICONS[swim.source]}
-                ink={startAt === null ? 'gold' : 'accent'}
-                label={startAt === null ? 'This file has no date' : formatStart({ ...swim, startAt }, today)}
-                detail={[swim.device, fileName].filter(Boolean).join(' · ')}
-                onPress={() => setAsking('date')}
-            />
-            <ListRow
-                icon="pool"
-                ink={poolAssumed ? 'gold' : 'accent'}
-                label={`${formatPool(pool)} pool`}
-                detail={poolAssumed ? 'The file doesn’t say. Change it if this is wrong.' : undefined}
-                onPress={() => setAsking('pool')}
-            />
             <Row wrap>
                 <StatTile
                     label="Distance"
@@ -76,6 +83,28 @@ export default function SwimPreview({
             {laps.length > fileLapCount && (
                 <FieldNote hint={`Rests inside them cut these into ${laps.length} laps.`} />
             )}
+            <ListGroup>
+                <ListRow
+                    icon={SOURCE_ICONS[swim.source]}
+                    ink={start ? 'accent' : 'gold'}
+                    label={start ? formatStart(start, today) : 'This file has no date'}
+                    detail={[swim.device, file.name].filter(Boolean).join(' · ')}
+                    onPress={() => setAskingStart(true)}
+                />
+                <PoolRow
+                    pool={pool}
+                    unsaid={
+                        swim.poolAssumed
+                            ? 'pool'
+                            : lacksUnit && !file.answers.units?.[pool.length]
+                              ? 'unit'
+                              : null
+                    }
+                    onChoose={choosePool}
+                />
+                {rows}
+            </ListGroup>
+            {children}
         </Stack>
     );
     const askDate = (
@@ -83,45 +112,28 @@ export default function SwimPreview({
             label="Choose the date"
             look="gold"
             icon="calendar-outline"
-            onPress={() => setAsking('date')}
+            onPress={() => setAskingStart(true)}
         />
     );
     return (
-        <Screen
-            title="Import"
-            ownScrolling
-            onBack={onBack}
-            footer={startAt === null && !needsNoDate ? askDate : footer}
-        >
+        <Screen title="Import" ownScrolling onBack={onBack} footer={start || needsNoDate ? footer : askDate}>
             <Loaded query={facts}>
                 {({ doubts, reference }) => (
                     <SwimReview
                         swim={swim}
-                        doubts={doubts}
+                        doubts={importer.doubts.get(swim) ?? doubts}
                         reference={reference}
                         onChange={onChange}
                         aboveDoubts={summary}
-                        belowDoubts={
-                            <>
-                                {questions}
-                                <PrivateNote />
-                            </>
-                        }
+                        belowDoubts={<PrivateNote />}
                     />
                 )}
             </Loaded>
-            {asking === 'date' && (
-                <DateSheet
-                    startAt={startAt}
-                    onChoose={(chosen) => onChange({ ...swim, startAt: chosen, hasClockTime: true })}
-                    onClose={close}
-                />
-            )}
-            {asking === 'pool' && (
-                <PoolSheet
-                    pool={pool}
-                    onChoose={(chosen) => onChange({ ...inPool(swim, chosen), poolAssumed: false })}
-                    onClose={close}
+            {isAskingStart && (
+                <StartSheet
+                    start={start}
+                    onChoose={(chosen) => onChange(answerStart(swim, chosen))}
+                    onClose={() => setAskingStart(false)}
                 />
             )}
         </Screen>

@@ -1,26 +1,40 @@
 /** An import, from picking files to saving their swims. Nothing is kept until `save`. */
-import { useEffect, useState } from 'react';
-import { identityOf } from '../../analysis/duplicates/duplicates';
-import type { DateOrder, ImportedSwim } from '../../models/fileReading';
+import { useMemo, useState } from 'react';
+import { keptSwims } from '../../analysis/duplicates/choices';
+import { identityOf } from '../../analysis/duplicates/identity';
+import type { DuplicateChoice } from '../../models/duplicate';
+import { Refusal } from '../../models/errors';
+import type { FileAnswers, ImportedSwim } from '../../models/fileReading';
+import { recordingProblem } from '../../models/validation';
+import { loadColumnMatches, saveColumnMatches } from '../../services/database/columnMatches';
 import { findDuplicates } from '../../services/database/duplicates';
-import { addSwims } from '../../services/database/logChanges';
+import { saveNewSwims } from '../../services/database/newSwims';
 import { buzz } from '../../services/device/haptics';
 import { showError, showToast } from '../../services/device/toasts';
-import { switchStrokesPer } from '../../services/import/csv/strokesPer';
-import { type FileOutcome, readFiles, readOutcome } from '../../services/import/readFiles';
+import {
+    type Batch,
+    batchOf,
+    type BatchSwim,
+    type FileGroup,
+    matchesToRemember,
+    NOTHING_PICKED,
+    swimsToSave,
+    wantedOf,
+    withAnswers,
+    withFilesLeftOut,
+    withSwims,
+} from '../../services/import/batch';
+import { readFiles } from '../../services/import/readFiles';
+import type { SwimFile } from '../../services/import/readSwimFile';
 import { formatCount } from '../../utils/format';
+import { useFlag } from '../app/useFlag';
+import { divertBackup, useIncomingFile } from '../app/useIncomingFile';
 import { useServices } from '../app/useServices';
 import { useTask } from '../mutations/useTask';
+import { useImportDoubts } from '../queries/useImportDoubts';
 import { useProfile } from '../queries/useProfile';
 import { useRoutes } from '../ui/useRoutes';
 
-export interface ImportBatch {
-    outcomes: readonly FileOutcome[];
-    swims: readonly ImportedSwim[];
-    duplicates: ReadonlySet<ImportedSwim>;
-}
-
-const NOTHING_PICKED: ImportBatch = { outcomes: [], swims: [], duplicates: new Set() };
 const CANCELLABLE = { cancellable: true };
 
 export type Importer = ReturnType<typeof useImport>;
@@ -30,63 +44,92 @@ export function useImport() {
     const { pool } = useProfile();
     const routes = useRoutes();
     const run = useTask();
-    const [batch, setBatch] = useState(NOTHING_PICKED);
-    useEffect(() => () => files.forget(), [files]);
+    const [, setHasImported] = useFlag('hasImported');
+    const [{ batch, isChanged }, setState] = useState({ batch: NOTHING_PICKED, isChanged: false });
+    const [isSaving, setSaving] = useState(false);
+    const kept = useMemo(() => keptSwims(wantedOf(batch)), [batch]);
+    const doubts = useImportDoubts(kept, isSaving);
 
-    async function show(outcomes: readonly FileOutcome[]) {
-        const swims = outcomes.flatMap((outcome) => outcome.swims);
-        const repeats = await database.read((sql) => findDuplicates(sql, swims.map(identityOf)));
-        setBatch({ outcomes, swims, duplicates: new Set(swims.filter((_, index) => repeats[index])) });
-    }
-    const showInPlaceOf = (before: FileOutcome, after: FileOutcome) =>
-        show(batch.outcomes.map((outcome) => (outcome === before ? after : outcome)));
-
-    async function pick() {
-        const picked = await files.pick();
-        if (picked.length === 0) return;
-        await run(
-            `Reading ${formatCount(picked.length, 'file')}`,
-            async ({ checkpoint }) => show(await readFiles(picked, { pool, now: now(), checkpoint })),
-            CANCELLABLE,
-        );
+    async function show(next: Batch, isChange = true) {
+        const wanted = wantedOf(next);
+        const identities = wanted.map(({ swim }) => identityOf(swim));
+        const found = await database.read((sql) => findDuplicates(sql, identities));
+        const duplicates = new Map(wanted.map((entry, index) => [entry, found[index]]));
+        const swims = next.swims.map((entry) => ({ ...entry, duplicate: duplicates.get(entry) }));
+        setState({ batch: { ...next, swims }, isChanged: isChange });
     }
 
-    const save = (keepDuplicates: boolean) =>
+    const read = (picked: readonly SwimFile[]) =>
         run(
-            'Saving and scoring',
+            `Reading ${formatCount(picked.length, 'file')}`,
             async ({ checkpoint }) => {
-                const wanted = batch.swims.filter((swim) => keepDuplicates || !batch.duplicates.has(swim));
-                const dated = wanted.map((swim) => ({ ...swim, startAt: swim.startAt ?? NaN }));
-                const [id, ...otherIds] = await database.write((sql) =>
-                    addSwims(sql, dated, now(), checkpoint),
+                const remembered = await database.read(loadColumnMatches);
+                await show(
+                    batchOf(await readFiles(picked, { pool, now: now(), checkpoint }, remembered)),
+                    false,
                 );
-                buzz('save');
-                if (id && otherIds.length === 0) return routes.replace('Workout', { id, justSaved: true });
-                routes.popTo('Tabs', { screen: 'Workouts' });
-                showToast(`${formatCount(wanted.length, 'workout')} imported`);
             },
             CANCELLABLE,
         );
+    useIncomingFile((file) => read([file]));
+
+    async function pick() {
+        const picked = await files.pick();
+        if (picked.length > 0 && !(await divertBackup(picked))) await read(picked);
+    }
+
+    async function save(final: Batch) {
+        setSaving(true);
+        await run(
+            'Saving and scoring',
+            async ({ checkpoint }) => {
+                const swims = swimsToSave(final, now());
+                const ids = await database.write(async (sql) => {
+                    await saveColumnMatches(sql, matchesToRemember(final));
+                    return saveNewSwims(sql, swims, now(), checkpoint);
+                });
+                buzz('save');
+                setHasImported(true);
+                if (ids[0] && ids.length === 1)
+                    return routes.replace('Workout', { id: ids[0], justSaved: true });
+                routes.popTo('Tabs', { screen: 'Workouts' });
+                showToast(`${formatCount(ids.length, 'workout')} imported`);
+            },
+            CANCELLABLE,
+        );
+        setSaving(false);
+    }
 
     return {
-        ...batch,
-        save,
+        batch,
+        /** What Save would add. */
+        kept,
+        doubts,
+        /** Going back would lose more than the picking of one file. */
+        isWorthKeeping: isChanged || batch.swims.length > 1,
         pick: () =>
             pick().catch((error: unknown) => showError(error, 'The files couldn’t be opened. Try again.')),
-        clear: () => setBatch(NOTHING_PICKED),
-        setDateOrder: (outcome: FileOutcome, dateOrder: DateOrder) =>
+        discard: () => setState({ batch: NOTHING_PICKED, isChanged: false }),
+        answer: (group: FileGroup, answers: FileAnswers) =>
             run(
-                'Reading the file again',
+                'Reading again',
                 async ({ checkpoint }) =>
-                    showInPlaceOf(
-                        outcome,
-                        await readOutcome(outcome.file, { pool, now: now(), dateOrder, checkpoint }),
-                    ),
+                    show(await withAnswers(batch, group, answers, { pool, now: now(), checkpoint })),
                 CANCELLABLE,
             ),
-        switchStrokes: (outcome: FileOutcome) =>
-            run('Checking', async () => showInPlaceOf(outcome, switchStrokesPer(outcome))),
-        changeSwims: (outcome: FileOutcome, swims: ImportedSwim[]) =>
-            run('Checking', () => showInPlaceOf(outcome, { ...outcome, swims })),
+        leaveFilesOut: (group: FileGroup) =>
+            setState({ batch: withFilesLeftOut(batch, group), isChanged: true }),
+        changeSwim: (entry: BatchSwim, swim: ImportedSwim) =>
+            run('Checking', async () => {
+                const problem = recordingProblem(swim);
+                if (problem) throw new Refusal(problem);
+                await show(withSwims(batch, [entry], { swim }));
+            }),
+        setLeftOut: (entry: BatchSwim, isLeftOut: boolean) =>
+            run('Checking', () => show(withSwims(batch, [entry], { isLeftOut }))),
+        choose: (entries: readonly BatchSwim[], choice: DuplicateChoice) =>
+            setState({ batch: withSwims(batch, entries, { choice }), isChanged: true }),
+        /** With a choice, for all its duplicates. */
+        save: (choice?: DuplicateChoice) => save(choice ? withSwims(batch, batch.swims, { choice }) : batch),
     };
 }

@@ -1,103 +1,182 @@
-/** Dates as people and spreadsheets write them. A date with no zone is local. */
-import { isExists } from 'date-fns/isExists';
-import { type DateOrder, DateOrderNeeded } from '../../../models/fileReading';
-import { DAY_MS } from '../../../utils/dates';
+/** Reads a file's dates exactly, in the one way that fits them all, or asks how they are written. */
+import {
+    DASH_MEANINGS,
+    type DashMeaning,
+    DATE_ORDERS,
+    DateAnswerNeeded,
+    type DateOrder,
+    type DateQuestion,
+    type ReadOptions,
+} from '../../../models/fileReading';
+import type { Start } from '../../../models/swim';
+import { type Day, DAY_MS, dayOnPhone, MINUTE_MS, onPhoneClock } from '../../../utils/days';
+import { dayOf, type WrittenDay, writtenDayOf } from './calendarDays';
+import { type ClockTime, parseClockTime } from './clockTimes';
 
-export interface Start {
-    startAt: number;
-    hasClockTime: boolean;
+export interface DateReader {
+    /** `zone` is for a date that names none: an offset, or UTC with the pool's own zone unknown. */
+    startOf(text: string, zone?: number | 'utc'): Start | null;
+    /** What the swimmer had to answer. */
+    questions: DateQuestion[];
 }
 
 const LONGEST_DATE = 80;
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const FILLER = /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*|[a-z]{1,2})$/;
-const CLOCK =
-    /(\d{1,2})[:h]([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?\s*(?:([+-])(\d{1,2}):?(\d\d)?)?$/;
 
-/** Spreadsheets count days from here. Five digits cover 1927 to 2173. */
-const SERIAL_EPOCH = [1899, 11, 30] as const;
+/** Spreadsheets count days from 30 December 1899. Five digits cover 1927 to 2173. */
+const SERIAL_OF_1970 = 25569;
 
-/** Other ways to write a time of day, each with its plain form. */
-const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
-    // 20260314t073000
-    [/^(\d{8}t\d\d)(\d\d)(\d\d)/, '$1:$2:$3'],
-    // 7.30pm
-    [/( \d\d?)\.(\d\d(?: ?[ap]m)?)$/, '$1:$2'],
-    // 7am
-    [/( \d\d?)( ?[ap]m)$/, '$1:00$2'],
-    // 07:30-08:30 is from and to, and not an offset from UTC.
-    [/( \d\d?:\d\d(?: ?[ap]m)?)(?:[-–]| [-–] | to )\d\d?:\d\d$/, '$1'],
-    // 07:30 14/03/2026
-    [/^(\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?),? (.*)$/, '$2 $1'],
-];
+/** A date with each way of reading its day and its time of day. */
+interface Written {
+    text: string;
+    day(order: DateOrder): Day | null;
+    clock(dash?: DashMeaning): ClockTime | null;
+}
 
-function split(text: string) {
-    const lowered = RESPELLINGS.reduce(
-        (plain, [pattern, form]) => plain.replace(pattern, form),
-        text.length > LONGEST_DATE ? '' : text.toLowerCase(),
+const MIDNIGHT: ClockTime = { seconds: 0, utcOffsetMin: undefined };
+
+/** A spreadsheet's count of days, or a program's count of seconds or milliseconds. */
+function countOf(text: string): Written | null {
+    const isEpoch = /^\d{10}(\d{3})?$/.test(text);
+    if (!isEpoch && !/^\d{5}([.,]\d+)?$/.test(text)) return null;
+    const ms = isEpoch
+        ? Number(text.padEnd(13, '0'))
+        : (Number(text.replace(',', '.')) - SERIAL_OF_1970) * DAY_MS;
+    const day = Math.floor(ms / DAY_MS);
+    const clock = { seconds: Math.round((ms - day * DAY_MS) / 1000), utcOffsetMin: isEpoch ? 0 : undefined };
+    return { text, day: () => day, clock: () => clock };
+}
+
+/** Cuts the text at the first place that leaves a whole day on one side and a time on the other. */
+function writtenOf(text: string, readDay = dayOf): Written | null {
+    if (text.length > LONGEST_DATE || !/\d/.test(text)) return null;
+    const lowered = text.toLowerCase();
+    const cuts = [...lowered.matchAll(/,? +|[t_](?=\d)|(?=[上下午오].\d)|$/g)].flatMap(
+        ({ 0: gap, index }) => {
+            const [before, after] = [lowered.slice(0, index), lowered.slice(index + gap.length)];
+            return [
+                { dayText: before, clockText: after, isIso: gap === 't' },
+                { dayText: after, clockText: before, isIso: false },
+            ];
+        },
     );
-    const clock = CLOCK.exec(lowered);
-    const datePart = lowered.slice(0, clock?.index).replace(/^(\d{4})(\d\d)(\d\d)(?!\d)/, '$1-$2-$3');
-    const words = (datePart.match(/\d+|[a-z]+/g) ?? []).filter((word) => !FILLER.test(word));
-    return { clock, words };
-}
-
-/** Day and month are both numbers, ahead of the year. */
-function needsOrder(words: readonly string[]): boolean {
-    return /^\d\d? \d\d? \d+$/.test(words.join(' '));
-}
-
-function calendarDay(words: readonly string[], order: DateOrder): [number, number, number] | null {
-    const [a = '', b = '', c = ''] = words;
-    const monthFirst = needsOrder(words) ? order === 'month-first' : Number.isNaN(Number(a));
-    const [yearWord, monthWord, dayWord] = /^\d{4}$/.test(a) ? [a, b, c] : monthFirst ? [c, a, b] : [c, b, a];
-    if (words.length !== 3 || !/^(\d\d){1,2}$/.test(yearWord)) return null;
-
-    const written = Number(yearWord);
-    const year = yearWord.length === 4 ? written : written + (written < 70 ? 2000 : 1900);
-    const month = /\d/.test(monthWord) ? Number(monthWord) - 1 : MONTHS.indexOf(monthWord.slice(0, 3));
-    return year >= 1900 && isExists(year, month, Number(dayWord)) ? [year, month, Number(dayWord)] : null;
-}
-
-function parseCount(text: string): Start | null {
-    if (/^\d{10}(\d{3})?$/.test(text)) return { startAt: Number(text.padEnd(13, '0')), hasClockTime: true };
-    if (!/^\d{5}([.,]\d+)?$/.test(text)) return null;
-    const serial = Number(text.replace(',', '.'));
-    const [year, month, day] = SERIAL_EPOCH;
-    const seconds = Math.round(((serial % 1) * DAY_MS) / 1000);
-    const startAt = new Date(year, month, day + Math.floor(serial), 0, 0, seconds).getTime();
-    return { startAt, hasClockTime: seconds > 0 };
-}
-
-export function parseDate(text: string, order: DateOrder): Start | null {
-    const { clock, words } = split(text);
-    const day = calendarDay(words, order);
-    if (!day) return parseCount(text);
-    if (!clock) return { startAt: new Date(...day).getTime(), hasClockTime: false };
-
-    const [, hourText, minutes, seconds = 0, halfDay, utc, sign, zoneHours = 0, zoneMinutes = 0] = clock;
-    if (Number(hourText) > (halfDay ? 12 : 23)) return null;
-    const hours = halfDay ? (Number(hourText) % 12) + (halfDay === 'p' ? 12 : 0) : Number(hourText);
-    const time = [hours, Number(minutes), Number(seconds)] as const;
-    if (!utc && !sign) {
-        // A spreadsheet adds 00:00 to a date that had no time.
-        return { startAt: new Date(...day, ...time).getTime(), hasClockTime: time.some(Boolean) };
+    for (const { dayText, clockText, isIso } of cuts) {
+        const day = (clockText === '' || parseClockTime(clockText)) && writtenDayOf(dayText);
+        if (!day) continue;
+        return {
+            text,
+            day: (order) => readDay(day, order),
+            clock: (dash) => (clockText ? parseClockTime(clockText, isIso ? undefined : dash) : MIDNIGHT),
+        };
     }
-    const offsetMinutes = (Number(zoneHours) * 60 + Number(zoneMinutes)) * (sign === '-' ? -1 : 1);
-    return { startAt: Date.UTC(...day, ...time) - offsetMinutes * 60_000, hasClockTime: true };
+    return countOf(text);
 }
 
-/** The order that a file's own dates settle. Where none does and it matters, the swimmer must say. */
-export function dateOrderOf(texts: Iterable<string>, answered: DateOrder | undefined): DateOrder {
-    let unsettled: string | undefined;
-    for (const text of texts) {
-        const { words } = split(text);
-        if (!needsOrder(words)) continue;
-        const [first = 0, second = 0] = words.map(Number);
-        if (first > 12) return 'day-first';
-        if (second > 12) return 'month-first';
-        if (first !== second) unsettled ??= text;
+export function looksLikeDate(text: string): boolean {
+    const written = writtenOf(text);
+    // Smaller counts of days are distances.
+    return written !== null && DATE_ORDERS.some((order) => (written.day(order) ?? 0) > 0);
+}
+
+/** Why a date could not be read. */
+export function dateAdvice(text: string): string {
+    const lacksYear = !writtenOf(text) && looksLikeDate(`${text} 2024`);
+    if (lacksYear) return 'It has no year. Write it like 2026-03-14.';
+    return /^#+$/.test(text)
+        ? 'The column was too narrow when the sheet was saved. Widen it, and save again.'
+        : 'Write it like 2026-03-14 or 2026-03-14 07:30.';
+}
+
+/** The ways of reading that no other beats, by reading every date that they do and more. */
+function unbeaten<Way>(
+    ways: readonly Way[],
+    dates: readonly Written[],
+    reads: (date: Written, way: Way) => boolean,
+) {
+    const marks = ways.map((way) => dates.map((date) => reads(date, way)));
+    const covers = (a: boolean[], b: boolean[]) => b.every((mark, index) => !mark || a[index]);
+    return ways.filter((_, way) => {
+        const own = marks[way] ?? [];
+        return !marks.some((other) => covers(other, own) && !covers(own, other));
+    });
+}
+
+/** A short year seldom comes first: only if that makes the log more recent, or closer together. */
+function mayBeYearFirst(dates: readonly Written[], rival: DateOrder): boolean {
+    const rangeOf = (order: DateOrder) => {
+        const days = dates.flatMap((date) => date.day(order) ?? []).sort((a, b) => a - b);
+        return { first: days[0] ?? NaN, span: (days.at(-1) ?? NaN) - (days[0] ?? NaN) };
+    };
+    const [own, other] = [rangeOf('year-first'), rangeOf(rival)];
+    return own.first > other.first || own.span < other.span;
+}
+
+function rememberingDays(): typeof dayOf {
+    const known = new Map<string, Day | null>();
+    return (written: WrittenDay, order) => {
+        const key = `${written.weekday} ${written.words} ${typeof written.patterns === 'string' || order}`;
+        if (!known.has(key)) known.set(key, dayOf(written, order));
+        return known.get(key) ?? null;
+    };
+}
+
+function startFrom(day: Day, seconds: number, zone: number | 'utc' | undefined): Start {
+    const wallClockMs = day * DAY_MS + seconds * 1000;
+    if (zone === 'utc') return { ...onPhoneClock(wallClockMs), hasClockTime: true };
+    // A spreadsheet adds 00:00 to a date that had no time.
+    const hasClockTime = seconds > 0;
+    return zone === undefined
+        ? { ...onPhoneClock(new Date(1970, 0, 1 + day, 0, 0, seconds).getTime()), hasClockTime }
+        : { startAt: wallClockMs - zone * MINUTE_MS, utcOffsetMin: zone, hasClockTime };
+}
+
+/** Takes every date of a file. Throws `DateAnswerNeeded` when they fit several ways that differ. */
+export function dateReaderOf(texts: Iterable<string>, { now, answers }: ReadOptions): DateReader {
+    const readDay = rememberingDays();
+    const byText = new Map([...new Set(texts)].map((text) => [text, writtenOf(text, readDay)]));
+    const dates = [...byText.values()].filter((date) => date !== null);
+    const questions: DateQuestion[] = [];
+
+    function settle<Way extends DateOrder | DashMeaning>(
+        about: DateQuestion['about'],
+        choices: Way[],
+        answer: Way | undefined,
+        valueOf: (date: Written, way: Way) => unknown,
+    ): Way | undefined {
+        const differs = (date: Written) => new Set(choices.map((way) => valueOf(date, way))).size > 1;
+        const unclear = choices.length > 1 && dates.find(differs);
+        if (!unclear) return choices[0];
+        const question = { about, example: unclear.text, choices };
+        if (!answer || !choices.includes(answer)) throw new DateAnswerNeeded(question);
+        questions.push(question);
+        return answer;
     }
-    if (unsettled !== undefined && !answered) throw new DateOrderNeeded(unsettled);
-    return answered ?? 'day-first';
+
+    const tomorrow = dayOnPhone(now) + 1;
+    const possible = unbeaten(DATE_ORDERS, dates, (date, order) => date.day(order) !== null);
+    const past = unbeaten(possible, dates, (date, order) => (date.day(order) ?? Infinity) <= tomorrow);
+    const orders = past.filter(
+        (order) =>
+            order !== 'year-first' || past.every((rival) => rival === order || mayBeYearFirst(dates, rival)),
+    );
+    const order =
+        settle('dateOrder', orders, answers?.dateOrder, (date, way) => date.day(way)) ?? 'day-first';
+    const dashes = unbeaten(DASH_MEANINGS, dates, (date, dash) => date.clock(dash) !== null);
+    const dash = settle('dash', dashes, answers?.dash, (date, way) => date.clock(way)?.utcOffsetMin);
+
+    // Programs write a plain day as midnight in UTC.
+    const areDays = dates.every((date) => date.clock(dash)?.seconds === 0);
+    return {
+        questions,
+        startOf(text, zone) {
+            const date = byText.get(text) ?? writtenOf(text, readDay);
+            const [day = null, clock] = [date?.day(order), date?.clock(dash)];
+            if (day === null || !clock) return null;
+            const utc = areDays ? undefined : 'utc';
+            return startFrom(
+                day,
+                clock.seconds,
+                clock.utcOffsetMin === 0 ? utc : (clock.utcOffsetMin ?? zone),
+            );
+        },
+    };
 }

@@ -1,6 +1,6 @@
 /** Strokes as swimmers, watches and Garmin Connect's translations name them. */
 import { DRILLS } from '../../../data/drills';
-import { isTechniqueWork, type Stroke, STROKES } from '../../../models/swim';
+import { isTechniqueWork, type Kit, KITS, type Stroke, STROKES } from '../../../models/swim';
 
 const NAMES: Record<Stroke, string> = {
     free: `free, freestyle, fr, fs, fc, crawl, front crawl, freistil, kraul, kraulen, nage libre, libre,
@@ -34,16 +34,30 @@ const BY_KEY = new Map(
 
 const DRILL_KEYS = new Set(Object.values(DRILLS).map(({ name }) => keyOf(name)));
 
-/** A time swum with aids is no time for the stroke itself. */
-const AIDED = /\b(pull|buoy|paddles|fins)\b/i;
+const KIT_NAMES: Record<Kit, RegExp> = {
+    fins: /\b(fins?|flippers|flossen|palmes|aletas|pinne)\b/i,
+    paddles: /\b(paddles?|plaquettes|palas|palette)\b/i,
+    'pull-buoy': /\b(pull|buoy|pullbuoy)\b/i,
+};
 
-/** Null for a name that means nothing. "Easy free" is free, "free kick" is kick, and "free/back" is mixed. */
+const LONGEST_NAME = 200;
+
+export function parseKit(text: string): Kit[] {
+    return KITS.filter((kit) => KIT_NAMES[kit].test(text));
+}
+
+export function isRestName(name: string): boolean {
+    return /^(rest|pause|break|idle|repos|descanso|riposo|rust|vila)\.?$/i.test(name);
+}
+
+/** Null for a name that means nothing. "Easy free" is free, "free kick" is kick, and "free/back" and "pull" are mixed. */
 export function parseStroke(name: string): Stroke | null {
-    const key = keyOf(name);
+    if (name === '' || name.length > LONGEST_NAME) return null;
+    const key = BY_KEY.has(name) ? name : keyOf(name);
     const whole = BY_KEY.get(key) ?? (DRILL_KEYS.has(key) ? 'drill' : null);
     if (whole) return whole;
 
     const named = new Set(name.split(/[\s\d/+&,()-]+/).flatMap((word) => BY_KEY.get(keyOf(word)) ?? []));
-    const [only = null] = named;
-    return [...named].find(isTechniqueWork) ?? (named.size > 1 || AIDED.test(name) ? 'mixed' : only);
+    const [only = parseKit(name).length > 0 ? 'mixed' : null] = named;
+    return [...named].find(isTechniqueWork) ?? (named.size > 1 ? 'mixed' : only);
 }

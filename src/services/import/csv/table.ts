@@ -1,13 +1,15 @@
-/** CSV text as numbered rows, and what each CSV reader must offer. */
+/** CSV text as numbered rows. */
 import { parse } from 'papaparse';
 import type { Checkpoint } from '../../../models/checkpoint';
 import { Refusal } from '../../../models/errors';
-import type { FileReading, ReadOptions } from '../../../models/fileReading';
+import type { SkippedRow } from '../../../models/fileReading';
 
 export interface Row {
     /** As a spreadsheet would number it. */
     number: number;
+    /** Trimmed, and with full-width letters and the like made plain. */
     cells: string[];
+    asWritten: string[];
 }
 
 export interface Table {
@@ -15,14 +17,14 @@ export interface Table {
     rows: Row[];
 }
 
-export interface CsvReader {
-    /** Whether this row is the format's header, given the few rows after it. */
-    isHeader(row: Row, following: readonly Row[]): boolean;
-    read(table: Table, options: ReadOptions): FileReading | Promise<FileReading>;
-}
-
 const ROWS_AT_A_TIME = 5000;
 const LONGEST_QUOTED_VALUE = 40;
+const LONGEST_QUOTED_ROW = 80;
+
+function tidy(cell: string): string {
+    const text = (/[^\x00-\x7f]/.test(cell) ? cell.normalize('NFKC') : cell).trim();
+    return text.length > 1 && text.startsWith('"') && text.endsWith('"') ? text.slice(1, -1) : text;
+}
 
 /** Papa Parse splits the whole text in its fast mode, however few rows are asked for. */
 function parseSome(text: string, delimiter: string, count: number, rowsBefore: number) {
@@ -33,9 +35,10 @@ function parseSome(text: string, delimiter: string, count: number, rowsBefore: n
         fastMode: false,
     });
     const rows = data
-        .map((cells, index) => ({
+        .map((asWritten, index) => ({
             number: rowsBefore + index + 1,
-            cells: cells.map((cell) => cell.trim().replace(/^"(.*)"$/, '$1')),
+            cells: asWritten.map(tidy),
+            asWritten,
         }))
         .filter(({ cells }) => cells.some(Boolean));
     return { rows, strayQuote: errors.find(({ type }) => type === 'Quotes'), cursor: meta.cursor };
@@ -67,7 +70,7 @@ export async function allRows(text: string, delimiter: string, checkpoint?: Chec
 
 /** A heading without its case, spaces and punctuation: "Time (sec)" and "time_sec" are one column. */
 export function headingKey(heading: string): string {
-    return heading.toLowerCase().replace(/[^a-z0-9]/g, '');
+    return heading.toLowerCase().replace(/[^a-z0-9\u00c0-\uffff]/g, '');
 }
 
 /** The index of the column with this heading, or -1. */
@@ -77,11 +80,33 @@ export function columnOf(header: Row, heading: string): number {
 }
 
 export function cellOf(row: Row, column: number): string {
-    return row.cells[column] ?? '';
+    return column < 0 ? '' : (row.cells[column] ?? '');
+}
+
+/** Whether over half of the items pass. */
+export function mostly<T>(items: readonly T[], passes: (item: T) => unknown): boolean {
+    return items.filter((item) => passes(item)).length > items.length / 2;
+}
+
+const cutTo = (length: number, text: string) => (text.length > length ? `${text.slice(0, length)}…` : text);
+
+export const quoted = (value: string) => `"${cutTo(LONGEST_QUOTED_VALUE, value)}"`;
+
+export class BadRow extends Refusal {
+    constructor(
+        readonly row: Row,
+        readonly reason: string,
+    ) {
+        super(`Row ${row.number}: ${reason}`);
+    }
 }
 
 /** A refusal that names the row, the column and the value. */
-export function badCell(row: Row, heading: string, value: string, reason: string): Refusal {
-    const shown = value.length > LONGEST_QUOTED_VALUE ? `${value.slice(0, LONGEST_QUOTED_VALUE)}…` : value;
-    return new Refusal(`Row ${row.number}: ${heading} is ${value ? `"${shown}"` : 'empty'}. ${reason}`);
+export function badCell(row: Row, heading: string, value: string, reason: string): BadRow {
+    const name = cutTo(LONGEST_QUOTED_VALUE, heading);
+    return new BadRow(row, `${name} is ${value ? quoted(value) : 'empty'}. ${reason}`);
+}
+
+export function skipped({ number, cells }: Row, kind: SkippedRow['kind'], reason: string): SkippedRow {
+    return { row: number, kind, reason, text: cutTo(LONGEST_QUOTED_ROW, cells.filter(Boolean).join(' · ')) };
 }

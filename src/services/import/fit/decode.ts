@@ -1,7 +1,7 @@
 /** Decodes FIT bytes into the messages that a pool swim needs, stepping over all the rest. */
 import { Refusal } from '../../../models/errors';
 import { checksumOf } from './checksum';
-import { type FitFile, MESSAGES } from './profile';
+import { type FitFile, MESSAGES, SPORT_SWIMMING } from './profile';
 
 const SHORT_HEADER_BYTES = 12;
 const CHECKSUM_BYTES = 2;
@@ -12,6 +12,9 @@ const DEFINITION = 0x40;
 const DEVELOPER_FIELDS = 0x20;
 const LOCAL_TYPE = 0x0f;
 const FIELD_DEFINITION_BYTES = 3;
+
+/** Positions only show that a session was outdoors, for which a sample does. */
+const POSITIONS_A_SAMPLE = 32;
 
 /** By base type: its size, and the value that means "not recorded". Text and floats are never wanted. */
 const INTEGER_TYPES: Partial<Record<number, { size: number; invalid: number }>> = {
@@ -103,8 +106,9 @@ function readMessage(view: DataView, start: number, { fields, littleEndian }: La
 }
 
 function readRecords(bytes: Uint8Array, view: DataView, start: number, end: number): FitFile {
-    const file: FitFile = { fileIds: [], sessions: [], laps: [], positions: [], lengths: [] };
+    const file: FitFile = { fileIds: [], activities: [], sessions: [], laps: [], positions: [], lengths: [] };
     const layouts: Layout[] = [];
+    let positionCount = 0;
     let at = start;
     while (at < end) {
         const header = bytes[at++] as number;
@@ -118,28 +122,45 @@ function readRecords(bytes: Uint8Array, view: DataView, start: number, end: numb
         if (layout === undefined || at + layout.size > end) throw damaged();
         if (layout.name !== null) {
             const { required } = layout;
-            if (!required || view.getUint32(at + required.offset, layout.littleEndian) !== required.invalid) {
-                file[layout.name].push(readMessage(view, at, layout));
-            }
+            const isWanted =
+                !required ||
+                (view.getUint32(at + required.offset, layout.littleEndian) !== required.invalid &&
+                    positionCount++ % POSITIONS_A_SAMPLE === 0);
+            if (isWanted) file[layout.name].push(readMessage(view, at, layout));
         }
         at += layout.size;
     }
     return file;
 }
 
-/** Several FIT files may follow each other in one, such as a swim and a chest strap's heart rates. */
-export function decodeFit(bytes: Uint8Array): FitFile[] {
+function decodePart(bytes: Uint8Array, view: DataView, start: number): { file: FitFile; next: number } {
+    const headerBytes = view.getUint8(start);
+    const end = start + headerBytes + view.getUint32(start + 4, true);
+    if (end + CHECKSUM_BYTES > bytes.length) throw cutOff();
+    if (headerBytes < SHORT_HEADER_BYTES) throw damaged();
+    const file = readRecords(bytes, view, start + headerBytes, end);
+    // Nothing is taken from a part with no swimming in it, so it needs no checking.
+    const isUsed = file.lengths.length > 0 || file.sessions.some(({ sport }) => sport === SPORT_SWIMMING);
+    if (isUsed && checksumOf(bytes.subarray(start, end)) !== view.getUint16(end, true)) throw damaged();
+    return { file, next: end + CHECKSUM_BYTES };
+}
+
+/**
+ * Several FIT files may follow each other in one, such as a swim and a chest strap's heart rates. Gives those
+ * before the first that can't be read, and what is wrong with that one.
+ */
+export function decodeFit(bytes: Uint8Array): { files: FitFile[]; fault: Refusal | null } {
     const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
     const files: FitFile[] = [];
-    let start = 0;
-    while (isFit(bytes, start)) {
-        const headerBytes = view.getUint8(start);
-        const end = start + headerBytes + view.getUint32(start + 4, true);
-        if (end + CHECKSUM_BYTES > bytes.length) throw cutOff();
-        if (headerBytes < SHORT_HEADER_BYTES) throw damaged();
-        if (checksumOf(bytes.subarray(start, end)) !== view.getUint16(end, true)) throw damaged();
-        files.push(readRecords(bytes, view, start + headerBytes, end));
-        start = end + CHECKSUM_BYTES;
+    try {
+        for (let start = 0; isFit(bytes, start);) {
+            const { file, next } = decodePart(bytes, view, start);
+            files.push(file);
+            start = next;
+        }
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        return { files, fault: error };
     }
-    return files;
+    return { files, fault: null };
 }

@@ -1,6 +1,7 @@
 /** Works out which of a session's lengths end a lap, and what rest the watch recorded after each. */
 import { sumBy } from '../../../utils/maths';
 import type { RecordedLength } from '../assembleLaps';
+import { believableHeartRate } from '../believable';
 import { type FitLap, type FitLength, isActive, strokeOf, timerSecOf } from './profile';
 import { splitByStart } from './splitByStart';
 
@@ -22,6 +23,7 @@ function activeLengths(lengths: readonly FitLength[]): WatchLength[] {
                 stroke: strokeOf(length),
                 timeSec: timerSecOf(length),
                 strokeCount: length.strokeCount ?? null,
+                heartRate: undefined,
                 startSec: length.startSec,
                 pauseSec: 0,
                 endsLap: false,
@@ -62,6 +64,8 @@ export function linkLaps(
         const swum = groups[index]?.filter(isSwum) ?? [];
         const [first, last] = [swum[0], swum.at(-1)];
         if (first && last) {
+            const heartRate = believableHeartRate(lap.heartRate);
+            if (heartRate) for (const length of swum) length.heartRate = heartRate;
             first.lapStartSec = lap.startSec;
             last.endsLap = true;
             lapEnd = last;

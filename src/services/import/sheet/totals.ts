@@ -1,0 +1,46 @@
+/** Finds the rows of a sheet that sum up others, and would double the distance if they were read. */
+import type { Row } from '../csv/table';
+import type { Amounts } from './amounts';
+import type { MatchedCells } from './matchedCells';
+import { RunningSums } from './runningSums';
+
+const SUM_WORD =
+    /\b((sub|grand)?tota(l[es]?|al|lt|ux)|sum(me|ma|mary)?|(ins)?gesamt|average|avg|mean|overall|ytd)\b|итого|合计|合計/i;
+
+/** Two rounded times can be this far from their rounded sum. */
+const ROUNDING_SEC = 0.51;
+
+/**
+ * Takes each row with figures in turn, and says why it is a total, or null. A row is `named` when it has what
+ * sets it apart as swum: a swim its own date, and a lap its own stroke or its number in the count.
+ */
+export function totalFinder(
+    cells: MatchedCells,
+): (row: Row, amounts: Amounts, isNamed: boolean) => string | null {
+    const asWritten = new RunningSums();
+    const withRepeats = new RunningSums();
+    let isAboveNamed = false;
+    return (row, { reps, lengths, distance, timeSec, durationSec }, isNamed) => {
+        const size = distance?.value ?? lengths ?? 0;
+        const seconds = timeSec ?? durationSec;
+        const isLabelled = () => row.cells.some((cell) => cell.length < 40 && SUM_WORD.test(cell));
+        const above = asWritten.rowsAddingUpTo(size) ?? withRepeats.rowsAddingUpTo(size);
+        if (above) {
+            const isExact = seconds === null || Math.abs(seconds - above.seconds) <= ROUNDING_SEC;
+            // A total's time may take in rests that no row shows.
+            const isLonger = isAboveNamed && above.count > 2 && (seconds ?? 0) > above.seconds;
+            if (isNamed ? isExact && isLabelled() : isExact || isLonger) {
+                return `It is the total of the ${above.count} rows above it.`;
+            }
+        }
+        const isOnlyInNote = () =>
+            !row.cells.some((cell) => cell !== cells.text(row, 'note') && SUM_WORD.test(cell));
+        if (!isNamed && isLabelled() && (above || !isOnlyInNote() || cells.match.rowIs === 'swim')) {
+            return 'It is marked as a total or an average.';
+        }
+        asWritten.add(size, seconds ?? 0);
+        withRepeats.add(size * reps, (seconds ?? 0) * reps);
+        if (size > 0) isAboveNamed = isNamed;
+        return null;
+    };
+}
