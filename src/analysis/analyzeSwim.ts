@@ -1,11 +1,12 @@
 /** Analyses one swim. The result depends on nothing but the swim, the swims before it and the swimmer's own paces. */
 import type { Analysis } from '../models/analysis';
+import type { ManualPaces } from '../models/profile';
 import type { Summary } from '../models/summary';
 import { coachSwim } from './briefing/coachSwim';
 import { bestValuesOf } from './history/bestValues';
 import { Timeline } from './history/history';
-import { type AnalysisProfile, type IdentifiedSwim, measureSwim, type SwimFacts } from './measureSwim';
-import { metresOf, movingSecOf } from './metrics/totals';
+import { type IdentifiedSwim, measureSwim, type SwimFacts } from './measureSwim';
+import { metresOf } from './metrics/totals';
 
 /** Stored analyses are a cache. Raising this has them all made again at the next start. */
 export const ANALYSIS_VERSION = 2;
@@ -36,8 +37,6 @@ export function analyzeSwim(facts: SwimFacts): AnalysisAndSummary {
             mainSetKey: facts.mainSetKey,
             bestValues: bestValuesOf(facts),
             notes,
-            totalsOnlySec: swim.totalsOnly ? movingSecOf(swim.laps) : null,
-            ...notes,
         },
     };
 }
@@ -45,13 +44,13 @@ export function analyzeSwim(facts: SwimFacts): AnalysisAndSummary {
 /** Analyses a whole log from scratch, and gives it oldest first. */
 export function analyzeAll<S extends IdentifiedSwim>(
     swims: readonly S[],
-    profile: AnalysisProfile,
+    paces: ManualPaces,
 ): (AnalysisAndSummary & { swim: S })[] {
     const timeline = new Timeline();
     return [...swims]
         .sort((a, b) => a.startAt - b.startAt)
         .map((swim) => {
-            const analyzed = analyzeSwim(measureSwim(swim, timeline.moveTo(swim.startAt), profile));
+            const analyzed = analyzeSwim(measureSwim(swim, timeline.moveTo(swim.startAt), paces));
             timeline.add(analyzed.summary);
             return { swim, ...analyzed };
         });

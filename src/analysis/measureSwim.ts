@@ -2,10 +2,9 @@
 import type { Score } from '../models/analysis';
 import type { CheckedLap, Doubt } from '../models/doubt';
 import type { LongLap, PaceOffer, Reference, SetPace } from '../models/pace';
-import type { ManualPaces, Profile } from '../models/profile';
+import type { ManualPaces } from '../models/profile';
 import type { RecordSet, SwumEffort } from '../models/record';
-import type { Session, SessionKind, SwumBlock } from '../models/session';
-import type { SwimSet } from '../models/set';
+import type { Session, SwumBlock } from '../models/session';
 import type { BestLap, MedianPaces, StrokeTotals, Summary } from '../models/summary';
 import type { Swim } from '../models/swim';
 import { type Day, dayOfSwim } from '../utils/days';
@@ -22,10 +21,6 @@ import { mainSetOf, storedBlocks } from './session/blocks';
 import { kindOf } from './session/kind';
 import { setKeyOf } from './session/lines';
 import { readBlocks } from './session/readBlocks';
-import { findSets, mainSetOf as oldMainSetOf } from './sets/findSets';
-
-/** The settings that an analysis depends on. */
-export type AnalysisProfile = ManualPaces & Pick<Profile, 'unit'>;
 
 export type IdentifiedSwim = Swim & { id: string };
 
@@ -44,7 +39,6 @@ export interface SwimFacts {
     blocks: SwumBlock[];
     /** The blocks as they are stored, and the kind of day. */
     session: Session;
-    kind: SessionKind | null;
     mainSetKey: string | null;
     /** The latest earlier swim with the same main set in this pool, however long ago. */
     lastTime: Summary | null;
@@ -63,14 +57,9 @@ export interface SwimFacts {
     referenceBefore: Reference | null;
     paceOffer: PaceOffer | null;
     score: Score;
-
-    profile: AnalysisProfile;
-    sets: readonly SwimSet[];
-    mainSet: SwimSet | undefined;
-    usualScore: number | null;
 }
 
-export function measureSwim(swim: IdentifiedSwim, history: History, profile: AnalysisProfile): SwimFacts {
+export function measureSwim(swim: IdentifiedSwim, history: History, paces: ManualPaces): SwimFacts {
     const { id: workoutId, startAt, pool } = swim;
     const { recent } = history;
     const day = dayOfSwim(swim);
@@ -89,12 +78,11 @@ export function measureSwim(swim: IdentifiedSwim, history: History, profile: Ana
     const setPace = setPaceOf(blocks, pool.unit);
     const own = { workoutId, startAt, day, longLap, setPace };
     const automatic = automaticPaceAt(startAt, [...recent, own]);
-    const reference = referenceOn(day, automatic, profile);
+    const reference = referenceOn(day, automatic, paces);
 
     const usualMetres = usualMetresAt(history, startAt);
     const referenceSecPer100M = reference && !reference.provisional ? reference.secPer100M : null;
     const kind = kindOf(blocks, { pool, referenceSecPer100M, usualMetres });
-    const sets = findSets(laps, pool);
 
     return {
         swim,
@@ -108,7 +96,6 @@ export function measureSwim(swim: IdentifiedSwim, history: History, profile: Ana
         medianPaces,
         blocks,
         session: { blocks: storedBlocks(blocks), kind },
-        kind,
         mainSetKey,
         lastTime: (mainSetKey && history.mainSets.get(mainSetKey)) || null,
         efforts,
@@ -119,12 +106,8 @@ export function measureSwim(swim: IdentifiedSwim, history: History, profile: Ana
         setPace,
         hasAutomaticPace: automatic !== null,
         reference,
-        referenceBefore: referenceOn(day, automaticPaceAt(startAt, recent), profile),
+        referenceBefore: reference?.from ? automaticPaceAt(startAt, recent) : reference,
         paceOffer: paceOfferOf(blocks, pool.unit, reference, { own, recent }),
         score: scoreOf(swim, usualMetres, reference?.secPer100M ?? null),
-        profile,
-        sets,
-        mainSet: oldMainSetOf(sets),
-        usualScore: null,
     };
 }

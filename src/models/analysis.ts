@@ -1,6 +1,6 @@
 /** What the app makes of a swim, given the swims before it and the swimmer's own paces. */
-import { z } from 'zod';
-import type { Coaching } from './briefing';
+import * as z from 'zod/mini';
+import { coachingSchema } from './briefing';
 import { doubtSchema } from './doubt';
 import { paceOfferSchema, referenceSchema } from './pace';
 import { recordSetSchema } from './record';
@@ -15,7 +15,7 @@ const scoreSchema = z.object({
     /** Unrounded. */
     parts: z.object({ distance: z.number(), pace: z.number(), consistency: z.number() }),
     /** The mean distance per swim over the four weeks before; null with no such swim. */
-    usualMetres: z.number().nullable(),
+    usualMetres: z.nullable(z.number()),
     /** The coefficient of variation of lap pace. */
     variation: z.number(),
 });
@@ -24,14 +24,13 @@ export type ScoreParts = Score['parts'];
 
 export const analysisSchema = z.object({
     score: scoreSchema,
-    usualScore: z.number().nullable(),
-    reference: referenceSchema.nullable(),
-    paceOffer: paceOfferSchema.nullable(),
+    usualScore: z.null(),
+    reference: z.nullable(referenceSchema),
+    paceOffer: z.nullable(paceOfferSchema),
     doubts: z.array(doubtSchema),
     records: z.array(recordSetSchema),
     session: sessionSchema,
-    insights: z.custom<Coaching['insights']>(),
-    briefing: z.custom<Coaching['briefing']>(),
+    ...coachingSchema.shape,
 });
 export type Analysis = z.infer<typeof analysisSchema>;
 

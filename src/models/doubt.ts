@@ -1,5 +1,5 @@
 /** Doubts: places where a watch seems to have miscounted, or a figure was mistyped. */
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import type { Lap, Length } from './swim';
 
 const span = { lap: z.number(), first: z.number(), count: z.number() };
@@ -17,8 +17,8 @@ export const doubtSchema = z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('phantom'), ...span, usualStrokes: z.number() }),
     z.object({ kind: z.literal('too-many-strokes'), ...span }),
     z.object({ kind: z.literal('scrambled'), ...span }),
-    z.object({ kind: z.literal('too-fast'), ...span, usualSec: usualSec.nullable() }),
-    z.object({ kind: z.literal('too-slow'), ...span, usualSec: usualSec.nullable() }),
+    z.object({ kind: z.literal('too-fast'), ...span, usualSec: z.nullable(usualSec) }),
+    z.object({ kind: z.literal('too-slow'), ...span, usualSec: z.nullable(usualSec) }),
     z.object({
         kind: z.literal('beats-best'),
         ...span,

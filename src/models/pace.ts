@@ -1,5 +1,5 @@
 /** The reference pace, and the swimming that sets or suggests one. Every pace is in seconds per 100 m. */
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { type Stroke, STROKES, UNITS } from './swim';
 
 const swum = {
@@ -30,7 +30,7 @@ export type SetPace = z.infer<typeof setPaceSchema>;
 export const referenceSchema = z.object({
     secPer100M: z.number(),
     /** The lap that it came from; null when the swimmer set it. */
-    from: z.nullable(longLapSchema.extend(inSwim)),
+    from: z.nullable(z.extend(longLapSchema, inSwim)),
     /** It is automatic, and the swimmer's own sets show it to be too slow. */
     provisional: z.boolean(),
 });
@@ -38,7 +38,7 @@ export type Reference = z.infer<typeof referenceSchema>;
 
 /** A pace that one tap makes the reference. */
 export const paceOfferSchema = z.discriminatedUnion('basis', [
-    setPaceSchema.extend({ ...inSwim, basis: z.literal('set') }),
+    z.extend(setPaceSchema, { ...inSwim, basis: z.literal('set') }),
     z.object({
         ...inSwim,
         basis: z.literal('test'),

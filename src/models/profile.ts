@@ -1,15 +1,15 @@
 /** The swimmer's settings and weekly goal. Figures are metric, so changing the unit only changes how they show. */
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { POOL_LENGTH } from './limits';
 import { UNITS } from './swim';
 
 /** Null leaves the pace automatic. */
-const manualPace = z.number().positive().nullable();
+const manualPace = z.nullable(z.number().check(z.positive()));
 
 export const profileSchema = z.object({
     /** Where the swimmer usually swims. */
     pool: z.object({
-        length: z.number().min(POOL_LENGTH.min).max(POOL_LENGTH.max),
+        length: z.number().check(z.gte(POOL_LENGTH.min), z.lte(POOL_LENGTH.max)),
         unit: z.enum(UNITS),
     }),
     /** The unit of everything that spans swims: goal, trends, usual distance, reference pace. */

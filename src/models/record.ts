@@ -1,5 +1,5 @@
 /** Personal records, kept per pool, stroke and distance. */
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { lapRangeSchema } from './session';
 import { RACE_STROKES } from './swim';
 
@@ -15,16 +15,16 @@ const effortSchema = z.object({
 export type Effort = z.infer<typeof effortSchema>;
 
 /** A swim's best time over one record distance, and where it was swum. */
-const swumEffortSchema = effortSchema.extend({
+const swumEffortSchema = z.extend(effortSchema, {
     laps: lapRangeSchema,
     /** The distance of the longer unbroken swim that it was part of. */
-    within: z.number().nullable(),
+    within: z.nullable(z.number()),
 });
 export type SwumEffort = z.infer<typeof swumEffortSchema>;
 
 /** An effort that was the swimmer's best when it was swum. */
-export const recordSetSchema = swumEffortSchema.extend({
+export const recordSetSchema = z.extend(swumEffortSchema, {
     /** The record that it beat. Null makes it a benchmark: a first time at the distance. */
-    previousSec: z.number().nullable(),
+    previousSec: z.nullable(z.number()),
 });
 export type RecordSet = z.infer<typeof recordSetSchema>;

@@ -1,6 +1,6 @@
 /** The little that later swims need to know of a swim, so that analysing never reads its history's lengths. */
-import { z } from 'zod';
-import type { CoachNotes } from './briefing';
+import * as z from 'zod/mini';
+import { coachNotesSchema } from './briefing';
 import { longLapSchema, setPaceSchema } from './pace';
 import { poolSchema, STROKES } from './swim';
 
@@ -16,7 +16,7 @@ const bestLapSchema = z.object({
 });
 export type BestLap = z.infer<typeof bestLapSchema>;
 
-const fields = z.object({
+export const summarySchema = z.object({
     workoutId: z.string(),
     startAt: z.number(),
     day: z.number(),
@@ -27,19 +27,17 @@ const fields = z.object({
     /** Its median pace in each stroke that it has enough of, in seconds per 100 m. */
     medianPaces: z.partialRecord(stroke, z.number()),
     bestLaps: z.array(bestLapSchema),
-    longLap: longLapSchema.nullable(),
-    setPace: setPaceSchema.nullable(),
+    longLap: z.nullable(longLapSchema),
+    setPace: z.nullable(setPaceSchema),
     /** Leaves out doubted swimming, and is empty for a totals-only swim. */
     strokes: z.partialRecord(stroke, z.object({ metres: z.number(), timeSec: z.number() })),
     /** Equal for swims with the same main set in the same pool. */
-    mainSetKey: z.string().nullable(),
+    mainSetKey: z.nullable(z.string()),
     /** Figures that have an all-time best, such as record times, by key. Lower is better. */
     bestValues: z.record(z.string(), z.number()),
-    notes: z.custom<CoachNotes>(),
-    totalsOnlySec: z.number().nullable(),
+    notes: coachNotesSchema,
 });
-export type Summary = z.infer<typeof fields> & CoachNotes;
-export const summarySchema = z.custom<Summary>((value) => fields.parse(value));
+export type Summary = z.infer<typeof summarySchema>;
 
 export type MedianPaces = Summary['medianPaces'];
 export type StrokeTotals = Summary['strokes'];

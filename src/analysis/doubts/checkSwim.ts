@@ -6,7 +6,7 @@ import { bestLapsOf } from '../history/bestLaps';
 import { type CountedLap, countedLaps } from '../history/countedLaps';
 import type { History } from '../history/history';
 import { lapPaceValues } from './beatsBest';
-import { doubtsOf } from './findDoubts';
+import { findDoubts } from './findDoubts';
 import { medianPacesOf } from './usualPaces';
 
 export interface SwimCheck {
@@ -18,7 +18,7 @@ export interface SwimCheck {
 
 export function checkSwim(swim: Swim, history: History<DoubtSummary>): SwimCheck {
     const medianPaces = medianPacesOf(swim);
-    const doubts = doubtsOf(swim, medianPaces, history);
+    const doubts = findDoubts(swim, medianPaces, history);
     const counted = swim.totalsOnly ? [] : countedLaps(swim.laps, swim.pool, doubts);
     return { medianPaces, doubts, counted, bestLaps: bestLapsOf(counted) };
 }

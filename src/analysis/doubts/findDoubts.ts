@@ -66,12 +66,13 @@ function figuresUnder({ lap, first, count }: Doubt, laps: readonly Lap[]): strin
  * In the order swum. Each correction moves the swim's usual length a little, which could raise one doubt after
  * another. So a length that was in no doubt as recorded stays so until it is changed itself.
  */
-export function doubtsOf(
-    swim: Recording & Pick<Swim, 'startAt' | 'recorded'>,
+export function findDoubts(
+    swim: Recording & Pick<Swim, 'recorded'> & { startAt: number | null },
     medianPaces: MedianPaces,
-    history: History<DoubtSummary>,
+    history: History<DoubtSummary> = new Timeline().moveTo(0),
 ): Doubt[] {
-    const { laps, pool, startAt, totalsOnly, recorded } = swim;
+    const { laps, pool, totalsOnly, recorded } = swim;
+    const startAt = swim.startAt ?? 0;
     const usual = usualPacesOf(medianPaces, startAt, history.recent);
     const context = { pool, startAt, totalsOnly, usual, history };
     const doubts = doubtsInLaps(laps, context);
@@ -83,10 +84,6 @@ export function doubtsOf(
         for (const figures of figuresUnder(doubt, recorded.laps)) cleared.delete(figures);
     }
     return doubts.filter((doubt) => !figuresUnder(doubt, laps).some((figures) => cleared.has(figures)));
-}
-
-export function findDoubts(swim: Recording, medianPaces: MedianPaces): Doubt[] {
-    return doubtsOf({ ...swim, startAt: 0, recorded: null }, medianPaces, new Timeline().moveTo(0));
 }
 
 export function checkedLaps(laps: readonly Lap[], doubts: readonly Doubt[]): CheckedLap[] {

@@ -10,6 +10,7 @@ import type { History } from '../history/history';
 import { lapMetres, pacePer100 } from '../metrics/totals';
 import { beatsBest } from './beatsBest';
 import { isNear, type Yardstick } from './usualLength';
+import { SLOWEST_SEC_PER_100_M } from './usualPaces';
 
 export { HUMAN_LIMIT_SEC_PER_100_M };
 
@@ -17,8 +18,8 @@ export { HUMAN_LIMIT_SEC_PER_100_M };
 const LEAST_SHARE = { long: 0.75, longInOwnStroke: 0.68, short: 0.6, length: 0.55 };
 const LONG_DISTANCE = 200;
 
-/** Slower than the first is no swimming for anyone. Nor is the second, at four times the swimmer's usual. */
-const TOO_SLOW = { forAnyone: 900, secPer100M: 360, timesUsual: 4 };
+/** A beginner's pace is no swimming for someone who usually goes four times as fast. */
+const TOO_SLOW = { secPer100M: 360, timesUsual: 4 };
 
 /** Of the usual count. */
 const FULL_STROKES = 0.8;
@@ -98,7 +99,7 @@ export function paceCheck({ pool, startAt, totalsOnly, usual, history }: PaceCon
         }
 
         const isFarSlower = !isTechniqueWork(stroke) && own > 0 && pace > own * TOO_SLOW.timesUsual;
-        if (fixes.count === 0 && pace > (isFarSlower ? TOO_SLOW.secPer100M : TOO_SLOW.forAnyone)) {
+        if (fixes.count === 0 && pace > (isFarSlower ? TOO_SLOW.secPer100M : SLOWEST_SEC_PER_100_M)) {
             return [{ kind: 'too-slow', ...whole, usualSec }];
         }
         const beyond =

@@ -9,6 +9,9 @@ import { swimsSince } from '../history/history';
 import { lapPaceSecPer100M, pacePer100 } from '../metrics/totals';
 import { FRAGMENT } from './usualLength';
 
+/** Slower than this is no swimming. */
+export const SLOWEST_SEC_PER_100_M = 900;
+
 const LENGTHS_FOR_A_MEDIAN = 5;
 
 /** Fewer or older swims than these say too little of the swimmer today. */
@@ -16,15 +19,15 @@ const EARLIER_SWIMS = { least: 3, most: 9, withinMs: 120 * DAY_MS };
 
 export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPaces {
     const byStroke: Partial<Record<Stroke, number[]>> = {};
+    const add = (stroke: Stroke, pace: number, count: number) => {
+        if (isTechniqueWork(stroke) || pace > SLOWEST_SEC_PER_100_M) return;
+        const paces = (byStroke[stroke] ??= []);
+        for (let added = 0; added < count; added++) paces.push(pace);
+    };
+    const lengthMetres = poolMetres(pool);
     for (const lap of totalsOnly ? [] : laps.filter(mayCount)) {
-        if (lap.lengths.length === 0) {
-            const each = new Array<number>(lap.lengthCount).fill(lapPaceSecPer100M(lap, pool));
-            (byStroke[lap.stroke] ??= []).push(...each);
-        }
-        for (const { stroke, timeSec } of lap.lengths) {
-            if (!isTechniqueWork(stroke))
-                (byStroke[stroke] ??= []).push(pacePer100(timeSec, poolMetres(pool)));
-        }
+        if (lap.lengths.length === 0) add(lap.stroke, lapPaceSecPer100M(lap, pool), lap.lengthCount);
+        for (const { stroke, timeSec } of lap.lengths) add(stroke, pacePer100(timeSec, lengthMetres), 1);
     }
 
     const all = ([] as number[]).concat(...Object.values(byStroke));

@@ -3,7 +3,9 @@ import { RACE_STROKES, type RaceStroke } from '../../models/swim';
 import { roundFloatError } from '../../utils/maths';
 import { lapPaceValues } from '../doubts/beatsBest';
 import type { SwimFacts } from '../measureSwim';
+import { lengthsByStroke } from '../metrics/strokeTotals';
 import { efficiencyOf, metresOf } from '../metrics/totals';
+import { mayCount } from './countedLaps';
 import { poolKey, recordKey } from './records';
 
 /** Holds the distance in metres, negated. */
@@ -20,7 +22,8 @@ export interface SwolfValue {
 }
 
 /** SWOLF compares only within one stroke, one pool and one way of counting strokes. */
-export function swolfValues({ swim: { pool, strokeCounting }, byStroke }: SwimFacts): SwolfValue[] {
+export function swolfValues({ swim: { pool, strokeCounting }, laps }: SwimFacts): SwolfValue[] {
+    const byStroke = lengthsByStroke(laps.filter((lap) => lap.strokeCount && mayCount(lap)));
     return RACE_STROKES.flatMap((stroke) => {
         const lengths = byStroke.get(stroke)?.filter((length) => length.strokeCount) ?? [];
         const efficiency = lengths.length >= LENGTHS_FOR_A_SWOLF && efficiencyOf(lengths);

@@ -103,15 +103,11 @@ export function referenceOn(day: Day, automatic: Reference | null, paces: Manual
     return manual === null ? automatic : { secPer100M: manual, from: null, provisional: false };
 }
 
-export function referenceAt(instant: number, swims: readonly PaceSummary[], paces: ManualPaces) {
-    return referenceOn(Number.MAX_SAFE_INTEGER, automaticPaceAt(instant, swims), paces);
-}
-
 /** Seconds per 100 from a 400 and a 200 time trial: the pace of the extra 200. */
 export function paceFromTimeTrials(sec400: number, sec200: number): { secPer100: number; problem: Problem } {
     const secPer100 = (sec400 - sec200) / 2;
     if (!(sec400 > 0 && sec200 > 0))
-        return { secPer100, problem: 'Enter both times, in minutes and seconds.' };
+        return { secPer100, problem: 'Enter both times, in minutes and seconds up to 59.' };
     if (sec200 * 2 >= sec400) return { secPer100, problem: 'The 200 must be at a faster pace than the 400.' };
     return { secPer100, problem: referencePaceProblem(secPer100) };
 }

@@ -1,8 +1,9 @@
 /** Keeps the stored analyses right as the log and the swimmer's paces change. */
 import { analyzeSwim } from '../../analysis/analyzeSwim';
 import { type History, Timeline } from '../../analysis/history/history';
-import { type AnalysisProfile, measureSwim, type SwimFacts } from '../../analysis/measureSwim';
+import { measureSwim, type SwimFacts } from '../../analysis/measureSwim';
 import type { Checkpoint } from '../../models/checkpoint';
+import type { ManualPaces } from '../../models/profile';
 import type { Summary } from '../../models/summary';
 import type { Workout } from '../../models/swim';
 import { chunksOf } from '../../utils/lists';
@@ -24,14 +25,14 @@ class StoringAnalyzer implements Analyzer<Summary> {
 
     constructor(
         private readonly sql: Sql,
-        private readonly profile: AnalysisProfile,
+        private readonly paces: ManualPaces,
     ) {}
 
     recall = (stored: Summary) => stored;
 
     async analyze(workout: Workout, history: History, isNew: boolean): Promise<Summary> {
         this.walk ??= { from: workout.startAt, hasEarlierSwims: history.recent.length > 0 };
-        const facts = await this.withLastTime(measureSwim(workout, history, this.profile));
+        const facts = await this.withLastTime(measureSwim(workout, history, this.paces));
         const analyzed = analyzeSwim(facts);
         this.unstored.push({
             workout,
@@ -63,21 +64,17 @@ class StoringAnalyzer implements Analyzer<Summary> {
 export function reanalyzeAfter(
     sql: Sql,
     change: LogChange,
-    profile: AnalysisProfile,
+    paces: ManualPaces,
     checkpoint?: Checkpoint,
 ): Promise<void> {
-    return followChanges(sql, change, new StoringAnalyzer(sql, profile), { checkpoint });
+    return followChanges(sql, change, new StoringAnalyzer(sql, paces), { checkpoint });
 }
 
 /** Makes the whole cache and every derived column again. It reads no stored analysis, which may be damaged or old. */
-export async function reanalyzeAll(
-    sql: Sql,
-    profile: AnalysisProfile,
-    checkpoint?: Checkpoint,
-): Promise<void> {
+export async function reanalyzeAll(sql: Sql, paces: ManualPaces, checkpoint?: Checkpoint): Promise<void> {
     await resetCache(sql);
     const rows = await sql.getAllAsync<{ id: string }>('SELECT id FROM workouts ORDER BY start_at, id', []);
-    const analyzer = new StoringAnalyzer(sql, profile);
+    const analyzer = new StoringAnalyzer(sql, paces);
     const timeline = new Timeline();
     let analyzed = 0;
     for (const page of chunksOf(rows, WORKOUTS_AT_A_TIME)) {

@@ -1,13 +1,11 @@
 /** Reads whole workouts together with their analyses. */
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { SCORES_FROM, usualScoresOf } from '../../analysis/history/usualScores';
-import { analysisSchema, type UsualScores } from '../../models/analysis';
+import { analysisSchema } from '../../models/analysis';
 import { sessionSchema } from '../../models/session';
-import type { WorkoutDetail as Detail } from '../../models/views';
+import type { WorkoutDetail } from '../../models/views';
 import { loadWorkouts } from './loadWorkouts';
 import { IN_LIST, type Sql } from './sql';
-
-type WorkoutDetail = Detail & { usualScores: UsualScores | null };
 
 const earlierScoresSchema = z.array(z.tuple([z.number(), sessionSchema.shape.kind]));
 

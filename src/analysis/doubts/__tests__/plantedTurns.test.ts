@@ -1,9 +1,9 @@
 import { swimOf, timedLap } from '../../../../test/swims';
 import { pickOne, seededRandom } from '../../../utils/random';
 import { editLengths, joinLengths } from '../../corrections/lengthEdits';
-import { findDoubts } from '../findDoubts';
+import { Timeline } from '../../history/history';
+import { checkSwim } from '../checkSwim';
 import { fixDoubts } from '../fixes';
-import { medianPacesOf } from '../usualPaces';
 
 const SWIMS = 1000;
 const SLOWER_THAN_FREE = { free: 1, back: 1.15, breast: 1.3, fly: 1.05 };
@@ -66,7 +66,7 @@ function plantFalseTurn(laps, random) {
 
 const plantMissedTurn = (laps, random) => joinLengths(laps, anySpan(laps, 2, random));
 
-const doubtsIn = (swim) => findDoubts(swim, medianPacesOf(swim));
+const doubtsIn = (swim) => checkSwim(swim, new Timeline().moveTo(swim.startAt)).doubts;
 
 function countOver(seed, holds) {
     const random = seededRandom(seed);

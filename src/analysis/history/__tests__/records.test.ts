@@ -1,4 +1,5 @@
 import { day, analyzeLast, POOL_25YD, swimOf, timedLap, times, typedLap } from '../../../../test/swims';
+import { setLengthStroke } from '../../corrections/lengthEdits';
 
 const recordsOf = (...swims) =>
     Object.fromEntries(
@@ -82,4 +83,26 @@ test('equalling a record does not take it', () => {
     expect(recordsOf(swimOf([typedLap(4, 100)], { startAt: day(-1) }), swimOf([typedLap(4, 100)]))).toEqual(
         {},
     );
+});
+
+test.each([{ timeEstimated: true }, { kit: ['fins'] }, { excluded: true }, { statedMetres: 90 }])(
+    'a lap with %j sets no record, alone or with its neighbour',
+    (marks) => {
+        const laps = [typedLap(4, 80, { restSec: 0, ...marks }), typedLap(4, 100)];
+        expect(recordsOf(swimOf(laps))).toEqual({ '100 free': 100 });
+    },
+);
+
+test.each(['fly', 'kick'])('a length that is set to %s by hand leaves the freestyle record', (stroke) => {
+    const laps = setLengthStroke([timedLap([22, ...times(9, 25)])], { lap: 0, first: 0, count: 1 }, stroke);
+    expect(recordsOf(swimOf(laps))).toEqual({ '50 free': 50, '100 free': 100, '200 free': 200 });
+});
+
+test('a record knows its laps, and the longer swim that it was part of', () => {
+    const laps = [typedLap(2, 45, { restSec: 30 }), typedLap(4, 101, { restSec: 0 }), typedLap(4, 100)];
+    expect(analyzeLast([swimOf(laps)]).records).toMatchObject([
+        { distance: 50, laps: { first: 0, last: 0 }, within: null },
+        { distance: 100, laps: { first: 2, last: 2 }, within: 200 },
+        { distance: 200, laps: { first: 1, last: 2 }, within: null },
+    ]);
 });

@@ -26,7 +26,10 @@ describe('the automatic reference pace', () => {
         ['kick', swimOf([typedLap(8, 200, { stroke: 'kick' })])],
         ['drill', swimOf([typedLap(8, 200, { stroke: 'drill' })])],
         ['a totals-only swim', swimOf([typedLap(40, 1200)], { totalsOnly: true })],
-        ['a doubted lap', swimOf([typedLap(8, 70)])],
+        ['a lap that is too fast', swimOf([typedLap(8, 70)])],
+        ['an estimated lap', swimOf([typedLap(8, 200, { timeEstimated: true })])],
+        ['a lap with kit', swimOf([typedLap(8, 200, { kit: ['paddles'] })])],
+        ['a lap that the swimmer left out', swimOf([typedLap(8, 200, { excluded: true })])],
         ['100s whose rests are unknown', swimOf(times(4, typedLap(4, 100)))],
     ])('is not set by %s', (_name, swim) => {
         expect(paceOf([swim])).toBeNull();
