@@ -64,6 +64,8 @@ export function fitMessagesOf(swim: Swim): FitMessage[] {
         poolCm,
         poolUnit: swim.pool.unit === 'yd' ? 1 : 0,
     });
+    const { timestamp } = span(0, clockSec);
+    add('activity', { timestamp, localTimestamp: timestamp + swim.utcOffsetMin * 60 });
     return messages;
 }
 
@@ -77,7 +79,8 @@ export function csvOf(swims: readonly Swim[]): string {
                 lap.stroke,
                 lap.lengthCount,
                 lap.timeSec,
-                lap.strokeCount,
+                // People count both arms.
+                lap.strokeCount && lap.strokeCount * (lap.stroke === 'free' || lap.stroke === 'back' ? 2 : 1),
                 lap.restSec,
                 pool.length,
                 pool.unit,

@@ -1,8 +1,9 @@
 /** The usual pool, the unit, the reference pace and the weekly goal. */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSaveProfile } from '../../hooks/mutations/useSaveProfile';
 import { useGoal } from '../../hooks/queries/useGoal';
-import { useSaveProfile, useProfile } from '../../hooks/queries/useProfile';
+import { useProfile } from '../../hooks/queries/useProfile';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import { formatGoal, formatMetricPaceIn, formatPool } from '../../utils/format';
 import ListGroup from '../common/ListGroup';

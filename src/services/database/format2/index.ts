@@ -7,13 +7,12 @@ import { DUPLICATES } from './duplicates';
 import { GOALS } from './goals';
 import { IMPORTS } from './imports';
 import { PLANS } from './plans';
-import { SEARCH } from './search';
 import { SWIMS } from './swims';
 
 export const SECOND_FORMAT: Migration = [
     SWIMS,
     ANALYSES,
-    SEARCH,
+
     GOALS,
     PLANS,
     DRAFTS,
