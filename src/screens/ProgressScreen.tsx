@@ -7,21 +7,19 @@ import RecordsCard from '../components/progress/RecordsCard';
 import ReferenceCard from '../components/progress/ReferenceCard';
 import TrendCharts from '../components/progress/TrendCharts';
 import { useFlag } from '../hooks/app/useFlag';
+import { together } from '../hooks/queries/together';
 import { useRecords } from '../hooks/queries/useRecords';
 import { useTrends } from '../hooks/queries/useTrends';
 
 export default function ProgressScreen() {
     const [range, setRange] = useFlag('trendWeeks');
-    const records = useRecords();
-    const trends = useTrends(range);
+    const query = together(useRecords(), useTrends(range));
     return (
         <Screen isTab title="Progress">
-            <Loaded query={trends}>
-                {(shown) => (
+            <Loaded query={query}>
+                {([records, trends]) => (
                     <>
-                        <Loaded query={records}>
-                            {(standing) => standing && <RecordsCard records={standing} />}
-                        </Loaded>
+                        {records && <RecordsCard records={records} />}
                         <Pills
                             name="Trend range"
                             choices={TREND_RANGES}
@@ -29,7 +27,7 @@ export default function ProgressScreen() {
                             labelOf={(weeks) => (weeks === 'all' ? 'All' : `${weeks} weeks`)}
                             onChoose={setRange}
                         />
-                        <TrendCharts key={shown.range} trends={shown} onShowAll={() => setRange('all')} />
+                        <TrendCharts key={trends.range} trends={trends} onShowAll={() => setRange('all')} />
                         <ReferenceCard />
                     </>
                 )}
