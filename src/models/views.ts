@@ -77,6 +77,9 @@ export interface RecordHistory {
     monthlyBests: DatedEffort[];
 }
 
+/** Stands in place of an index for the whole of a main set that spans several blocks. */
+export const WHOLE_MAIN_SET = -1;
+
 /** One block of a workout's session, by its index. */
 export interface SetInWorkout {
     workoutId: string;

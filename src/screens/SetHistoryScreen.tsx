@@ -2,7 +2,7 @@
 import { minBy } from 'es-toolkit/array';
 import { FlatList, StyleSheet } from 'react-native';
 import { isTimed, type SetHistory } from '../analysis/progress/setHistory';
-import { nameLine } from '../analysis/session/notation';
+import { nameSet } from '../analysis/session/notation';
 import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
 import Heading from '../components/common/Heading';
@@ -58,7 +58,7 @@ function Outings({ history }: { history: SetHistory }) {
                 </CardSlice>
             )}
             windowSize={5}
-            contentContainerStyle={[pageContent, styles.list]}
+            contentContainerStyle={styles.list}
         />
     );
 }
@@ -66,7 +66,7 @@ function Outings({ history }: { history: SetHistory }) {
 export default function SetHistoryScreen({ route }: RouteProps<'SetHistory'>) {
     const query = useSetHistory(route.params);
     return (
-        <Screen ownScrolling title={query.data ? nameLine(query.data.line) : 'Set history'}>
+        <Screen ownScrolling title={query.data ? nameSet(query.data.lines) : 'Set history'}>
             <Loaded query={query}>
                 {(history) =>
                     history ? (
@@ -85,7 +85,7 @@ export default function SetHistoryScreen({ route }: RouteProps<'SetHistory'>) {
 }
 
 const styles = StyleSheet.create({
-    list: { gap: 0 },
+    list: { ...pageContent, gap: 0 },
     header: { paddingBottom: space.sm },
     listTitle: { paddingTop: space.sm },
 });

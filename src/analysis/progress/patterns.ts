@@ -11,7 +11,7 @@ import { AVERAGES, byPeriod, totalOf, totalsOf } from './trends';
 
 /** A set that was swum lately, with its last few outings as work, oldest first. */
 export interface RecentSet {
-    line: Line;
+    lines: readonly Line[];
     pool: Pool;
     outings: readonly TimedOuting[];
 }

@@ -1,18 +1,30 @@
 /** One set over time: which of its outings compare, and one outing against another. */
+import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import type { Line, Part, Repeat, SwumBlock } from '../../models/session';
-import type { Pool, StrokeCounting } from '../../models/swim';
-import type { SetOuting } from '../../models/views';
+import type { Block, Line, Part, SwumBlock } from '../../models/session';
+import type { Pool, Stroke, StrokeCounting } from '../../models/swim';
+import { type SetOuting, WHOLE_MAIN_SET } from '../../models/views';
 import { formatPool } from '../../utils/format';
 import { allLengthsOf } from '../metrics/laps';
 import { efficiencyOf } from '../metrics/totals';
-import { heartRateOf, lapsOf, roundsOf, usualRestSec, workOf } from '../session/blocks';
+import { heartRateOf, lapsOf, mainSetOf, roundsOf, usualRestSec, workOf } from '../session/blocks';
 import { setKeyOf, workSteps } from '../session/lines';
 
 /** Equal for the same set in the same pool. Swimming with no pattern has none. */
-export function historyKeyOf(line: Line, pool: Pool): string | null {
-    const key = setKeyOf([line]);
+function historyKeyOf(lines: readonly Line[], pool: Pool): string | null {
+    const key = setKeyOf(lines);
     return key && `${formatPool(pool)} ${key}`;
+}
+
+/** The sets of a session that have a history: each block with a pattern, and a main set of several such blocks. */
+export function setsOf<B extends Block>(session: readonly B[], pool: Pool) {
+    const main = mainSetOf(session).filter((block) => setKeyOf([block]));
+    const sets = session.map((block, index) => ({ index, part: block.part, blocks: [block] }));
+    if (main.length > 1) sets.unshift({ index: WHOLE_MAIN_SET, part: 'main', blocks: main });
+    return sets.flatMap((set) => {
+        const key = historyKeyOf(set.blocks, pool);
+        return key ? { ...set, key } : [];
+    });
 }
 
 export const isWork = (part: Part) => part === 'main' || part === 'other';
@@ -37,7 +49,7 @@ export function earlierOutings(outings: readonly SetOuting[], current: SetOuting
 }
 
 export interface SwumSet {
-    block: SwumBlock;
+    blocks: readonly SwumBlock[];
     strokeCounting: StrokeCounting;
 }
 
@@ -49,14 +61,14 @@ export interface Compared {
 
 export interface SetComparison {
     by: 'round' | 'repeat';
-    times: (Compared & { distance: number })[];
+    times: (Compared & { distance: number; stroke: Stroke })[];
     restSec: Compared;
     strokesPerLength: Compared;
     heartRate: Compared;
 }
 
 export interface SetHistory {
-    line: Line;
+    lines: readonly Line[];
     pool: Pool;
     /** Oldest first. */
     outings: SetOuting[];
@@ -68,35 +80,42 @@ export interface SetHistory {
     comparison: SetComparison;
 }
 
-function piecesOf(block: SwumBlock, by: SetComparison['by']): Repeat[][] {
-    return by === 'round'
-        ? roundsOf(block).map((round) => round.filter((repeat) => !repeat.easy))
-        : workOf([block]).map((repeat) => [repeat]);
+function piecesOf({ blocks }: SwumSet, by: SetComparison['by']) {
+    const pieces = by === 'round' ? blocks.flatMap(roundsOf) : workOf(blocks).map((repeat) => [repeat]);
+    return pieces.flatMap((piece) => {
+        const work = piece.filter((repeat) => !repeat.easy);
+        const longest = maxBy(work, (repeat) => repeat.distance);
+        if (!longest) return [];
+        return {
+            distance: sumBy(work, (repeat) => repeat.distance),
+            stroke: longest.stroke,
+            timeSec: work.every((repeat) => repeat.trusted) ? sumBy(work, (repeat) => repeat.timeSec) : null,
+        };
+    });
 }
 
-const distanceOfPiece = (piece: readonly Repeat[]) => sumBy(piece, (repeat) => repeat.distance);
-
-function timeOfPiece(piece: readonly Repeat[]): number | null {
-    return piece.every((repeat) => repeat.trusted) ? sumBy(piece, (repeat) => repeat.timeSec) : null;
-}
-
-/** Round by round where a round holds unlike swims, and otherwise repeat by repeat. Easy swims are left out. */
+/**
+ * Round by round where a round holds unlike swims, and otherwise repeat by repeat. Easy swims are left out.
+ * Like meets like: the second 100 fly of this time meets the second 100 fly of last time, wherever it came.
+ */
 export function compareSets(before: SwumSet | null, now: SwumSet): SetComparison {
-    const by = now.block.rounds > 1 && workSteps(now.block).length > 1 ? 'round' : 'repeat';
-    const earlierPieces = before ? piecesOf(before.block, by) : [];
+    const by = now.blocks.every((block) => block.rounds > 1 && workSteps(block).length > 1)
+        ? 'round'
+        : 'repeat';
+    const unmet = before ? piecesOf(before, by) : [];
     const both = (figureOf: (set: SwumSet) => number | null): Compared => ({
         before: before && figureOf(before),
         now: figureOf(now),
     });
-    const trustedLaps = ({ block }: SwumSet) => lapsOf(workOf([block]).filter((repeat) => repeat.trusted));
+    const trustedLaps = ({ blocks }: SwumSet) => lapsOf(workOf(blocks).filter((repeat) => repeat.trusted));
     return {
         by,
-        times: piecesOf(now.block, by).map((piece, index) => {
-            const [distance, earlier = []] = [distanceOfPiece(piece), earlierPieces[index]];
-            const isSameSwim = distanceOfPiece(earlier) === distance;
-            return { distance, before: isSameSwim ? timeOfPiece(earlier) : null, now: timeOfPiece(piece) };
+        times: piecesOf(now, by).map(({ distance, stroke, timeSec }) => {
+            const index = unmet.findIndex((piece) => piece.distance === distance && piece.stroke === stroke);
+            const [met] = index < 0 ? [] : unmet.splice(index, 1);
+            return { distance, stroke, before: met?.timeSec ?? null, now: timeSec };
         }),
-        restSec: both(({ block }) => usualRestSec(block)),
+        restSec: both(({ blocks: [block, another] }) => (block && !another ? usualRestSec(block) : null)),
         strokesPerLength: both((set) =>
             set.strokeCounting === now.strokeCounting
                 ? (efficiencyOf(allLengthsOf(trustedLaps(set)))?.strokesPerLength ?? null)

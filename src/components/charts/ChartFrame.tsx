@@ -11,7 +11,8 @@ import Row from '../common/Row';
 interface ChartFrameProps {
     summary: string;
     ticks: readonly { y: number; label: string }[];
-    ends: readonly [string, string];
+    /** Spread along the base line, from its start to its end. */
+    ends: readonly string[];
     /** The plot is this many equal slots wide. */
     slots: number;
     touched: number | null;
@@ -24,6 +25,8 @@ interface ChartFrameProps {
 
 export const PLOT_HEIGHT = 116;
 const SCALE_WIDTH = 48;
+/** Room on both sides, so that a dot in the first or the last slot is not cut off. */
+const BLEED = 10;
 const AXIS_TEXT = { variant: 'caption', ink: 'secondary', maxFontSizeMultiplier: 1.1 } as const;
 
 export default function ChartFrame({
@@ -62,7 +65,12 @@ export default function ChartFrame({
                 style={styles.plot}
             >
                 {width > 0 && (
-                    <Svg width={width} height={PLOT_HEIGHT}>
+                    <Svg
+                        width={width + 2 * BLEED}
+                        height={PLOT_HEIGHT}
+                        viewBox={`${-BLEED} 0 ${width + 2 * BLEED} ${PLOT_HEIGHT}`}
+                        style={styles.drawing}
+                    >
                         {ticks.map(({ y }) => (
                             <Line
                                 key={y}
@@ -97,8 +105,11 @@ export default function ChartFrame({
                 </Row>
             ) : (
                 <Row spread style={styles.base}>
-                    <AppText {...AXIS_TEXT}>{ends[0]}</AppText>
-                    <AppText {...AXIS_TEXT}>{ends[1]}</AppText>
+                    {ends.map((label, index) => (
+                        <AppText key={index} {...AXIS_TEXT}>
+                            {label}
+                        </AppText>
+                    ))}
                 </Row>
             )}
         </View>
@@ -109,6 +120,7 @@ const useStyles = themedStyles((colors) => ({
     chart: { gap: 2, paddingLeft: SCALE_WIDTH },
     tick: { position: 'absolute', left: 0 },
     plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
+    drawing: { position: 'absolute', left: -BLEED },
     base: { minHeight: space.xl },
     readout: {
         paddingHorizontal: space.sm,

@@ -7,6 +7,7 @@ import {
     type SetHistory,
 } from '../../analysis/progress/setHistory';
 import type { TermKey } from '../../data/glossary';
+import { STROKE_WORDS } from '../../data/labels';
 import { useDay } from '../../hooks/ui/useDay';
 import { DASH, formatClock, formatNumber, formatSplit } from '../../utils/format';
 import { roundTo } from '../../utils/maths';
@@ -33,12 +34,18 @@ function rowsOf(
     { by, times, restSec, strokesPerLength, heartRate }: SetComparison,
     pace: Compared,
 ): ComparedRow[] {
-    const isLadder = by === 'repeat' && times.some(({ distance }) => distance !== times[0]?.distance);
+    const differ = (what: 'distance' | 'stroke') => times.some((time) => time[what] !== times[0]?.[what]);
+    const [byDistance, byStroke] = [by === 'repeat' && differ('distance'), differ('stroke')];
+    const labelOf = ({ distance, stroke }: SetComparison['times'][number], index: number) => {
+        const place = times.length === 1 ? 'Time' : `${capitalised(by)} ${index + 1}`;
+        const name = by === 'repeat' && (byDistance || byStroke) ? formatNumber(distance) : place;
+        return byStroke ? `${name} ${STROKE_WORDS[stroke].word}` : name;
+    };
     // Typed times are whole seconds, and tenths would claim more than is known.
     const hasTenths = by === 'repeat' && times.some(({ before, now }) => (before ?? 0) % 1 || (now ?? 0) % 1);
-    const timeRows = times.map(({ distance, ...time }, index) => ({
+    const timeRows = times.map((time, index) => ({
         ...time,
-        label: isLadder ? `${index + 1} · ${formatNumber(distance)}` : `${capitalised(by)} ${index + 1}`,
+        label: labelOf(time, index),
         decimals: hasTenths ? 1 : 0,
         show: hasTenths ? formatSplit : formatClock,
     }));
@@ -54,10 +61,7 @@ function rowsOf(
         },
         { ...heartRate, label: 'Heart rate', term: 'heart-rate', decimals: 0, show: String },
     ];
-    return [
-        ...timeRows.map((row) => (times.length === 1 ? { ...row, label: 'Time' } : row)),
-        ...averages.filter(({ now }) => now !== null),
-    ];
+    return [...timeRows, ...averages.filter(({ now }) => now !== null)];
 }
 
 const Cell = (props: AppTextProps) => (
@@ -104,8 +108,8 @@ export default function AgainstLastTime({ history: { current, last, comparison }
                     <Cell style={styles.change} />
                 </Row>
             )}
-            {rows.map((row) => (
-                <Row key={row.label} gap="xs">
+            {rows.map((row, index) => (
+                <Row key={index} gap="xs">
                     <Stack grow>
                         <HelpLabel term={row.term} variant="label" ink="text">
                             {row.label}
@@ -118,9 +122,7 @@ export default function AgainstLastTime({ history: { current, last, comparison }
                 <FieldNote hint={`Last time it was ${lastRole ? `your ${lastRole}` : 'part of the work'}.`} />
             )}
             {hasGaps && (
-                <FieldNote
-                    hint={`A ${DASH} is a time that is miscounted, estimated, in doubt or not counted.`}
-                />
+                <FieldNote hint={`A ${DASH} is a swim that has no match, or no time that can be trusted.`} />
             )}
         </Card>
     );

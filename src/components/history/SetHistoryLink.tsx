@@ -12,17 +12,26 @@ import Tap from '../common/Tap';
 interface SetHistoryLinkProps {
     workoutId: string;
     blockIndex: number;
+    /** Says which set is meant, where the link stands under more than one. */
+    name?: string;
+    /** Called before the history opens. */
+    onOpen?(): void;
 }
 
-export default function SetHistoryLink({ workoutId, blockIndex }: SetHistoryLinkProps) {
+export default function SetHistoryLink({ workoutId, blockIndex, name, onOpen }: SetHistoryLinkProps) {
     const routes = useRoutes();
-    const set = { workoutId, block: blockIndex };
-    const times = useTimesSwum(set);
+    const times = useTimesSwum(workoutId)(blockIndex);
     if (times < 2) return null;
+    const open = () => {
+        onOpen?.();
+        routes.push('SetHistory', { workoutId, block: blockIndex });
+    };
     return (
-        <Tap style={styles.link} onPress={() => routes.push('SetHistory', set)}>
+        <Tap style={styles.link} onPress={open}>
             <Row gap="xs">
-                <AppText variant="label" ink="accent">{`Swum ${formatNumber(times)} times`}</AppText>
+                <AppText variant="label" ink="accent">
+                    {`${name ? `${name}: swum` : 'Swum'} ${formatNumber(times)} times`}
+                </AppText>
                 <Icon name="chevron-right" size={18} ink="accent" />
             </Row>
         </Tap>
@@ -31,5 +40,5 @@ export default function SetHistoryLink({ workoutId, blockIndex }: SetHistoryLink
 
 // The target is thumb-sized, but takes up only a line's room.
 const styles = StyleSheet.create({
-    link: { alignSelf: 'flex-start', marginVertical: (space.xl - TOUCH_TARGET) / 2 },
+    link: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: (space.xl - TOUCH_TARGET) / 2 },
 });

@@ -56,7 +56,7 @@ export default function SetPaceCard({ history: { outings, current, first, pool }
                     hint={
                         role
                             ? `The line joins the times that it was your ${role}.`
-                            : 'The faint dots are warm-ups and cool-downs.'
+                            : 'The grey dots are warm-ups and cool-downs.'
                     }
                 />
             )}

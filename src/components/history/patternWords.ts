@@ -1,6 +1,6 @@
 /** What holds across weeks, in words, with the figures that it stands on. */
 import type { Pattern, Spans } from '../../analysis/progress/patterns';
-import { nameLine } from '../../analysis/session/notation';
+import { nameSet } from '../../analysis/session/notation';
 import type { Figure } from '../../models/briefing';
 import type { Unit } from '../../models/swim';
 import { type Day, formatDate } from '../../utils/days';
@@ -30,8 +30,8 @@ export function patternWords(pattern: Pattern, unit: Unit, today: Day): PatternW
             const paces = pattern.outings.map(({ pace }) => Math.round(pace));
             return {
                 ...trend(true),
-                title: `${nameLine(pattern.line)} keeps getting quicker`,
-                text: `Down ${Math.max(...paces) - Math.min(...paces)} s per 100 ${pattern.pool.unit} over the last ${inWords(paces.length)} times.`,
+                title: `${nameSet(pattern.lines)} keeps getting quicker`,
+                text: `Down ${Math.max(...paces) - Math.min(...paces)} s per 100 ${pattern.pool.unit} over ${inWords(paces.length)} swims.`,
                 evidence: pattern.outings.map(({ day, pace }) => ({
                     label: dayName(day),
                     value: formatClock(pace),

@@ -122,6 +122,6 @@ export default function RecordsCard({ records }: { records: readonly DatedEffort
 
 const styles = StyleSheet.create({
     rows: { marginVertical: -space.sm },
-    distance: { minWidth: 60 },
+    distance: { minWidth: 66 },
     when: { flex: 1 },
 });

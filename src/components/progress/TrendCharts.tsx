@@ -103,7 +103,7 @@ export default function TrendCharts({ trends, onShowAll }: TrendChartsProps) {
                     title="Reference over time"
                     term="reference-pace"
                     series={referenceSecPer100M}
-                    caption={`/100 ${unit} last swim`}
+                    caption={`/100 ${unit}, latest`}
                 />
             )}
         </>

@@ -1,5 +1,5 @@
 /** The weeks or months of a trend chart, in words. */
-import type { Calendar } from '../../analysis/progress/periods';
+import { type Calendar, monthOfDay } from '../../analysis/progress/periods';
 import { type Day, type DayRange, formatDate, formatDayAs } from '../../utils/days';
 import { formatCount } from '../../utils/format';
 
@@ -18,8 +18,9 @@ export function periodWords({ step, periods }: Calendar, today: Day) {
     };
 }
 
-/** "28 Dec – 3 Jan", with the year when it is not this one. */
+/** "4 – 10 Jan" or "28 Dec – 3 Jan", with the year when it is not this one. */
 export function formatDays({ from, to }: DayRange, today: Day): string {
     const last = formatDate(to - 1, today);
-    return to - from > 1 ? `${formatDate(from, from)} – ${last}` : last;
+    if (to - from === 1) return last;
+    return `${formatDayAs(from, to <= monthOfDay(from).to ? 'd' : 'd MMM')} – ${last}`;
 }

@@ -60,11 +60,11 @@ export default memo(function WorkoutList({ filter, before, onShowAll }: WorkoutL
                             <Button look="secondary" label="Show all workouts" onPress={onShowAll} />
                         </EmptyState>
                     }
-                    contentContainerStyle={[pageContent, styles.list]}
+                    contentContainerStyle={styles.list}
                 />
             )}
         </Loaded>
     );
 });
 
-const styles = StyleSheet.create({ list: { gap: 0, paddingTop: 0 } });
+const styles = StyleSheet.create({ list: { ...pageContent, gap: 0, paddingTop: 0 } });

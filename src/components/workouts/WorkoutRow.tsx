@@ -65,7 +65,9 @@ export default memo(function WorkoutRow({ line, today, query }: WorkoutRowProps)
                     <ScoreRing score={line.score} size={46} />
                     <Stack grow>
                         <Row gap="xs">
-                            <AppText variant="strong">{title}</AppText>
+                            <AppText variant="strong" numberOfLines={2}>
+                                {title}
+                            </AppText>
                             {line.recordsBroken > 0 && (
                                 <Sign label="Set a record" name="trophy" size={16} ink="gold" />
                             )}

@@ -7,10 +7,10 @@ export function useSetHistory(set: SetInWorkout) {
     return useRead(['set history', set], (sql) => loadSetHistory(sql, set));
 }
 
-/** 0 until it is known. All the blocks of a workout share one read. */
-export function useTimesSwum({ workoutId, block }: SetInWorkout): number {
+/** How often a workout's block has been swum, by its index; 0 until that is known. */
+export function useTimesSwum(workoutId: string): (block: number) => number {
     const { data, isPlaceholderData } = useRead(['times swum', workoutId], (sql) =>
         timesSwum(sql, workoutId),
     );
-    return isPlaceholderData ? 0 : (data?.[block] ?? 0);
+    return (block) => (isPlaceholderData ? 0 : (data?.[block] ?? 0));
 }

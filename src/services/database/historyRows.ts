@@ -4,7 +4,7 @@ import type { SwimFacts } from '../../analysis/measureSwim';
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { distanceOf, efficiencyOf, metresOf, movingSecOf } from '../../analysis/metrics/totals';
 import { searchableText } from '../../analysis/progress/searchTerms';
-import { historyKeyOf } from '../../analysis/progress/setHistory';
+import { setsOf } from '../../analysis/progress/setHistory';
 import { workPaceOf } from '../../analysis/session/blocks';
 import { formatPool } from '../../utils/format';
 
@@ -103,20 +103,16 @@ function searchRow({ swim, day, session: { blocks, kind }, records, doubts }: Sw
     };
 }
 
-function setRows({ swim, day, blocks }: SwimFacts) {
-    return blocks.flatMap((block, index) => {
-        const key = historyKeyOf(block, swim.pool);
-        if (!key) return [];
-        return {
-            set_key: key,
-            start_at: swim.startAt,
-            workout_id: swim.id,
-            block: index,
-            local_day: day,
-            part: block.part,
-            pace: workPaceOf([block], swim.pool),
-        };
-    });
+function setRows({ swim, day, blocks: session }: SwimFacts) {
+    return setsOf(session, swim.pool).map(({ key, index, part, blocks }) => ({
+        set_key: key,
+        start_at: swim.startAt,
+        workout_id: swim.id,
+        block: index,
+        local_day: day,
+        part,
+        pace: workPaceOf(blocks, swim.pool),
+    }));
 }
 
 /** One swim's rows, by table. */

@@ -2,7 +2,7 @@
 import { uniqBy } from 'es-toolkit/array';
 import { findPatterns, type Pattern, type RecentSet, spansUpTo } from '../../analysis/progress/patterns';
 import { startOfLastYear } from '../../analysis/progress/periods';
-import { historyKeyOf, isWork } from '../../analysis/progress/setHistory';
+import { isWork, setsOf } from '../../analysis/progress/setHistory';
 import type { Block } from '../../models/session';
 import { isRaceStroke } from '../../models/swim';
 import type { Totals, WorkoutDetail } from '../../models/views';
@@ -20,10 +20,9 @@ const isSwumForPace = ({ part, shape, strokes }: Block) =>
 
 async function recentSets(sql: Sql, latest: readonly WorkoutDetail[], since: Day): Promise<RecentSet[]> {
     const swum = latest.flatMap(({ workout: { pool }, analysis }) =>
-        analysis.session.blocks.filter(isSwumForPace).flatMap((line) => {
-            const key = historyKeyOf(line, pool);
-            return key ? { key, line, pool } : [];
-        }),
+        setsOf(analysis.session.blocks, pool)
+            .filter(({ blocks }) => blocks.every(isSwumForPace))
+            .map(({ key, blocks }) => ({ key, lines: blocks, pool })),
     );
     return Promise.all(
         uniqBy(swum, ({ key }) => key)

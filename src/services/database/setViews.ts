@@ -3,11 +3,11 @@ import {
     compareSets,
     earlierOutings,
     type SetHistory,
-    type SwumSet,
+    setsOf,
     type TimedOuting,
 } from '../../analysis/progress/setHistory';
 import { blocksOf } from '../../analysis/session/readBlocks';
-import type { Pool } from '../../models/swim';
+
 import type { SetInWorkout, SetOuting } from '../../models/views';
 import type { Day } from '../../utils/days';
 import type { Sql } from './sql';
@@ -61,15 +61,15 @@ export async function loadSetHistory(
         sql,
         compared.map((outing) => outing.workoutId),
     );
-    const [now, before = null] = details.flatMap(
-        ({ workout, analysis }, index): (SwumSet & { pool: Pool })[] => {
-            const swum = blocksOf(workout, analysis.doubts)[compared[index]?.block ?? -1];
-            return swum ? [{ block: swum, strokeCounting: workout.strokeCounting, pool: workout.pool }] : [];
-        },
-    );
+    const [now, before = null] = details.map(({ workout, analysis }, place) => {
+        const { pool, strokeCounting } = workout;
+        const sets = setsOf(blocksOf(workout, analysis.doubts), pool);
+        const set = sets.find(({ index }) => index === compared[place]?.block);
+        return set && { blocks: set.blocks, strokeCounting, pool };
+    });
     if (!now) return null;
     return {
-        line: now.block,
+        lines: now.blocks,
         pool: now.pool,
         outings,
         current,
