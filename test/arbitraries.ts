@@ -1,5 +1,7 @@
 /** Swims of every kind, for property tests. */
 import * as fc from 'fast-check';
+import { statedDistance } from '../src/analysis/metrics/pools';
+import { lapMetres } from '../src/analysis/metrics/totals';
 import { STROKES } from '../src/models/swim';
 import { day, POOL_25M, POOL_25YD, POOL_50M, swimOf, timedLap, typedLap } from './swims';
 
@@ -54,5 +56,45 @@ export const anySwim = fc
         const laps = sets.flatMap((set) => lapsOf(set, pool));
         return swimOf(laps, { pool, startAt, source: 'fit', totalsOnly: totalsOnly && laps.length === 1 });
     });
+
+const anyMarks = fc.record(
+    {
+        heartRate: fc.integer({ min: 90, max: 180 }),
+        kit: fc.constantFrom(['fins'], ['paddles', 'pull-buoy']),
+        excluded: fc.constant(true),
+        inMainSet: fc.constant(true),
+    },
+    { requiredKeys: [] },
+);
+
+/** With what else a file or the swimmer can say: marks, stated distances, a longer total, a note and a zone. */
+export const anyMarkedSwim = fc
+    .record({
+        swim: anySwim,
+        marks: fc.array(anyMarks, { minLength: 1, maxLength: 3 }),
+        isStated: fc.boolean(),
+        spareSec: fc.constantFrom(0, 0.4, 95.5),
+        utcOffsetMin: fc.constantFrom(0, 60, -480, 345),
+        remarks: fc.record(
+            {
+                note: fc.constantFrom('Busy lane', '=1+1; "it’s" 50%\nnext'),
+                effort: fc.integer({ min: 1, max: 10 }),
+            },
+            { requiredKeys: [] },
+        ),
+    })
+    .map(({ swim, marks, isStated, spareSec, utcOffsetMin, remarks }) => ({
+        ...swim,
+        ...remarks,
+        utcOffsetMin,
+        durationSec: swim.durationSec + spareSec,
+        laps: swim.laps.map((lap, index) => ({
+            ...lap,
+            ...marks[index % marks.length],
+            ...(isStated &&
+                lap.lengths.length === 0 &&
+                statedDistance(lapMetres(lap, swim.pool) + 5, swim.pool)),
+        })),
+    }));
 
 export const anyLog = (maxLength) => fc.array(anySwim, { minLength: 1, maxLength, size: 'max' });

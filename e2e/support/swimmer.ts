@@ -11,6 +11,9 @@ export type RowKeys = readonly [reps: string, lengths: string, time: string, str
 
 type Name = string | RegExp;
 
+/** A sheet that has been closed takes a moment to slide away. */
+const NOT_CLOSING = ':not([role=dialog][aria-hidden=true] *)';
+
 export class Swimmer {
     constructor(readonly page: Page) {}
 
@@ -21,8 +24,10 @@ export class Swimmer {
     button = (name: Name) => this.byRole('button', name);
     choice = (name: Name) => this.byRole('radio', name);
     picture = (name: Name) => this.byRole('img', name);
-    field = (name: Name) => this.page.getByLabel(name, { exact: true }).and(this.page.locator('input'));
-    text = (text: Name) => this.page.getByText(text).filter({ visible: true });
+    field = (name: Name) =>
+        this.page.getByLabel(name, { exact: true }).and(this.page.locator(`input${NOT_CLOSING}`));
+    text = (text: Name) =>
+        this.page.getByText(text).and(this.page.locator(NOT_CLOSING)).filter({ visible: true });
 
     /** A metric's tile, by the glossary term that its "?" opens. */
     tile = (term: string) => this.button(`About ${term}`).first().locator('../..');
@@ -86,15 +91,27 @@ export class Swimmer {
 
     async keyRows(...rows: RowKeys[]): Promise<void> {
         for (const [index, cells] of rows.entries()) {
-            if (index > 0) await this.tap('Add lap');
+            if (index > 0) await this.tap('Add set');
             await this.tap(...cells.flatMap((keys = '', cell) => [...(cell > 0 ? ['Next'] : []), ...keys]));
         }
     }
 
-    /** From Home to the saved swim's score. */
+    /** From Home to the saved swim's score. One long lap is asked about, and was non-stop. */
     async logSwim(...rows: RowKeys[]): Promise<void> {
         await this.tap('Log manually');
+        if (!(await this.choice('Sets').isChecked())) await this.choose('Sets');
         await this.keyRows(...rows);
+        await this.tap('Save workout');
+        await this.button('Edit').or(this.button('Non-stop')).waitFor();
+        if (await this.button('Non-stop').isVisible()) await this.tap('Non-stop');
+        await this.button('Edit').waitFor();
+    }
+
+    /** The same for a distance and a time, with rests. */
+    async logTotal(distance: string, time: string): Promise<void> {
+        await this.tap('Log manually');
+        await this.choose('Just the total');
+        await this.tap(...distance, 'Next', ...time);
         await this.save();
     }
 }

@@ -1,82 +1,124 @@
-/** Starts a log form from nothing, a workout or a plan, and makes a swim of a finished one. */
+/** Starts a log form from nothing, a plan or a workout, and makes a swim of a finished one. */
+import { isEqual } from 'es-toolkit/predicate';
 import { amend } from '../analysis/corrections/amend';
+import { withoutEstimate } from '../analysis/corrections/estimates';
+import { withRemarks } from '../analysis/corrections/marks';
 import { elapsedSecOf } from '../analysis/metrics/totals';
 import type { LogForm } from '../models/logForm';
-import type { Plan } from '../models/plan';
-import { isSamePool, type Pool, type Swim } from '../models/swim';
+import type { PlanToLog } from '../models/plan';
+import type { Lap, Pool, Swim } from '../models/swim';
 import { onPhoneClock } from '../utils/days';
 import { runsOf } from '../utils/lists';
-import { entryOfSeconds, secondsOfEntry } from '../utils/padEntry';
-import { GHOST_ROW, lapsOfForm, rowOfLap } from './rows';
+import { sumBy } from '../utils/maths';
+import { isDoubtfullySlow } from './questions';
+import { knownSecOf, readForm } from './readForm';
+import { BLANK_ROW } from './rows';
+import { rowOfSet } from './sets';
 
-const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+/** Totals that are this close differ only in how they were added up. */
+const SAME_TOTAL_SEC = 0.001;
 
-export function emptyForm(pool: Pool, now: number): LogForm {
+export function emptyForm(pool: Pool, now: number, totalsOnly = false): LogForm {
     return {
-        startAt: now,
+        ...onPhoneClock(now),
         hasClockTime: true,
+        startAssumed: true,
         pool,
-        duration: '',
         strokeCounting: 'both-arms',
-        totalsOnly: false,
-        rows: [GHOST_ROW],
+        totalsOnly,
+        whole: BLANK_ROW,
+        nonStop: false,
+        rows: [BLANK_ROW],
+        duration: '',
     };
 }
 
-export function formOfPlan({ pool, sets }: Plan, now: number): LogForm {
-    const rows = sets.map(({ reps, distance, stroke, restSec, targetSec }) => ({
-        reps: String(reps),
-        stroke,
-        lengths: String(Math.round(distance / pool.length)),
-        time: '',
-        strokes: '',
-        rest: entryOfSeconds(restSec),
-        ...(targetSec !== null && { targetSec }),
-    }));
-    return { ...emptyForm(pool, now), rows };
+/** A plan's targets were never swum, so the times start blank. */
+export function formOfPlan({ pool, startedAt, rows }: PlanToLog, now: number): LogForm {
+    const sets = rows.map(({ reps, pull, sendOffSec, ...set }) =>
+        rowOfSet(reps, {
+            ...set,
+            sendOffSec: sendOffSec ?? undefined,
+            kit: pull ? ['pull-buoy'] : undefined,
+        }),
+    );
+    return {
+        ...emptyForm(pool, startedAt ?? now),
+        startAssumed: startedAt === null,
+        rows: sets.length > 0 ? sets : [BLANK_ROW],
+    };
 }
 
-function durationEntry({ durationSec, laps }: Swim): string {
-    return durationSec - elapsedSecOf(laps) < 1 ? '' : entryOfSeconds(Math.round(durationSec));
+function keptTotalOf(swim: Swim, laps: readonly Lap[]): LogForm['keptTotal'] {
+    const givesTimes = laps.some((lap) => knownSecOf(lap) === 0);
+    if (!givesTimes && swim.durationSec - elapsedSecOf(swim.laps) < SAME_TOTAL_SEC) return undefined;
+    return {
+        totalSec: swim.durationSec,
+        lapsSec: sumBy(laps, knownSecOf),
+        wasTyped: swim.source === 'manual',
+    };
 }
 
 export function formOfSwim(swim: Swim): LogForm {
-    const { startAt, hasClockTime, pool, strokeCounting, totalsOnly, laps } = swim;
-    const rows = runsOf(laps, isSame).map((repeats) => rowOfLap(repeats[0], repeats.length));
-    return { startAt, hasClockTime, pool, strokeCounting, totalsOnly, rows, duration: durationEntry(swim) };
-}
-
-export function swimOfForm(form: LogForm): Swim {
-    const { startAt, hasClockTime, pool, strokeCounting } = form;
-    const laps = lapsOfForm(form);
+    const { startAt, utcOffsetMin, hasClockTime, pool, strokeCounting, note, effort } = swim;
+    // A typed swim's estimates are worked out again from its rows. An imported one's came from its own rests.
+    const laps = swim.source === 'manual' ? swim.laps.map(withoutEstimate) : swim.laps;
+    const rows = runsOf(laps, isEqual).map((alike) => ({
+        ...BLANK_ROW,
+        reps: String(alike.length),
+        original: alike[0],
+    }));
+    const onlyLap =
+        laps.length === 1 && (swim.totalsOnly || laps[0]?.lengths.length === 0) ? laps[0] : undefined;
+    const totalsOnly = swim.totalsOnly && onlyLap !== undefined;
     return {
-        ...onPhoneClock(startAt),
+        startAt,
+        utcOffsetMin,
         hasClockTime,
+        startAssumed: false,
         pool,
         strokeCounting,
-        laps,
-        durationSec: Math.max(secondsOfEntry(form.duration) || 0, elapsedSecOf(laps)),
-        totalsOnly: form.totalsOnly && laps.length === 1,
+        note,
+        effort,
+        totalsOnly,
+        whole: onlyLap ? { ...BLANK_ROW, original: onlyLap } : BLANK_ROW,
+        nonStop: !swim.totalsOnly,
+        rows: totalsOnly ? [BLANK_ROW] : rows,
+        duration: '',
+        keptTotal: keptTotalOf(swim, laps),
+    };
+}
+
+function figuresOf(form: LogForm) {
+    const { startAt, utcOffsetMin, hasClockTime, pool, strokeCounting } = form;
+    const { rows, durationSec } = readForm(form);
+    // The swimmer was asked about any time that slow before saving, and needn't be asked again.
+    const laps = rows.flatMap((reading) =>
+        new Array<Lap>(reading.reps).fill(
+            isDoubtfullySlow(reading, form) ? { ...reading.lap, confirmed: true } : reading.lap,
+        ),
+    );
+    const totalsOnly = form.totalsOnly && !form.nonStop;
+    return { startAt, utcOffsetMin, hasClockTime, pool, strokeCounting, laps, durationSec, totalsOnly };
+}
+
+export function swimOfForm(form: LogForm, now: number): Swim {
+    // The phone's clock may have been set back since the form was opened.
+    const start = form.startAssumed && form.startAt > now && onPhoneClock(now);
+    const swim: Swim = {
+        ...figuresOf(form),
+        ...start,
         source: 'manual',
         externalId: null,
         device: null,
         recorded: null,
     };
+    return withRemarks(swim, form);
 }
 
 export function editedSwim<S extends Swim>(swim: S, form: LogForm): S {
-    const { startAt, hasClockTime, strokeCounting, pool, laps, totalsOnly, ...typed } = swimOfForm(form);
-    const durationSec =
-        form.duration !== '' && form.duration === durationEntry(swim) ? swim.durationSec : typed.durationSec;
-    const isAsItWas =
-        isSamePool(pool, swim.pool) &&
-        isSame(laps, swim.laps) &&
-        totalsOnly === swim.totalsOnly &&
-        form.duration === durationEntry(swim);
-    return {
-        ...(isAsItWas ? swim : amend(swim, { pool, laps, totalsOnly, durationSec })),
-        startAt,
-        hasClockTime,
-        strokeCounting,
-    };
+    const figures = figuresOf(form);
+    if (Math.abs(figures.durationSec - swim.durationSec) < SAME_TOTAL_SEC)
+        figures.durationSec = swim.durationSec;
+    return withRemarks(amend(swim, figures), form);
 }

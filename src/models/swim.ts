@@ -1,5 +1,5 @@
 /** A swim as it was swum: what a file, the form and Strava all produce. swimSchema.ts adds the limits. */
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import type { FollowedPlan } from './followedPlan';
 
 export const STROKES = ['free', 'back', 'breast', 'fly', 'im', 'mixed', 'kick', 'drill'] as const;
@@ -30,34 +30,34 @@ export type Pool = z.infer<typeof poolSchema>;
 const lengthSchema = z.object({
     stroke: z.enum(STROKES),
     timeSec: z.number(),
-    strokeCount: z.number().nullable(),
+    strokeCount: z.nullable(z.number()),
     /** The swimmer said it is right, so it raises no doubt. */
     confirmed: z.boolean(),
     /** The swimmer set its stroke, so that is never taken for a watch's stray label. */
-    strokeByHand: z.boolean().optional(),
+    strokeByHand: z.optional(z.boolean()),
 });
 
 /** One timed crossing of the pool. */
 export type Length = z.infer<typeof lengthSchema>;
 
 /** What few laps have: where a figure came from if it wasn't measured, and what the swimmer said of the lap. */
-export const lapMarksSchema = z
-    .object({
+export const lapMarksSchema = z.partial(
+    z.object({
         /** Nobody timed it: `timeSec` was worked out from a send-off, the swim's total or a recorded rest. */
         timeEstimated: z.boolean(),
         /** Its distance, where that was stated and `lengthCount` is only the nearest number of lengths. */
-        statedMetres: z.number().positive(),
+        statedMetres: z.number().check(z.positive()),
         /** Its strokes were given per length, and `strokeCount` only multiplied up. */
         countedPerLength: z.boolean(),
         /** As typed: from this lap's start to the next one's. */
-        sendOffSec: z.number().positive(),
-        kit: z.array(z.enum(KITS)).min(1).readonly(),
+        sendOffSec: z.number().check(z.positive()),
+        kit: z.readonly(z.array(z.enum(KITS)).check(z.minLength(1))),
         /** The swimmer took it out of records and the reference pace. */
         excluded: z.boolean(),
         /** The swimmer marked its block as the main set. */
         inMainSet: z.boolean(),
-    })
-    .partial();
+    }),
+);
 export type LapMarks = z.infer<typeof lapMarksSchema>;
 
 export const lapSchema = z.object({
@@ -65,15 +65,15 @@ export const lapSchema = z.object({
     lengthCount: z.number(),
     timeSec: z.number(),
     /** The lap's total. */
-    strokeCount: z.number().nullable(),
+    strokeCount: z.nullable(z.number()),
     /** The rest that follows. Null is unknown; 0 means that the swimmer carried straight on. */
-    restSec: z.number().nullable(),
+    restSec: z.nullable(z.number()),
     /** All `lengthCount` lengths, or none when they were not timed one by one. */
-    lengths: z.array(lengthSchema).readonly(),
+    lengths: z.readonly(z.array(lengthSchema)),
     /** The swimmer said its pace is right, so it raises no doubt. */
     confirmed: z.boolean(),
     /** The average, in beats a minute. */
-    heartRate: z.number().positive().optional(),
+    heartRate: z.optional(z.number().check(z.positive())),
     ...lapMarksSchema.shape,
 });
 
@@ -82,9 +82,9 @@ export type Lap = z.infer<typeof lapSchema>;
 
 const recordingSchema = z.object({
     pool: poolSchema,
-    laps: z.array(lapSchema).readonly(),
+    laps: z.readonly(z.array(lapSchema)),
     /** Start to finish, rests included. */
-    durationSec: z.number().nonnegative(),
+    durationSec: z.number().check(z.nonnegative()),
     /** Only the distance and time are known. It is one lap, whose time may include rests. */
     totalsOnly: z.boolean(),
 });
@@ -96,9 +96,9 @@ const DAY_MIN = 24 * 60;
 
 export const startSchema = z.object({
     /** Epoch milliseconds. */
-    startAt: z.number().min(Date.UTC(1899, 0)).max(Date.UTC(9999, 0)),
+    startAt: z.number().check(z.gte(Date.UTC(1899, 0)), z.lte(Date.UTC(9999, 0))),
     /** How far ahead of UTC the clock at the pool was. */
-    utcOffsetMin: z.number().min(-DAY_MIN).max(DAY_MIN),
+    utcOffsetMin: z.number().check(z.gte(-DAY_MIN), z.lte(DAY_MIN)),
     /** False when only the day is known; `startAt` is then midnight at the pool. */
     hasClockTime: z.boolean(),
 });
@@ -107,14 +107,14 @@ export type Start = z.infer<typeof startSchema>;
 /** Its start and way of counting are there once they have been changed. */
 export const asRecordedSchema = z.object({
     ...recordingSchema.shape,
-    ...startSchema.partial().shape,
-    strokeCounting: z.enum(STROKE_COUNTINGS).optional(),
+    ...z.partial(startSchema).shape,
+    strokeCounting: z.optional(z.enum(STROKE_COUNTINGS)),
 });
 
 export const remarksSchema = z.object({
-    note: z.string().optional(),
+    note: z.optional(z.string()),
     /** How hard it felt, from 1 to 10. */
-    effort: z.number().optional(),
+    effort: z.optional(z.number()),
 });
 export type Remarks = z.infer<typeof remarksSchema>;
 
@@ -124,12 +124,12 @@ export const swimFields = z.object({
     ...remarksSchema.shape,
     source: z.enum(SOURCES),
     /** Strava's activity id, or an id made from an imported swim's own content. */
-    externalId: z.string().nullable(),
+    externalId: z.nullable(z.string()),
     /** What recorded it, such as "Garmin". */
-    device: z.string().nullable(),
+    device: z.nullable(z.string()),
     strokeCounting: z.enum(STROKE_COUNTINGS),
     /** The swim as it arrived, kept from its first fix or edit onwards. */
-    recorded: asRecordedSchema.nullable(),
+    recorded: z.nullable(asRecordedSchema),
 });
 
 export type Swim = z.infer<typeof swimFields> & { plan?: FollowedPlan };

@@ -14,6 +14,9 @@ import type { Lap, Recording, Remarks } from './swim';
 
 export type Problem = string | null;
 
+/** For a time that was keyed as 1:75. */
+export const UNCLEAR_TIME = 'Minutes and seconds go up to 59. For 2:55, key 255.';
+
 export function poolLengthProblem(length: number): Problem {
     return isWithin(length, POOL_LENGTH)
         ? null
@@ -49,6 +52,7 @@ export function strokesPerLengthProblem(strokes: number): Problem {
 }
 
 export function referencePaceProblem(secPer100: number): Problem {
+    if (Number.isNaN(secPer100)) return UNCLEAR_TIME;
     return isWithin(secPer100, REFERENCE_PACE_SEC) ? null : 'The pace must be between 0:40 and 6:00 per 100.';
 }
 

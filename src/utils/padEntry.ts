@@ -2,21 +2,27 @@
 import { formatClock } from './format';
 import { roundTo } from './maths';
 
-export type EntryKind = 'whole' | 'large' | 'decimal' | 'time';
+/** A `time` may have tenths, and a `clock` is whole seconds. */
+export type EntryKind = 'whole' | 'large' | 'decimal' | 'time' | 'clock';
 
-export type PadKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '.' | 'delete';
+export type PadKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '00' | '.' | 'delete';
 
 const ALLOWED: Record<EntryKind, RegExp> = {
     whole: /^\d{0,4}$/,
     large: /^\d{0,6}$/,
     decimal: /^\d{0,3}(\.\d{0,2})?$/,
     time: /^\d{0,5}(\.\d{0,2})?$/,
+    clock: /^\d{0,5}$/,
 };
+
+export function takesDecimals(kind: EntryKind): boolean {
+    return ALLOWED[kind].test('0.5');
+}
 
 /** The entry after a key. A key that doesn't fit is ignored. */
 export function withKey(entry: string, key: PadKey, kind: EntryKind): string {
     const next =
-        key === 'delete' ? entry.slice(0, -1) : (entry + key).replace(/^0(?=\d)/, '').replace(/^\./, '0.');
+        key === 'delete' ? entry.slice(0, -1) : (entry + key).replace(/^0+(?=\d)/, '').replace(/^\./, '0.');
     return ALLOWED[kind].test(next) || key === 'delete' ? next : entry;
 }
 

@@ -1,5 +1,6 @@
 /** Changes a swim while keeping the way back to how it was recorded. Every fix and edit goes through here. */
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { isSamePool, type Pool, type Recording, type Start, type Swim } from '../../models/swim';
 import { lapInPool } from '../metrics/pools';
 import { elapsedSecOf } from '../metrics/totals';

@@ -1,10 +1,11 @@
 /** Changes to whole laps, behind both the correction sheets and the log form. */
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 import { KITS, type Lap, type LapMarks, MEDLEY_ORDER, type Pool, type Stroke } from '../../models/swim';
-import { roundFloatError, sumBy } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { labelledAsCounted, lapOfLengths, withLengthCount } from '../metrics/laps';
 import { statedDistance } from '../metrics/pools';
 import { lapMetres, lengthCountOf, metresOf, movingSecOf } from '../metrics/totals';
+import { heartRateOf } from '../session/blocks';
 import { amend, type Amendable } from './amend';
 import { estimateTimes, withoutEstimate } from './estimates';
 import { withOptional } from './marks';
@@ -106,11 +107,8 @@ function joined(first: Lap, second: Lap, pool: Pool): Lap {
               strokeCount: first.strokeCount && second.strokeCount && first.strokeCount + second.strokeCount,
               restSec: second.restSec,
           };
-    const withPulse = both.filter((lap) => lap.heartRate);
     return withOptional(figures, {
-        heartRate: Math.round(
-            sumBy(withPulse, (lap) => (lap.heartRate ?? 0) * lap.timeSec) / movingSecOf(withPulse),
-        ),
+        heartRate: Math.round(heartRateOf(both) ?? 0),
         statedMetres: (first.statedMetres ?? second.statedMetres) && metresOf({ pool, laps: both }),
         countedPerLength: first.countedPerLength && second.countedPerLength,
         kit: KITS.filter((kit) => both.some((lap) => lap.kit?.includes(kit))),

@@ -1,6 +1,6 @@
 /** Changes to a swim's timed lengths, whether offered for a doubt or made by hand. */
 import type { Span } from '../../models/doubt';
-import { type Lap, type Length, MEDLEY_ORDER, type Stroke } from '../../models/swim';
+import type { Lap, Length, Stroke } from '../../models/swim';
 import { maxBy, roundFloatError } from '../../utils/maths';
 import { labelledAsCounted, lapOfLengths, strokeOfLengths } from '../metrics/laps';
 
@@ -97,15 +97,4 @@ export function setLengthStroke(laps: readonly Lap[], span: Span, stroke: Stroke
         );
         return [{ ...lap, stroke: strokeOfLengths(lengths), lengths }];
     });
-}
-
-/** A lap in another stroke, with its timed lengths relabelled to match. */
-export function lapInStroke(lap: Lap, stroke: Stroke): Lap {
-    const legOf = (index: number) =>
-        MEDLEY_ORDER[Math.floor((index * MEDLEY_ORDER.length) / lap.lengthCount)];
-    const lengths = lap.lengths.map((length, index) => ({
-        ...length,
-        stroke: stroke === 'im' ? (legOf(index) ?? stroke) : stroke,
-    }));
-    return { ...lap, stroke, lengths };
 }

@@ -1,5 +1,5 @@
 /** Corrects a lap by hand: its stroke, distance and kit, whether it counts, and the rest after it. */
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { amend, type Amendable } from '../../analysis/corrections/amend';
 import {

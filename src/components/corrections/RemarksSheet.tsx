@@ -29,7 +29,7 @@ export default function RemarksSheet({ remarks, onChange, onClose }: RemarksShee
                 autoCapitalize="sentences"
                 autoCorrect
                 maxLength={MAX_NOTE_LENGTH}
-                value={note}
+                defaultValue={remarks.note}
                 onChangeText={setNote}
             />
             <EffortChoices effort={effort} onChoose={setEffort} />

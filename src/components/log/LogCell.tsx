@@ -7,9 +7,11 @@ import Tap from '../common/Tap';
 interface LogCellProps {
     name: string;
     text: string;
+    /** A small word above the text, such as the "on" of a send-off. */
+    prefix?: string;
     weight: number;
-    /** It shows the value of the row above. */
-    isGhost: boolean;
+    /** The swimmer didn't give it: it is a default, an estimate or a suggestion. */
+    isFaint: boolean;
     isFocused?: boolean;
     isWrong?: boolean;
     onPress(): void;
@@ -17,21 +19,35 @@ interface LogCellProps {
 
 const LONG_TEXT = 5;
 
-export default function LogCell({ name, text, weight, isGhost, isFocused, isWrong, onPress }: LogCellProps) {
+export default function LogCell({
+    name,
+    text,
+    prefix,
+    weight,
+    isFaint,
+    isFocused,
+    isWrong,
+    onPress,
+}: LogCellProps) {
     const styles = useStyles();
     return (
         <Tap
             aria-label={`${name}: ${text}`}
             onPress={onPress}
-            style={[styles.cell, { flex: weight }, isWrong && styles.wrong, isFocused && styles.focused]}
+            style={[styles.cell, { flex: weight }, isFocused && styles.focused, isWrong && styles.wrong]}
         >
+            {prefix && (
+                <AppText variant="caption" ink="secondary" maxFontSizeMultiplier={1} style={styles.prefix}>
+                    {prefix}
+                </AppText>
+            )}
             <AppText
                 variant={text.length > LONG_TEXT ? 'caption' : 'small'}
-                ink={isGhost ? 'secondary' : 'text'}
+                ink={isFaint ? 'secondary' : 'text'}
                 maxFontSizeMultiplier={1.3}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                style={!isGhost && styles.typed}
+                style={!isFaint && styles.typed}
             >
                 {text}
             </AppText>
@@ -49,5 +65,6 @@ const useStyles = themedStyles((colors) => ({
     },
     focused: { borderColor: colors.accent },
     wrong: { borderColor: colors.danger },
+    prefix: { lineHeight: 13, marginBottom: -2 },
     typed: { fontFamily: fonts.extrabold },
 }));

@@ -1,54 +1,133 @@
 /** The number pad under the manual log, with the name and value of the cell that it is typing into. */
 import { View } from 'react-native';
-import { distanceOfLengths } from '../../analysis/metrics/totals';
+import { useFlag } from '../../hooks/app/useFlag';
 import type { LogEditor } from '../../hooks/forms/useLogForm';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { themedStyles } from '../../hooks/ui/useTheme';
-import { entryAt } from '../../logForm/edits';
-import type { Cell, LogForm } from '../../models/logForm';
-import { column, radius, space } from '../../theme';
+import type { FormReading } from '../../logForm/readForm';
+import { entryKindOf } from '../../logForm/rows';
+import {
+    afterChoosingExtent,
+    afterChoosingGap,
+    afterKey,
+    afterNext,
+    afterTakingGhost,
+    entryAt,
+    focusedOn,
+    ghostOf,
+} from '../../logForm/typing';
+import {
+    type Cell,
+    EXTENT_FIELDS,
+    type ExtentField,
+    GAP_FIELDS,
+    type GapField,
+    type LogForm,
+} from '../../models/logForm';
+import { column, radius, space, TOUCH_TARGET } from '../../theme';
 import AppText from '../common/AppText';
+import Chip from '../common/Chip';
+import Pills from '../common/Pills';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import NumberPad from '../pickers/NumberPad';
-import { showEntry } from './logWords';
+import { FIELD_WORDS, showEntry, showTotal } from './logWords';
 
 interface LogPadProps {
     editor: LogEditor;
+    reading: FormReading;
     cell: Cell;
     bottomInset: number;
 }
 
 function promptFor(form: LogForm, { row, field }: Cell): string {
     if (row === null) return 'Total time, with rests';
-    const each =
-        Math.round(distanceOfLengths(Number(entryAt(form, { row, field: 'lengths' })), form.pool)) || 'lap';
-    return {
-        reps: 'How many times you swam it',
-        lengths: 'Lengths in each lap',
-        time: `Time for each ${each} (140 is 1:40)`,
-        strokes: 'Strokes per length (optional)',
-        rest: `Rest after each ${each} (optional)`,
-    }[field];
+    if (row === 'whole') return 'Time in the pool (4000 is 40:00)';
+    if (field === 'reps') return 'How many times you swam it';
+    if (field === 'strokes') return 'Strokes per length (optional)';
+    return `Time for each ${entryAt(form, { row, field: 'distance' }) || 'lap'} (140 is 1:40)`;
 }
 
-export default function LogPad({ editor: { form, press, next, focusOn }, cell, bottomInset }: LogPadProps) {
+const labelOf = (field: Cell['field']) => FIELD_WORDS[field].label;
+
+/** What the cell takes. Where that can be said in two ways, it is a choice, which is remembered. */
+function Prompt({ editor: { form, update }, cell }: Pick<LogPadProps, 'editor' | 'cell'>) {
     const styles = useStyles();
-    const hide = () => focusOn(null);
+    const [, rememberExtent] = useFlag('logDistanceAs');
+    const [, rememberGap] = useFlag('logRestAs');
+    const extent = EXTENT_FIELDS.find((field) => field === cell.field);
+    const gap = GAP_FIELDS.find((field) => field === cell.field);
+    if (!extent && !gap) {
+        return (
+            <AppText variant="small" ink="secondary" maxFontSizeMultiplier={1.3}>
+                {promptFor(form, cell)}
+            </AppText>
+        );
+    }
+    return (
+        <View style={styles.choice}>
+            {extent && (
+                <Pills<ExtentField>
+                    name="Count by"
+                    choices={EXTENT_FIELDS}
+                    chosen={extent}
+                    labelOf={labelOf}
+                    onChoose={(field) => {
+                        if (cell.row !== 'whole') rememberExtent(field);
+                        update((typing) => afterChoosingExtent(typing, field));
+                    }}
+                />
+            )}
+            {gap && (
+                <Pills<GapField>
+                    name="Between repeats"
+                    choices={GAP_FIELDS}
+                    chosen={gap}
+                    labelOf={labelOf}
+                    onChoose={(field) => {
+                        rememberGap(field);
+                        update((typing) => afterChoosingGap(typing, field));
+                    }}
+                />
+            )}
+        </View>
+    );
+}
+
+export default function LogPad({ editor, reading, cell, bottomInset }: LogPadProps) {
+    const styles = useStyles();
+    const { typing, form, update } = editor;
+    const hide = () => update((before) => focusedOn(before, null));
     useAndroidBack(hide);
+    const ghost = ghostOf(typing);
     return (
         <View style={[styles.pad, { paddingBottom: bottomInset + space.md }]}>
-            <Row spread aria-live="polite" style={styles.prompt}>
-                <AppText variant="small" ink="secondary" maxFontSizeMultiplier={1.3}>
-                    {promptFor(form, cell)}
-                </AppText>
+            <Row spread aria-live="polite" collapsable={false} style={styles.prompt}>
+                <Prompt editor={editor} cell={cell} />
                 <Stack>
-                    <AppText variant="title" maxFontSizeMultiplier={1.3}>
-                        {showEntry(cell.field, entryAt(form, cell), true)}
-                    </AppText>
+                    {ghost ? (
+                        <Chip
+                            icon="check"
+                            ink="accent"
+                            label={`Use ${showEntry(cell.field, ghost)}`}
+                            onPress={() => update(afterTakingGhost)}
+                        />
+                    ) : (
+                        <AppText variant="title" maxFontSizeMultiplier={1.3}>
+                            {cell.row === null
+                                ? showTotal(form, reading, true)
+                                : showEntry(cell.field, entryAt(form, cell), true)}
+                        </AppText>
+                    )}
                 </Stack>
             </Row>
-            <NumberPad onKey={press} enterLabel="Next" onEnter={next} onHide={hide} />
+            <NumberPad
+                kind={entryKindOf(cell)}
+                onKey={(key) => update((before) => afterKey(before, key))}
+                enterLabel={afterNext(typing).focus ? 'Next' : 'Done'}
+                onEnter={() => update(afterNext)}
+                onHide={hide}
+            />
         </View>
     );
 }
@@ -56,12 +135,13 @@ export default function LogPad({ editor: { form, press, next, focusOn }, cell, b
 const useStyles = themedStyles((colors) => ({
     pad: {
         ...column,
-        gap: space.sm,
-        paddingTop: space.sm,
+        gap: 6,
+        paddingTop: 6,
         paddingHorizontal: space.md,
         borderTopLeftRadius: radius.button,
         borderTopRightRadius: radius.button,
         backgroundColor: colors.card,
     },
-    prompt: { paddingHorizontal: space.xs },
+    prompt: { minHeight: TOUCH_TARGET, paddingHorizontal: space.xs },
+    choice: { minWidth: 190, flexShrink: 1, marginLeft: -space.xs },
 }));

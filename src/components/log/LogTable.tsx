@@ -1,128 +1,146 @@
-/** The manual log's rows. The row in focus is kept in view above the number pad. */
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+/** The manual log's rows, under headings that stay put. The row in focus is kept in view above the number pad. */
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
 import type { LogEditor } from '../../hooks/forms/useLogForm';
-import { withNewRow, withoutRow, withRow } from '../../logForm/edits';
-import { filledRows } from '../../logForm/rows';
-import { space } from '../../theme';
-import AppText from '../common/AppText';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import type { FormReading } from '../../logForm/readForm';
+import { afterAddRow, ghostOf } from '../../logForm/typing';
+import { radius, space } from '../../theme';
 import Button from '../common/Button';
-import Card from '../common/Card';
 import Divider from '../common/Divider';
 import { pageContent } from '../common/Page';
 import Row from '../common/Row';
-import Sheet from '../common/Sheet';
-import StrokeChoices from '../pickers/StrokeChoices';
-import LogRowView from './LogRowView';
-import { COLUMNS } from './logWords';
+import Stack from '../common/Stack';
+import LogHeadings, { TABLE_PADDING } from './LogHeadings';
+import LogRowView, { type LogRowViewProps, type RowSheetTarget } from './LogRowView';
+import RowSheet from './RowSheet';
+import TotalCell from './TotalCell';
+import TotalProblem from './TotalProblem';
 
 interface LogTableProps {
     editor: LogEditor;
-    above: ReactNode;
+    reading: FormReading;
+    above: ReactElement;
     below: ReactNode;
 }
 
-export default function LogTable({ editor, above, below }: LogTableProps) {
-    const { form, focus, change, focusOn } = editor;
-    const rows = filledRows(form.rows);
-    const [strokeRow, setStrokeRow] = useState(-1);
-    const choosing = rows[strokeRow];
+type Item = Parameters<typeof LogHeadings>[0] | LogRowViewProps;
 
-    const scroller = useRef<ScrollView>(null);
-    const table = useRef<View>(null);
-    const focusedRow = useRef<View>(null);
-    const [tableTop, setTableTop] = useState(0);
-    const [viewHeight, setViewHeight] = useState(0);
-    useEffect(() => {
-        if (!table.current) return;
-        focusedRow.current?.measureLayout(table.current, (_left, top, _width, height) =>
-            scroller.current?.scrollTo({
-                y: Math.max(0, tableTop + top - Math.max(0, viewHeight - height) * 0.6),
-                animated: false,
-            }),
-        );
-    }, [focus?.row, tableTop, viewHeight]);
+/** The list's header is its child 0, so the headings are child 1. */
+const STICKY = [1];
 
-    const addRow = () => {
-        change(withNewRow(form));
-        focusOn({ row: rows.length, field: 'reps' });
-    };
-    const removable = focus?.row ?? rows.length - 1;
-    const removeRow = () => {
-        change(withoutRow(form, removable));
-        focusOn(null);
-    };
+function TableItem({ item }: { item: Item }) {
+    const styles = useStyles();
+    if (!('row' in item)) return <LogHeadings {...item} />;
     return (
-        <ScrollView
-            ref={scroller}
-            keyboardShouldPersistTaps="always"
-            onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
-            contentContainerStyle={[pageContent, styles.content]}
-        >
-            {above}
-            <View ref={table} onLayout={({ nativeEvent }) => setTableTop(nativeEvent.layout.y)}>
-                <Card style={styles.card}>
-                    <Row gap="none" aria-hidden>
-                        {COLUMNS.map(({ heading, weight }) => (
-                            <AppText
-                                key={heading}
-                                variant="caption"
-                                ink="secondary"
-                                align="center"
-                                maxFontSizeMultiplier={1}
-                                style={{ flex: weight }}
-                            >
-                                {heading}
-                            </AppText>
-                        ))}
-                    </Row>
-                    {rows.map((filled, index) => (
-                        <View
-                            key={index}
-                            ref={focus?.row === index ? focusedRow : undefined}
-                            collapsable={false}
-                        >
-                            <LogRowView
-                                editor={editor}
-                                index={index}
-                                filled={filled}
-                                onPickStroke={() => setStrokeRow(index)}
-                            />
-                        </View>
-                    ))}
-                    <Divider />
-                    <Row wrap>
-                        <Button grow compact look="link" icon="plus" label="Add lap" onPress={addRow} />
-                        {rows.length > 1 && (
-                            <Button
-                                grow
-                                compact
-                                look="dangerLink"
-                                icon="close"
-                                label={`Remove row ${removable + 1}`}
-                                onPress={removeRow}
-                            />
-                        )}
-                    </Row>
-                </Card>
-            </View>
-            {below}
-            {choosing && (
-                <Sheet title="Stroke" onClose={() => setStrokeRow(-1)}>
-                    <StrokeChoices
-                        stroke={choosing.stroke}
-                        onChoose={(stroke) => {
-                            change(withRow(form, strokeRow, { stroke }));
-                            setStrokeRow(-1);
-                        }}
-                    />
-                </Sheet>
-            )}
-        </ScrollView>
+        <View style={styles.inCard}>
+            <LogRowView {...item} />
+        </View>
     );
 }
 
-const styles = StyleSheet.create({
-    content: { paddingHorizontal: space.md, paddingTop: space.sm },
-    card: { gap: space.sm, padding: 6, paddingTop: space.md },
-});
+const renderItem = ({ item }: { item: Item }) => <TableItem item={item} />;
+
+export default function LogTable({ editor, reading, above, below }: LogTableProps) {
+    const styles = useStyles();
+    const { typing, form, problems, update } = editor;
+    const { focus, extent, gap } = typing;
+    const [opened, setOpened] = useState<RowSheetTarget | null>(null);
+
+    const estimates = new Map(
+        reading.rows.map(({ place, lap }) => [place, lap.timeEstimated ? lap.timeSec : null]),
+    );
+    const rows = form.rows.map((row, index): LogRowViewProps => ({
+        index,
+        row,
+        pool: form.pool,
+        extent,
+        estimateSec: estimates.get(index) ?? null,
+        focus: focus?.row === index ? { field: focus.field, ghost: ghostOf(typing) } : null,
+        problems: problems.filter(({ cell }) => cell.row === index),
+        update,
+        onOpen: setOpened,
+    }));
+
+    const list = useRef<FlatList<Item>>(null);
+    const [viewHeight, setViewHeight] = useState(0);
+    const [contentHeight, setContentHeight] = useState(0);
+    /** Until the focus is in view, each batch of rows that the list draws is a reason to try again. */
+    const isSeeking = useRef(false);
+    const reveal = useEffectEvent(() => {
+        isSeeking.current = focus?.row === null;
+        if (focus?.row === null) list.current?.scrollToOffset({ offset: contentHeight, animated: false });
+        else if (typeof focus?.row === 'number' && focus.row < rows.length)
+            list.current?.scrollToIndex({ index: focus.row + 1, viewPosition: 0.7, animated: false });
+    });
+    useEffect(() => reveal(), [focus, viewHeight]);
+    useEffect(() => {
+        if (isSeeking.current) reveal();
+    }, [contentHeight]);
+
+    const footer = (
+        <Stack gap="md">
+            <Stack style={[styles.inCard, styles.foot]}>
+                <Divider />
+                <Row spread wrap>
+                    <Button
+                        compact
+                        look="link"
+                        icon="plus"
+                        label="Add set"
+                        onPress={() => update(afterAddRow)}
+                    />
+                    <TotalCell editor={editor} reading={reading} />
+                </Row>
+                <TotalProblem editor={editor} />
+            </Stack>
+            {focus?.row !== null && below}
+        </Stack>
+    );
+    return (
+        <>
+            <FlatList<Item>
+                ref={list}
+                data={[{ extent, gap }, ...rows]}
+                renderItem={renderItem}
+                ListHeaderComponent={above}
+                ListHeaderComponentStyle={styles.above}
+                ListFooterComponent={footer}
+                stickyHeaderIndices={STICKY}
+                removeClippedSubviews={false}
+                initialNumToRender={12}
+                windowSize={7}
+                keyboardShouldPersistTaps="always"
+                onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(_width, height) => setContentHeight(height)}
+                onScrollBeginDrag={() => (isSeeking.current = false)}
+                onScrollToIndexFailed={({ index, averageItemLength }) => {
+                    isSeeking.current = true;
+                    list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+                }}
+                contentContainerStyle={[pageContent, styles.content]}
+            />
+            {opened && <RowSheet editor={editor} target={opened} onClose={() => setOpened(null)} />}
+        </>
+    );
+}
+
+const useStyles = themedStyles((colors) => ({
+    content: { gap: 0, paddingHorizontal: space.md, paddingBottom: space.sm },
+    above: { paddingBottom: space.md },
+    inCard: {
+        paddingHorizontal: TABLE_PADDING,
+        paddingBottom: space.xs,
+        borderLeftWidth: 1,
+        borderRightWidth: 1,
+        borderColor: colors.raised,
+        backgroundColor: colors.card,
+    },
+    foot: {
+        gap: TABLE_PADDING,
+        paddingBottom: TABLE_PADDING,
+        borderBottomWidth: 1,
+        borderBottomLeftRadius: radius.card,
+        borderBottomRightRadius: radius.card,
+    },
+}));

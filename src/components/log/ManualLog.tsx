@@ -1,26 +1,31 @@
-/** The manual log: rows to type, live totals, Save, and the number pad. */
+/** The manual log: sets or just the total, what they come to, Save, and the number pad. */
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { distanceOf, elapsedSecOf, movingSecOf, pacePer100 } from '../../analysis/metrics/totals';
 import { useLogForm } from '../../hooks/forms/useLogForm';
 import type { LogStart } from '../../hooks/forms/useLogStart';
-import { hasOpenTarget, withTargetsAccepted } from '../../logForm/edits';
-import { formProblems } from '../../logForm/problems';
-import { lapsOfForm } from '../../logForm/rows';
+import { withTotalsOnly } from '../../logForm/edits';
+import { readForm } from '../../logForm/readForm';
+import { readyToType } from '../../logForm/typing';
 import { column, space } from '../../theme';
-import { formatClock, formatNumber, formatPace } from '../../utils/format';
-import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ConfirmButton from '../common/ConfirmButton';
-import Figure from '../common/Figure';
+import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
+import Pills from '../common/Pills';
 import Row from '../common/Row';
 import Screen from '../common/Screen';
+import Sheet from '../common/Sheet';
 import Stack from '../common/Stack';
+import DuplicatePrompt from '../duplicates/DuplicatePrompt';
+import CountingChoice from './CountingChoice';
+import JustTheTotal from './JustTheTotal';
 import LogChips from './LogChips';
-import LogOptions from './LogOptions';
 import LogPad from './LogPad';
+import LogSheets, { type LogSheetName } from './LogSheets';
 import LogTable from './LogTable';
+import QuestionSheet from './QuestionSheet';
+import RunningTotals from './RunningTotals';
 
 interface ManualLogProps {
     title: string;
@@ -30,25 +35,30 @@ interface ManualLogProps {
 export default function ManualLog({ title, start }: ManualLogProps) {
     const editor = useLogForm(start);
     const { bottom } = useSafeAreaInsets();
-    const { form, focus } = editor;
-    const { pool } = form;
-    const laps = lapsOfForm(form);
-    const distance = distanceOf({ pool, laps });
-    const movingSec = movingSecOf(laps);
-    const isAllTimed = distance > 0 && laps.every((lap) => lap.timeSec > 0);
-
-    const acceptTargets = () => {
-        const accepted = withTargetsAccepted(form);
-        editor.change(accepted);
-        // Kick and drills have no target, so their times are still to be typed.
-        editor.focusOn(formProblems(accepted)[0]?.cell ?? null);
-    };
+    const [sheet, setSheet] = useState<LogSheetName | null>(null);
+    const { form, question, duplicate, update } = editor;
+    const reading = readForm(form);
+    // The pad would otherwise take what a keyboard types into the sheet.
+    const focus = sheet ? null : editor.typing.focus;
+    // A stored swim of many laps has more to lose than its total.
+    const canBeATotal = !start.workout || start.fresh.whole.original !== undefined;
 
     const above = (
-        <>
-            <LogChips editor={editor} elapsedSec={isAllTimed ? elapsedSecOf(laps) : null} />
+        <Stack gap="md">
+            {canBeATotal && (
+                <Pills
+                    name="What to log"
+                    choices={[false, true]}
+                    chosen={form.totalsOnly}
+                    labelOf={(totalsOnly) => (totalsOnly ? 'Just the total' : 'Sets')}
+                    onChoose={(totalsOnly) =>
+                        update((typing) => readyToType({ ...typing, form: withTotalsOnly(form, totalsOnly) }))
+                    }
+                />
+            )}
+            <LogChips form={form} onOpen={setSheet} />
             {editor.isRestored && (
-                <ListRow icon="history" label="Your unsaved draft">
+                <ListRow icon="pencil-outline" label="Your unsaved draft">
                     <ConfirmButton
                         label="Start again"
                         consequence="What you typed here is discarded."
@@ -57,28 +67,44 @@ export default function ManualLog({ title, start }: ManualLogProps) {
                     />
                 </ListRow>
             )}
-            {form.rows.some(hasOpenTarget) && (
-                <ListRow icon="clipboard-text-outline" label="Type the times you swam">
-                    <Button compact look="link" label="I hit the targets" onPress={acceptTargets} />
-                </ListRow>
-            )}
-        </>
+        </Stack>
+    );
+    const actions = start.subject.kind === 'new' && (
+        <IconButton icon="history" label="Start from an earlier swim" onPress={() => setSheet('earlier')} />
     );
     return (
-        <Screen title={title} ownScrolling aboveBar>
-            <LogTable editor={editor} above={above} below={<LogOptions editor={editor} laps={laps} />} />
+        <Screen title={title} actions={actions} ownScrolling aboveBar>
+            {form.totalsOnly ? (
+                <JustTheTotal editor={editor} reading={reading} above={above} />
+            ) : (
+                <LogTable
+                    editor={editor}
+                    reading={reading}
+                    above={above}
+                    below={reading.laps.some((lap) => lap.strokeCount) && <CountingChoice editor={editor} />}
+                />
+            )}
             <Row style={[styles.totals, !focus && { paddingBottom: bottom + space.lg }]}>
                 <Stack grow>
-                    <Figure value={formatNumber(distance)} unit={pool.unit} />
-                    <AppText variant="caption" ink="secondary" maxFontSizeMultiplier={1.3}>
-                        {`${formatClock(movingSec)} moving${isAllTimed ? ` · ${formatPace(pacePer100(movingSec, distance), pool.unit)}` : ''}`}
-                    </AppText>
+                    <RunningTotals form={form} laps={reading.laps} />
                 </Stack>
                 <Stack grow>
                     <Button label="Save workout" onPress={editor.save} />
                 </Stack>
             </Row>
-            {focus && <LogPad editor={editor} cell={focus} bottomInset={bottom} />}
+            {focus && <LogPad editor={editor} reading={reading} cell={focus} bottomInset={bottom} />}
+            {sheet && <LogSheets name={sheet} editor={editor} onClose={() => setSheet(null)} />}
+            {question && (
+                <QuestionSheet editor={editor} question={question} onPickDate={() => setSheet('date')} />
+            )}
+            {duplicate && (
+                <Sheet title="Already in your log?" onClose={editor.dismissDuplicate}>
+                    <DuplicatePrompt
+                        duplicate={duplicate}
+                        onChoose={(choice) => editor.store(form, choice)}
+                    />
+                </Sheet>
+            )}
         </Screen>
     );
 }

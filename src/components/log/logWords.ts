@@ -1,22 +1,65 @@
 /** What the manual log calls its cells, and how it shows what is in them. */
-import { ENTRY_KINDS } from '../../logForm/rows';
-import type { Cell } from '../../models/logForm';
-import { DASH } from '../../utils/format';
+import { lapDistance, pacePer100 } from '../../analysis/metrics/totals';
+import { writeReps } from '../../analysis/session/notation';
+import { KIT_NAMES } from '../../data/kit';
+import type { FormReading } from '../../logForm/readForm';
+import { isBlank, lapOfRow, repsOf } from '../../logForm/rows';
+import type { Cell, LogForm, LogRow } from '../../models/logForm';
+import type { Pool } from '../../models/swim';
+import { DASH, formatClock, formatNumber, formatPace } from '../../utils/format';
 import { entryOfSeconds, secondsOfEntry, showTimeEntry } from '../../utils/padEntry';
 
-export const COLUMNS = [
-    { field: 'reps', heading: 'Reps', name: 'reps', weight: 0.9 },
-    { field: 'stroke', heading: 'Stroke', name: 'stroke', weight: 1.1 },
-    { field: 'lengths', heading: 'Lengths', name: 'lengths', weight: 1 },
-    { field: 'time', heading: 'Time', name: 'time', weight: 1.2 },
-    { field: 'strokes', heading: 'Str/len', name: 'strokes per length', weight: 0.9 },
-    { field: 'rest', heading: 'Rest', name: 'rest', weight: 0.95 },
-] as const;
+/** `label` heads a column or a choice, and `name` is read out. */
+export const FIELD_WORDS: Record<Cell['field'], { label: string; name: string }> = {
+    reps: { label: 'Reps', name: 'reps' },
+    lengths: { label: 'Lengths', name: 'lengths' },
+    distance: { label: 'Distance', name: 'distance' },
+    time: { label: 'Time', name: 'time' },
+    strokes: { label: 'Str/len', name: 'strokes per length' },
+    rest: { label: 'Rest', name: 'rest' },
+    sendOff: { label: 'Send-off', name: 'send-off' },
+    duration: { label: 'Total time', name: 'total time' },
+};
+
+/** Each column's share of the table's width. */
+export const COLUMN_WEIGHTS = { reps: 0.82, stroke: 1.05, extent: 1.05, time: 1.15, strokes: 0.83, gap: 1.1 };
 
 /** A time shows as keyed while it is being typed, and tidied afterwards: 0:90, then 1:30. */
-export function showEntry(field: Cell['field'], entry: string, isBeingTyped: boolean): string {
+export function showEntry(field: Cell['field'], entry: string, isBeingTyped = false): string {
     if (entry === '') return DASH;
-    if (ENTRY_KINDS[field] !== 'time') return field === 'reps' ? `${entry} ×` : entry;
+    if (field === 'reps') return `${entry} ×`;
+    if (field === 'distance') return formatNumber(Number(entry));
+    if (field === 'lengths' || field === 'strokes') return entry;
     const seconds = secondsOfEntry(entry);
     return showTimeEntry(isBeingTyped || Number.isNaN(seconds) ? entry : entryOfSeconds(seconds));
+}
+
+/** "8 × 100 m · 1:40 /100 m · fins". */
+export function rowSummary(row: LogRow, pool: Pool): string {
+    if (isBlank(row)) return '';
+    const lap = lapOfRow(row, pool);
+    const distance = lapDistance(lap, pool);
+    const parts = [
+        distance > 0 && `${writeReps(repsOf(row), Math.round(distance))} ${pool.unit}`,
+        distance > 0 &&
+            lap.timeSec > 0 &&
+            !lap.timeEstimated &&
+            formatPace(pacePer100(lap.timeSec, distance), pool.unit),
+        lap.kit?.map((kit) => KIT_NAMES[kit].toLowerCase()).join(', '),
+        lap.restSec === 0 && 'no stop after it',
+        row.original?.lengths.length && lap.lengths.length === 0 && 'replaces its timed lengths',
+    ];
+    return parts.filter(Boolean).join(' · ');
+}
+
+/** As typed, or else what the swim would be saved with, once every lap has a time. */
+export function showTotal(
+    form: LogForm,
+    { laps, totalSec, durationSec }: FormReading,
+    isBeingTyped: boolean,
+): string {
+    const isKnown = totalSec !== null || (laps.length > 0 && laps.every((lap) => lap.timeSec > 0));
+    return form.duration === '' && isKnown
+        ? formatClock(durationSec)
+        : showEntry('duration', form.duration, isBeingTyped);
 }

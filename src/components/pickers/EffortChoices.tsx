@@ -1,5 +1,6 @@
 /** How hard a swim felt, from 1 to 10. A second tap takes it back. */
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import { EFFORT } from '../../models/limits';
 import { radius } from '../../theme';

@@ -31,6 +31,7 @@ export default function NumberEntry({ kind, unit, hint, problemOf, onDone }: Num
                 <FieldNote hint={hint} problem={problem} />
             </Inset>
             <NumberPad
+                kind={kind}
                 enterLabel="Done"
                 onEnter={finish}
                 onKey={(key) => {

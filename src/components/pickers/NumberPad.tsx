@@ -4,37 +4,46 @@ import { useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import { buzz } from '../../services/device/haptics';
 import { radius, TOUCH_TARGET } from '../../theme';
-import type { PadKey } from '../../utils/padEntry';
+import { type EntryKind, type PadKey, takesDecimals } from '../../utils/padEntry';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Tap from '../common/Tap';
 import HardwareKeys from './HardwareKeys';
 
 interface NumberPadProps {
+    kind: EntryKind;
     onKey(key: PadKey): void;
-    enterLabel: string;
+    enterLabel: 'Next' | 'Done';
     onEnter(): void;
     onHide?: () => void;
 }
 
-const KEY_ROWS: readonly (readonly PadKey[])[] = [
+/** Where a decimal point is no use, its key gives the two zeros that most distances and times end in. */
+const keyRowsOf = (kind: EntryKind): PadKey[][] => [
     ['1', '2', '3'],
     ['4', '5', '6'],
     ['7', '8', '9'],
-    ['.', '0', 'delete'],
+    [takesDecimals(kind) ? '.' : '00', '0', 'delete'],
 ];
 
 const KEY_NAMES: Partial<Record<PadKey, string>> = { '.': 'Decimal point', delete: 'Backspace' };
 
 const TALL_SCREEN = 740;
 
-export default function NumberPad({ onKey, enterLabel, onEnter, onHide }: NumberPadProps) {
+export default function NumberPad({ kind, onKey, enterLabel, onEnter, onHide }: NumberPadProps) {
     const styles = useStyles();
     const height = useWindowDimensions().height >= TALL_SCREEN ? 50 : TOUCH_TARGET;
-    const keyOf = (label: string, face: ReactNode, onPress: () => void, style: object) => (
+    const keyOf = (
+        label: string,
+        face: ReactNode,
+        onPress: () => void,
+        style: object,
+        repeatable = false,
+    ) => (
         <Tap
             key={label}
             aria-label={label}
+            repeatable={repeatable}
             style={[styles.key, style]}
             onPress={() => {
                 buzz('key');
@@ -62,10 +71,16 @@ export default function NumberPad({ onKey, enterLabel, onEnter, onHide }: Number
         <View role="group" aria-label="Number pad" style={styles.row}>
             <HardwareKeys onKey={onKey} onEnter={onEnter} />
             <View style={styles.digits}>
-                {KEY_ROWS.map((keys) => (
+                {keyRowsOf(kind).map((keys) => (
                     <View key={keys[0]} style={styles.row}>
                         {keys.map((key) =>
-                            keyOf(KEY_NAMES[key] ?? key, faceOf(key), () => onKey(key), { flex: 1, height }),
+                            keyOf(
+                                KEY_NAMES[key] ?? key,
+                                faceOf(key),
+                                () => onKey(key),
+                                { flex: 1, height },
+                                true,
+                            ),
                         )}
                     </View>
                 ))}
@@ -78,7 +93,7 @@ export default function NumberPad({ onKey, enterLabel, onEnter, onHide }: Number
                         onHide,
                         { height },
                     )}
-                {keyOf(enterLabel, enterFace, onEnter, styles.enter)}
+                {keyOf(enterLabel, enterFace, onEnter, styles.enter, enterLabel === 'Next')}
             </View>
         </View>
     );

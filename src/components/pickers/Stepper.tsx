@@ -31,6 +31,7 @@ export default function Stepper({ name, value, unit, range, step, large, onChang
         <Row gap="xs">
             <IconButton
                 raised
+                repeatable
                 icon="minus"
                 label={`${name}: less`}
                 disabled={value <= range.min}
@@ -43,6 +44,7 @@ export default function Stepper({ name, value, unit, range, step, large, onChang
             </Tap>
             <IconButton
                 raised
+                repeatable
                 icon="plus"
                 label={`${name}: more`}
                 disabled={value >= range.max}

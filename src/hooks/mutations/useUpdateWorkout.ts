@@ -11,7 +11,9 @@ export function useUpdateWorkout() {
     const update = (workout: Workout, before?: Workout): Promise<void> =>
         run('Saving and scoring', async ({ database, now, checkpoint }) => {
             await database.write((sql) => updateWorkout(sql, workout, now(), checkpoint));
-            const message = `Saved, at ${formatDistance(distanceOf(workout), workout.pool.unit)}`;
+            const distance = formatDistance(distanceOf(workout), workout.pool.unit);
+            const message =
+                before && distanceOf(before) === distanceOf(workout) ? 'Saved' : `Saved, at ${distance}`;
             if (before) showToast(message, { label: 'Undo', onPress: () => update(before) });
         });
     return update;

@@ -1,7 +1,7 @@
 /** The rows that hold what was swum. */
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { distanceOf, efficiencyOf, metresOf, movingSecOf } from '../../analysis/metrics/totals';
-import { type Lap, lapMarksSchema, type Workout } from '../../models/swim';
+import { type Lap, type LapMarks, lapMarksSchema, type Workout } from '../../models/swim';
 import { dayOfSwim } from '../../utils/days';
 import { firstRow, insertRows, type Sql, type SqlValue } from './sql';
 
@@ -34,7 +34,7 @@ export function workoutRow(workout: Workout) {
     };
 }
 
-const MARK_NAMES = lapMarksSchema.keyof().options;
+const MARK_NAMES = Object.keys(lapMarksSchema.shape) as (keyof LapMarks)[];
 
 /** Most laps have no marks, so these share one column: a column each would nearly double the cost of a row. */
 function marksOf(lap: Lap): string | null {

@@ -34,13 +34,16 @@ async function addOffsets(sql: Sql): Promise<void> {
     );
 }
 
-interface FirstRecording {
+export interface FirstRecording {
     pool: { length: number; unit: string };
-    laps: { stroke: string; lengthCount: number; lengths: unknown[] }[];
+    laps: { stroke: string; lengthCount: number; strokeCount: number | null; lengths: unknown[] }[];
 }
 
-/** Strava and some watches gave distances, from which the lengths were only worked out. */
-function withStatedDistances(recording: FirstRecording, source: string): FirstRecording {
+/**
+ * Marks laps that are stored as JSON, as the SQL below marks those in rows. Strava and some watches gave
+ * distances, from which the lengths were only worked out, and strokes were typed per length.
+ */
+export function withProvenance(recording: FirstRecording, source: string): FirstRecording {
     const isThird = Math.abs(recording.pool.length - 100 / 3) < 0.04;
     const pool = isThird ? { ...recording.pool, length: 33.33 } : recording.pool;
     const lengthMetres = (isThird ? 100 / 3 : pool.length) * (METRES_IN[pool.unit] ?? 1);
@@ -48,9 +51,11 @@ function withStatedDistances(recording: FirstRecording, source: string): FirstRe
         source === 'strava' ||
         (source === 'fit' &&
             recording.laps.every((lap) => lap.lengths.length === 0 && lap.stroke !== 'drill'));
-    const laps = recording.laps.map((lap) =>
-        isStated ? { ...lap, statedMetres: lap.lengthCount * lengthMetres } : lap,
-    );
+    const laps = recording.laps.map((lap) => ({
+        ...lap,
+        ...(isStated && { statedMetres: lap.lengthCount * lengthMetres }),
+        ...(source === 'manual' && lap.strokeCount !== null && { countedPerLength: true }),
+    }));
     return { ...recording, pool, laps };
 }
 
@@ -60,7 +65,7 @@ async function convertRecordings(sql: Sql): Promise<void> {
         [],
     );
     for (const { id, source, recorded } of swims) {
-        const converted = JSON.stringify(withStatedDistances(JSON.parse(recorded), source));
+        const converted = JSON.stringify(withProvenance(JSON.parse(recorded), source));
         if (converted !== recorded)
             await sql.runAsync('UPDATE workouts SET recorded = ? WHERE id = ?', [converted, id]);
     }
