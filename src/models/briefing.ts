@@ -5,7 +5,7 @@ import { alikeSchema, type InsightKind, insightSchema, setFiguresSchema, setResu
 import { type LapRange, lineSchema } from './session';
 
 /** Why a swim of the main set has no say in its figures. */
-export const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'other'] as const;
+const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'excluded', 'broken', 'other'] as const;
 
 /** What the session was about. */
 const subjectSchema = z.discriminatedUnion('about', [
@@ -13,7 +13,19 @@ const subjectSchema = z.discriminatedUnion('about', [
         about: z.literal('set'),
         /** Only where the rests were much alike. */
         restSec: z.nullable(z.number()),
-        leftOut: z.nullable(z.object({ count: z.number(), why: z.enum(LEFT_OUT_REASONS) })),
+        /** Their distance and time are as recorded. */
+        leftOut: z.nullable(
+            z.object({
+                count: z.number(),
+                distance: z.number(),
+                timeSec: z.number(),
+                why: z.enum(LEFT_OUT_REASONS),
+            }),
+        ),
+        /** Some of its times can be trusted. */
+        hasTimes: z.boolean(),
+        /** The lines are only part of the main set. */
+        isCore: z.boolean(),
         isEasyDay: z.boolean(),
     }),
     z.object({ about: z.literal('totals') }),
@@ -21,14 +33,18 @@ const subjectSchema = z.discriminatedUnion('about', [
 ]);
 export type Subject = z.infer<typeof subjectSchema>;
 
-export const NEXT_STEP_REASONS = [
+const NEXT_STEP_REASONS = [
     'start-slower',
     'even-out',
-    'hold-middle',
+    'hold-quicker',
+    'descend-again',
     'add-repeat',
     'quicker',
     'less-rest',
     'go-further',
+    'in-pieces',
+    'slow-rung',
+    'negative-split',
     'consolidate',
     'compare',
     'settle-in',
@@ -39,6 +55,7 @@ export const NEXT_STEP_REASONS = [
     'lengthen-stroke',
     'check-pool',
     'clean-turns',
+    'confirm',
     'time-it',
     'no-kit',
     'full-stroke',
@@ -52,7 +69,7 @@ const nextStepSchema = z.object({
     key: setToSwimSchema,
     toldBy: alikeSchema.shape.toldBy,
     /** A zone goes by feel where there is no sound reference pace, and reads low in a slower stroke. */
-    zoneBy: z.enum(['pace', 'slower-stroke', 'feel']),
+    zoneBy: z.enum(['pace', 'slower-stroke', 'test', 'feel']),
     focusSet: focusSetSchema,
 });
 export type NextStep = z.infer<typeof nextStepSchema>;

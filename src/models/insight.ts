@@ -34,7 +34,7 @@ export const alikeSchema = z.object({
     /** The index of each one's first lap. */
     laps: z.array(number),
     /** What tells them from the rest of their set. */
-    toldBy: z.enum(['nothing', 'distance', 'stroke', 'speed']),
+    toldBy: z.enum(['nothing', 'distance', 'stroke', 'speed', 'trust']),
     /** Null for fewer than three. */
     pacing: z.nullable(z.enum(PACINGS)),
     /** The size of each group, where the pacing goes by groups. */
@@ -48,7 +48,7 @@ export const setFiguresSchema = z.object({
     lines: z.array(lineSchema),
     /** The swims that carry it. Null when none can be trusted. */
     key: z.nullable(alikeSchema),
-    /** The average per 100, where its work is one stroke over several distances. */
+    /** The average per 100, where its work has several distances, and is one stroke or a ladder. */
     paceSec: numberOrNull,
 });
 export type SetFigures = z.infer<typeof setFiguresSchema>;
@@ -86,6 +86,8 @@ export type BestTime = z.infer<typeof bestTimeSchema>;
 export const setResultSchema = z.object({ paceSec: number, restSec: numberOrNull, heartRate: numberOrNull });
 export type SetResult = z.infer<typeof setResultSchema>;
 
+const timedSchema = z.object({ distance: number, stroke, timeSec: number });
+
 const rungSchema = z.object({ reps: number, distance: number, paceSec: number });
 export type Rung = z.infer<typeof rungSchema>;
 
@@ -109,10 +111,20 @@ export const insightSchema = z.discriminatedUnion('kind', [
         pairs: z.array(z.object({ distance: number, upSec: number, downSec: number })),
         laps: lapRangeSchema,
     }),
+    fact('best_swims', { longest: timedSchema, quickest: z.nullable(timedSchema) }),
     fact('negative_split', { swim: longSwimSchema }),
     fact('positive_split', { swim: longSwimSchema }),
     fact('fast_start', { swim: longSwimSchema }),
     fact('split_range', { swim: longSwimSchema }),
+    fact('sound_lengths', {
+        stroke,
+        count: number,
+        paceSec: number,
+        earlySec: number,
+        lateSec: number,
+        trend: z.enum(['level', 'quicker', 'slower']),
+        laps: lapRangeSchema,
+    }),
     fact('same_set', {
         lines: z.array(lineSchema),
         now: setResultSchema,
@@ -134,6 +146,7 @@ export const insightSchema = z.discriminatedUnion('kind', [
     fact('comeback', { days: number }),
     fact('reference_improved', { distance: number, stroke, paceSec: number, previousSec: number }),
     fact('season_best', { best: bestTimeSchema }),
+    fact('long_best', { distance: number, stroke, paceSec: number, previousSec: numberOrNull }),
     fact('longest_swim', { distance: number, previous: number }),
     fact('swolf_best', { stroke: raceStroke, swolf: number, previous: number, strokesPerLength: number }),
     fact('technique_day', { work: z.array(z.enum(['drill', 'kick'])), distance: number, share: number }),

@@ -1,10 +1,10 @@
 /** A swim's briefing and insights in words. They are written when shown, from the facts that were stored. */
 import type { Analysis } from '../../models/analysis';
-import type { Briefing } from '../../models/briefing';
-import type { InsightKind } from '../../models/insight';
+import type { Briefing, Subject } from '../../models/briefing';
+import type { Insight, InsightKind } from '../../models/insight';
 import type { Swim, Unit } from '../../models/swim';
 import { dayOfSwim } from '../../utils/days';
-import { ABOUT_THE_SET, describeInsight, STANDBY, topInsights } from '../insights/rules';
+import { ABOUT_THE_KEY_SWIMS, ABOUT_THE_SET, describeInsight, STANDBY, topInsights } from '../insights/rules';
 import type { Wording } from '../insights/wording';
 import { describeNextStep } from './nextStepWords';
 import { describeSubject, type SubjectWords } from './subjectWords';
@@ -15,6 +15,13 @@ const LONGEST_HEADLINE = 60;
 const PARAGRAPH_WORDS = { least: 15, most: 90 };
 const MOST_CHIPS = 5;
 
+const BESIDE_THE_SET: ReadonlySet<InsightKind> = new Set([
+    'best_swims',
+    'zone_heavy',
+    'season_best',
+    'long_best',
+] as const);
+
 const wordsIn = (text: string) => text.split(' ');
 
 /** The top three, and the best strength where none of them is one. */
@@ -24,16 +31,19 @@ function coveredOf(insights: readonly Said[]): Said[] {
     return strength && !top.includes(strength) ? [...top, strength] : top;
 }
 
-/** A record or a test, then the main set and how it went, then the rest. A test is its own main set. */
+/** A record or a test, then the main set and how it went, then the rest. */
 function inTellingOrder(covered: readonly Said[], { opening, caveat }: SubjectWords): string {
     const placeOf = ({ kind, headlines }: Said) => {
         if (kind === 'test' || (kind === 'pr' && headlines.length > 0)) return 'first';
-        return ABOUT_THE_SET.has(kind) ? 'set' : kind === 'second_set' ? 'next' : 'last';
+        return ABOUT_THE_SET.has(kind) || BESIDE_THE_SET.has(kind)
+            ? 'set'
+            : kind === 'second_set'
+              ? 'next'
+              : 'last';
     };
     const said = (place: ReturnType<typeof placeOf>) =>
         covered.filter((insight) => placeOf(insight) === place).map(({ sentence }) => sentence);
-    const isTest = covered.some(({ kind }) => kind === 'test');
-    return [...said('first'), !isTest && opening, ...said('set'), caveat, ...said('next'), ...said('last')]
+    return [...said('first'), opening, ...said('set'), caveat, ...said('next'), ...said('last')]
         .filter(Boolean)
         .join(' ');
 }
@@ -47,6 +57,16 @@ function paragraphOf(covered: readonly Said[], subject: SubjectWords): string {
     return isShort ? `${paragraph} ${subject.overview}` : paragraph;
 }
 
+/** A test is its own main set, and so is one swim that set a record. */
+function namesTheSet(insight: Insight, subject: Subject): boolean {
+    if (insight.kind !== 'pr' || subject.about !== 'set') return insight.kind === 'test';
+    const { key } = subject;
+    const { laps, within } = insight.record;
+    return (
+        key?.toldBy === 'nothing' && key.laps.length === 1 && key.laps[0] === laps.first && within === null
+    );
+}
+
 export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing {
     const { subject, nextStep } = analysis.briefing;
     const voice = { pool: swim.pool, unit, day: dayOfSwim(swim) };
@@ -55,11 +75,13 @@ export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing
         ...describeInsight(insight, voice),
     }));
     const covered = coveredOf(insights);
-    const subjectWords = describeSubject(subject, swim, analysis.doubts.length > 0);
+    const areTimesGiven = covered.some(({ kind }) => ABOUT_THE_KEY_SWIMS.has(kind));
+    const subjectWords = describeSubject(subject, swim, analysis.doubts, areTimesGiven);
+    const isNamed = analysis.insights.some((insight) => namesTheSet(insight, subject));
     const headlines = [...covered, subjectWords].flatMap((words) => words.headlines);
     return {
         headline: headlines.find(({ length }) => length <= LONGEST_HEADLINE) ?? '',
-        paragraph: paragraphOf(covered, subjectWords),
+        paragraph: paragraphOf(covered, isNamed ? { ...subjectWords, opening: '' } : subjectWords),
         nextStep: describeNextStep(nextStep),
         keySet: nextStep.key,
         focusSet: nextStep.focusSet,

@@ -4,10 +4,11 @@ import type { NextStep, NextStepReason } from '../../models/briefing';
 import type { Alike, Insight } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { isRaceStroke, isTechniqueWork, type Stroke } from '../../models/swim';
-import { clamp, median, minBy } from '../../utils/maths';
+import { clamp, maxBy, median, minBy } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
 import { ZONE_TARGETS } from '../history/targetTimes';
-import { type CoachFacts, distanceIn, paceIn, usualRestAfter } from '../insights/focus';
+import type { CoachFacts } from '../insights/focus';
+import { distanceIn, paceIn, usualRestAfter } from '../insights/likeSwims';
 import { LEAST_FOR_A_VERDICT } from '../insights/pacing';
 import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOf } from '../metrics/totals';
@@ -20,9 +21,6 @@ const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500];
 const TEST_SET = { reps: 8, distance: 100, restSec: 15 };
 const DRILL_SET = { reps: 6, distance: 50 };
 const REST_SEC = 20;
-
-/** With no set, like swims that are this much of the work are built on as if they were one. */
-const CARRIES_THE_SWIM = 0.5;
 
 /** Modest repeats that anyone who did this swim can do: about a third of it, in no longer swims than it had. */
 function modestSet({ swim, blocks, strokes }: CoachFacts, wanted = 100): Wish {
@@ -79,10 +77,23 @@ function lengthenStroke(stroke: Stroke, facts: CoachFacts): NextStep {
     );
 }
 
+/** The test's pace is the better reference, whether or not the swimmer has taken it yet. */
+function atTestPace(stroke: Stroke, paceSec: number, facts: CoachFacts): NextStep {
+    const distance = inWholeLengths(TEST_SET.distance, facts.swim.pool);
+    const wish: Wish = {
+        ...TEST_SET,
+        distance,
+        stroke,
+        timeSec: Math.ceil((paceSec * distance) / 100),
+        feel: 3,
+    };
+    return { ...askForRepeats('use-test', wish, { ...facts, reference: null }), zoneBy: 'test' };
+}
+
 /** With no time to build on, the step is to get one. */
-function withoutTimes(facts: CoachFacts): NextStep {
+function withoutTimes(facts: CoachFacts, said: readonly Insight[]): NextStep {
     const swims = workOf(facts.focus.blocks).filter(({ stroke }) => !isTechniqueWork(stroke));
-    const why = leftOutOf(swims)?.why;
+    const why = leftOutOf(swims, facts.swim.pool)?.why;
     if (facts.mostlyInDoubt) return askForRepeats('check-pool', modestSet(facts), facts);
     if (!why)
         return askForRepeats(
@@ -91,10 +102,16 @@ function withoutTimes(facts: CoachFacts): NextStep {
             facts,
         );
 
-    const reason: NextStepReason =
-        why === 'kit' ? 'no-kit' : facts.doubts.length > 0 ? 'clean-turns' : 'time-it';
-    const longest = minBy(swims, ({ distance }) => -distance);
-    return askForRepeats(reason, evenedOut(swims, longest?.stroke ?? 'free', facts), facts);
+    const isAllTooQuick = facts.doubts.every(({ kind }) => kind === 'beats-best');
+    const doubted: NextStepReason = isAllTooQuick ? 'confirm' : 'clean-turns';
+    const set = evenedOut(swims, maxBy(swims, ({ distance }) => distance)?.stroke ?? 'free', facts);
+    const sound = said.find((insight) => insight.kind === 'sound_lengths');
+    const timeSec = sound?.stroke === set.stroke ? Math.ceil((sound.paceSec * set.distance) / 100) : null;
+    return askForRepeats(
+        why === 'kit' ? 'no-kit' : facts.doubts.length > 0 ? doubted : 'time-it',
+        { ...set, timeSec },
+        facts,
+    );
 }
 
 function addStructure({ stroke }: Alike, facts: CoachFacts): NextStep {
@@ -109,23 +126,14 @@ export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextSte
     if (has('volume_jump')) return recover(facts);
     for (const insight of said) {
         if (insight.kind === 'stroke_drift') return lengthenStroke(insight.stroke, facts);
-        if (insight.kind === 'test' && insight.paceSec !== null) {
-            const distance = inWholeLengths(TEST_SET.distance, facts.swim.pool);
-            const timeSec = Math.ceil((insight.paceSec * distance) / 100);
-            return askForRepeats(
-                'use-test',
-                { ...TEST_SET, distance, stroke: insight.stroke, timeSec, feel: 3 },
-                facts,
-            );
-        }
+        if (insight.kind === 'test' && insight.paceSec !== null)
+            return atTestPace(insight.stroke, insight.paceSec, facts);
     }
 
-    const { key, groups, lines, work } = facts.focus;
+    const { key, groups, isLoose, work } = facts.focus;
     const [group] = groups;
-    if (!key || !group || facts.mostlyInDoubt) return withoutTimes(facts);
+    if (!key || !group || facts.mostlyInDoubt) return withoutTimes(facts, said);
     const ofItsStroke = work.filter(({ stroke }) => stroke === key.stroke);
-    const standsAlone =
-        ofItsStroke.length < LEAST_FOR_A_VERDICT || distanceIn(group) >= distanceIn(work) * CARRIES_THE_SWIM;
-    if (lines.length === 0 && !standsAlone) return addStructure(key, facts);
-    return moveOn(key, group, facts, { isComeback: has('comeback'), hadLongRests: has('long_rests') });
+    if (isLoose && ofItsStroke.length >= LEAST_FOR_A_VERDICT) return addStructure(key, facts);
+    return moveOn(key, group, facts, said);
 }

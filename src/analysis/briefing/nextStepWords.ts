@@ -3,20 +3,25 @@ import { DRILLS } from '../../data/drills';
 import { ZONE_NAMES } from '../../data/labels';
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import { spokenTime, withArticle } from '../../utils/words';
-import { aSet, PACED_FROM, per100, theSwims } from '../insights/setPhrases';
+import { aSet, onRest, PACED_FROM, per100, theSwims } from '../insights/setPhrases';
 import { pacePer100 } from '../metrics/totals';
 import { writeReps } from '../session/notation';
 
 const REASONS: Record<NextStepReason, string> = {
     'start-slower': 'Start easier, so that the pace lasts.',
     'even-out': 'Aim for one pace throughout.',
-    'hold-middle': 'Now hold the middle of that range from the start.',
-    'add-repeat': 'Keep the pace and add one repeat.',
+    'hold-quicker': 'You had more at the end, so start quicker and stay there.',
+    'descend-again': 'Descend it the same way, a touch quicker throughout.',
+    'negative-split': 'Match the time, with the second half the quicker.',
+    'add-repeat': 'Keep the pace, and make the set a little longer.',
     quicker: 'Go a little quicker.',
     'less-rest': 'Keep the pace on a little less rest.',
     'go-further': 'Go a little further at the same pace.',
+    'in-pieces': 'Practise a quicker pace in shorter pieces.',
+    'slow-rung': 'Lift the slowest rung towards the pace of the others.',
+    confirm: 'See whether the times repeat, with no kit and a firm push off each wall.',
     consolidate: 'Make that pace stick before you ask for more.',
-    compare: 'Keep to one mix of strokes, so that the times compare.',
+    compare: 'Keep the same strokes in each repeat, so that the times compare.',
     'settle-in': 'Settle back in before you add more.',
     'pick-up': 'When you are fresh, pick the pace up a little.',
     'add-structure': 'Turn it into equal repeats, so that you can track them.',
@@ -30,30 +35,35 @@ const REASONS: Record<NextStepReason, string> = {
     'full-stroke': 'Carry that feel into full stroke.',
 };
 
-/** ", holding 1:40", or ", aiming for 25:10 (1:41 per 100)". */
-function aimOf({ reps, distance, targetSec }: NextStep['key']): string {
-    if (targetSec === null) return '';
+/** "holding 1:40", "holding the 300s at 4:07" or "aiming for 25:10 (1:41 per 100)". */
+function aimOf({ key, toldBy, reason }: NextStep, targetSec: number): string {
+    const { reps, distance } = key;
     const pace = distance >= PACED_FROM ? ` (${per100(pacePer100(targetSec, distance))})` : '';
-    return `, ${reps > 1 ? 'holding' : 'aiming for'} ${spokenTime(targetSec)}${pace}`;
+    const time = `${spokenTime(targetSec)}${pace}`;
+    const swims = theSwims({ ...key, toldBy }, reps);
+    if (reason === 'descend-again') return `${toldBy === 'nothing' ? '' : `with ${swims} `}averaging ${time}`;
+    if (toldBy === 'nothing') return `${reps > 1 ? 'holding' : 'aiming for'} ${time}`;
+    return reps > 1 ? `holding ${swims} at ${time}` : `with ${swims} at ${time}`;
+}
+
+function zoneOf(step: NextStep): string {
+    const { zone } = step.key;
+    return {
+        pace: ` in Z${zone}`,
+        test: `, which is Z${zone} by that pace`,
+        feel: `, ${step.key.targetSec ? '' : 'at '}${withArticle(ZONE_NAMES[zone].toLowerCase())} effort (about Z${zone})`,
+        'slower-stroke': ` (Z${zone} on your zones, which go by your quickest stroke)`,
+    }[step.zoneBy];
 }
 
 export function describeNextStep(step: NextStep): string {
-    const { reason, lines, key, zoneBy, toldBy } = step;
-    const hasSendOff = lines.length === 1 && lines[0]?.sendOffSec;
-    const rest = key.restSec && !hasSendOff ? ` on ${spokenTime(key.restSec)} rest` : '';
+    const { reason, lines, key } = step;
+    const hasSendOff = lines.some(({ sendOffSec }) => sendOffSec);
+    const rest = key.restSec && !hasSendOff ? onRest(lines, spokenTime(key.restSec)) : '';
     if (key.drill) {
         const { name, cue } = DRILLS[key.drill];
         return `${REASONS[reason]} Before the main set, swim ${writeReps(key.reps, key.distance)} ${name} drill${rest}. ${cue}.`;
     }
-
-    const zone =
-        zoneBy === 'feel'
-            ? `at ${withArticle(`${ZONE_NAMES[key.zone].toLowerCase()} Z${key.zone} effort`)}`
-            : `in Z${key.zone}`;
-    const which = toldBy === 'nothing' ? '' : `, with ${theSwims({ ...key, toldBy }, key.reps)}`;
-    const aside =
-        zoneBy === 'slower-stroke'
-            ? ' It will feel harder than Z1, as zones go by your quickest stroke.'
-            : '';
-    return `${REASONS[reason]} Swim ${aSet(lines)}${rest}${which} ${zone}${aimOf(key)}.${aside}`;
+    const aim = key.targetSec === null ? '' : `, ${aimOf(step, key.targetSec)}`;
+    return `${REASONS[reason]} Swim ${aSet(lines)}${rest}${aim}${zoneOf(step)}.`;
 }

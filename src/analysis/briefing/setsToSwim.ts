@@ -8,7 +8,8 @@ import { runsOf } from '../../utils/lists';
 import { meanBy } from '../../utils/maths';
 import { toMetres } from '../../utils/units';
 import { quickestAllowedSec } from '../history/bestLaps';
-import { type CoachFacts, isTelling, lineOfBlock } from '../insights/focus';
+import type { CoachFacts } from '../insights/focus';
+import { isTelling, lineOfBlock } from '../insights/likeSwims';
 import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOfLengths, pacePer100 } from '../metrics/totals';
 import { zoneOf } from '../metrics/zones';
@@ -25,6 +26,7 @@ export interface Wish extends Partial<Pick<SetToSwim, 'restSec' | 'sendOffSec' |
 }
 
 const CLOCK_STEP_SEC = 5;
+const LONGEST_SPRINT = 50;
 const MOST_SETS_IN_A_ROUND = 16;
 
 /** To the nearest five seconds of the pace clock. */
@@ -39,17 +41,23 @@ export function inWholeLengths(distance: number, pool: Pool): number {
 /** A provisional pace is known to be too slow, so zones go by the pace that the swimmer's sets suggest. */
 export const soundReference = ({ reference }: CoachFacts) => (reference?.provisional ? null : reference);
 
+function zoneFor({ distance, restSec, feel }: Wish, targetSec: number | null, facts: CoachFacts): Zone {
+    const sound = soundReference(facts);
+    const pace = sound ?? facts.paceOffer;
+    if (!targetSec || !pace) return feel ?? (facts.session.kind === 'sprint' ? 4 : 2);
+    const zone = zoneOf(pacePer100(targetSec, toMetres(distance, facts.swim.pool.unit)), pace.secPer100M);
+    // A suggested pace is only a guess, and no one sprints 100s, or on short rests.
+    const isSprint = distance <= LONGEST_SPRINT && (restSec ?? targetSec) >= targetSec;
+    return zone === 5 && !sound && !isSprint ? 4 : zone;
+}
+
 export function setToSwim(wish: Wish, facts: CoachFacts): SetToSwim {
     const { reps, distance, stroke, timeSec, restSec = null, sendOffSec = null, drill = null } = wish;
     const { unit } = facts.swim.pool;
     const targetSec = timeSec
         ? Math.max(Math.round(timeSec), quickestAllowedSec(facts.bestLaps, wish, unit) ?? 1)
         : null;
-    const pace = soundReference(facts) ?? facts.paceOffer;
-    const zone =
-        targetSec && pace
-            ? zoneOf(pacePer100(targetSec, toMetres(distance, unit)), pace.secPer100M)
-            : (wish.feel ?? (facts.session.kind === 'sprint' ? 5 : 2));
+    const zone = zoneFor(wish, targetSec, facts);
     return { reps, distance, stroke, zone, targetSec, restSec, sendOffSec, drill };
 }
 

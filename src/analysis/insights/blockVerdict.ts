@@ -2,7 +2,7 @@
 import type { TermKey } from '../../data/glossary';
 import type { Tone } from '../../models/briefing';
 import type { SwumBlock } from '../../models/session';
-import { alikeOf, groupsIn } from './focus';
+import { alikeOf, groupsIn } from './likeSwims';
 import { gotSlower } from './paceDrop';
 import { gotQuicker } from './setDescended';
 import { wasHeld } from './setHeld';

@@ -7,8 +7,9 @@ import { figures, type Voice, type Wording } from './wording';
 
 type FirstSwim = InsightOf<'first_swim'>;
 
-export function detect({ swim, history }: CoachFacts): FirstSwim | null {
-    return history.recent.length === 0 ? { kind: 'first_swim', distance: distanceOf(swim) } : null;
+export function detect({ swim, history, focus, doubts }: CoachFacts): FirstSwim | null {
+    const isAMark = focus.key !== null || doubts.length === 0;
+    return history.recent.length === 0 && isAMark ? { kind: 'first_swim', distance: distanceOf(swim) } : null;
 }
 
 export function describe({ distance }: FirstSwim, { pool }: Voice): Wording {

@@ -7,9 +7,11 @@ import { formatClock, formatDistance, formatPace } from '../../utils/format';
 import { maxBy, minBy, sumBy } from '../../utils/maths';
 import { listed } from '../../utils/words';
 import { writeReps } from '../session/notation';
-import { type CoachFacts, distanceIn, type Focus, lapsSpanning, paceIn } from './focus';
+import type { CoachFacts, Focus } from './focus';
+import { distanceIn, lapsSpanning, paceIn } from './likeSwims';
 import { gotSlower } from './paceDrop';
 import { firstOf, isEven, isSlower, lastOf, LEAST_FOR_A_VERDICT } from './pacing';
+import { detect as detectPyramid } from './pyramid';
 import { gotQuicker } from './setDescended';
 import { per100, plural } from './setPhrases';
 import type { Voice, Wording } from './wording';
@@ -42,7 +44,7 @@ function quickens(rungs: readonly Rung[]): boolean {
 
 /** The swims whose paces are compared: none where the work is not mostly one stroke over several distances. */
 export function ladderSwims({ work, key }: Focus): Repeat[] {
-    if (!key || key.stroke === 'mixed' || key.distance < SHORTEST_PACED) return [];
+    if (!key || key.stroke === 'mixed' || key.toldBy === 'speed' || key.distance < SHORTEST_PACED) return [];
     const swims = work.filter(({ stroke, distance }) => stroke === key.stroke && distance >= SHORTEST_PACED);
     const isEnough =
         swims.length >= LEAST_FOR_A_VERDICT &&
@@ -51,7 +53,8 @@ export function ladderSwims({ work, key }: Focus): Repeat[] {
     return isEnough ? swims : [];
 }
 
-export function detect({ focus }: CoachFacts): LadderPace | null {
+export function detect(facts: CoachFacts): LadderPace | null {
+    const { focus } = facts;
     const { key, lines } = focus;
     const swims = ladderSwims(focus);
     if (!key || swims.length === 0) return null;
@@ -71,7 +74,16 @@ export function detect({ focus }: CoachFacts): LadderPace | null {
             swims.map((swim) => paceIn([swim])),
             HELD.eachSwim,
         );
-    return { ...fact, trend: isHeld ? 'held' : 'varied', rungs: byDistance };
+    if (isHeld) return { ...fact, trend: 'held', rungs: byDistance };
+    // A bare range is worth giving only for a set that has nothing better said of it.
+    const isSaidBetter =
+        lines.length === 0 ||
+        detectPyramid(facts) ||
+        isEven(
+            byDistance.map(({ paceSec }) => paceSec),
+            0,
+        );
+    return isSaidBetter ? null : { ...fact, trend: 'varied', rungs: byDistance };
 }
 
 /** "1:22 per 100 on the 100s and 1:23 on the 300". */
@@ -104,7 +116,7 @@ function wordsOf({ trend, rungs, stroke }: LadderPace, { pool }: Voice) {
         return {
             chip: 'One pace throughout',
             text: `${work} held at one pace`,
-            sentence: `You held one pace whatever the distance: each averaged ${quickest === slowest ? quickest : `between ${quickest} and ${slowest}`} per 100.`,
+            sentence: `Your pace hardly moved: every distance averaged ${quickest === slowest ? quickest : `between ${quickest} and ${slowest}`} per 100.`,
         };
     return {
         chip: 'Pace by distance',

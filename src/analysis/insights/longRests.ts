@@ -4,7 +4,8 @@ import { formatClock } from '../../utils/format';
 import { median } from '../../utils/maths';
 import { spokenTime } from '../../utils/words';
 import { workOf } from '../session/blocks';
-import { type CoachFacts, isTelling, lapsSpanning, paceIn, restsAfter } from './focus';
+import type { CoachFacts } from './focus';
+import { isTelling, lapsSpanning, paceIn, restsAfter } from './likeSwims';
 import { figures, type Wording } from './wording';
 
 type LongRests = InsightOf<'long_rests'>;

@@ -2,7 +2,7 @@
 import type { LongSwim } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { chunksOf } from '../../utils/lists';
-import { mean, roundFloatError, sumBy } from '../../utils/maths';
+import { mean, median, roundFloatError, sumBy } from '../../utils/maths';
 import { allLengthsOf } from '../metrics/laps';
 import { firstOf, isEven, isSlower } from './pacing';
 
@@ -49,18 +49,31 @@ function isFastStart({ splits }: Times): boolean {
     );
 }
 
+const halvesOf = (splits: readonly number[]) =>
+    [splits.slice(0, splits.length >> 1), splits.slice(-(splits.length >> 1))] as const;
+
+/** A second half that swings about was not built, whatever its total. */
 function isNegative({ splits, firstHalfSec, lastHalfSec }: Times): boolean {
-    // The second split is slower than the first in almost any swim.
-    const lurches = splits.slice(2).some((split, index) => isSlower(split, splits[index + 1] ?? NaN, LURCH));
+    const [, late] = halvesOf(splits);
+    const lurches = late.some((split, index) => isSlower(split, late[index - 1] ?? split, LURCH));
     return isSlower(firstHalfSec, lastHalfSec, CHANGE.negative) && !lurches;
+}
+
+/** The medians must agree with the totals, so that one stop at a wall is no fade. */
+function isPositive({ splits, firstHalfSec, lastHalfSec }: Times): boolean {
+    const [early, late] = halvesOf(splits);
+    return (
+        isSlower(lastHalfSec, firstHalfSec, CHANGE.positive) &&
+        isSlower(median(late), median(early), CHANGE.positive / 2)
+    );
 }
 
 function pacingOf(asSwum: Times, withoutPushOff: Times): LongSwim['pacing'] {
     const holds = (test: (times: Times) => boolean) => test(asSwum) && test(withoutPushOff);
     if (holds(isFastStart)) return 'fast-start';
-    if (holds((times) => isSlower(times.lastHalfSec, times.firstHalfSec, CHANGE.positive))) return 'positive';
+    if (holds(isPositive)) return 'positive';
     if (holds(isNegative)) return 'negative';
-    return isEven(withoutPushOff.splits, LEVEL) && isEven(asSwum.splits, LURCH) ? 'even' : 'uneven';
+    return isEven(asSwum.splits.slice(1), LEVEL) && isEven(asSwum.splits, LURCH) ? 'even' : 'uneven';
 }
 
 /** Null for a swim that is short, changes stroke, or whose 100s were not timed. */

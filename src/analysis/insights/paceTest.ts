@@ -5,7 +5,8 @@ import { roundFloatError } from '../../utils/maths';
 import { spokenSplit } from '../../utils/words';
 import { paceFromTimeTrials } from '../history/referencePace';
 import { testOf } from '../session/blocks';
-import { type CoachFacts, isTelling, lapsSpanning } from './focus';
+import type { CoachFacts } from './focus';
+import { isTelling, lapsSpanning } from './likeSwims';
 import { per100 } from './setPhrases';
 import { figures, type Voice, type Wording } from './wording';
 

@@ -5,7 +5,7 @@ import { mean, roundFloatError } from '../../utils/maths';
 export const LEAST_FOR_A_VERDICT = 3;
 
 /** Even times lie this near their mean. A long set has more chances to stray. */
-const EVEN = { share: 0.02, longShare: 0.03, longFrom: 6 };
+const EVEN = { share: 0.02, longShare: 0.03, longFrom: 5 };
 
 /** A watch starts and stops a little off, so less than this is no difference. */
 const NOISE_SEC = 1;
@@ -48,7 +48,7 @@ export function inGroups(times: readonly number[], sizes: readonly number[]): nu
     return sizes.map((size) => times.slice(end, (end += size)));
 }
 
-function isDescent(times: readonly number[], gain: number, slackSec = 0): boolean {
+function descends(times: readonly number[], gain: number, slackSec = 0): boolean {
     return (
         isSlower(firstOf(times), lastOf(times), gain) &&
         times.every((timeSec, index) => timeSec < (times[index - 1] ?? Infinity) + slackSec)
@@ -77,7 +77,7 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
         (sizes) =>
             isGrouped(sizes) &&
             inGroups(times, sizes).every(
-                (group) => group.length > 2 && isDescent(group, CHANGE.inGroups, NOISE_SEC),
+                (group) => group.length > 2 && descends(group, CHANGE.inGroups, NOISE_SEC),
             ),
     );
     if (descending) return { pacing: 'descended-in-groups', groups: descending };
@@ -92,19 +92,20 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
 function plainPacing(times: readonly number[]): Alike['pacing'] {
     const [allButFirst, allButLast] = [times.slice(1), times.slice(0, -1)];
     const isLong = times.length > LEAST_FOR_A_VERDICT;
+    const hasSettled = isLong || !isSlower(lastOf(times), times[1] ?? NaN, BACK_ON_PACE / 2);
     const standsOut = (timeSec: number, others: readonly number[]) =>
-        isLong &&
-        isEven(others) &&
-        !isFade(others) &&
-        isSlower(Math.min(...others), timeSec, CHANGE.standsOut);
+        isEven(others) && !isFade(others) && isSlower(Math.min(...others), timeSec, CHANGE.standsOut);
 
-    if (isDescent(times, CHANGE.descent)) return 'descended';
-    if (!isEven(times) && standsOut(firstOf(times), allButFirst)) return 'fast-first';
+    if (descends(times, CHANGE.descent)) return 'descended';
+    if (hasSettled && !isEven(times) && standsOut(firstOf(times), allButFirst)) return 'fast-first';
     if (isFade(times)) return 'faded';
-    if (standsOut(lastOf(times), allButLast)) return 'fast-last';
+    if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';
 
     const { first, last } = thirds(times);
-    const isQuicker = isSlower(mean(first), mean(last), CHANGE.quickened) && lastOf(times) < mean(times);
+    const isQuicker =
+        isSlower(mean(first), mean(last), CHANGE.quickened) &&
+        mean(last) <= mean(times.slice(first.length, -last.length)) + NOISE_SEC / 2 &&
+        Math.max(...last) < mean(first);
     if (isEven(times)) return isQuicker ? 'quickened' : 'held';
     const slowest = times.indexOf(Math.max(...times));
     if (times.length > 4 && isEven(times.filter((_, index) => index !== slowest))) return 'held-but-one';
@@ -113,6 +114,9 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
         ? 'faded-but-last'
         : 'uneven';
 }
+
+export const isDescent = ({ pacing }: Pick<Alike, 'pacing'>) =>
+    pacing === 'descended' || pacing === 'descended-in-groups';
 
 /** `runs` are the sizes of the groups that other swimming, or a new round, parts the times into. */
 export function pacingOf(times: readonly number[], runs = [times.length]): Pick<Alike, 'pacing' | 'groups'> {

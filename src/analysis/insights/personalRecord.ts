@@ -17,7 +17,7 @@ export function bestTimeOf(effort: SwumEffort, previousSec: number): BestTime {
 }
 
 /** Swum in a warm-up or a cool-down, as happens while a log is young. */
-export function isIncidental({ laps }: Pick<SwumEffort, 'laps'>, { blocks }: CoachFacts): boolean {
+function isIncidental({ laps }: Pick<SwumEffort, 'laps'>, { blocks }: CoachFacts): boolean {
     const part = blocks.find((block) => block.laps.last >= laps.first)?.part;
     return part === 'warm-up' || part === 'cool-down';
 }

@@ -4,7 +4,8 @@ import { formatNumber, formatSplit } from '../../utils/format';
 import { maxBy, roundFloatError, sumBy } from '../../utils/maths';
 import { spokenGap, spokenSplit } from '../../utils/words';
 import { workOf } from '../session/blocks';
-import { type CoachFacts, isTelling } from './focus';
+import type { CoachFacts } from './focus';
+import { isTelling } from './likeSwims';
 import type { Wording } from './wording';
 
 type Pyramid = InsightOf<'pyramid'>;
@@ -14,7 +15,7 @@ const LEAST_PAIRS = 2;
 /** Tiring a little is no fault, so a slower way back needs the wider margin. */
 const CHANGE = { quicker: 0.008, slower: 0.025 };
 
-const savedSec = (pairs: Pyramid['pairs']) => sumBy(pairs, ({ upSec, downSec }) => upSec - downSec);
+export const savedSec = (pairs: Pyramid['pairs']) => sumBy(pairs, ({ upSec, downSec }) => upSec - downSec);
 
 export function detect({ focus: { blocks, lines } }: CoachFacts): Pyramid | null {
     const block = lines.length > 0 && blocks.find(({ shape }) => shape === 'pyramid');

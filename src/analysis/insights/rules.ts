@@ -1,10 +1,12 @@
 /** Every insight's rule, in order of how much its finding matters. */
 import type { Insight, InsightKind, InsightOf } from '../../models/insight';
+import * as bestSwims from './bestSwims';
 import * as comeback from './comeback';
 import * as fastStart from './fastStart';
 import * as firstSwim from './firstSwim';
 import type { CoachFacts } from './focus';
 import * as ladderPace from './ladderPace';
+import * as longBest from './longBest';
 import * as longestSwim from './longestSwim';
 import * as longRests from './longRests';
 import * as negativeSplit from './negativeSplit';
@@ -22,6 +24,7 @@ import * as secondSet from './secondSet';
 import * as setDescended from './setDescended';
 import * as setHeld from './setHeld';
 import * as setUneven from './setUneven';
+import * as soundLengths from './soundLengths';
 import * as splitRange from './splitRange';
 import * as strokeDrift from './strokeDrift';
 import * as swolfBest from './swolfBest';
@@ -38,16 +41,18 @@ interface Rule<Fact extends Insight> {
 const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     test: paceTest,
     pr: personalRecord,
+    pyramid,
     set_descended: setDescended,
     pace_drop: paceDrop,
-    pyramid,
     set_held: setHeld,
     ladder_pace: ladderPace,
     negative_split: negativeSplit,
     positive_split: positiveSplit,
     fast_start: fastStart,
     split_range: splitRange,
+    sound_lengths: soundLengths,
     set_uneven: setUneven,
+    best_swims: bestSwims,
     comeback,
     volume_jump: volumeJump,
     stroke_drift: strokeDrift,
@@ -55,6 +60,7 @@ const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     same_distance: sameDistance,
     second_set: secondSet,
     season_best: seasonBest,
+    long_best: longBest,
     long_rests: longRests,
     longest_swim: longestSwim,
     reference_improved: referenceImproved,
@@ -65,25 +71,31 @@ const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     first_swim: firstSwim,
 };
 
-/** How the main set went. These follow straight on from its name, and an easy day has none of them. */
-export const ABOUT_THE_SET: ReadonlySet<InsightKind> = new Set([
+/** Each of these quotes the times of the key swims. */
+export const ABOUT_THE_KEY_SWIMS: ReadonlySet<InsightKind> = new Set([
     'set_descended',
     'pace_drop',
-    'pyramid',
     'set_held',
+    'set_uneven',
+] as const);
+
+/** How the main set went. These follow straight on from its name, and an easy day has none of them. */
+export const ABOUT_THE_SET: ReadonlySet<InsightKind> = new Set([
+    ...ABOUT_THE_KEY_SWIMS,
+    'pyramid',
     'ladder_pace',
     'negative_split',
     'positive_split',
     'fast_start',
     'split_range',
-    'set_uneven',
+    'sound_lengths',
     'stroke_drift',
     'same_set',
     'same_distance',
     'long_rests',
 ] as const);
 
-/** True of many swims, so they are said only for want of another strength. They need no distance or time. */
+/** True of many swims, so they are said only for want of another strength. */
 export const STANDBY: ReadonlySet<InsightKind> = new Set(['regular', 'first_swim'] as const);
 
 const INSIGHTS_COVERED = 3;
@@ -99,23 +111,21 @@ function rankOf(insight: Insight): number {
 }
 
 export function findInsights(facts: CoachFacts): Insight[] {
+    if (facts.mostlyInDoubt) return [];
     const found: Insight[] = [];
     for (const [kind, rule] of ALL_RULES) {
-        if (
-            facts.mostlyInDoubt
-                ? !STANDBY.has(kind)
-                : facts.session.kind === 'recovery' && ABOUT_THE_SET.has(kind)
-        )
-            continue;
+        if (facts.session.kind === 'recovery' && ABOUT_THE_SET.has(kind)) continue;
         const insight = rule.detect(facts);
         if (insight) found.push(insight);
     }
     return found.sort((a, b) => rankOf(a) - rankOf(b));
 }
 
-/** Those that a briefing always speaks of. */
+/** Those that a briefing always speaks of. The screen shows the zones, so they are told only on a quiet day. */
 export function topInsights<Ranked extends { kind: InsightKind }>(insights: readonly Ranked[]): Ranked[] {
-    return insights.filter(({ kind }) => !STANDBY.has(kind)).slice(0, INSIGHTS_COVERED);
+    return insights
+        .filter(({ kind }, rank) => !STANDBY.has(kind) && (kind !== 'zone_heavy' || rank < 2))
+        .slice(0, INSIGHTS_COVERED);
 }
 
 export function describeInsight(insight: Insight, voice: Voice): Wording {

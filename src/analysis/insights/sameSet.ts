@@ -5,7 +5,8 @@ import { roundTo } from '../../utils/maths';
 import { capitalised, spokenDay, spokenGap, spokenTime } from '../../utils/words';
 import { heartRateOf, lapsOf, workOf } from '../session/blocks';
 import { shortNameOfSet } from '../session/notation';
-import { type CoachFacts, distanceIn, type Focus, paceIn, usualRestAfter } from './focus';
+import type { CoachFacts, Focus } from './focus';
+import { distanceIn, paceIn, usualRestAfter } from './likeSwims';
 import { figures, type Voice, type Wording } from './wording';
 
 type SameSet = InsightOf<'same_set'>;
@@ -18,9 +19,9 @@ const WIDEST_GAP = 0.08;
 
 const NO_CHANGE = { paceSec: 1, restSec: 5, heartRate: 3 };
 
-export function resultOf({ blocks, lines, work }: Focus): SetResult | null {
+export function resultOf({ blocks, lines, work, isCore }: Focus): SetResult | null {
     const known = distanceIn(work.filter(({ stroke }) => stroke !== 'mixed'));
-    if (lines.length === 0 || known === 0 || known < distanceIn(workOf(blocks)) * LEAST_SHARE_KNOWN)
+    if (lines.length === 0 || isCore || known === 0 || known < distanceIn(workOf(blocks)) * LEAST_SHARE_KNOWN)
         return null;
     return {
         paceSec: paceIn(work),

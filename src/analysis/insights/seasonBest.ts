@@ -1,29 +1,35 @@
-/** No record, but the best time at a record distance in this pool in 90 days. */
+/** No record, but the main set held the best time at a record distance in this pool in 90 days. */
 import type { InsightOf } from '../../models/insight';
+import type { SwumEffort } from '../../models/record';
 import { formatSplit } from '../../utils/format';
 import { maxBy } from '../../utils/maths';
 import { spokenSplit } from '../../utils/words';
 import { RECENT_MS, swimsSince } from '../history/history';
 import { recordKey } from '../history/records';
 import type { CoachFacts } from './focus';
-import { bestTimeOf, isIncidental, nameBestTime } from './personalRecord';
+import { lapsSpanning } from './likeSwims';
+import { bestTimeOf, nameBestTime } from './personalRecord';
 import { nameSwims } from './setPhrases';
 import { figures, type Wording } from './wording';
 
 type SeasonBest = InsightOf<'season_best'>;
 
 /** The best of a handful of swims is no news, and nor is a margin inside a watch's error. */
-const LEAST = { swims: 6, marginSec: 0.3 };
+const LEAST = { swims: 6, marginSec: 0.3, distance: 100 };
 
-export function detect(facts: CoachFacts): SeasonBest | null {
-    const { swim, history, efforts, records } = facts;
+export function detect({ swim, history, efforts, records, focus }: CoachFacts): SeasonBest | null {
     const season = swimsSince(history.recent, swim.startAt - RECENT_MS);
-    const bests = efforts.flatMap((effort) => {
+    const { first, last } = lapsSpanning(focus.blocks);
+    const isAimedAt = ({ distance, laps }: SwumEffort) =>
+        laps.first >= first &&
+        laps.last <= last &&
+        (distance >= LEAST.distance || distance === focus.key?.distance);
+    const bests = efforts.filter(isAimedAt).flatMap((effort) => {
         const key = recordKey(swim.pool, effort);
         const isMatched = season.some(
             ({ bestValues }) => (bestValues[key] ?? Infinity) < effort.timeSec + LEAST.marginSec,
         );
-        if (isMatched || isIncidental(effort, facts)) return [];
+        if (isMatched) return [];
         const times = season.flatMap(({ bestValues }) => bestValues[key] ?? []);
         const isRecord = records.some((record) => recordKey(swim.pool, record) === key);
         return times.length < LEAST.swims || isRecord ? [] : bestTimeOf(effort, Math.min(...times));

@@ -1,19 +1,24 @@
 /** The work that mattered most after the key swims: other swims of the main set, or another set. */
-import type { InsightOf } from '../../models/insight';
-import type { Repeat } from '../../models/session';
-import type { NonEmpty } from '../../utils/lists';
+import type { InsightOf, SetFigures } from '../../models/insight';
+import type { SwumBlock } from '../../models/session';
+import { runsOf } from '../../utils/lists';
 import { maxBy, mean, sumBy } from '../../utils/maths';
 import { capitalised, spokenSplit } from '../../utils/words';
-import { alikeOf, type CoachFacts, figuresOf, groupsIn, importanceOf, paceIn } from './focus';
+import { workOf } from '../session/blocks';
+import { repeatsLine } from '../session/lines';
+import type { CoachFacts } from './focus';
+import { alikeOf, distanceIn, effortOf, figuresOf, type Group, groupsIn, importanceOf } from './likeSwims';
 import { ladderSwims } from './ladderPace';
-import { firstOf, lastOf } from './pacing';
+import { firstOf, isDescent, lastOf } from './pacing';
 import {
+    acrossGroups,
     aSet,
     between,
     evidenceOfRepeats,
     inTimes,
     listTimes,
     nameRepeats,
+    PACED_FROM,
     plural,
     theRepeats,
     withFigures,
@@ -25,39 +30,69 @@ type SecondSet = InsightOf<'second_set'>;
 /** Of the key swims' importance. */
 const LEAST_IMPORTANCE = 0.3;
 
-/** Swims this much slower than the key ones were easy, unless their stroke is a slower one. */
-const EASY = 1.07;
+/** Swims at this much less effort than the key ones were easy, unless their stroke is a slower one. */
+const EASY = 1.08;
+
+/** Easy swims weigh nothing, nor does one short swim unless it was quick. */
+function weightBeside(key: Group | undefined, group: Group): number {
+    const [{ stroke, distance }] = group;
+    const effort = effortOf(group);
+    const keyEffort = key ? effortOf(key) : effort;
+    if (group.length === 1 && distance < PACED_FROM && effort >= keyEffort) return 0;
+    if (stroke !== 'mixed' && stroke !== key?.[0].stroke)
+        return importanceOf(group, Math.max(keyEffort, effort));
+    return effort > keyEffort * EASY ? 0 : importanceOf(group, keyEffort);
+}
+
+interface Candidate {
+    importance: number;
+    figures(): SetFigures;
+}
+
+/** A block is one set. Where it has no pattern, or many strokes, each run of like swims in it is one. */
+function candidatesIn(block: SwumBlock, key: Group | undefined): Candidate[] {
+    const groups = groupsIn([block]);
+    if (block.shape !== 'mixed') {
+        const weighed = block.strokes.length > 1 ? groups.slice(0, 1) : groups;
+        return [
+            {
+                importance: sumBy(weighed, (group) => weightBeside(key, group)),
+                figures: () => figuresOf([block], groups),
+            },
+        ];
+    }
+    return groups
+        .filter((group) => runsOf(group, (a, b) => a.laps.last + 1 === b.laps.first).length === 1)
+        .map((group) => {
+            const line = repeatsLine(group.length, group[0].distance, group[0].stroke);
+            return {
+                importance: weightBeside(key, group),
+                figures: () => figuresOf([{ ...block, ...line, repeats: group }], [group]),
+            };
+        });
+}
 
 export function detect({ focus, blocks }: CoachFacts): SecondSet | null {
     const [key, ...rest] = focus.groups;
-    if (!key) return null;
-    const keyPace = paceIn(key);
-    const weigh = (group: NonEmpty<Repeat>) => {
-        const [{ stroke, distance }] = group;
-        const isOwnStroke = stroke !== 'mixed' && stroke !== key[0].stroke;
-        if (isOwnStroke) return importanceOf(group, Math.max(keyPace, paceIn(group)));
-        // Long swims are slower than sprints without being easy.
-        const isEasy = paceIn(group) > keyPace * EASY && distance < key[0].distance * 4;
-        return isEasy ? 0 : importanceOf(group, keyPace);
-    };
-
-    const isSet = focus.lines.length > 0;
+    if (focus.isLoose) return null;
     const paced = ladderSwims(focus);
     const withinMainSet = rest
-        .filter(([first]) => !paced.includes(first))
-        .map((group) => ({
-            importance: weigh(group),
-            figures: () => ({ lines: [], key: alikeOf(group, focus.blocks, isSet), paceSec: null }),
+        .filter(([first, second]) => !paced.includes(first) && (second || first.distance >= PACED_FROM))
+        .map((group): Candidate => ({
+            importance: weightBeside(key, group),
+            figures: () => ({
+                lines: [],
+                key: alikeOf(group, focus.blocks, focus.lines.length > 0),
+                paceSec: null,
+            }),
         }));
     const otherSets = blocks
-        .filter((block) => block.part === 'other' && block.shape !== 'mixed' && !focus.blocks.includes(block))
-        .map((block) => {
-            const groups = groupsIn([block]);
-            return { importance: sumBy(groups, weigh), figures: () => figuresOf([block], groups) };
-        });
+        .filter((block) => (block.part === 'other' || block.part === 'main') && !focus.blocks.includes(block))
+        .flatMap((block) => candidatesIn(block, key));
 
     const best = maxBy([...withinMainSet, ...otherSets], ({ importance }) => importance);
-    if (!best || best.importance < importanceOf(key, keyPace) * LEAST_IMPORTANCE) return null;
+    const ofKey = key ? importanceOf(key, effortOf(key)) : distanceIn(workOf(focus.blocks));
+    if (!best?.importance || best.importance < ofKey * LEAST_IMPORTANCE) return null;
     const set = best.figures();
     return set.key && { kind: 'second_set', set: { ...set, key: set.key } };
 }
@@ -66,23 +101,25 @@ export function detect({ focus, blocks }: CoachFacts): SecondSet | null {
 function sentenceOf({ set }: SecondSet): string {
     const { lines, key, paceSec } = set;
     const { times, pacing, toldBy } = key;
-    const descent = `down from ${spokenSplit(firstOf(times))} to ${spokenSplit(lastOf(times))}`;
+    const descent = key.groups
+        ? `down in groups, ${acrossGroups(key)}`
+        : `down from ${spokenSplit(firstOf(times))} to ${spokenSplit(lastOf(times))}`;
     if (lines.length === 0) {
         const them = capitalised(theRepeats(key));
-        if (pacing === 'descended') return `${them} came ${descent}.`;
+        if (isDescent(key)) return `${them} came ${descent}.`;
         if (pacing === 'held') return `${them} stayed ${between(times)}.`;
         return `${them} ${pacing ? `averaged ${spokenSplit(mean(times))}` : `took ${listTimes(times)}`}.`;
     }
     const them = toldBy === 'nothing' ? 'them' : theRepeats(key);
     const lead = `You also swam ${aSet(lines)}`;
-    if (pacing === 'descended') return `${lead}, taking ${them} ${descent}.`;
+    if (isDescent(key)) return `${lead}, taking ${them} ${descent}.`;
     if (pacing === 'held' && paceSec === null) return `${lead}, holding ${them} ${between(times)}.`;
     return `${lead}${withFigures(set)}.`;
 }
 
 export function describe(insight: SecondSet): Wording {
     const { key } = insight.set;
-    const verdict = key.pacing === 'descended' || key.pacing === 'held' ? key.pacing : null;
+    const verdict = isDescent(key) ? 'descended' : key.pacing === 'held' && 'held';
     const swims = plural(key.distance, key.times.length);
     return {
         tone: verdict ? 'strength' : 'note',

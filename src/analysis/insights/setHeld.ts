@@ -3,18 +3,26 @@ import type { Alike, InsightOf } from '../../models/insight';
 import { roundTo } from '../../utils/maths';
 import { capitalised, inWords, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
+import { detect as detectLadderPace } from './ladderPace';
 import { lastOf, rangeOf } from './pacing';
 import { between, evidenceOfRepeats, nameRepeats, plural, theRepeats } from './setPhrases';
 import type { Wording } from './wording';
 
 type SetHeld = InsightOf<'set_held'>;
 
+/** A wider spread than this reads as uneven, though it isn't over a long swim. */
+const WIDEST_QUOTED_SEC = 4;
+
 export function wasHeld({ pacing }: Alike): boolean {
     return pacing === 'held' || pacing === 'held-but-one' || pacing === 'fast-last';
 }
 
-export function detect({ focus: { key } }: CoachFacts): SetHeld | null {
-    return key && wasHeld(key) ? { kind: 'set_held', repeats: key } : null;
+export function detect(facts: CoachFacts): SetHeld | null {
+    const { key } = facts.focus;
+    // A whole ladder at one pace says this and more.
+    return key && wasHeld(key) && detectLadderPace(facts)?.trend !== 'held'
+        ? { kind: 'set_held', repeats: key }
+        : null;
 }
 
 function wordsOf(repeats: Alike): { text: string; sentence: string } {
@@ -38,7 +46,10 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
     const spreadSec = Math.ceil(roundTo(slowestSec - quickestSec, 1));
     const all = toldBy === 'nothing' ? `all ${inWords(times.length)}` : theRepeats(repeats);
     return {
-        text: `${name}, all ${spreadSec > 0 ? `within ${spreadSec} s` : between(times)}`,
+        text:
+            spreadSec > WIDEST_QUOTED_SEC
+                ? `${name}, evenly paced`
+                : `${name}, all ${spreadSec > 0 ? `within ${spreadSec} s` : between(times)}`,
         sentence: `Your pacing was even: you held ${all} ${between(times)}.`,
     };
 }

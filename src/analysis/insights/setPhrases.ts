@@ -15,6 +15,11 @@ import { figures, type Wording } from './wording';
 /** Up to this many times are quoted one by one. */
 export const MOST_LISTED = 4;
 
+/** Above this, "14 50s" would be two figures side by side. */
+const MOST_COUNTED_IN_WORDS = 12;
+
+const MOST_LINES_SPELT_OUT = 4;
+
 /** From this distance a time says less than its pace. */
 export const PACED_FROM = 400;
 
@@ -25,10 +30,27 @@ export function nameSwims({ distance, stroke }: { distance: number; stroke: Stro
 
 /** A set inside a sentence: "8 × 100 free on 1:45", "a 400 free" or "a 100 to 400 pyramid". */
 export function aSet(lines: readonly Line[]): string {
-    const [only] = lines;
-    const name = only && lines.length === 1 ? writeLine(only) : nameSet(lines);
-    const isOneThing = only?.shape === 'single' || only?.shape === 'test' || /^[\d,]+ to /.test(name);
-    return isOneThing && lines.length === 1 ? withArticle(name) : name;
+    if (lines.length > MOST_LINES_SPELT_OUT) return nameSet(lines);
+    const aLine = (line: Line) => {
+        const name = writeLine(line);
+        const isOneThing = line.shape === 'single' || /ladder|pyramid|test/.test(name);
+        return isOneThing ? withArticle(name) : name;
+    };
+    const isPlain = lines.every(
+        ({ shape, fast }) => (shape === 'single' || shape === 'repeats') && fast === undefined,
+    );
+    const names = lines.map(aLine);
+    return isPlain && lines.every(({ strokes }) => strokes.length < 2)
+        ? listed(names)
+        : names.join(', then ');
+}
+
+/** " on 20 s rest", after a comma where the set's name ends in a remark of its own. */
+export function onRest(lines: readonly Line[], rest: string): string {
+    const last = lines.at(-1);
+    const hasRemark =
+        last && (last.fast !== undefined || last.steps.some(({ easy, between }) => easy ?? between));
+    return `${hasRemark ? ',' : ''} on ${rest} rest`;
 }
 
 /** "300s", or "300" for one. */
@@ -39,17 +61,18 @@ export const per100 = (paceSec: number) => `${formatClock(paceSec)} per 100`;
 /** Within their set: "the 300s", "the fast 100s", "the free 400s" or "the 400 free". */
 export function theSwims(repeats: Pick<Alike, 'distance' | 'stroke' | 'toldBy'>, count: number): string {
     const { distance, stroke, toldBy } = repeats;
-    if (count === 1) return `the ${nameSwims(repeats)}`;
+    if (count === 1) return `${toldBy === 'trust' ? 'one' : 'the'} ${nameSwims(repeats)}`;
     const which = toldBy === 'speed' ? 'fast ' : toldBy === 'stroke' ? `${STROKE_WORDS[stroke].word} ` : '';
     return `the ${which}${plural(distance, count)}`;
 }
 
 export const theRepeats = (repeats: Alike) => theSwims(repeats, repeats.times.length);
 
-/** Standing alone: "8 × 100 free" for a whole set, and "three 300s free" for part of one. */
+/** Standing alone: "8 × 100 free" for a whole set, and "three 300s" for part of one. */
 export function nameRepeats(repeats: Alike): string {
     const { distance, stroke, times, toldBy } = repeats;
-    if (toldBy === 'nothing' || times.length === 1) return nameSwims(repeats, times.length);
+    if (toldBy === 'nothing' || times.length === 1 || times.length > MOST_COUNTED_IN_WORDS)
+        return nameSwims(repeats, times.length);
     const which = [
         toldBy === 'speed' && 'fast',
         (toldBy === 'stroke' || stroke !== 'free') && STROKE_WORDS[stroke].word,
@@ -86,12 +109,12 @@ export function inTimes({ distance, times }: Alike): string {
     return `in ${listTimes(times)}${isPaced ? ` (${per100(pacePer100(firstOf(times), distance))})` : ''}`;
 }
 
-/** What follows a set's name: " in 4:08 and 4:05", ", averaging 1:22 per 100" or ", with the 200s averaging 2:41". */
+/** What follows a set's name: ", in 4:08 and 4:05", ", averaging 1:22 per 100" or ", with the 200s averaging 2:41". */
 export function withFigures({ key, paceSec, lines }: SetFigures): string {
     if (paceSec !== null) return `, averaging ${per100(paceSec)}`;
     if (!key) return '';
     if (key.toldBy !== 'nothing' || lines.length === 0) return `, with ${theRepeats(key)} ${inTimes(key)}`;
-    return `${key.times.length > 2 ? ',' : ''} ${inTimes(key)}`;
+    return `${key.times.length > 1 ? ',' : ''} ${inTimes(key)}`;
 }
 
 type Evidence = Pick<Wording, 'figures' | 'chart' | 'laps'>;

@@ -8,8 +8,8 @@ import type { Wording } from './wording';
 
 type SetUneven = InsightOf<'set_uneven'>;
 
-export function detect({ focus: { key } }: CoachFacts): SetUneven | null {
-    return key?.pacing === 'uneven' ? { kind: 'set_uneven', repeats: key } : null;
+export function detect({ focus: { key, isLoose } }: CoachFacts): SetUneven | null {
+    return key?.pacing === 'uneven' && !isLoose ? { kind: 'set_uneven', repeats: key } : null;
 }
 
 export function describe({ repeats }: SetUneven): Wording {
@@ -21,7 +21,7 @@ export function describe({ repeats }: SetUneven): Wording {
     const remark = endedBest
         ? ', and you saved the quickest for last'
         : stroke === 'mixed'
-          ? ', a spread that may only be the strokes in them'
+          ? ', though their strokes may have differed'
           : '';
     return {
         tone: endedBest ? 'strength' : 'note',

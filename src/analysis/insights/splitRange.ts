@@ -8,7 +8,7 @@ import type { Wording } from './wording';
 
 type SplitRange = InsightOf<'split_range'>;
 
-const LEVEL_HALVES = 0.0075;
+const LEVEL_HALVES = 0.01;
 
 export function detect({ focus: { longSwim } }: CoachFacts): SplitRange | null {
     const hasNoTrend = longSwim?.pacing === 'even' || longSwim?.pacing === 'uneven';
@@ -41,6 +41,6 @@ export function describe({ swim }: SplitRange): Wording {
         };
     }
     const text = `${name} with level halves`;
-    const sentence = `You lasted the ${whole} well: ${halvesTook(swim)}, with ${range}.`;
+    const sentence = `Your pace lasted through the ${whole}: ${halvesTook(swim)}, with ${range}.`;
     return { ...shared, tone: 'strength', chip: 'Level halves', text, headlines: [text], sentence };
 }

@@ -1,4 +1,4 @@
-/** Most of the key swims lay in one zone, by a reference pace that they didn't set themselves. */
+/** Most of the key swims lay in one of the hard zones, by a reference pace that they didn't set themselves. */
 import { ZONE_NAMES } from '../../data/labels';
 import type { InsightOf } from '../../models/insight';
 import { ZONES } from '../../models/zone';
@@ -27,7 +27,8 @@ export function detect({ focus: { key, lines }, reference, swim }: CoachFacts): 
 
     const referenceSec = roundFloatError(fromMetricPace(reference.secPer100M, swim.pool.unit));
     const zones = key.times.map((timeSec) => zoneOf(pacePer100(timeSec, key.distance), referenceSec));
-    for (const zone of ZONES) {
+    // Z1 and Z2 are left unsaid: against a best 200, hard work over long repeats or in a long pool lands there too.
+    for (const zone of ZONES.slice(2)) {
         const count = zones.filter((other) => other === zone).length;
         if (count >= zones.length * MOST)
             return { kind: 'zone_heavy', repeats: key, zone, count, referenceSec };
@@ -42,7 +43,7 @@ export function describe({ repeats, zone, count, referenceSec }: ZoneHeavy, { po
     const evidence = evidenceOfRepeats(repeats);
     return {
         ...evidence,
-        tone: zone >= 3 ? 'strength' : 'note',
+        tone: 'strength',
         chip: `Z${zone}, ${effort}`,
         text: `${capitalised(nameRepeats(repeats))}, ${count < all ? 'mostly ' : ''}in Z${zone}`,
         headlines: [],

@@ -1,0 +1,153 @@
+/** The small steps that can be taken from the set that was swum. Each is null where it doesn't suit. */
+import type { NextStep, NextStepReason } from '../../models/briefing';
+import type { SwumBlock } from '../../models/session';
+import { clamp, mean, median } from '../../utils/maths';
+import type { CoachFacts } from '../insights/focus';
+import { distanceIn, type Group, usualRestAfter } from '../insights/likeSwims';
+import { distanceOf } from '../metrics/totals';
+import { askForBlocks, askForRepeats, inWholeLengths, onTheClock, setToSwim, type Wish } from './setsToSwim';
+import { steadyRestSec } from './subject';
+
+/** A set of this many repeats, or this far, is long enough. Short repeats go in pairs. */
+const GROWS = { belowReps: 10, belowDistance: 1600, fromTwoUpTo: 200, inPairsUpTo: 50, inPairsFrom: 6 };
+
+/** A second off a swim shorter than this is no small step. */
+const QUICKER = { secPer100: 1, shortest: 50 };
+
+const LESS_REST = { fromSec: 20, share: 0.2, offSendOffSec: 5 };
+
+/** A single swim grows only once it is a long one, or most of the session. */
+const FURTHER = { share: 0.1, shortStep: 50, longStep: 100, mostSteps: 2, from: 800, ofSession: 0.5 };
+
+/** A single swim in pieces is a little quicker, and further in all. */
+const BROKEN = { from: 300, longFrom: 600, growth: 1.3, secPer100: 1, restSec: 20 };
+
+/** With this share of a set of several lines, the key swims are asked for alone. */
+const NEARLY_ALL = 0.8;
+
+/** The set as it was swum, with the like swims that a step is about. */
+export interface Today {
+    facts: CoachFacts;
+    wish: Wish & { timeSec: number };
+    /** The lines to swim again, or none where those swims are the whole set. */
+    blocks: readonly SwumBlock[];
+}
+
+export function todayOf(group: Group, facts: CoachFacts): Today {
+    const { blocks, lines, key } = facts.focus;
+    const [{ distance, stroke }] = group;
+    const swum = blocks.flatMap(({ repeats }) => repeats);
+    const isSet = lines.length > 0 && blocks.every(({ shape }) => shape !== 'mixed');
+    const like =
+        isSet && key?.toldBy !== 'speed'
+            ? swum.filter((other) => other.distance === distance && other.stroke === stroke && !other.easy)
+            : group;
+    const leastShare = blocks.length > 1 ? NEARLY_ALL : 1;
+    const isPlain =
+        !isSet ||
+        (distanceIn(like) >= distanceIn(swum) * leastShare && blocks.every(({ rounds }) => rounds === 1));
+
+    const sendOffSec = blocks.length === 1 ? blocks[0]?.sendOffSec : undefined;
+    const restSec =
+        isPlain || sendOffSec ? like.length > 1 && usualRestAfter(like, blocks) : steadyRestSec(blocks);
+    const times = group.map(({ timeSec }) => timeSec);
+    // One slow swim shouldn't set the pace of the rest.
+    const timeSec =
+        key?.pacing === 'held-but-one' || key?.pacing === 'uneven'
+            ? Math.min(median(times), mean(times))
+            : mean(times);
+    const wish = {
+        reps: like.length,
+        distance,
+        stroke,
+        timeSec,
+        restSec: restSec ? onTheClock(restSec) : null,
+        sendOffSec,
+    };
+
+    // Laps that the watch called mixed are no proof of what the swimmer can do in one stroke.
+    const isBeyondItsStroke = isPlain && (setToSwim(wish, facts).targetSec ?? 0) > Math.ceil(timeSec) + 1;
+    return {
+        facts,
+        wish: isBeyondItsStroke ? { ...wish, stroke: 'mixed' } : wish,
+        blocks: isPlain ? [] : blocks,
+    };
+}
+
+export function again(
+    { facts, wish, blocks }: Today,
+    reason: NextStepReason,
+    change: Partial<Wish> = {},
+): NextStep {
+    return blocks.length > 0
+        ? askForBlocks(reason, blocks, { ...wish, ...change }, facts)
+        : askForRepeats(reason, { ...wish, ...change }, facts);
+}
+
+/** A step is not taken at a slower time than it wanted. */
+function inReach(
+    today: Today,
+    reason: NextStepReason,
+    change: Partial<Wish> & { timeSec: number },
+): NextStep | null {
+    const { targetSec } = setToSwim({ ...today.wish, ...change }, today.facts);
+    return targetSec === change.timeSec ? again(today, reason, change) : null;
+}
+
+export function quicker(
+    today: Today,
+    reason: NextStepReason,
+    secPer100 = QUICKER.secPer100,
+): NextStep | null {
+    const { distance, timeSec } = today.wish;
+    const wantedSec = Math.min(Math.round(timeSec - (secPer100 * distance) / 100), Math.round(timeSec) - 1);
+    return distance >= QUICKER.shortest ? inReach(today, reason, { timeSec: wantedSec }) : null;
+}
+
+export function moreRepeats(today: Today, whateverItsSize = false): NextStep | null {
+    const { reps, distance } = today.wish;
+    const hasRoom = reps < GROWS.belowReps && reps * distance < GROWS.belowDistance;
+    const isSmallStep = reps > 2 || (reps === 2 && distance <= GROWS.fromTwoUpTo);
+    if (today.blocks.length > 0 || !isSmallStep || !(hasRoom || whateverItsSize)) return null;
+    const more = distance <= GROWS.inPairsUpTo && reps >= GROWS.inPairsFrom && reps % 2 === 0 ? 2 : 1;
+    return again(today, 'add-repeat', { reps: reps + more });
+}
+
+export function lessRest(today: Today, fromSec = LESS_REST.fromSec): NextStep | null {
+    const { restSec, sendOffSec } = today.wish;
+    if (!restSec || restSec < fromSec || today.facts.session.kind === 'sprint') return null;
+    const cutSec = sendOffSec ? LESS_REST.offSendOffSec : onTheClock(restSec * LESS_REST.share);
+    return again(today, 'less-rest', {
+        restSec: restSec - cutSec,
+        sendOffSec: sendOffSec && sendOffSec - cutSec,
+    });
+}
+
+const isOneSwim = ({ blocks, wish }: Today) => blocks.length === 0 && wish.reps === 1;
+
+export function further(today: Today): NextStep | null {
+    const { swim } = today.facts;
+    const { distance, timeSec } = today.wish;
+    if (!isOneSwim(today) || distance < Math.min(FURTHER.from, distanceOf(swim) * FURTHER.ofSession))
+        return null;
+    const step = distance < FURTHER.from ? FURTHER.shortStep : FURTHER.longStep;
+    const steps = clamp(Math.floor((distance * FURTHER.share) / step), 1, FURTHER.mostSteps);
+    const longer = inWholeLengths((Math.floor(distance / step) + steps) * step, swim.pool);
+    if (longer <= distance) return null;
+    return inReach(today, 'go-further', {
+        distance: longer,
+        timeSec: Math.ceil((timeSec * longer) / distance),
+    });
+}
+
+export function inPieces(today: Today): NextStep | null {
+    const { distance: whole, timeSec, stroke } = today.wish;
+    if (!isOneSwim(today) || whole < BROKEN.from || stroke === 'im') return null;
+    const distance = inWholeLengths(whole < BROKEN.longFrom ? 100 : 200, today.facts.swim.pool);
+    return inReach(today, 'in-pieces', {
+        reps: Math.round((whole * BROKEN.growth) / distance),
+        distance,
+        timeSec: Math.floor(distance * (timeSec / whole - BROKEN.secPer100 / 100)),
+        restSec: BROKEN.restSec,
+    });
+}

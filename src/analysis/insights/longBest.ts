@@ -1,0 +1,54 @@
+/** The key swim was the longest of its stroke in 90 days, or the quickest over such a distance. */
+import { STROKE_WORDS } from '../../data/labels';
+import type { InsightOf } from '../../models/insight';
+import { formatPace } from '../../utils/format';
+import { roundFloatError } from '../../utils/maths';
+import { fromMetricPace, toMetres } from '../../utils/units';
+import { capitalised } from '../../utils/words';
+import { bestPace, recentBestLaps } from '../history/bestLaps';
+import { RECENT_MS, swimsSince } from '../history/history';
+import { pacePer100 } from '../metrics/totals';
+import type { CoachFacts } from './focus';
+import { nameSwims, PACED_FROM, plural } from './setPhrases';
+import { figures, type Voice, type Wording } from './wording';
+
+type LongBest = InsightOf<'long_best'>;
+
+const LEAST_SWIMS = 6;
+
+export function detect({ focus: { key }, swim, history, efforts }: CoachFacts): LongBest | null {
+    if (!key || key.distance < PACED_FROM || key.stroke === 'mixed') return null;
+    const { distance, stroke } = key;
+    if (swimsSince(history.recent, swim.startAt - RECENT_MS).length < LEAST_SWIMS) return null;
+
+    const { unit } = swim.pool;
+    const best = bestPace(recentBestLaps(history.recent, swim.startAt), stroke, toMetres(distance, unit));
+    const previousSec = best && roundFloatError(fromMetricPace(best, unit));
+    const paceSec = roundFloatError(pacePer100(Math.min(...key.times), distance));
+    // A record distance has its own bests.
+    const isRecordDistance = efforts.some((effort) => effort.distance === distance);
+    const isBest = previousSec === null || (paceSec < previousSec && !isRecordDistance);
+    return isBest ? { kind: 'long_best', distance, stroke, paceSec, previousSec } : null;
+}
+
+export function describe(insight: LongBest, { pool: { unit } }: Voice): Wording {
+    const { distance, stroke, paceSec, previousSec } = insight;
+    const { name } = STROKE_WORDS[stroke];
+    const best =
+        previousSec === null
+            ? `your longest unbroken ${name} in 90 days`
+            : `your best ${name} pace over ${plural(distance, 1)} or more in 90 days`;
+    return {
+        tone: 'strength',
+        chip: previousSec === null ? 'Longest in 90 days' : `90-day best ${nameSwims(insight)}`,
+        text: capitalised(best),
+        headlines: [],
+        sentence: `${previousSec === null ? `Today’s ${plural(distance, 1)} is` : 'You swam'} ${best}.`,
+        meaning: 'Long unbroken swims are the plainest test of endurance.',
+        figures: figures({
+            [nameSwims(insight)]: formatPace(paceSec, unit),
+            ...(previousSec !== null && { 'Next best in 90 days': formatPace(previousSec, unit) }),
+        }),
+        laps: null,
+    };
+}
