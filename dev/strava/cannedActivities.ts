@@ -1,5 +1,5 @@
 /** Activities for the stand-in Strava, in the shapes that the real one gives. */
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math';
 import { DAY_MS, MINUTE_MS, onPhoneClock } from '../../src/utils/days';
 
 export interface FakeLap {

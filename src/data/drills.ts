@@ -1,5 +1,5 @@
 /** The drills that briefings and plans name. Each has a glossary entry under the same key. */
-import type { Drill } from '../models/plan';
+import type { Drill } from '../models/focusSet';
 import { RACE_STROKES, type RaceStroke } from '../models/swim';
 
 interface DrillFacts {

@@ -1,129 +1,149 @@
 /** Writes a workout for a goal, a stroke, and a distance or a time. */
-import { targetSecFor, ZONE_TARGETS } from '../analysis/history/targetTimes';
-import { drillsFor } from '../data/drills';
-import { COOL_DOWNS, WARM_UPS } from '../data/setShapes';
+import { minBy } from 'es-toolkit/array';
+import { clamp, range, sumBy } from 'es-toolkit/math';
+import { isEqual } from 'es-toolkit/predicate';
+import type { FocusSet } from '../models/focusSet';
 import { PLAN_DISTANCE } from '../models/limits';
-import type { Plan, PlanPart, PlanRequest, PlanSet, SetToSwim, StrokePaces } from '../models/plan';
-import type { Pool, Stroke } from '../models/swim';
-import { clamp, sumBy } from '../utils/maths';
-import { inTurn, pickOne, seededRandom } from '../utils/random';
-import { fromMetricPace, toMetres } from '../utils/units';
-import { type DraftSet, fillShape } from './fillShape';
-import { mainPart } from './mainPart';
-
-export const ASSUMED_PACE_SEC_PER_100_M = 120;
+import type { Plan, PlanBlock, PlanPart, PlanRequest } from '../models/plan';
+import { exactLengthOf } from '../models/swim';
+import { type Random, seededRandom } from '../utils/random';
+import { fromMetricPace } from '../utils/units';
+import { blockLengths, mainBlockOf, totalDistance } from './blocks';
+import { fillPart } from './fillPart';
+import { focusOption, FROM_BRIEFING } from './focusBlock';
+import { optionsFor } from './options';
+import { COOL_DOWN, MAIN_PARTS, type Slot, WARM_UP } from './outlines';
+import { type Sizing, sizingOf } from './sizing';
+import { type Habits, ownStrokeOf, paceIn, SESSION_PACE, type Swimmer } from './swimmer';
+import { durationOf, withTimes } from './targets';
 
 const WARM_UP_SHARE = 0.15;
 export const MAIN_SHARE = 1 - 2 * WARM_UP_SHARE;
 
-/** A whole session averages this much slower than the reference pace. */
-const SESSION_PACE = 1.15;
-
-const BETWEEN_SETS_SEC = 30;
-const TRIES_FOR_A_NEW_PLAN = 50;
-
-/** For estimating a session's time only, where the swimmer's pace in a stroke is unknown. */
-const SLOWER_THAN_FREE: Record<Stroke, number> = {
-    free: 1,
-    back: 1.15,
-    breast: 1.25,
-    fly: 1.1,
-    im: 1.15,
-    mixed: 1.15,
-    kick: 1.4,
-    drill: 1.2,
-};
+const TRIES_FOR_A_NEW_PLAN = 12;
 
 export interface PlanInputs {
     request: PlanRequest;
-    paces: StrokePaces;
+    swimmer: Swimmer;
+    habits: Habits;
     /** A set to build the main part around. */
-    focusSet: SetToSwim | null;
+    focusSet: FocusSet | null;
     seed: number;
     /** With a time target: swim less than the formula gives, so that the rests fit too. */
-    trimmed: boolean;
+    fitsRests: boolean;
 }
 
-const freePace = (paces: StrokePaces) => paces.free ?? ASSUMED_PACE_SEC_PER_100_M;
-
-export function totalOf(sets: readonly SetToSwim[]): number {
-    return sumBy(sets, (set) => set.reps * set.distance);
+/** What the request comes to, before the limits on a plan's distance. */
+function wantedDistance({ request, swimmer }: Pick<PlanInputs, 'request' | 'swimmer'>): number {
+    const { targetDistance, targetDurationMin, pool } = request;
+    const { secPer100M } = swimmer.reference ?? paceIn(ownStrokeOf(swimmer, request), swimmer, request);
+    const secPer100 = fromMetricPace(secPer100M, pool.unit) * SESSION_PACE;
+    return targetDistance ?? (((targetDurationMin ?? 0) * 60) / secPer100) * 100;
 }
 
-function targetDistanceOf(
-    { targetDistance, targetDurationMin, pool }: PlanRequest,
-    paces: StrokePaces,
-): number {
-    const secPer100 = fromMetricPace(freePace(paces), pool.unit) * SESSION_PACE;
-    return clamp(
-        targetDistance ?? (((targetDurationMin ?? 0) * 60) / secPer100) * 100,
-        PLAN_DISTANCE.min,
-        PLAN_DISTANCE.max,
+function writePart(
+    part: PlanPart,
+    outline: readonly Slot[],
+    lengths: number,
+    sizing: Sizing,
+    random: Random,
+    focusSet: FocusSet | null = null,
+): PlanBlock[] {
+    const focus = focusSet && focusOption(focusSet, lengths, sizing);
+    const slots = outline.filter(({ from = 0 }) => lengths * sizing.pool.length >= from);
+    // A briefing's set has the size that it has, and the other slots share what it leaves.
+    const sharing = slots.filter(({ role }) => !focus || role !== 'main');
+    const lengthsPerShare = (lengths - (focus?.lengths ?? 0)) / (sumBy(sharing, ({ share }) => share) || 1);
+    const open = slots.map(({ role, share }) =>
+        focus && role === 'main'
+            ? { options: [focus], wantedLengths: focus.lengths, isEssential: true }
+            : {
+                  options: optionsFor(role, sizing, random),
+                  wantedLengths: share * lengthsPerShare,
+                  isEssential: role === 'main',
+              },
     );
+    const blocks = fillPart(open, lengths);
+    if (!blocks) throw new RangeError(`No ${part} of ${lengths} lengths could be written.`);
+    return blocks.map((block) => ({ ...block, part }));
 }
 
-function estimateSec(sets: readonly PlanSet[], pool: Pool, paces: StrokePaces): number {
-    const swimSec = ({ targetSec, distance, stroke, zone }: PlanSet) =>
-        targetSec ??
-        (freePace(paces) * SLOWER_THAN_FREE[stroke] * ZONE_TARGETS[zone] * toMetres(distance, pool.unit)) /
-            100;
-    const withRests = sumBy(sets, (set) => set.reps * swimSec(set) + (set.reps - 1) * set.restSec);
-    return Math.round(withRests + sumBy(sets.slice(0, -1), (set) => Math.max(set.restSec, BETWEEN_SETS_SEC)));
-}
-
-function planOver(distance: number, { request, paces, focusSet, seed }: PlanInputs): Plan {
-    const { goal, stroke, pool } = request;
+function planOver(distance: number, { request, swimmer, habits, focusSet, seed }: PlanInputs): Plan {
     const random = seededRandom(seed);
-    const filling = {
-        pool,
-        stroke,
-        nextDrill: inTurn(
-            drillsFor(stroke).filter((drill) => drill !== focusSet?.drill),
-            random,
-        ),
-    };
-
+    const sizing = sizingOf(request, distance, swimmer, habits, random);
     // Everything is counted in pairs of lengths, so that each part ends where it began.
-    const pairs = Math.max(3, Math.round(distance / pool.length / 2));
-    const warmUpPairs = Math.max(1, Math.round(pairs * WARM_UP_SHARE));
-    const warmUps = WARM_UPS.filter((shape) => goal !== 'recovery' || shape.every(({ zone }) => zone === 1));
-    const inPart = (part: PlanPart, drafts: DraftSet[]) =>
-        drafts.map((draft) => ({ targetSec: targetSecFor(draft, pool, paces), ...draft, part }));
-    const sets = [
-        ...inPart('warm-up', fillShape(pickOne(warmUps, random), warmUpPairs * 2, filling)),
-        ...inPart('main', mainPart(goal, (pairs - 2 * warmUpPairs) * 2, focusSet, filling, random)),
-        ...inPart('cool-down', fillShape(pickOne(COOL_DOWNS, random), warmUpPairs * 2, filling)),
+    const pairs = Math.max(3, Math.round(distance / exactLengthOf(request.pool) / 2));
+    const endPairs = Math.max(1, Math.round(pairs * WARM_UP_SHARE));
+    const blocks = [
+        ...writePart('warm-up', WARM_UP, 2 * endPairs, sizing, random),
+        ...writePart('main', MAIN_PARTS[request.goal], 2 * (pairs - 2 * endPairs), sizing, random, focusSet),
+        ...writePart('cool-down', COOL_DOWN, 2 * endPairs, sizing, random),
     ];
-    return { ...request, sets, estimatedSec: estimateSec(sets, pool, paces) };
+    return { ...request, blocks };
 }
 
-/** By whole minutes, as it is shown. */
-export function overruns({ estimatedSec, targetDurationMin }: Plan): boolean {
-    return targetDurationMin !== null && Math.round(estimatedSec / 60) > targetDurationMin;
+/** The share of a plan, rests included, that fits its target time. By whole minutes, as it is shown. */
+function shareThatFits(plan: Plan, swimmer: Swimmer): number {
+    const minutes = Math.round(durationOf(withTimes(plan, swimmer).blocks).totalSec / 60);
+    return Math.min(1, (plan.targetDurationMin ?? Infinity) / minutes);
 }
 
 export function makePlan(inputs: PlanInputs): Plan {
-    let distance = targetDistanceOf(inputs.request, inputs.paces);
-    let plan = planOver(distance, inputs);
-    while (inputs.trimmed && overruns(plan) && distance > PLAN_DISTANCE.min) {
-        const shareThatFits = ((plan.targetDurationMin ?? 0) * 60) / plan.estimatedSec;
+    let distance = clamp(wantedDistance(inputs), PLAN_DISTANCE.min, PLAN_DISTANCE.max);
+    for (;;) {
+        const plan = planOver(distance, inputs);
+        const share = inputs.fitsRests ? shareThatFits(plan, inputs.swimmer) : 1;
+        if (share === 1 || distance === PLAN_DISTANCE.min) return plan;
+        // A shorter plan has other sets and other rests, so it goes only half of the way each time.
         distance = Math.max(
             PLAN_DISTANCE.min,
-            Math.min(distance * shareThatFits, distance - plan.pool.length),
+            Math.min(distance * Math.sqrt(share), distance - 2 * plan.pool.length),
         );
-        plan = planOver(distance, inputs);
     }
-    return plan;
 }
 
-/** The next seed whose plan has another main part or, where there is no room for one, differs at all. */
-export function seedForAnother(inputs: PlanInputs): number {
-    const written = (seed: number, parts: readonly PlanPart[]) =>
-        JSON.stringify(makePlan({ ...inputs, seed }).sets.filter((set) => parts.includes(set.part)));
-    const seeds = Array.from({ length: TRIES_FOR_A_NEW_PLAN }, (_, index) => inputs.seed + 1 + index);
-    const differingIn = (...parts: PlanPart[]) => {
-        const current = written(inputs.seed, parts);
-        return seeds.find((seed) => written(seed, parts) !== current);
-    };
-    return differingIn('main') ?? differingIn('warm-up', 'cool-down') ?? inputs.seed + 1;
+/** The limit on a plan's distance that kept it from its target time, if one did. */
+export function limitReached(plan: Plan, inputs: PlanInputs): keyof typeof PLAN_DISTANCE | null {
+    const wanted = wantedDistance(inputs);
+    if (wanted < PLAN_DISTANCE.min || (inputs.fitsRests && shareThatFits(plan, inputs.swimmer) < 1))
+        return 'min';
+    return wanted > PLAN_DISTANCE.max && totalDistance(plan.blocks) >= PLAN_DISTANCE.max - plan.pool.length
+        ? 'max'
+        : null;
+}
+
+/** The next seed whose plan has another main set or, where there is no other, differs at all. */
+export function seedForAnother(current: Plan, inputs: PlanInputs): number {
+    let differing: number | undefined;
+    for (const seed of range(inputs.seed + 1, inputs.seed + 1 + TRIES_FOR_A_NEW_PLAN)) {
+        const plan = makePlan({ ...inputs, seed });
+        if (isEqual(plan.blocks, current.blocks)) continue;
+        if (inputs.focusSet || !isEqual(mainBlockOf(plan), mainBlockOf(current))) return seed;
+        differing ??= seed;
+    }
+    return differing ?? inputs.seed + 1;
+}
+
+/** The plan with another block of the same role and distance in one place, or null when there is no good one. */
+export function withBlockSwapped(
+    plan: Plan,
+    index: number,
+    { swimmer, habits, seed }: PlanInputs,
+): Plan | null {
+    const old = plan.blocks[index];
+    if (!old || old.note === FROM_BRIEFING) return null;
+    const random = seededRandom(seed);
+    const sizing = sizingOf(plan, totalDistance(plan.blocks), swimmer, habits, random);
+    const oldLengths = blockLengths(old, plan.pool);
+    const others = optionsFor(old.role, sizing, random).filter(
+        ({ block, lengths, flaws }) =>
+            lengths === oldLengths && flaws === 0 && !isEqual(block.sets, old.sets),
+    );
+    const other = minBy(others, ({ taste }) => taste)?.block;
+    return other
+        ? {
+              ...plan,
+              blocks: plan.blocks.map((block) => (block === old ? { ...other, part: old.part } : block)),
+          }
+        : null;
 }

@@ -1,25 +1,76 @@
-/** A plan as it is written on the board. */
-import { repsTimesDistance, writeSet } from '../analysis/sets/names';
+/** A plan in words. Its lines are written by the notation that sessions use. */
+import { repeatsLine } from '../analysis/session/lines';
+import { nameLine, writeReps } from '../analysis/session/notation';
 import { DRILLS } from '../data/drills';
 import { PLAN_GOAL_NAMES } from '../data/labels';
-import type { Plan, SetToSwim } from '../models/plan';
-import { formatDistance } from '../utils/format';
-import { totalOf } from './makePlan';
+import type { Plan, PlanBlock, PlanSet, SavedPlan, Timed, TimedBlock, TimedSet } from '../models/plan';
+import { isTechniqueWork } from '../models/swim';
+import type { Zone } from '../models/zone';
+import { formatClock, formatDistance, formatMinutes, formatNumber } from '../utils/format';
+import { isEasyBetween, lineOfBlock, mainBlockOf, totalDistance } from './blocks';
+import { doneBlocks } from './poolside';
+import { durationOf } from './targets';
+
+const BY_FEEL: Record<Zone, string> = { 1: 'easy', 2: 'steady', 3: 'strong', 4: 'hard', 5: 'flat out' };
 
 /** "Endurance, 2,000 m". */
-export function planTitle({ goal, sets, pool }: Plan): string {
-    return `${PLAN_GOAL_NAMES[goal]}, ${formatDistance(totalOf(sets), pool.unit)}`;
+export function planTitle({ goal, blocks, pool }: Plan): string {
+    return `${PLAN_GOAL_NAMES[goal]}, ${formatDistance(totalDistance(blocks), pool.unit)}`;
 }
 
-/** "4 × 200 free" or "6 × 50 catch-up". */
-export function plannedSetTitle({ reps, distance, stroke, drill }: SetToSwim): string {
-    return drill
-        ? `${repsTimesDistance(reps, distance)} ${DRILLS[drill].name}`
-        : writeSet(reps, distance, stroke);
+/** "6 × 200 free on 3:10". */
+export function mainSetTitle(plan: Timed<Plan>): string {
+    const block = mainBlockOf(plan);
+    return [blockTitle(block), blockGist(block)].filter(Boolean).join(' ');
 }
 
-/** "4 × 200 free, then 6 × 100 free". */
-export function planGist({ goal, sets }: Plan): string {
-    const work = sets.filter(({ part, zone }) => part === 'main' && (goal !== 'speed' || zone >= 4));
-    return work.slice(0, 2).map(plannedSetTitle).join(', then ');
+/** "38 min swimming · 47 min with rests". */
+export function durationWords({ blocks }: Timed<Plan>): string {
+    const { swimmingSec, totalSec } = durationOf(blocks);
+    return `${formatMinutes(swimmingSec)} swimming · ${formatMinutes(totalSec)} with rests`;
+}
+
+/** One set among its block's others: "2 × 100", "50 easy" or "50 catch-up". */
+export function setTitle(set: PlanSet, block: PlanBlock): string {
+    const { reps, distance, stroke, drill } = set;
+    if (drill) return `${writeReps(reps, distance)} ${DRILLS[drill].name}`;
+    if (isEasyBetween(set, block)) return `${writeReps(reps, distance)} easy`;
+    return lineOfBlock(block).strokes.length > 1
+        ? nameLine(repeatsLine(reps, distance, stroke))
+        : writeReps(reps, distance);
+}
+
+/** "3 × (300, 200, 100) free", "4 × 50 build" or "6 × 50 catch-up". */
+export function blockTitle(block: PlanBlock): string {
+    const only = block.sets.length === 1 ? block.sets[0] : undefined;
+    const line = lineOfBlock(block);
+    const kind = only?.drill ? DRILLS[only.drill].name : only?.style === 'build' && only.style;
+    if (kind) return `${nameLine({ ...line, strokes: [] })} ${kind}`;
+    return only?.style === 'descend' ? `${nameLine(line)}, descend` : nameLine(line);
+}
+
+/** A set of one drill is explained by that drill's cue. */
+export function blockNote({ note, sets }: PlanBlock): string {
+    const drill = sets.length === 1 && sets[0]?.drill;
+    return drill ? DRILLS[drill].cue : note;
+}
+
+/** "1:42", "1:50 → 1:42" or, for a set that is swum by feel, "flat out". None where its title says it all. */
+export function aimWords(set: TimedSet, block: PlanBlock): string | null {
+    const { targetSec, firstSec, zone, stroke, style } = set;
+    if (targetSec !== null)
+        return [firstSec, targetSec].flatMap((sec) => (sec === null ? [] : formatClock(sec))).join(' → ');
+    if (isTechniqueWork(stroke) || isEasyBetween(set, block)) return null;
+    return style === 'build' ? 'build' : BY_FEEL[zone];
+}
+
+/** The one thing to know of a block beside its title: "on 1:40" or "easy". */
+export function blockGist({ sets }: TimedBlock): string | null {
+    const sendOffSec = sets.length === 1 && sets[0]?.sendOffSec;
+    return sets.every(({ easy }) => easy) ? BY_FEEL[1] : sendOffSec ? `on ${formatClock(sendOffSec)}` : null;
+}
+
+/** "400 / 2,400". */
+export function progressWords(plan: SavedPlan): string {
+    return [doneBlocks(plan), plan.blocks].map((blocks) => formatNumber(totalDistance(blocks))).join(' / ');
 }

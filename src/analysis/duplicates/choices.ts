@@ -1,5 +1,5 @@
 /** What Skip, Keep both and Replace come to. */
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
 import type { NewSwim } from '../../models/duplicate';
 import type { Swim } from '../../models/swim';
 

@@ -1,5 +1,5 @@
 /** Tells which incoming swims repeat each other, or one that the log already has. */
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array';
 import type { Duplicate, SwimIdentity } from '../../models/duplicate';
 import {
     type Dated,

@@ -2,7 +2,8 @@
  * The ways in which two swims can be one. So that no swim is compared with all the others, each rule files a
  * swim on a few shelves, and names the few on which its match could be.
  */
-import { range, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import type { Duplicate, SwimIdentity } from '../../models/duplicate';
 import { DAY_MS, dayOfSwim, MINUTE_MS } from '../../utils/days';
 import { poolMetres } from '../../utils/units';

@@ -1,10 +1,9 @@
 /** What the planner asks: a goal, a distance or a time, and a stroke. */
 import { StyleSheet, View } from 'react-native';
 import { GOAL_TYPE_NAMES, PLAN_GOAL_NAMES, STROKE_WORDS } from '../../data/labels';
-import { PLAN_STEP, type PlanChoices } from '../../hooks/forms/usePlanner';
+import { PLAN_STEP, PLAN_TARGETS, type PlanChoices } from '../../hooks/forms/usePlanner';
+import { PLAN_GOALS } from '../../models/focusSet';
 import { PLAN_DISTANCE, PLAN_MINUTES } from '../../models/limits';
-import { PLAN_GOALS } from '../../models/plan';
-import { GOAL_TYPES } from '../../models/profile';
 import { RACE_STROKES, type Unit } from '../../models/swim';
 import { space } from '../../theme';
 import Card from '../common/Card';
@@ -32,7 +31,7 @@ export default function PlanChoicesForm({ choices, unit, onChoose }: PlanChoices
                 <View style={styles.kind}>
                     <Pills
                         name="Target"
-                        choices={GOAL_TYPES}
+                        choices={PLAN_TARGETS}
                         chosen={choices.by}
                         labelOf={(by) => GOAL_TYPE_NAMES[by]}
                         onChoose={(by) => onChoose({ by })}

@@ -1,62 +1,81 @@
 /** The planner: its choices, the plan that follows them, and the buttons to regenerate or save it. */
-import { type PlannerStart, usePlanner } from '../../hooks/forms/usePlanner';
-import { ASSUMED_PACE_SEC_PER_100_M, overruns, totalOf } from '../../planner/makePlan';
-import { formatDistance, formatMinutes, formatPace } from '../../utils/format';
-import { fromMetricPace } from '../../utils/units';
+import { useState } from 'react';
+import { usePlanner } from '../../hooks/forms/usePlanner';
+import { usePlanActions } from '../../hooks/mutations/usePlanActions';
+import type { PlannerStart } from '../../hooks/queries/usePlan';
+import type { FocusSet } from '../../models/focusSet';
+import { totalDistance } from '../../planner/blocks';
+import { withTimes } from '../../planner/targets';
+import { durationWords } from '../../planner/words';
+import { formatDistance } from '../../utils/format';
+import { listed } from '../../utils/words';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
-import Card from '../common/Card';
-import FieldNote from '../common/FieldNote';
-import Notice from '../common/Notice';
 import Row from '../common/Row';
 import Screen from '../common/Screen';
+import Sheet from '../common/Sheet';
+import PaceNote from './PaceNote';
 import PlanChoicesForm from './PlanChoicesForm';
-import PlanSets from './PlanSets';
+import PlanParts from './PlanParts';
+import TimeTargetNote from './TimeTargetNote';
 
 export const PLANNER_TITLE = 'Plan a workout';
 
-export default function Planner(start: PlannerStart) {
-    const { choices, plan, choose, regenerate, save } = usePlanner(start);
+export default function Planner({
+    start,
+    focusSet,
+}: {
+    start: PlannerStart;
+    focusSet: FocusSet | undefined;
+}) {
+    const planner = usePlanner(start, focusSet);
+    const { plan } = planner;
     const { unit } = plan.pool;
-    const time = formatMinutes(plan.estimatedSec);
+    const timed = withTimes(plan, start.swimmer);
+    const actions = usePlanActions();
+    const [isAsking, setAsking] = useState(false);
+    const atStake = [
+        ...(start.atStake.times ? ['the times that you have typed for it'] : []),
+        ...(start.atStake.ticks ? ['the sets that you have ticked off'] : []),
+    ];
+    const save = () => {
+        setAsking(false);
+        return actions.save(plan);
+    };
+
     const footer = (
         <>
             <AppText variant="label" align="center" aria-live="polite">
-                {`${formatDistance(totalOf(plan.sets), unit)} · about ${time} with rests`}
+                {`${formatDistance(totalDistance(plan.blocks), unit)} · ${durationWords(timed)}`}
             </AppText>
             <Row wrap>
-                <Button grow label="Regenerate" icon="refresh" look="secondary" onPress={regenerate} />
-                <Button grow label="Save workout" onPress={save} />
+                <Button
+                    grow
+                    label="Regenerate"
+                    icon="refresh"
+                    look="secondary"
+                    onPress={planner.regenerate}
+                />
+                <Button
+                    grow
+                    label="Save workout"
+                    onPress={atStake.length > 0 ? () => setAsking(true) : save}
+                />
             </Row>
         </>
     );
     return (
         <Screen title={PLANNER_TITLE} footer={footer}>
-            <PlanChoicesForm choices={choices} unit={unit} onChoose={choose} />
-            {start.paces.free === undefined && (
-                <FieldNote
-                    hint={`You have no reference pace yet, so this assumes ${formatPace(fromMetricPace(ASSUMED_PACE_SEC_PER_100_M, unit), unit)} to work out the time.`}
-                />
+            <PlanChoicesForm choices={planner.choices} unit={unit} onChoose={planner.choose} />
+            {plan.targetDurationMin !== null && <TimeTargetNote planner={planner} />}
+            <PaceNote planner={planner} timed={timed} />
+            <PlanParts plan={timed} swapperOf={planner.swapperOf} />
+            {isAsking && (
+                <Sheet title="Replace your next workout?" onClose={() => setAsking(false)}>
+                    <AppText ink="secondary">{`The saved plan goes, with ${listed(atStake)}.`}</AppText>
+                    <Button look="danger" label="Yes, replace it" onPress={save} />
+                </Sheet>
             )}
-            {overruns(plan) && (
-                <Notice
-                    icon="timer-sand"
-                    title={`With rests, this takes about ${time}`}
-                    text={choices.trimmed ? 'It is already the shortest plan there is.' : undefined}
-                >
-                    {!choices.trimmed && (
-                        <Button
-                            compact
-                            look="gold"
-                            label={`Trim to ${choices.minutes} min`}
-                            onPress={() => choose({ trimmed: true })}
-                        />
-                    )}
-                </Notice>
-            )}
-            <Card>
-                <PlanSets plan={plan} />
-            </Card>
         </Screen>
     );
 }

@@ -1,94 +1,102 @@
-/** What is asked of the planner, the plan that it gives, and saving that as the next workout. */
+/** What is asked of the planner, and the plan that it gives, with any blocks that were swapped. */
+import { clamp } from 'es-toolkit/math';
 import { useMemo, useState } from 'react';
+import type { FocusSet, PlanGoal } from '../../models/focusSet';
 import { PLAN_DISTANCE } from '../../models/limits';
-import type { PlanGoal, FocusSet, StrokePaces } from '../../models/plan';
-import type { GoalType } from '../../models/profile';
-import type { RaceStroke } from '../../models/swim';
-import { MAIN_SHARE, makePlan, type PlanInputs, seedForAnother } from '../../planner/makePlan';
-import { saveNextPlan } from '../../services/database/plans';
-import { buzz } from '../../services/device/haptics';
-import { clamp } from '../../utils/maths';
+import type { Plan } from '../../models/plan';
+import type { Pool, RaceStroke } from '../../models/swim';
+import { blockDistance } from '../../planner/blocks';
+import {
+    MAIN_SHARE,
+    makePlan,
+    type PlanInputs,
+    seedForAnother,
+    withBlockSwapped,
+} from '../../planner/makePlan';
 import { fromMetres } from '../../utils/units';
+import { useFlag } from '../app/useFlag';
 import { useServices } from '../app/useServices';
-import { useTask } from '../mutations/useTask';
+import type { PlannerStart } from '../queries/usePlan';
 import { useProfile } from '../queries/useProfile';
-import { useRoutes } from '../ui/useRoutes';
+
+export const PLAN_TARGETS = ['distance', 'time'] as const;
+export const PLAN_STEP = { distance: 100, minutes: 5 };
+const STARTING = { distance: 2000, minutes: 45 };
 
 export interface PlanChoices {
     goal: PlanGoal;
     stroke: RaceStroke;
-    by: GoalType;
+    /** Null until the swimmer says which stroke their typed pace is for. */
+    ownStroke: RaceStroke | null;
+    by: (typeof PLAN_TARGETS)[number];
     distance: number;
     minutes: number;
-    trimmed: boolean;
     seed: number;
 }
 
-export interface PlannerStart {
-    focusSet: FocusSet | undefined;
-    paces: StrokePaces;
-    usualMetres: number | null;
+/** The swimmer's usual distance, or more where a briefing's set needs it. */
+function startingDistance(usualMetres: number | null, focusSet: FocusSet | undefined, pool: Pool): number {
+    const usual = usualMetres === null ? STARTING.distance : fromMetres(usualMetres, pool.unit);
+    // A pair of lengths to spare, as the warm-up and cool-down may round up.
+    const needed = focusSet ? (blockDistance(focusSet) + 2 * pool.length) / MAIN_SHARE : 0;
+    const steps = Math.max(Math.round(usual / PLAN_STEP.distance), Math.ceil(needed / PLAN_STEP.distance));
+    return clamp(steps * PLAN_STEP.distance, PLAN_DISTANCE.min, PLAN_DISTANCE.max);
 }
 
-export const PLAN_STEP = { distance: 100, minutes: 5 };
-const STARTING = { distance: 2000, minutes: 45 };
+export type PlannerState = ReturnType<typeof usePlanner>;
 
-export function usePlanner({ focusSet, paces, usualMetres }: PlannerStart) {
+export function usePlanner({ swimmer, habits, usualMetres }: PlannerStart, focusSet: FocusSet | undefined) {
     const { now } = useServices();
-    const routes = useRoutes();
-    const run = useTask();
     const profile = useProfile();
     const pool = focusSet?.pool ?? profile.pool;
-
-    const [choices, setChoices] = useState((): PlanChoices => {
-        const usualSteps = Math.round(
-            (usualMetres === null ? STARTING.distance : fromMetres(usualMetres, pool.unit)) /
-                PLAN_STEP.distance,
-        );
-        // A pair of lengths to spare, as the warm-up and cool-down may round up.
-        const roomForFocusSet = focusSet
-            ? (focusSet.set.reps * focusSet.set.distance + 2 * pool.length) / MAIN_SHARE
-            : 0;
-        const steps = Math.max(usualSteps, Math.ceil(roomForFocusSet / PLAN_STEP.distance));
-        return {
-            goal: focusSet?.goal ?? 'endurance',
-            stroke: focusSet?.stroke ?? 'free',
-            by: 'distance',
-            distance: clamp(steps * PLAN_STEP.distance, PLAN_DISTANCE.min, PLAN_DISTANCE.max),
-            minutes: STARTING.minutes,
-            trimmed: false,
-            seed: now() % 2 ** 31,
-        };
-    });
+    const [fitsRests, setFitsRests] = useFlag('plansFitRests');
+    const [choices, setChoices] = useState((): PlanChoices => ({
+        goal: focusSet?.goal ?? 'endurance',
+        stroke: focusSet?.stroke ?? swimmer.usualStroke ?? 'free',
+        ownStroke: null,
+        by: 'distance',
+        distance: startingDistance(usualMetres, focusSet, pool),
+        minutes: STARTING.minutes,
+        seed: now() % 2 ** 31,
+    }));
 
     const inputs = useMemo((): PlanInputs => {
-        const { goal, stroke, by, distance, minutes, trimmed, seed } = choices;
-        return {
-            request: {
-                goal,
-                stroke,
-                pool,
-                targetDistance: by === 'distance' ? distance : null,
-                targetDurationMin: by === 'time' ? minutes : null,
-            },
-            focusSet: focusSet?.goal === goal && focusSet.stroke === stroke ? focusSet.set : null,
-            paces,
-            trimmed,
-            seed,
+        const { goal, stroke, by, distance, minutes, seed } = choices;
+        const request = {
+            goal,
+            stroke,
+            // Many people swim little but breaststroke. Whoever plans another stroke mostly trains in freestyle.
+            ownStroke: choices.ownStroke ?? (stroke === 'breast' ? stroke : 'free'),
+            pool,
+            targetDistance: by === 'distance' ? distance : null,
+            targetDurationMin: by === 'time' ? minutes : null,
         };
-    }, [choices, focusSet, paces, pool]);
-    const plan = useMemo(() => makePlan(inputs), [inputs]);
+        const isFocused = focusSet?.goal === goal && focusSet.stroke === stroke;
+        return { request, focusSet: isFocused ? focusSet : null, swimmer, habits, fitsRests, seed };
+    }, [choices, focusSet, swimmer, habits, fitsRests, pool]);
+
+    const written = useMemo(() => makePlan(inputs), [inputs]);
+    const [swaps, setSwaps] = useState<{ from?: Plan; to?: Plan; count: number }>({ count: 0 });
+    const plan = (swaps.from === written && swaps.to) || written;
+    const alternatives = useMemo(
+        () =>
+            plan.blocks.map((_, index) =>
+                withBlockSwapped(plan, index, { ...inputs, seed: inputs.seed + swaps.count + 1 }),
+            ),
+        [plan, inputs, swaps.count],
+    );
 
     return {
         choices,
+        inputs,
         plan,
-        choose: (change: Partial<PlanChoices>) => setChoices({ ...choices, trimmed: false, ...change }),
-        regenerate: () => setChoices({ ...choices, seed: seedForAnother(inputs) }),
-        save: () =>
-            run('Saving', async ({ database }) => {
-                await database.write((sql) => saveNextPlan(sql, plan, now()));
-                buzz('save');
-                routes.popTo('Tabs', { screen: 'Insights' });
-            }),
+        setFitsRests,
+        choose: (change: Partial<PlanChoices>) => setChoices({ ...choices, ...change }),
+        regenerate: () => setChoices({ ...choices, seed: seedForAnother(plan, inputs) }),
+        /** What swaps a block, where there is another to take its place. */
+        swapperOf(index: number) {
+            const to = alternatives[index];
+            return to ? () => setSwaps({ from: written, to, count: swaps.count + 1 }) : undefined;
+        },
     };
 }

@@ -1,5 +1,5 @@
 /** Connecting to Strava, syncing and disconnecting, each with a line that says how it went. */
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array';
 import type { DuplicateChoice } from '../../models/duplicate';
 import { removeStravaHistory } from '../../services/database/stravaLink';
 import type { StravaDependencies } from '../../services/dependencies';

@@ -1,5 +1,5 @@
 /** Looks for incoming swims among those that are stored. */
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
 import { type Candidate, matchDuplicates } from '../../analysis/duplicates/duplicates';
 import type { Duplicate, SwimIdentity } from '../../models/duplicate';
 import type { Pool } from '../../models/swim';

@@ -1,5 +1,5 @@
 /** Reads a swimmer's activities from Strava, keeping the access token fresh. */
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array';
 import type { KeyValueStore } from '../dependencies';
 import { isFailure, StravaFailure } from './failures';
 import { type Grant, loadGrant, saveGrant } from './grant';

@@ -1,5 +1,5 @@
 /** Brings new swims in from Strava. Each is saved as it arrives, so a sync that is cut short loses nothing. */
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import { isCertain } from '../../analysis/duplicates/duplicates';
 import { identityOf } from '../../analysis/duplicates/identity';
 import type { Checkpoint } from '../../models/checkpoint';

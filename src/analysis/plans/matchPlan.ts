@@ -1,0 +1,94 @@
+/** Tells whether a swim was a plan being swum, and ties the two together. */
+import { sumBy } from 'es-toolkit/math';
+import type { FollowedPlan } from '../../models/followedPlan';
+import type { Repeat } from '../../models/session';
+import type { Lap, Swim } from '../../models/swim';
+import { dayOfSwim } from '../../utils/days';
+import { withOptional } from '../corrections/marks';
+import { distanceOf } from '../metrics/totals';
+import { repeatsOf } from '../session/reading/repeats';
+import { isPlannedDistance, isPlannedStroke, type Pair, pairRepeats } from './pairRepeats';
+
+/** A swim with nearly all of the main set is the plan. So is one with half of it, and little that wasn't planned. */
+const MAIN_SET_SHARE = { alone: 0.85, withTheRest: 0.5 };
+const PLANNED_SHARE = 0.7;
+const TOTAL_TOLERANCE = 0.05;
+const SAME_PACE = 0.06;
+
+const distanceIn = (repeats: readonly { distance: number }[]) => sumBy(repeats, ({ distance }) => distance);
+
+/** From the first repeat of the main set to its last, with any more of the same that the swimmer added. */
+function swumMainSet(pairs: readonly Pair[], repeats: readonly Repeat[]): Repeat[] {
+    const paired = new Set(pairs.map(({ swum }) => swum));
+    const main = pairs.filter(({ planned }) => planned.main).map(({ swum }) => swum);
+    const isOneMore = (extra: Repeat | undefined) =>
+        extra &&
+        !paired.has(extra) &&
+        main.some(
+            (one) => one.distance === extra.distance && Math.abs(extra.timeSec / one.timeSec - 1) < SAME_PACE,
+        );
+
+    let first = repeats.findIndex((repeat) => repeat === main[0]);
+    let last = repeats.findIndex((repeat) => repeat === main.at(-1));
+    while (isOneMore(repeats[first - 1])) first--;
+    while (isOneMore(repeats[last + 1])) last++;
+    return first < 0 ? [] : repeats.slice(first, last + 1);
+}
+
+/** A recording must have ended after the plan was saved. Any other swim's time is too loose to go by. */
+function isAfterSaving(swim: Swim, { savedAt }: FollowedPlan): boolean {
+    if (swim.hasClockTime && swim.source !== 'manual')
+        return swim.startAt + swim.durationSec * 1000 >= savedAt;
+    return dayOfSwim(swim) >= dayOfSwim({ ...swim, startAt: savedAt });
+}
+
+export function followsPlan(swim: Swim, plan: FollowedPlan): boolean {
+    if (!isAfterSaving(swim, plan)) return false;
+    if (swim.totalsOnly) return Math.abs(distanceOf(swim) / distanceIn(plan.repeats) - 1) <= TOTAL_TOLERANCE;
+
+    const repeats = repeatsOf(swim.laps, swim, []);
+    const pairs = pairRepeats(plan.repeats, repeats);
+    const asPlanned = pairs
+        .filter((pair) => isPlannedDistance(pair) && isPlannedStroke(pair))
+        .map(({ planned }) => planned);
+    const workIn = (planned: typeof asPlanned) => distanceIn(planned.filter(({ main }) => main === 'work'));
+
+    const pairedMainSet = pairs.filter(({ planned }) => planned.main).map(({ swum }) => swum);
+    const isInOnePiece = distanceIn(pairedMainSet) >= distanceIn(swumMainSet(pairs, repeats)) * PLANNED_SHARE;
+    const isMostlyPlanned = distanceIn(asPlanned) >= distanceOf(swim) * PLANNED_SHARE;
+    return (
+        isInOnePiece &&
+        workIn(asPlanned) >= workIn(plan.repeats) * MAIN_SET_SHARE[isMostlyPlanned ? 'withTheRest' : 'alone']
+    );
+}
+
+/** Whether each lap is in the plan's main set. */
+function mainSetMarks(swim: Swim, plan: FollowedPlan): boolean[] {
+    const repeats = swim.totalsOnly ? [] : repeatsOf(swim.laps, swim, []);
+    const main = swumMainSet(pairRepeats(plan.repeats, repeats), repeats);
+    const [first, last] = [main[0]?.laps.first ?? 0, main.at(-1)?.laps.last ?? -1];
+    return swim.laps.map((_, index) => index >= first && index <= last);
+}
+
+/** The swim remembers the plan, and the plan says which laps were the main set, unless the swimmer has. */
+export function tiedToPlan(swim: Swim, plan: FollowedPlan): Swim {
+    if (swim.laps.some((lap) => lap.inMainSet) || !followsPlan(swim, plan)) return { ...swim, plan };
+    const marks = mainSetMarks(swim, plan);
+    return {
+        ...swim,
+        plan,
+        laps: swim.laps.map((lap, index) => withOptional<Lap>(lap, { inMainSet: marks[index] })),
+    };
+}
+
+/** The way back. A main set that the swimmer has marked since stays. */
+export function untiedFromPlan<S extends Swim>(tied: S): S {
+    const marks = tied.plan ? mainSetMarks(tied, tied.plan) : [];
+    const isPlansMark = tied.laps.every((lap, index) => Boolean(lap.inMainSet) === marks[index]);
+    const laps = isPlansMark
+        ? tied.laps.map((lap) => withOptional<Lap>(lap, { inMainSet: false }))
+        : tied.laps;
+    const swim = { ...tied, laps };
+    delete swim.plan;
+    return swim;
+}

@@ -1,0 +1,33 @@
+/** The saved plan with today's times, and what the planner starts from. */
+import { swimmerOf } from '../../planner/swimmer';
+import { loadCurrentPaces } from '../../services/database/currentPaces';
+import { loadDraft } from '../../services/database/drafts';
+import { loadHabits, loadNextPlan, loadPlanState } from '../../services/database/plans';
+import { useServices } from '../app/useServices';
+import { useDay } from '../ui/useDay';
+import { useRead } from './useRead';
+
+export function usePlanState() {
+    const { now } = useServices();
+    return useRead(['plan', useDay()], (sql) => loadPlanState(sql, now()));
+}
+
+export function usePlannerStart() {
+    const { now } = useServices();
+    return useRead(['planner', useDay()], async (sql) => {
+        const paces = await loadCurrentPaces(sql, now());
+        const next = await loadNextPlan(sql, now());
+        return {
+            swimmer: swimmerOf(paces),
+            habits: await loadHabits(sql, now()),
+            usualMetres: paces.usualMetres,
+            /** What saving another plan would throw away. */
+            atStake: {
+                times: (await loadDraft(sql, { kind: 'plan' })) !== null,
+                ticks: Boolean(next?.place.done.length),
+            },
+        };
+    });
+}
+
+export type PlannerStart = NonNullable<ReturnType<typeof usePlannerStart>['data']>;

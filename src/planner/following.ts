@@ -1,0 +1,70 @@
+/** From a plan to a swim: the rows that the log starts from, and what a swim remembers of its plan. */
+import { range } from 'es-toolkit/math';
+import { isEqual } from 'es-toolkit/predicate';
+import type { FollowedPlan } from '../models/followedPlan';
+import type { PlanToLog, SavedPlan, Timed, TimedBlock, TimedSet } from '../models/plan';
+import { MEDLEY_ORDER, type Stroke } from '../models/swim';
+import { runsOf } from '../utils/lists';
+import { lineOfBlock, mainBlockOf } from './blocks';
+import { doneBlocks } from './poolside';
+
+export interface SingleSwim {
+    set: TimedSet;
+    stroke: Stroke;
+    targetSec: number | null;
+}
+
+function swimsOfSet(set: TimedSet): SingleSwim[] {
+    const { reps, style, firstSec, targetSec } = set;
+    return range(reps).map((index) => ({
+        set,
+        stroke: (style === 'medley-order' && MEDLEY_ORDER[index % MEDLEY_ORDER.length]) || set.stroke,
+        targetSec:
+            firstSec && targetSec
+                ? Math.round(firstSec + ((targetSec - firstSec) * index) / (reps - 1))
+                : targetSec,
+    }));
+}
+
+/** Each swim of a block, in order. */
+export function swimsOfBlock({ rounds, sets }: TimedBlock): SingleSwim[] {
+    return range(rounds).flatMap(() => sets.flatMap(swimsOfSet));
+}
+
+/** The blocks that were ticked at the poolside, or all of them if none was. */
+export function planToLog(plan: Timed<SavedPlan>): PlanToLog {
+    const blocks = plan.place.done.length > 0 ? doneBlocks(plan) : plan.blocks;
+    const rows = blocks.flatMap((block) => {
+        const laps = swimsOfBlock(block).map(({ set, stroke }) => ({
+            distance: set.distance,
+            stroke,
+            pull: set.style === 'pull',
+            restSec: set.restSec,
+            sendOffSec: set.sendOffSec,
+            targetSec: set.firstSec ? null : set.targetSec,
+            inMainSet: block.role === 'main',
+        }));
+        return runsOf(laps, isEqual).map((run) => ({ ...run[0], reps: run.length }));
+    });
+    return { pool: plan.pool, startedAt: plan.place.startedAt, rows };
+}
+
+export function followedPlanOf(plan: Timed<SavedPlan>): FollowedPlan {
+    const mainBlock = mainBlockOf(plan);
+    const repeats = plan.blocks.flatMap((block) =>
+        swimsOfBlock(block).map(({ set, stroke, targetSec }) => ({
+            distance: set.distance,
+            stroke,
+            ...(block === mainBlock && { main: set.easy ? ('easy' as const) : ('work' as const) }),
+            timeSec: targetSec ?? Math.ceil(set.swimSec),
+            isTarget: targetSec !== null,
+        })),
+    );
+    return {
+        savedAt: plan.savedAt,
+        goal: plan.goal,
+        unit: plan.pool.unit,
+        mainSet: lineOfBlock(mainBlock),
+        repeats,
+    };
+}
