@@ -1,24 +1,29 @@
-/** One workout: its score, briefing, charts, sets and laps. */
+/** One workout: its score, briefing, session, charts and laps. */
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
+import RemarksRow from '../components/corrections/RemarksRow';
 import SwimReview from '../components/laps/SwimReview';
-import MetricTiles from '../components/workout/MetricTiles';
+import BriefingCard from '../components/workout/BriefingCard';
+import MetricsCard from '../components/workout/MetricsCard';
+import PaceCards from '../components/workout/PaceCards';
 import RecordsBanner from '../components/workout/RecordsBanner';
 import ScoreCard from '../components/workout/ScoreCard';
-import WorkoutOverview from '../components/workout/WorkoutOverview';
+import StravaLink from '../components/workout/StravaLink';
 import { useDeleteWorkout } from '../hooks/mutations/useDeleteWorkout';
 import { useUpdateWorkout } from '../hooks/mutations/useUpdateWorkout';
 import { useWorkout } from '../hooks/queries/useWorkout';
-import { useToday } from '../hooks/ui/useToday';
+import { useDay } from '../hooks/ui/useDay';
+import type { Workout } from '../models/swim';
+import type { WorkoutDetail } from '../models/views';
 import type { RouteProps } from '../navigation/routes';
 import { hideToast } from '../services/device/toasts';
-import { formatStart } from '../utils/dates';
+import { formatStart } from '../utils/days';
 
 export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout'>) {
     const { id, justSaved = false } = route.params;
-    const today = useToday();
+    const today = useDay();
     const update = useUpdateWorkout();
     const deleteWorkout = useDeleteWorkout();
     const query = useWorkout(id);
@@ -26,6 +31,24 @@ export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout
         // Undoing a correction after an edit would undo the edit too.
         hideToast();
         navigation.navigate('Log', { kind: 'edit', workoutId: id });
+    };
+
+    const review = (detail: WorkoutDetail) => {
+        const { workout, analysis } = detail;
+        const save = (changed: Workout) => update(changed, workout);
+        return (
+            <SwimReview
+                swim={workout}
+                workoutId={id}
+                doubts={analysis.doubts}
+                reference={analysis.reference}
+                onChange={save}
+                onRetype={edit}
+                aboveDoubts={<><ScoreCard {...detail} /><RecordsBanner records={analysis.records} justSaved={justSaved} /><MetricsCard swim={workout} /></>}
+                belowDoubts={<BriefingCard {...detail} />}
+                belowSession={<><RemarksRow swim={workout} onChange={save} /><PaceCards {...detail} /><StravaLink workout={workout} /></>}
+            />
+        );
     };
 
     const actions = query.data && (
@@ -47,21 +70,7 @@ export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout
             <Loaded query={query}>
                 {(detail) =>
                     detail ? (
-                        <SwimReview
-                            swim={detail.workout}
-                            doubts={detail.analysis.doubts}
-                            reference={detail.analysis.reference}
-                            onChange={(changed) => update(changed, detail.workout)}
-                            onRetype={edit}
-                            aboveDoubts={
-                                <>
-                                    <ScoreCard {...detail} />
-                                    <RecordsBanner records={detail.analysis.records} justSaved={justSaved} />
-                                    <MetricTiles swim={detail.workout} />
-                                </>
-                            }
-                            belowDoubts={<WorkoutOverview {...detail} />}
-                        />
+review(detail)
                     ) : (
                         <EmptyState
                             icon="trash-can-outline"

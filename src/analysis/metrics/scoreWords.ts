@@ -1,51 +1,61 @@
-/** The Swim Score's parts with their inputs in words, saying so where a part stands on a default. */
-import { type Analysis, SCORE_WEIGHTS, type ScoreParts } from '../../models/analysis';
-import type { Recording, Unit } from '../../models/swim';
-import { formatMetresIn, formatMetricPaceIn, formatNumber, formatPercent } from '../../utils/format';
+/** The Swim Score's parts with their inputs in words, and what the score should be held against. */
+import { SCORE_WEIGHTS, type ScoreParts } from '../../models/analysis';
+import type { Unit } from '../../models/swim';
+import type { WorkoutDetail } from '../../models/views';
+import { formatMetricPaceIn, formatNumber, formatPercent } from '../../utils/format';
 import { roundToTotal } from '../../utils/maths';
 import { fromMetres } from '../../utils/units';
 import { capitalised } from '../../utils/words';
-import { metresOf, movingSecOf, pacePer100 } from './totals';
+import { isBroken } from '../history/records';
 
 function consistencyBasis(lapCount: number, variation: number): string {
-    if (lapCount === 1) return 'One lap, nothing to compare';
-    return variation < 0.005 ? 'Laps all at one pace' : `Laps vary by ${formatPercent(variation)}`;
+    if (lapCount === 1) return 'only one lap';
+    return variation < 0.005 ? 'all one pace' : `laps vary ${formatPercent(variation)}`;
 }
 
-function againstUsual(total: number, usualScore: number): string {
-    const gap = total - Math.round(usualScore);
-    return gap === 0 ? 'Same as your usual' : `${Math.abs(gap)} ${gap > 0 ? 'above' : 'below'} your usual`;
+/** The score mostly rewards distance, so it is not held against a day that was about something else. */
+function standing({ analysis: { score, records, session }, usualScores }: WorkoutDetail): string | null {
+    if (!usualScores) return null;
+    const { low, high, kind } = usualScores;
+    if (score.total < low) {
+        if (records.some(isBroken)) return 'A record counts for more than the score';
+        if (session.kind === 'test') return 'A test is about its times, not its score';
+        if (session.kind === 'recovery') return 'An easy day is meant to score less';
+    }
+    return `Your ${kind ? `${kind} days` : 'swims'} usually score ${low === high ? low : `${low}–${high}`}`;
 }
 
-/** `unit` is the profile's, as the inputs span swims. */
-export function explainScore(
-    swim: Recording,
-    { score, reference, usualScore, insights }: Analysis,
-    unit: Unit,
-) {
-    const metres = metresOf(swim);
-    const pace = formatMetricPaceIn(pacePer100(movingSecOf(swim.laps), metres), unit);
-    const per100 = unit === swim.pool.unit ? '' : ` /100 ${unit}`;
+function caveat({ workout: { totalsOnly, laps } }: WorkoutDetail): string | null {
+    if (totalsOnly) return 'This score stands on an estimate: only the totals are known.';
+    const untimed = laps.filter((lap) => lap.timeEstimated).length;
+    if (untimed === 0) return null;
+    const which = untimed === laps.length ? 'the laps were' : untimed === 1 ? 'one lap was' : `${untimed} laps were`;
+    return `This score stands on an estimate: ${which} not timed.`;
+}
+
+/** The inputs are in the swim's own unit, to be read against its metrics. They name it where it isn't the profile's. */
+export function explainScore(detail: WorkoutDetail, profileUnit: Unit) {
+    const { pool, laps } = detail.workout;
+    const { score, reference } = detail.analysis;
+    const unit = pool.unit === profileUnit ? '' : ` ${pool.unit}`;
     const bases: Record<keyof ScoreParts, string> = {
         distance:
             score.usualMetres === null
-                ? insights.some(({ kind }) => kind === 'first_swim')
-                    ? 'No earlier swims yet'
-                    : 'No swims in the 4 weeks before'
-                : `${formatMetresIn(metres, unit)}, usual ${formatNumber(fromMetres(score.usualMetres, unit))}`,
-        pace: reference
-            ? `${pace}${per100}, reference ${formatMetricPaceIn(reference.secPer100M, unit)}`
-            : 'No reference pace yet',
-        consistency: consistencyBasis(swim.laps.length, score.variation),
+                ? 'no recent swims'
+                : `usual ${formatNumber(fromMetres(score.usualMetres, pool.unit))}${unit}`,
+        pace: reference ? `reference ${formatMetricPaceIn(reference.secPer100M, pool.unit)}` : 'no reference yet',
+        consistency: consistencyBasis(laps.length, score.variation),
     };
     const points = roundToTotal(score.parts, score.total);
     return {
         parts: (Object.keys(bases) as (keyof ScoreParts)[]).map((part) => ({
+            part,
             name: capitalised(part),
             points: points[part],
             outOf: SCORE_WEIGHTS[part],
             basis: bases[part],
         })),
-        againstUsual: usualScore === null ? null : againstUsual(score.total, usualScore),
+        standing: standing(detail),
+        caveat: caveat(detail),
     };
 }

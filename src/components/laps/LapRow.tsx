@@ -1,33 +1,48 @@
 /** One lap. Tapping it shows or hides its lengths. */
-import { StyleSheet } from 'react-native';
-import { distanceOfLengths } from '../../analysis/metrics/totals';
-import { writeSet } from '../../analysis/sets/names';
+import { StyleSheet, View } from 'react-native';
+import { lapDistance } from '../../analysis/metrics/totals';
+import { lapZone } from '../../analysis/metrics/zones';
+import { KIT_NAMES } from '../../data/kit';
 import type { CheckedLap } from '../../models/doubt';
+import type { Reference } from '../../models/pace';
 import type { Pool } from '../../models/swim';
-import type { Zone } from '../../models/zone';
 import { fonts, space } from '../../theme';
-import { formatClock, formatSplit } from '../../utils/format';
+import { formatNumber, formatSplit } from '../../utils/format';
+import { capitalised } from '../../utils/words';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
+import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 import ZoneBadge from '../common/ZoneBadge';
+import { dotted, estimateMark, nameSwim, restWords } from '../session/blockWords';
 
 interface LapRowProps {
     lap: CheckedLap;
     number: number;
     pool: Pool;
-    zone: Zone | null;
+    /** Null where the swim shows no zones. */
+    reference: Reference | null;
+    /** It is an easy swim between a set's work. */
+    easy: boolean;
     isOpen: boolean;
     onToggle(): void;
 }
 
-export default function LapRow({ lap, number, pool, zone, isOpen, onToggle }: LapRowProps) {
-    const title = writeSet(1, distanceOfLengths(lap.lengthCount, pool), lap.stroke);
-    const time = formatSplit(lap.timeSec);
-    const rest =
-        lap.restSec === null ? '' : lap.restSec === 0 ? 'no rest' : `rest ${formatClock(lap.restSec)}`;
-    const spoken = [`Lap ${number}`, title, time, rest, zone && `Z${zone}`, lap.doubted && 'in doubt'];
+export default function LapRow({ lap, number, pool, reference, easy, isOpen, onToggle }: LapRowProps) {
+    const title = nameSwim(lapDistance(lap, pool), lap.stroke);
+    const time = estimateMark([lap]) + formatSplit(lap.timeSec);
+    const rest = lap.restSec === null ? '' : lap.restSec === 0 ? 'no rest' : restWords(lap.restSec, [lap]);
+    const zone = reference && lapZone(lap, pool, reference.secPer100M);
+    const marks = [
+        lap.heartRate && `${formatNumber(lap.heartRate)} bpm`,
+        easy && 'easy',
+        lap.kit?.map((kit) => KIT_NAMES[kit].toLowerCase()).join(', '),
+        lap.excluded && 'not counted',
+        lap.doubted && 'in doubt',
+    ];
+    const spokenZone = zone && `Z${zone}${reference.provisional ? ' provisional' : ''}`;
+    const spoken = [`Lap ${number}`, title, time, rest, spokenZone, ...marks];
     return (
         <Tap aria-label={spoken.filter(Boolean).join(', ')} aria-expanded={isOpen} onPress={onToggle}>
             <Row gap="xs">
@@ -35,17 +50,28 @@ export default function LapRow({ lap, number, pool, zone, isOpen, onToggle }: La
                     {number}
                 </AppText>
                 <Row wrap gap="none" style={styles.figures}>
-                    <AppText variant="label" ink={lap.doubted ? 'gold' : 'text'} grow>
-                        {title}
-                    </AppText>
+                    <Stack style={styles.name}>
+                        <AppText variant="label" ink={lap.doubted ? 'gold' : easy ? 'secondary' : 'text'}>
+                            {title}
+                        </AppText>
+                        {marks.some(Boolean) && (
+                            <AppText variant="caption" ink="secondary">
+                                {capitalised(dotted(marks))}
+                            </AppText>
+                        )}
+                    </Stack>
                     <AppText variant="label" tabular style={styles.time}>
                         {time}
                     </AppText>
-                    <AppText variant="caption" ink="secondary" align="right" tabular style={styles.rest}>
-                        {rest}
-                    </AppText>
+                    {rest ? (
+                        <AppText variant="caption" ink="secondary" align="right" tabular style={styles.rest}>
+                            {rest}
+                        </AppText>
+                    ) : (
+                        <View style={styles.rest} />
+                    )}
                 </Row>
-                {zone && <ZoneBadge zone={zone} />}
+                {reference && <View style={styles.zone}>{zone && <ZoneBadge zone={zone} />}</View>}
                 <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
             </Row>
         </Tap>
@@ -55,6 +81,8 @@ export default function LapRow({ lap, number, pool, zone, isOpen, onToggle }: La
 const styles = StyleSheet.create({
     number: { minWidth: 18, flexShrink: 0 },
     figures: { flex: 1, justifyContent: 'flex-end', paddingRight: space.xs },
+    name: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
     time: { fontFamily: fonts.extrabold },
     rest: { minWidth: 62 },
+    zone: { minWidth: 28 },
 });

@@ -12,6 +12,7 @@ import Button from '../common/Button';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
+import { estimateMark } from '../session/blockWords';
 
 interface LengthTableProps {
     lap: CheckedLap;
@@ -22,6 +23,7 @@ interface LengthTableProps {
 export default function LengthTable({ lap, onEditLap, onEditLength }: LengthTableProps) {
     const styles = useStyles();
     const isTimed = lap.lengths.length > 0;
+    const about = estimateMark([lap]);
     return (
         <View style={styles.table}>
             {!isTimed && (
@@ -43,7 +45,7 @@ export default function LengthTable({ lap, onEditLap, onEditLength }: LengthTabl
                             )}
                         </Stack>
                         <AppText variant="badge" ink={length.doubted ? 'gold' : 'text'} tabular>
-                            {formatSplit(length.timeSec)}
+                            {about + formatSplit(length.timeSec)}
                         </AppText>
                         <AppText
                             variant="caption"
@@ -56,7 +58,7 @@ export default function LengthTable({ lap, onEditLap, onEditLength }: LengthTabl
                             variant="caption"
                             ink="secondary"
                             tabular
-                        >{`SWOLF ${efficiency ? formatNumber(efficiency.swolf) : DASH}`}</AppText>
+                        >{`SWOLF ${efficiency ? about + formatNumber(efficiency.swolf) : DASH}`}</AppText>
                     </Row>
                 );
                 return isTimed ? (

@@ -1,55 +1,60 @@
-/** The body that the import preview and the workout detail share: doubts, sets and laps, and their corrections. */
+/** The body that the import preview and the workout detail share: doubts, the session, its laps, and corrections. */
 import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { amend, type Amendable, asRecorded } from '../../analysis/corrections/amend';
+import { amend, type Amendable } from '../../analysis/corrections/amend';
 import { checkedLaps } from '../../analysis/doubts/findDoubts';
-import { distanceOf } from '../../analysis/metrics/totals';
-import { lapZone } from '../../analysis/metrics/zones';
+import { blocksOf } from '../../analysis/session/readBlocks';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import type { Analysis } from '../../models/analysis';
 import { radius, space } from '../../theme';
-import { formatClock, formatDistance, formatPool } from '../../utils/format';
-import AppText from '../common/AppText';
-import Heading from '../common/Heading';
-import HelpLabel from '../common/HelpLabel';
-import ListRow from '../common/ListRow';
 import { pageContent } from '../common/Page';
 import Stack from '../common/Stack';
+import CorrectionRows from '../corrections/CorrectionRows';
 import type { CorrectionTarget } from '../corrections/corrections';
 import CorrectionSheet from '../corrections/CorrectionSheet';
 import DoubtCard from '../doubts/DoubtCard';
+import SessionCard from '../session/SessionCard';
+import BlockHeading from './BlockHeading';
 import { type LapListItem, lapListItems } from './lapListItems';
 import LapRow from './LapRow';
+import LapsHeading from './LapsHeading';
 import LengthTable from './LengthTable';
-import SetHeading from './SetHeading';
+import RoundHeading from './RoundHeading';
 
 interface SwimReviewProps<S> extends Pick<Analysis, 'doubts' | 'reference'> {
     swim: S;
+    /** Absent in the preview of a swim that is not saved yet. */
+    workoutId?: string;
     onChange(swim: S): unknown;
     /** Opens the manual log, where a lap's time can be changed too. */
     onRetype?: () => void;
     aboveDoubts: ReactNode;
     belowDoubts: ReactNode;
+    belowSession?: ReactNode;
 }
 
 export default function SwimReview<S extends Amendable>({
     swim,
     doubts,
     reference,
+    workoutId,
     onChange,
     onRetype,
     aboveDoubts,
     belowDoubts,
+    belowSession,
 }: SwimReviewProps<S>) {
     const styles = useStyles();
-    const { pool, laps, recorded, totalsOnly, durationSec } = swim;
+    const { pool, laps, source, totalsOnly } = swim;
     const [target, setTarget] = useState<CorrectionTarget | null>(null);
     const [openLaps, setOpenLaps] = useState<Partial<Record<number, boolean>>>({});
-    const items = useMemo(() => lapListItems(checkedLaps(laps, doubts), pool), [laps, doubts, pool]);
+    const blocks = useMemo(() => blocksOf({ pool, laps, source, totalsOnly }, doubts), [pool, laps, source, totalsOnly, doubts]);
+    const items = useMemo(() => lapListItems(blocks, checkedLaps(laps, doubts)), [blocks, laps, doubts]);
 
     const contentOf = (item: LapListItem) => {
-        if ('set' in item) return <SetHeading set={item.set} isMain={item.isMain} />;
-        const { lap, index } = item;
+        if ('block' in item) return <BlockHeading block={item.block} part={item.part} pool={pool} />;
+        if ('round' in item) return <RoundHeading round={item.round} />;
+        const { lap, index, easy } = item;
         const isOpen = Boolean(openLaps[index]);
         return (
             <>
@@ -57,7 +62,8 @@ export default function SwimReview<S extends Amendable>({
                     lap={lap}
                     number={index + 1}
                     pool={pool}
-                    zone={reference && lapZone(lap, pool, reference.secPer100M)}
+                    reference={totalsOnly ? null : reference}
+                    easy={easy}
                     isOpen={isOpen}
                     onToggle={() => setOpenLaps({ ...openLaps, [index]: !isOpen })}
                 />
@@ -80,45 +86,13 @@ export default function SwimReview<S extends Amendable>({
                 doubts={doubts}
                 onCorrect={(fixed) => onChange(amend(swim, { laps: fixed }))}
                 onCorrectByHand={(cause) =>
-                    onRetype && (cause.kind === 'lap' || swim.source === 'manual')
-                        ? onRetype()
-                        : setTarget(cause)
+                    onRetype && (cause.kind === 'lap' || source === 'manual') ? onRetype() : setTarget(cause)
                 }
             />
             {belowDoubts}
-            <View style={styles.section}>
-                <Heading title="Laps and sets" ink="secondary" term="set">
-                    {totalsOnly ? (
-                        <HelpLabel term="totals-only" ink="gold">
-                            Totals only
-                        </HelpLabel>
-                    ) : (
-                        <AppText
-                            variant="caption"
-                            ink="secondary"
-                        >{`${formatClock(durationSec)} with rests`}</AppText>
-                    )}
-                </Heading>
-            </View>
-        </Stack>
-    );
-    const footer = (
-        <Stack gap="sm" style={styles.footer}>
-            <Heading title="Corrections" ink="secondary" />
-            <ListRow
-                icon="pool"
-                label="Change the pool"
-                value={formatPool(pool)}
-                onPress={() => setTarget({ kind: 'pool' })}
-            />
-            {recorded && (
-                <ListRow
-                    icon="backup-restore"
-                    label="Back to as recorded"
-                    detail={`Undoes every fix and edit, back to ${formatDistance(distanceOf(recorded), recorded.pool.unit)}`}
-                    onPress={() => onChange(asRecorded(swim))}
-                />
-            )}
+            <SessionCard swim={swim} blocks={blocks} reference={reference} workoutId={workoutId} onChange={onChange} />
+            {belowSession}
+            <LapsHeading swim={swim} reference={reference} />
         </Stack>
     );
 
@@ -128,32 +102,23 @@ export default function SwimReview<S extends Amendable>({
                 data={items}
                 keyboardShouldPersistTaps="always"
                 renderItem={({ item }) => (
-                    <View
-                        style={[styles.item, item.opensCard && styles.first, item.closesCard && styles.last]}
-                    >
+                    <View style={[styles.item, item.opensCard && styles.first, item.closesCard && styles.last]}>
                         {contentOf(item)}
                     </View>
                 )}
                 ListHeaderComponent={header}
-                ListFooterComponent={footer}
+                ListFooterComponent={<CorrectionRows swim={swim} onChange={onChange} inPreview={!workoutId} />}
+                ListFooterComponentStyle={styles.footer}
                 contentContainerStyle={[pageContent, styles.list]}
             />
-            {target && (
-                <CorrectionSheet
-                    swim={swim}
-                    target={target}
-                    onChange={onChange}
-                    onClose={() => setTarget(null)}
-                />
-            )}
+            {target && <CorrectionSheet swim={swim} target={target} onChange={onChange} onClose={() => setTarget(null)} />}
         </>
     );
 }
 
 const useStyles = themedStyles((colors) => ({
     list: { gap: 0 },
-    section: { paddingTop: space.sm },
-    footer: { paddingTop: space.xl },
+    footer: { paddingTop: space.lg },
     item: {
         paddingHorizontal: space.md,
         borderLeftWidth: 1,

@@ -1,21 +1,21 @@
 /** A bar for each length, taller when faster, in the colour of its lap's zone. */
-import { scaleLinear } from 'd3-scale';
 import { useMemo, useState } from 'react';
 import { lengthsOrAverages } from '../../analysis/metrics/laps';
-import { pacePer100 } from '../../analysis/metrics/totals';
+import { lapDistance, pacePer100 } from '../../analysis/metrics/totals';
 import { lapZone } from '../../analysis/metrics/zones';
 import { STROKE_WORDS } from '../../data/labels';
 import { useColors } from '../../hooks/ui/useTheme';
-import type { Reference } from '../../models/analysis';
 import type { CheckedLap } from '../../models/doubt';
+import type { Reference } from '../../models/pace';
 import type { Pool } from '../../models/swim';
 import type { Palette } from '../../theme';
 import { formatClock, formatCount, formatPace, formatSplit } from '../../utils/format';
-import { median } from '../../utils/maths';
 import Bars from '../charts/Bars';
-import ChartFrame, { PLOT_HEIGHT } from '../charts/ChartFrame';
+import ChartFrame from '../charts/ChartFrame';
 import AppText from '../common/AppText';
 import Heading from '../common/Heading';
+import { dotted, estimateMark } from '../session/blockWords';
+import { paceScale } from '../session/paceScale';
 
 interface LengthChartProps {
     laps: readonly CheckedLap[];
@@ -27,6 +27,7 @@ interface LengthChartProps {
 const WIDEST_SCALE = { fast: 0.6, slow: 1.8 };
 
 const MOST_SLOTS = 140;
+const HEADROOM = 6;
 
 function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | null, colors: Palette) {
     const lengths = laps.flatMap((lap, lapIndex) => {
@@ -36,18 +37,18 @@ function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | nu
         return lengthsOrAverages(lap).map((length) => ({
             ...length,
             lapIndex,
-            isAverage: lap.lengths.length === 0,
-            pace: pacePer100(length.timeSec, pool.length),
+            mark: estimateMark([lap]) || (lap.lengths.length === 0 ? 'average ' : ''),
+            pace: pacePer100(length.timeSec, lapDistance(lap, pool) / lap.lengthCount),
             color: length.doubted ? colors.secondary : lapColor,
         }));
     });
-    const paces = lengths.map(({ pace }) => pace);
-    const [quickest, usual, slowest] = [Math.min(...paces), median(paces), Math.max(...paces)];
-    const domain = [
-        Math.max(quickest, usual * WIDEST_SCALE.fast) * 0.97,
-        Math.min(slowest, usual * WIDEST_SCALE.slow) * 1.15,
-    ];
-    const topOf = scaleLinear(domain, [0, PLOT_HEIGHT]).clamp(true);
+    const paces = new Float64Array(lengths.map(({ pace }) => pace)).sort();
+    const [quickest = 0, usual = 0, slowest = 0] = [paces[0], paces[paces.length >> 1], paces.at(-1)];
+    const { topOf, ticks } = paceScale(
+        Math.max(quickest, usual * WIDEST_SCALE.fast),
+        Math.min(slowest, usual * WIDEST_SCALE.slow),
+        HEADROOM,
+    );
     return {
         // An empty slot marks each rest, while there is room for one.
         bars: lengths.flatMap((length, index) => {
@@ -59,10 +60,7 @@ function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | nu
                 : [bar];
         }),
         lengthCount: lengths.length,
-        ticks: topOf
-            .ticks(3)
-            .filter(Number.isInteger)
-            .map((pace) => ({ y: topOf(pace), label: formatClock(pace) })),
+        ticks,
         summary: `Pace over ${formatCount(lengths.length, 'length')}: from ${formatClock(quickest)} to ${formatClock(slowest)} per 100, usually ${formatClock(usual)}.`,
     };
 }
@@ -75,19 +73,19 @@ export default function LengthChart({ laps, pool, reference }: LengthChartProps)
         [laps, pool, reference, colors],
     );
     const bar = bars[touched ?? -1];
-    const readout = bar && [
+    const readout = bar && dotted([
         `Lap ${bar.lapIndex + 1}`,
         STROKE_WORDS[bar.stroke].word,
-        `${bar.isAverage ? 'average ' : ''}${formatSplit(bar.timeSec)}`,
+        bar.mark + formatSplit(bar.timeSec),
         formatPace(bar.pace, pool.unit),
         bar.strokeCount && formatCount(bar.strokeCount, 'stroke'),
         bar.doubted && 'in doubt',
-    ];
+    ]);
     return (
         <>
             <Heading title="Length by length" term="length" />
             <AppText variant="caption" ink={bar ? 'text' : 'secondary'} aria-live="polite">
-                {readout?.filter(Boolean).join(' · ') ??
+                {readout ??
                     `${laps.some((lap) => lap.lengths.length > 0) ? 'Pace' : 'Lap averages'} per 100. Taller is faster.`}
             </AppText>
             <ChartFrame

@@ -1,9 +1,8 @@
 /** Celebrates the records that a swim broke. */
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { isBroken } from '../../analysis/history/records';
-import { writeSet } from '../../analysis/sets/names';
-import { useGrowth } from '../../hooks/ui/useGrowth';
+import { useEntrance } from '../../hooks/ui/useEntrance';
 import type { RecordSet } from '../../models/record';
 import { buzz } from '../../services/device/haptics';
 import { formatEffort, formatSplit } from '../../utils/format';
@@ -13,6 +12,7 @@ import Heading from '../common/Heading';
 import IconTile from '../common/IconTile';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
+import { nameSwim } from '../session/blockWords';
 
 interface RecordsBannerProps {
     records: readonly RecordSet[];
@@ -22,7 +22,8 @@ interface RecordsBannerProps {
 export default function RecordsBanner({ records, justSaved }: RecordsBannerProps) {
     const broken = records.filter(isBroken);
     const celebrates = justSaved && broken.length > 0;
-    const growth = useGrowth(celebrates);
+    const entrance = useEntrance(celebrates);
+    const arriving = useAnimatedStyle(() => ({ transform: [{ scale: entrance.get() }, { rotate: `${(entrance.get() - 1) * 40}deg` }] }));
     useEffect(() => {
         if (celebrates) buzz('record');
     }, [celebrates]);
@@ -31,10 +32,8 @@ export default function RecordsBanner({ records, justSaved }: RecordsBannerProps
     return (
         <Card look="gold">
             <Row gap="lg">
-                <View style={{ transform: [{ scale: growth }, { rotate: `${(growth - 1) * 40}deg` }] }}>
-                    <IconTile name="trophy" ink="gold" size={52} />
-                </View>
-                <Stack grow gap="xs">
+                <Animated.View style={arriving}><IconTile name="trophy" ink="gold" size={44} /></Animated.View>
+<Stack grow gap="xs">
                     <Heading
                         title={broken.length > 1 ? `${broken.length} new records` : 'New record'}
                         ink="gold"
@@ -42,7 +41,7 @@ export default function RecordsBanner({ records, justSaved }: RecordsBannerProps
                     />
                     {broken.map((record) => (
                         <Row key={`${record.distance}${record.stroke}`} spread wrap gap="none">
-                            <AppText variant="label">{`${writeSet(1, record.distance, record.stroke)} in ${formatEffort(record)}`}</AppText>
+                            <AppText variant="label">{`${nameSwim(record.distance, record.stroke)} in ${formatEffort(record)}`}</AppText>
                             <AppText
                                 variant="caption"
                                 ink="secondary"

@@ -1,20 +1,38 @@
-/** The Swim Score, its three parts, and what each part stands on. */
+/** The Swim Score, the kind of day and the headline, then the score's three parts and what each stands on. */
 import { StyleSheet } from 'react-native';
+import { briefingOf } from '../../analysis/briefing/briefingOf';
 import { explainScore } from '../../analysis/metrics/scoreWords';
+import { KIND_NAMES } from '../../analysis/session/notation';
 import { SOURCE_NAMES } from '../../data/labels';
 import { useProfile } from '../../hooks/queries/useProfile';
+import type { SessionKind } from '../../models/session';
 import type { WorkoutDetail } from '../../models/views';
 import { formatPool } from '../../utils/format';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import Chip from '../common/Chip';
 import Heading from '../common/Heading';
+import HelpLabel from '../common/HelpLabel';
+import type { IconName } from '../common/Icon';
 import ProgressBar from '../common/ProgressBar';
 import Row from '../common/Row';
 import ScoreRing from '../common/ScoreRing';
 import Stack from '../common/Stack';
 
-export default function ScoreCard({ workout, analysis }: WorkoutDetail) {
-    const { parts, againstUsual } = explainScore(workout, analysis, useProfile().unit);
+const KIND_ICONS: Record<SessionKind, IconName> = {
+    endurance: 'waves',
+    threshold: 'speedometer',
+    sprint: 'lightning-bolt-outline',
+    technique: 'target',
+    recovery: 'leaf',
+    test: 'timer-outline',
+};
+
+export default function ScoreCard(detail: WorkoutDetail) {
+    const { workout, analysis } = detail;
+    const { unit } = useProfile();
+    const { parts, standing, caveat } = explainScore(detail, unit);
+    const { kind } = analysis.session;
     return (
         <Card look="hero">
             <Heading title="Swim Score" term="swim-score">
@@ -23,48 +41,47 @@ export default function ScoreCard({ workout, analysis }: WorkoutDetail) {
                     ink="secondary"
                 >{`${formatPool(workout.pool)} pool · ${workout.device ?? SOURCE_NAMES[workout.source]}`}</AppText>
             </Heading>
-            <Row gap="lg" wrap style={styles.body}>
-                <Stack gap="sm" style={styles.ring}>
-                    <ScoreRing score={analysis.score.total} size={116} animated />
-                    {againstUsual !== null && (
-                        <AppText
-                            variant="caption"
-                            ink={analysis.score.total > (analysis.usualScore ?? 0) ? 'accent' : 'secondary'}
-                        >
-                            {againstUsual}
+            <Row gap="lg" wrap>
+                <ScoreRing score={analysis.score.total} size={96} animated />
+                <Stack gap="xs" style={styles.verdict}>
+                    {kind && <Chip label={`${KIND_NAMES[kind]} day`} icon={KIND_ICONS[kind]} />}
+                    <AppText variant="heading">{briefingOf(workout, analysis, unit).headline}</AppText>
+                    {standing && (
+                        <AppText variant="caption" ink="secondary">
+                            {standing}
                         </AppText>
                     )}
                 </Stack>
-                <Stack gap="sm" style={styles.parts}>
-                    {parts.map(({ name, points, outOf, basis }) => (
-                        <Stack key={name} style={styles.part}>
-                            <Row spread wrap gap="none">
-                                <AppText variant="label">{name}</AppText>
-                                <AppText variant="caption" ink="secondary">
-                                    <AppText variant="label">{points}</AppText>
-                                    {` / ${outOf}`}
-                                </AppText>
-                            </Row>
-                            <ProgressBar
-                                label={`${name} points`}
-                                share={points / outOf}
-                                height={5}
-                                animated
-                            />
-                            <AppText variant="caption" ink="secondary">
-                                {basis}
-                            </AppText>
-                        </Stack>
-                    ))}
-                </Stack>
             </Row>
+            <Row gap="md" wrap style={styles.parts}>
+                {parts.map(({ part, name, points, outOf, basis }) => (
+                    <Stack key={part} style={[styles.part, part === 'consistency' && styles.widePart]}>
+                        <HelpLabel term={part === 'consistency' ? part : undefined} ink="text">
+                            {name}
+                        </HelpLabel>
+                        <AppText variant="caption" ink="secondary">
+                            <AppText variant="strong">{points}</AppText>
+                            {` / ${outOf}`}
+                        </AppText>
+                        <ProgressBar label={`${name} points`} share={points / outOf} height={5} animated />
+                        <AppText variant="caption" ink="secondary">
+                            {basis}
+                        </AppText>
+                    </Stack>
+                ))}
+            </Row>
+            {caveat && (
+                <HelpLabel term={workout.totalsOnly ? 'totals-only' : 'estimate'} ink="gold">
+                    {caveat}
+                </HelpLabel>
+            )}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    body: { justifyContent: 'center' },
-    ring: { alignItems: 'center' },
-    parts: { flexGrow: 1, flexBasis: 160 },
-    part: { gap: 2 },
+    verdict: { flexGrow: 1, flexShrink: 1, flexBasis: 140, alignItems: 'flex-start' },
+    parts: { alignItems: 'flex-start' },
+    part: { flex: 1, minWidth: 68, gap: 2 },
+    widePart: { minWidth: 92 },
 });

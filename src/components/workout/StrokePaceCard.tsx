@@ -21,7 +21,8 @@ export default function StrokePaceCard({ laps, pool }: StrokePaceCardProps) {
     const swum = STROKES.flatMap((stroke) =>
         totals[stroke] ? { name: capitalised(STROKE_WORDS[stroke].name), ...totals[stroke] } : [],
     );
-    if (swum.length === 0) return null;
+    // With one stroke it would only repeat the metrics.
+    if (swum.length < 2) return null;
     return (
         <Card>
             <Heading title="Pace by stroke" term="pace">

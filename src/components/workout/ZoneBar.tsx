@@ -1,4 +1,4 @@
-/** Each zone's share of the moving time. */
+/** Each zone's share of the time spent in any zone. */
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useColors } from '../../hooks/ui/useTheme';
@@ -11,14 +11,19 @@ import Stack from '../common/Stack';
 
 const HEIGHT = 14;
 
-export default function ZoneBar({ shares }: { shares: Record<Zone, number> }) {
+interface ZoneBarProps {
+ shares: Record<Zone, number>;
+ provisional: boolean;
+}
+
+export default function ZoneBar({ shares, provisional }: ZoneBarProps) {
     const colors = useColors();
     const before = (zone: Zone) => sumBy(ZONES, (other) => (other < zone ? shares[other] : 0));
     const percents = roundToTotal(Object.fromEntries(ZONES.map((zone) => [zone, shares[zone] * 100])), 100);
     const summary = ZONES.map((zone) => `Z${zone} ${percents[zone]}%`).join(', ');
     return (
         <Stack gap="sm">
-            <HelpLabel term="zones">Time in zones</HelpLabel>
+            <Row spread wrap><HelpLabel term="zones">Time in zones</HelpLabel>{provisional && <AppText variant="caption" ink="gold">Provisional</AppText>}</Row>
             <View accessible role="img" aria-label={`Time in zones: ${summary}`}>
                 <Svg width="100%" height={HEIGHT}>
                     {ZONES.map((zone) => (

@@ -1,0 +1,76 @@
+/** The session as its coach wrote it, with the main set drawn. A saved workout and the import preview both show it. */
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import type { Amendable } from '../../analysis/corrections/amend';
+import { mainSetOf } from '../../analysis/session/blocks';
+import { themedStyles } from '../../hooks/ui/useTheme';
+import { radius, space } from '../../theme';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Heading from '../common/Heading';
+import Stack from '../common/Stack';
+import SetHistoryLink from '../history/SetHistoryLink';
+import BlockLine from './BlockLine';
+import BlockSheet from './BlockSheet';
+import { blockFacts, partName } from './blockWords';
+import type { SessionProps } from './sessionProps';
+import SetChart from './SetChart';
+
+export default function SessionCard<S extends Amendable>(props: SessionProps<S>) {
+    const { blocks, reference, workoutId } = props;
+    const { pool } = props.swim;
+    const styles = useStyles();
+    const [opened, setOpened] = useState<number | null>(null);
+    const main = useMemo(() => mainSetOf(blocks), [blocks]);
+    if (blocks.length === 0) return null;
+
+    const lines = blocks.map((block, index) => (
+        <BlockLine
+            key={block.laps.first}
+            block={block}
+            pool={pool}
+            part={partName(block, blocks)}
+            opensPart={block.part !== blocks[index - 1]?.part}
+            onPress={() => setOpened(index)}
+        />
+    ));
+    const firstMain = Math.max(0, blocks.findIndex(({ part }) => part === 'main'));
+    const facts = main.length > 0 && blockFacts(main, pool);
+    return (
+        <Card style={styles.card}>
+            <Heading title="The session" term="session" />
+            <View>
+                {lines.slice(0, firstMain)}
+                {main.length > 0 && (
+                    <View style={styles.main}>
+                        {lines.slice(firstMain, firstMain + main.length)}
+                        <Stack gap="sm">
+                            {facts ? (
+                                <AppText variant="small" ink="secondary">
+                                    {facts}
+                                </AppText>
+                            ) : null}
+                            <SetChart blocks={main} pool={pool} reference={reference} />
+                            {workoutId && <SetHistoryLink workoutId={workoutId} blockIndex={firstMain} />}
+                        </Stack>
+                    </View>
+                )}
+                {lines.slice(firstMain + main.length)}
+            </View>
+            {opened !== null && <BlockSheet {...props} index={opened} onClose={() => setOpened(null)} />}
+        </Card>
+    );
+}
+
+const useStyles = themedStyles((colors) => ({
+    card: { gap: space.sm, paddingBottom: space.md },
+    // It reaches into the card's padding, so that its lines stay level with the others.
+    main: {
+        marginHorizontal: -space.sm,
+        marginVertical: space.sm,
+        padding: space.sm,
+        paddingBottom: space.md,
+        borderRadius: radius.tile,
+        backgroundColor: colors.page,
+    },
+}));

@@ -1,0 +1,70 @@
+/** A block's figures in a few words. */
+import { movingSecOf } from '../../analysis/metrics/totals';
+import { alikeRepeats, heartRateOf, lapsOf, usualRestSec, workOf, workPaceOf } from '../../analysis/session/blocks';
+import { repeatsLine } from '../../analysis/session/lines';
+import { nameLine, PART_NAMES } from '../../analysis/session/notation';
+import type { Block, Repeat, SwumBlock } from '../../models/session';
+import type { Lap, Pool, Stroke } from '../../models/swim';
+import { formatClock, formatNumber, formatSplit } from '../../utils/format';
+import { meanBy } from '../../utils/maths';
+
+/** Goes before a time that is partly an estimate. */
+export function estimateMark(laps: readonly Lap[]): string {
+    return laps.some((lap) => lap.timeEstimated) ? '≈ ' : '';
+}
+
+/** What a send-off leaves of an estimated time is an estimate too. */
+export function restWords(restSec: number, laps: readonly Lap[]): string {
+    return `rest ${estimateMark(laps.filter((lap) => lap.sendOffSec))}${formatClock(restSec)}`;
+}
+
+export function dotted(facts: readonly (string | number | false | null | undefined)[]): string {
+    return facts.filter(Boolean).join(' · ');
+}
+
+/** "200 free". */
+export function nameSwim(distance: number, stroke: Stroke): string {
+    return nameLine(repeatsLine(1, distance, stroke));
+}
+
+/** Without a main set there are no parts to name. */
+export function partName({ part }: Block, blocks: readonly Block[]): string | null {
+    return blocks.length > 1 && blocks.some((block) => block.part === 'main') ? PART_NAMES[part] : null;
+}
+
+/** To the tenth under a minute, where a second is too coarse. */
+export const repeatTime = (seconds: number) => (seconds < 60 ? formatSplit(seconds) : formatClock(seconds));
+
+/** The average and the range of the times, where all the work is of one distance and stroke. */
+export function repeatTimesOf(blocks: readonly SwumBlock[]): { average: string; range: string | null } | null {
+    const [alike, another] = alikeRepeats(blocks);
+    if (!alike || alike.length < 2 || another) return null;
+    const times = alike.map(({ timeSec }) => timeSec).sort((a, b) => a - b);
+    const [quickest, slowest] = [repeatTime(times[0] ?? 0), repeatTime(times.at(-1) ?? 0)];
+    return {
+        average: repeatTime(meanBy(alike, ({ timeSec }) => timeSec)),
+        range: quickest === slowest ? null : `${quickest} to ${slowest}`,
+    };
+}
+
+/** "Average 1:40 · rest 0:20 · 149 bpm", or the pace per 100 where the swims differ. */
+export function blockFacts(blocks: readonly SwumBlock[], pool: Pool): string {
+    const [only, another] = blocks;
+    const times = repeatTimesOf(blocks);
+    const pace = workPaceOf(blocks, pool);
+    const isAverageThePace = times && only?.steps[0]?.distance === 100;
+    const restSec = only?.steps.length === 1 && !only.sendOffSec && !another && usualRestSec(only);
+    const heartRate = heartRateOf(lapsOf(workOf(blocks)));
+    return dotted([
+        times && `Average ${times.average}`,
+        pace && !isAverageThePace && `${formatClock(pace)} per 100`,
+        restSec && restWords(restSec, lapsOf(only.repeats)),
+        heartRate && `${formatNumber(heartRate)} bpm`,
+    ]);
+}
+
+/** A round's swimming time, without its rests. */
+export function roundTime(round: readonly Repeat[]): string {
+    const laps = lapsOf(round);
+    return estimateMark(laps) + formatClock(movingSecOf(laps));
+}

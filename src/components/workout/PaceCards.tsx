@@ -1,0 +1,36 @@
+/** A workout's pace length by length, by zone and by stroke. Only measured swimming has any. */
+import { useMemo } from 'react';
+import { checkedLaps } from '../../analysis/doubts/findDoubts';
+import { hasZone, zoneShares } from '../../analysis/metrics/zones';
+import type { WorkoutDetail } from '../../models/views';
+import Card from '../common/Card';
+import Divider from '../common/Divider';
+import PacePrompt from '../paces/PacePrompt';
+import LengthChart from './LengthChart';
+import StrokePaceCard from './StrokePaceCard';
+import ZoneBar from './ZoneBar';
+
+export default function PaceCards(detail: WorkoutDetail) {
+    const { pool, totalsOnly, laps: recorded } = detail.workout;
+    const { reference, doubts } = detail.analysis;
+    const laps = useMemo(() => checkedLaps(recorded, doubts), [recorded, doubts]);
+    const measured = laps.filter((lap) => !lap.timeEstimated);
+    if (totalsOnly || measured.length === 0) return null;
+    return (
+        <>
+            <Card>
+                <LengthChart laps={laps} pool={pool} reference={reference} />
+                {laps.some(hasZone) && (
+                    <>
+                        <Divider />
+                        {reference && (
+                            <ZoneBar shares={zoneShares(laps, pool, reference.secPer100M)} provisional={reference.provisional} />
+                        )}
+                        <PacePrompt detail={detail} />
+                    </>
+                )}
+            </Card>
+            <StrokePaceCard laps={measured} pool={pool} />
+        </>
+    );
+}
