@@ -44,9 +44,21 @@ export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout
                 reference={analysis.reference}
                 onChange={save}
                 onRetype={edit}
-                aboveDoubts={<><ScoreCard {...detail} /><RecordsBanner records={analysis.records} justSaved={justSaved} /><MetricsCard swim={workout} /></>}
+                aboveDoubts={
+                    <>
+                        <ScoreCard {...detail} />
+                        <RecordsBanner records={analysis.records} justSaved={justSaved} />
+                        <MetricsCard swim={workout} />
+                    </>
+                }
                 belowDoubts={<BriefingCard {...detail} />}
-                belowSession={<><RemarksRow swim={workout} onChange={save} /><PaceCards {...detail} /><StravaLink workout={workout} /></>}
+                belowSession={
+                    <>
+                        <RemarksRow swim={workout} onChange={save} />
+                        <PaceCards {...detail} />
+                        <StravaLink workout={workout} />
+                    </>
+                }
             />
         );
     };
@@ -70,7 +82,7 @@ export default function WorkoutScreen({ route, navigation }: RouteProps<'Workout
             <Loaded query={query}>
                 {(detail) =>
                     detail ? (
-review(detail)
+                        review(detail)
                     ) : (
                         <EmptyState
                             icon="trash-can-outline"

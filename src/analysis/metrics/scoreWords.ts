@@ -29,7 +29,8 @@ function caveat({ workout: { totalsOnly, laps } }: WorkoutDetail): string | null
     if (totalsOnly) return 'This score stands on an estimate: only the totals are known.';
     const untimed = laps.filter((lap) => lap.timeEstimated).length;
     if (untimed === 0) return null;
-    const which = untimed === laps.length ? 'the laps were' : untimed === 1 ? 'one lap was' : `${untimed} laps were`;
+    const which =
+        untimed === laps.length ? 'the laps were' : untimed === 1 ? 'one lap was' : `${untimed} laps were`;
     return `This score stands on an estimate: ${which} not timed.`;
 }
 
@@ -43,7 +44,9 @@ export function explainScore(detail: WorkoutDetail, profileUnit: Unit) {
             score.usualMetres === null
                 ? 'no recent swims'
                 : `usual ${formatNumber(fromMetres(score.usualMetres, pool.unit))}${unit}`,
-        pace: reference ? `reference ${formatMetricPaceIn(reference.secPer100M, pool.unit)}` : 'no reference yet',
+        pace: reference
+            ? `reference ${formatMetricPaceIn(reference.secPer100M, pool.unit)}`
+            : 'no reference yet',
         consistency: consistencyBasis(laps.length, score.variation),
     };
     const points = roundToTotal(score.parts, score.total);

@@ -1,4 +1,5 @@
 /** Making lines for plans and next steps, and what can be told from a line alone. */
+import { runsOf } from '../../utils/lists';
 import { sumBy } from '../../utils/maths';
 import type { Line, Step } from '../../models/session';
 import type { Stroke } from '../../models/swim';
@@ -22,6 +23,16 @@ export function workSteps({ steps }: Pick<Line, 'steps'>): Step[] {
     return steps.filter((step) => !step.easy);
 }
 
+/** "100, 100, 200" as "2 × 100, 200". */
+export function withLikeStepsJoined(steps: Step[]): Step[] {
+    if (steps.length === 1) return steps;
+    const areAlike = (a: Step, b: Step) =>
+        a.distance === b.distance && a.stroke === b.stroke && a.easy === b.easy && !b.between;
+    return runsOf(steps, areAlike).map((run) =>
+        run.length > 1 ? { ...run[0], reps: sumBy(run, ({ reps }) => reps) } : run[0],
+    );
+}
+
 /** As written, easy swims included, in the pool's unit. */
 export function lineDistance({ rounds, steps }: Line): number {
     return sumBy(steps, ({ reps, distance, between }) => (between ? rounds - 1 : rounds) * reps * distance);
@@ -41,7 +52,7 @@ export function setKeyOf(lines: readonly Line[]): string | null {
     };
     for (const line of lines) {
         if (line.shape === 'mixed') continue;
-        const work = workSteps(line);
+        const work = withLikeStepsJoined(workSteps(line).map(({ reps, distance }) => ({ reps, distance })));
         if (line.rounds > 1 && work.length > 1)
             add(
                 line.rounds,
@@ -53,7 +64,7 @@ export function setKeyOf(lines: readonly Line[]): string | null {
         line.kit?.forEach((kit) => marks.add(kit));
         if (line.shape === 'test') marks.add('test');
         else if (line.fast !== undefined) marks.add(`${line.fast}-fast`);
-        else if (work.length < line.steps.length) marks.add('easy-between');
+        else if (line.steps.some(({ easy }) => easy)) marks.add('easy-between');
     }
     if (swims.length === 0) return null;
     return `${swims.map(({ reps, name }) => `${reps}x${name}`).join()} ${[...marks].sort().join()}`;

@@ -51,26 +51,22 @@ function writeStep({ reps, distance, stroke, easy }: Step): string {
     return spaced(writeReps(reps, distance), easy ? 'easy' : stroke ? STROKE_WORDS[stroke].word : '');
 }
 
-/** Distances that grow or shrink by one amount, or double or halve, so that their ends tell the rest. */
-function isEvenRun(rungs: readonly Step[]): boolean {
+/** "100 to 400" for rungs that grow or shrink by one amount, and otherwise all of them. */
+function writeRungs(rungs: readonly Step[]): string {
     const [a = 0, b = 0] = rungs.map((rung) => rung.distance);
-    const follows = (distanceAt: (index: number) => number) =>
-        rungs.every(({ distance }, index) => Math.abs(distance - distanceAt(index)) < 1);
-    return (
-        rungs.length > 2 &&
-        (follows((index) => a + (b - a) * index) || follows((index) => a * (b / a) ** index))
-    );
+    const isEven = rungs.every(({ distance }, index) => Math.abs(distance - a - (b - a) * index) < 1);
+    const written = rungs.map(({ distance }) => formatNumber(distance));
+    return isEven ? `${written[0]} to ${written.at(-1)}` : written.join(', ');
 }
 
+/** Only single swims make a ladder by name, though a pyramid's top may be swum twice. */
 function writeLadder(line: Line, rungs: readonly Step[]): string | null {
     const way = line.shape === 'pyramid' ? rungs.slice(0, Math.ceil(rungs.length / 2)) : rungs;
-    // A pyramid's top may be swum twice.
     const mostReps = (index: number) => (line.shape === 'pyramid' && index === way.length - 1 ? 2 : 1);
-    if (way.some(({ reps }, index) => reps > mostReps(index)) || !isEvenRun(way)) return null;
-    const ends = [way[0], way.at(-1)].map((rung) => formatNumber(rung?.distance ?? 0)).join(' to ');
+    if (way.length < 3 || way.some(({ reps }, index) => reps > mostReps(index))) return null;
     const [stroke, ...others] = line.strokes;
     const isNamed = stroke && others.length === 0 && stroke !== 'free' && stroke !== 'mixed';
-    return spaced(ends, isNamed ? STROKE_WORDS[stroke].word : '', line.shape);
+    return spaced(writeRungs(way), isNamed ? STROKE_WORDS[stroke].word : '', line.shape);
 }
 
 /** The step that is written apart, as "50 easy between", where there is one. */

@@ -29,8 +29,7 @@ function markedIn(repeats: readonly MeasuredRepeat[]): [number, number] | null {
 }
 
 /** The main set is the one that the swimmer marked, or else a test, or else the weightiest. */
-function outlineOf(repeats: readonly MeasuredRepeat[], pool: Pool): Outline {
-    const sessionEase = meanOf(repeats, 'ease');
+function outlineOf(repeats: readonly MeasuredRepeat[], pool: Pool, sessionEase: number): Outline {
     const test = findTest(repeats);
     const known = markedIn(repeats) ?? test;
     if (!known) {
@@ -62,7 +61,9 @@ export function readBlocks(
     swim: Setting,
     doubts: readonly Doubt[],
 ): SwumBlock[] {
-    return blocksOfOutline(outlineOf(repeatsOf(laps, swim, doubts), swim.pool));
+    const repeats = repeatsOf(laps, swim, doubts);
+    const sessionEase = meanOf(repeats, 'ease');
+    return blocksOfOutline(outlineOf(repeats, swim.pool, sessionEase), sessionEase);
 }
 
 /** The same for a stored swim, with the doubts of its analysis. */

@@ -16,7 +16,10 @@ interface LapsHeadingProps {
     reference: Reference | null;
 }
 
-export default function LapsHeading({ swim: { laps, totalsOnly, durationSec }, reference }: LapsHeadingProps) {
+export default function LapsHeading({
+    swim: { laps, totalsOnly, durationSec },
+    reference,
+}: LapsHeadingProps) {
     const hasRests = Math.round(durationSec) > Math.round(movingSecOf(laps));
     return (
         <Stack gap="xs" style={styles.section}>
@@ -27,13 +30,16 @@ export default function LapsHeading({ swim: { laps, totalsOnly, durationSec }, r
                     </HelpLabel>
                 )}
                 {!totalsOnly && hasRests && (
-                    <AppText variant="caption" ink="secondary">{`${formatClock(durationSec)} with rests`}</AppText>
+                    <AppText
+                        variant="caption"
+                        ink="secondary"
+                    >{`${formatClock(durationSec)} with rests`}</AppText>
                 )}
             </Heading>
             {reference?.provisional && !totalsOnly && laps.some(hasZone) && (
-                <AppText variant="caption" ink="gold">
+                <HelpLabel term="provisional" ink="gold">
                     These zones are provisional.
-                </AppText>
+                </HelpLabel>
             )}
         </Stack>
     );

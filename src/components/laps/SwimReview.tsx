@@ -48,7 +48,10 @@ export default function SwimReview<S extends Amendable>({
     const { pool, laps, source, totalsOnly } = swim;
     const [target, setTarget] = useState<CorrectionTarget | null>(null);
     const [openLaps, setOpenLaps] = useState<Partial<Record<number, boolean>>>({});
-    const blocks = useMemo(() => blocksOf({ pool, laps, source, totalsOnly }, doubts), [pool, laps, source, totalsOnly, doubts]);
+    const blocks = useMemo(
+        () => blocksOf({ pool, laps, source, totalsOnly }, doubts),
+        [pool, laps, source, totalsOnly, doubts],
+    );
     const items = useMemo(() => lapListItems(blocks, checkedLaps(laps, doubts)), [blocks, laps, doubts]);
 
     const contentOf = (item: LapListItem) => {
@@ -90,7 +93,13 @@ export default function SwimReview<S extends Amendable>({
                 }
             />
             {belowDoubts}
-            <SessionCard swim={swim} blocks={blocks} reference={reference} workoutId={workoutId} onChange={onChange} />
+            <SessionCard
+                swim={swim}
+                blocks={blocks}
+                reference={reference}
+                workoutId={workoutId}
+                onChange={onChange}
+            />
             {belowSession}
             <LapsHeading swim={swim} reference={reference} />
         </Stack>
@@ -102,16 +111,27 @@ export default function SwimReview<S extends Amendable>({
                 data={items}
                 keyboardShouldPersistTaps="always"
                 renderItem={({ item }) => (
-                    <View style={[styles.item, item.opensCard && styles.first, item.closesCard && styles.last]}>
+                    <View
+                        style={[styles.item, item.opensCard && styles.first, item.closesCard && styles.last]}
+                    >
                         {contentOf(item)}
                     </View>
                 )}
                 ListHeaderComponent={header}
-                ListFooterComponent={<CorrectionRows swim={swim} onChange={onChange} inPreview={!workoutId} />}
+                ListFooterComponent={
+                    <CorrectionRows swim={swim} onChange={onChange} inPreview={!workoutId} />
+                }
                 ListFooterComponentStyle={styles.footer}
                 contentContainerStyle={[pageContent, styles.list]}
             />
-            {target && <CorrectionSheet swim={swim} target={target} onChange={onChange} onClose={() => setTarget(null)} />}
+            {target && (
+                <CorrectionSheet
+                    swim={swim}
+                    target={target}
+                    onChange={onChange}
+                    onClose={() => setTarget(null)}
+                />
+            )}
         </>
     );
 }

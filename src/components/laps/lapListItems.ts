@@ -23,18 +23,22 @@ function contentsOf(block: SwumBlock): Content[] {
     const areNamed = rounds.length > 1 && (rounds[0]?.length ?? 0) >= SHORTEST_NAMED_ROUND;
     return rounds.flatMap((round) => [
         ...(areNamed ? [{ round }] : []),
-        ...round.flatMap(({ swum, laps, easy }) => swum.map((lap, offset) => ({ lap, index: laps.first + offset, easy }))),
+        ...round.flatMap(({ swum, laps, easy }) =>
+            swum.map((lap, offset) => ({ lap, index: laps.first + offset, easy })),
+        ),
     ]);
 }
 
 /** `laps` are for a totals-only swim, which has no blocks. */
 export function lapListItems(blocks: readonly SwumBlock[], laps: readonly CheckedLap[]): LapListItem[] {
     // Lone laps of one part share a card and a heading.
-    const cards = runsOf(blocks, (a, b) => isOneLap(a) && isOneLap(b) && a.part === b.part).map((card): Content[] => {
-        const [block] = card;
-        const part = partName(block, blocks);
-        return [...(part || !isOneLap(block) ? [{ block, part }] : []), ...card.flatMap(contentsOf)];
-    });
+    const cards = runsOf(blocks, (a, b) => isOneLap(a) && isOneLap(b) && a.part === b.part).map(
+        (card): Content[] => {
+            const [block] = card;
+            const part = partName(block, blocks);
+            return [...(part || !isOneLap(block) ? [{ block, part }] : []), ...card.flatMap(contentsOf)];
+        },
+    );
     if (blocks.length === 0) cards.push(laps.map((lap, index) => ({ lap, index, easy: false })));
 
     return cards.flatMap((card, cardIndex) =>

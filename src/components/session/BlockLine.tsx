@@ -40,7 +40,12 @@ export default function BlockLine({ block, pool, part, opensPart, onPress }: Blo
                     )}
                     <AppText variant={block.part === 'main' ? 'strong' : 'lead'}>{line}</AppText>
                 </Stack>
-                <AppText variant="small" ink={isDoubted ? 'gold' : 'secondary'} tabular style={styles.distance}>
+                <AppText
+                    variant="small"
+                    ink={isDoubted ? 'gold' : 'secondary'}
+                    tabular
+                    style={styles.distance}
+                >
                     {formatNumber(distance) + (isDoubted ? '?' : '')}
                 </AppText>
                 <Icon name="chevron-right" size={18} />

@@ -4,7 +4,14 @@ import type { Amendable } from '../../analysis/corrections/amend';
 import { withMainSet } from '../../analysis/corrections/marks';
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { distanceOf, efficiencyOf } from '../../analysis/metrics/totals';
-import { heartRateOf, lapsOf, mainSetOf, usualRestSec, workOf, workPaceOf } from '../../analysis/session/blocks';
+import {
+    heartRateOf,
+    lapsOf,
+    mainSetOf,
+    usualRestSec,
+    workOf,
+    workPaceOf,
+} from '../../analysis/session/blocks';
 import { nameLine, writeLine } from '../../analysis/session/notation';
 import { KIT_NAMES } from '../../data/kit';
 import type { SwumBlock } from '../../models/session';
@@ -36,7 +43,8 @@ function figuresOf(block: SwumBlock, pool: Pool) {
     const heartRate = heartRateOf(work);
     return Object.entries({
         Distance: formatDistance(distanceOf({ laps: lapsOf(block.repeats), pool }), pool.unit),
-        [block.repeats.some(({ easy }) => easy) ? 'Pace, without the easy swims' : 'Pace']: pace && formatPace(pace, pool.unit),
+        [block.repeats.some(({ easy }) => easy) ? 'Pace, without the easy swims' : 'Pace']:
+            pace && formatPace(pace, pool.unit),
         'Average time': times?.average,
         'Quickest to slowest': times?.range,
         'Usual rest': restSec && formatClock(restSec),
@@ -45,13 +53,29 @@ function figuresOf(block: SwumBlock, pool: Pool) {
     }).filter(([, value]) => value);
 }
 
-export default function BlockSheet<S extends Amendable>({ swim, blocks, index, reference, workoutId, onChange, onClose }: BlockSheetProps<S>) {
+export default function BlockSheet<S extends Amendable>({
+    swim,
+    blocks,
+    index,
+    reference,
+    workoutId,
+    onChange,
+    onClose,
+}: BlockSheetProps<S>) {
     const [isMarkingKit, setMarkingKit] = useState(false);
     const own = useMemo(() => blocks.slice(index, index + 1), [blocks, index]);
     const [block] = own;
     if (!block) return null;
     if (isMarkingKit)
-        return <KitSheet swim={swim} laps={block.laps} title={`Kit for ${nameLine({ ...block, kit: [] })}`} onChange={onChange} onClose={onClose} />;
+        return (
+            <KitSheet
+                swim={swim}
+                laps={block.laps}
+                title={`Kit for ${nameLine({ ...block, kit: [] })}`}
+                onChange={onChange}
+                onClose={onClose}
+            />
+        );
 
     const markMainSet = (laps: SwumBlock['laps'] | null) => {
         onClose();
@@ -79,7 +103,9 @@ export default function BlockSheet<S extends Amendable>({ swim, blocks, index, r
                 {!isWholeMainSet && (
                     <ListRow
                         icon="star-outline"
-                        label={block.part === 'main' ? 'Make only this the main set' : 'Make this the main set'}
+                        label={
+                            block.part === 'main' ? 'Make only this the main set' : 'Make this the main set'
+                        }
                         detail="The briefing will be about it"
                         onPress={() => markMainSet(block.laps)}
                     />

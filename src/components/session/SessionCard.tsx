@@ -9,7 +9,7 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Heading from '../common/Heading';
 import Stack from '../common/Stack';
-import SetHistoryLink from '../history/SetHistoryLink';
+import MainSetLink from '../history/MainSetLink';
 import BlockLine from './BlockLine';
 import BlockSheet from './BlockSheet';
 import { blockFacts, partName } from './blockWords';
@@ -34,7 +34,10 @@ export default function SessionCard<S extends Amendable>(props: SessionProps<S>)
             onPress={() => setOpened(index)}
         />
     ));
-    const firstMain = Math.max(0, blocks.findIndex(({ part }) => part === 'main'));
+    const firstMain = Math.max(
+        0,
+        blocks.findIndex(({ part }) => part === 'main'),
+    );
     const facts = main.length > 0 && blockFacts(main, pool);
     return (
         <Card style={styles.card}>
@@ -51,7 +54,7 @@ export default function SessionCard<S extends Amendable>(props: SessionProps<S>)
                                 </AppText>
                             ) : null}
                             <SetChart blocks={main} pool={pool} reference={reference} />
-                            {workoutId && <SetHistoryLink workoutId={workoutId} blockIndex={firstMain} />}
+                            {workoutId && <MainSetLink workoutId={workoutId} blocks={blocks} />}
                         </Stack>
                     </View>
                 )}

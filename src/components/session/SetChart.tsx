@@ -51,11 +51,16 @@ function plot({ blocks, pool, reference }: SetChartProps) {
     const paces = bars.filter(({ repeat }) => repeat.trusted && !repeat.easy).map(({ pace }) => pace);
     const [quickest, slowest] = [Math.min(...paces), Math.max(...paces)];
 
-    const rounds = blocks.length === 1 && groups.length > 1 ? groups.map((_, index) => `Round ${index + 1}`) : ['First', 'Last'];
+    const rounds =
+        blocks.length === 1 && groups.length > 1
+            ? groups.map((_, index) => `Round ${index + 1}`)
+            : ['First', 'Last'];
     return {
         bars,
         ...paceScale(quickest, slowest, LABEL.height),
-        ends: rounds.filter((_, index) => rounds.length <= MOST_NAMED_ROUNDS || index % (rounds.length - 1) === 0),
+        ends: rounds.filter(
+            (_, index) => rounds.length <= MOST_NAMED_ROUNDS || index % (rounds.length - 1) === 0,
+        ),
         summary: `Pace over ${formatCount(paces.length, 'swim')}: from ${formatClock(quickest)} to ${formatClock(slowest)} per 100.`,
     };
 }
@@ -63,8 +68,12 @@ function plot({ blocks, pool, reference }: SetChartProps) {
 function Chart({ blocks, pool, reference }: SetChartProps) {
     const colors = useColors();
     const [touchedSlot, setTouchedSlot] = useState<number | null>(null);
-    const { bars, topOf, ticks, ends, summary } = useMemo(() => plot({ blocks, pool, reference }), [blocks, pool, reference]);
-    const touched = touchedSlot === null ? undefined : bars.find(({ start, slots }) => touchedSlot < start + slots);
+    const { bars, topOf, ticks, ends, summary } = useMemo(
+        () => plot({ blocks, pool, reference }),
+        [blocks, pool, reference],
+    );
+    const touched =
+        touchedSlot === null ? undefined : bars.find(({ start, slots }) => touchedSlot < start + slots);
     const readout =
         touched &&
         dotted([
@@ -100,7 +109,14 @@ function Chart({ blocks, pool, reference }: SetChartProps) {
                                 fill={zone ? colors.zones[zone] : plain}
                             />
                             {room >= LABEL.width && repeat.trusted && !repeat.easy && (
-                                <Text x={middle} y={top - 4} textAnchor="middle" fontFamily={fonts.semibold} fontSize={LABEL.size} fill={colors.text}>
+                                <Text
+                                    x={middle}
+                                    y={top - 4}
+                                    textAnchor="middle"
+                                    fontFamily={fonts.semibold}
+                                    fontSize={LABEL.size}
+                                    fill={colors.text}
+                                >
                                     {repeatTime(repeat.timeSec)}
                                 </Text>
                             )}

@@ -1,6 +1,13 @@
 /** A block's figures in a few words. */
 import { movingSecOf } from '../../analysis/metrics/totals';
-import { alikeRepeats, heartRateOf, lapsOf, usualRestSec, workOf, workPaceOf } from '../../analysis/session/blocks';
+import {
+    alikeRepeats,
+    heartRateOf,
+    lapsOf,
+    usualRestSec,
+    workOf,
+    workPaceOf,
+} from '../../analysis/session/blocks';
 import { repeatsLine } from '../../analysis/session/lines';
 import { nameLine, PART_NAMES } from '../../analysis/session/notation';
 import type { Block, Repeat, SwumBlock } from '../../models/session';
@@ -36,7 +43,9 @@ export function partName({ part }: Block, blocks: readonly Block[]): string | nu
 export const repeatTime = (seconds: number) => (seconds < 60 ? formatSplit(seconds) : formatClock(seconds));
 
 /** The average and the range of the times, where all the work is of one distance and stroke. */
-export function repeatTimesOf(blocks: readonly SwumBlock[]): { average: string; range: string | null } | null {
+export function repeatTimesOf(
+    blocks: readonly SwumBlock[],
+): { average: string; range: string | null } | null {
     const [alike, another] = alikeRepeats(blocks);
     if (!alike || alike.length < 2 || another) return null;
     const times = alike.map(({ timeSec }) => timeSec).sort((a, b) => a - b);

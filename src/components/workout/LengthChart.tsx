@@ -73,14 +73,16 @@ export default function LengthChart({ laps, pool, reference }: LengthChartProps)
         [laps, pool, reference, colors],
     );
     const bar = bars[touched ?? -1];
-    const readout = bar && dotted([
-        `Lap ${bar.lapIndex + 1}`,
-        STROKE_WORDS[bar.stroke].word,
-        bar.mark + formatSplit(bar.timeSec),
-        formatPace(bar.pace, pool.unit),
-        bar.strokeCount && formatCount(bar.strokeCount, 'stroke'),
-        bar.doubted && 'in doubt',
-    ]);
+    const readout =
+        bar &&
+        dotted([
+            `Lap ${bar.lapIndex + 1}`,
+            STROKE_WORDS[bar.stroke].word,
+            bar.mark + formatSplit(bar.timeSec),
+            formatPace(bar.pace, pool.unit),
+            bar.strokeCount && formatCount(bar.strokeCount, 'stroke'),
+            bar.doubted && 'in doubt',
+        ]);
     return (
         <>
             <Heading title="Length by length" term="length" />

@@ -60,7 +60,13 @@ export default function MetricsCard({ swim }: { swim: Recording }) {
             unit: efficiency ? '/len' : undefined,
         },
     ];
-    if (heartRate) metrics.push({ label: 'Heart rate', term: 'heart-rate', value: formatNumber(heartRate), unit: 'bpm' });
+    if (heartRate)
+        metrics.push({
+            label: 'Heart rate',
+            term: 'heart-rate',
+            value: formatNumber(heartRate),
+            unit: 'bpm',
+        });
 
     return (
         <Card>

@@ -24,7 +24,10 @@ export default function PaceCards(detail: WorkoutDetail) {
                     <>
                         <Divider />
                         {reference && (
-                            <ZoneBar shares={zoneShares(laps, pool, reference.secPer100M)} provisional={reference.provisional} />
+                            <ZoneBar
+                                shares={zoneShares(laps, pool, reference.secPer100M)}
+                                provisional={reference.provisional}
+                            />
                         )}
                         <PacePrompt detail={detail} />
                     </>

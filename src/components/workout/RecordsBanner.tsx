@@ -23,7 +23,9 @@ export default function RecordsBanner({ records, justSaved }: RecordsBannerProps
     const broken = records.filter(isBroken);
     const celebrates = justSaved && broken.length > 0;
     const entrance = useEntrance(celebrates);
-    const arriving = useAnimatedStyle(() => ({ transform: [{ scale: entrance.get() }, { rotate: `${(entrance.get() - 1) * 40}deg` }] }));
+    const arriving = useAnimatedStyle(() => ({
+        transform: [{ scale: entrance.get() }, { rotate: `${(entrance.get() - 1) * 40}deg` }],
+    }));
     useEffect(() => {
         if (celebrates) buzz('record');
     }, [celebrates]);
@@ -32,8 +34,10 @@ export default function RecordsBanner({ records, justSaved }: RecordsBannerProps
     return (
         <Card look="gold">
             <Row gap="lg">
-                <Animated.View style={arriving}><IconTile name="trophy" ink="gold" size={44} /></Animated.View>
-<Stack grow gap="xs">
+                <Animated.View style={arriving}>
+                    <IconTile name="trophy" ink="gold" size={44} />
+                </Animated.View>
+                <Stack grow gap="xs">
                     <Heading
                         title={broken.length > 1 ? `${broken.length} new records` : 'New record'}
                         ink="gold"

@@ -7,6 +7,7 @@ import { SOURCE_NAMES } from '../../data/labels';
 import { useProfile } from '../../hooks/queries/useProfile';
 import type { SessionKind } from '../../models/session';
 import type { WorkoutDetail } from '../../models/views';
+import { showTerm } from '../../stores/glossaryStore';
 import { formatPool } from '../../utils/format';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -44,7 +45,13 @@ export default function ScoreCard(detail: WorkoutDetail) {
             <Row gap="lg" wrap>
                 <ScoreRing score={analysis.score.total} size={96} animated />
                 <Stack gap="xs" style={styles.verdict}>
-                    {kind && <Chip label={`${KIND_NAMES[kind]} day`} icon={KIND_ICONS[kind]} />}
+                    {kind && (
+                        <Chip
+                            label={`${KIND_NAMES[kind]} day`}
+                            icon={KIND_ICONS[kind]}
+                            onPress={() => showTerm('kind')}
+                        />
+                    )}
                     <AppText variant="heading">{briefingOf(workout, analysis, unit).headline}</AppText>
                     {standing && (
                         <AppText variant="caption" ink="secondary">

@@ -6,5 +6,12 @@ import Button from '../common/Button';
 
 export default function StravaLink({ workout: { source, externalId } }: { workout: Workout }) {
     if (source !== 'strava' || externalId === null) return null;
-    return <Button label="View on Strava" icon="open-in-new" look="secondary" onPress={() => openAddress(activityAddress(externalId))} />;
+    return (
+        <Button
+            label="View on Strava"
+            icon="open-in-new"
+            look="secondary"
+            onPress={() => openAddress(activityAddress(externalId))}
+        />
+    );
 }

@@ -12,8 +12,8 @@ import Stack from '../common/Stack';
 const HEIGHT = 14;
 
 interface ZoneBarProps {
- shares: Record<Zone, number>;
- provisional: boolean;
+    shares: Record<Zone, number>;
+    provisional: boolean;
 }
 
 export default function ZoneBar({ shares, provisional }: ZoneBarProps) {
@@ -23,7 +23,14 @@ export default function ZoneBar({ shares, provisional }: ZoneBarProps) {
     const summary = ZONES.map((zone) => `Z${zone} ${percents[zone]}%`).join(', ');
     return (
         <Stack gap="sm">
-            <Row spread wrap><HelpLabel term="zones">Time in zones</HelpLabel>{provisional && <AppText variant="caption" ink="gold">Provisional</AppText>}</Row>
+            <Row spread wrap>
+                <HelpLabel term="zones">Time in zones</HelpLabel>
+                {provisional && (
+                    <HelpLabel term="provisional" ink="gold">
+                        Provisional
+                    </HelpLabel>
+                )}
+            </Row>
             <View accessible role="img" aria-label={`Time in zones: ${summary}`}>
                 <Svg width="100%" height={HEIGHT}>
                     {ZONES.map((zone) => (

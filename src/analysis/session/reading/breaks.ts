@@ -43,7 +43,7 @@ export function isMarkedApart(a: MeasuredRepeat, b: MeasuredRepeat): boolean {
 }
 
 function paceSign(before: Side, after: Side, isWarmUp: boolean): number {
-    const step = meanOf(after, 'logPace') - meanOf(before, 'logPace');
+    const step = meanOf(after, 'ease') - meanOf(before, 'ease');
     const fewest = Math.min(before.length, after.length);
     const needed =
         (step > 0
@@ -54,7 +54,7 @@ function paceSign(before: Side, after: Side, isWarmUp: boolean): number {
     const size = Math.abs(step);
     if (size < needed * HINT) return 0;
 
-    const along = ({ logPace }: MeasuredRepeat) => (step > 0 ? logPace : -logPace);
+    const along = ({ ease }: MeasuredRepeat) => (step > 0 ? ease : -ease);
     const lower = before.map(along);
     const upper = after.map(along);
     const gap = Math.min(...upper) - Math.max(...lower);
@@ -63,6 +63,21 @@ function paceSign(before: Side, after: Side, isWarmUp: boolean): number {
     const slope = (rise(lower) + rise(upper)) / Math.max(1, before.length + after.length - 2);
     const leastGap = fewest < 3 ? size / 2 : isWarmUp && step < 0 && fewest === VIEW ? 0 : PACE_STEP.leastGap;
     return gap >= leastGap && gap > 3 * slope ? size / needed : 0;
+}
+
+/** Level repeats at one end of the run, beside fast ones that have easy swims among them. `work` starts at the break. */
+function levelEndSign(level: Side, work: Side): number {
+    const eases = level.map(({ ease }) => ease);
+    const hardest = Math.min(...eases);
+    const areFast = work.map(({ ease }) => hardest - ease >= PACE_STEP.slower);
+    if (
+        !areFast[0] ||
+        areFast.filter(Boolean).length < VIEW / 2 ||
+        !areFast.includes(false) ||
+        Math.max(...eases) - hardest > PACE_STEP.fromWarmUp
+    )
+        return 0;
+    return level.length > 2 ? 1 : HINT;
 }
 
 function strokeSign(before: Side, after: Side): number {
@@ -119,7 +134,10 @@ export function breakSign(repeats: Side, start: number, index: number, longRestS
     const before = repeats.slice(Math.max(start, index - VIEW), index);
     const after = repeats.slice(index, index + VIEW);
     const isWarmUp = repeats[start]?.early === true;
-    return (
-        paceSign(before, after, isWarmUp) + strokeSign(before, after) + restSign(before, after, longRestSec)
-    );
+    const jump = next.ease - last.ease;
+    let pace = paceSign(before, after, isWarmUp);
+    if (jump >= PACE_STEP.slower && index + VIEW >= repeats.length)
+        pace ||= levelEndSign(after, [...before].reverse());
+    if (-jump >= PACE_STEP.slower && isWarmUp) pace ||= levelEndSign(before, after);
+    return pace + strokeSign(before, after) + restSign(before, after, longRestSec);
 }

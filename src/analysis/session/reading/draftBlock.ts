@@ -1,10 +1,13 @@
 /** Turns a pattern into its line: its steps, their strokes, which are easy, and the send-off. */
 import type { Line, Step } from '../../../models/session';
+import { runsOf } from '../../../utils/lists';
+import { sumBy } from '../../../utils/maths';
+import { withLikeStepsJoined } from '../lines';
 import { markEasyAmong, markEasyInRounds, periodOfEasySwims } from './easySwims';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
 import { sendOffOf } from './sendOff';
-import { mendStrayLabels, strokesOf } from './strayLabels';
+import { mendStrayLabels, strokesOf, usualStrokeOf } from './strayLabels';
 
 /** A block that has no part yet. */
 export interface Draft {
@@ -42,7 +45,7 @@ function isOwnStroke(repeats: readonly MeasuredRepeat[], place: number, period: 
     );
 }
 
-function stepGroups(repeats: MeasuredRepeat[], period: number): StepGroup[] {
+function stepGroups({ shape, repeats }: Pattern, period: number): StepGroup[] {
     const groups: StepGroup[] = [];
     const groupOfPlace: StepGroup[] = [];
     repeats.forEach((repeat, index) => {
@@ -51,7 +54,7 @@ function stepGroups(repeats: MeasuredRepeat[], period: number): StepGroup[] {
             if (
                 repeat.lengthCount !== previous?.lengthCount ||
                 repeat.easy !== previous.easy ||
-                isOwnStroke(repeats, index, period)
+                (shape === 'mixed' ? repeat.stroke !== previous.stroke : isOwnStroke(repeats, index, period))
             )
                 groups.push({ reps: 0, repeats: [] });
             const group = groups[groups.length - 1] as StepGroup;
@@ -64,19 +67,33 @@ function stepGroups(repeats: MeasuredRepeat[], period: number): StepGroup[] {
     return groups;
 }
 
-/** Steps name their strokes where they differ, unless all change stroke together, round by round. */
+/** Steps name their strokes only where each has one of its own. */
 function stepsOf(groups: readonly StepGroup[], hasManyStrokes: boolean, lacksLastStep: boolean): Step[] {
-    const strokes =
-        hasManyStrokes && groups.length > 1 ? groups.map(({ repeats }) => strokesOf(repeats)) : [];
-    const differ = strokes.some((own, index) => own.length === 1 && !groups[index]?.repeats[0]?.easy);
+    const differ =
+        hasManyStrokes &&
+        groups.length > 1 &&
+        groups.every(({ repeats }) => repeats[0]?.easy || strokesOf(repeats).length === 1);
     return groups.map(({ reps, repeats }, index) => {
         const { distance, easy, stroke } = repeats[0] as MeasuredRepeat;
         const step: Step = { reps, distance };
         if (easy && groups.length > 1) step.easy = true;
-        else if (differ) step.stroke = strokes[index]?.length === 1 ? stroke : 'mixed';
+        else if (differ) step.stroke = stroke;
         if (lacksLastStep && index === groups.length - 1) step.between = true;
         return step;
     });
+}
+
+/** Rounds keep a stroke to each step, unless the stroke changes round by round. */
+function sameStrokeGroups(work: MeasuredRepeat[], steps: readonly StepGroup[]): MeasuredRepeat[][] {
+    if (strokesOf(work).length === 1) return [];
+    const strays = (groups: MeasuredRepeat[][]) =>
+        sumBy(groups, (group) => {
+            const usual = usualStrokeOf(group);
+            return group.filter(({ stroke, easy }) => !easy && stroke !== usual).length;
+        });
+    const byStep = steps.map(({ repeats }) => repeats);
+    const byRound = runsOf(work, (a, b) => a.round === b.round);
+    return strays(byRound) < strays(byStep) ? byRound : byStep;
 }
 
 /** Marks the repeats' rounds and easy swims, and puts their stray labels right, as it goes. */
@@ -90,13 +107,13 @@ export function draftOf(pattern: Pattern, sessionEase: number): Draft {
         if (period < repeats.length) shape = 'rounds';
     }
     const isOneStep = shape === 'single' || shape === 'repeats';
-    const groups = isOneStep ? [{ reps: repeats.length, repeats }] : stepGroups(repeats, period);
+    const groups = isOneStep ? [{ reps: repeats.length, repeats }] : stepGroups(pattern, period);
     const work = repeats.filter(({ easy }) => !easy);
-    if (shape === 'rounds') groups.forEach((group) => mendStrayLabels(group.repeats));
+    if (shape === 'rounds') sameStrokeGroups(work, groups).forEach(mendStrayLabels);
     else if (shape !== 'mixed' && shape !== 'single') mendStrayLabels(work);
 
     const strokes = strokesOf(work);
-    const steps = stepsOf(groups, strokes.length > 1, repeats.length % period > 0);
+    const steps = withLikeStepsJoined(stepsOf(groups, strokes.length > 1, repeats.length % period > 0));
     const line: Line = { shape, rounds: Math.ceil(repeats.length / period), steps, strokes };
     if (shape === 'repeats' && work.length < repeats.length) line.fast = work.length;
     const sendOffSec = steps.length === 1 && repeats.length > 1 ? sendOffOf(repeats) : undefined;

@@ -63,11 +63,14 @@ export function markEasyAmong(repeats: Group, sessionEase: number): void {
     const changes = areSlow.filter((isSlow, index) => index > 0 && isSlow !== areSlow[index - 1]).length;
     // Fast repeats are closer to each other than to the easy ones. Erratic swimming is neither.
     const fastSpread = firstEasy - widest - (eases[0] ?? 0);
-    if (
-        changes >= FAST_AND_EASY.leastChanges &&
-        fastSpread < 2 * widest &&
-        isEasyBeside(easy, fast, sessionEase)
-    )
+    if (changes < FAST_AND_EASY.leastChanges || fastSpread >= 2 * widest) return;
+
+    // A beginner's slower stroke is no easy swim, unless it comes strictly by turns.
+    const hasOwnStroke = easy.some(
+        ({ stroke }) =>
+            stroke !== 'free' && stroke !== 'mixed' && fast.every((other) => other.stroke !== stroke),
+    );
+    if ((!hasOwnStroke || changes === repeats.length - 1) && isEasyBeside(easy, fast, sessionEase))
         for (const repeat of easy) repeat.easy = true;
 }
 

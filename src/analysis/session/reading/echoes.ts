@@ -13,9 +13,10 @@ import {
 import { meanOf } from './repeats';
 
 /** The most that swims of one distance differ in effort within a set. A whole line swum again may differ more. */
-const SAME_EFFORT = { sameSwims: 0.06, sameLine: 0.1 };
+const SAME_EFFORT = { longSwims: 0.035, sameSwims: 0.06, sameLine: 0.1 };
 const BETWEEN = { mostLines: 2, easier: 0.1 };
 const SERIES_RATIO = 2;
+const LONG_SWIM = 250;
 const SHORTEST_LONE_ECHO = 200;
 
 const isSlight = (draft: Draft) => isLone(draft) && draft.distance < SHORTEST_LONE_ECHO;
@@ -49,6 +50,7 @@ function isWithin(some: Draft, all: Draft): boolean {
 function isLeftOver({ line, repeats }: Draft, whole: Draft): boolean {
     return (
         !repeats[0]?.early &&
+        (whole.line.rounds > 1 || line.steps.length > 1) &&
         line.steps.every(({ reps, distance, easy }) => easy || reps <= 2 * repsAt(whole, distance))
     );
 }
@@ -103,6 +105,20 @@ function areLooseRounds(drafts: readonly Draft[], first: number, second: number)
     );
 }
 
+/** Long swims of one stroke at one effort are one set, whatever their distances. */
+function areLongSwims(a: Draft, b: Draft): boolean {
+    const isLong = ({ line: { steps } }: Draft) =>
+        steps.length === 1 && (steps[0]?.distance ?? 0) >= LONG_SWIM;
+    const gap = a.ease - b.ease;
+    return (
+        Math.abs(gap) <= SAME_EFFORT.longSwims &&
+        isLong(a) &&
+        isLong(b) &&
+        a.line.strokes[0] === b.line.strokes[0] &&
+        !isWarmUp(a, gap)
+    );
+}
+
 /** The last line that the line at `start` is tied to by coming round again. */
 export function endOfEcho(drafts: readonly Draft[], start: number): number {
     const first = drafts[start] as Draft;
@@ -111,12 +127,14 @@ export function endOfEcho(drafts: readonly Draft[], start: number): number {
         const echo = drafts[index] as Draft;
         const between = distanceBetween(drafts, start, index);
         if (between > Math.min(first.distance, echo.distance) || isSlight(first) || isSlight(echo)) continue;
+        if (between > 0 && ratio(first.distance, echo.distance) > MOST_SIZE_RATIO && first.line.rounds === 1)
+            continue;
         const isNextInSeries =
             first.line.steps.length > 1 &&
             areBuiltAlike(first, echo) &&
             ratio(first.distance, echo.distance) < SERIES_RATIO &&
             isOneEffort(first, echo);
-        if (isNextInSeries || isMoreOfTheSame(first, echo)) return index;
+        if (isNextInSeries || areLongSwims(first, echo) || isMoreOfTheSame(first, echo)) return index;
     }
     return start;
 }

@@ -17,7 +17,10 @@ export const isTechnique = ({ line }: Draft) => line.strokes.every(isTechniqueWo
 /** An early line is the warm-up if it is `slower` than what follows. A short first line is, unless it is harder. */
 export function isWarmUp({ repeats }: Draft, slower: number): boolean {
     if (repeats[0]?.laps.first === 0 && repeats[repeats.length - 1]?.early) return slower > -WARM_UP_SLOWER;
-    return repeats[(repeats.length - 1) >> 1]?.early === true && slower > WARM_UP_SLOWER;
+    return (
+        repeats[(repeats.length - 1) >> 1]?.early === true &&
+        slower > WARM_UP_SLOWER * (repeats[0]?.laps.first === 0 ? 1 : 2)
+    );
 }
 
 /** `a` is the earlier line. */

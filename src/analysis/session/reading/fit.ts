@@ -1,6 +1,6 @@
 /** Fitting what was recorded to what a pattern expects, with a cost for each flaw. */
 import { isTechniqueWork, type Pool } from '../../../models/swim';
-import { type MeasuredRepeat, recounted, rejoined, slowerIfMiscounted } from './repeats';
+import { type MeasuredRepeat, recounted, rejoined, slowerIfMiscounted, slowerThan } from './repeats';
 
 /** A place in a pattern, filled by the repeats from `start` up to `end`. */
 export interface Place {
@@ -12,24 +12,30 @@ export interface Place {
     cost: number;
     /** How far it bears the pattern out. A flaw counts against it, and a pattern needs a sum of 0 or more. */
     support: number;
+    /** It is two fair swims that merely add up, so it needs the pattern on both sides of it. */
+    onlyInside: boolean;
 }
 
 /**
- * A line of its own costs 2, so only a flaw below that is taken in at a pattern's edge. An odd count ends at
- * the far wall, which few sets do.
+ * A line of its own costs 2, so only a flaw below that is taken in at a pattern's edge. A miscount is plain
+ * when the pace is far too quick, or the count is odd: few sets end at the far wall.
  */
-const FLAW_COST = { oddCount: 1.5, evenCount: 2.2, cutInTwo: 2.3, cutInHalf: 4.5 };
+const FLAW_COST = { plainMiscount: 1.5, miscount: 2.2, cutInTwo: 2.3, cutInHalf: 4.5 };
 const FLAW_SUPPORT = { slight: 0, miscount: -2, cut: -3 };
 
 export const MOST_LENGTHS_OUT = 2;
-const MISCOUNT = { mostShare: 1 / 4, slightShare: 1 / 12, paceSlack: 0.1 };
+
+/** A swimmer loses count only in a swim of some lengths. */
+const MISCOUNT = { oneOutFrom: 4, twoOutFrom: 12, slightShare: 1 / 12, paceSlack: 0.1, tooQuick: 0.35 };
 const LONGEST_STUMBLE_SEC = 8;
 
 /** Either the watch miscounted, and the time is as expected, or the swimmer did, and the pace is. */
 function isMiscount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredRepeat): boolean {
-    if (repeat.stroke !== like.stroke && repeat.stroke !== 'mixed' && like.stroke !== 'mixed') return false;
-    const gap = repeat.logPace - like.logPace;
-    const isNear = Math.abs(repeat.lengthCount - lengthCount) <= lengthCount * MISCOUNT.mostShare;
+    if (isTechniqueWork(repeat.stroke) !== isTechniqueWork(like.stroke)) return false;
+    const gap = slowerThan(repeat, like);
+    const isNear =
+        lengthCount >=
+        (Math.abs(repeat.lengthCount - lengthCount) > 1 ? MISCOUNT.twoOutFrom : MISCOUNT.oneOutFrom);
     return (
         (isNear && Math.abs(gap) < MISCOUNT.paceSlack) ||
         Math.abs(gap + slowerIfMiscounted(repeat, lengthCount)) < MISCOUNT.paceSlack
@@ -48,7 +54,15 @@ function mayBeOneSwim(a: MeasuredRepeat, b: MeasuredRepeat, like: MeasuredRepeat
 
 /** The place that a repeat fills as it stands. */
 export function exactPlace(repeat: MeasuredRepeat, start: number): Place {
-    return { start, end: start + 1, lengthCount: repeat.lengthCount, like: repeat, cost: 0, support: 1 };
+    return {
+        start,
+        end: start + 1,
+        lengthCount: repeat.lengthCount,
+        like: repeat,
+        cost: 0,
+        support: 1,
+        onlyInside: false,
+    };
 }
 
 /** Fills a place with what stands at an index, or with that and its neighbour in the given direction. */
@@ -76,15 +90,19 @@ export function fit(
                 like,
                 cost,
                 support: FLAW_SUPPORT.cut,
+                onlyInside: Math.min(missing, place.lengthCount) > MOST_LENGTHS_OUT,
             };
     }
 
     if (Math.abs(missing) > MOST_LENGTHS_OUT || !isMiscount(place.like, lengthCount, like)) return null;
     const isOdd = place.lengthCount % 2 > lengthCount % 2;
-    const cost = isOdd ? FLAW_COST.oddCount : FLAW_COST.evenCount;
+    const cost =
+        isOdd || slowerThan(place.like, like) < -MISCOUNT.tooQuick
+            ? FLAW_COST.plainMiscount
+            : FLAW_COST.miscount;
     const support =
         Math.abs(missing) <= lengthCount * MISCOUNT.slightShare ? FLAW_SUPPORT.slight : FLAW_SUPPORT.miscount;
-    return { start: index, end: index + 1, lengthCount, like, cost, support };
+    return { start: index, end: index + 1, lengthCount, like, cost, support, onlyInside: false };
 }
 
 /** The repeat that fills a place, as the board has it. */

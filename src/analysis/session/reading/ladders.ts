@@ -1,7 +1,7 @@
 /** Offers the ladders and pyramids whose way is set by two neighbours: by their difference, or by doubling. */
 import { isTechniqueWork } from '../../../models/swim';
 import { fit, type Place } from './fit';
-import { COST, offer, type Search, unevenness } from './search';
+import { COST, edgeCost, offer, type Search, unevenness } from './search';
 
 const RUNGS = { least: 3, most: 20, mostBefore: 2 };
 
@@ -31,7 +31,8 @@ function offerRungs(search: Search, shape: 'ladder' | 'pyramid', rungs: readonly
                 ? rung.support
                 : -Infinity;
     });
-    if (support >= 0) offer(search, cost, shape, rungs);
+    const edges = edgeCost(first, rungs[1] as Place) + edgeCost(rungs.at(-1) as Place, rungs.at(-2) as Place);
+    if (support >= 0) offer(search, cost + edges, shape, rungs);
 }
 
 function followLadder(search: Search, start: number, lengthsAt: (rung: number) => number): void {
@@ -72,6 +73,32 @@ function followLadder(search: Search, start: number, lengthsAt: (rung: number) =
     }
 }
 
+/** A quick look at the distances alone, for one more rung near where a flaw might have pushed it, or a way back. */
+function mayClimb(counts: readonly number[], start: number, a: number, b: number): boolean {
+    const step = b - a;
+    const next = counts[start + 2] ?? 0;
+    const previous = start > 0 ? (counts[start - 1] ?? 0) : -Infinity;
+    return (
+        Math.abs(next - b - step) <= 1 ||
+        counts[start + 3] === b + 2 * step ||
+        counts[start + 4] === b + 2 * step ||
+        (start > 1 && counts[start - 2] === a - 2 * step) ||
+        (Math.abs(previous - a + step) === 1 && (next === a || next === b))
+    );
+}
+
+/** Three swims double by chance too often, so there must be a fourth, or a way back. */
+function doubles(counts: readonly number[], start: number, a: number, b: number): boolean {
+    const third = (b * b) / a;
+    if ((b !== 2 * a && a !== 2 * b) || counts[start + 2] !== third) return false;
+    const fourth = counts[start + 3];
+    return (
+        fourth === (third * b) / a ||
+        (fourth === b && counts[start + 4] === a) ||
+        (fourth === third && counts[start + 5] === a)
+    );
+}
+
 export function offerLadders(search: Search, start: number): void {
     const counts = search.lengthCounts;
     const a = counts[start] ?? 0;
@@ -79,15 +106,7 @@ export function offerLadders(search: Search, start: number): void {
     const step = b - a;
     // Rungs are multiples of their step: 200, 300, 400, and not 500, 300, 100.
     if (step === 0 || a % step !== 0) return;
-    if (start === 0 || counts[start - 1] !== a - step) {
-        const hasThirdRung =
-            counts[start + 2] === b + step ||
-            counts[start + 3] === b + 2 * step ||
-            counts[start + 4] === b + 2 * step ||
-            (start > 1 && counts[start - 2] === a - 2 * step);
-        if (hasThirdRung || Math.abs((counts[start + 2] ?? 0) - b - step) === 1)
-            followLadder(search, start, (rung) => a + step * rung);
-    }
-    if ((b === 2 * a || a === 2 * b) && counts[start + 2] === (b * b) / a)
-        followLadder(search, start, (rung) => a * (b / a) ** rung);
+    const isUnderWay = start > 0 && counts[start - 1] === a - step;
+    if (!isUnderWay && mayClimb(counts, start, a, b)) followLadder(search, start, (rung) => a + step * rung);
+    if (doubles(counts, start, a, b)) followLadder(search, start, (rung) => a * (b / a) ** rung);
 }

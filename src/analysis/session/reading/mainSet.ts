@@ -10,7 +10,7 @@ const WEIGHT = { single: 0.55, pair: 0.85, technique: 0.4, loneLength: 0.7, easy
 /** Each 1% by which a line is quicker than the session adds 5% to its weight, up to a limit. */
 const EFFORT = { gain: 5, most: 0.15 };
 
-/** One or two swims are a main set only if they are this much of the session, or this much quicker. */
+/** Where nothing has a pattern, one or two swims are a main set only if they are this much of the session, or this much quicker. */
 const LONE_SET = { leastShare: 0.3, leastDistance: 200, quicker: 0.08 };
 
 const LONG_SWIM = 800;
@@ -47,10 +47,9 @@ export function pickMainSet(sets: readonly Draft[][], sessionEase: number): numb
     const only = main[0];
     if (!only || main.length > 1 || only.repeats.length > 2) return only ? index : -1;
     const standsOut = only.distance >= LONE_SET.leastDistance && sessionEase - only.ease >= LONE_SET.quicker;
-    const hasRival = sets.some((set) => set.some(({ repeats }) => repeats.length > 2));
-    return standsOut ||
-        hasRival ||
-        only.distance >= sumBy(sets.flat(), ({ distance }) => distance) * LONE_SET.leastShare
-        ? index
-        : -1;
+    const drafts = sets.flat();
+    const hasStructure = drafts.some(({ repeats }) => repeats.length > 2);
+    const isLarge = only.distance >= sumBy(drafts, ({ distance }) => distance) * LONE_SET.leastShare;
+    // Effort in other strokes is too rough a measure to tell.
+    return isLarge || hasStructure || (standsOut && only.line.strokes[0] === 'free') ? index : -1;
 }

@@ -2,6 +2,7 @@
 import type { Part, SwumBlock } from '../../../models/session';
 import { runsOf } from '../../../utils/lists';
 import { type Draft, draftOf } from './draftBlock';
+import { isTechnique } from './effort';
 import { meanOf } from './repeats';
 
 /** A session's lines. With no main set, all of them come `before`. */
@@ -13,8 +14,8 @@ export interface Outline {
 
 /** This many short lines in a row, of one or two swims each, are written as one. A main set is spelled out further. */
 const LOOSE = { leastLines: 3, leastInMainSet: 5, longest: 500 };
-const LONGEST_WARM_UP = 1200;
-const COOL_DOWN = { longest: 800, last: -0.005, earlier: 0.1, slack: 0.05 };
+const WARM_UP = { longest: 1200, slower: 0.04 };
+const COOL_DOWN = { longest: 800, short: 400, last: -0.005, earlier: 0.1, slack: 0.05 };
 
 function withLooseLinesJoined(drafts: Draft[], leastLines: number): Draft[] {
     if (drafts.length < leastLines) return drafts;
@@ -30,9 +31,17 @@ function withLooseLinesJoined(drafts: Draft[], leastLines: number): Draft[] {
 /** The first line, and those that start early and are easier than the main set. */
 function countWarmUps(before: readonly Draft[], main: Draft): number {
     let swum = 0;
-    const count = before.findIndex(({ distance, ease, repeats }, index) => {
+    const count = before.findIndex((draft, index) => {
+        const { distance, ease, repeats } = draft;
         swum += distance;
-        return index > 0 && !(repeats[0]?.early && swum <= LONGEST_WARM_UP && ease > main.ease);
+        return (
+            index > 0 &&
+            !(
+                repeats[0]?.early &&
+                swum <= WARM_UP.longest &&
+                (ease > main.ease + WARM_UP.slower || isTechnique(draft))
+            )
+        );
     });
     return count < 0 ? before.length : count;
 }
@@ -48,15 +57,13 @@ function isNoHarder({ ease, work, line }: Draft, main: Draft, slower: number): b
     );
 }
 
-/** The last line if it is no harder than the main set, and before it those that are clearly easier. */
-function countCoolDowns(after: readonly Draft[], main: Draft): number {
+/** A short last line if it is no harder than the main set, and otherwise lines that are easy for the session too. */
+function countCoolDowns(after: readonly Draft[], main: Draft, sessionEase: number): number {
     let swum = 0;
     const count = [...after].reverse().findIndex((draft, index) => {
         swum += draft.distance;
-        return (
-            swum > COOL_DOWN.longest ||
-            !isNoHarder(draft, main, index === 0 ? COOL_DOWN.last : COOL_DOWN.earlier)
-        );
+        const longest = draft.ease > sessionEase ? COOL_DOWN.longest : COOL_DOWN.short;
+        return swum > longest || !isNoHarder(draft, main, index === 0 ? COOL_DOWN.last : COOL_DOWN.earlier);
     });
     return count < 0 ? after.length : count;
 }
@@ -66,19 +73,24 @@ function blockOf({ line, repeats }: Draft, part: Part): SwumBlock {
     return Object.assign(line, { part, laps, repeats });
 }
 
-export function blocksOfOutline(outline: Outline): SwumBlock[] {
-    const before = withLooseLinesJoined(outline.before, LOOSE.leastLines);
-    if (outline.main.length === 0) return before.map((draft) => blockOf(draft, 'other'));
-    const main = withLooseLinesJoined(outline.main, LOOSE.leastInMainSet);
-    const after = withLooseLinesJoined(outline.after, LOOSE.leastLines);
+function blocksOf(drafts: Draft[], part: Part): SwumBlock[] {
+    return withLooseLinesJoined(drafts, part === 'main' ? LOOSE.leastInMainSet : LOOSE.leastLines).map(
+        (draft) => blockOf(draft, part),
+    );
+}
 
-    const drafts = before.concat(main, after);
+export function blocksOfOutline(outline: Outline, sessionEase: number): SwumBlock[] {
+    const { main, after } = outline;
+    if (main.length === 0) return blocksOf(outline.before, 'other');
     const largest = main.reduce((a, b) => (b.distance > a.distance ? b : a));
+    const before = withLooseLinesJoined(outline.before, LOOSE.leastLines);
     const warmUps = countWarmUps(before, largest);
-    const firstCoolDown = drafts.length - countCoolDowns(after, largest);
-    return drafts.map((draft, index) => {
-        if (index < before.length) return blockOf(draft, index < warmUps ? 'warm-up' : 'other');
-        if (index < before.length + main.length) return blockOf(draft, 'main');
-        return blockOf(draft, index < firstCoolDown ? 'other' : 'cool-down');
-    });
+    const firstCoolDown = after.length - countCoolDowns(after, largest, sessionEase);
+    return before
+        .map((draft, index) => blockOf(draft, index < warmUps ? 'warm-up' : 'other'))
+        .concat(
+            blocksOf(main, 'main'),
+            blocksOf(after.slice(0, firstCoolDown), 'other'),
+            blocksOf(after.slice(firstCoolDown), 'cool-down'),
+        );
 }

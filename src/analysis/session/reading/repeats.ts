@@ -127,6 +127,18 @@ export function repeatsOf(
     return repeats;
 }
 
+/** How much slower one repeat was than another, allowing for their strokes but not their distances. */
+export function slowerThan(repeat: MeasuredRepeat, other: MeasuredRepeat): number {
+    // `mixed` may well be the other's stroke.
+    if (repeat.stroke === 'mixed' || other.stroke === 'mixed') return repeat.logPace - other.logPace;
+    return repeat.logPace - other.logPace - STROKE_ALLOWANCE[repeat.stroke] + STROKE_ALLOWANCE[other.stroke];
+}
+
+/** Its pace as if it were a 100, whatever its label says. */
+export function paceAsHundred({ ease, stroke }: MeasuredRepeat): number {
+    return ease + STROKE_ALLOWANCE[stroke];
+}
+
 /** Puts a stray label right. */
 export function relabel(repeat: MeasuredRepeat, stroke: Stroke): void {
     repeat.ease += STROKE_ALLOWANCE[repeat.stroke] - STROKE_ALLOWANCE[stroke];
@@ -159,7 +171,7 @@ export function recounted(
     like: MeasuredRepeat,
     pool: Pool,
 ): MeasuredRepeat {
-    const gap = repeat.logPace - like.logPace;
+    const gap = slowerThan(repeat, like);
     const slower = slowerIfMiscounted(repeat, lengthCount);
     const shift = Math.abs(gap + slower) < Math.abs(gap) ? slower : 0;
     return {

@@ -1,7 +1,7 @@
 /** Offers the repeats and rounds that start at a place. Plain repeats are rounds of one swim. */
 import { isTechniqueWork } from '../../../models/swim';
 import { fit, MOST_LENGTHS_OUT, type Place } from './fit';
-import { COST, offer, type Search, unevenness } from './search';
+import { COST, edgeCost, offer, type Search, unevenness } from './search';
 
 /** These bounds keep the search linear in the number of laps. */
 const LONGEST_ROUND = { repeats: 24, steps: 6 };
@@ -9,6 +9,12 @@ const MOST_FLAWS = 8;
 
 /** Small costs, which settle what distances alone leave open. */
 const TIE_BREAK = { unevenness: 3, openEnd: 0.4, oddModel: 0.05 };
+
+/** A round that starts in the middle of like repeats, at no change of pace, is likely out of step. */
+const MID_RUN = { cost: 1.5, paceSlack: 0.06 };
+
+/** Repeats are parted by pace later on. Here a jump in it only makes them yield a swim that another pattern wants. */
+const JUMP = { least: 0.09, cost: 0.6 };
 const EASY_BETWEEN = 0.1;
 
 /** A flawed round just before the model one, where taking it in is cheaper than writing it apart. */
@@ -24,7 +30,9 @@ function roundBefore({ recorded, costs }: Search, start: number, period: number)
         index = place.start;
         cost += place.cost;
     }
-    return cost > 0 && (costs[index] ?? 0) + cost < (costs[start] ?? 0) ? places.reverse() : [];
+    return cost > 0 && !places[period - 1]?.onlyInside && (costs[index] ?? 0) + cost < (costs[start] ?? 0)
+        ? places.reverse()
+        : [];
 }
 
 /**
@@ -49,7 +57,12 @@ function mayEndAt(
     const isShorter = between.lengthCount * (period - slot) <= work.reduce((sum, count) => sum + count);
     const isEasy = between.ease - first.ease > EASY_BETWEEN && !isTechniqueWork(first.stroke);
     if (rounds < 2) return isEasy && between.lengthCount < first.lengthCount;
-    return isEasy || (isShorter && work.every((count) => count === first.lengthCount));
+    return (
+        isEasy ||
+        (isShorter &&
+            (isTechniqueWork(between.stroke) || between.ease > first.ease - EASY_BETWEEN / 2) &&
+            work.every((count) => count === first.lengthCount))
+    );
 }
 
 /** Takes the `period` swims from `start` as the model round, and offers every count of rounds that follows it. */
@@ -67,26 +80,37 @@ function followRounds(search: Search, start: number, period: number, lineCost: n
     if (places.length > period && support >= 0) offer(search, cost, shape, places, period);
 
     for (let slot = 0, flaws = 0, index = start + period; flaws <= MOST_FLAWS;) {
-        const model = recorded[start + slot] as Place;
-        const place = fit(recorded, index, 1, model.lengthCount, model.like);
-        if (!place) return;
-        if (period > 1)
-            cost +=
-                (unevenness(places[places.length - period] as Place, place) * TIE_BREAK.unevenness) / period;
+        const { lengthCount } = recorded[start + slot] as Place;
+        const fellow = places[places.length - period] as Place;
+        const place = fit(recorded, index, 1, lengthCount, fellow.like);
+        if (!place || (place.cost > 0 && support < 0)) return;
         if (place.cost > 0) {
-            if (support < 0) return;
             flaws++;
-            cost += place.cost + (model.like.distance % 100 > 0 ? TIE_BREAK.oddModel : 0);
-        }
+            cost += place.cost + (fellow.like.distance % 100 > 0 ? TIE_BREAK.oddModel : 0);
+        } else if (period > 1) {
+            cost += (unevenness(fellow, place) * TIE_BREAK.unevenness) / period;
+            if (places.length === period) cost += edgeCost(fellow, place);
+        } else if (unevenness(fellow, place) > JUMP.least) cost += JUMP.cost;
         support += place.support;
         index = place.end;
         places.push(place);
         slot = (slot + 1) % period;
 
         if (support < 0) continue;
-        if (slot === 0) offer(search, cost, shape, places, period);
-        else if (mayEndAt(search, start, period, slot, Math.floor(places.length / period)))
-            offer(search, cost + TIE_BREAK.openEnd, shape, places, period);
+        if (period === 1) {
+            if (!place.onlyInside) offer(search, cost, shape, places, period);
+        } else if (slot === 0 || mayEndAt(search, start, period, slot, Math.floor(places.length / period))) {
+            const isOpen = slot > 0;
+            // The last of the easy swims between is often the easiest.
+            const isEasyStep = !isOpen && fellow.like.ease - (places[0] as Place).like.ease > EASY_BETWEEN;
+            offer(
+                search,
+                cost + (isEasyStep ? 0 : edgeCost(place, fellow)) + (isOpen ? TIE_BREAK.openEnd : 0),
+                shape,
+                places,
+                period,
+            );
+        }
     }
 }
 
@@ -113,6 +137,14 @@ function isUnderWay({ lengthCounts: counts, costs }: Search, start: number, peri
     return true;
 }
 
+function isMidRun({ lengthCounts: counts, recorded }: Search, index: number): boolean {
+    if (index === 0 || counts[index - 1] !== counts[index]) return false;
+    return (
+        counts[index + 1] === counts[index] &&
+        unevenness(recorded[index - 1] as Place, recorded[index] as Place) < MID_RUN.paceSlack
+    );
+}
+
 export function offerRounds(search: Search, start: number): void {
     const counts = search.lengthCounts;
     const before = counts[start] ?? 0;
@@ -131,6 +163,13 @@ export function offerRounds(search: Search, start: number): void {
         const beforeAgain = counts[change + period - 1];
         if (again === beforeAgain || (again !== after && beforeAgain !== before)) continue;
         if (comesAgain(counts, start, period) && !isUnderWay(search, start, period))
-            followRounds(search, start, period, COST.rounds + steps * COST.step);
+            followRounds(
+                search,
+                start,
+                period,
+                COST.rounds +
+                    steps * COST.step +
+                    (isMidRun(search, start) || isMidRun(search, last + 1) ? MID_RUN.cost : 0),
+            );
     }
 }

@@ -1,9 +1,11 @@
 /** The table behind the search for the cheapest way to write a swim. */
 import type { Shape } from '../../../models/session';
+import { isTechniqueWork } from '../../../models/swim';
 import type { Place } from './fit';
 
 /** What each thing costs to write. */
 export const COST = { single: 2, repeats: 2.2, ladder: 3, pyramid: 3.2, rounds: 2, step: 1 };
+const EASY_EDGE = { cost: 2.1, sameStroke: 0.11, otherStroke: 0.17 };
 
 /** A pattern that ends the cheapest writing of the repeats up to it. */
 export interface Writing {
@@ -43,4 +45,16 @@ export function offer(
 /** How unlike two swims of one pattern were in effort. A flawed one says nothing. */
 export function unevenness(a: Place, b: Place): number {
     return a.cost + b.cost > 0 ? 0 : Math.abs(a.like.ease - b.like.ease);
+}
+
+/** A first or last swim that is far easier than its fellow is more likely a warm-up or a cool-down, and a line of its own. */
+export function edgeCost({ like: edge, cost }: Place, fellow: Place): number {
+    const { ease, stroke } = fellow.like;
+    if (cost + fellow.cost > 0) return 0;
+    if (edge.stroke === stroke) return edge.ease - ease > EASY_EDGE.sameStroke ? EASY_EDGE.cost : 0;
+    const slack =
+        edge.stroke === 'mixed' || edge.stroke === 'free' ? EASY_EDGE.sameStroke : EASY_EDGE.otherStroke;
+    return edge.ease - ease > slack || isTechniqueWork(edge.stroke) !== isTechniqueWork(stroke)
+        ? EASY_EDGE.cost
+        : 0;
 }

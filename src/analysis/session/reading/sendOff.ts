@@ -20,9 +20,11 @@ function shownByStarts(repeats: readonly Repeat[]): number | undefined {
     const onTime = followed.filter((repeat) => Math.abs(cycleOf(repeat) - sendOffSec) <= CLOCK.slackSec);
     if (onTime.length < followed.length * CLOCK.leastShare) return undefined;
 
-    // Even swimming with a fixed rest starts evenly too. On a send-off, the rests make up for the times.
+    // Even swimming with a fixed rest starts evenly too. On a send-off, the rests make up for the times,
+    // and the fewer the starts, the more plainly they must.
     const cycles = onTime.map(cycleOf);
-    const isKept = scatter(cycles) < scatter(onTime.map(({ restSec }) => restSec ?? 0)) - 0.01;
+    const isKept =
+        scatter(cycles) < scatter(onTime.map(({ restSec }) => restSec ?? 0)) * (1 - 2 / cycles.length) - 0.01;
     return isKept && Math.abs(mean(cycles) - sendOffSec) <= CLOCK.meanSlackSec ? sendOffSec : undefined;
 }
 

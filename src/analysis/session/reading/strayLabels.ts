@@ -1,11 +1,12 @@
 /** Puts right the stroke labels that a watch got wrong, going by the repeats around them. */
-import { isTechniqueWork, MEDLEY_ORDER, type Stroke } from '../../../models/swim';
-import { meanOf, type MeasuredRepeat, relabel } from './repeats';
+import { isTechniqueWork, type Stroke } from '../../../models/swim';
+import { maxBy, meanBy } from '../../../utils/maths';
+import { type MeasuredRepeat, paceAsHundred, relabel } from './repeats';
 
 type Group = readonly MeasuredRepeat[];
 
-/** The share of labels that must follow the medley's order for the rest to be taken as misread. */
-const MEDLEY_AGREEMENT = 0.7;
+/** Where this share of the labels take turns, as in IM order, the rest were misread. */
+const TURNS = { agreement: 0.7, most: 4 };
 
 /** `mixed` needs only one misread length, so it may be most of the labels. Any other stray label is rare. */
 const MOST_OF_LABELS = { mixed: 0.7, rare: 0.25 };
@@ -18,14 +19,34 @@ export function strokesOf(repeats: Group): Stroke[] {
     return strokes;
 }
 
-const medleyStrokeAt = (index: number) => MEDLEY_ORDER[index % MEDLEY_ORDER.length] ?? 'free';
+/** The stroke of most of some repeats. `mixed` loses a tie. */
+export function usualStrokeOf(repeats: Group): Stroke {
+    const countOf = (stroke: Stroke) =>
+        repeats.filter((repeat) => repeat.stroke === stroke).length - (stroke === 'mixed' ? 0.5 : 0);
+    return maxBy(strokesOf(repeats), countOf) ?? 'mixed';
+}
 
-function isInMedleyOrder(repeats: Group): boolean {
-    return (
-        repeats.length % MEDLEY_ORDER.length === 0 &&
-        repeats.filter(({ stroke }, index) => stroke === medleyStrokeAt(index)).length >=
-            repeats.length * MEDLEY_AGREEMENT
-    );
+/** The different strokes that the repeats take by turns, if nearly all their labels agree on some. */
+function turnsOf(repeats: Group): Stroke[] | null {
+    for (let period = 2; period <= TURNS.most && period * 2 <= repeats.length; period++) {
+        let comeAgain = 0;
+        for (let index = period; index < repeats.length; index++) {
+            const { stroke } = repeats[index] as MeasuredRepeat;
+            if (stroke === repeats[index - period]?.stroke && stroke !== repeats[index - 1]?.stroke)
+                comeAgain++;
+        }
+        if (comeAgain * 3 < repeats.length - period) continue;
+        const turns = repeats
+            .slice(0, period)
+            .map((_, turn) => usualStrokeOf(repeats.filter((_, index) => index % period === turn)));
+        const agreeing = repeats.filter(({ stroke }, index) => stroke === turns[index % period]);
+        if (
+            new Set(turns).size === period &&
+            agreeing.length >= Math.max(repeats.length * TURNS.agreement, period * 2 - 1)
+        )
+            return turns;
+    }
+    return null;
 }
 
 function isSwimmersWord({ typed, swum }: MeasuredRepeat): boolean {
@@ -40,12 +61,21 @@ function isHalfIn(stroke: Stroke, { swum }: MeasuredRepeat): boolean {
 
 function areStray(group: Group, usual: Group, total: number): boolean {
     const { stroke } = group[0] as MeasuredRepeat;
-    const pace = meanOf(group, 'logPace');
-    const gap = pace - meanOf(usual, 'logPace');
+    const pace = meanBy(group, paceAsHundred);
+    const gap = pace - meanBy(usual, paceAsHundred);
     const isRare = group.length <= total * MOST_OF_LABELS.rare && usual.length > total / 2;
-    if (stroke !== 'mixed')
-        return isRare && !isTechniqueWork(stroke) && stroke !== 'im' && Math.abs(gap) < PACE_SLACK.rare;
-    if (isRare || group.length === 1) return usual.some(({ logPace }) => pace < logPace + PACE_SLACK.rare);
+    if (stroke !== 'mixed') {
+        const isTwiceInARow = group.some(({ laps }, index) => group[index + 1]?.laps.first === laps.last + 1);
+        return (
+            isRare &&
+            !isTwiceInARow &&
+            !isTechniqueWork(stroke) &&
+            stroke !== 'im' &&
+            Math.abs(gap) < PACE_SLACK.rare
+        );
+    }
+    if (isRare || group.length === 1)
+        return usual.some((repeat) => pace < paceAsHundred(repeat) + PACE_SLACK.rare);
     return group.length <= total * MOST_OF_LABELS.mixed && gap < PACE_SLACK.common;
 }
 
@@ -53,8 +83,13 @@ function areStray(group: Group, usual: Group, total: number): boolean {
 export function mendStrayLabels(repeats: Group): void {
     const strokes = strokesOf(repeats);
     if (strokes.length === 1) return;
-    if (isInMedleyOrder(repeats)) {
-        repeats.forEach((repeat, index) => isSwimmersWord(repeat) || relabel(repeat, medleyStrokeAt(index)));
+    const turns = turnsOf(repeats);
+    if (turns) {
+        repeats.forEach((repeat, index) => {
+            const stroke = turns[index % turns.length] ?? 'mixed';
+            if (!isSwimmersWord(repeat) && stroke !== 'mixed' && !isTechniqueWork(repeat.stroke))
+                relabel(repeat, stroke);
+        });
         return;
     }
 
