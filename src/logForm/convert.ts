@@ -1,7 +1,7 @@
 /** Starts a log form from nothing, a plan or a workout, and makes a swim of a finished one. */
 import { isEqual } from 'es-toolkit/predicate';
 import { amend } from '../analysis/corrections/amend';
-import { withoutEstimate } from '../analysis/corrections/estimates';
+import { hasTypedLaps, withoutEstimate } from '../analysis/corrections/estimates';
 import { withRemarks } from '../analysis/corrections/marks';
 import { elapsedSecOf } from '../analysis/metrics/totals';
 import type { LogForm } from '../models/logForm';
@@ -59,10 +59,11 @@ function keptTotalOf(swim: Swim, laps: readonly Lap[]): LogForm['keptTotal'] {
     };
 }
 
+const isOnlyATotal = (lap: Lap) => lap.statedMetres !== undefined && lap.timeSec > 0 && !lap.strokeCount;
+
 export function formOfSwim(swim: Swim): LogForm {
     const { startAt, utcOffsetMin, hasClockTime, pool, strokeCounting, note, effort } = swim;
-    // A typed swim's estimates are worked out again from its rows. An imported one's came from its own rests.
-    const laps = swim.source === 'manual' ? swim.laps.map(withoutEstimate) : swim.laps;
+    const laps = hasTypedLaps(swim) ? swim.laps.map(withoutEstimate) : swim.laps;
     const rows = runsOf(laps, isEqual).map((alike) => ({
         ...BLANK_ROW,
         reps: String(alike.length),
@@ -70,7 +71,6 @@ export function formOfSwim(swim: Swim): LogForm {
     }));
     const onlyLap =
         laps.length === 1 && (swim.totalsOnly || laps[0]?.lengths.length === 0) ? laps[0] : undefined;
-    const totalsOnly = swim.totalsOnly && onlyLap !== undefined;
     return {
         startAt,
         utcOffsetMin,
@@ -80,10 +80,10 @@ export function formOfSwim(swim: Swim): LogForm {
         strokeCounting,
         note,
         effort,
-        totalsOnly,
+        totalsOnly: onlyLap !== undefined && (swim.totalsOnly || isOnlyATotal(onlyLap)),
         whole: onlyLap ? { ...BLANK_ROW, original: onlyLap } : BLANK_ROW,
         nonStop: !swim.totalsOnly,
-        rows: totalsOnly ? [BLANK_ROW] : rows,
+        rows: swim.totalsOnly && onlyLap ? [BLANK_ROW] : rows,
         duration: '',
         keptTotal: keptTotalOf(swim, laps),
     };

@@ -1,5 +1,4 @@
 /** The limits on each figure, for the swim's schema, the readers and the forms. Each gives a sentence, or null when all is well. */
-import { Refusal } from './errors';
 import {
     EFFORT,
     isWithin,
@@ -91,10 +90,4 @@ export function recordingProblem({ pool, laps }: Recording): Problem {
         lengthCount += lap.lengthCount;
     }
     return poolLengthProblem(pool.length) ?? lengthCountProblem(lengthCount);
-}
-
-/** Refuses a swim that can't be stored. A start that is still to be asked for passes. */
-export function validateSwim(swim: Recording & { startAt: number | null }, now: number): void {
-    const problem = recordingProblem(swim) ?? startProblem(swim.startAt ?? now, now);
-    if (problem) throw new Refusal(problem);
 }

@@ -7,7 +7,7 @@ import { statedDistance } from '../metrics/pools';
 import { lapMetres, lengthCountOf, metresOf, movingSecOf } from '../metrics/totals';
 import { heartRateOf } from '../session/blocks';
 import { amend, type Amendable } from './amend';
-import { estimateTimes, withoutEstimate } from './estimates';
+import { estimateTimes, hasTypedLaps, withoutEstimate } from './estimates';
 import { withOptional } from './marks';
 
 /** What the swimmer gives for a lap. Whatever is left out stays as it is, and null clears a figure. */
@@ -77,11 +77,10 @@ export function changeLap(before: Lap, change: LapChange, pool: Pool): Lap {
     return { ...lap, restSec: roundFloatError(lap.sendOffSec - lap.timeSec) };
 }
 
-/** A typed swim's estimates stand on all of its laps, so they follow a change to one. */
 export function correctLap<S extends Amendable>(swim: S, index: number, change: LapChange): S {
     const laps = swim.laps.map((lap, at) => (at === index ? changeLap(lap, change, swim.pool) : lap));
     const figuresOf = (lap?: Lap) => lap && [lap.stroke, lapMetres(lap, swim.pool)];
-    if (swim.source !== 'manual' || isEqual(figuresOf(laps[index]), figuresOf(swim.laps[index])))
+    if (!hasTypedLaps(swim) || isEqual(figuresOf(laps[index]), figuresOf(swim.laps[index])))
         return amend(swim, { laps });
     return amend(swim, { laps: estimateTimes(laps.map(withoutEstimate), swim.pool, swim.durationSec) });
 }

@@ -96,10 +96,7 @@ export default function LapSheet<S extends Amendable>({ swim, index, onChange, o
                         onChange={(excluded) => add({ excluded })}
                     />
                 </Row>
-                <FieldNote
-                    hint="Any of these keeps the lap out of records and the reference pace."
-                    problem={problem}
-                />
+                <FieldNote hint="Each keeps it out of records and the reference pace." problem={problem} />
             </Stack>
             <Button
                 label="Apply"
@@ -126,7 +123,7 @@ export default function LapSheet<S extends Amendable>({ swim, index, onChange, o
                         <ListRow
                             icon="swim"
                             label="Make the rest into lengths"
-                            detail={`You were swimming in the ${formatClock(restSec)} after it`}
+                            detail={`If you were swimming in the ${formatClock(restSec)} after it`}
                             onPress={() => setOnRest(true)}
                         />
                     )}

@@ -25,7 +25,7 @@ export default function RemarksSheet({ remarks, onChange, onClose }: RemarksShee
             <TextField
                 multiline
                 label="Note"
-                placeholder="Busy lane, shoulder fine"
+                placeholder="Anything to remember?"
                 autoCapitalize="sentences"
                 autoCorrect
                 maxLength={MAX_NOTE_LENGTH}

@@ -112,7 +112,7 @@ export default function JustTheTotal({ editor, reading, above }: JustTheTotalPro
 }
 
 const useStyles = themedStyles((colors) => ({
-    content: { paddingHorizontal: space.md, paddingBottom: space.sm },
+    content: { paddingBottom: space.sm },
     tiles: { alignItems: 'stretch' },
     tile: {
         flex: 1,

@@ -1,7 +1,7 @@
 /** The headings of the manual log's columns, which stay at the top as its rows scroll. */
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/ui/useTheme';
-import type { ExtentField, GapField } from '../../models/logForm';
+import type { ExtentField } from '../../models/logForm';
 import { radius, space, TOUCH_TARGET } from '../../theme';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
@@ -10,7 +10,7 @@ import { COLUMN_WEIGHTS, FIELD_WORDS } from './logWords';
 
 export const TABLE_PADDING = 6;
 
-export default function LogHeadings({ extent, gap }: { extent: ExtentField; gap: GapField }) {
+export default function LogHeadings({ extent }: { extent: ExtentField }) {
     const styles = useStyles();
     const headings = [
         [FIELD_WORDS.reps.label, COLUMN_WEIGHTS.reps],
@@ -18,7 +18,7 @@ export default function LogHeadings({ extent, gap }: { extent: ExtentField; gap:
         [FIELD_WORDS[extent].label, COLUMN_WEIGHTS.extent],
         [FIELD_WORDS.time.label, COLUMN_WEIGHTS.time],
         [FIELD_WORDS.strokes.label, COLUMN_WEIGHTS.strokes],
-        [FIELD_WORDS[gap].label, COLUMN_WEIGHTS.gap],
+        [FIELD_WORDS.rest.label, COLUMN_WEIGHTS.gap],
     ] as const;
     return (
         <View style={styles.behind}>

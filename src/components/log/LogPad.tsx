@@ -42,7 +42,8 @@ interface LogPadProps {
 
 function promptFor(form: LogForm, { row, field }: Cell): string {
     if (row === null) return 'Total time, with rests';
-    if (row === 'whole') return 'Time in the pool (4000 is 40:00)';
+    if (row === 'whole')
+        return entryAt(form, { row, field }) ? 'Time in the pool' : 'Time in the pool (4000 is 40:00)';
     if (field === 'reps') return 'How many times you swam it';
     if (field === 'strokes') return 'Strokes per length (optional)';
     return `Time for each ${entryAt(form, { row, field: 'distance' }) || 'lap'} (140 is 1:40)`;

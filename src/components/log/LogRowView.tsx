@@ -37,7 +37,7 @@ export interface LogRowViewProps {
 
 export const CELL_GAP = 3;
 
-const FIRST_HINT = 'A row is a set, such as 8 × 100. Times can stay blank.';
+const FIRST_HINT = 'One row for each set. Times can stay blank.';
 
 function LogRowView({
     index,

@@ -1,6 +1,6 @@
 /** The manual log's rows, under headings that stay put. The row in focus is kept in view above the number pad. */
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { LogEditor } from '../../hooks/forms/useLogForm';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import type { FormReading } from '../../logForm/readForm';
@@ -29,6 +29,9 @@ type Item = Parameters<typeof LogHeadings>[0] | LogRowViewProps;
 /** The list's header is its child 0, so the headings are child 1. */
 const STICKY = [1];
 
+/** Below this, six cells need the page's margins too. */
+const NARROW_SCREEN = 360;
+
 function TableItem({ item }: { item: Item }) {
     const styles = useStyles();
     if (!('row' in item)) return <LogHeadings {...item} />;
@@ -44,7 +47,8 @@ const renderItem = ({ item }: { item: Item }) => <TableItem item={item} />;
 export default function LogTable({ editor, reading, above, below }: LogTableProps) {
     const styles = useStyles();
     const { typing, form, problems, update } = editor;
-    const { focus, extent, gap } = typing;
+    const { focus, extent } = typing;
+    const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
     const [opened, setOpened] = useState<RowSheetTarget | null>(null);
 
     const estimates = new Map(
@@ -101,7 +105,7 @@ export default function LogTable({ editor, reading, above, below }: LogTableProp
         <>
             <FlatList<Item>
                 ref={list}
-                data={[{ extent, gap }, ...rows]}
+                data={[{ extent }, ...rows]}
                 renderItem={renderItem}
                 ListHeaderComponent={above}
                 ListHeaderComponentStyle={styles.above}
@@ -118,7 +122,7 @@ export default function LogTable({ editor, reading, above, below }: LogTableProp
                     isSeeking.current = true;
                     list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
                 }}
-                contentContainerStyle={[pageContent, styles.content]}
+                contentContainerStyle={[pageContent, styles.content, isNarrow && styles.narrow]}
             />
             {opened && <RowSheet editor={editor} target={opened} onClose={() => setOpened(null)} />}
         </>
@@ -126,7 +130,8 @@ export default function LogTable({ editor, reading, above, below }: LogTableProp
 }
 
 const useStyles = themedStyles((colors) => ({
-    content: { gap: 0, paddingHorizontal: space.md, paddingBottom: space.sm },
+    content: { gap: 0, paddingBottom: space.sm },
+    narrow: { paddingLeft: space.xs, paddingRight: space.xs },
     above: { paddingBottom: space.md },
     inCard: {
         paddingHorizontal: TABLE_PADDING,

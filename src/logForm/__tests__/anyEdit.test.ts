@@ -28,8 +28,10 @@ function formOfLaps(swim) {
         ? form
         : form.rows.reduceRight((split, _, index) => withRowSplit(split, index), form);
 }
-const inForm = (change) => (swim, lap) =>
-    editedSwim(swim, change(formOfLaps(swim), swim.totalsOnly ? 'whole' : lap));
+const inForm = (change) => (swim, lap) => {
+    const form = formOfLaps(swim);
+    return editedSwim(swim, change(form, form.totalsOnly ? 'whole' : lap));
+};
 const retype = (column, keys) => inForm((form, row) => keyed(keys, form, [row, column]));
 const onLaps = (change) => (swim, lap) => amend(swim, { laps: change(swim.laps, lap, swim.pool) });
 const onLengths = (change, count = 1) =>

@@ -1,5 +1,5 @@
 import { keyed, NEW_TOTAL } from '../../../test/logForms';
-import { day, POOL_25YD, POOL_50M, swimOf, timedLap, typedLap } from '../../../test/swims';
+import { day, POOL_25YD, POOL_50M, swimOf, timedLap, times, typedLap } from '../../../test/swims';
 import { asRecorded, inPool } from '../../analysis/corrections/amend';
 import { distanceOf, metresOf } from '../../analysis/metrics/totals';
 import { editedSwim, formOfSwim, swimOfForm } from '../convert';
@@ -76,8 +76,8 @@ describe('editing a typed swim', () => {
     });
 
     test('estimates its blank times again, and a typed time is no longer an estimate', () => {
-        const { laps, durationSec } = retyped(typed('1 16+1 8=1200'), [1, 'time'], '320');
-        expect(laps).toEqual([typedLap(16, 520, { timeEstimated: true }), typedLap(8, 200)]);
+        const { laps, durationSec } = retyped(typed('1 16+1 8=1200'), [1, 'time'], '340');
+        expect(laps).toEqual([typedLap(16, 500, { timeEstimated: true }), typedLap(8, 220)]);
         expect(durationSec).toBe(720);
     });
 
@@ -88,6 +88,20 @@ describe('editing a typed swim', () => {
             totalsOnly: true,
         });
     });
+});
+
+test('sets typed over a synced total share its time, then and after a later edit', () => {
+    const synced = swimOf([typedLap(40, 1200, { statedMetres: 1000 })], {
+        source: 'strava',
+        totalsOnly: true,
+    });
+    const withSets = editedSwim(synced, keyed('5 8', withTotalsOnly(formOfSwim(synced), false)));
+    expect(withSets).toMatchObject({
+        totalsOnly: false,
+        laps: times(5, { timeSec: 240, timeEstimated: true }),
+    });
+    expect(retyped(withSets, [0, 'reps'], '6').laps).toMatchObject(times(6, { timeSec: 200 }));
+    expect(asRecorded(withSets)).toEqual(synced);
 });
 
 describe.each([

@@ -127,6 +127,11 @@ describe('blank times', () => {
         expect(swim.durationSec).toBe(960);
     });
 
+    test('don’t soak up a long pause, where other laps give a pace', () => {
+        const swim = saved(keyed('1 16+8 4 140=4000'));
+        expect([swim.laps[0].timeSec, swim.durationSec]).toEqual([520, 2400]);
+    });
+
     test('give kick longer than swimming, and never come to more than the total', () => {
         const { laps, durationSec } = saved(withRow(keyed('7 4+3 4=2000'), 1, { stroke: 'kick' }));
         expect(laps[9].timeSec / laps[0].timeSec).toBeCloseTo(1.4);

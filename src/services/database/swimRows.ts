@@ -6,6 +6,8 @@ import { dayOfSwim } from '../../utils/days';
 import { firstRow, insertRows, type Sql, type SqlValue } from './sql';
 
 export function workoutRow(workout: Workout) {
+    // An estimated time, or one that holds rests, would put a false SWOLF in the trend.
+    const timedLaps = workout.totalsOnly ? [] : workout.laps.filter((lap) => !lap.timeEstimated);
     return {
         id: workout.id,
         start_at: workout.startAt,
@@ -24,7 +26,7 @@ export function workoutRow(workout: Workout) {
         distance: distanceOf(workout),
         metres: metresOf(workout),
         recorded_metres: metresOf(workout.recorded ?? workout),
-        swolf: efficiencyOf(allLengthsOf(workout.laps))?.swolf ?? null,
+        swolf: efficiencyOf(allLengthsOf(timedLaps))?.swolf ?? null,
         note: workout.note ?? null,
         effort: workout.effort ?? null,
         plan: workout.plan ? JSON.stringify(workout.plan) : null,
