@@ -7,7 +7,7 @@ import type { Pool, StrokeCounting, Workout } from './swim';
 export interface WorkoutDetail {
     workout: Workout;
     analysis: Analysis;
-    usualScores?: UsualScores | null;
+    usualScores: UsualScores | null;
 }
 
 /** A workout as one line of a list. */

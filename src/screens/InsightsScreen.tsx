@@ -12,9 +12,7 @@ import SwimInsights from '../components/history/SwimInsights';
 import AddSwimButtons from '../components/home/AddSwimButtons';
 import NextWorkoutCard from '../components/insights/NextWorkoutCard';
 import { useInsights } from '../hooks/queries/useInsights';
-import { useRead } from '../hooks/queries/useRead';
 import { useDay } from '../hooks/ui/useDay';
-import { loadNextPlan } from '../services/database/plans';
 import { dayOfSwim, formatDate } from '../utils/days';
 
 /** After this long without a swim, the patterns say when they are from. */
@@ -23,7 +21,6 @@ const STALE_DAYS = 7;
 export default function InsightsScreen() {
     const today = useDay();
     const query = useInsights();
-    const plan = useRead(['next plan'], loadNextPlan);
     return (
         <Screen isTab title="Insights">
             <Loaded query={query}>
@@ -49,7 +46,7 @@ export default function InsightsScreen() {
                                     </ListGroup>
                                 </Stack>
                             )}
-                            <Loaded query={plan}>{(next) => <NextWorkoutCard plan={next} />}</Loaded>
+                            <NextWorkoutCard />
                             {telling.length > 0 ? (
                                 <Section title="Recent swims">
                                     {telling.map((swim) => (
