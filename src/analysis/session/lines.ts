@@ -23,11 +23,12 @@ export function workSteps({ steps }: Pick<Line, 'steps'>): Step[] {
     return steps.filter((step) => !step.easy);
 }
 
+const areAlike = (a: Step, b: Step) =>
+    a.distance === b.distance && a.stroke === b.stroke && a.easy === b.easy && !b.between;
+
 /** "100, 100, 200" as "2 × 100, 200". */
 export function withLikeStepsJoined(steps: Step[]): Step[] {
     if (steps.length === 1) return steps;
-    const areAlike = (a: Step, b: Step) =>
-        a.distance === b.distance && a.stroke === b.stroke && a.easy === b.easy && !b.between;
     return runsOf(steps, areAlike).map((run) =>
         run.length > 1 ? { ...run[0], reps: sumBy(run, ({ reps }) => reps) } : run[0],
     );
@@ -38,34 +39,41 @@ export function lineDistance({ rounds, steps }: Line): number {
     return sumBy(steps, ({ reps, distance, between }) => (between ? rounds - 1 : rounds) * reps * distance);
 }
 
+interface KeyPart {
+    reps: number;
+    name: string;
+}
+
+function addPart(parts: KeyPart[], reps: number, name: string): void {
+    const last = parts.at(-1);
+    if (last?.name === name) last.reps += reps;
+    else parts.push({ reps, name });
+}
+
+const writeParts = (parts: readonly KeyPart[]) => parts.map(({ reps, name }) => `${reps}x${name}`).join();
+
 /**
  * Equal for the same set on another day, in a pool of the same unit. A breather that cuts 12 × 100 into rounds
  * or into two lines doesn't make it another set, and nor does a different easy swim. No pattern has no key.
  */
 export function setKeyOf(lines: readonly Line[]): string | null {
-    const swims: { reps: number; name: string }[] = [];
+    const swims: KeyPart[] = [];
     const marks = new Set<string>();
-    const add = (reps: number, name: string) => {
-        const last = swims.at(-1);
-        if (last?.name === name) last.reps += reps;
-        else swims.push({ reps, name });
-    };
-    for (const line of lines) {
-        if (line.shape === 'mixed') continue;
-        const work = withLikeStepsJoined(workSteps(line).map(({ reps, distance }) => ({ reps, distance })));
-        if (line.rounds > 1 && work.length > 1)
-            add(
-                line.rounds,
-                `(${work.map(({ reps, distance }) => `${reps}x${Math.round(distance)}`).join()})`,
-            );
-        else work.forEach(({ reps, distance }) => add(reps * line.rounds, String(Math.round(distance))));
+    lines.forEach((line) => {
+        if (line.shape === 'mixed') return;
+        const round: KeyPart[] = [];
+        line.steps.forEach(
+            ({ reps, distance, easy }) => easy || addPart(round, reps, String(Math.round(distance))),
+        );
+        if (line.rounds > 1 && round.length > 1) addPart(swims, line.rounds, `(${writeParts(round)})`);
+        else round.forEach(({ reps, name }) => addPart(swims, reps * line.rounds, name));
 
         line.strokes.forEach((stroke) => marks.add(stroke));
         line.kit?.forEach((kit) => marks.add(kit));
         if (line.shape === 'test') marks.add('test');
         else if (line.fast !== undefined) marks.add(`${line.fast}-fast`);
         else if (line.steps.some(({ easy }) => easy)) marks.add('easy-between');
-    }
+    });
     if (swims.length === 0) return null;
-    return `${swims.map(({ reps, name }) => `${reps}x${name}`).join()} ${[...marks].sort().join()}`;
+    return `${writeParts(swims)} ${[...marks].sort().join()}`;
 }

@@ -24,7 +24,7 @@ export const KIND_NAMES: Record<SessionKind, string> = {
 };
 
 /** A set's name is cut to its largest line above this many characters. */
-const LONGEST_NAME = 44;
+const LONGEST_NAME = { full: 44, short: 30 };
 
 /** Swimming with no pattern is spelled out up to this many steps. */
 const MOST_LISTED_STEPS = 3;
@@ -120,18 +120,33 @@ export function writeLine(line: Line): string {
     return spaced(nameLine(line), line.sendOffSec === undefined ? '' : `on ${formatClock(line.sendOffSec)}`);
 }
 
-/** A set of one or more lines, for a title or a sentence: "3 × 400 free + 6 × 50 fly". */
-export function nameSet(lines: readonly Line[]): string {
-    const work = lines.filter((line) => workSteps(line).length > 0);
-    const whole = work.map(nameLine).join(' + ');
-    const largest = maxBy(work, (line) => (line.shape === 'mixed' ? 0 : lineDistance(line)));
-    if (!largest || work.length === 1 || whole.length <= LONGEST_NAME) return whole;
+function nameWithin(lines: readonly Line[], longest: number): string {
+    const whole = lines.map(nameLine).join(' + ');
+    const largest = maxBy(lines, (line) => (line.shape === 'mixed' ? 0 : lineDistance(line)));
+    if (!largest || lines.length === 1 || whole.length <= longest) return whole;
     return `${nameLine(largest)} + ${formatNumber(sumBy(lines, lineDistance) - lineDistance(largest))} more`;
 }
 
-/** The same where room is short. Freestyle goes without saying: "3 × (100, 200, 300)". */
+/** A set of one or more lines, for a title or a sentence: "3 × 400 free + 6 × 50 fly". */
+export function nameSet(lines: readonly Line[]): string {
+    return nameWithin(lines, LONGEST_NAME.full);
+}
+
+const goesUnsaid = (stroke: Stroke) => stroke === 'free' || stroke === 'mixed';
+
+function withoutStrokes(line: Line): Line {
+    return { ...line, strokes: [], steps: line.steps.map((step) => ({ ...step, stroke: undefined })) };
+}
+
+/** The same where room is short. Freestyle goes without saying, and a long name drops a list of strokes. */
 export function shortNameOfSet(lines: readonly Line[]): string {
-    const isPlain = (line: Line) =>
-        line.shape !== 'single' && line.shape !== 'mixed' && line.strokes.join() === 'free';
-    return nameSet(lines.map((line) => (isPlain(line) ? { ...line, strokes: [] } : line)));
+    const bare = lines.map((line) => {
+        const isWholeSwim = line.shape === 'mixed' || (line.shape === 'single' && lines.length === 1);
+        const isPlain = line.strokes.includes('free') && line.strokes.every(goesUnsaid);
+        return !isWholeSwim &&
+            (isPlain || (line.strokes.length > 1 && nameLine(line).length > LONGEST_NAME.short))
+            ? withoutStrokes(line)
+            : line;
+    });
+    return nameWithin(bare, LONGEST_NAME.short);
 }

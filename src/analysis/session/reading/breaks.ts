@@ -19,6 +19,7 @@ const PACE_STEP = {
     fromWarmUp: 0.06,
     quicker: 0.1,
     slower: 0.12,
+    beyondFade: 0.2,
     forTwo: 0.03,
     forOne: 0.07,
     leastGap: 0.03,
@@ -31,7 +32,7 @@ const NEW_REST = { times: 1.4, extraSec: 8, sameCycleSec: 4 };
 /** Rests above this are long ones. It takes the lower median, as every other rest may be long. */
 export function longRestSecOf(repeats: Side): number {
     if (repeats[0]?.restSec === null) return Infinity;
-    const rests = repeats.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []);
+    const rests = restsIn(repeats);
     const usualSec = rests.sort((a, b) => a - b)[(rests.length - 1) >> 1] ?? Infinity;
     return Math.max(usualSec * LONG_REST.times, usualSec + LONG_REST.extraSec);
 }
@@ -42,26 +43,31 @@ export function isMarkedApart(a: MeasuredRepeat, b: MeasuredRepeat): boolean {
     return sendOffSec !== b.swum[0].sendOffSec || kit?.join() !== b.swum[0].kit?.join();
 }
 
-function paceSign(before: Side, after: Side, isWarmUp: boolean): number {
+const easeOf = ({ ease }: MeasuredRepeat) => ease;
+const countOf = (side: Side, { stroke }: MeasuredRepeat) =>
+    side.filter((repeat) => repeat.stroke === stroke).length;
+const restsIn = (side: Side) => side.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []);
+const cycleOf = (side: Side) => median(side.map(({ timeSec }) => timeSec)) + median(restsIn(side));
+const riseOf = (side: Side) => (side[side.length - 1]?.ease ?? 0) - (side[0]?.ease ?? 0);
+
+function paceSign(before: Side, after: Side, leavesWarmUp: boolean, slowerStep: number): number {
     const step = meanOf(after, 'ease') - meanOf(before, 'ease');
     const fewest = Math.min(before.length, after.length);
+    const quickerStep = leavesWarmUp && after.length > 2 ? PACE_STEP.fromWarmUp : PACE_STEP.quicker;
     const needed =
-        (step > 0
-            ? PACE_STEP.slower
-            : isWarmUp && after.length > 2
-              ? PACE_STEP.fromWarmUp
-              : PACE_STEP.quicker) + (fewest === 1 ? PACE_STEP.forOne : fewest === 2 ? PACE_STEP.forTwo : 0);
+        (step > 0 ? slowerStep : quickerStep) +
+        (fewest === 1 ? PACE_STEP.forOne : fewest === 2 ? PACE_STEP.forTwo : 0);
     const size = Math.abs(step);
     if (size < needed * HINT) return 0;
 
-    const along = ({ ease }: MeasuredRepeat) => (step > 0 ? ease : -ease);
-    const lower = before.map(along);
-    const upper = after.map(along);
-    const gap = Math.min(...upper) - Math.max(...lower);
+    const gap =
+        Math.min(...(step > 0 ? after : before).map(easeOf)) -
+        Math.max(...(step > 0 ? before : after).map(easeOf));
+    const leastGap =
+        fewest < 3 ? size / 2 : leavesWarmUp && step < 0 && fewest === VIEW ? 0 : PACE_STEP.leastGap;
     // A steady descent or fade also leaves its halves apart, but it slopes within them too.
-    const rise = (values: number[]) => (values.at(-1) ?? 0) - (values[0] ?? 0);
-    const slope = (rise(lower) + rise(upper)) / Math.max(1, before.length + after.length - 2);
-    const leastGap = fewest < 3 ? size / 2 : isWarmUp && step < 0 && fewest === VIEW ? 0 : PACE_STEP.leastGap;
+    const slope =
+        (Math.sign(step) * (riseOf(before) + riseOf(after))) / Math.max(1, before.length + after.length - 2);
     return gap >= leastGap && gap > 3 * slope ? size / needed : 0;
 }
 
@@ -84,13 +90,11 @@ function strokeSign(before: Side, after: Side): number {
     const last = before[before.length - 1] as MeasuredRepeat;
     const next = after[0] as MeasuredRepeat;
     if (last.stroke === next.stroke) return 0;
-    const count = (side: Side, { stroke }: MeasuredRepeat) =>
-        side.filter((repeat) => repeat.stroke === stroke).length;
     // Strokes that come by turns are one set.
-    if (count(before, next) > 0 || count(after, last) > 0) return 0;
+    if (countOf(before, next) > 0 || countOf(after, last) > 0) return 0;
 
-    const fewer = Math.min(count(before, last), count(after, next));
-    const more = Math.max(count(before, last), count(after, next));
+    const fewer = Math.min(countOf(before, last), countOf(after, next));
+    const more = Math.max(countOf(before, last), countOf(after, next));
     if (last.typed || isTechniqueWork(last.stroke) !== isTechniqueWork(next.stroke))
         return more > 1 || before.length + after.length < VIEW ? 1 : 0;
     if (more < 3) return 0;
@@ -106,16 +110,13 @@ function restSign(before: Side, after: Side, longRestSec: number): number {
             ? 1
             : HINT;
 
-    const restsIn = (side: Side) => side.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []);
     const [earlier, later] = [restsIn(before), restsIn(after)];
     if (earlier.length === 0 || later.length === 0) return 0;
     const [short, long] = median(earlier) < median(later) ? [earlier, later] : [later, earlier];
     const longestShort = Math.max(...short);
-    const cycleOf = (side: Side, rests: number[]) =>
-        median(side.map(({ timeSec }) => timeSec)) + median(rests);
     const isNewRest =
         Math.min(...long) >= Math.max(longestShort * NEW_REST.times, longestShort + NEW_REST.extraSec) &&
-        Math.abs(cycleOf(before, earlier) - cycleOf(after, later)) > NEW_REST.sameCycleSec;
+        Math.abs(cycleOf(before) - cycleOf(after)) > NEW_REST.sameCycleSec;
     return isNewRest ? HINT : 0;
 }
 
@@ -126,8 +127,9 @@ export function breakSign(repeats: Side, start: number, index: number, longRestS
     if (!last || !next) return 0;
     if (isMarkedApart(last, next)) return Infinity;
     const isSeamless =
-        last.stroke === next.stroke &&
-        Math.abs(next.logPace - last.logPace) < PACE_STEP.leastGap &&
+        (last.stroke === next.stroke ||
+            (!last.typed && (last.stroke === 'mixed' || next.stroke === 'mixed'))) &&
+        Math.abs(next.ease - last.ease) < PACE_STEP.leastGap &&
         (last.restSec ?? 0) <= longRestSec;
     if (isSeamless) return 0;
 
@@ -135,7 +137,9 @@ export function breakSign(repeats: Side, start: number, index: number, longRestS
     const after = repeats.slice(index, index + VIEW);
     const isWarmUp = repeats[start]?.early === true;
     const jump = next.ease - last.ease;
-    let pace = paceSign(before, after, isWarmUp);
+    // What is left of a swim's very first set is no cool-down while it is as long as what went before.
+    const isLikelyFade = repeats[start]?.laps.first === 0 && repeats.length - index >= index - start;
+    let pace = paceSign(before, after, isWarmUp, isLikelyFade ? PACE_STEP.beyondFade : PACE_STEP.slower);
     if (jump >= PACE_STEP.slower && index + VIEW >= repeats.length)
         pace ||= levelEndSign(after, [...before].reverse());
     if (-jump >= PACE_STEP.slower && isWarmUp) pace ||= levelEndSign(before, after);

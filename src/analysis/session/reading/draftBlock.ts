@@ -83,22 +83,32 @@ function stepsOf(groups: readonly StepGroup[], hasManyStrokes: boolean, lacksLas
     });
 }
 
+function strayCount(group: MeasuredRepeat[]): number {
+    const usual = usualStrokeOf(group);
+    return group.filter(({ stroke, easy }) => !easy && stroke !== usual).length;
+}
+
 /** Rounds keep a stroke to each step, unless the stroke changes round by round. */
 function sameStrokeGroups(work: MeasuredRepeat[], steps: readonly StepGroup[]): MeasuredRepeat[][] {
     if (strokesOf(work).length === 1) return [];
-    const strays = (groups: MeasuredRepeat[][]) =>
-        sumBy(groups, (group) => {
-            const usual = usualStrokeOf(group);
-            return group.filter(({ stroke, easy }) => !easy && stroke !== usual).length;
-        });
     const byStep = steps.map(({ repeats }) => repeats);
     const byRound = runsOf(work, (a, b) => a.round === b.round);
-    return strays(byRound) < strays(byStep) ? byRound : byStep;
+    const changesByRound =
+        byRound.length < work.length && sumBy(byRound, strayCount) < sumBy(byStep, strayCount);
+    return changesByRound ? byRound : byStep;
+}
+
+function loneDraft(repeats: MeasuredRepeat[]): Draft {
+    const { distance, stroke, ease, swum } = repeats[0] as MeasuredRepeat;
+    const line: Line = { shape: 'single', rounds: 1, steps: [{ reps: 1, distance }], strokes: [stroke] };
+    if (swum[0].kit) line.kit = [...swum[0].kit];
+    return { line, repeats, work: repeats, distance, ease };
 }
 
 /** Marks the repeats' rounds and easy swims, and puts their stray labels right, as it goes. */
 export function draftOf(pattern: Pattern, sessionEase: number): Draft {
     const { repeats } = pattern;
+    if (repeats.length === 1) return loneDraft(repeats);
     let { shape, period = repeats.length } = pattern;
     if (shape === 'rounds') markEasyInRounds(pattern, sessionEase);
     if (shape === 'repeats') {
@@ -106,17 +116,16 @@ export function draftOf(pattern: Pattern, sessionEase: number): Draft {
         period = periodOfEasySwims(repeats) ?? period;
         if (period < repeats.length) shape = 'rounds';
     }
-    const isOneStep = shape === 'single' || shape === 'repeats';
-    const groups = isOneStep ? [{ reps: repeats.length, repeats }] : stepGroups(pattern, period);
+    const groups = shape === 'repeats' ? [{ reps: repeats.length, repeats }] : stepGroups(pattern, period);
     const work = repeats.filter(({ easy }) => !easy);
     if (shape === 'rounds') sameStrokeGroups(work, groups).forEach(mendStrayLabels);
-    else if (shape !== 'mixed' && shape !== 'single') mendStrayLabels(work);
+    else if (shape !== 'mixed') mendStrayLabels(work);
 
     const strokes = strokesOf(work);
     const steps = withLikeStepsJoined(stepsOf(groups, strokes.length > 1, repeats.length % period > 0));
     const line: Line = { shape, rounds: Math.ceil(repeats.length / period), steps, strokes };
     if (shape === 'repeats' && work.length < repeats.length) line.fast = work.length;
-    const sendOffSec = steps.length === 1 && repeats.length > 1 ? sendOffOf(repeats) : undefined;
+    const sendOffSec = steps.length === 1 ? sendOffOf(repeats) : undefined;
     if (sendOffSec !== undefined) line.sendOffSec = sendOffSec;
     const kit = work[0]?.swum[0].kit;
     if (kit && work.every(({ swum }) => swum[0].kit?.join() === kit.join())) line.kit = [...kit];

@@ -19,6 +19,7 @@ const SERIES_RATIO = 2;
 const LONG_SWIM = 250;
 const SHORTEST_LONE_ECHO = 200;
 
+const isLong = ({ line: { steps } }: Draft) => steps.length === 1 && (steps[0]?.distance ?? 0) >= LONG_SWIM;
 const isSlight = (draft: Draft) => isLone(draft) && draft.distance < SHORTEST_LONE_ECHO;
 
 /** Lines with the same count in each step, as 2 × (3 × 100, 150) and 3 × (3 × 75, 125) have. */
@@ -55,6 +56,12 @@ function isLeftOver({ line, repeats }: Draft, whole: Draft): boolean {
     );
 }
 
+const easeOfShared = (own: Draft, other: Draft) =>
+    meanOf(
+        own.work.filter(({ distance }) => repsAt(other, distance) > 0),
+        'ease',
+    );
+
 /** Whether one line swims only distances that the other has as work, and swims them as hard. */
 function isMoreOfTheSame(a: Draft, b: Draft): boolean {
     const isAWithin = isWithin(a, b);
@@ -63,11 +70,6 @@ function isMoreOfTheSame(a: Draft, b: Draft): boolean {
     if (!haveSameDistances && !(isAWithin && isLeftOver(a, b)) && !(isBWithin && isLeftOver(b, a)))
         return false;
 
-    const easeOfShared = (own: Draft, other: Draft) =>
-        meanOf(
-            own.work.filter(({ distance }) => repsAt(other, distance) > 0),
-            'ease',
-        );
     const gap = haveSameDistances ? a.ease - b.ease : easeOfShared(a, b) - easeOfShared(b, a);
     const isSameLine =
         haveSameDistances && (a.line.steps.length > 1 || (a.repeats.length > 2 && areBuiltAlike(a, b)));
@@ -93,22 +95,17 @@ function areLooseRounds(drafts: readonly Draft[], first: number, second: number)
 
     // Lone swims come again by chance, unless they are easy ones.
     const isMarked = (!isLone(afterA) && !isLone(afterB)) || afterA.ease - a.ease >= BETWEEN.easier;
-    const isFollowedAlike = () =>
+    if (!isMarked && (isLone(a) || isLone(b))) return false;
+    const isFollowedAlike =
         isMoreOfTheSame(afterA, afterB) ||
         (afterA.repeats.length > 2 && areBuiltAlike(afterA, afterB) && isOneEffort(afterA, afterB));
-    if (isMoreOfTheSame(a, b)) return (isMarked || (!isLone(a) && !isLone(b))) && isFollowedAlike();
-    return (
-        isMarked &&
-        distanceBetween(drafts, first, second) <= Math.max(a.distance, b.distance) &&
-        isOneEffort(a, b) &&
-        isFollowedAlike()
-    );
+    if (!isFollowedAlike) return false;
+    const isWorkTheLarger = distanceBetween(drafts, first, second) <= Math.max(a.distance, b.distance);
+    return isMoreOfTheSame(a, b) || (isMarked && isWorkTheLarger && isOneEffort(a, b));
 }
 
 /** Long swims of one stroke at one effort are one set, whatever their distances. */
 function areLongSwims(a: Draft, b: Draft): boolean {
-    const isLong = ({ line: { steps } }: Draft) =>
-        steps.length === 1 && (steps[0]?.distance ?? 0) >= LONG_SWIM;
     const gap = a.ease - b.ease;
     return (
         Math.abs(gap) <= SAME_EFFORT.longSwims &&

@@ -21,7 +21,7 @@ export interface Place {
  * when the pace is far too quick, or the count is odd: few sets end at the far wall.
  */
 const FLAW_COST = { plainMiscount: 1.5, miscount: 2.2, cutInTwo: 2.3, cutInHalf: 4.5 };
-const FLAW_SUPPORT = { slight: 0, miscount: -2, cut: -3 };
+const FLAW_SUPPORT = { slight: 0, rightTime: -1, miscount: -2, cut: -3 };
 
 export const MOST_LENGTHS_OUT = 2;
 
@@ -38,7 +38,8 @@ function isMiscount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredR
         (Math.abs(repeat.lengthCount - lengthCount) > 1 ? MISCOUNT.twoOutFrom : MISCOUNT.oneOutFrom);
     return (
         (isNear && Math.abs(gap) < MISCOUNT.paceSlack) ||
-        Math.abs(gap + slowerIfMiscounted(repeat, lengthCount)) < MISCOUNT.paceSlack
+        Math.abs(gap + slowerIfMiscounted(repeat, lengthCount)) <
+            Math.max(MISCOUNT.paceSlack, Math.abs(gap) / 4)
     );
 }
 
@@ -50,6 +51,27 @@ function mayBeOneSwim(a: MeasuredRepeat, b: MeasuredRepeat, like: MeasuredRepeat
         isTechniqueWork(a.stroke) === isTechniqueWork(b.stroke) &&
         Math.abs(logPace - like.logPace) < MISCOUNT.paceSlack
     );
+}
+
+function miscounted({ start, end, like: repeat }: Place, lengthCount: number, like: MeasuredRepeat): Place {
+    const gap = slowerThan(repeat, like);
+    const isPlain = repeat.lengthCount % 2 > lengthCount % 2 || gap < -MISCOUNT.tooQuick;
+    const isSlight = Math.abs(repeat.lengthCount - lengthCount) <= lengthCount * MISCOUNT.slightShare;
+    const hasRightTime = Math.abs(gap + slowerIfMiscounted(repeat, lengthCount)) < Math.abs(gap) / 3;
+    const support = isSlight
+        ? FLAW_SUPPORT.slight
+        : hasRightTime
+          ? FLAW_SUPPORT.rightTime
+          : FLAW_SUPPORT.miscount;
+    return {
+        start,
+        end,
+        lengthCount,
+        like,
+        cost: isPlain ? FLAW_COST.plainMiscount : FLAW_COST.miscount,
+        support,
+        onlyInside: false,
+    };
 }
 
 /** The place that a repeat fills as it stands. */
@@ -94,15 +116,17 @@ export function fit(
             };
     }
 
-    if (Math.abs(missing) > MOST_LENGTHS_OUT || !isMiscount(place.like, lengthCount, like)) return null;
-    const isOdd = place.lengthCount % 2 > lengthCount % 2;
-    const cost =
-        isOdd || slowerThan(place.like, like) < -MISCOUNT.tooQuick
-            ? FLAW_COST.plainMiscount
-            : FLAW_COST.miscount;
-    const support =
-        Math.abs(missing) <= lengthCount * MISCOUNT.slightShare ? FLAW_SUPPORT.slight : FLAW_SUPPORT.miscount;
-    return { start: index, end: index + 1, lengthCount, like, cost, support, onlyInside: false };
+    if (Math.abs(missing) > MOST_LENGTHS_OUT) return null;
+    // Where fast and easy swims or strokes take turns, its fellow may be a swim or two away.
+    const fellow = isMiscount(place.like, lengthCount, like)
+        ? like
+        : recorded
+              .slice(Math.max(0, index - 2), index + 3)
+              .find(
+                  (near) =>
+                      near.lengthCount === lengthCount && isMiscount(place.like, lengthCount, near.like),
+              )?.like;
+    return fellow ? miscounted(place, lengthCount, fellow) : null;
 }
 
 /** The repeat that fills a place, as the board has it. */

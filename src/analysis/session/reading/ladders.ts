@@ -9,60 +9,62 @@ const RUNGS = { least: 3, most: 20, mostBefore: 2 };
 const UNEVENNESS = { slack: 0.05, cost: 45 };
 
 /** A rung beside repeats of its own distance belongs to the ladder, unless its pace says otherwise. */
-const RUNG_CREDIT = 0.15;
+const RUNG_CREDIT = { each: 0.15, mostRungs: 6 };
 
 function offerRungs(search: Search, shape: 'ladder' | 'pyramid', rungs: readonly Place[]): void {
     const first = rungs[0] as Place;
-    let cost =
-        (search.costs[first.start] ?? 0) +
-        COST[shape] -
-        RUNG_CREDIT * Math.min(rungs.length - RUNGS.least, 6);
+    const isTechnique = isTechniqueWork(first.like.stroke);
+    let flaws = first.cost;
+    let uneven = 0;
     // The rungs that set its way prove little.
-    let support = -1;
-    rungs.forEach((rung, index) => {
-        cost +=
-            rung.cost +
-            (index &&
-                (Math.max(0, unevenness(rungs[index - 1] as Place, rung) - UNEVENNESS.slack) *
-                    UNEVENNESS.cost) /
-                    (rungs.length - 1));
-        support +=
-            isTechniqueWork(rung.like.stroke) === isTechniqueWork(first.like.stroke)
-                ? rung.support
-                : -Infinity;
-    });
+    let support = first.support - 1;
+    for (let index = 1; index < rungs.length; index++) {
+        const rung = rungs[index] as Place;
+        if (isTechniqueWork(rung.like.stroke) !== isTechnique) return;
+        flaws += rung.cost;
+        support += rung.support;
+        uneven += Math.max(0, unevenness(rungs[index - 1] as Place, rung) - UNEVENNESS.slack);
+    }
+    if (support < 0) return;
+
+    const written =
+        COST[shape] - RUNG_CREDIT.each * Math.min(rungs.length - RUNGS.least, RUNG_CREDIT.mostRungs);
     const edges = edgeCost(first, rungs[1] as Place) + edgeCost(rungs.at(-1) as Place, rungs.at(-2) as Place);
-    if (support >= 0) offer(search, cost + edges, shape, rungs);
+    const cost = written + flaws + edges + (uneven * UNEVENNESS.cost) / (rungs.length - 1);
+    offer(search, (search.costs[first.start] ?? 0) + cost, shape, rungs);
+}
+
+/** Adds a rung after the last (1) or before the first (-1), and tells whether one fitted. */
+function addRung({ recorded }: Search, rungs: Place[], direction: 1 | -1, lengthCount: number): boolean {
+    const { start, end, like } = rungs[direction > 0 ? rungs.length - 1 : 0] as Place;
+    const place =
+        Number.isInteger(lengthCount) &&
+        fit(recorded, direction > 0 ? end : start - 1, direction, lengthCount, like);
+    if (place) rungs.splice(direction > 0 ? rungs.length : 0, 0, place);
+    return Boolean(place);
 }
 
 function followLadder(search: Search, start: number, lengthsAt: (rung: number) => number): void {
-    const { recorded, lengthCounts } = search;
-    const rungs = recorded.slice(start, start + 2);
-    const last = () => rungs[rungs.length - 1] as Place;
-    const append = (lengthCount: number) => {
-        const place = Number.isInteger(lengthCount) && fit(recorded, last().end, 1, lengthCount, last().like);
-        return place && rungs.push(place);
-    };
-    const prepend = (lengthCount: number) => {
-        const first = rungs[0] as Place;
-        const place =
-            Number.isInteger(lengthCount) && fit(recorded, first.start - 1, -1, lengthCount, first.like);
-        return place && rungs.unshift(place);
-    };
-    const isTurning = () => {
-        const next = lengthCounts[last().end];
-        return next === lengthsAt(rungs.length - 1) || next === lengthsAt(rungs.length - 2);
-    };
-
-    while (rungs.length < RUNGS.most && !isTurning() && append(lengthsAt(rungs.length)));
+    const rungs = search.recorded.slice(start, start + 2);
+    let next;
+    do next = search.lengthCounts[(rungs[rungs.length - 1] as Place).end];
+    while (
+        rungs.length < RUNGS.most &&
+        // The same rung again, or the one before, is the turn of a pyramid and no miscount.
+        next !== lengthsAt(rungs.length - 1) &&
+        next !== lengthsAt(rungs.length - 2) &&
+        addRung(search, rungs, 1, lengthsAt(rungs.length))
+    );
+    const top = lengthsAt(rungs.length - 1);
     let earlier = 0;
-    while (earlier < RUNGS.mostBefore && prepend(lengthsAt(-earlier - 1))) earlier++;
+    while (earlier < RUNGS.mostBefore && addRung(search, rungs, -1, lengthsAt(-earlier - 1))) earlier++;
     if (rungs.length < RUNGS.least) return;
 
     const height = rungs.length;
-    if (lengthCounts[last().end] === last().lengthCount) append(last().lengthCount);
+    if (next === top) addRung(search, rungs, 1, top);
     const turn = rungs.length;
-    for (let rung = height - 2; rung >= 0 && append((rungs[rung] as Place).lengthCount);) rung--;
+    let down = height - 2;
+    while (down >= 0 && addRung(search, rungs, 1, (rungs[down] as Place).lengthCount)) down--;
 
     // Its first rung may rather end the line before, and its last start the line after.
     for (let from = 0; from <= earlier + 1 && height - from >= RUNGS.least; from++) {

@@ -17,10 +17,12 @@ const LOOSE = { leastLines: 3, leastInMainSet: 5, longest: 500 };
 const WARM_UP = { longest: 1200, slower: 0.04 };
 const COOL_DOWN = { longest: 800, short: 400, last: -0.005, earlier: 0.1, slack: 0.05 };
 
+function isLoose({ repeats, distance, line }: Draft): boolean {
+    return repeats.length <= 2 && distance < LOOSE.longest && !line.kit && !repeats[0]?.typed;
+}
+
 function withLooseLinesJoined(drafts: Draft[], leastLines: number): Draft[] {
     if (drafts.length < leastLines) return drafts;
-    const isLoose = ({ repeats, distance, line }: Draft) =>
-        repeats.length <= 2 && distance < LOOSE.longest && !line.kit && !repeats[0]?.typed;
     return runsOf(drafts, (a, b) => isLoose(a) && isLoose(b)).flatMap((run) =>
         run.length < leastLines
             ? run

@@ -61,17 +61,19 @@ export function endOfProgression(drafts: readonly Draft[], start: number): numbe
     return Math.max(endOfWay(drafts, start, 1), endOfWay(drafts, start, -1));
 }
 
+function isPlain({ line, repeats, work }: Draft): boolean {
+    return (
+        line.rounds === 1 &&
+        line.shape !== 'pyramid' &&
+        work.length === repeats.length &&
+        !line.kit &&
+        !repeats[0]?.swum[0].sendOffSec
+    );
+}
+
 /** Plain steps are one line when they go one way, or up and back, with nothing or the same easy swim between them. */
 export function asOneLine(set: readonly Draft[], sessionEase: number): Draft | null {
-    if (
-        set.length < 2 ||
-        set.some(
-            ({ line }) =>
-                line.rounds > 1 || line.shape === 'pyramid' || line.fast || line.kit || line.steps[1]?.easy,
-        )
-    )
-        return null;
-    if (set.some(({ repeats }) => repeats[0]?.swum[0].sendOffSec)) return null;
+    if (!set.every(isPlain)) return null;
     const { work } = set[0] as Draft;
     const easy = set.filter((draft) => isLone(draft) && isEasyBeside(draft.repeats, work, sessionEase));
     const isRegular =

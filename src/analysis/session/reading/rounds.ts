@@ -14,7 +14,7 @@ const TIE_BREAK = { unevenness: 3, openEnd: 0.4, oddModel: 0.05 };
 const MID_RUN = { cost: 1.5, paceSlack: 0.06 };
 
 /** Repeats are parted by pace later on. Here a jump in it only makes them yield a swim that another pattern wants. */
-const JUMP = { least: 0.09, cost: 0.6 };
+const JUMP = { least: 0.09, cost: 5, mostCost: 1.7 };
 const EASY_BETWEEN = 0.1;
 
 /** A flawed round just before the model one, where taking it in is cheaper than writing it apart. */
@@ -90,7 +90,10 @@ function followRounds(search: Search, start: number, period: number, lineCost: n
         } else if (period > 1) {
             cost += (unevenness(fellow, place) * TIE_BREAK.unevenness) / period;
             if (places.length === period) cost += edgeCost(fellow, place);
-        } else if (unevenness(fellow, place) > JUMP.least) cost += JUMP.cost;
+        } else {
+            const jump = unevenness(fellow, place);
+            if (jump > JUMP.least) cost += Math.min(JUMP.mostCost, jump * JUMP.cost);
+        }
         support += place.support;
         index = place.end;
         places.push(place);

@@ -50,7 +50,7 @@ export function unevenness(a: Place, b: Place): number {
 /** A first or last swim that is far easier than its fellow is more likely a warm-up or a cool-down, and a line of its own. */
 export function edgeCost({ like: edge, cost }: Place, fellow: Place): number {
     const { ease, stroke } = fellow.like;
-    if (cost + fellow.cost > 0) return 0;
+    if (cost > 0) return 0;
     if (edge.stroke === stroke) return edge.ease - ease > EASY_EDGE.sameStroke ? EASY_EDGE.cost : 0;
     const slack =
         edge.stroke === 'mixed' || edge.stroke === 'free' ? EASY_EDGE.sameStroke : EASY_EDGE.otherStroke;

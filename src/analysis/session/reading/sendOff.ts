@@ -5,6 +5,8 @@ import type { Repeat } from '../../../models/session';
 /** Send-offs are read from a pace clock in steps of five seconds. The odd start may be missed. */
 const CLOCK = { stepSec: 5, meanSlackSec: 1.2, slackSec: 3, leastStarts: 3, leastShare: 0.8 };
 
+const cycleOf = ({ timeSec, restSec }: Repeat) => timeSec + (restSec ?? 0);
+
 function scatter(values: readonly number[]): number {
     const centre = mean(values);
     return meanBy(values, (value) => Math.abs(value - centre));
@@ -15,7 +17,6 @@ function shownByStarts(repeats: readonly Repeat[]): number | undefined {
     if (followed.length < CLOCK.leastStarts || followed.some(({ restSec }) => restSec === null))
         return undefined;
 
-    const cycleOf = ({ timeSec, restSec }: Repeat) => timeSec + (restSec ?? 0);
     const sendOffSec = Math.round(median(followed.map(cycleOf)) / CLOCK.stepSec) * CLOCK.stepSec;
     const onTime = followed.filter((repeat) => Math.abs(cycleOf(repeat) - sendOffSec) <= CLOCK.slackSec);
     if (onTime.length < followed.length * CLOCK.leastShare) return undefined;

@@ -19,11 +19,17 @@ export function strokesOf(repeats: Group): Stroke[] {
     return strokes;
 }
 
+const withStroke = (repeats: Group, stroke: Stroke) => repeats.filter((repeat) => repeat.stroke === stroke);
+const namedCount = (group: Group) => (group[0]?.stroke === 'mixed' ? 0 : group.length);
+
 /** The stroke of most of some repeats. `mixed` loses a tie. */
 export function usualStrokeOf(repeats: Group): Stroke {
-    const countOf = (stroke: Stroke) =>
-        repeats.filter((repeat) => repeat.stroke === stroke).length - (stroke === 'mixed' ? 0.5 : 0);
-    return maxBy(strokesOf(repeats), countOf) ?? 'mixed';
+    const strokes = strokesOf(repeats);
+    if (strokes.length === 1) return strokes[0] ?? 'mixed';
+    return (
+        maxBy(strokes, (stroke) => withStroke(repeats, stroke).length - (stroke === 'mixed' ? 0.5 : 0)) ??
+        'mixed'
+    );
 }
 
 /** The different strokes that the repeats take by turns, if nearly all their labels agree on some. */
@@ -93,9 +99,8 @@ export function mendStrayLabels(repeats: Group): void {
         return;
     }
 
-    const groups = strokes.map((stroke) => repeats.filter((repeat) => repeat.stroke === stroke));
-    const sizeOf = (group: Group) => (group[0]?.stroke === 'mixed' ? 0 : group.length);
-    const usual = groups.reduce((a, b) => (sizeOf(b) > sizeOf(a) ? b : a));
+    const groups = strokes.map((stroke) => withStroke(repeats, stroke));
+    const usual = groups.reduce((a, b) => (namedCount(b) > namedCount(a) ? b : a));
     const { stroke } = usual[0] as MeasuredRepeat;
     groups.forEach((group) => {
         if (group === usual || !areStray(group, usual, repeats.length)) return;
