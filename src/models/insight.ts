@@ -1,5 +1,6 @@
 /** Insights as typed facts. Times are seconds; distances and paces are in the pool's unit unless named. */
 import * as z from 'zod/mini';
+import { againstPlanSchema } from './followedPlan';
 import { lapRangeSchema, lineSchema } from './session';
 import { RACE_STROKES, STROKES } from './swim';
 import { ZONES } from './zone';
@@ -97,6 +98,7 @@ const fact = <Kind extends string, Shape extends z.core.$ZodLooseShape>(kind: Ki
 export const insightSchema = z.discriminatedUnion('kind', [
     fact('pr', { record: bestTimeSchema, others: z.array(bestTimeSchema), isIncidental: z.boolean() }),
     fact('test', { stroke, longSec: number, shortSec: number, paceSec: numberOrNull, laps: lapRangeSchema }),
+    againstPlanSchema,
     fact('set_held', { repeats: alikeSchema }),
     fact('set_descended', { repeats: alikeSchema }),
     fact('pace_drop', { repeats: alikeSchema }),

@@ -1,10 +1,11 @@
 /** Chooses which one thing moves on from the set that was swum. */
 import type { NextStep } from '../../models/briefing';
-import type { Alike, Insight, InsightKind } from '../../models/insight';
-import { maxBy } from '../../utils/maths';
+import type { Alike, Insight, InsightKind, LongSwim } from '../../models/insight';
+import { maxBy, median } from '../../utils/maths';
 import type { CoachFacts } from '../insights/focus';
 import { ladderSwims } from '../insights/ladderPace';
 import { type Group, paceIn } from '../insights/likeSwims';
+import { firstOf } from '../insights/pacing';
 import { savedSec } from '../insights/pyramid';
 import { gotQuicker } from '../insights/setDescended';
 import { PACED_FROM } from '../insights/setPhrases';
@@ -23,6 +24,8 @@ function liftSlowRung(facts: CoachFacts): NextStep | null {
     );
     return slowest ? quicker(todayOf(slowest, facts), 'slow-rung') : null;
 }
+
+const startedQuickly = (swim: LongSwim | null) => swim !== null && firstOf(swim.splits) < median(swim.splits);
 
 function buildOn(today: Today, wasBuilt: boolean): NextStep {
     const { reps, distance, timeSec } = today.wish;
@@ -50,6 +53,7 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
     if (facts.session.kind === 'recovery')
         return quicker(today, 'pick-up', AFTER_AN_EASY_DAY_SEC_PER_100) ?? again(today, 'settle-in');
     if (group.length * 2 <= today.wish.reps) return again(today, 'clean-turns');
+    if (has('positive_split') && !startedQuickly(facts.focus.longSwim)) return again(today, 'even-out');
     if (cameBackSlower || has('pace_drop', 'positive_split', 'fast_start'))
         return again(today, 'start-slower');
 

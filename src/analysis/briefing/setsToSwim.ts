@@ -41,14 +41,14 @@ export function inWholeLengths(distance: number, pool: Pool): number {
 /** A provisional pace is known to be too slow, so zones go by the pace that the swimmer's sets suggest. */
 export const soundReference = ({ reference }: CoachFacts) => (reference?.provisional ? null : reference);
 
-function zoneFor({ distance, restSec, feel }: Wish, targetSec: number | null, facts: CoachFacts): Zone {
-    const sound = soundReference(facts);
-    const pace = sound ?? facts.paceOffer;
-    if (!targetSec || !pace) return feel ?? (facts.session.kind === 'sprint' ? 4 : 2);
-    const zone = zoneOf(pacePer100(targetSec, toMetres(distance, facts.swim.pool.unit)), pace.secPer100M);
-    // A suggested pace is only a guess, and no one sprints 100s, or on short rests.
-    const isSprint = distance <= LONGEST_SPRINT && (restSec ?? targetSec) >= targetSec;
-    return zone === 5 && !sound && !isSprint ? 4 : zone;
+function zoneFor({ distance, feel }: Wish, targetSec: number | null, facts: CoachFacts): Zone {
+    const { reference, paceOffer, session, swim } = facts;
+    const isSprint = session.kind === 'sprint' && distance <= LONGEST_SPRINT;
+    const pace = reference?.provisional ? paceOffer : reference;
+    if (!targetSec || !pace) return feel ?? (isSprint ? 5 : 2);
+    const zone = zoneOf(pacePer100(targetSec, toMetres(distance, swim.pool.unit)), pace.secPer100M);
+    // A suggested pace is too rough a guess to call anything a sprint.
+    return zone === 5 && pace === paceOffer && !isSprint ? 4 : zone;
 }
 
 export function setToSwim(wish: Wish, facts: CoachFacts): SetToSwim {

@@ -24,11 +24,11 @@ export interface SubjectWords {
 /** Doubts elsewhere are worth a word from this share of the swim. */
 const MUCH_IN_DOUBT = 0.2;
 
-function leftOutCaveat({ leftOut, hasTimes }: SetSubject, { pool }: Swim): string | null {
+function leftOutCaveat({ leftOut, hasTimes, lines }: SetSubject, { pool }: Swim): string | null {
     if (!leftOut) return null;
     const { count, why, distance, timeSec } = leftOut;
     if (!hasTimes) {
-        const recorded = `It was recorded as ${formatDistance(distance, pool.unit)} in ${spokenSplit(timeSec)}`;
+        const recorded = `${lines.length === 1 && lines[0]?.shape === 'single' ? 'It' : 'One swim'} was recorded as ${formatDistance(distance, pool.unit)} in ${spokenSplit(timeSec)}`;
         return {
             doubted:
                 count === 1

@@ -6,6 +6,7 @@ import type { SwimFacts } from '../measureSwim';
 import { mainSetOf, workOf } from '../session/blocks';
 import { byImportance, distanceIn, figuresOf, type Group, groupsIn, isTelling, paceIn } from './likeSwims';
 import { longSwimOf } from './longSwim';
+import { LEAST_FOR_A_VERDICT } from './pacing';
 
 export interface Focus extends SetFigures {
     /** The main set, or the core of a sprawling one. A swim with none is about all but its warm-up and cool-down. */
@@ -33,17 +34,20 @@ const MOST = { lines: 4, steps: 5 };
 const SAME_AIM = 0.035;
 
 /** Shares of the work. With less of it trusted than this, what is left doesn't speak for the set. */
-const LEAST_SHARE = { trusted: 0.3, longSwim: 0.35, inPlaceOfASet: 0.5 };
+const LEAST_SHARE = { trusted: 0.3, core: 0.35, longSwim: 0.35, inPlaceOfASet: 0.5 };
 
 const isShort = (blocks: readonly SwumBlock[]) =>
     blocks.length <= MOST.lines && sumBy(blocks, ({ steps }) => steps.length) <= MOST.steps;
 
-/** A main set of many lines, or of like swims with different aims, is told by its weightiest line and that line's twins. */
+/**
+ * A main set of many lines, or of like swims with different aims, is told by its weightiest line and that
+ * line's twins. It has no core where no line stands out.
+ */
 function coreOf(main: readonly SwumBlock[]): readonly SwumBlock[] {
     if (main.length < 2) return main;
     const lines = main.map((block) => ({ block, groups: block.shape === 'mixed' ? [] : groupsIn([block]) }));
     const [key] = byImportance(lines.flatMap(({ groups }) => groups));
-    if (!key) return main;
+    if (!key) return isShort(main) ? main : [];
     const isLike = ([{ distance, stroke }]: Group) =>
         distance === key[0].distance && stroke === key[0].stroke;
     const isTwin = (group: Group) => isLike(group) && Math.abs(paceIn(group) / paceIn(key) - 1) <= SAME_AIM;
@@ -52,14 +56,19 @@ function coreOf(main: readonly SwumBlock[]): readonly SwumBlock[] {
 
     const twins = having(isTwin);
     if (main.length < MOST.lines && isShort(main) && twins.length === having(isLike).length) return main;
-    return isShort(twins) ? twins : having((group) => group === key);
+    const core = isShort(twins) ? twins : having((group) => group === key);
+    const standsOut =
+        key.length >= LEAST_FOR_A_VERDICT ||
+        distanceIn(workOf(core)) >= distanceIn(workOf(main)) * LEAST_SHARE.core;
+    return standsOut ? core : [];
 }
 
 export function focusOf({ blocks: all }: SwimFacts): Focus {
     const main = mainSetOf(all);
-    const isSet = main.length > 0;
-    const middle = isSet ? coreOf(main) : all.filter(({ part }) => part === 'other');
-    const blocks = middle.length > 0 ? middle : all;
+    const core = coreOf(main);
+    const isSet = core.length > 0;
+    const blocks =
+        [core, main, all.filter(({ part }) => part === 'other')].find(({ length }) => length > 0) ?? all;
 
     const swum = workOf(blocks);
     const isKnown =

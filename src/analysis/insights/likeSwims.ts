@@ -11,7 +11,7 @@ import { isDescent, isSlower, LEAST_FOR_A_VERDICT, pacingOf } from './pacing';
 export type Group = NonEmpty<Repeat>;
 
 /** Speed counts for much, so that three sprints outweigh the 100s swum between them. */
-const IMPORTANCE = { speedPower: 5, mixed: 0.5, withVerdict: 1.4 };
+const IMPORTANCE = { speedPower: 5, mixed: 0.4, withVerdict: 1.4 };
 
 /** At one effort, pace slows by about 3% for each doubling of the distance. */
 const FATIGUE_POWER = 0.045;

@@ -1,6 +1,7 @@
 /** Every insight's rule, in order of how much its finding matters. */
 import type { Insight, InsightKind, InsightOf } from '../../models/insight';
 import * as bestSwims from './bestSwims';
+import * as againstPlan from './againstPlan';
 import * as comeback from './comeback';
 import * as fastStart from './fastStart';
 import * as firstSwim from './firstSwim';
@@ -41,6 +42,7 @@ interface Rule<Fact extends Insight> {
 const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     test: paceTest,
     pr: personalRecord,
+    against_plan: againstPlan,
     pyramid,
     set_descended: setDescended,
     pace_drop: paceDrop,

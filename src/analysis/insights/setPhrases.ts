@@ -8,7 +8,7 @@ import { mean } from '../../utils/maths';
 import { inWords, listed, spokenSplit, withArticle } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
 import { repeatsLine } from '../session/lines';
-import { nameLine, nameSet, writeLine } from '../session/notation';
+import { nameLine, writeLine } from '../session/notation';
 import { firstOf, inGroups, lastOf, rangeOf, thirds } from './pacing';
 import { figures, type Wording } from './wording';
 
@@ -17,8 +17,6 @@ export const MOST_LISTED = 4;
 
 /** Above this, "14 50s" would be two figures side by side. */
 const MOST_COUNTED_IN_WORDS = 12;
-
-const MOST_LINES_SPELT_OUT = 4;
 
 /** From this distance a time says less than its pace. */
 export const PACED_FROM = 400;
@@ -30,7 +28,6 @@ export function nameSwims({ distance, stroke }: { distance: number; stroke: Stro
 
 /** A set inside a sentence: "8 × 100 free on 1:45", "a 400 free" or "a 100 to 400 pyramid". */
 export function aSet(lines: readonly Line[]): string {
-    if (lines.length > MOST_LINES_SPELT_OUT) return nameSet(lines);
     const aLine = (line: Line) => {
         const name = writeLine(line);
         const isOneThing = line.shape === 'single' || /ladder|pyramid|test/.test(name);

@@ -23,7 +23,11 @@ export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | nu
     if (focus.key) return null;
     const longest = maxBy(workOf(focus.blocks), ({ distance }) => distance);
     if (!longest || longest.distance < LEAST.distance || longest.stroke === 'im') return null;
-    if (!isTelling({ ...longest, trusted: true }) || longest.swum.some((lap) => lap.excluded)) return null;
+    if (
+        !isTelling({ ...longest, trusted: true }) ||
+        longest.swum.some((lap) => lap.excluded || lap.lengths.length === 0)
+    )
+        return null;
 
     const lengths = allLengthsOf(longest.swum);
     const undoubted = lengths.filter(({ doubted }) => !doubted);

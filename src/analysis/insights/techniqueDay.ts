@@ -1,9 +1,9 @@
 /** A quarter or more of the distance was drill or kick. */
 import type { InsightOf } from '../../models/insight';
+import { isTechniqueWork } from '../../models/swim';
 import { formatDistance, formatPercent } from '../../utils/format';
-import { sumBy } from '../../utils/maths';
 import { capitalised, listed } from '../../utils/words';
-import { distanceOf, distanceOfLengths } from '../metrics/totals';
+import { distanceOf } from '../metrics/totals';
 import type { CoachFacts } from './focus';
 import { figures, type Voice, type Wording } from './wording';
 
@@ -11,10 +11,13 @@ type TechniqueDay = InsightOf<'technique_day'>;
 
 const LEAST_SHARE = 0.25;
 
-export function detect({ swim, byStroke }: CoachFacts): TechniqueDay | null {
-    const work = (['drill', 'kick'] as const).filter((stroke) => byStroke.has(stroke));
-    const lengthCount = sumBy(work, (stroke) => byStroke.get(stroke)?.length ?? 0);
-    const distance = distanceOfLengths(lengthCount, swim.pool);
+export function detect({ swim, laps }: CoachFacts): TechniqueDay | null {
+    const technique = laps.filter(({ stroke }) => isTechniqueWork(stroke));
+    if (technique.length === 0) return null;
+    const work = (['drill', 'kick'] as const).filter((stroke) =>
+        technique.some((lap) => lap.stroke === stroke),
+    );
+    const distance = distanceOf({ pool: swim.pool, laps: technique });
     const share = distance / distanceOf(swim);
     return share >= LEAST_SHARE ? { kind: 'technique_day', work, distance, share } : null;
 }

@@ -17,6 +17,7 @@ import Row from '../common/Row';
 import Tap from '../common/Tap';
 import EvidenceSheet from '../insights/EvidenceSheet';
 import { insightLook } from '../insights/insightLook';
+import PlanDoneNote from '../planner/PlanDoneNote';
 
 export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
     const routes = useRoutes();
@@ -59,6 +60,7 @@ export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
                     </Row>
                 </Tap>
             </Inset>
+            <PlanDoneNote workout={workout} />
             {opened && <EvidenceSheet insight={opened} onClose={() => setOpened(null)} />}
         </Card>
     );
