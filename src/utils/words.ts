@@ -1,6 +1,4 @@
 /** Numbers and lists as they are written inside a sentence. */
-import { format } from 'date-fns/format';
-import { DAY_MS } from './dates';
 import { type Day, formatDayAs } from './days';
 import { formatClock, formatNumber, formatSplit } from './format';
 
@@ -43,11 +41,6 @@ export function spokenSplit(seconds: number): string {
 export function spokenGap(seconds: number): string {
     const size = Math.abs(seconds);
     return size < 5 ? `${formatNumber(size, 1)} s` : spokenTime(size);
-}
-
-/** "18 December", with the year when it is most of a year before `from`. */
-export function spokenDate(instant: number, from: number): string {
-    return format(instant, from - instant < 300 * DAY_MS ? 'd MMMM' : 'd MMMM yyyy');
 }
 
 /** "18 December", with the year when it is most of a year before `from`. */
