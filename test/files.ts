@@ -1,5 +1,8 @@
 /** Reading a test's own text or bytes as a picked file. */
-import { readSwimFile } from '../src/services/import/readSwimFile';
+import { distanceOf, movingSecOf } from '../src/analysis/metrics/totals';
+import { openFile, readOpened, readSwimFile } from '../src/services/import/readSwimFile';
+import { dayOfSwim, formatDayAs, formatTimeOfDay } from '../src/utils/days';
+import { formatClock } from '../src/utils/format';
 import { day, POOL_25M } from './swims';
 
 export const READ_OPTIONS = { pool: POOL_25M, now: day(400) };
@@ -12,6 +15,20 @@ export function fileOf(content, name = 'swim') {
 export const read = (content, options = {}) => readSwimFile(fileOf(content), { ...READ_OPTIONS, ...options });
 
 export const readOne = async (content, options = {}) => (await read(content, options)).swims[0];
+
+/** A sheet as it reads when the swimmer takes the app's guess at its columns. */
+export async function readAsGuessed(lines, { answers = {}, ...options } = {}) {
+    const all = { ...READ_OPTIONS, ...options };
+    const opened = await openFile(new TextEncoder().encode(lines.join('\n')), all);
+    return readOpened(opened, { ...all, answers: { match: opened.sheet.guess, ...answers } });
+}
+
+/** "14 Mar 07:30, 1500 m in 40:00 of 45:00". */
+export function swimInWords(swim) {
+    const start = [formatDayAs(dayOfSwim(swim), 'd MMM'), swim.hasClockTime && formatTimeOfDay(swim)];
+    const times = new Set([movingSecOf(swim.laps), swim.durationSec].map(formatClock));
+    return `${start.filter(Boolean).join(' ')}, ${distanceOf(swim)} ${swim.pool.unit} in ${[...times].join(' of ')}`;
+}
 
 const garminRow = (interval, stroke, lengths, distance, time, strokes) => [
     '',

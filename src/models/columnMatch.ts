@@ -1,7 +1,7 @@
 /** What each column of a sheet holds: the app's guess, or the swimmer's word. */
 import * as z from 'zod/mini';
 
-const TIME_UNITS = ['sec', 'min', 'min.sec', 'hours'] as const;
+const TIME_UNITS = ['sec', 'min', 'min.sec', 'hours', 'days', 'ms'] as const;
 
 /** Everything that a column can hold, with the ways in which it can be written. The first is the usual one. */
 export const FIELD_UNITS = {
@@ -39,8 +39,8 @@ export type FieldUnit = (typeof FIELD_UNITS)[Field][number];
 
 export const FIELDS = Object.keys(FIELD_UNITS) as Field[];
 
-/** These may be spread over several columns, as a year, a month and a day are. */
-export const JOINED_FIELDS: readonly Field[] = ['date', 'note'];
+/** The swimmer may spread these over several columns, as a year, a month and a day are. */
+const JOINED_FIELDS: readonly Field[] = ['date', 'note'];
 
 const columnUseSchema = z.object({
     field: z.enum(FIELDS),
@@ -49,7 +49,7 @@ const columnUseSchema = z.object({
 
 const columnMatchSchema = z.object({
     rowIs: z.enum(['lap', 'swim']),
-    /** One for each column. Null leaves it out. */
+    /** One for each column. Null leaves it out. Columns that hold the same figure are added up. */
     columns: z.array(z.nullable(columnUseSchema)),
     /** The values of the sport column that mean a pool swim, once the swimmer has picked them. */
     poolSports: z.optional(z.array(z.string())),
@@ -78,7 +78,10 @@ export function missingFields(match: ColumnMatch): ('date' | 'distance' | 'time'
 /** Gives a column its use, and takes that use from whichever column had it. */
 export function withColumn(match: ColumnMatch, column: number, use: ColumnUse | null): ColumnMatch {
     const isTaken = (other: ColumnUse | null) =>
-        use !== null && other?.field === use.field && !JOINED_FIELDS.includes(use.field);
+        use !== null &&
+        other?.field === use.field &&
+        use.field !== match.columns[column]?.field &&
+        !JOINED_FIELDS.includes(use.field);
     const columns = match.columns.map((other, index) =>
         index === column ? use : isTaken(other) ? null : other,
     );

@@ -79,7 +79,7 @@ export function readFormGoggles(allRows: readonly Row[], options: ReadOptions): 
         .map((entry) => {
             const start = dates.startOf(entry.date);
             if (start && CLOCK_TIME.test(entry.date)) return { ...entry, start };
-            throw badCell(entry.row, 'Swim Date', entry.date, 'That is not a date and time.');
+            throw badCell(entry.row, 'Swim Date with Swim Time', entry.date, 'That is not a date and time.');
         })
         // A spreadsheet drops the hours from the cumulative time, so it only breaks ties.
         .sort((a, b) => a.start.startAt - b.start.startAt || a.endSec - b.endSec);
@@ -93,7 +93,8 @@ export function readFormGoggles(allRows: readonly Row[], options: ReadOptions): 
     }
 
     const [first, ...swum] = entries.filter(({ distance }) => distance > 0);
-    if (!first || swum.some(({ distance }) => distance !== first.distance)) throw new NotAPoolSwim();
+    if (!first) throw new Refusal('This FORM file has no length in it.');
+    if (swum.some(({ distance }) => distance !== first.distance)) throw new NotAPoolSwim();
     const problem = poolLengthProblem(first.distance);
     if (problem) throw badCell(first.row, lengthHeading, String(first.distance), problem);
     const swim = draftSwim({

@@ -33,7 +33,7 @@ const OTHER_KINDS: readonly (readonly [RegExp, string])[] = [
         /^(\x89PNG|\xff\xd8\xff|[^]{4}ftyphei)/,
         'This is a picture. Export the swim as FIT or CSV instead, or log it by hand.',
     ],
-    [/\x00/, 'This is neither a FIT file nor a CSV file in UTF-8.'],
+    [/\x00/, 'This is neither a FIT file nor a CSV file in UTF-8: it holds bytes that are not text.'],
     [/^\s*$/, 'This file is empty.'],
 ];
 

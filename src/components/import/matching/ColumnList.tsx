@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ColumnMatch, ColumnUse } from '../../../models/columnMatch';
 import type { Unit } from '../../../models/swim';
 import type { Table } from '../../../services/import/csv/table';
-import { samplesOf } from '../../../services/import/sheet/guessMatch';
+import { samplesOf } from '../../../services/import/sheet/columnContents';
 import { columnNameOf } from '../../../services/import/sheet/matchedCells';
 import { space } from '../../../theme';
 import { formatCount } from '../../../utils/format';

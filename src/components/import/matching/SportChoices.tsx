@@ -2,7 +2,7 @@
 import { uniq, xor } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import type { Table } from '../../../services/import/csv/table';
-import { samplesOf } from '../../../services/import/sheet/guessMatch';
+import { samplesOf } from '../../../services/import/sheet/columnContents';
 import { isPoolSport } from '../../../services/import/sheet/sports';
 import Card from '../../common/Card';
 import Heading from '../../common/Heading';

@@ -54,6 +54,8 @@ export const UNIT_NAMES: Record<FieldUnit, string> = {
     min: 'Minutes',
     'min.sec': 'Min.sec',
     hours: 'Hours',
+    days: 'Days',
+    ms: 'ms',
     lap: 'Per lap',
     length: 'Per length',
 };

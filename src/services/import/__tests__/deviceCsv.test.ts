@@ -1,14 +1,13 @@
-import { FORM_LINES, GARMIN_CSV, GARMIN_ROWS, readOne } from '../../../../test/files';
+import { FORM_LINES, GARMIN_CSV, GARMIN_ROWS, read, readOne } from '../../../../test/files';
 import { POOL_25M, POOL_25YD, timedLap, times, typedLap } from '../../../../test/swims';
 
 describe('Garmin Connect’s splits', () => {
-    const DRILL = typedLap(40, 1320, { stroke: 'drill' });
+    const DRILL = { ...typedLap(40, 1320, { stroke: 'drill' }), heartRate: 120 };
 
     test('give lengths, rests and drills, and leave the date and the unit to be asked', async () => {
         expect(await readOne(GARMIN_CSV, { pool: POOL_25YD })).toMatchObject({
             startAt: null,
             pool: POOL_25YD,
-            poolAssumed: true,
             laps: [timedLap(times(10, 25.5), { strokeCount: 11, restSec: 42 }), DRILL],
         });
     });
@@ -47,9 +46,48 @@ describe('Garmin Connect’s splits', () => {
         );
     });
 
+    const rewritten = (change) =>
+        GARMIN_ROWS.map((row, index) => change([...row], index).join(';')).join('\n');
+
+    test.each([
+        ['the first column cut', (row) => row.slice(1)],
+        ['a column added', (row, index) => [...row.slice(0, 7), index ? '' : 'Notes', ...row.slice(7)]],
+        ['minutes saved as hours', (row) => row.map((cell) => cell.replace(/^(\d+:\d\d)$/, '$1:00'))],
+        [
+            'lengths that have no numbers',
+            (row) => (row[1].includes('.') ? Object.assign(row, { 1: '', 3: '--' }) : row),
+        ],
+    ])('read the same with %s', async (_name, change) => {
+        expect(await readOne(rewritten(change))).toEqual(await readOne(GARMIN_CSV));
+    });
+
+    test('keep their strokes, and make up no heart rate, when it is cut out', async () => {
+        const { laps } = await readOne(rewritten((row) => [...row.slice(0, 10), ...row.slice(12)]));
+        expect([laps[0].strokeCount, laps[0].heartRate]).toEqual([110, undefined]);
+    });
+
+    test('drop the rest of a watch left paused for a day', async () => {
+        const { laps } = await readOne(GARMIN_CSV.replaceAll('0:30.0', '30:10:00'));
+        expect(laps.map(({ restSec }) => restSec)).toEqual([null, null]);
+    });
+
+    test('say so when they fall short of their own sums', async () => {
+        expect((await read(GARMIN_CSV)).skippedRows).toEqual([]);
+        const lapLost = await read(GARMIN_CSV.replace(/^.*Drill.*\n/m, ''));
+        expect(lapLost.skippedRows).toMatchObject([
+            { row: 15, reason: 'It gives a total of 1,250, but the laps above it come to 250.' },
+        ]);
+        const lengthLost = await read(GARMIN_CSV.replace(/^"","1\.4".*\n/m, ''));
+        expect(lengthLost.swims[0].laps[0]).toMatchObject({ lengthCount: 10, lengths: [] });
+        expect(lengthLost.skippedRows).toHaveLength(10);
+    });
+
     test('give averaged laps when the length rows were folded away', async () => {
         const { laps } = await readOne(GARMIN_CSV.replace(/^"","1\.\d+".*\n/gm, ''));
-        expect(laps).toEqual([typedLap(10, 267, { strokeCount: 110, restSec: 30 }), DRILL]);
+        expect(laps).toEqual([
+            { ...typedLap(10, 267, { strokeCount: 110, restSec: 30 }), heartRate: 120 },
+            DRILL,
+        ]);
     });
 });
 
@@ -66,6 +104,20 @@ describe('FORM’s CSV', () => {
                 timedLap([35, 36], { stroke: 'kick', strokeCount: null, restSec: null }),
             ],
         });
+    });
+
+    test('gives each lap its heart rate, weighted by time', async () => {
+        const beats = ['Avg BPM (moving)', 120, 150, 0, 0, 0];
+        const { laps } = await readOne(FORM_LINES.map((line, index) => `${line},${beats[index]}`).join('\n'));
+        expect(laps.map(({ heartRate }) => heartRate)).toEqual([135, undefined]);
+    });
+
+    test('is asked about when a spreadsheet has respelled its dates', async () => {
+        const text = FORM_LINES.join('\n').replaceAll('03/04/', '04.03.');
+        await expect(read(text)).rejects.toThrow('its day or its month first');
+        expect(await readOne(text, { answers: { dateOrder: 'day-first' } })).toEqual(
+            await readOne(FORM_LINES.join('\n')),
+        );
     });
 
     test('reads the same under a preamble, with its rows out of order and a total', async () => {

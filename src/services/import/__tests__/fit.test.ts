@@ -19,6 +19,7 @@ const LAPS = [
 ];
 const SWIM = swimOf(LAPS);
 const MESSAGES = fitMessagesOf(SWIM);
+const SESSION = MESSAGES.find(({ kind }) => kind === 'session');
 
 /** The messages with those of one kind changed. A change of null leaves the message out. */
 function altered(kind, changeOf, messages = MESSAGES) {
@@ -77,7 +78,7 @@ test.each([
     ],
     [
         'every length has the same start',
-        withoutIdle(altered('length', () => ({ startTime: MESSAGES.at(-1).fields.startTime }))),
+        withoutIdle(altered('length', () => ({ startTime: SESSION.fields.startTime }))),
     ],
     ['lap starts are shifted', altered('lap', ({ startTime }) => ({ startTime: startTime + 90 }))],
     ['laps have only distances', altered('lap', () => ({ activeLengths: undefined }))],
@@ -189,11 +190,7 @@ test.each([Date.UTC(1990, 0, 1), day(900)])('a clock that reads %d gives no date
 });
 
 test('finds every swim among chained files and other sessions', async () => {
-    const run = altered(
-        'session',
-        ({ startTime }) => ({ sport: 1, startTime: startTime + 1000 }),
-        MESSAGES.slice(-1),
-    );
+    const run = altered('session', ({ startTime }) => ({ sport: 1, startTime: startTime + 1000 }), [SESSION]);
     const later = fitMessagesOf(swimOf([LAPS[1]], { startAt: day(0) + 3_600_000 }));
     for (const bytes of [
         writeFit([...MESSAGES, ...run, ...later]),
@@ -213,15 +210,20 @@ test.each([
         altered('record', () => ({ latitude: 5 }), withoutLengths),
         /^Not a pool swim file$/,
     ],
+    [
+        'a pool of 8 m',
+        altered('session', () => ({ poolCm: 800 })),
+        /pool of 8 m\. Pool length must be between/,
+    ],
     ['a file with no activity', MESSAGES.slice(0, 1), /^Not a pool swim file$/],
     [
         'a swim with no distance',
-        altered('session', () => ({ distanceCm: 0 }), MESSAGES.slice(-1)),
+        altered('session', () => ({ distanceCm: 0 }), [SESSION]),
         /no distance was recorded/,
     ],
     [
         'a swim of 5,001 lengths',
-        [...times(5001, { kind: 'length', fields: { timerMs: 20_000 } }), MESSAGES.at(-1)],
+        [...times(5001, { kind: 'length', fields: { timerMs: 20_000 } }), SESSION],
         /at most 5,000 lengths/,
     ],
 ])('refuses %s', async (_name, messages, reason) => {
@@ -234,4 +236,50 @@ test('refuses a file that is cut off or damaged', async () => {
     await expect(read(bytes.map((byte, index) => (index === 300 ? byte ^ 1 : byte)))).rejects.toThrow(
         'damaged',
     );
+});
+
+test('keeps the swim when a later part of a chained file is cut off, and says so', async () => {
+    const bytes = writeFit(MESSAGES);
+    expect(await read(Buffer.concat([bytes, bytes.slice(0, 90)]))).toMatchObject({
+        swims: [{ laps: LAPS }],
+        isCutShort: true,
+    });
+});
+
+test.each([
+    [13 * 3600, 780],
+    [-3.5 * 3600, -210],
+    [3601, 0],
+    [15 * 3600, 0],
+])('a local clock %d s ahead gives an offset of %d minutes', async (aheadSec, utcOffsetMin) => {
+    const activity = { kind: 'activity', fields: { timestamp: 1e9, localTimestamp: 1e9 + aheadSec } };
+    const others = MESSAGES.filter(({ kind }) => kind !== 'activity');
+    expect(await swimIn([...others, activity])).toMatchObject({ startAt: SWIM.startAt, utcOffsetMin });
+});
+
+test.each([MESSAGES, withoutLengths].map((messages) => [messages]))(
+    'each lap keeps a believable heart rate (%#)',
+    async (messages) => {
+        const { laps } = await swimIn(
+            altered('lap', (_, index) => ({ heartRate: [141, 100, 0][index] }), messages),
+        );
+        expect(laps.map(({ heartRate }) => heartRate)).toEqual([141, undefined]);
+    },
+);
+
+describe('a watch left for a day', () => {
+    const A_DAY_AND_MORE = { timerMs: 30 * 3_600_000, elapsedMs: 30 * 3_600_000 };
+
+    test('in a rest loses that rest and the time in all', async () => {
+        const paused = altered('length', ({ active }) => (active ? {} : A_DAY_AND_MORE));
+        expect(await swimIn(altered('session', () => A_DAY_AND_MORE, paused))).toMatchObject({
+            durationSec: 166,
+            laps: [{ restSec: null }, { restSec: null }],
+        });
+    });
+
+    test('in a length gives that lap an estimated time', async () => {
+        const { laps } = await swimIn(altered('length', (_, index) => (index === 6 ? A_DAY_AND_MORE : {})));
+        expect(laps).toMatchObject([LAPS[0], { lengthCount: 2, timeSec: 56.75, timeEstimated: true }]);
+    });
 });

@@ -1,7 +1,8 @@
 /** Opens ZIP and gzip files, and hands over each file inside as it comes out, so that few are held at once. */
-import { Gunzip, Inflate, ZipPassThrough } from 'fflate';
+import { Gunzip, Inflate } from 'fflate';
 import type { Checkpoint } from '../../../models/checkpoint';
 import { Refusal } from '../../../models/errors';
+import { Crc32, joinBytes } from '../../../utils/bytes';
 import { partOf } from '../../../utils/checkpoints';
 import { isFit } from '../fit/decode';
 import { packingOf } from '../otherKinds';
@@ -38,23 +39,13 @@ async function inflate(
         }
         await checkpoint?.(at / packed.length);
     }
-    const whole = new Uint8Array(size);
-    let filled = 0;
-    for (const chunk of chunks) {
-        whole.set(chunk, filled);
-        filled += chunk.length;
-    }
-    return whole;
+    return joinBytes(chunks);
 }
 
-/** A FIT file has a checksum of its own. fflate offers its CRC-32 only as a part of writing. */
+/** A FIT file has a checksum of its own, and an archive one for each file in it. */
 function checked(bytes: Uint8Array, crc: number): Uint8Array {
-    if (isFit(bytes) || packingOf(bytes)) return bytes;
-    const entry = new ZipPassThrough('');
-    entry.ondata = () => undefined;
-    entry.push(bytes, true);
-    if (entry.crc >>> 0 !== crc) throw damaged();
-    return bytes;
+    if (isFit(bytes) || packingOf(bytes) || new Crc32().add(bytes).finish() === crc) return bytes;
+    throw damaged();
 }
 
 function gzipCrcOf({ buffer, byteOffset, length }: Uint8Array): number {

@@ -1,4 +1,5 @@
 /** The day of a written date. Its words give a pattern, and date-fns reads them by it. */
+import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
@@ -62,17 +63,24 @@ export function writtenDayOf(text: string): WrittenDay | null {
     return patterns ? { words: words.join(' '), weekday, patterns } : null;
 }
 
+/** People shorten a weekday anywhere: "Tu", "Tue", "Tues". */
+const isCalled = (weekday: string, date: Date) =>
+    LOCALES.some((locale) =>
+        format(date, 'EEEE', { locale })
+            .toLowerCase()
+            .startsWith(weekday.replace(/^weds$/, 'wed')),
+    );
+
 /** Null for a day that doesn't exist, or that doesn't fall on the weekday written with it. */
 export function dayOf({ words, weekday, patterns }: WrittenDay, order: DateOrder): Day | null {
     const pattern = typeof patterns === 'string' ? patterns : patterns[order];
     if (!pattern) return null;
+    // Some locales know a short month only with its full stop.
+    const spellings = new Set([words, words.replace(/[^\d ]+/, '$&.')]);
     for (const locale of pattern.includes('MMMM') ? LOCALES : [enUS]) {
-        const date = parse(words, pattern, REFERENCE_DATE, { locale });
-        if (!(date.getFullYear() >= FIRST_YEAR)) continue;
-        const isOnItsWeekday =
-            !weekday ||
-            LOCALES.some((locale) => parse(weekday, 'EEEE', date, { locale }).getDay() === date.getDay());
-        return isOnItsWeekday ? dayOnPhone(date) : null;
+        const dates = [...spellings].map((text) => parse(text, pattern, REFERENCE_DATE, { locale }));
+        const date = dates.find((each) => each.getFullYear() >= FIRST_YEAR);
+        if (date) return !weekday || isCalled(weekday, date) ? dayOnPhone(date) : null;
     }
     return null;
 }

@@ -36,7 +36,7 @@ export function parseClockTime(text: string, dash?: DashMeaning): ClockTime | nu
         const visitSec = Number(endHours) * 3600 + Number(endMinutes) * 60 - seconds;
         if (dash === 'until') return visitSec > 0 && visitSec <= LONGEST_VISIT_SEC ? local : null;
     }
-    const [zone, sign, zoneHours = 0, zoneMinutes = 0] = ZONE.exec(tail) ?? [];
+    const [zone, sign, zoneHours = 0, zoneMinutes = 0] = ZONE.exec(tail.replace(/^\((.*)\)$/, '$1')) ?? [];
     if (!zone || Number(zoneHours) > FURTHEST_ZONE_HOURS) return null;
     const offset = Number(zoneHours) * 60 + Number(zoneMinutes);
     return { seconds, utcOffsetMin: sign === '-' ? 0 - offset : offset };

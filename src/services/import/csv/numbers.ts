@@ -13,7 +13,13 @@ const CLOCK = /^(?:0 days? )?(?:(\d+):(?=[0-5]?\d:))?(\d*):([0-5]\d(?:[.,]\d+)?)
 const IN_WORDS =
     /^(?:pt)?(?:([\d.,]+) ?(?:h|hrs?|hours?|std)\.?,? ?)?(?:([\d.,]+) ?(?:m|mn|min[a-z]*|['’′])\.?,? ?)?(?:([\d.,]+) ?(s|se[ck][a-z]*|["”]|['′]{2})?)?$/i;
 
-const SECONDS_IN: Partial<Record<FieldUnit, number>> = { min: 60, 'min.sec': 60, hours: 3600 };
+const SECONDS_IN: Partial<Record<FieldUnit, number>> = {
+    min: 60,
+    'min.sec': 60,
+    hours: 3600,
+    days: 86_400,
+    ms: 0.001,
+};
 
 const DISTANCE_UNITS: readonly (readonly [FieldUnit, RegExp])[] = [
     ['m', /^(m|mt|mts|mtrs?|m[eè]t(re|er|ro)s?|metri|[sl]cm|м|米)\.?$/i],
@@ -84,8 +90,8 @@ export interface Distance {
     unit: Unit | undefined;
 }
 
-/** No pool is shorter. */
-const SHORTEST_DISTANCE = 10;
+/** "12,000" is a long swim, but "25.000" a length. */
+const MOST_THOUSANDS = 15;
 
 /** "1500", "1,500 m" or "1.5k". A unit in the cell wins over the column's. */
 export function parseDistance(text: string, columnUnit?: FieldUnit): Distance {
@@ -94,8 +100,7 @@ export function parseDistance(text: string, columnUnit?: FieldUnit): Distance {
     if (suffix && !unit) return { value: NaN, unit: undefined };
     if (unit === 'km') return { value: roundTo(parseNumber(digits.trim()) * 1000, 3), unit: 'm' };
     if (unit === 'mi') return { value: roundTo(parseNumber(digits.trim()) * 1760, 3), unit: 'yd' };
-    // "12,000" is a long swim, and "25.000" a pool.
-    const value = parseNumber(digits.trim(), 1.5 * SHORTEST_DISTANCE);
+    const value = roundTo(parseNumber(digits.trim(), MOST_THOUSANDS), 3);
     return { value, unit: unit === 'm' || unit === 'yd' ? unit : undefined };
 }
 

@@ -6,7 +6,7 @@ import type { Stroke } from '../../../models/swim';
 import { lengthCountProblem, poolLengthProblem } from '../../../models/validation';
 import { formatNumber } from '../../../utils/format';
 import { runsOf } from '../../../utils/lists';
-import { roundTo, sumBy } from '../../../utils/maths';
+import { median, roundTo, sumBy } from '../../../utils/maths';
 import { assembleLaps, type RecordedLength } from '../assembleLaps';
 import { assumedUnit } from '../assumedUnit';
 import { believableHeartRate } from '../believable';
@@ -111,7 +111,11 @@ function equalShares({ stroke, lengthCount, timeSec, strokeCount, heartRate }: S
     }));
 }
 
-function lengthsOf(splits: readonly Split[], skippedRows: SkippedRow[]): RecordedLength[] {
+function lengthsOf(
+    splits: readonly Split[],
+    poolLength: number,
+    skippedRows: SkippedRow[],
+): RecordedLength[] {
     const lengths: RecordedLength[] = [];
     const pauseFor = ({ timeSec }: Split) => {
         const last = lengths.at(-1);
@@ -128,8 +132,9 @@ function lengthsOf(splits: readonly Split[], skippedRows: SkippedRow[]): Recorde
             pauseFor(lap);
             continue;
         }
-        // Some files count a lap's idle lengths in, and some don't.
-        if (swum.length > 0 && [swum.length, lengthRows.length].includes(lap.lengthCount)) {
+        // A lap's own count may take in its idle lengths.
+        const lengthCount = Math.max(1, Math.round(lap.distance / poolLength));
+        if (swum.length === lengthCount) {
             for (const split of lengthRows) {
                 const { timeSec, strokeCount, heartRate = lap.heartRate } = split;
                 const stroke = split.stroke ?? lap.stroke ?? 'mixed';
@@ -137,7 +142,7 @@ function lengthsOf(splits: readonly Split[], skippedRows: SkippedRow[]): Recorde
                 else lengths.push({ stroke, timeSec, strokeCount, heartRate, pauseSec: 0, endsLap: false });
             }
         } else {
-            lengths.push(...equalShares(lap));
+            lengths.push(...equalShares({ ...lap, lengthCount }));
             const reason = `The lengths under row ${lap.row.number} don’t add up to it, so only that row is read.`;
             for (const { row } of lengthRows) skippedRows.push(skipped(row, 'unreadable', reason));
         }
@@ -147,15 +152,22 @@ function lengthsOf(splits: readonly Split[], skippedRows: SkippedRow[]): Recorde
     return lengths;
 }
 
-/** The distances are rounded, so the pool is taken from all of them together. */
+/** The distances are rounded, so the pool is taken from all the laps that agree on it. */
 function poolLengthOf(laps: readonly Split[]): number {
-    const lengthCount = sumBy(laps, (lap) => lap.lengthCount);
-    const exact = sumBy(laps, (lap) => lap.distance) / lengthCount;
-    const length = Math.abs(exact - 100 / 3) < 0.2 ? 33.33 : roundTo(exact, 1);
-    const problem = lengthCountProblem(lengthCount);
-    if (problem) throw new Refusal(problem);
-    if (poolLengthProblem(length))
-        throw new Refusal(`This file’s pool is ${length} long. ${poolLengthProblem(length)}`);
+    const middle = median(laps.map((lap) => lap.distance / lap.lengthCount));
+    const agreeing = laps.filter((lap) => Math.abs(lap.distance / lap.lengthCount - middle) < 1);
+    if (agreeing.length <= laps.length / 2) {
+        throw new Refusal(
+            `This file’s distances don’t fit its lengths, as if columns had been moved. ${EXPORT_AGAIN}`,
+        );
+    }
+    const exact = sumBy(agreeing, (lap) => lap.distance) / sumBy(agreeing, (lap) => lap.lengthCount);
+    const length =
+        Math.abs(exact - 100 / 3) < 0.2 ? 33.33 : Number.isInteger(middle) ? middle : roundTo(exact, 1);
+    const problem =
+        poolLengthProblem(length) ??
+        lengthCountProblem(Math.ceil(sumBy(laps, (lap) => lap.distance) / length));
+    if (problem) throw new Refusal(`This file’s pool is ${length} long. ${problem}`);
     return length;
 }
 
@@ -173,7 +185,7 @@ export function readSplits(rows: readonly Row[], options: ReadOptions): FileRead
     const skippedRows = sums
         .filter((row) => row !== summary)
         .map((row) => skipped(row, 'total', 'It is a sum of other rows.'));
-    const lengths = lengthsOf(splits, skippedRows);
+    const lengths = lengthsOf(splits, length, skippedRows);
 
     const [stated, found] = [
         parseDistance(summary ? cellOf(summary, columns.distance) : '').value,

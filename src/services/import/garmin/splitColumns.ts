@@ -7,12 +7,11 @@ import { cellOf, mostly, type Row } from '../csv/table';
 
 export interface SplitColumns {
     interval: number;
-    /** -1 when there is none, as for the two below. */
+    /** -1 when there is none. */
     stroke: number;
     lengths: number;
     distance: number;
     time: number;
-    cumulativeTime: number;
 }
 
 const isClock = (cell: string) => /^\d+:\d\d/.test(cell);
@@ -44,7 +43,7 @@ export function splitColumnsOf(rows: readonly Row[]): SplitColumns | null {
     if (!(hasSwolf || addsUp) || (isDated && !hasLengthRows)) return null;
 
     const stroke = holding((cell) => !/^\d/.test(cell), lengths).at(-1) ?? -1;
-    return { interval, stroke, lengths, distance, time, cumulativeTime: addsUp ? cumulativeTime : -1 };
+    return { interval, stroke, lengths, distance, time };
 }
 
 /**

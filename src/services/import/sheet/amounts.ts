@@ -1,4 +1,5 @@
 /** How far and how long a row says: enough to tell a lap from a rest or a total. NaN is a cell that can't be read. */
+import { sumBy } from '../../../utils/maths';
 import { type Distance, parseDistance, parseDistanceUnit, parseNumber, parseSeconds } from '../csv/numbers';
 import type { Row } from '../csv/table';
 import type { MatchedCells } from './matchedCells';
@@ -29,29 +30,37 @@ export const roughMetresOf = ({ lengths, distance }: Extent) =>
 
 export const leastFor = (extent: Extent) => (roughMetresOf(extent) / 25) * LEAST_PER_LENGTH;
 
+function sumOf<T>(parts: readonly T[], valueOf: (part: T) => number): number | null {
+    return parts.length > 0 ? sumBy(parts, valueOf) : null;
+}
+
 export function amountsOf(row: Row, cells: MatchedCells): Amounts {
-    const { units } = cells;
-    const inLengths = splitRepeats(cells.text(row, 'lengths'));
-    const inDistance = splitRepeats(cells.text(row, 'distance'));
+    const [inLengths, inDistance] = [cells.parts(row, 'lengths'), cells.parts(row, 'distance')];
+    const [whole, ...otherParts] = inDistance.length > 0 ? inDistance : inLengths;
+    const repsInCell = (whole && otherParts.length === 0 && splitRepeats(whole.text).reps) || 1;
+    const eachOf = (text: string) => (otherParts.length === 0 ? splitRepeats(text).each : text);
     const repsText = cells.text(row, 'reps');
 
-    const lengths = inLengths.each
-        ? parseNumber(inLengths.each.replace(/ ?l(ap|ength)s?$/i, '')) * (units.lengths === 'double' ? 2 : 1)
+    const lengths = sumOf(
+        inLengths,
+        ({ text, unit }) =>
+            parseNumber(eachOf(text).replace(/ ?l(ap|ength)s?$/i, '')) * (unit === 'double' ? 2 : 1),
+    );
+    const distances = inDistance.map(({ text, unit }) =>
+        parseDistance(eachOf(text), unit === 'pool' ? parseDistanceUnit(cells.text(row, 'unit')) : unit),
+    );
+    const [first] = distances;
+    const distance = first
+        ? {
+              value: sumBy(distances, ({ value, unit }) => (unit === first.unit ? value : NaN)),
+              unit: first.unit,
+          }
         : null;
-    const distance = inDistance.each
-        ? parseDistance(
-              inDistance.each,
-              units.distance === 'pool' ? parseDistanceUnit(cells.text(row, 'unit')) : units.distance,
-          )
-        : null;
-    const secondsIn = (field: 'time' | 'duration') => {
-        const text = cells.text(row, field);
-        return text ? parseSeconds(text, units[field], leastFor({ lengths, distance })) : null;
-    };
+    const least = leastFor({ lengths, distance });
+    const secondsIn = (field: 'time' | 'duration') =>
+        sumOf(cells.parts(row, field), ({ text, unit }) => parseSeconds(text, unit, least));
     return {
-        reps:
-            (repsText ? parseNumber(repsText.replace(/ ?[x×]$/i, '')) : 1) *
-            (inDistance.reps ?? inLengths.reps ?? 1),
+        reps: (repsText ? parseNumber(repsText.replace(/ ?[x×]$/i, '')) : 1) * repsInCell,
         lengths,
         distance,
         timeSec: secondsIn('time'),

@@ -54,5 +54,8 @@ export function tableOf(rows: readonly Row[], headRows: number): Table {
               units && cellOf(units, column) ? `${cell} (${cellOf(units, column)})` : cell,
           )
         : (head[firstData]?.cells.map(() => '') ?? []);
-    return { header: { number: found?.number ?? 0, cells, asWritten: cells }, rows: below };
+    return {
+        header: { number: found?.number ?? 0, cells, asWritten: cells },
+        rows: units ? below.slice(1) : below,
+    };
 }

@@ -1,199 +1,166 @@
-/** The app's guess at what a sheet's columns hold: by their headings, held against what is under them. */
-import {
-    type ColumnMatch,
-    type ColumnUse,
-    type Field,
-    FIELDS,
-    type FieldUnit,
-} from '../../../models/columnMatch';
+/** The app's guess at what a sheet's columns hold: by their headings, and failing those by their values. */
+import { type ColumnMatch, type Field, FIELDS, hasField } from '../../../models/columnMatch';
 import type { Unit } from '../../../models/swim';
 import { maxBy, median, minBy } from '../../../utils/maths';
-import { parseClockTime } from '../csv/clockTimes';
-import { looksLikeDate } from '../csv/dates';
-import { isBlank, parseDistance, parseNumber, parsePool, parseSeconds } from '../csv/numbers';
-import { parseKit, parseStroke } from '../csv/strokeNames';
-import { cellOf, headingKey, mostly, type Row, type Table } from '../csv/table';
-import { splitRepeats } from './amounts';
-import {
-    guessTimeUnit,
-    oddnessOfTimes,
-    ROWS_TO_TELL,
-    type SampleRow,
-    sampleRowsOf,
-    withUnits,
-} from './guessUnits';
-import { type Heading, rankOf, readHeading } from './headings';
+import { parseStroke } from '../csv/strokeNames';
+import { cellOf, mostly, type Table } from '../csv/table';
+import { type Column, columnsOf, couldHold, distanceIn, mayBeTimesOfDay } from './columnContents';
+import { guessTimeUnit, oddnessOfTimes, type SampleRow, sampleRowsOf, withUnits } from './guessUnits';
+import { rankOf } from './headings';
 import { requiredFieldOf, specColumnsProblem } from './specColumns';
-import { areSports } from './sports';
-
-interface Column extends Heading {
-    index: number;
-    key: string;
-    /** Some of its values, without the blanks. */
-    cells: string[];
-    field?: Field;
-}
 
 const MEASURES: readonly Field[] = ['distance', 'lengths', 'time', 'duration', 'endTime', 'sendOff'];
 
-/** From about 1:00 to 6:00 a hundred. */
-const ODDEST_PACE = 0.4;
+/** From about 0:50 to 8:00 a hundred. */
+const ODDEST_PACE = 0.5;
 
 /** A row of a day with several rows is a lap, unless such rows are usually longer than this. */
 const LONGEST_USUAL_LAP_M = 600;
 
-export function samplesOf(rows: readonly Row[], column: number, count = ROWS_TO_TELL): string[] {
-    const cells: string[] = [];
-    for (const row of rows) {
-        if (!isBlank(cellOf(row, column)) && cells.push(cellOf(row, column)) === count) break;
-    }
-    return cells;
-}
+const holding = (columns: readonly Column[], ...fields: Field[]) =>
+    columns.filter(({ field }) => field && fields.includes(field));
+const freeOf = (columns: readonly Column[]) => columns.filter(({ field }) => !field);
 
-const isNumber = (cell: string) => parseNumber(cell) >= 0;
-const isTime = (cell: string) => parseSeconds(cell) >= 0;
-const distanceIn = (cell: string, unit?: FieldUnit) => parseDistance(splitRepeats(cell).each, unit).value;
-const secondsOfDay = (cell: string) => parseClockTime(cell.toLowerCase())?.seconds ?? NaN;
-const holdsDates = ({ cells }: Pick<Column, 'cells'>) => mostly(withDigits(cells).slice(0, 9), looksLikeDate);
-const withDigits = (cells: readonly string[]) => cells.filter((cell) => /\d/.test(cell));
-const areFlags = ({ cells }: Column) => cells.every((cell) => /^(yes|no|true|false|[xyn01])$/i.test(cell));
-
-/** 1, 2, 3, either way round, and starting again wherever it likes. */
-function countsUp({ cells }: Column): boolean {
-    const numbers = cells.map((cell) => parseNumber(cell.replace(/^\D+/, ''))).filter((value) => value >= 0);
-    const steps = numbers.slice(1).map((value, index) => Math.abs(value - (numbers[index] ?? NaN)));
-    return numbers.length === 1
-        ? numbers[0] === 1
-        : steps.filter((step) => step === 1).length > steps.length / 3;
-}
-
-/** A column called just "Time" is the time of day if it says am or pm, or if another column has the duration. */
-function isTimeOfDay(column: Column, all: readonly Column[]): boolean {
-    if (column.timeUnit && column.timeUnit !== 'hours') return false;
-    if (rankOf('time', column) < 0) return mostly(column.cells, (cell) => secondsOfDay(cell) >= 0);
-    const isDuration = (other: Column) =>
-        other !== column &&
-        (rankOf('duration', other) >= 0 || rankOf('time', other) >= 0) &&
-        mostly(other.cells, isTime);
-    return (
-        mostly(column.cells, (cell) => /[ap]\.?m/i.test(cell)) ||
-        (all.some(isDuration) &&
-            column.cells.every((cell) => cell.includes(':') && secondsOfDay(cell) >= 4 * 3600))
+/** Those whose headings say nothing for or against them. */
+const unlabelledOf = (columns: readonly Column[]) =>
+    freeOf(columns).filter(
+        (column) => column.topics.length > 0 && FIELDS.every((field) => rankOf(field, column) < 0),
     );
+
+function give(field: Field, ...columns: (Column | undefined)[]): void {
+    for (const column of columns) if (column) column.field = field;
 }
 
-/** What a column must hold for its heading to be believed. The fields are given out in the order of `FIELDS`. */
-const HOLDS: Partial<Record<Field, (column: Column, all: readonly Column[]) => boolean>> = {
-    date: holdsDates,
-    startTime: isTimeOfDay,
-    endTime: ({ cells }) =>
-        mostly(cells, (cell) => secondsOfDay(cell) >= 0 || (cell.includes(':') && looksLikeDate(cell))),
-    sport: ({ cells, name }) =>
-        areSports(cells) && (name !== 'workout' || !mostly(cells, (cell) => /\d/.test(cell))),
-    session: ({ cells }) => new Set(cells).size < cells.length,
-    lap: (column) => countsUp(column) && (column.name === 'lap' || column.cells.includes('1')),
-    reps: ({ cells }) => mostly(cells, (cell) => /^\d+(\.0+)? ?[x×]?$/i.test(cell)),
-    stroke: ({ cells, name }) => name === 'stroke' || mostly(cells, parseStroke),
-    distance: ({ cells, name }) =>
-        mostly(withDigits(cells), (cell) => distanceIn(cell) >= (name === 'length' ? 200 : 0)),
-    lengths: ({ cells }) => mostly(withDigits(cells), (cell) => isNumber(splitRepeats(cell).each)),
-    time: ({ cells }) => mostly(withDigits(cells), isTime),
-    duration: ({ cells }) => mostly(withDigits(cells), isTime),
-    rest: ({ cells, key }) => key === 'restsec' || mostly(cells, isTime),
-    sendOff: ({ cells, name }) =>
-        mostly(cells, (cell) => parseSeconds(cell.replace('@', '')) >= (name === 'sendoff' ? 0 : 20)),
-    pool: ({ cells, key }) => key === 'poollength' || mostly(cells, (cell) => parsePool(cell).value > 0),
-    kit: ({ cells }) => cells.some((cell) => parseKit(cell).length > 0),
-    effort: ({ cells }) => mostly(cells, (cell) => parseNumber(cell.replace(/\/ ?10$/, '')) <= 10),
-    excluded: areFlags,
-    inMainSet: areFlags,
-};
-
+/** The fields are given out in the order of `FIELDS`. */
 function matchByHeadings(columns: readonly Column[]): void {
     // Of two columns with one heading, only the swimmer knows which is meant.
     const hasTwin = (column: Column) => columns.some((other) => other !== column && other.key === column.key);
-    for (const field of FIELDS) {
-        if (columns.some((column) => column.field === field)) continue;
-        const named = columns.filter(
-            (column) => !column.field && rankOf(field, column) >= 0 && !hasTwin(column),
+    for (const field of FIELDS.filter((each) => holding(columns, each).length === 0)) {
+        const named = freeOf(columns).filter((column) => rankOf(field, column) >= 0 && !hasTwin(column));
+        const fitting = named.filter((column) => couldHold(field, column, columns));
+        // "Swim time" before "Time", before "Total time"; and metres before kilometres, which are rounded.
+        const handicapOf = ({ key, distanceUnit }: Column) =>
+            (key.includes('swim') ? 0 : 0.2) +
+            (key.includes('total') ? 0.2 : 0) +
+            (distanceUnit === 'km' || distanceUnit === 'mi' ? 0.5 : 0);
+        give(
+            field,
+            minBy(fitting, (column) => rankOf(field, column) + handicapOf(column)),
         );
-        const fitting = named.filter((column) => HOLDS[field]?.(column, columns) ?? true);
-        const best = minBy(
-            fitting,
-            (column) => rankOf(field, column) + (column.key.includes('total') ? 0.5 : 0),
-        );
-        if (best) best.field = field;
     }
+    if (holding(columns, 'time').length === 0) give('time', ...holding(columns, 'duration'));
 }
 
 /** Dates under any heading; or a year, a month and a day; or, so that its fault is named, whatever is called the date. */
 function matchDate(columns: readonly Column[]): void {
-    if (columns.some(({ field }) => field === 'date')) return;
-    const called = (name: string) => columns.filter((column) => column.name === name).slice(0, 1);
-    const parts = ['year', 'month', 'day'].flatMap(called);
-    const dated = columns.filter((column) => !column.field && holdsDates(column)).slice(0, 1);
-    for (const column of dated.length > 0 ? dated : parts.length === 3 ? parts : called('date'))
-        column.field = 'date';
+    const free = freeOf(columns);
+    const dated = free.find((column) => couldHold('date', column, columns));
+    const parts = ['year', 'month', 'day'].map((part) => free.find(({ name }) => name === part));
+    const called = free.filter((column) => rankOf('date', column) >= 0);
+    if (dated || parts.includes(undefined))
+        give('date', dated ?? minBy(called, (column) => rankOf('date', column)));
+    else give('date', ...parts);
+}
+
+/** A column for each stroke adds up, unless one has their total. Failing any heading, the largest round numbers are it. */
+function matchDistance(columns: readonly Column[]): void {
+    const isOfAStroke = (column: Column) =>
+        column.topics.some(parseStroke) &&
+        column.figures.length > 0 &&
+        couldHold('distance', column, columns);
+    const found = holding(columns, 'distance', 'lengths');
+    if (found.some((column) => !isOfAStroke(column))) return;
+    const byStroke = [...found, ...freeOf(columns).filter(isOfAStroke)];
+    const round = unlabelledOf(columns).filter(({ figures }) =>
+        mostly(figures, (cell) => distanceIn(cell) > 0 && distanceIn(cell) % 25 === 0),
+    );
+    if (byStroke.length > 1)
+        give(found[0]?.field ?? (round.length > 0 ? 'distance' : 'lengths'), ...byStroke);
+    else if (found.length === 0)
+        give(
+            'distance',
+            maxBy(round, ({ figures }) => distanceIn(figures[0] ?? '')),
+        );
+}
+
+function matchTime(
+    columns: readonly Column[],
+    samples: readonly SampleRow[],
+    rowIs: ColumnMatch['rowIs'],
+    hasHeadings: boolean,
+): void {
+    const oddnessOf = ({ index }: Column) =>
+        oddnessOfTimes(samples, index, guessTimeUnit(samples, index, rowIs));
+    const [time] = holding(columns, 'time');
+    if (!time) {
+        // Where the headings were understood, bare numbers under another heading are something else.
+        const possible = unlabelledOf(columns).filter(
+            ({ figures }) => !hasHeadings || mostly(figures, (cell) => cell.includes(':')),
+        );
+        return give(
+            'time',
+            minBy(
+                possible.filter((column) => oddnessOf(column) < ODDEST_PACE),
+                oddnessOf,
+            ),
+        );
+    }
+    // "Hours", "Minutes" and "Seconds" add up, where the smaller ones never reach 60.
+    const parts = (['hours', 'min', 'sec'] as const).flatMap(
+        (unit) => columns.find(({ name, timeUnit }) => name === time.name && timeUnit === unit) ?? [],
+    );
+    const isWhole = ({ figures }: Column) => figures.every((cell) => /^\d+$/.test(cell));
+    const isUnder60 = ({ figures }: Column) => figures.every((cell) => parseFloat(cell) < 60);
+    if (
+        parts.length > 1 &&
+        parts.includes(time) &&
+        parts.slice(0, -1).every(isWhole) &&
+        parts.slice(1).every(isUnder60)
+    )
+        give('time', ...parts);
+    else if (
+        mayBeTimesOfDay(time) &&
+        oddnessOf(time) > ODDEST_PACE &&
+        holding(columns, 'startTime').length === 0
+    )
+        give('startTime', time);
 }
 
 /** Rows are laps when they share their days, and are short or have what only laps have. */
 function areLaps(samples: readonly SampleRow[], columns: readonly Column[]): boolean {
-    const has = (...fields: Field[]) => columns.some(({ field }) => field && fields.includes(field));
-    const dates = columns.filter(({ field }) => field === 'date');
-    const days = new Set(
-        samples.map(({ row }) =>
-            dates.map(({ index }) => cellOf(row, index).replace(/\d\d?:\d\d.*/, '')).join(''),
-        ),
-    );
-    days.delete('');
+    const dayOf = ({ row }: SampleRow) =>
+        holding(columns, 'date')
+            .map(({ index }) => cellOf(row, index).replace(/\d\d?:\d\d.*/, ''))
+            .join('');
+    const days = new Set(samples.map(dayOf).filter(Boolean));
     const isShort = median(samples.map(({ metres }) => metres)) <= LONGEST_USUAL_LAP_M;
-    return has('reps') || (samples.length >= 1.5 * days.size && (isShort || has('lap', 'rest', 'sendOff')));
+    const areLapLike = isShort || holding(columns, 'lap', 'rest', 'sendOff').length > 0;
+    return holding(columns, 'reps').length > 0 || (samples.length >= 1.5 * days.size && areLapLike);
 }
 
 export function guessMatch(table: Table, usual: Unit): ColumnMatch {
-    const isOwn = specColumnsProblem(table.header) === null;
-    const columns: Column[] = table.header.cells.map((heading, index) => ({
-        ...readHeading(heading),
-        index,
-        key: headingKey(heading),
-        cells: samplesOf(table.rows, index),
-        field: isOwn ? requiredFieldOf(heading) : undefined,
-    }));
-    matchByHeadings(columns);
-    matchDate(columns);
+    const columns = columnsOf(table);
     const matchAs = (rowIs: ColumnMatch['rowIs']) =>
         withUnits(table, { rowIs, columns: columns.map(({ field }) => (field ? { field } : null)) }, usual);
-    const free = () => columns.filter(({ field }) => !field);
+    const isOwn = specColumnsProblem(table.header) === null;
+    if (isOwn) for (const column of columns) column.field = requiredFieldOf(column.key);
+    matchByHeadings(columns);
+    if (isOwn) return matchAs('lap');
 
-    // With no heading to go by, round numbers are the distance, and what gives a swimmer's pace is the time.
-    const isUnlabelled = !columns.some(({ field }) => field && MEASURES.includes(field));
-    const isRound = (cell: string) => distanceIn(cell) > 0 && distanceIn(cell) % 25 === 0;
-    const round = isUnlabelled ? free().filter(({ cells }) => mostly(cells, isRound)) : [];
-    const distance = maxBy(round, ({ cells }) =>
-        Math.min(...cells.map((cell) => distanceIn(cell) || Infinity)),
-    );
-    if (distance) distance.field = 'distance';
-
+    const hasHeadings = holding(columns, ...MEASURES).length > 0;
+    if (holding(columns, 'date').length === 0) matchDate(columns);
+    matchDistance(columns);
     const samples = sampleRowsOf(table, matchAs('swim'));
-    const rowIs = isOwn || areLaps(samples, columns) ? 'lap' : 'swim';
-    const oddnessOf = ({ index }: Column) =>
-        oddnessOfTimes(samples, index, guessTimeUnit(samples, index, rowIs));
-    const time =
-        distance &&
-        minBy(
-            free().filter((column) => oddnessOf(column) < ODDEST_PACE),
-            oddnessOf,
-        );
-    if (time) time.field = 'time';
+    const rowIs = areLaps(samples, columns) ? 'lap' : 'swim';
+    matchTime(columns, samples, rowIs, hasHeadings);
     return matchAs(rowIs);
 }
 
 /** Whether some columns could be a date, a distance and a time, so that matching them is worth offering. */
-export function couldHoldSwims({ rows }: Table, { columns }: ColumnMatch): boolean {
-    const figures = columns.filter(
-        (use, index) =>
-            (!use || MEASURES.includes(use.field)) &&
-            mostly(samplesOf(rows, index), (cell) => /^\d/.test(cell)),
-    );
-    return columns.some((use) => use?.field === 'date') && figures.length >= 2;
+export function couldHoldSwims(table: Table, match: ColumnMatch): boolean {
+    const candidates = columnsOf(table).filter(({ index, figures }) => {
+        const use = match.columns[index];
+        return (!use || MEASURES.includes(use.field)) && mostly(figures, (cell) => /^\d/.test(cell));
+    });
+    return hasField(match, 'date') && candidates.length >= 2;
 }

@@ -69,8 +69,9 @@ export function guessTimeUnit(
 ): FieldUnit {
     const usual = rowIs === 'lap' ? 'sec' : 'min';
     const best =
-        minBy([usual, 'sec', 'min', 'hours'] as const, (unit) => oddnessOfTimes(samples, column, unit)) ??
-        usual;
+        minBy([usual, 'sec', 'min', 'hours', 'days', 'ms'] as const, (unit) =>
+            oddnessOfTimes(samples, column, unit),
+        ) ?? usual;
     return best === 'min' && areMinutesDotSeconds(samples.map(({ row }) => cellOf(row, column)))
         ? 'min.sec'
         : best;

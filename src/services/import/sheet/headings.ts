@@ -12,19 +12,20 @@ const NAMES: Record<Field, string> = {
     endTime: `end time, end, ended, ended at, end date, time end, finish, finish time, finished, time out, stop,
         until, to, ende, fin`,
     sport: `sport, sport type, activity, type, exercise, exercise type, discipline, workout, name, sportart,
-        aktivität, aktivitätsart, activité, actividad, deporte, attività`,
+        aktivität, aktivitätsart, activité, actividad, deporte, attività, type d'activité,
+        tipo de actividad, tipo attività, tipo de atividade, activiteitstype, aktivitetstyp, aktivitätstyp`,
     session: 'session, session id, id',
     lap: 'lap, lap index, interval, split, rep, length, laps, runde',
-    reps: 'reps, repeats, repetitions, rep, repeat, times, x, qty, wiederholungen, wdh',
+    reps: 'reps, repeats, repetitions, times, x, qty, wiederholungen, wdh',
     stroke: `stroke, stroke type, style, main stroke, strokes, stil, schwimmstil, lage, nage, estilo, stile, slag,
         simsätt, стиль, 泳姿, 泳法, type`,
     distance: `distance, dist, distance swam, volume, strecke, distanz, entfernung, distancia, distância, distanza,
         afstand, distans, sträcka, distanse, dystans, matka, дистанция, расстояние, 距离, 距離, 거리, length`,
     lengths: `lengths, laps, active lengths, length count, lap count, pool lengths, lens, bahnen, längen, longueurs,
-        largos, piscinas, vasche, banen, baantjes, längder, baner, length`,
+        largos, piscinas, vasche, banen, baantjes, längder, baner, length, lap`,
     time: `moving time, moving duration, moving, active time, time moving, bewegungszeit, zeit in bewegung,
         temps de déplacement, durée de déplacement, tiempo en movimiento, tempo in movimento, tempo em movimento,
-        tijd bewogen, beweegtijd, färdtid, 移动时间, lap time, split time, time each, time, time taken, time spent,
+        tijd bewogen, beweegtijd, färdtid, 移动时间, lap time, split time, time each, timer time, time, time taken, time spent,
         zeit, temps, tiempo, tempo, tijd, tid, czas, aika, время, 时间, 時間, 시간, タイム, split, result`,
     duration: `duration, dur, elapsed time, elapsed, elapsed duration, time in pool, time in water, pool time, dauer,
         gesamtzeit, durée, duración, duração, durata, duur, varighed, varighet, kesto, 时长, time`,
@@ -32,7 +33,7 @@ const NAMES: Record<Field, string> = {
     sendOff: 'send off, on, interval, cycle, abgang',
     strokes: `strokes, stroke count, spl, züge, schläge, mouvements, brazadas, braçadas, bracciate, slagen`,
     pool: `pool length, pool, pool size, pool len, course, lane length, lap length, becken, beckenlänge, bahnlänge,
-        bassin, piscine, piscina, vasca, baanlengte, bassäng`,
+        schwimmbadlänge, bassin, longueur de piscine, piscine, piscina, vasca, baanlengte, bassäng, length`,
     unit: 'unit, units, pool unit, pool units, distance unit, einheit, unité, unidad',
     heartRate: `heart rate, avg heart rate, average heart rate, heart rate average, avg hr, average hr, hr avg, hr,
         bpm, avg bpm, pulse, puls, herzfrequenz, fc, fc media, fc moyenne, fréquence cardiaque moyenne`,
@@ -52,11 +53,20 @@ const NAMES: Record<Field, string> = {
 const TIME_UNITS: readonly (readonly [FieldUnit, RegExp])[] = [
     ['sec', /^(s|secs?|seconds|sek|sekunden|secondes|segundos|秒)$/],
     ['min', /^(mins?|minut(es?|en|os|i|er|ter|y)|mn|мин|分|分钟)$/],
+    ['ms', /^(ms|millis(econds)?)$/],
     ['hours', /^(h|hrs|hours?|std|stunden|heures|horas)$/],
 ];
 
 /** Words that add nothing: "Total swim distance" is "distance". */
-const PADDING = /^(total|swim|swimming|swum|workout|activity|session|number|num|no|nr|of|in|the|anzahl)$/;
+const PADDING = /^(total|swim|swimming|swum|workout|activity|session|number|num|no|nr|of|the|anzahl)$/;
+
+/** With one of these, a distance or a time is not the swim's own. */
+const ANOTHER_FIGURE =
+    /^(\d+\w*|pace|speed|per|pro|par|por|av[eg]\w*|mean|best|fastest|pb|max|goal|target|plan\w*|cum\w*|to|so|run\w*|bike|cycl\w*|ride|walk\w*|week\w*|month\w*|year\w*|[my]td|remain\w*|left|rest\w*|warm\w*|cool\w*|kick|zone\d?|sleep|cal\w*|kcal|steps|elev\w*|units?|ø|moyen\w*|m[eé]di[ao])$/;
+
+/** The fields that a phrase is searched for, ranked after every whole name. */
+const PHRASED: readonly Field[] = ['date', 'distance', 'lengths', 'time', 'duration', 'note'];
+const PHRASE_RANK = 100;
 
 /** Spreadsheets often garble accented letters, and people often leave their accents off. */
 const withoutAccented = (word: string) => word.replace(/[\u00c0-\u024f\ufffd]/g, '');
@@ -68,6 +78,8 @@ const withoutAccents = (word: string) =>
 
 export interface Heading {
     name: string;
+    /** What it speaks of, where it is a phrase such as "How many laps?". */
+    topics: string[];
     timeUnit: FieldUnit | undefined;
     distanceUnit: FieldUnit | undefined;
     strokesPer: FieldUnit | undefined;
@@ -90,6 +102,7 @@ export function readHeading(text: string): Heading {
     const words = lowered
         .replace(format, '')
         .replace(perPhrase, '')
+        .replace(/\bin (?=[a-z])/, '')
         .replace(/\b(utc|gmt|[01] ?- ?10)\b|\/ ?10\b/, '')
         .split(/[^a-z0-9\u00c0-\uffff]+/)
         .filter(Boolean);
@@ -104,6 +117,9 @@ export function readHeading(text: string): Heading {
     const name = withoutAccented(telling.join('')) || implied;
     return {
         name,
+        topics: words.some((word) => ANOTHER_FIGURE.test(word))
+            ? []
+            : [...telling.map(withoutAccented), implied],
         timeUnit,
         distanceUnit,
         strokesPer:
@@ -116,17 +132,30 @@ export function readHeading(text: string): Heading {
     };
 }
 
-let namesByField: Map<Field, string[][]> | undefined;
+let ranksByName: Map<string, Partial<Record<Field, number>>> | undefined;
+
+/** Built on the first import, and not at start-up. */
+function ranksOf(name: string): Partial<Record<Field, number>> | undefined {
+    if (!ranksByName) {
+        ranksByName = new Map();
+        for (const field of FIELDS) {
+            for (const [rank, known] of NAMES[field].split(/,\s*/).entries()) {
+                for (const spelling of [known, withoutAccents(known)].map((text) => readHeading(text).name)) {
+                    ranksByName.set(spelling, { [field]: rank, ...ranksByName.get(spelling) });
+                }
+            }
+        }
+    }
+    return ranksByName.get(name);
+}
 
 /** How good a name this is for the field, from 0 for the best; -1 when it is none of its names. */
-export function rankOf(field: Field, { name }: Heading): number {
-    const spellingsOf = (known: string) =>
-        [known, withoutAccents(known)].map((text) => readHeading(text).name);
-    namesByField ??= new Map(FIELDS.map((each) => [each, NAMES[each].split(/,\s*/).map(spellingsOf)]));
-    return namesByField.get(field)?.findIndex((spellings) => spellings.includes(name)) ?? -1;
+export function rankOf(field: Field, { name, topics }: Heading): number {
+    const ranks = ranksOf(name);
+    if (ranks || !PHRASED.includes(field)) return ranks?.[field] ?? -1;
+    return topics.some((topic) => ranksOf(topic)?.[field] !== undefined) ? PHRASE_RANK : -1;
 }
 
 export function isKnownHeading(text: string): boolean {
-    const heading = readHeading(text);
-    return FIELDS.some((field) => rankOf(field, heading) >= 0);
+    return !/^\d/.test(text) && ranksOf(readHeading(text).name) !== undefined;
 }

@@ -1,12 +1,22 @@
 /** The sheets whose columns the app knows without asking: its own, and Garmin's and Strava's activity lists. */
-import { poolThatFits } from '../../../analysis/metrics/pools';
-import { type ColumnMatch, type ColumnUse, type Field, withColumn } from '../../../models/columnMatch';
+import { COMMON_POOLS, isWholeLengths } from '../../../analysis/metrics/pools';
+import {
+    type ColumnMatch,
+    type ColumnUse,
+    type Field,
+    type FieldUnit,
+    hasField,
+    missingFields,
+    withColumn,
+} from '../../../models/columnMatch';
 import type { Pool, StrokeCounting } from '../../../models/swim';
 import { fromMetres } from '../../../utils/units';
 import { looksLikeDate } from '../csv/dates';
-import { parseNumber } from '../csv/numbers';
-import { cellOf, mostly, type Row, type Table } from '../csv/table';
-import { guessMatch, samplesOf } from './guessMatch';
+import { parseDistance } from '../csv/numbers';
+import { cellOf, columnOf, mostly, type Row, type Table } from '../csv/table';
+import { samplesOf } from './columnContents';
+import { guessMatch } from './guessMatch';
+import { rankOf, readHeading } from './headings';
 import { specColumnsProblem } from './specColumns';
 
 export interface Layout {
@@ -44,32 +54,57 @@ function garminList({ rows }: Table, guess: ColumnMatch): Partial<Layout> | null
     return { match, device: 'Garmin', strokeCounting: 'one-arm' };
 }
 
-/** In every language, its elapsed time and distance come twice: the second time round a moving time, and in metres. */
-function stravaList({ header, rows }: Table, guess: ColumnMatch, usualPool: Pool): Partial<Layout> | null {
-    const { cells } = header;
-    const elapsed = cells.indexOf(cellOf(header, 5), 7);
-    if (!cellOf(header, 5) || elapsed < 0 || cells[elapsed + 2] !== cells[6]) return null;
-    const match = matchOf(guess, ['pool', 'heartRate', 'effort'], {
-        1: { field: 'date', unit: 'utc' },
-        3: { field: 'sport' },
-        4: { field: 'note' },
-        [elapsed]: { field: 'duration', unit: 'sec' },
-        [elapsed + 1]: { field: 'time', unit: 'sec' },
-        [elapsed + 2]: { field: 'distance', unit: 'm' },
-    });
-    const pool = match.columns.findIndex((use) => use?.field === 'pool');
-    const file = cells.findIndex((_, column) => samplesOf(rows, column, 1)[0]?.startsWith('activities/'));
+/** In every language its moving time stands between a second elapsed time and a second distance, which is in metres. */
+function stravaColumnsOf({ cells }: Row): Record<number, ColumnUse> | null {
+    const comesTwice = (heading = '') =>
+        heading !== '' && cells.indexOf(heading) !== cells.lastIndexOf(heading);
+    const moving = cells.findIndex(
+        (heading, at) =>
+            heading && !comesTwice(heading) && comesTwice(cells[at - 1]) && comesTwice(cells[at + 1]),
+    );
+    const side = [1, -1].find((step) => rankOf('distance', readHeading(cells[moving + step] ?? '')) >= 0);
+    if (moving < 0 || !side) return null;
     return {
-        match: withColumn(match, pool, { field: 'pool', unit: 'm' }),
+        [moving - side]: { field: 'duration', unit: 'sec' },
+        [moving]: { field: 'time', unit: 'sec' },
+        [moving + side]: { field: 'distance', unit: 'm' },
+    };
+}
+
+/** Older lists have each column once, and are left to the guess. */
+function stravaList({ header, rows }: Table, guess: ColumnMatch, usualPool: Pool): Partial<Layout> | null {
+    const fixed = stravaColumnsOf(header);
+    const isOlder = ['Activity ID', 'Activity Date'].every((heading) => columnOf(header, heading) >= 0);
+    if (!fixed && !isOlder) return null;
+    const named = fixed
+        ? matchOf(guess, ['date', 'sport', 'pool', 'heartRate', 'effort', 'note'], fixed)
+        : guess;
+    const inPlaceOf: Partial<Record<FieldUnit, FieldUnit>> = { local: 'utc', pool: 'm' };
+    const columns = named.columns.map((use) =>
+        use?.unit ? { ...use, unit: inPlaceOf[use.unit] ?? use.unit } : use,
+    );
+    const match: ColumnMatch = { rowIs: 'swim', columns };
+    const [pool = -1, distance = -1] = ['pool', 'distance'].map((field) =>
+        columns.findIndex((use) => use?.field === field),
+    );
+    const file = header.cells.findIndex((_, column) =>
+        samplesOf(rows, column, 1)[0]?.startsWith('activities/'),
+    );
+    return {
+        match,
+        isKnown: hasField(match, 'sport') && missingFields(match).length === 0,
         device: 'Strava',
         // Strava calls every swim a swim. A typed one has a round distance, and one from a pool whole lengths.
         isOpenWater(row) {
-            const metres = parseNumber(cellOf(row, elapsed + 2), 10);
-            if (cellOf(row, pool) || !(metres > 0)) return false;
+            const metres = parseDistance(cellOf(row, distance), columns[distance]?.unit).value;
+            if (parseFloat(cellOf(row, pool)) > 0 || !(metres > 0)) return false;
             if (cellOf(row, file).includes('.gpx')) return true;
             const isRound =
                 Number.isInteger(metres) || Math.abs(((fromMetres(metres, 'yd') + 5) % 10) - 5) < 0.1;
-            return !poolThatFits([metres], usualPool) && !(isRound && !cellOf(row, file));
+            return (
+                ![usualPool, ...COMMON_POOLS].some((each) => isWholeLengths(metres, each)) &&
+                !(isRound && !cellOf(row, file))
+            );
         },
     };
 }

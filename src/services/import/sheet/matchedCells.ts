@@ -38,14 +38,42 @@ export class MatchedCells {
         return isBlank(text) ? '' : text;
     }
 
+    /** The filled cells of a figure, which may be in parts, such as minutes and seconds. */
+    parts(row: Row, field: Field): { text: string; unit: FieldUnit | undefined }[] {
+        const parts = [];
+        for (const column of this.columns[field] ?? []) {
+            const text = cellOf(row, column);
+            if (!isBlank(text)) parts.push({ text, unit: this.match.columns[column]?.unit });
+        }
+        return parts;
+    }
+
+    /** A note in the last column runs over when it was typed with a separator in it. */
+    endsInNote(row: Row): boolean {
+        const { columns } = this.match;
+        return columns.at(-1)?.field === 'note' && /[^\d\s.,:]/.test(cellOf(row, columns.length - 1));
+    }
+
     /** The swimmer's own words, untouched. */
-    asWritten(row: Row, field: Field): string {
-        return this.columns[field]?.flatMap((column) => row.asWritten[column]?.trim() || []).join('\n') ?? '';
+    note(row: Row): string {
+        const last = this.match.columns.length - 1;
+        const wordsIn = (column: number) =>
+            row.asWritten
+                .slice(column, column < last ? column + 1 : undefined)
+                .filter(Boolean)
+                .join();
+        return this.columns.note?.flatMap((column) => wordsIn(column).trim() || []).join('\n') ?? '';
+    }
+
+    headingOf(field: Field): string {
+        return this.columns[field]?.map((column) => columnNameOf(this.header, column)).join(', ') ?? field;
     }
 
     refusal(row: Row, field: Field, reason: string, value?: string): BadRow {
-        const [column] = this.columns[field] ?? [];
-        if (column === undefined) return badCell(row, field, '', reason);
-        return badCell(row, columnNameOf(this.header, column), value ?? cellOf(row, column), reason);
+        const written = this.columns[field]
+            ?.map((column) => cellOf(row, column))
+            .join(' ')
+            .trim();
+        return badCell(row, this.headingOf(field), value ?? written ?? '', reason);
     }
 }

@@ -10,7 +10,7 @@ import {
     restProblem,
 } from '../../../models/validation';
 import { poolOfMetres } from '../../../analysis/metrics/pools';
-import { believableHeartRate } from '../believable';
+import { believableHeartRate, LONGEST_PAUSE_SEC } from '../believable';
 import {
     mayBeMinutesAsHours,
     parseDistanceUnit,
@@ -52,13 +52,13 @@ function asSwimmable(text: string, seconds: number, lengths: number): number {
     return mayBeMinutesAsHours(text) && seconds >= lengths * MISREAD_SEC ? seconds / 60 : seconds;
 }
 
-function poolOf(row: Row, cells: MatchedCells): Partial<Pool> {
+function poolOf(row: Row, cells: MatchedCells, isStrict: boolean): Partial<Pool> {
     const [unitText, poolText] = [cells.text(row, 'unit'), cells.text(row, 'pool')];
     const unit = unitText ? parseUnit(unitText) : undefined;
     if (unitText && !unit && !(cells.has('distance') && parseDistanceUnit(unitText))) {
         throw cells.refusal(row, 'unit', 'The unit must be m or yd.');
     }
-    if (!poolText) return { unit };
+    if (!poolText || (!isStrict && parseNumber(poolText) === 0)) return { unit };
 
     const stated = parsePool(poolText, unit ?? cells.units.pool);
     const problem = Number.isNaN(stated.value)
@@ -88,7 +88,7 @@ function extrasOf(row: Row, cells: MatchedCells): Pick<SwumRow, 'ofLap' | 'ofSwi
         if (isYes(mark)) ofLap[mark] = true;
 
     // An apostrophe keeps a spreadsheet from running the note as a formula.
-    const note = cells.asWritten(row, 'note').replace(/^'(?='*[=+\-@\t\r])/, '');
+    const note = cells.note(row).replace(/^'(?='*[=+\-@\t\r])/, '');
     if (note) ofSwim.note = note;
     const effort = Math.round(parseFloat(text('effort')));
     if (isWithin(effort, EFFORT)) ofSwim.effort = effort;
@@ -175,7 +175,8 @@ export function readRow(row: Row, amounts: Amounts, cells: MatchedCells, isStric
     if (sendOffSec > 0) ofLap.sendOffSec = sendOffSec;
 
     // A watch that was left running spoils the time with rests, and an activity list may give no moving time.
-    const isDurationSpare = Boolean(amounts.timeSec) && lapTimeProblem(amounts.durationSec ?? 0) !== null;
+    const restsSec = (amounts.durationSec ?? 0) - (amounts.timeSec ?? 0);
+    const isDurationSpare = Boolean(amounts.timeSec) && !(restsSec >= 0 && restsSec <= LONGEST_PAUSE_SEC);
     const durationSec =
         amounts.durationSec === null || (isSwim && isDurationSpare)
             ? null
@@ -198,7 +199,7 @@ export function readRow(row: Row, amounts: Amounts, cells: MatchedCells, isStric
         strokes: strokes > 0 ? strokes : null,
         restSec: text('rest') ? pauseIn('rest') : null,
         restsUntilSendOff: !cells.has('rest'),
-        pool: poolOf(row, cells),
+        pool: poolOf(row, cells, isStrict),
         ofLap,
         ofSwim,
     };

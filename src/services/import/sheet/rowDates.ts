@@ -23,10 +23,16 @@ export class RowDates {
         private readonly options: ReadOptions,
     ) {
         this.reader = dateReaderOf(
-            rows.map((row) => cells.text(row, 'date')),
+            rows.map((row) => this.dateOf(row)),
             options,
         );
         this.questions = this.reader.questions;
+    }
+
+    /** Under a heading such as start_date_local, programs mark the local time as UTC. */
+    private dateOf(row: Row): string {
+        const text = this.cells.text(row, 'date');
+        return text.endsWith('Z') && /local/i.test(this.cells.headingOf('date')) ? text.slice(0, -1) : text;
     }
 
     /** Neighbouring rows mostly share their date. */
@@ -43,18 +49,19 @@ export class RowDates {
     }
 
     hasOwnDate(row: Row): boolean {
-        return this.read(this.cells.text(row, 'date'), row) !== null;
+        return this.read(this.dateOf(row), row) !== null;
     }
 
     isNewDate(row: Row): boolean {
-        return !this.date.startsWith(this.cells.text(row, 'date')) && this.hasOwnDate(row);
+        return !this.date.startsWith(this.dateOf(row)) && this.hasOwnDate(row);
     }
 
     /** Takes up the row's date and time, if it has any. An unreadable date still ends the one above. */
     enter(row: Row): void {
-        const [date, time] = [this.cells.text(row, 'date'), this.cells.text(row, 'startTime')];
+        const [date, time] = [this.dateOf(row), this.cells.text(row, 'startTime')];
         if (date && date !== this.date) [this.date, this.time] = [date, ''];
-        this.time = time || this.time;
+        // "Evening" is no time by the clock.
+        if (time) this.time = /\d/.test(time) ? time : '';
     }
 
     /** The next row may not lean on this date. */

@@ -66,10 +66,13 @@ export function poolOfSwim(
     if (length !== undefined)
         return { pool: poolOfLength(length), lacks: unit ? null : 'unit', isDistanceSound };
 
+    const isThereAndBack = unit === 'yd' && workedOut === 2 * SHORT_COURSE;
     const suitsLikely =
         !unit || unit === likely.unit || (distance && isWholeLengths(toMetres(distance.value, unit), likely));
     const pool =
         options.answers?.pool ??
-        (suitsLikely && !workedOut ? likely : poolOfLength(workedOut ?? SHORT_COURSE));
+        (suitsLikely && !workedOut
+            ? likely
+            : poolOfLength(isThereAndBack ? SHORT_COURSE : (workedOut ?? SHORT_COURSE)));
     return { pool, lacks: 'length', isDistanceSound };
 }

@@ -11,7 +11,7 @@ import type { Layout } from './knownLayouts';
 import type { MatchedCells } from './matchedCells';
 import { NOT_A_TIME, readRow, type SwumRow } from './readRow';
 import { RowDates } from './rowDates';
-import { isOtherSport } from './sports';
+import { isOtherSport, openWaterIn } from './sports';
 import { totalFinder } from './totals';
 
 export interface Entry {
@@ -37,6 +37,8 @@ const hasDigit = (text: string) => /\d/.test(text);
 /** Why a row is no pool swim, or null. */
 function otherSportOf(row: Row, cells: MatchedCells, layout: Layout): string | null {
     if (isOtherSport(row, cells)) return `${quoted(cells.text(row, 'sport'))} is not a pool swim.`;
+    const place = cells.match.rowIs === 'swim' && !cells.has('sport') && openWaterIn(row);
+    if (place) return `${quoted(place)} is not a pool.`;
     return layout.isOpenWater?.(row) ? 'It has no pool length, and seems to be in open water.' : null;
 }
 
@@ -59,18 +61,16 @@ export async function sortRows(
     function passOver(row: Row) {
         const date = cells.text(row, 'date');
         if (/[\d#]/.test(date) && !/^#\s*[a-z]/i.test(date)) dates.enter(row);
+        const isDated = dates.hasOwnDate(row);
         const understood = [
-            dates.hasOwnDate(row) ? date : '',
+            isDated ? date : '',
             cells.text(row, 'startTime'),
             cells.text(row, 'lap'),
+            ...cells.header.cells,
         ];
-        if (
-            row.cells.some(
-                (cell, column) =>
-                    hasDigit(cell) && !understood.includes(cell) && cell !== cells.header.cells[column],
-            )
-        ) {
-            skip(row, 'no-distance', 'It has no distance and no time.');
+        const hasStrayFigure = row.cells.some((cell) => hasDigit(cell) && !understood.includes(cell));
+        if (hasStrayFigure || (isDated && FIGURES.some((field) => cells.text(row, field)))) {
+            skip(row, 'no-distance', 'It has no distance and no time in figures.');
         }
     }
 
@@ -102,11 +102,7 @@ export async function sortRows(
         if (total) return skip(row, 'total', total);
 
         dates.enter(row);
-        if (
-            row.cells.length > width &&
-            row.cells.slice(width).some(Boolean) &&
-            cells.match.columns.at(-1)?.field !== 'note'
-        ) {
+        if (row.cells.length > width && row.cells.slice(width).some(Boolean) && !cells.endsInNote(row)) {
             throw new BadRow(
                 row,
                 'It has more values than the header has columns. Look for a decimal comma or a stray separator.',

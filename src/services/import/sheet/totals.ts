@@ -7,6 +7,8 @@ import { RunningSums } from './runningSums';
 const SUM_WORD =
     /\b((sub|grand)?tota(l[es]?|al|lt|ux)|sum(me|ma|mary)?|(ins)?gesamt|average|avg|mean|overall|ytd)\b|итого|合计|合計/i;
 
+const LONGEST_LABEL = 40;
+
 /** Two rounded times can be this far from their rounded sum. */
 const ROUNDING_SEC = 0.51;
 
@@ -23,21 +25,24 @@ export function totalFinder(
     return (row, { reps, lengths, distance, timeSec, durationSec }, isNamed) => {
         const size = distance?.value ?? lengths ?? 0;
         const seconds = timeSec ?? durationSec;
-        const isLabelled = () => row.cells.some((cell) => cell.length < 40 && SUM_WORD.test(cell));
+        const labels = () => row.cells.filter((cell) => cell.length < LONGEST_LABEL && SUM_WORD.test(cell));
         const above = asWritten.rowsAddingUpTo(size) ?? withRepeats.rowsAddingUpTo(size);
         if (above) {
             const isExact = seconds === null || Math.abs(seconds - above.seconds) <= ROUNDING_SEC;
             // A total's time may take in rests that no row shows.
             const isLonger = isAboveNamed && above.count > 2 && (seconds ?? 0) > above.seconds;
-            if (isNamed ? isExact && isLabelled() : isExact || isLonger) {
+            // Under no heading, a label belongs to some sums beside the table.
+            const isLabelled = labels().some(
+                (label) => !isNamed || cells.header.cells[row.cells.indexOf(label)],
+            );
+            if (isNamed ? isExact && isLabelled : isExact || isLonger || isLabelled) {
                 return `It is the total of the ${above.count} rows above it.`;
             }
         }
-        const isOnlyInNote = () =>
-            !row.cells.some((cell) => cell !== cells.text(row, 'note') && SUM_WORD.test(cell));
-        if (!isNamed && isLabelled() && (above || !isOnlyInNote() || cells.match.rowIs === 'swim')) {
-            return 'It is marked as a total or an average.';
-        }
+        const mayBeRemark = (label: string) =>
+            cells.match.rowIs === 'lap' && label === cells.text(row, 'note');
+        if (!isNamed && !labels().every(mayBeRemark)) return 'It is marked as a total or an average.';
+
         asWritten.add(size, seconds ?? 0);
         withRepeats.add(size * reps, (seconds ?? 0) * reps);
         if (size > 0) isAboveNamed = isNamed;

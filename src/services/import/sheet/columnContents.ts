@@ -1,0 +1,136 @@
+/** A sheet's columns with some of their values, and what those must look like for a heading to be believed. */
+import type { Field } from '../../../models/columnMatch';
+import { isWithin, POOL_LENGTH } from '../../../models/limits';
+import { parseClockTime } from '../csv/clockTimes';
+import { looksLikeDate } from '../csv/dates';
+import { isBlank, parseDistance, parseNumber, parsePool, parseSeconds } from '../csv/numbers';
+import { parseKit, parseStroke } from '../csv/strokeNames';
+import { cellOf, headingKey, mostly, type Row, type Table } from '../csv/table';
+import { splitRepeats } from './amounts';
+import { ROWS_TO_TELL } from './guessUnits';
+import { type Heading, rankOf, readHeading } from './headings';
+import { areSports } from './sports';
+
+export interface Column extends Heading {
+    index: number;
+    key: string;
+    /** Its first values, without the blanks. */
+    cells: string[];
+    /** Those with a digit in them, as titles and remarks stray into any column. */
+    figures: string[];
+    field?: Field;
+}
+
+/** Earlier than this, "1:05" is a duration. */
+const POOLS_OPEN_SEC = 4 * 3600;
+
+export function samplesOf(rows: readonly Row[], column: number, count = ROWS_TO_TELL): string[] {
+    const cells: string[] = [];
+    for (const row of rows) {
+        if (!isBlank(cellOf(row, column)) && cells.push(cellOf(row, column)) === count) break;
+    }
+    return cells;
+}
+
+export function columnsOf({ header, rows }: Table): Column[] {
+    return header.cells.map((heading, index) => {
+        const cells = samplesOf(rows, index);
+        return {
+            ...readHeading(heading),
+            index,
+            key: headingKey(heading),
+            cells,
+            figures: cells.filter((cell) => /\d/.test(cell)),
+        };
+    });
+}
+
+export const distanceIn = (cell: string) => parseDistance(splitRepeats(cell).each).value;
+
+const secondsOfDay = (cell: string) => parseClockTime(cell.toLowerCase())?.seconds ?? NaN;
+const holdsTimes = ({ figures }: Column) => mostly(figures, (cell) => parseSeconds(cell) >= 0);
+const holdsFlags = ({ cells }: Column) => cells.every((cell) => /^(yes|no|true|false|[xyn01])$/i.test(cell));
+
+export function mayBeTimesOfDay({ figures }: Column): boolean {
+    return (
+        figures.length > 0 &&
+        figures.every((cell) => cell.includes(':') && secondsOfDay(cell) >= POOLS_OPEN_SEC)
+    );
+}
+
+/** A column called just "Time" is the time of day if it says am or pm, or if another column has the duration. */
+function holdsStartTimes(column: Column, all: readonly Column[]): boolean {
+    if (column.timeUnit && column.timeUnit !== 'hours') return false;
+    if (rankOf('time', column) < 0) return mostly(column.figures, (cell) => secondsOfDay(cell) >= 0);
+    const isDuration = (other: Column) =>
+        other !== column &&
+        Math.max(rankOf('duration', other), rankOf('time', other)) >= 0 &&
+        holdsTimes(other);
+    return (
+        mostly(column.cells, (cell) => /[ap]\.?m/i.test(cell)) ||
+        (all.some(isDuration) && mayBeTimesOfDay(column))
+    );
+}
+
+/** 1, 2, 3, either way round. Beside a column of sets they start again with each set, and number no swim's laps. */
+function holdsLapNumbers({ figures, name }: Column, all: readonly Column[]): boolean {
+    const numbers = figures.map((cell) => parseNumber(cell.replace(/^\D+/, '')));
+    const steps = numbers.slice(1).map((value, index) => Math.abs(value - (numbers[index] ?? NaN)));
+    const counts = steps.length === 0 || steps.filter((step) => step === 1).length > steps.length / 3;
+    const isFromOne = numbers.includes(1) || (name === 'lap' && steps.length > 0);
+    return (
+        counts &&
+        isFromOne &&
+        !all.some((other) => other.name === 'set' && mostly(other.cells, (cell) => /^\d+$/.test(cell)))
+    );
+}
+
+/** "Total time" beside "Time", or "Total distance" beside "Laps", is the sum so far if it grows with each row's. */
+function isRunningTotal(column: Column, all: readonly Column[]): boolean {
+    const valuesOf = ({ figures }: Column) =>
+        figures.slice(0, 2).map((cell) => parseSeconds(cell, 'sec', 10));
+    const [first = NaN, second = NaN] = valuesOf(column);
+    const growsWith = (other: Column) => {
+        const [itsFirst = NaN, itsSecond = NaN] = valuesOf(other);
+        return itsSecond > 0 && (second - first) / first === itsSecond / itsFirst;
+    };
+    const isItsSource = ({ name }: Column) =>
+        name === column.name || (column.name === 'distance' && /^l(ap|ength)s$/.test(name));
+    return (
+        column.key.includes('total') &&
+        all.some((other) => other !== column && isItsSource(other) && growsWith(other))
+    );
+}
+
+const HOLDS: Partial<Record<Field, (column: Column, all: readonly Column[]) => boolean>> = {
+    date: ({ figures }) => mostly(figures.slice(0, 9), looksLikeDate),
+    startTime: holdsStartTimes,
+    endTime: ({ figures }) =>
+        mostly(figures, (cell) => secondsOfDay(cell) >= 0 || (cell.includes(':') && looksLikeDate(cell))),
+    sport: ({ cells, figures, key }) => areSports(cells, key) && figures.length <= cells.length / 2,
+    session: ({ cells }) =>
+        new Set(cells).size < cells.length && mostly(cells, (cell) => /\d|^[ap]m$/i.test(cell)),
+    lap: holdsLapNumbers,
+    reps: ({ cells }) => mostly(cells, (cell) => /^\d+(\.0+)? ?[x×]?$/i.test(cell)),
+    stroke: ({ cells, name }) => name === 'stroke' || mostly(cells, parseStroke),
+    distance: ({ figures, name }) =>
+        mostly(figures, (cell) => distanceIn(cell) >= (name === 'length' ? 2 * POOL_LENGTH.max : 0)),
+    lengths: ({ figures, name }) =>
+        mostly(figures, (cell) => /^\d/.test(cell) && !cell.includes(':')) &&
+        !(name === 'lap' && figures.includes('1')),
+    time: holdsTimes,
+    duration: holdsTimes,
+    rest: (column) => column.key === 'restsec' || holdsTimes(column),
+    sendOff: ({ cells, name }) =>
+        mostly(cells, (cell) => parseSeconds(cell.replace('@', '').trim()) >= (name === 'sendoff' ? 0 : 20)),
+    pool: ({ cells, key }) =>
+        key === 'poollength' || mostly(cells, (cell) => isWithin(parsePool(cell).value, POOL_LENGTH)),
+    kit: ({ cells }) => cells.some((cell) => parseKit(cell).length > 0),
+    effort: ({ cells }) => mostly(cells, (cell) => parseNumber(cell.replace(/\/ ?10$/, '')) <= 10),
+    excluded: holdsFlags,
+    inMainSet: holdsFlags,
+};
+
+export function couldHold(field: Field, column: Column, all: readonly Column[]): boolean {
+    return (HOLDS[field]?.(column, all) ?? true) && !isRunningTotal(column, all);
+}
