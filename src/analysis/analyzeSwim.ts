@@ -20,7 +20,7 @@ export function analyzeSwim(facts: SwimFacts): AnalysisAndSummary {
     const { swim, score, reference, paceOffer, doubts, records, session } = facts;
     const { coaching, notes } = coachSwim(facts);
     return {
-        analysis: { score, usualScore: null, reference, paceOffer, doubts, records, session, ...coaching },
+        analysis: { score, reference, paceOffer, doubts, records, session, ...coaching },
         summary: {
             workoutId: swim.id,
             startAt: swim.startAt,

@@ -11,12 +11,12 @@ import { type Day, dayOfSwim } from '../utils/days';
 import { checkSwim } from './doubts/checkSwim';
 import { checkedLaps, isMostlyInDoubt } from './doubts/findDoubts';
 import { recentBestLaps } from './history/bestLaps';
-import { type History, usualMetresAt } from './history/history';
+import { type History, RECENT_MS, swimsSince, usualMetresAt } from './history/history';
 import { paceOfferOf, setPaceOf } from './history/paceOffers';
 import { bestEfforts, poolKey, recordsAmong } from './history/records';
-import { automaticPaceAt, bestLongLap, referenceOn } from './history/referencePace';
+import { automaticPaceOf, bestLongLap, quickestOf, referenceOn } from './history/referencePace';
 import { scoreOf } from './metrics/score';
-import { type LengthsByStroke, lengthsByStroke, strokeTotalsOf } from './metrics/strokeTotals';
+import { strokeTotalsOf } from './metrics/strokeTotals';
 import { mainSetOf, storedBlocks } from './session/blocks';
 import { kindOf } from './session/kind';
 import { setKeyOf } from './session/lines';
@@ -32,8 +32,8 @@ export interface SwimFacts {
     mostlyInDoubt: boolean;
     /** None for a totals-only swim, whose time may include rests and so says nothing of pace. */
     laps: readonly CheckedLap[];
-    byStroke: LengthsByStroke;
     strokes: StrokeTotals;
+    byStroke: Map<string, { length: number }>;
     medianPaces: MedianPaces;
 
     blocks: SwumBlock[];
@@ -67,7 +67,6 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
     const { medianPaces, doubts, counted, bestLaps } = checkSwim(swim, history);
     const checked = checkedLaps(swim.laps, doubts);
     const laps = swim.totalsOnly ? [] : checked;
-    const byStroke = lengthsByStroke(laps);
     const efforts = bestEfforts(laps, pool);
 
     const blocks = readBlocks(laps, swim, doubts);
@@ -76,8 +75,10 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
 
     const longLap = bestLongLap(counted, pool.unit, efforts);
     const setPace = setPaceOf(blocks, pool.unit);
-    const own = { workoutId, startAt, day, longLap, setPace };
-    const automatic = automaticPaceAt(startAt, [...recent, own]);
+    const own = { workoutId, day, longLap, setPace };
+    const before = quickestOf(swimsSince(recent, startAt - RECENT_MS));
+    const quickest = quickestOf([own], before);
+    const automatic = automaticPaceOf(quickest);
     const reference = referenceOn(day, automatic, paces);
 
     const usualMetres = usualMetresAt(history, startAt);
@@ -89,10 +90,15 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
         day,
         history,
         doubts,
-        mostlyInDoubt: isMostlyInDoubt(checked),
+        mostlyInDoubt: doubts.length > 0 && isMostlyInDoubt(checked),
         laps,
-        byStroke,
-        strokes: strokeTotalsOf(byStroke, pool),
+        strokes: strokeTotalsOf(laps, pool),
+        byStroke: new Map(
+            Object.entries(strokeTotalsOf(laps, { length: 1, unit: 'm' })).map(([name, { metres }]) => [
+                name,
+                { length: metres },
+            ]),
+        ),
         medianPaces,
         blocks,
         session: { blocks: storedBlocks(blocks), kind },
@@ -106,8 +112,8 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
         setPace,
         hasAutomaticPace: automatic !== null,
         reference,
-        referenceBefore: reference?.from ? automaticPaceAt(startAt, recent) : reference,
-        paceOffer: paceOfferOf(blocks, pool.unit, reference, { own, recent }),
+        referenceBefore: reference?.from ? automaticPaceOf(before) : reference,
+        paceOffer: paceOfferOf(blocks, pool.unit, reference, own, quickest),
         score: scoreOf(swim, usualMetres, reference?.secPer100M ?? null),
     };
 }

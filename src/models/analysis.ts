@@ -6,8 +6,6 @@ import { paceOfferSchema, referenceSchema } from './pace';
 import { recordSetSchema } from './record';
 import { type SessionKind, sessionSchema } from './session';
 
-export type { Reference } from './pace';
-
 export const SCORE_WEIGHTS = { distance: 40, pace: 30, consistency: 30 } as const;
 
 const scoreSchema = z.object({
@@ -24,7 +22,6 @@ export type ScoreParts = Score['parts'];
 
 export const analysisSchema = z.object({
     score: scoreSchema,
-    usualScore: z.null(),
     reference: z.nullable(referenceSchema),
     paceOffer: z.nullable(paceOfferSchema),
     doubts: z.array(doubtSchema),

@@ -1,56 +1,61 @@
 /** Finds a swim's doubts, and marks the swimming that they cover. */
 import type { CheckedLap, Doubt } from '../../models/doubt';
 import type { DoubtSummary, MedianPaces } from '../../models/summary';
-import type { Lap, Length, Recording, Swim } from '../../models/swim';
+import type { Lap, Length, Swim } from '../../models/swim';
 import { groupBy } from '../../utils/lists';
 import { sumBy } from '../../utils/maths';
-import { type History, Timeline } from '../history/history';
+import type { History } from '../history/history';
 import { allLengthsOf, lengthsOrAverages } from '../metrics/laps';
 import { lengthCountOf } from '../metrics/totals';
 import { falseTurnsIn, singleLengthMatcher } from './falseTurns';
-import { lengthsGainedBy } from './fixes';
 import { longLengthDoubt } from './longLengths';
+import { paceContextOf, paceDoubtsIn } from './paceDoubts';
 import { phantomIn } from './phantoms';
-import { paceCheck, type PaceContext } from './tooFast';
-import { yardstickOf } from './usualLength';
+import { type Yardstick, yardstickOf } from './usualLength';
 import { medianPacesOf, usualPacesOf } from './usualPaces';
-
-const NO_FIXES = { count: 0, lengthsGained: 0 };
 
 function covers(doubts: readonly Doubt[], index: number): boolean {
     return doubts.some(({ first, count }) => index >= first && index < first + count);
 }
 
-function doubtsInLaps(laps: readonly Lap[], context: PaceContext): Doubt[] {
-    const yardstick = yardstickOf(allLengthsOf(laps.filter((lap) => lap.lengths.length > 0)));
-    const singleLengthSec = singleLengthMatcher(laps, yardstick);
-    const paceDoubtsIn = paceCheck(context, yardstick);
+/** `singleSec` is the time of the one length that the whole lap resembles, if it does. */
+function fixableIn(lap: Lap, lapIndex: number, yardstick: Yardstick, singleSec: number | null): Doubt[] {
+    const count = lap.lengths.length;
+    const phantom = phantomIn(lap, lapIndex, yardstick);
+    if (!phantom && singleSec !== null) {
+        return count > 1 ? [{ kind: 'false-turn', lap: lapIndex, first: 0, count, usualSec: singleSec }] : [];
+    }
 
-    const fixableIn = (lap: Lap, lapIndex: number): Doubt[] => {
-        const count = lap.lengths.length;
-        const phantom = phantomIn(lap, lapIndex, yardstick);
-        const usualSec = phantom ? null : singleLengthSec(lap);
-        if (usualSec !== null)
-            return count > 1 ? [{ kind: 'false-turn', lap: lapIndex, first: 0, count, usualSec }] : [];
-
-        const swum = phantom ? { ...lap, lengths: lap.lengths.slice(0, -1) } : lap;
-        const doubts = yardstick.agreed ? falseTurnsIn(swum, lapIndex, yardstick) : [];
-        swum.lengths.forEach((length, first) => {
-            const doubt = longLengthDoubt(length, swum, { lap: lapIndex, first, count: 1 }, yardstick);
-            if (doubt && !covers(doubts, first)) doubts.push(doubt);
-        });
-        return phantom ? [...doubts, phantom] : doubts;
-    };
-
-    return laps.flatMap((lap, lapIndex) => {
-        if (lap.lengths.length === 0) return paceDoubtsIn(lap, lapIndex, NO_FIXES);
-        const fixable = fixableIn(lap, lapIndex);
-        const fixes = { count: fixable.length, lengthsGained: sumBy(fixable, lengthsGainedBy) };
-        const unexplained = paceDoubtsIn(lap, lapIndex, fixes).filter(
-            ({ first, count }) => count > 1 || !covers(fixable, first),
-        );
-        return [...fixable, ...unexplained].sort((a, b) => a.first - b.first);
+    const swum = phantom ? { ...lap, lengths: lap.lengths.slice(0, -1) } : lap;
+    const doubts = yardstick.agreed ? falseTurnsIn(swum, lapIndex, yardstick) : [];
+    swum.lengths.forEach((length, first) => {
+        const doubt = longLengthDoubt(length, swum, { lap: lapIndex, first, count: 1 }, yardstick);
+        if (doubt && !covers(doubts, first)) doubts.push(doubt);
     });
+    return phantom ? [...doubts, phantom] : doubts;
+}
+
+function doubtsIn(swim: Swim, medianPaces: MedianPaces, history: History<DoubtSummary>): Doubt[] {
+    const { laps, startAt } = swim;
+    const timedLaps = laps.filter((lap) => lap.lengths.length > 0);
+    const yardstick = yardstickOf(allLengthsOf(timedLaps));
+    const singleSecOf = singleLengthMatcher(timedLaps, yardstick);
+    const context = paceContextOf(
+        swim,
+        usualPacesOf(medianPaces, startAt, history.recent),
+        history,
+        yardstick,
+    );
+
+    const doubts: Doubt[] = [];
+    laps.forEach((lap, index) => {
+        const fixable = lap.lengths.length > 0 ? fixableIn(lap, index, yardstick, singleSecOf(lap)) : [];
+        const ofPace = paceDoubtsIn(lap, index, fixable, context);
+        if (fixable.length + ofPace.length === 0) return;
+        const unexplained = ofPace.filter(({ first, count }) => count > 1 || !covers(fixable, first));
+        doubts.push(...[...fixable, ...unexplained].sort((a, b) => a.first - b.first));
+    });
+    return doubts;
 }
 
 /** A length is known by its figures, as a correction moves the indexes of those after it. */
@@ -66,27 +71,20 @@ function figuresUnder({ lap, first, count }: Doubt, laps: readonly Lap[]): strin
  * In the order swum. Each correction moves the swim's usual length a little, which could raise one doubt after
  * another. So a length that was in no doubt as recorded stays so until it is changed itself.
  */
-export function findDoubts(
-    swim: Recording & Pick<Swim, 'recorded'> & { startAt: number | null },
-    medianPaces: MedianPaces,
-    history: History<DoubtSummary> = new Timeline().moveTo(0),
-): Doubt[] {
-    const { laps, pool, totalsOnly, recorded } = swim;
-    const startAt = swim.startAt ?? 0;
-    const usual = usualPacesOf(medianPaces, startAt, history.recent);
-    const context = { pool, startAt, totalsOnly, usual, history };
-    const doubts = doubtsInLaps(laps, context);
-    if (!recorded || doubts.length === 0) return doubts;
+export function findDoubts(swim: Swim, medianPaces: MedianPaces, history: History<DoubtSummary>): Doubt[] {
+    const doubts = doubtsIn(swim, medianPaces, history);
+    if (!swim.recorded || doubts.length === 0) return doubts;
 
+    const recorded = { ...swim, laps: swim.recorded.laps };
     const cleared = new Set(allLengthsOf(recorded.laps).map(figuresOf));
-    const usualThen = usualPacesOf(medianPacesOf({ ...recorded, pool }), startAt, history.recent);
-    for (const doubt of doubtsInLaps(recorded.laps, { ...context, usual: usualThen })) {
+    for (const doubt of doubtsIn(recorded, medianPacesOf(recorded), history)) {
         for (const figures of figuresUnder(doubt, recorded.laps)) cleared.delete(figures);
     }
-    return doubts.filter((doubt) => !figuresUnder(doubt, laps).some((figures) => cleared.has(figures)));
+    return doubts.filter((doubt) => !figuresUnder(doubt, swim.laps).some((figures) => cleared.has(figures)));
 }
 
 export function checkedLaps(laps: readonly Lap[], doubts: readonly Doubt[]): CheckedLap[] {
+    if (doubts.length === 0) return [...laps];
     const byLap = groupBy(doubts, (doubt) => doubt.lap);
     return laps.map((lap, lapIndex) => {
         const own = byLap.get(lapIndex);
@@ -96,9 +94,10 @@ export function checkedLaps(laps: readonly Lap[], doubts: readonly Doubt[]): Che
     });
 }
 
+const doubtedLengthsIn = ({ doubted, lengths, lengthCount }: CheckedLap) =>
+    doubted ? lengthCount - lengths.filter((length) => !length.doubted).length : 0;
+
 /** As with the wrong pool. Its distance then says nothing. */
 export function isMostlyInDoubt(laps: readonly CheckedLap[]): boolean {
-    const doubtedIn = ({ doubted, lengths, lengthCount }: CheckedLap) =>
-        doubted ? lengthCount - lengths.filter((length) => !length.doubted).length : 0;
-    return sumBy(laps, doubtedIn) * 2 > lengthCountOf(laps);
+    return sumBy(laps, doubtedLengthsIn) * 2 > lengthCountOf(laps);
 }

@@ -17,27 +17,34 @@ const LENGTHS_FOR_A_MEDIAN = 5;
 /** Fewer or older swims than these say too little of the swimmer today. */
 const EARLIER_SWIMS = { least: 3, most: 9, withinMs: 120 * DAY_MS };
 
+type PacesByStroke = Map<Stroke, number[]>;
+
+function addPace(byStroke: PacesByStroke, stroke: Stroke, pace: number, count: number): void {
+    if (pace > SLOWEST_SEC_PER_100_M) return;
+    let paces = byStroke.get(stroke);
+    if (!paces) byStroke.set(stroke, (paces = []));
+    for (let added = 0; added < count; added++) paces.push(pace);
+}
+
 export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPaces {
-    const byStroke: Partial<Record<Stroke, number[]>> = {};
-    const add = (stroke: Stroke, pace: number, count: number) => {
-        if (isTechniqueWork(stroke) || pace > SLOWEST_SEC_PER_100_M) return;
-        const paces = (byStroke[stroke] ??= []);
-        for (let added = 0; added < count; added++) paces.push(pace);
-    };
-    const lengthMetres = poolMetres(pool);
+    const byStroke: PacesByStroke = new Map();
+    const perSecond = pacePer100(1, poolMetres(pool));
     for (const lap of totalsOnly ? [] : laps.filter(mayCount)) {
-        if (lap.lengths.length === 0) add(lap.stroke, lapPaceSecPer100M(lap, pool), lap.lengthCount);
-        for (const { stroke, timeSec } of lap.lengths) add(stroke, pacePer100(timeSec, lengthMetres), 1);
+        if (lap.lengths.length === 0)
+            addPace(byStroke, lap.stroke, lapPaceSecPer100M(lap, pool), lap.lengthCount);
+        else
+            for (const length of lap.lengths) addPace(byStroke, length.stroke, length.timeSec * perSecond, 1);
     }
 
-    const all = ([] as number[]).concat(...Object.values(byStroke));
+    const all = ([] as number[]).concat(...byStroke.values());
     const fragmentPace = median(all) * FRAGMENT;
     const enough = Math.min(LENGTHS_FOR_A_MEDIAN, all.length / 2);
     const medians: MedianPaces = {};
-    for (const [stroke, paces] of Object.entries(byStroke)) {
-        const whole = paces.filter((pace) => pace >= fragmentPace);
-        if (whole.length >= enough) medians[stroke as Stroke] = roundTo(median(whole), 3);
-    }
+    byStroke.forEach((paces, stroke) => {
+        const whole =
+            Math.min(...paces) < fragmentPace ? paces.filter((pace) => pace >= fragmentPace) : paces;
+        if (whole.length >= enough && !isTechniqueWork(stroke)) medians[stroke] = roundTo(median(whole), 3);
+    });
     return medians;
 }
 
@@ -48,17 +55,14 @@ export function usualPacesOf(
     recent: readonly DoubtSummary[],
 ): MedianPaces {
     const earlier = swimsSince(recent.slice(-EARLIER_SWIMS.most), startAt - EARLIER_SWIMS.withinMs);
-    const byStroke: Partial<Record<Stroke, number[]>> = {};
+    const byStroke: PacesByStroke = new Map();
     for (const { medianPaces } of earlier) {
-        for (const name in medianPaces) {
-            const stroke = name as Stroke;
-            (byStroke[stroke] ??= []).push(medianPaces[stroke] as number);
-        }
+        let stroke: Stroke;
+        for (stroke in medianPaces) addPace(byStroke, stroke, medianPaces[stroke] as number, 1);
     }
     const usual = { ...own };
-    for (const [name, paces] of Object.entries(byStroke)) {
-        const stroke = name as Stroke;
+    byStroke.forEach((paces, stroke) => {
         if (paces.length >= EARLIER_SWIMS.least) usual[stroke] = median(paces.concat(own[stroke] ?? []));
-    }
+    });
     return usual;
 }

@@ -19,12 +19,16 @@ export function bestLapsOf(laps: readonly (CountedLap | null)[]): BestLap[] {
     const counts: Partial<Record<Stroke, number>> = {};
     const quickest: Partial<Record<Stroke, BestLap>> = {};
     for (const { stroke, metres, timeSec } of longestFirst) {
+        const secPer100M = pacePer100(timeSec, metres);
         const count = (counts[stroke] = (counts[stroke] ?? 0) + 1);
-        const secPer100M = roundTo(pacePer100(timeSec, metres), 4);
         const toBeat = quickest[stroke];
-        if (!toBeat || secPer100M < toBeat.secPer100M) {
-            best.push((quickest[stroke] = { stroke, metres: roundTo(metres, 2), secPer100M, count }));
-        } else if (roundTo(metres, 2) === toBeat.metres) toBeat.count = count;
+        if (!toBeat || secPer100M < toBeat.secPer100M)
+            best.push((quickest[stroke] = { stroke, metres, secPer100M, count }));
+        else if (metres === toBeat.metres) toBeat.count = count;
+    }
+    for (const lap of best) {
+        lap.metres = roundTo(lap.metres, 2);
+        lap.secPer100M = roundTo(lap.secPer100M, 4);
     }
     return best;
 }

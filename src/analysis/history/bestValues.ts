@@ -1,9 +1,10 @@
 /** The figures of a swim that have an all-time best. Lower is better. */
-import { RACE_STROKES, type RaceStroke } from '../../models/swim';
+import type { CheckedLap } from '../../models/doubt';
+import { isRaceStroke, type Length, type RaceStroke } from '../../models/swim';
 import { roundFloatError } from '../../utils/maths';
 import { lapPaceValues } from '../doubts/beatsBest';
 import type { SwimFacts } from '../measureSwim';
-import { lengthsByStroke } from '../metrics/strokeTotals';
+import { lengthsOrAverages, strokeWithin } from '../metrics/laps';
 import { efficiencyOf, metresOf } from '../metrics/totals';
 import { mayCount } from './countedLaps';
 import { poolKey, recordKey } from './records';
@@ -21,11 +22,25 @@ export interface SwolfValue {
     lengthCount: number;
 }
 
+/** By stroke, the lengths that have a stroke count and may set a best. */
+function countedLengthsOf(laps: readonly CheckedLap[]): Map<RaceStroke, Length[]> {
+    const byStroke = new Map<RaceStroke, Length[]>();
+    for (const lap of laps) {
+        if (!lap.strokeCount || !mayCount(lap)) continue;
+        for (const length of lengthsOrAverages(lap)) {
+            const stroke = strokeWithin(lap, length);
+            if (length.doubted || !length.strokeCount || !isRaceStroke(stroke)) continue;
+            const lengths = byStroke.get(stroke);
+            if (lengths) lengths.push(length);
+            else byStroke.set(stroke, [length]);
+        }
+    }
+    return byStroke;
+}
+
 /** SWOLF compares only within one stroke, one pool and one way of counting strokes. */
 export function swolfValues({ swim: { pool, strokeCounting }, laps }: SwimFacts): SwolfValue[] {
-    const byStroke = lengthsByStroke(laps.filter((lap) => lap.strokeCount && mayCount(lap)));
-    return RACE_STROKES.flatMap((stroke) => {
-        const lengths = byStroke.get(stroke)?.filter((length) => length.strokeCount) ?? [];
+    return [...countedLengthsOf(laps)].flatMap(([stroke, lengths]) => {
         const efficiency = lengths.length >= LENGTHS_FOR_A_SWOLF && efficiencyOf(lengths);
         if (!efficiency) return [];
         const key = `${poolKey(pool)} swolf ${stroke} ${strokeCounting}`;

@@ -23,24 +23,22 @@ export interface History<S extends DoubtSummary = Summary> {
     mainSets: ReadonlyMap<string, S>;
 }
 
+/** Takes them oldest first. */
 export function swimsSince<S extends { startAt: number }>(swims: readonly S[], instant: number): S[] {
-    return swims.filter((swim) => swim.startAt >= instant);
+    const first = swims.findIndex((swim) => swim.startAt >= instant);
+    return first < 0 ? [] : swims.slice(first);
 }
 
-/** The swims of the four weeks before an instant. */
-export function usualSwims({ recent }: Pick<History, 'recent'>, instant: number): Summary[] {
-    return swimsSince(recent, instant - USUAL_MS);
+/** The mean distance of the swims in the four weeks before an instant. */
+export function usualMetresAt({ recent }: History, instant: number): number | null {
+    return meanBy(swimsSince(recent, instant - USUAL_MS), (swim) => swim.metres) || null;
 }
 
-/** Their mean distance. */
-export function usualMetresAt(history: Pick<History, 'recent'>, instant: number): number | null {
-    return meanBy(usualSwims(history, instant), (swim) => swim.metres) || null;
-}
+const contentOf = ({ bestLaps, workoutId }: DoubtSummary) =>
+    `${bestLaps.map((lap) => lap.secPer100M).join()} ${workoutId}`;
 
 /** Oldest first. Content orders swims that share a start, so that the order of imports can't. */
 export function inSwimOrder<S extends DoubtSummary>(swims: readonly S[]): S[] {
-    const contentOf = ({ bestLaps, workoutId }: S) =>
-        `${bestLaps.map((lap) => lap.secPer100M).join()} ${workoutId}`;
     return [...swims].sort((a, b) => a.startAt - b.startAt || (contentOf(a) < contentOf(b) ? -1 : 1));
 }
 

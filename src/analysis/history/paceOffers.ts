@@ -5,17 +5,24 @@ import type { ManualPaces } from '../../models/profile';
 import type { Repeat, SwumBlock } from '../../models/session';
 import type { Unit } from '../../models/swim';
 import { type Day, DAY_MS } from '../../utils/days';
-import { meanBy, median, minBy, roundTo } from '../../utils/maths';
+import { meanBy, median, minBy, roundTo, sumBy } from '../../utils/maths';
 import { toMetricPace } from '../../utils/units';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, mainSetOf, testOf } from '../session/blocks';
+import { lineDistance } from '../session/lines';
 import { mayCount } from './countedLaps';
 import { RECENT_MS } from './history';
 import { paceSetOn } from './manualPaces';
-import { isTooSlowFor, paceFromTimeTrials, type PaceSummary, quickestSetPace } from './referencePace';
+import {
+    isTooSlowFor,
+    paceFromTimeTrials,
+    type PaceSummary,
+    type Quickest,
+    setOfferOf,
+} from './referencePace';
 
 /** Less than this says nothing of the pace that a swimmer can hold. */
-const LEAST = { reps: 3, each: 50, total: 400 };
+const LEAST = { reps: 3, each: 50, total: 300 };
 
 /** Repeats this long are swum at about the reference pace. */
 const HELD_DISTANCE = 200;
@@ -49,15 +56,20 @@ function paceOfRepeats(repeats: readonly Repeat[], unit: Unit): SetPace | null {
     };
 }
 
-/** What the main set suggests or, failing that, another set. */
+function quickestIn(blocks: readonly SwumBlock[], unit: Unit): SetPace | null {
+    if (sumBy(blocks, lineDistance) < LEAST.total) return null;
+    const paces = alikeRepeats(blocks).flatMap((repeats) => paceOfRepeats(repeats, unit) ?? []);
+    return minBy(paces, (pace) => pace.secPer100M) ?? null;
+}
+
+/** What the main set suggests, unless the other sets show even that to be too slow. */
 export function setPaceOf(blocks: readonly SwumBlock[], unit: Unit): SetPace | null {
-    const quickestIn = (groups: readonly (readonly Repeat[])[]) =>
-        minBy(
-            groups.map((repeats) => paceOfRepeats(repeats, unit)),
-            (pace) => pace?.secPer100M ?? Infinity,
-        );
-    const others = () => blocks.flatMap((block) => (block.part === 'other' ? alikeRepeats([block]) : []));
-    return quickestIn(alikeRepeats(mainSetOf(blocks))) ?? quickestIn(others()) ?? null;
+    const main = quickestIn(mainSetOf(blocks), unit);
+    const other = quickestIn(
+        blocks.filter((block) => block.part === 'other'),
+        unit,
+    );
+    return main && !isTooSlowFor(main.secPer100M, other) ? main : other;
 }
 
 function testOffer(
@@ -80,11 +92,12 @@ export function paceOfferOf(
     blocks: readonly SwumBlock[],
     unit: Unit,
     reference: Reference | null,
-    { own, recent }: { own: PaceSummary; recent: readonly PaceSummary[] },
+    own: PaceSummary,
+    { bySet }: Quickest,
 ): PaceOffer | null {
-    const suggested = quickestSetPace(own.startAt, reference?.provisional ? [...recent, own] : [own]);
-    const isWanted = !reference || isTooSlowFor(reference.secPer100M, suggested);
-    return testOffer(blocks, unit, own) ?? (isWanted ? suggested : null);
+    const test = testOffer(blocks, unit, own);
+    if (test || reference?.provisional) return test ?? setOfferOf(bySet);
+    return !reference || isTooSlowFor(reference.secPer100M, own.setPace) ? setOfferOf(own) : null;
 }
 
 /** A swim's offer lapses once it is taken, a later pace is set, or the log has moved on by 90 days. */

@@ -9,7 +9,6 @@ import {
     type Stroke,
     type Unit,
 } from '../../models/swim';
-import { type NonEmpty, runsOf } from '../../utils/lists';
 import { roundFloatError, roundTo, sumBy } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
 import { strokeWithin, unbrokenRuns } from '../metrics/laps';
@@ -27,8 +26,6 @@ const WHOLE_LENGTHS_TOLERANCE = 0.002;
 
 /** The smallest part of a swim with a time of its own: a timed length, or a lap that has none. */
 interface Piece {
-    /** Null when it can't be part of a record. */
-    stroke: RaceStroke | null;
     lengthCount: number;
     timeSec: number;
     lap: number;
@@ -42,26 +39,49 @@ function isWholeLengths({ statedMetres, lengthCount }: CheckedLap, pool: Pool): 
     );
 }
 
-function piecesOf(run: readonly CheckedLap[], firstLap: number, pool: Pool): Piece[] {
-    const pieces: Piece[] = [];
-    run.forEach((lap, index) => {
-        const counts = mayCount(lap) && isWholeLengths(lap, pool);
-        const add = (stroke: Stroke, lengthCount: number, timeSec: number, isOut?: boolean) =>
-            pieces.push({
-                stroke: counts && !isOut && isRaceStroke(stroke) ? stroke : null,
-                lengthCount,
-                timeSec,
-                lap: firstLap + index,
-            });
-        if (lap.lengths.length === 0 || lap.stroke === 'im') {
-            add(lap.stroke, lap.lengthCount, lap.timeSec, lap.doubted);
-            return;
+const strokeIf = (counts: boolean, stroke: Stroke) => (counts && isRaceStroke(stroke) ? stroke : null);
+
+/** Neighbouring pieces of one stroke with no rest between them. */
+interface Stretch {
+    /** Null when it can't be part of a record. */
+    stroke: RaceStroke | null;
+    pieces: Piece[];
+    lengthCount: number;
+    /** All the unbroken swimming that it is part of. */
+    run: CheckedLap[];
+}
+
+function addPiece(stretches: Stretch[], run: CheckedLap[], stroke: RaceStroke | null, piece: Piece): void {
+    const last = stretches.at(-1);
+    // A medley counts as a whole lap only.
+    if (last?.run === run && last.stroke === stroke && stroke !== 'im') {
+        last.pieces.push(piece);
+        last.lengthCount += piece.lengthCount;
+    } else stretches.push({ stroke, pieces: [piece], lengthCount: piece.lengthCount, run });
+}
+
+function stretchesOf(laps: readonly CheckedLap[], pool: Pool): Stretch[] {
+    const stretches: Stretch[] = [];
+    let index = 0;
+    for (const run of unbrokenRuns(laps)) {
+        for (const lap of run) {
+            const counts = mayCount(lap) && isWholeLengths(lap, pool);
+            if (lap.lengths.length === 0 || lap.stroke === 'im') {
+                const piece = { lengthCount: lap.lengthCount, timeSec: lap.timeSec, lap: index };
+                addPiece(stretches, run, strokeIf(counts && !lap.doubted, lap.stroke), piece);
+            } else {
+                for (const length of lap.lengths) {
+                    const stroke = strokeIf(
+                        counts && !length.doubted && length.stroke !== 'im',
+                        strokeWithin(lap, length),
+                    );
+                    addPiece(stretches, run, stroke, { lengthCount: 1, timeSec: length.timeSec, lap: index });
+                }
+            }
+            index++;
         }
-        for (const length of lap.lengths) {
-            add(strokeWithin(lap, length), 1, length.timeSec, length.doubted || length.stroke === 'im');
-        }
-    });
-    return pieces;
+    }
+    return stretches;
 }
 
 /** The quickest neighbours that are exactly this many lengths; a time of Infinity when there are none. */
@@ -89,32 +109,29 @@ function quickestOf(pieces: readonly Piece[], lengthCount: number) {
 
 /** For each record distance: the fewest lengths that cover it, and what their time is scaled by. */
 function eventsIn(pool: Pool) {
+    const poolLength = exactLengthOf(pool);
     return RECORD_DISTANCES[pool.unit].map((distance) => {
-        const lengthCount = Math.ceil((distance / exactLengthOf(pool)) * (1 - WHOLE_LENGTHS_TOLERANCE));
-        const share = distance / (lengthCount * exactLengthOf(pool));
-        const scale = share < 1 - WHOLE_LENGTHS_TOLERANCE ? share : 1;
-        return { distance, lengthCount, scale, best: new Map<RaceStroke, SwumEffort>() };
+        const lengthCount = Math.ceil((distance / poolLength) * (1 - WHOLE_LENGTHS_TOLERANCE));
+        const share = distance / (lengthCount * poolLength);
+        return { distance, lengthCount, scale: share < 1 - WHOLE_LENGTHS_TOLERANCE ? share : 1 };
     });
 }
-
-/** A medley counts as a whole lap only. */
-const isOneStroke = (previous: Piece, piece: Piece) =>
-    piece.stroke === previous.stroke && piece.stroke !== 'im';
 
 /** Shortest distance first. */
 export function bestEfforts(laps: readonly CheckedLap[], pool: Pool): SwumEffort[] {
     const events = eventsIn(pool);
-    const tryStretch = (stretch: NonEmpty<Piece>, run: readonly CheckedLap[]) => {
-        const { stroke } = stretch[0];
-        const stretchLengths = sumBy(stretch, (piece) => piece.lengthCount);
-        for (const { distance, lengthCount, scale, best } of events) {
-            if (stroke === null || lengthCount > stretchLengths) return;
-            const { timeSec: swumSec, first, last } = quickestOf(stretch, lengthCount);
+    const best = new Map<string, SwumEffort>();
+    for (const { stroke, pieces, run, lengthCount: most } of stretchesOf(laps, pool)) {
+        for (const { distance, lengthCount, scale } of events) {
+            if (stroke === null || lengthCount > most) break;
+            if (pieces.length === 1 && lengthCount < most) continue;
+            const { timeSec: swumSec, first, last } = quickestOf(pieces, lengthCount);
             const timeSec = roundFloatError(swumSec * scale);
-            if (timeSec >= (best.get(stroke)?.timeSec ?? Infinity)) continue;
+            const key = stroke + distance;
+            if (timeSec >= (best.get(key)?.timeSec ?? Infinity)) continue;
             const within =
                 lengthCountOf(run) > lengthCount ? Math.round(distanceOf({ pool, laps: run })) : null;
-            best.set(stroke, {
+            best.set(key, {
                 stroke,
                 distance,
                 timeSec,
@@ -123,14 +140,8 @@ export function bestEfforts(laps: readonly CheckedLap[], pool: Pool): SwumEffort
                 within,
             });
         }
-    };
-
-    let firstLap = 0;
-    for (const run of unbrokenRuns(laps)) {
-        for (const stretch of runsOf(piecesOf(run, firstLap, pool), isOneStroke)) tryStretch(stretch, run);
-        firstLap += run.length;
     }
-    return events.flatMap(({ best }) => [...best.values()]);
+    return [...best.values()].sort((a, b) => a.distance - b.distance);
 }
 
 export function poolKey(pool: Pool): string {
@@ -143,10 +154,9 @@ export function recordKey(pool: Pool, { stroke, distance }: Pick<Effort, 'stroke
 
 /** The efforts that beat an earlier record, or are a first time at their distance. */
 export function recordsAmong(efforts: readonly SwumEffort[], pool: Pool, { bests }: History): RecordSet[] {
-    const previousOf = (effort: Effort) => bests.get(recordKey(pool, effort));
     return efforts
-        .filter((effort) => effort.timeSec < (previousOf(effort) ?? Infinity))
-        .map((effort) => ({ ...effort, previousSec: previousOf(effort) ?? null }));
+        .filter((effort) => effort.timeSec < (bests.get(recordKey(pool, effort)) ?? Infinity))
+        .map((effort) => ({ ...effort, previousSec: bests.get(recordKey(pool, effort)) ?? null }));
 }
 
 export function isBroken(record: RecordSet): record is RecordSet & { previousSec: number } {

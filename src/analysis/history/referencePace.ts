@@ -11,7 +11,6 @@ import { minBy, roundFloatError, sumBy } from '../../utils/maths';
 import { fromMetres, toMetres } from '../../utils/units';
 import { pacePer100 } from '../metrics/totals';
 import type { CountedLap } from './countedLaps';
-import { RECENT_MS } from './history';
 import { manualPacesOn } from './manualPaces';
 
 /** In the pool's own unit. */
@@ -20,7 +19,7 @@ const LONG_LAP_DISTANCE = 200;
 /** At this, 100s that were held on short rests would fall in Z5, where no one can hold a set. */
 const TOO_SLOW = 1.02;
 
-export type PaceSummary = Pick<Summary, 'workoutId' | 'startAt' | 'day' | 'longLap' | 'setPace'>;
+export type PaceSummary = Pick<Summary, 'workoutId' | 'day' | 'longLap' | 'setPace'>;
 
 function joined(laps: readonly CountedLap[]): CountedLap {
     const stroke = laps[0]?.stroke;
@@ -39,12 +38,14 @@ export function bestLongLap(
     unit: Unit,
     efforts: readonly SwumEffort[],
 ): LongLap | null {
-    const stretches = runsOf(laps, (previous, lap) => previous?.restSec === 0 && lap !== null)
-        .filter((stretch) => stretch.length > 1)
-        .map((stretch) => joined(stretch as CountedLap[]));
+    const stretches = laps.some((lap) => lap?.restSec === 0)
+        ? runsOf(laps, (previous, lap) => previous?.restSec === 0 && lap !== null).filter(
+              (run) => run.length > 1,
+          )
+        : [];
     // Six lengths of a 33.33 m pool are a 200.
     const leastMetres = toMetres(LONG_LAP_DISTANCE - 0.5, unit);
-    const best = minBy([...laps, ...stretches], (lap) =>
+    const best = minBy(laps.concat(stretches.map((stretch) => joined(stretch as CountedLap[]))), (lap) =>
         lap && lap.metres >= leastMetres ? lap.timeSec / lap.metres : Infinity,
     );
     if (!best) return null;
@@ -69,30 +70,41 @@ export function bestLongLap(
     };
 }
 
-/** The quickest pace that a set suggests, in the 90 days up to an instant. */
-export function quickestSetPace(instant: number, swims: readonly PaceSummary[]): PaceOffer | null {
-    const best = quickestAt(instant, swims, 'setPace');
-    return best?.setPace ? { ...best.setPace, workoutId: best.workoutId, day: best.day, basis: 'set' } : null;
+/** Of some swims, the one with the quickest long lap and the one whose set suggests the quickest pace. */
+export type Quickest = Partial<Record<'byLongLap' | 'bySet', PaceSummary>>;
+
+const paceOr = (found: { secPer100M: number } | null | undefined) => found?.secPer100M ?? Infinity;
+
+export function quickestOf(swims: readonly PaceSummary[], { byLongLap, bySet }: Quickest = {}): Quickest {
+    let [longLapPace, setPace] = [paceOr(byLongLap?.longLap), paceOr(bySet?.setPace)];
+    for (const swim of swims) {
+        if (swim.longLap && swim.longLap.secPer100M < longLapPace) {
+            byLongLap = swim;
+            longLapPace = swim.longLap.secPer100M;
+        }
+        if (swim.setPace && swim.setPace.secPer100M < setPace) {
+            bySet = swim;
+            setPace = swim.setPace.secPer100M;
+        }
+    }
+    return { byLongLap, bySet };
 }
 
-function quickestAt(instant: number, swims: readonly PaceSummary[], figure: 'longLap' | 'setPace') {
-    const since = instant - RECENT_MS;
-    return minBy(swims, (swim) => (swim.startAt >= since && swim[figure]?.secPer100M) || Infinity);
+export function setOfferOf(swim: PaceSummary | undefined): PaceOffer | null {
+    return swim?.setPace ? { ...swim.setPace, workoutId: swim.workoutId, day: swim.day, basis: 'set' } : null;
 }
 
 export function isTooSlowFor(secPer100M: number, suggested: { secPer100M: number } | null): boolean {
     return suggested !== null && secPer100M > suggested.secPer100M * TOO_SLOW;
 }
 
-/** That of the best long lap in the 90 days up to an instant. */
-export function automaticPaceAt(instant: number, swims: readonly PaceSummary[]): Reference | null {
-    const best = quickestAt(instant, swims, 'longLap');
+export function automaticPaceOf({ byLongLap: best, bySet }: Quickest): Reference | null {
     if (!best?.longLap) return null;
     const { workoutId, day, longLap } = best;
     return {
         secPer100M: longLap.secPer100M,
         from: { ...longLap, workoutId, day },
-        provisional: isTooSlowFor(longLap.secPer100M, quickestSetPace(instant, swims)),
+        provisional: isTooSlowFor(longLap.secPer100M, bySet?.setPace ?? null),
     };
 }
 

@@ -1,36 +1,35 @@
-/** A swim's trusted lengths by stroke, and how far and how long it went in each. */
+/** How far and how long a swim went in each stroke. */
 import type { CheckedLap } from '../../models/doubt';
 import type { StrokeTotals } from '../../models/summary';
-import { type Length, type Pool, RACE_STROKES, type RaceStroke, type Stroke } from '../../models/swim';
-import { maxBy, sumBy, roundFloatError } from '../../utils/maths';
+import { type Pool, RACE_STROKES, type RaceStroke, type Stroke } from '../../models/swim';
+import { maxBy, roundTo } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
-import { lengthsOrAverages, strokeWithin } from './laps';
-import { pacePer100 } from './totals';
+import { strokeWithin } from './laps';
+import { lapMetres, pacePer100 } from './totals';
 
-export type LengthsByStroke = ReadonlyMap<Stroke, readonly Length[]>;
+export const lengthsByStroke = (laps: readonly CheckedLap[]) => laps;
 
-/** Doubted swimming is left out. */
-export function lengthsByStroke(laps: readonly CheckedLap[]): LengthsByStroke {
-    const byStroke = new Map<Stroke, Length[]>();
-    for (const lap of laps) {
-        for (const length of lengthsOrAverages(lap)) {
-            if (length.doubted) continue;
-            const stroke = strokeWithin(lap, length);
-            const lengths = byStroke.get(stroke);
-            if (lengths) lengths.push(length);
-            else byStroke.set(stroke, [length]);
-        }
-    }
-    return byStroke;
+function addTo(totals: StrokeTotals, stroke: Stroke, metres: number, timeSec: number): void {
+    const total = (totals[stroke] ??= { metres: 0, timeSec: 0 });
+    total.metres += metres;
+    total.timeSec += timeSec;
 }
 
-export function strokeTotalsOf(byStroke: LengthsByStroke, pool: Pool): StrokeTotals {
+/** Doubted swimming is left out. */
+export function strokeTotalsOf(laps: readonly CheckedLap[], pool: Pool): StrokeTotals {
     const totals: StrokeTotals = {};
-    for (const [stroke, lengths] of byStroke) {
-        totals[stroke] = {
-            metres: roundFloatError(lengths.length * poolMetres(pool)),
-            timeSec: roundFloatError(sumBy(lengths, (length) => length.timeSec)),
-        };
+    for (const lap of laps) {
+        if (!lap.doubted && (lap.lengths.length === 0 || lap.stroke !== 'mixed')) {
+            addTo(totals, lap.stroke, lapMetres(lap, pool), lap.timeSec);
+            continue;
+        }
+        for (const length of lap.lengths) {
+            if (!length.doubted) addTo(totals, strokeWithin(lap, length), poolMetres(pool), length.timeSec);
+        }
+    }
+    for (const total of Object.values(totals)) {
+        total.metres = roundTo(total.metres, 4);
+        total.timeSec = roundTo(total.timeSec, 4);
     }
     return totals;
 }

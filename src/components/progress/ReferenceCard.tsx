@@ -59,7 +59,7 @@ function PaceAndZones({ reference, offer }: { reference: Reference | null; offer
     );
 }
 
-export default function ReferenceCard(_props: { reference?: unknown }) {
+export default function ReferenceCard() {
     return (
         <Loaded query={useCurrentPaces()}>
             {({ reference, offer }) => <PaceAndZones reference={reference} offer={offer} />}

@@ -1,7 +1,7 @@
 /** The swimmer as of now: their reference pace, what it makes of each stroke, and what they have been swimming. */
 import { recentBestLaps } from '../../analysis/history/bestLaps';
-import { usualMetresAt } from '../../analysis/history/history';
-import { automaticPaceAt, quickestSetPace, referenceOn } from '../../analysis/history/referencePace';
+import { RECENT_MS, swimsSince, usualMetresAt } from '../../analysis/history/history';
+import { automaticPaceOf, quickestOf, referenceOn, setOfferOf } from '../../analysis/history/referencePace';
 import { strokePacesOf } from '../../analysis/history/targetTimes';
 import { dayOnPhone } from '../../utils/days';
 import { loadProfile } from './profile';
@@ -13,13 +13,14 @@ export async function loadCurrentPaces(sql: Sql, now: number) {
     const history = await loadHistory(sql, now + 1);
     const { recent } = history;
     const manualPaceSecPer100M = (await loadProfile(sql))?.manualPaceSecPer100M ?? null;
-    const automatic = automaticPaceAt(now, recent);
+    const quickest = quickestOf(swimsSince(recent, now - RECENT_MS));
+    const automatic = automaticPaceOf(quickest);
     const reference = referenceOn(dayOnPhone(now), automatic, { manualPaceSecPer100M });
     return {
         reference,
         automatic,
         /** What their sets suggest, while there is no pace or only a provisional one. */
-        offer: !reference || reference.provisional ? quickestSetPace(now, recent) : null,
+        offer: !reference || reference.provisional ? setOfferOf(quickest.bySet) : null,
         paces: strokePacesOf(reference, recent),
         usualMetres: usualMetresAt(history, now),
         recent,

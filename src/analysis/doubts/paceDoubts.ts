@@ -1,0 +1,123 @@
+/** Paces that can't be true, for anyone or for this swimmer: too fast, too slow, or beyond their best. */
+import type { Doubt } from '../../models/doubt';
+import { HUMAN_LIMIT_SEC_PER_100_M as HUMAN_LIMIT } from '../../models/limits';
+import type { DoubtSummary, MedianPaces } from '../../models/summary';
+import { isTechniqueWork, type Lap, type Swim } from '../../models/swim';
+import { roundTo, sumBy } from '../../utils/maths';
+import { poolMetres, toMetres } from '../../utils/units';
+import type { History } from '../history/history';
+import { lapMetres, pacePer100 } from '../metrics/totals';
+import { beatsBest } from './beatsBest';
+import { lengthsGainedBy } from './fixes';
+import { isNear, type Yardstick } from './usualLength';
+import { SLOWEST_SEC_PER_100_M } from './usualPaces';
+
+/** The least share of their usual time in which a swimmer covers a long lap, a short one, or one length of a lap. */
+const LEAST_SHARE = { long: 0.75, longInOwnStroke: 0.68, short: 0.6, length: 0.55 };
+const LONG_DISTANCE = 200;
+
+/** A beginner's pace is no swimming for someone who usually goes four times as fast. */
+const TOO_SLOW = { secPer100M: 360, timesUsual: 4 };
+
+/** Of the usual count. */
+const FULL_STROKES = 0.8;
+
+/** Past the push-off, not even a champion at full speed goes further than this for each count of one arm. */
+const LONGEST_STROKE = { pushOffMetres: 10, metres: 3.3, underSecPer100M: 70 };
+
+/** What a swim's paces are held against. Every pace here is in seconds per 100 m. */
+export function paceContextOf(
+    { pool, startAt, totalsOnly }: Pick<Swim, 'pool' | 'startAt' | 'totalsOnly'>,
+    usual: MedianPaces,
+    history: History<DoubtSummary>,
+    yardstick: Yardstick,
+) {
+    const possible = Object.values(usual).filter((pace) => pace >= HUMAN_LIMIT);
+    return {
+        pool,
+        startAt,
+        totalsOnly,
+        usual,
+        history,
+        yardstick,
+        fastestStroke: possible.length > 0 ? Math.min(...possible) : 0,
+        /** Turns a pace into the time of a length. */
+        perLength: poolMetres(pool) / 100,
+        longMetres: toMetres(LONG_DISTANCE - 0.5, pool.unit),
+    };
+}
+type PaceContext = ReturnType<typeof paceContextOf>;
+
+/** A miscount is short of strokes as well as time. With the wrong pool set, the whole swim is quick. */
+function isRealSprint(lap: Lap, { yardstick, fastestStroke, perLength }: PaceContext): boolean {
+    const { lengths, lengthCount, timeSec, stroke, strokeCount } = lap;
+    const usual = yardstick.usualFor(stroke);
+    return (
+        lengths.length > 0 &&
+        (strokeCount ?? 0) / lengthCount >= usual.strokeCount * FULL_STROKES &&
+        usual.timeSec >= fastestStroke * perLength * LEAST_SHARE.long &&
+        lengths.every(
+            (length) =>
+                length.timeSec >= HUMAN_LIMIT * perLength && isNear(length.timeSec, timeSec / lengthCount),
+        )
+    );
+}
+
+/** This shows a pool that was set too long, with no earlier swim to go by. */
+function hasGiantStrokes({ strokeCount, lengthCount }: Lap, metres: number, pace: number): boolean {
+    if (pace >= LONGEST_STROKE.underSecPer100M || !strokeCount) return false;
+    return (metres - lengthCount * LONGEST_STROKE.pushOffMetres) / strokeCount > LONGEST_STROKE.metres;
+}
+
+/** It allows for the lengths that the lap's offered fixes would add or remove. */
+export function paceDoubtsIn(
+    lap: Lap,
+    lapIndex: number,
+    fixes: readonly Doubt[],
+    context: PaceContext,
+): Doubt[] {
+    if (lap.confirmed || lap.excluded || lap.timeEstimated) return [];
+    const { stroke, lengths, kit } = lap;
+    const { perLength } = context;
+    const gainedMetres = fixes.length > 0 ? sumBy(fixes, lengthsGainedBy) * poolMetres(context.pool) : 0;
+    const metres = lapMetres(lap, context.pool) + gainedMetres;
+    const pace = roundTo(pacePer100(lap.timeSec, metres), 4);
+    const isLong = metres >= context.longMetres;
+    // Kit makes any pace possible that is possible at all.
+    const fastest = kit ? 0 : context.fastestStroke;
+    // A slow stroke counted double can look like fair freestyle, so it is held against its own pace too.
+    const own = kit ? 0 : Math.max(fastest, context.usual[stroke] ?? 0);
+    const usualSec = own >= HUMAN_LIMIT ? own * perLength : null;
+    const whole = { lap: lapIndex, first: 0, count: lap.lengthCount };
+
+    const leastPace = isLong
+        ? Math.max(own * LEAST_SHARE.longInOwnStroke, fastest * LEAST_SHARE.long)
+        : own * LEAST_SHARE.short;
+    if (pace < leastPace || pace < HUMAN_LIMIT) {
+        if (isLong || !isRealSprint(lap, context)) return [{ kind: 'too-fast', ...whole, usualSec }];
+    } else if (isLong && hasGiantStrokes(lap, metres, pace)) {
+        return [{ kind: 'too-fast', ...whole, usualSec: null }];
+    } else if (lengths.length > 0) {
+        const leastSec = Math.max(HUMAN_LIMIT, fastest * LEAST_SHARE.length) * perLength;
+        const quick: Doubt[] = [];
+        lengths.forEach(({ timeSec, confirmed }, first) => {
+            if (timeSec < leastSec && !confirmed)
+                quick.push({ kind: 'too-fast', lap: lapIndex, first, count: 1, usualSec });
+        });
+        if (quick.length > 0 && (isLong || !isRealSprint(lap, context))) {
+            // Where the lengths agree on no usual one, an impossible length casts doubt on its neighbours too.
+            return context.yardstick.agreed || lengths.length === 1
+                ? quick
+                : [{ kind: 'scrambled', ...whole }];
+        }
+    }
+
+    const isFullStroke = !isTechniqueWork(stroke);
+    if (pace > TOO_SLOW.secPer100M && fixes.length === 0) {
+        const isFarSlower = isFullStroke && own > 0 && pace > own * TOO_SLOW.timesUsual;
+        if (isFarSlower || pace > SLOWEST_SEC_PER_100_M) return [{ kind: 'too-slow', ...whole, usualSec }];
+    }
+    if (!isFullStroke || kit || context.totalsOnly) return [];
+    const beyond = beatsBest({ stroke, metres, secPer100M: pace }, context.startAt, context.history);
+    return beyond ? [{ ...beyond, ...whole }] : [];
+}
