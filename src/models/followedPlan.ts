@@ -34,7 +34,7 @@ export const againstPlanSchema = z.object({
     swumDistance: z.number(),
     /** Of the main set's work. None can be counted in a swim that is known only by its totals. */
     repeats: z.nullable(z.object({ planned: z.number(), swum: z.number() })),
-    /** The main set's timed repeats of one distance and stroke: those that make up most of it. */
+    /** The main set's timed repeats of one distance and stroke. */
     times: z.nullable(
         z.object({ distance: z.number(), count: z.number(), meanSec: z.number(), meanTargetSec: z.number() }),
     ),

@@ -1,36 +1,41 @@
 /** What was swum, beside the plan that it followed. */
 import { maxBy } from 'es-toolkit/array';
 import { meanBy, sumBy } from 'es-toolkit/math';
+import { STROKE_WORDS } from '../../data/labels';
 import type { AgainstPlan } from '../../models/followedPlan';
 import { formatClock, formatDistance, formatNumber } from '../../utils/format';
 import { groupBy } from '../../utils/lists';
 import { inWords, spokenTime } from '../../utils/words';
-import type { SwimFacts } from '../measureSwim';
 import { distanceOf } from '../metrics/totals';
 import { isPlannedDistance, isPlannedStroke, type Pair, pairRepeats } from '../plans/pairRepeats';
 import { nameLine } from '../session/notation';
+import type { CoachFacts } from './focus';
 import { figures, type Voice, type Wording } from './wording';
 
 /** A pace clock is read to the second, and a long swim drifts by more. */
 const ON_TARGET = { sec: 1, share: 0.015 };
 
-function timesOf(work: readonly Pair[]): AgainstPlan['times'] {
+function timesOf(work: readonly Pair[], keyLaps: readonly number[]): AgainstPlan['times'] {
     const timed = work.filter(
         (pair) =>
             pair.planned.isTarget && pair.swum.trusted && !pair.swum.swum[0]?.kit && isPlannedDistance(pair),
     );
     const alike = groupBy(timed, ({ planned }) => `${planned.distance} ${planned.stroke}`);
-    const most = maxBy([...alike.values()], (pairs) => sumBy(pairs, ({ planned }) => planned.distance));
+    // The repeats that the rest of the briefing is about come first, so that it quotes one set of times.
+    const weightOf = ({ planned, swum }: Pair) => planned.distance * (keyLaps.includes(swum.laps.first) ? 100 : 1);
+    const most = maxBy([...alike.values()], (pairs) => sumBy(pairs, weightOf));
     if (!most?.[0]) return null;
+    const { distance, stroke } = most[0].planned;
     return {
-        distance: most[0].planned.distance,
+        distance,
+        ...(work.some(({ planned }) => planned.stroke !== stroke) && { stroke }),
         count: most.length,
         meanSec: meanBy(most, ({ swum }) => swum.timeSec),
         meanTargetSec: meanBy(most, ({ planned }) => planned.timeSec),
     };
 }
 
-export function detect({ swim, blocks }: SwimFacts): AgainstPlan | null {
+export function detect({ swim, blocks, focus }: CoachFacts): AgainstPlan | null {
     if (!swim.plan) return null;
     const { goal, unit, mainSet, repeats } = swim.plan;
     const pairs = pairRepeats(
@@ -53,7 +58,7 @@ export function detect({ swim, blocks }: SwimFacts): AgainstPlan | null {
             ? null
             : { planned: repeats.filter(({ main }) => main === 'work').length, swum: work.length },
         // A target in metres says nothing of a time in yards.
-        times: unit === swim.pool.unit ? timesOf(inStroke) : null,
+        times: unit === swim.pool.unit ? timesOf(inStroke, focus.key?.laps ?? []) : null,
         laps: first === undefined || last === undefined ? null : { first, last },
     };
 }
@@ -94,8 +99,9 @@ export function describe(insight: AgainstPlan, { pool }: Voice): Wording {
 
     const { isMet, words } = verdictOn(times);
     const isOne = times.count === 1;
-    const repeat = `${formatNumber(times.distance)}${isOne ? '' : 's'}`;
-    const against = `the ${repeat} ${isOne ? 'took' : 'averaged'} ${spokenTime(times.meanSec)} against a target of ${spokenTime(times.meanTargetSec)}`;
+    const repeat = `${times.stroke ? `${STROKE_WORDS[times.stroke].word} ` : ''}${formatNumber(times.distance)}${isOne ? '' : 's'}`;
+    const [time, target] = [times.meanSec, times.meanTargetSec].map(spokenTime);
+    const against = `the ${repeat} ${isOne ? 'took' : 'averaged'} ${time === target ? `the target of ${target}` : `${time} against a target of ${target}`}`;
     // Beating the targets of an easy day is no virtue.
     const isStrength =
         isMet && !isCutShort && (words === 'on target' || goal === 'endurance' || goal === 'speed');

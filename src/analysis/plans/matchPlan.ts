@@ -1,4 +1,5 @@
 /** Tells whether a swim was a plan being swum, and ties the two together. */
+import { union } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { FollowedPlan } from '../../models/followedPlan';
 import type { Repeat } from '../../models/session';
@@ -17,21 +18,22 @@ const SAME_PACE = 0.06;
 
 const distanceIn = (repeats: readonly { distance: number }[]) => sumBy(repeats, ({ distance }) => distance);
 
-/** From the first repeat of the main set to its last, with any more of the same that the swimmer added. */
-function swumMainSet(pairs: readonly Pair[], repeats: readonly Repeat[]): Repeat[] {
+/** Repeats that weren't planned, but are just like the main set's work. */
+function moreOfTheSame(pairs: readonly Pair[], repeats: readonly Repeat[]): Repeat[] {
     const paired = new Set(pairs.map(({ swum }) => swum));
-    const main = pairs.filter(({ planned }) => planned.main).map(({ swum }) => swum);
-    const isOneMore = (extra: Repeat | undefined) =>
-        extra &&
-        !paired.has(extra) &&
-        main.some(
-            (one) => one.distance === extra.distance && Math.abs(extra.timeSec / one.timeSec - 1) < SAME_PACE,
-        );
+    const work = pairs.filter(({ planned }) => planned.main === 'work').map(({ swum }) => swum);
+    const isAlike = (a: Repeat, b: Repeat) => a.distance === b.distance && a.stroke === b.stroke && Math.abs(a.timeSec / b.timeSec - 1) < SAME_PACE;
+    return repeats.filter((repeat) => !paired.has(repeat) && work.some((one) => isAlike(repeat, one)));
+}
 
+/** From the first repeat of the main set to its last, with any that the swimmer added at either end. */
+function swumMainSet(pairs: readonly Pair[], repeats: readonly Repeat[]): Repeat[] {
+    const main = pairs.filter(({ planned }) => planned.main).map(({ swum }) => swum);
+    const added = new Set<Repeat | undefined>(moreOfTheSame(pairs, repeats));
     let first = repeats.findIndex((repeat) => repeat === main[0]);
     let last = repeats.findIndex((repeat) => repeat === main.at(-1));
-    while (isOneMore(repeats[first - 1])) first--;
-    while (isOneMore(repeats[last + 1])) last++;
+    while (added.has(repeats[first - 1])) first--;
+    while (added.has(repeats[last + 1])) last++;
     return first < 0 ? [] : repeats.slice(first, last + 1);
 }
 
@@ -54,7 +56,7 @@ export function followsPlan(swim: Swim, plan: FollowedPlan): boolean {
     const workIn = (planned: typeof asPlanned) => distanceIn(planned.filter(({ main }) => main === 'work'));
 
     const pairedMainSet = pairs.filter(({ planned }) => planned.main).map(({ swum }) => swum);
-    const isInOnePiece = distanceIn(pairedMainSet) >= distanceIn(swumMainSet(pairs, repeats)) * PLANNED_SHARE;
+    const isInOnePiece = distanceIn(pairedMainSet) >= distanceIn(union(swumMainSet(pairs, repeats), moreOfTheSame(pairs, repeats))) * PLANNED_SHARE;
     const isMostlyPlanned = distanceIn(asPlanned) >= distanceOf(swim) * PLANNED_SHARE;
     return (
         isInOnePiece &&

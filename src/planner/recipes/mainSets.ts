@@ -148,7 +148,7 @@ const SPEED: readonly Recipe[] = [
     {
         note: 'Race each one, and take all the rest',
         suits: isOneStroke,
-        rounds: [1, 4, 5, 6, 8, 10],
+        rounds: [1, 3, 4, 5, 6, 8, 10],
         distances: [25, 50],
         sets: (d, _, { main, easy }) => [swim(1, d, main, 5), swim(1, d, easy, 1)],
     },
