@@ -36,7 +36,11 @@ export const againstPlanSchema = z.object({
     repeats: z.nullable(z.object({ planned: z.number(), swum: z.number() })),
     /** The main set's timed repeats of one distance and stroke. */
     times: z.nullable(
-        z.object({ distance: z.number(), count: z.number(), meanSec: z.number(), meanTargetSec: z.number() }),
+        z.object({
+distance: z.number(),
+/** Only where the main set has others. */
+stroke: z.optional(z.enum(STROKES)),
+count: z.number(), meanSec: z.number(), meanTargetSec: z.number() }),
     ),
     laps: z.nullable(lapRangeSchema),
 });

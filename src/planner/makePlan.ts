@@ -1,5 +1,4 @@
 /** Writes a workout for a goal, a stroke, and a distance or a time. */
-import { minBy } from 'es-toolkit/array';
 import { clamp, range, sumBy } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 import type { FocusSet } from '../models/focusSet';
@@ -8,9 +7,9 @@ import type { Plan, PlanBlock, PlanPart, PlanRequest } from '../models/plan';
 import { exactLengthOf } from '../models/swim';
 import { type Random, seededRandom } from '../utils/random';
 import { fromMetricPace } from '../utils/units';
-import { blockLengths, mainBlockOf, totalDistance } from './blocks';
+import { mainBlockOf, totalDistance } from './blocks';
 import { fillPart } from './fillPart';
-import { focusOption, FROM_BRIEFING } from './focusBlock';
+import { focusOption } from './focusBlock';
 import { optionsFor } from './options';
 import { COOL_DOWN, MAIN_PARTS, type Slot, WARM_UP } from './outlines';
 import { type Sizing, sizingOf } from './sizing';
@@ -124,26 +123,3 @@ export function seedForAnother(current: Plan, inputs: PlanInputs): number {
     return differing ?? inputs.seed + 1;
 }
 
-/** The plan with another block of the same role and distance in one place, or null when there is no good one. */
-export function withBlockSwapped(
-    plan: Plan,
-    index: number,
-    { swimmer, habits, seed }: PlanInputs,
-): Plan | null {
-    const old = plan.blocks[index];
-    if (!old || old.note === FROM_BRIEFING) return null;
-    const random = seededRandom(seed);
-    const sizing = sizingOf(plan, totalDistance(plan.blocks), swimmer, habits, random);
-    const oldLengths = blockLengths(old, plan.pool);
-    const others = optionsFor(old.role, sizing, random).filter(
-        ({ block, lengths, flaws }) =>
-            lengths === oldLengths && flaws === 0 && !isEqual(block.sets, old.sets),
-    );
-    const other = minBy(others, ({ taste }) => taste)?.block;
-    return other
-        ? {
-              ...plan,
-              blocks: plan.blocks.map((block) => (block === old ? { ...other, part: old.part } : block)),
-          }
-        : null;
-}

@@ -22,7 +22,8 @@ function timesOf(work: readonly Pair[], keyLaps: readonly number[]): AgainstPlan
     );
     const alike = groupBy(timed, ({ planned }) => `${planned.distance} ${planned.stroke}`);
     // The repeats that the rest of the briefing is about come first, so that it quotes one set of times.
-    const weightOf = ({ planned, swum }: Pair) => planned.distance * (keyLaps.includes(swum.laps.first) ? 100 : 1);
+    const weightOf = ({ planned, swum }: Pair) =>
+        planned.distance * (keyLaps.includes(swum.laps.first) ? 100 : 1);
     const most = maxBy([...alike.values()], (pairs) => sumBy(pairs, weightOf));
     if (!most?.[0]) return null;
     const { distance, stroke } = most[0].planned;

@@ -10,9 +10,14 @@ import { distanceOf } from '../metrics/totals';
 import { repeatsOf } from '../session/reading/repeats';
 import { isPlannedDistance, isPlannedStroke, type Pair, pairRepeats } from './pairRepeats';
 
-/** A swim with nearly all of the main set is the plan. So is one with half of it, and little that wasn't planned. */
-const MAIN_SET_SHARE = { alone: 0.85, withTheRest: 0.5 };
-const PLANNED_SHARE = 0.7;
+/** A swim is the plan with nearly all of its main set, or with half of that and little that wasn't planned. */
+const ENOUGH = [
+    { ofMainSet: 0.85, ofSwim: 0.45 },
+    { ofMainSet: 0.5, ofSwim: 0.7 },
+];
+
+/** Of the swum set, the share that has to be the planned one. */
+const ONE_PIECE = 0.7;
 const TOTAL_TOLERANCE = 0.05;
 const SAME_PACE = 0.06;
 
@@ -22,7 +27,8 @@ const distanceIn = (repeats: readonly { distance: number }[]) => sumBy(repeats, 
 function moreOfTheSame(pairs: readonly Pair[], repeats: readonly Repeat[]): Repeat[] {
     const paired = new Set(pairs.map(({ swum }) => swum));
     const work = pairs.filter(({ planned }) => planned.main === 'work').map(({ swum }) => swum);
-    const isAlike = (a: Repeat, b: Repeat) => a.distance === b.distance && a.stroke === b.stroke && Math.abs(a.timeSec / b.timeSec - 1) < SAME_PACE;
+    const isAlike = (a: Repeat, b: Repeat) =>
+        a.distance === b.distance && a.stroke === b.stroke && Math.abs(a.timeSec / b.timeSec - 1) < SAME_PACE;
     return repeats.filter((repeat) => !paired.has(repeat) && work.some((one) => isAlike(repeat, one)));
 }
 
@@ -56,12 +62,12 @@ export function followsPlan(swim: Swim, plan: FollowedPlan): boolean {
     const workIn = (planned: typeof asPlanned) => distanceIn(planned.filter(({ main }) => main === 'work'));
 
     const pairedMainSet = pairs.filter(({ planned }) => planned.main).map(({ swum }) => swum);
-    const isInOnePiece = distanceIn(pairedMainSet) >= distanceIn(union(swumMainSet(pairs, repeats), moreOfTheSame(pairs, repeats))) * PLANNED_SHARE;
-    const isMostlyPlanned = distanceIn(asPlanned) >= distanceOf(swim) * PLANNED_SHARE;
-    return (
-        isInOnePiece &&
-        workIn(asPlanned) >= workIn(plan.repeats) * MAIN_SET_SHARE[isMostlyPlanned ? 'withTheRest' : 'alone']
-    );
+    const isInOnePiece =
+        distanceIn(pairedMainSet) >=
+        distanceIn(union(swumMainSet(pairs, repeats), moreOfTheSame(pairs, repeats))) * ONE_PIECE;
+    const mainSetShare = workIn(asPlanned) / workIn(plan.repeats);
+    const swimShare = distanceIn(asPlanned) / distanceOf(swim);
+    return isInOnePiece && ENOUGH.some(({ ofMainSet, ofSwim }) => mainSetShare >= ofMainSet && swimShare >= ofSwim);
 }
 
 /** Whether each lap is in the plan's main set. */

@@ -11,8 +11,8 @@ import {
     makePlan,
     type PlanInputs,
     seedForAnother,
-    withBlockSwapped,
 } from '../../planner/makePlan';
+import { withBlockSwapped } from '../../planner/swapBlock';
 import { fromMetres } from '../../utils/units';
 import { useFlag } from '../app/useFlag';
 import { useServices } from '../app/useServices';

@@ -185,6 +185,14 @@ const SPEED: readonly Recipe[] = [
         ],
     },
     {
+        note: 'A medley in pieces, at the pace that you would race it',
+        suits: isMedley,
+        rounds: [2, 3, 4],
+        counts: [100, 200],
+        distances: [50],
+        sets: (d, easyDistance, { easy }) => [...MEDLEY_ORDER.map((stroke) => swim(1, d, stroke, 4)), swim(1, easyDistance, easy, 1)],
+    },
+    {
         note: `${MEDLEY_ORDER_NOTE}, each flat out`,
         suits: isMedley,
         counts: [2, 4, 8, 12, 16],
@@ -237,7 +245,7 @@ const RECOVERY: readonly Recipe[] = [
     {
         note: 'Slow, quiet strokes',
         suits: isSteadyStroke,
-        counts: [2, 3, 4, 5, 6, 8, 10],
+        counts: [2, 3, 4, 5, 6, 8, 10, 12, 16],
         distances: [25, 50, 100, 150, 200, 300],
         sets: (d, n, { main }) => [swim(n, d, main, 1)],
     },
