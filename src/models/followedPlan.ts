@@ -37,10 +37,13 @@ export const againstPlanSchema = z.object({
     /** The main set's timed repeats of one distance and stroke. */
     times: z.nullable(
         z.object({
-distance: z.number(),
-/** Only where the main set has others. */
-stroke: z.optional(z.enum(STROKES)),
-count: z.number(), meanSec: z.number(), meanTargetSec: z.number() }),
+            distance: z.number(),
+            /** Only where the main set has others. */
+            stroke: z.optional(z.enum(STROKES)),
+            count: z.number(),
+            meanSec: z.number(),
+            meanTargetSec: z.number(),
+        }),
     ),
     laps: z.nullable(lapRangeSchema),
 });

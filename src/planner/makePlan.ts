@@ -122,4 +122,3 @@ export function seedForAnother(current: Plan, inputs: PlanInputs): number {
     }
     return differing ?? inputs.seed + 1;
 }
-

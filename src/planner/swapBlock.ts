@@ -14,7 +14,11 @@ import { sizingOf } from './sizing';
 const MOST_EASY_SHARE = 0.25;
 
 /** Null when there is no other good block. */
-export function withBlockSwapped(plan: Plan, index: number, { swimmer, habits, seed }: PlanInputs): Plan | null {
+export function withBlockSwapped(
+    plan: Plan,
+    index: number,
+    { swimmer, habits, seed }: PlanInputs,
+): Plan | null {
     const [old, next] = plan.blocks.slice(index);
     if (!old || old.note === FROM_BRIEFING) return null;
     const isMain = old.role === 'main';
@@ -25,7 +29,9 @@ export function withBlockSwapped(plan: Plan, index: number, { swimmer, habits, s
     const sizing = sizingOf(plan, totalDistance(plan.blocks), swimmer, habits, random);
     const goodFor = (role: Role) => optionsFor(role, sizing, random).filter(({ flaws }) => flaws === 0);
     const others = goodFor(old.role).filter(({ block }) => !isEqual(block.sets, old.sets));
-    const easySwims = isMain ? goodFor('easy').filter((swim) => swim.lengths <= lengths * MOST_EASY_SHARE) : [];
+    const easySwims = isMain
+        ? goodFor('easy').filter((swim) => swim.lengths <= lengths * MOST_EASY_SHARE)
+        : [];
     const blocks = fillPart(
         [
             { options: others, wantedLengths: lengths, isEssential: true },
@@ -33,5 +39,14 @@ export function withBlockSwapped(plan: Plan, index: number, { swimmer, habits, s
         ],
         lengths,
     )?.map((block) => ({ ...block, part: old.part }));
-    return blocks ? { ...plan, blocks: [...plan.blocks.slice(0, index), ...blocks, ...plan.blocks.slice(index + replaced.length)] } : null;
+    return blocks
+        ? {
+              ...plan,
+              blocks: [
+                  ...plan.blocks.slice(0, index),
+                  ...blocks,
+                  ...plan.blocks.slice(index + replaced.length),
+              ],
+          }
+        : null;
 }

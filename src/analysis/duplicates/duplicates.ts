@@ -12,8 +12,6 @@ import {
     type Shelf,
 } from './rules';
 
-export { identityOf } from './identity';
-
 /** A swim that another may repeat, and where it is. */
 export type Candidate = Omit<Duplicate, 'reason'>;
 

@@ -67,7 +67,10 @@ export function followsPlan(swim: Swim, plan: FollowedPlan): boolean {
         distanceIn(union(swumMainSet(pairs, repeats), moreOfTheSame(pairs, repeats))) * ONE_PIECE;
     const mainSetShare = workIn(asPlanned) / workIn(plan.repeats);
     const swimShare = distanceIn(asPlanned) / distanceOf(swim);
-    return isInOnePiece && ENOUGH.some(({ ofMainSet, ofSwim }) => mainSetShare >= ofMainSet && swimShare >= ofSwim);
+    return (
+        isInOnePiece &&
+        ENOUGH.some(({ ofMainSet, ofSwim }) => mainSetShare >= ofMainSet && swimShare >= ofSwim)
+    );
 }
 
 /** Whether each lap is in the plan's main set. */

@@ -97,7 +97,7 @@ function Planned({ plan }: { plan: Timed<SavedPlan> }) {
     );
 }
 
-export default function NextWorkoutCard(_: { plan?: unknown }) {
+export default function NextWorkoutCard() {
     const query = usePlanState();
     const next = query.data && !query.data.doneBy && query.data.plan;
     return (

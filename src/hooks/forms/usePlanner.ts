@@ -6,12 +6,7 @@ import { PLAN_DISTANCE } from '../../models/limits';
 import type { Plan } from '../../models/plan';
 import type { Pool, RaceStroke } from '../../models/swim';
 import { blockDistance } from '../../planner/blocks';
-import {
-    MAIN_SHARE,
-    makePlan,
-    type PlanInputs,
-    seedForAnother,
-} from '../../planner/makePlan';
+import { MAIN_SHARE, makePlan, type PlanInputs, seedForAnother } from '../../planner/makePlan';
 import { withBlockSwapped } from '../../planner/swapBlock';
 import { fromMetres } from '../../utils/units';
 import { useFlag } from '../app/useFlag';

@@ -24,8 +24,6 @@ import { useProfile } from '../queries/useProfile';
 import { useRoutes } from '../ui/useRoutes';
 import { type Tools, useTask } from './useTask';
 
-export { useStravaStatus } from '../queries/useStravaStatus';
-
 const FAULT = 'That didn’t work. Your workouts are safe. Try again.';
 
 export function useStrava(parts: StravaDependencies) {
@@ -48,7 +46,7 @@ export function useStrava(parts: StravaDependencies) {
                     useStravaStore.setState({ report: { problem: error.message } });
                 }
             },
-            { onFault: FAULT, ...(background && { background }) },
+            { onFault: FAULT, background },
         );
 
     async function runJob(work: (job: SyncJob) => Promise<SyncResult>): Promise<SyncResult> {

@@ -169,7 +169,8 @@ test('swapping a block keeps its distance, and every other block', () => {
     const plan = makePlan(inputs);
     const index = plan.blocks.indexOf(mainBlockOf(plan));
     const { blocks } = withBlockSwapped(plan, index, inputs);
-    const others = (all) => all.filter(({ role, part }) => role !== 'main' && (role !== 'easy' || part !== 'main'));
+    const others = (all) =>
+        all.filter(({ role, part }) => role !== 'main' && (role !== 'easy' || part !== 'main'));
     expect(others(blocks)).toEqual(others(plan.blocks));
     expect(blocks[index].sets).not.toEqual(plan.blocks[index].sets);
     expect(totalDistance(blocks)).toBe(2000);

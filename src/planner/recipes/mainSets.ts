@@ -190,7 +190,10 @@ const SPEED: readonly Recipe[] = [
         rounds: [2, 3, 4],
         counts: [100, 200],
         distances: [50],
-        sets: (d, easyDistance, { easy }) => [...MEDLEY_ORDER.map((stroke) => swim(1, d, stroke, 4)), swim(1, easyDistance, easy, 1)],
+        sets: (d, easyDistance, { easy }) => [
+            ...MEDLEY_ORDER.map((stroke) => swim(1, d, stroke, 4)),
+            swim(1, easyDistance, easy, 1),
+        ],
     },
     {
         note: `${MEDLEY_ORDER_NOTE}, each flat out`,
