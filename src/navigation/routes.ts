@@ -1,8 +1,8 @@
 /** The app's routes, and what each is opened with. */
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FocusSet } from '../models/focusSet';
 import type { LogSubject } from '../models/logForm';
-import type { FocusSet } from '../models/plan';
 import type { RecordEvent, SetInWorkout } from '../models/views';
 
 export type TabRoutes = Record<'Home' | 'Workouts' | 'Progress' | 'Insights' | 'Settings', undefined>;

@@ -7,8 +7,10 @@ import AddSwimButtons from '../components/home/AddSwimButtons';
 import LastSwimCard from '../components/home/LastSwimCard';
 import NoWorkouts from '../components/home/NoWorkouts';
 import WeekCard from '../components/home/WeekCard';
+import NextWorkoutTile from '../components/planner/NextWorkoutTile';
 import { together } from '../hooks/queries/together';
 import { useLastWorkout } from '../hooks/queries/useLastWorkout';
+import { usePlanState } from '../hooks/queries/usePlan';
 import { useProfile } from '../hooks/queries/useProfile';
 import { useThisWeek } from '../hooks/queries/useThisWeek';
 import { useDay } from '../hooks/ui/useDay';
@@ -30,7 +32,7 @@ export default function HomeScreen() {
     const routes = useRoutes();
     const today = useDay();
     const { unit } = useProfile();
-    const home = together(useThisWeek(), useLastWorkout());
+    const home = together(useThisWeek(), useLastWorkout(), usePlanState());
 
     return (
         <Screen
@@ -41,10 +43,19 @@ export default function HomeScreen() {
             footer={<AddSwimButtons />}
         >
             <Loaded query={home}>
-                {([week, last]) => (
+                {([week, last, plan]) => (
                     <>
                         {(last ?? week.progress) && <WeekCard {...week} />}
                         {last && <LastSwimCard {...last} />}
+                        <NextWorkoutTile />
+                        {last && (!plan || plan.doneBy) && (
+                            <ListRow
+                                icon="clipboard-text-outline"
+                                label="Plan your next workout"
+                                detail="A session written for your paces"
+                                onPress={() => routes.navigate('Planner')}
+                            />
+                        )}
                         {!week.progress && (
                             <ListRow
                                 icon="target"
