@@ -1,18 +1,22 @@
-/** First launch: the usual pool and the unit, then an optional reference pace. */
+/** First launch: the usual pool and the unit, then an optional reference pace. Or a backup instead. */
 import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Mark from '../components/common/Mark';
+import Notice from '../components/common/Notice';
 import Page from '../components/common/Page';
 import Row from '../components/common/Row';
 import Stack from '../components/common/Stack';
 import PaceStep from '../components/onboarding/PaceStep';
 import PoolStep from '../components/onboarding/PoolStep';
-import { useSaveProfile } from '../hooks/queries/useProfile';
+import { useOpenWith } from '../hooks/app/useIncomingFile';
+import { useSaveProfile } from '../hooks/mutations/useSaveProfile';
+import { useRoutes } from '../hooks/ui/useRoutes';
 import { themedStyles } from '../hooks/ui/useTheme';
 import type { Profile } from '../models/profile';
 import { referencePaceProblem } from '../models/validation';
+import { useIncomingFileStore } from '../stores/incomingFileStore';
 import { radius, space } from '../theme';
 import { secondsOfEntry } from '../utils/padEntry';
 import { toMetricPace } from '../utils/units';
@@ -21,6 +25,9 @@ const STEPS = [1, 2];
 
 export default function OnboardingScreen() {
     const styles = useStyles();
+    const routes = useRoutes();
+    const isFileWaiting = useIncomingFileStore(({ incoming }) => incoming?.route === 'Import');
+    useOpenWith();
     const saveProfile = useSaveProfile();
     const [step, setStep] = useState(1);
     const [place, setPlace] = useState<Pick<Profile, 'pool' | 'unit'>>({
@@ -38,7 +45,15 @@ export default function OnboardingScreen() {
             : saveProfile({ ...place, manualPaceSecPer100M: paceSec && toMetricPace(paceSec, place.unit) });
     const footer =
         step === 1 ? (
-            <Button label="Continue" onPress={() => setStep(2)} />
+            <>
+                <Button
+                    compact
+                    look="link"
+                    label="Restore a backup"
+                    onPress={() => routes.navigate('Restore')}
+                />
+                <Button label="Continue" onPress={() => setStep(2)} />
+            </>
         ) : (
             <>
                 <Button compact look="link" label="Back" onPress={() => setStep(1)} />
@@ -61,6 +76,13 @@ export default function OnboardingScreen() {
                     <View key={number} style={[styles.segment, number <= step && styles.reached]} />
                 ))}
             </Row>
+            {isFileWaiting && (
+                <Notice
+                    icon="file-clock-outline"
+                    ink="accent"
+                    title="Your file opens after these two steps"
+                />
+            )}
             {step === 1 ? (
                 <PoolStep {...place} onChange={setPlace} />
             ) : (

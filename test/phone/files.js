@@ -10,6 +10,12 @@ const OWN_FOLDER = isIos
 const ownUri = (name) => OWN_FOLDER + (isIos ? name : `document/primary%3ASwims%2F${name}`);
 
 const disk = {
+    fullError: () =>
+        new Error(
+            isIos
+                ? 'You can’t save the file because there isn’t enough space.'
+                : 'write failed: ENOSPC (No space left on device)',
+        ),
     reset() {
         Object.assign(disk, {
             /** Address to bytes. A folder exists for as long as it holds a file. */

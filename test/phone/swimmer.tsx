@@ -1,6 +1,7 @@
 /** Uses the app on the stand-in phone, with its real dependencies. Importing this gives each test a new phone. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import App from '../../App';
 import { deviceDependencies } from '../../src/services/device/deviceDependencies';
@@ -10,6 +11,7 @@ import { databases } from './sqlite';
 import { system } from './system';
 
 export const LOG_FILE = 'file:///app/Documents/SQLite/lanenote.db';
+export const SAMPLE_FIT = readFileSync('dev/samples/sample.fit');
 export const isIos = Platform.OS === 'ios';
 
 jest.useFakeTimers();

@@ -1,10 +1,10 @@
 /** Says what a damaged log lost and what was saved. The damaged file is kept until the swimmer agrees. */
-import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
-import { useSaveDamagedFile } from '../../hooks/mutations/useSaveDamagedFile';
-import { useDay } from '../../hooks/ui/useDay';
 import { BackHandler } from 'react-native';
+import { useSaveDamagedFile } from '../../hooks/mutations/useSaveDamagedFile';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
+import { useDay } from '../../hooks/ui/useDay';
 import type { Losses } from '../../models/backup';
-import { type Day, dayOnPhone, formatDate } from '../../utils/days';
+import { dayOnPhone } from '../../utils/days';
 import { formatCount } from '../../utils/format';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -13,12 +13,11 @@ import FieldNote from '../common/FieldNote';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Page from '../common/Page';
+import { listOfDates } from './backupWords';
 
-const MOST_DATES_LISTED = 4;
-
-function datesOf(starts: readonly number[], today: Day): string {
-    const dates = [...new Set(starts.map((start) => formatDate(dayOnPhone(start), today)))];
-    return dates.length > MOST_DATES_LISTED ? `Between ${dates[0]} and ${dates.at(-1)}` : dates.join(', ');
+function lostSwimsWords({ savedSwims, lostStarts }: Losses): string {
+    if (lostStarts) return `${formatCount(lostStarts.length, 'swim')} couldn’t be read`;
+    return savedSwims > 0 ? 'Other swims couldn’t be read' : 'No swim could be read';
 }
 
 export default function DamageReport({ losses, onAgree }: { losses: Losses; onAgree(): void }) {
@@ -51,14 +50,8 @@ export default function DamageReport({ losses, onAgree }: { losses: Losses; onAg
                     <ListRow
                         icon="alert-outline"
                         ink="gold"
-                        label={
-                            lostStarts
-                                ? `${formatCount(lostStarts.length, 'swim')} couldn’t be read`
-                                : savedSwims > 0
-                                  ? 'Other swims couldn’t be read'
-                                  : 'No swim could be read'
-                        }
-                        detail={lostStarts ? datesOf(lostStarts, today) : undefined}
+                        label={lostSwimsWords(losses)}
+                        detail={lostStarts ? listOfDates(lostStarts.map(dayOnPhone), today) : undefined}
                     />
                 )}
                 {others.map((name) => (

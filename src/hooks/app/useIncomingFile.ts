@@ -1,4 +1,5 @@
 /** Leads a file that was opened with Lanenote, or a backup that was picked in Import, to the screen that reads it. */
+import { useRoute } from '@react-navigation/native';
 import { attempt, attemptAsync } from 'es-toolkit/util';
 import { useEffect, useEffectEvent } from 'react';
 import { isBackupFile } from '../../services/backup/isBackup';
@@ -62,14 +63,17 @@ export function useOpenWith(): void {
 /** For a screen that reads files: gives it the one that it was opened for, and removes the copies after it. */
 export function useIncomingFile(onFile: (file: SwimFile) => unknown): void {
     const { files } = useServices();
+    const route = useRoute().name;
     const take = useEffectEvent(onFile);
     useEffect(() => {
         const { incoming } = useIncomingFileStore.getState();
-        useIncomingFileStore.setState({ incoming: null });
-        if (incoming) take(incoming.file);
+        if (incoming?.route === route) {
+            useIncomingFileStore.setState({ incoming: null });
+            take(incoming.file);
+        }
         readers++;
         return () => {
             if (--readers === 0 && !useIncomingFileStore.getState().incoming) tidyUp(files);
         };
-    }, [files]);
+    }, [files, route]);
 }

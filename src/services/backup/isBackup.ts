@@ -17,8 +17,9 @@ export function isBackup(bytes: Uint8Array): boolean {
     return !notGzip && opening.startsWith(`{"format":"${BACKUP_FORMAT}"`);
 }
 
+export const hasBackupName = ({ name }: SwimFile) => name.toLowerCase().includes(BACKUP_EXTENSION);
+
 /** By its name, which a damaged or very large backup still has, or else by its content. */
 export async function isBackupFile(file: SwimFile): Promise<boolean> {
-    if (file.name.toLowerCase().endsWith(BACKUP_EXTENSION)) return true;
-    return file.size <= MAX_FILE_BYTES && isBackup(await file.bytes());
+    return hasBackupName(file) || (file.size <= MAX_FILE_BYTES && isBackup(await file.bytes()));
 }

@@ -1,6 +1,7 @@
 /** Lines of text in a gzip file, written and read a piece at a time so that the whole text is never held. */
-import { Gunzip, Gzip, ZipPassThrough } from 'fflate';
+import { Gunzip, Gzip } from 'fflate';
 import type { Checkpoint } from '../../models/checkpoint';
+import { Crc32, joinBytes } from '../../utils/bytes';
 
 /** Unpacks to a few dozen swims, and to 16 MB at the very most. */
 const PIECE_BYTES = 16 * 1024;
@@ -25,29 +26,17 @@ export class LinePacker {
     }
 }
 
-export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
-    const bytes = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
-    let filled = 0;
-    for (const piece of pieces) {
-        bytes.set(piece, filled);
-        filled += piece.length;
-    }
-    return bytes;
-}
-
 /** Rejects if the file is cut off or altered, which may only show after its last line. */
 export async function unpackLines(
     bytes: Uint8Array,
     onLine: (line: string) => void,
     checkpoint?: Checkpoint,
 ): Promise<void> {
-    // Gunzip doesn't check the trailer. A ZIP entry works out the same checksum.
-    const content = new ZipPassThrough('');
-    content.ondata = () => {};
+    const checksum = new Crc32();
     const decoder = new TextDecoder();
     let unfinished = '';
     const gunzip = new Gunzip((piece) => {
-        content.push(piece);
+        checksum.add(piece);
         const lines = (unfinished + decoder.decode(piece, { stream: true })).split('\n');
         unfinished = lines.pop() ?? '';
         if (unfinished.length > LONGEST_LINE) throw new Error('A line is too long.');
@@ -59,10 +48,7 @@ export async function unpackLines(
         gunzip.push(bytes.subarray(from, Math.min(from + PIECE_BYTES, end)));
         await checkpoint?.(from / end);
     }
-    content.push(new Uint8Array(), true);
     const trailer = new DataView(bytes.buffer, bytes.byteOffset + end);
-    const isWhole =
-        trailer.getInt32(0, true) === (content.crc | 0) && trailer.getInt32(4, true) === (content.size | 0);
-    if (!isWhole) throw new Error('The checksum is wrong.');
+    if (trailer.getUint32(0, true) !== checksum.finish()) throw new Error('The checksum is wrong.');
     if (unfinished) onLine(unfinished);
 }

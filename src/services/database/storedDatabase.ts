@@ -65,16 +65,16 @@ export class StoredDatabase extends Database {
     }
 
     private async preparedLog(): Promise<Connection> {
-        const log = await this.files.open('log');
-        if (this.isPrepared) return log;
-        if ((await formatOf(log)) === 0) {
+        const { open, copy, remove } = this.files;
+        if (this.isPrepared) return open('log');
+        if ((await formatOf(await open('log'))) === 0) {
             // A spare beside an empty log is a recovery's last step, even if the app was killed before it.
-            if ((await formatOf(await this.files.open('spare'))) > 0) await this.files.copy('spare', 'log');
-            await this.files.remove('spare');
+            if ((await formatOf(await open('spare'))) > 0) await copy('spare', 'log');
+            await remove('spare');
         }
-        await prepare(log);
+        await prepare(await open('log'));
         this.isPrepared = true;
-        return log;
+        return open('log');
     }
 
     private async recover(): Promise<void> {

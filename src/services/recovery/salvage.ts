@@ -4,6 +4,8 @@ import type { Losses } from '../../models/backup';
 import type { Checkpoint } from '../../models/checkpoint';
 import type { Pool } from '../../models/swim';
 import { partOf } from '../../utils/checkpoints';
+import { SHELVES } from '../backup/belongings';
+import { listSwims } from '../database/backups';
 import { prepare } from '../database/database';
 import { loadWorkouts } from '../database/loadWorkouts';
 import { formatOf, migrate } from '../database/migrate';
@@ -13,13 +15,6 @@ import { copyTables } from './copyTables';
 import { unlessDamaged } from './readableRows';
 
 const SWIMS_AT_A_TIME = 64;
-
-/** An index holds these apart from the table, so they can often be read for swims that can't. */
-const listSwims = (sql: Sql) =>
-    sql.getAllAsync<{ id: string; startAt: number }>(
-        'SELECT id, start_at AS startAt FROM workouts ORDER BY start_at, id',
-        [],
-    );
 
 /** A swim that lost laps would show wrong figures, so it goes. A lap that lost lengths keeps its own. */
 const REMOVE_PARTS_OF_SWIMS = `
@@ -33,6 +28,17 @@ async function removeGarbled(sql: Sql, ids: readonly string[]): Promise<void> {
     if (await unlessDamaged(loadWorkouts(sql, ids))) return;
     if (ids.length === 1) await sql.runAsync('DELETE FROM workouts WHERE id = ?', [...ids]);
     else for (const id of ids) await removeGarbled(sql, [id]);
+}
+
+/** What is garbled goes, as it would stop its screen from opening. */
+async function namesOfLost(sql: Sql, torn: ReadonlySet<string>): Promise<string[]> {
+    const names = [];
+    for (const { name, table, load } of Object.values(SHELVES)) {
+        const isReadable = await unlessDamaged(load(sql).then(() => true));
+        if (!isReadable) await sql.execAsync(`DELETE FROM ${table}`);
+        if (!isReadable || torn.has(table)) names.push(name);
+    }
+    return names;
 }
 
 /** Swims can't be analysed without a profile, so a lost one is made again from the latest swim. */
@@ -70,7 +76,7 @@ export async function salvage(
             );
             await checkpoint(0.4);
         }
-        const others: string[] = [];
+        const others = await namesOfLost(sql, torn);
         if (torn.has('lengths')) others.push('The lengths of some laps');
         await ensureProfile(sql);
         await rebuildAnalyses(sql, partOf(checkpoint, 0.4, 1));

@@ -1,39 +1,60 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { openSqlite } from '../../../../test/sqlite';
-import { Database } from '../database';
-import { loadDraft } from '../drafts';
-import { loadGoal } from '../goals';
+import { fileOf } from '../../../../test/files';
+import { times } from '../../../../test/swims';
+import { backupOf, contentsOf, installApp } from '../../../../test/wholeLog';
+import { BACKUP_VERSION } from '../../backup/backupFile';
+import { previewRestore, restore } from '../../backup/restore';
 import { MIGRATIONS } from '../migrations';
-import { loadNextPlan } from '../plans';
 import { loadProfile, refreshAnalysis } from '../profile';
-import { loadStravaLink, seenActivities } from '../stravaLink';
-import { loadDetail } from '../workoutDetails';
-import { linesBefore } from '../workoutViews';
+import { loadStravaLink } from '../stravaLink';
 
-// Each format has a database that it wrote, and a list of what is in it. Neither is ever written again.
-const fixture = (name) => readFileSync(join(__dirname, 'formats', name));
+// Each format has a file that it wrote, and a list of what is in it. Neither is ever written again.
+const fixture = (name) => new Uint8Array(readFileSync(join(__dirname, 'formats', name)));
+const listOf = (name) => JSON.parse(Buffer.from(fixture(`${name}.json`)));
+const upTo = (last) => times(last).map((_, index) => index + 1);
 
-test.each(MIGRATIONS.map((_, index) => index + 1))('a database of format %d opens whole', async (format) => {
-    const expected = JSON.parse(fixture(`${format}.json`));
-    const database = await Database.open(await openSqlite(fixture(`${format}.db`)));
+/** The first format's list, in today's shapes. A plan's times are now worked out when it is shown. */
+function fromFirstFormat({ plan: { sets, estimatedSec: _, ...plan }, draft, seenOnStrava, ...rest }) {
+    return {
+        ...rest,
+        plan: { ...plan, blocks: sets.map(({ part, note, ...set }) => ({ part, note, sets: [set] })) },
+        drafts: [{ subject: { kind: 'new' }, form: draft }],
+        stravaActivities: seenOnStrava,
+    };
+}
 
-    const found = await database.write(async (sql) => {
-        const profile = await loadProfile(sql);
-        await refreshAnalysis(sql, profile);
-        const { lines } = await linesBefore(sql, Number.MAX_SAFE_INTEGER);
-        const details = await Promise.all(lines.reverse().map(({ id }) => loadDetail(sql, id)));
-        return {
-            profile,
-            swims: details.map(({ workout }) => workout),
-            headlines: details.map(({ analysis }) => analysis.briefing.headline),
-            goal: await loadGoal(sql),
-            plan: await loadNextPlan(sql),
-            draft: await loadDraft(sql, { kind: 'new' }),
-            stravaLink: await loadStravaLink(sql),
-            seenOnStrava: [...(await seenActivities(sql, expected.seenOnStrava))],
-        };
-    });
+async function launchOn(bytes) {
+    const app = await installApp(bytes);
+    await app.database.write(async (sql) => refreshAnalysis(sql, await loadProfile(sql)));
+    return app;
+}
 
-    expect(found).toMatchObject({ ...expected, headlines: expected.swims.map(() => expect.any(String)) });
+async function restored(file) {
+    const app = await installApp();
+    await restore(app, (await previewRestore(app, file)).backup, []);
+    return contentsOf(app);
+}
+
+test.each(upTo(MIGRATIONS.length))(
+    'a database of format %d opens whole, and can be backed up',
+    async (format) => {
+        const { stravaLink, ...expected } = format === 1 ? fromFirstFormat(listOf(format)) : listOf(format);
+        const recoveries = jest.spyOn(console, 'warn');
+        const app = await launchOn(fixture(`${format}.db`));
+
+        const contents = await contentsOf(app);
+        expect(contents).toMatchObject({
+            ...expected,
+            briefings: expected.swims.map(() => ({ headline: expect.any(String) })),
+        });
+        expect(await app.database.read(loadStravaLink)).toMatchObject(stravaLink);
+        expect(await restored(await backupOf(app))).toEqual(contents);
+        expect(recoveries).not.toHaveBeenCalled();
+    },
+);
+
+test.each(upTo(BACKUP_VERSION))('a backup of version %d restores whole', async (version) => {
+    const name = `backup-${version}`;
+    expect(await restored(fileOf(fixture(`${name}.lanenote`)))).toMatchObject(listOf(name));
 });

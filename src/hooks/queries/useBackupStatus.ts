@@ -1,0 +1,7 @@
+/** When the last backup was made, and what is in none. */
+import { countSwims, loadBackupStatus } from '../../services/database/backups';
+import { useRead } from './useRead';
+
+export const useBackupStatus = () => useRead(['backupStatus'], loadBackupStatus);
+
+export const useSwimCount = () => useRead(['swimCount'], countSwims);
