@@ -46,7 +46,7 @@ const NEXT_STEP_REASONS = [
     'slow-rung',
     'negative-split',
     'consolidate',
-    'compare',
+    'tighten',
     'settle-in',
     'pick-up',
     'add-structure',

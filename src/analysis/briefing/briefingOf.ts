@@ -27,7 +27,7 @@ const wordsIn = (text: string) => text.split(' ');
 /** The top three, and the best strength where none of them is one. */
 function coveredOf(insights: readonly Said[]): Said[] {
     const top = topInsights(insights);
-    const strength = insights.find(({ tone }) => tone === 'strength');
+    const strength = insights.find(({ tone, namesAStrength }) => tone === 'strength' || namesAStrength);
     return strength && !top.includes(strength) ? [...top, strength] : top;
 }
 
@@ -35,11 +35,8 @@ function coveredOf(insights: readonly Said[]): Said[] {
 function inTellingOrder(covered: readonly Said[], { opening, caveat }: SubjectWords): string {
     const placeOf = ({ kind, headlines }: Said) => {
         if (kind === 'test' || (kind === 'pr' && headlines.length > 0)) return 'first';
-        return ABOUT_THE_SET.has(kind) || BESIDE_THE_SET.has(kind)
-            ? 'set'
-            : kind === 'second_set'
-              ? 'next'
-              : 'last';
+        if (kind === 'second_set' || kind === 'sound_lengths') return 'next';
+        return ABOUT_THE_SET.has(kind) || BESIDE_THE_SET.has(kind) ? 'set' : 'last';
     };
     const said = (place: ReturnType<typeof placeOf>) =>
         covered.filter((insight) => placeOf(insight) === place).map(({ sentence }) => sentence);

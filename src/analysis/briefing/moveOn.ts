@@ -1,20 +1,20 @@
 /** Chooses which one thing moves on from the set that was swum. */
 import type { NextStep } from '../../models/briefing';
 import type { Alike, Insight, InsightKind, LongSwim } from '../../models/insight';
-import { maxBy, median } from '../../utils/maths';
+import { maxBy, mean, median } from '../../utils/maths';
 import type { CoachFacts } from '../insights/focus';
 import { ladderSwims } from '../insights/ladderPace';
 import { type Group, paceIn } from '../insights/likeSwims';
-import { firstOf } from '../insights/pacing';
+import { firstOf, isDescent, isSlower } from '../insights/pacing';
 import { savedSec } from '../insights/pyramid';
 import { gotQuicker } from '../insights/setDescended';
 import { PACED_FROM } from '../insights/setPhrases';
 import { again, further, inPieces, lessRest, moreRepeats, quicker, type Today, todayOf } from './moves';
 
-const AFTER_AN_EASY_DAY_SEC_PER_100 = 3;
-
 /** Rest this long, and most of the swim's own time, is cut before anything is added. */
 const AMPLE_REST = { sec: 45, ofSwim: 0.8 };
+
+const SLOW_RUNG = { share: 0.02, secPer100: 2 };
 
 function liftSlowRung(facts: CoachFacts): NextStep | null {
     const paced = new Set(ladderSwims(facts.focus));
@@ -22,7 +22,8 @@ function liftSlowRung(facts: CoachFacts): NextStep | null {
         facts.focus.groups.filter(([first]) => paced.has(first)),
         paceIn,
     );
-    return slowest ? quicker(todayOf(slowest, facts), 'slow-rung') : null;
+    const lags = slowest && isSlower(paceIn(slowest), paceIn([...paced]), SLOW_RUNG.share);
+    return lags ? quicker(todayOf(slowest, facts), 'slow-rung', SLOW_RUNG.secPer100) : null;
 }
 
 const startedQuickly = (swim: LongSwim | null) => swim !== null && firstOf(swim.splits) < median(swim.splits);
@@ -50,9 +51,7 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
     const hasSlowRung = said.some((insight) => insight.kind === 'ladder_pace' && insight.trend === 'varied');
 
     if (has('comeback')) return again(today, 'settle-in');
-    if (facts.session.kind === 'recovery')
-        return quicker(today, 'pick-up', AFTER_AN_EASY_DAY_SEC_PER_100) ?? again(today, 'settle-in');
-    if (group.length * 2 <= today.wish.reps) return again(today, 'clean-turns');
+    if (group.length * 2 <= today.wish.reps && facts.doubts.length > 0) return again(today, 'clean-turns');
     if (has('positive_split') && !startedQuickly(facts.focus.longSwim)) return again(today, 'even-out');
     if (cameBackSlower || has('pace_drop', 'positive_split', 'fast_start'))
         return again(today, 'start-slower');
@@ -61,9 +60,12 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
     if (mended) return mended;
     if (gotQuicker(key))
         return (
-            quicker(today, key.pacing === 'descended-in-groups' ? 'descend-again' : 'hold-quicker') ??
-            again(today, 'hold-quicker')
+            quicker(today, isDescent(key) ? 'descend-again' : 'hold-quicker') ?? again(today, 'hold-quicker')
         );
-    if (key.pacing === 'uneven') return again(today, key.stroke === 'mixed' ? 'compare' : 'even-out');
+    // Uneven times may have been asked for, so the step leaves the quick ones alone.
+    if (key.pacing === 'uneven')
+        return again(today, 'tighten', {
+            timeSec: Math.floor(mean([mean(key.times), Math.max(...key.times)])),
+        });
     return buildOn(today, has('negative_split'));
 }

@@ -6,7 +6,6 @@ import type { Repeat } from '../../models/session';
 import { isRaceStroke, isTechniqueWork, type Stroke } from '../../models/swim';
 import { clamp, maxBy, median, minBy } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
-import { ZONE_TARGETS } from '../history/targetTimes';
 import type { CoachFacts } from '../insights/focus';
 import { distanceIn, paceIn, usualRestAfter } from '../insights/likeSwims';
 import { LEAST_FOR_A_VERDICT } from '../insights/pacing';
@@ -21,6 +20,9 @@ const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500];
 const TEST_SET = { reps: 8, distance: 100, restSec: 15 };
 const DRILL_SET = { reps: 6, distance: 50 };
 const REST_SEC = 20;
+
+/** Well inside Z1, and the gentle end of Z2. */
+const OF_REFERENCE = { 1: 1.2, 2: 1.13 };
 
 /** Modest repeats that anyone who did this swim can do: about a third of it, in no longer swims than it had. */
 function modestSet({ swim, blocks, strokes }: CoachFacts, wanted = 100): Wish {
@@ -48,17 +50,18 @@ function evenedOut(swims: readonly Repeat[], stroke: Stroke, { swim, focus }: Co
     return { reps, distance, stroke, restSec: restSec && reps > 1 ? onTheClock(restSec) : null };
 }
 
-function recover(facts: CoachFacts): NextStep {
+/** A modest set at a multiple of the reference pace, for when today's swimming is not the thing to build on. */
+function modestSetIn(zone: 1 | 2, reason: NextStepReason, facts: CoachFacts): NextStep {
     const set = modestSet(facts);
     const reference = soundReference(facts);
-    const isItsStroke = set.stroke === (reference?.from?.stroke ?? 'free') || set.stroke === 'free';
+    const isItsStroke = set.stroke === 'free' || set.stroke === reference?.from?.stroke;
     const paceSec =
         reference &&
         isItsStroke &&
-        fromMetricPace(reference.secPer100M, facts.swim.pool.unit) * ZONE_TARGETS[1];
+        fromMetricPace(reference.secPer100M, facts.swim.pool.unit) * OF_REFERENCE[zone];
     return askForRepeats(
-        'recover',
-        { ...set, timeSec: paceSec ? (paceSec * set.distance) / 100 : null, feel: 1 },
+        reason,
+        { ...set, timeSec: paceSec ? (paceSec * set.distance) / 100 : null, feel: zone },
         facts,
     );
 }
@@ -123,7 +126,8 @@ function addStructure({ stroke }: Alike, facts: CoachFacts): NextStep {
 /** `said` are the insights that the briefing speaks of, so that a step never follows from one that it doesn't. */
 export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextStep {
     const has = (kind: Insight['kind']) => said.some((insight) => insight.kind === kind);
-    if (has('volume_jump')) return recover(facts);
+    if (has('volume_jump')) return modestSetIn(1, 'recover', facts);
+    if (facts.session.kind === 'recovery' && !facts.mostlyInDoubt) return modestSetIn(2, 'pick-up', facts);
     for (const insight of said) {
         if (insight.kind === 'stroke_drift') return lengthenStroke(insight.stroke, facts);
         if (insight.kind === 'test' && insight.paceSec !== null)

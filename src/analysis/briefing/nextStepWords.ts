@@ -3,7 +3,7 @@ import { DRILLS } from '../../data/drills';
 import { ZONE_NAMES } from '../../data/labels';
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import { spokenTime, withArticle } from '../../utils/words';
-import { aSet, onRest, PACED_FROM, per100, theSwims } from '../insights/setPhrases';
+import { aSet, nameSwims, onRest, PACED_FROM, per100, theSwims } from '../insights/setPhrases';
 import { pacePer100 } from '../metrics/totals';
 import { writeReps } from '../session/notation';
 
@@ -21,9 +21,9 @@ const REASONS: Record<NextStepReason, string> = {
     'slow-rung': 'Lift the slowest rung towards the pace of the others.',
     confirm: 'See whether the times repeat, with no kit and a firm push off each wall.',
     consolidate: 'Make that pace stick before you ask for more.',
-    compare: 'Keep the same strokes in each repeat, so that the times compare.',
+    tighten: 'Keep the quick ones, and bring the slowest down.',
     'settle-in': 'Settle back in before you add more.',
-    'pick-up': 'When you are fresh, pick the pace up a little.',
+    'pick-up': 'When you are fresh, get back to steady work.',
     'add-structure': 'Turn it into equal repeats, so that you can track them.',
     'use-test': 'Train at your test pace.',
     recover: 'After a big week, make the next swim an easy one.',
@@ -35,21 +35,27 @@ const REASONS: Record<NextStepReason, string> = {
     'full-stroke': 'Carry that feel into full stroke.',
 };
 
-/** "holding 1:40", "holding the 300s at 4:07" or "aiming for 25:10 (1:41 per 100)". */
-function aimOf({ key, toldBy, reason }: NextStep, targetSec: number): string {
-    const { reps, distance } = key;
+/** A longer name than this is not written out again under a paragraph that has just given it. */
+const LONGEST_NAME = 40;
+
+/** "holding 1:40", "holding the 300s at 4:07" or "aiming for 25:10 (1:41 per 100)". `swims` is null for a whole set. */
+function aimOf(
+    { key: { reps, distance }, reason }: NextStep,
+    swims: string | null,
+    targetSec: number,
+): string {
     const pace = distance >= PACED_FROM ? ` (${per100(pacePer100(targetSec, distance))})` : '';
     const time = `${spokenTime(targetSec)}${pace}`;
-    const swims = theSwims({ ...key, toldBy }, reps);
-    if (reason === 'descend-again') return `${toldBy === 'nothing' ? '' : `with ${swims} `}averaging ${time}`;
-    if (toldBy === 'nothing') return `${reps > 1 ? 'holding' : 'aiming for'} ${time}`;
-    return reps > 1 ? `holding ${swims} at ${time}` : `with ${swims} at ${time}`;
+    if (reason === 'descend-again') return `${swims ? `with ${swims} ` : ''}averaging ${time}`;
+    if (reason === 'tighten') return `with none${swims ? ` of ${swims}` : ''} slower than ${time}`;
+    if (!swims) return `${reps > 1 ? 'holding' : 'aiming for'} ${time}`;
+    return `${reps > 1 ? 'holding' : 'with'} ${swims} at ${time}`;
 }
 
 function zoneOf(step: NextStep): string {
     const { zone } = step.key;
     return {
-        pace: ` in Z${zone}`,
+        pace: step.reason === 'tighten' ? ` (Z${zone}${zone < 5 ? ' or harder' : ''})` : ` in Z${zone}`,
         test: `, which is Z${zone} by that pace`,
         feel: `, ${step.key.targetSec ? '' : 'at '}${withArticle(ZONE_NAMES[zone].toLowerCase())} effort (about Z${zone})`,
         'slower-stroke': ` (Z${zone} on your zones, which go by your quickest stroke)`,
@@ -57,13 +63,20 @@ function zoneOf(step: NextStep): string {
 }
 
 export function describeNextStep(step: NextStep): string {
-    const { reason, lines, key } = step;
+    const { reason, lines, key, toldBy } = step;
     const hasSendOff = lines.some(({ sendOffSec }) => sendOffSec);
     const rest = key.restSec && !hasSendOff ? onRest(lines, spokenTime(key.restSec)) : '';
     if (key.drill) {
         const { name, cue } = DRILLS[key.drill];
         return `${REASONS[reason]} Before the main set, swim ${writeReps(key.reps, key.distance)} ${name} drill${rest}. ${cue}.`;
     }
-    const aim = key.targetSec === null ? '' : `, ${aimOf(step, key.targetSec)}`;
-    return `${REASONS[reason]} Swim ${aSet(lines)}${rest}${aim}${zoneOf(step)}.`;
+    const name = aSet(lines);
+    const isLong = name.length > LONGEST_NAME && key.targetSec !== null;
+    const swims = isLong
+        ? `its ${nameSwims(key, key.reps)}`
+        : toldBy === 'nothing'
+          ? null
+          : theSwims({ ...key, toldBy }, key.reps);
+    const aim = key.targetSec === null ? '' : `, ${aimOf(step, swims, key.targetSec)}`;
+    return `${REASONS[reason]} Swim ${isLong ? 'the same set' : name}${rest}${aim}${zoneOf(step)}.`;
 }

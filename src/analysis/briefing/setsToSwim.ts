@@ -2,14 +2,14 @@
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import { goalOfZone, type SetToSwim } from '../../models/focusSet';
 import type { Line, Repeat, SwumBlock } from '../../models/session';
-import { exactLengthOf, isRaceStroke, type Pool, type Stroke } from '../../models/swim';
+import { exactLengthOf, isRaceStroke, isTechniqueWork, type Pool, type Stroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
 import { runsOf } from '../../utils/lists';
 import { meanBy } from '../../utils/maths';
 import { toMetres } from '../../utils/units';
 import { quickestAllowedSec } from '../history/bestLaps';
 import type { CoachFacts } from '../insights/focus';
-import { isTelling, lineOfBlock } from '../insights/likeSwims';
+import { lineOfBlock } from '../insights/likeSwims';
 import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOfLengths, pacePer100 } from '../metrics/totals';
 import { zoneOf } from '../metrics/zones';
@@ -99,16 +99,12 @@ export function askForRepeats(reason: NextStepReason, wish: Wish, facts: CoachFa
     return stepOf(reason, key, { lines: [line], rounds: 1, sets: [key] }, facts);
 }
 
-const isAlike = (a: Repeat, b: Repeat) =>
-    a.distance === b.distance && a.easy === b.easy && (a.easy || a.stroke === b.stroke);
+const isAlike = (a: SetToSwim, b: SetToSwim) =>
+    a.distance === b.distance && a.stroke === b.stroke && a.zone === b.zone && a.targetSec === b.targetSec;
 
 /** The shortest run of sets that repeats to give them all. The last round may lack its easy swim. */
 function inRounds(sets: SetToSwim[]): { rounds: number; sets: SetToSwim[] } {
-    const isSame = (a: SetToSwim, b?: SetToSwim) =>
-        a.reps === b?.reps &&
-        a.distance === b.distance &&
-        a.stroke === b.stroke &&
-        a.targetSec === b.targetSec;
+    const isSame = (a: SetToSwim, b?: SetToSwim) => a.reps === b?.reps && isAlike(a, b);
     for (let size = 1; size <= Math.min(MOST_SETS_IN_A_ROUND, Math.ceil(sets.length / 2)); size++) {
         const missing = (size - (sets.length % size)) % size;
         const isWhole = missing === 0 || (missing === 1 && sets[size - 1]?.targetSec === null);
@@ -126,33 +122,29 @@ export function askForBlocks(
     facts: CoachFacts,
 ): NextStep {
     const key = setToSwim(wish, facts);
-    const averages = new Map(
-        facts.focus.groups.map((group) => [
-            `${group[0].distance}${group[0].stroke}`,
-            meanBy(group, ({ timeSec }) => timeSec),
-        ]),
-    );
-    const sets = runsOf(
-        blocks.flatMap(({ repeats }) => repeats),
-        isAlike,
-    ).map((run): SetToSwim => {
-        const [{ distance, stroke, easy }] = run;
-        const reps = run.length;
-        if (easy) return setToSwim({ reps, distance, stroke: 'free', feel: 1 }, facts);
-        if (distance === key.distance && stroke === key.stroke) return { ...key, reps };
-        const timeSec = averages.get(`${distance}${stroke}`);
-        return setToSwim(
-            {
-                reps,
-                distance,
-                stroke,
-                timeSec,
-                restSec: key.restSec,
-                ...(!run.some(isTelling) && { feel: 1 }),
-            },
-            facts,
+    const likeSets = new Map<Repeat, SetToSwim>();
+    for (const group of facts.focus.groups) {
+        const [{ distance, stroke }] = group;
+        const isKey = distance === key.distance && stroke === key.stroke;
+        const timeSec = meanBy(group, (repeat) => repeat.timeSec);
+        const set = isKey
+            ? key
+            : setToSwim({ reps: group.length, distance, stroke, timeSec, restSec: key.restSec }, facts);
+        for (const repeat of group) likeSets.set(repeat, set);
+    }
+    const setOf = (repeat: Repeat): SetToSwim => {
+        const { distance, stroke, easy, trusted } = repeat;
+        const isKey = !easy && !trusted && distance === key.distance && stroke === key.stroke;
+        const feel = easy || isTechniqueWork(stroke) ? 1 : 2;
+        return (
+            likeSets.get(repeat) ??
+            (isKey ? key : setToSwim({ reps: 1, distance, stroke: easy ? 'free' : stroke, feel }, facts))
         );
-    });
+    };
+    const sets = runsOf(
+        blocks.flatMap(({ repeats }) => repeats.map(setOf)),
+        isAlike,
+    ).map((run) => ({ ...run[0], reps: run.length }));
     const lines = blocks
         .map(lineOfBlock)
         .map((line) => (line.sendOffSec && key.sendOffSec ? { ...line, sendOffSec: key.sendOffSec } : line));

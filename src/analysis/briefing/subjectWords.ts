@@ -32,7 +32,7 @@ function leftOutCaveat({ leftOut, hasTimes, lines }: SetSubject, { pool }: Swim)
         return {
             doubted:
                 count === 1
-                    ? `${recorded}, but some lengths look wrong, so check them before you trust that.`
+                    ? `${recorded}, but some lengths look wrong, so check them.`
                     : 'The times don’t look right, so there is no verdict on them until you check them.',
             estimated: 'The times are estimates, so there is no pacing to judge.',
             kit: 'Kit changes your speed, so the times are not judged or compared.',
@@ -108,11 +108,11 @@ export function describeSubject(
     if (lines.length === 0)
         return {
             headlines: [
-                `${distance}${figures || (hasDoubts ? ', with lengths to check' : ' of varied swimming')}`,
+                `${subject.isCore ? 'A varied main set' : distance}${figures || (hasDoubts && !hasTimes ? ', with lengths to check' : subject.isCore ? '' : ' of varied swimming')}`,
                 ...ofKey,
                 distance,
             ],
-            opening: `${youSwam} ${distance} in no set pattern${summary}.`,
+            opening: `${subject.isCore ? 'The main set was a mix of swims' : `${youSwam} ${distance} in no set pattern`}${summary}.`,
             caveat,
             overview: `That took ${about}${swimming} of swimming time, not counting any rests.`,
         };
@@ -128,7 +128,7 @@ export function describeSubject(
     const name = shortNameOfSet(lines);
     return {
         headlines: [
-            ...(isEasyDay ? [`An easy day: ${name}`, `An easy ${distance}`] : []),
+            ...(isEasyDay ? [`An easy ${distance}`] : []),
             ...(!hasTimes && hasDoubts ? [`${name}, with lengths to check`] : []),
             capitalised(`${aSet(lines)}${figures}`),
             `${name}${figures}`,

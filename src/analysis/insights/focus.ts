@@ -11,6 +11,7 @@ import { LEAST_FOR_A_VERDICT } from './pacing';
 export interface Focus extends SetFigures {
     /** The main set, or the core of a sprawling one. A swim with none is about all but its warm-up and cool-down. */
     blocks: readonly SwumBlock[];
+    /** The lines are not the whole main set. */
     isCore: boolean;
     /** The swims whose times say something. */
     work: readonly Repeat[];
@@ -54,8 +55,11 @@ function coreOf(main: readonly SwumBlock[]): readonly SwumBlock[] {
     const having = (test: (group: Group) => boolean) =>
         lines.filter(({ groups }) => groups.some(test)).map(({ block }) => block);
 
-    const twins = having(isTwin);
-    if (main.length < MOST.lines && isShort(main) && twins.length === having(isLike).length) return main;
+    const twins = lines
+        .filter(({ groups }) => groups.includes(key) || groups.slice(0, 1).some(isTwin))
+        .map(({ block }) => block);
+    if (main.length < MOST.lines && isShort(main) && having(isTwin).length === having(isLike).length)
+        return main;
     const core = isShort(twins) ? twins : having((group) => group === key);
     const standsOut =
         key.length >= LEAST_FOR_A_VERDICT ||
@@ -82,7 +86,7 @@ export function focusOf({ blocks: all }: SwimFacts): Focus {
     return {
         ...figuresOf(blocks, groups, isSet),
         blocks,
-        isCore: blocks.length < main.length,
+        isCore: core.length < main.length,
         work,
         groups,
         isLoose,

@@ -19,7 +19,7 @@ import type { Voice, Wording } from './wording';
 type LadderPace = InsightOf<'ladder_pace'>;
 
 const LEAST_SHARE_OF_WORK = 0.6;
-const HELD = { eachRung: 0.02, eachSwim: 0.04 };
+const HELD = { eachRung: 0.02, eachSwim: 0.06 };
 const QUICKENED = 0.03;
 
 /** Below this distance a swim is quick by nature, and says little of the pace that was held. */
@@ -63,7 +63,7 @@ export function detect(facts: CoachFacts): LadderPace | null {
     const fact = { kind: 'ladder_pace', stroke: key.stroke, laps: lapsSpanning(swims) } as const;
     const inOrder = runsOf(swims, (a, b) => a.distance === b.distance).map(rungOf);
     if (lines.length > 0 && quickens(inOrder)) return { ...fact, trend: 'quickened', rungs: inOrder };
-    if (gotSlower(key) || gotQuicker(key)) return null;
+    if (gotSlower(key) || gotQuicker(key) || key.pacing === 'uneven') return null;
 
     const isHeld =
         isEven(
@@ -81,7 +81,7 @@ export function detect(facts: CoachFacts): LadderPace | null {
         detectPyramid(facts) ||
         isEven(
             byDistance.map(({ paceSec }) => paceSec),
-            0,
+            HELD.eachRung,
         );
     return isSaidBetter ? null : { ...fact, trend: 'varied', rungs: byDistance };
 }

@@ -13,26 +13,34 @@ export type Group = NonEmpty<Repeat>;
 /** Speed counts for much, so that three sprints outweigh the 100s swum between them. */
 const IMPORTANCE = { speedPower: 5, mixed: 0.4, withVerdict: 1.4 };
 
-/** At one effort, pace slows by about 3% for each doubling of the distance. */
-const FATIGUE_POWER = 0.045;
+/** At one effort, pace slows by about 5% for each doubling of the distance up to 100, and 3% after. */
+const FATIGUE_POWER = { short: 0.07, long: 0.045 };
 
-/** A gap this wide in a set's times parts the fast swims from the steady ones. */
-const TWO_SPEEDS = 0.06;
+/** A gap this wide in a set's times parts its fast swims from the steady ones. Together, they need more of one. */
+const TWO_SPEEDS = { spread: 0.045, together: 0.09 };
 
 /** Full-stroke work, measured, in no doubt and without kit. */
 export function isTelling({ trusted, easy, stroke, swum }: Repeat): boolean {
     return trusted && !easy && !isTechniqueWork(stroke) && !swum.some((lap) => lap.kit);
 }
 
-export const distanceIn = (repeats: readonly Repeat[]) => sumBy(repeats, (repeat) => repeat.distance);
+export function distanceIn(repeats: readonly Repeat[]): number {
+    let distance = 0;
+    for (const repeat of repeats) distance += repeat.distance;
+    return distance;
+}
 
 export function paceIn(repeats: readonly Repeat[]): number {
-    const timeSec = sumBy(repeats, (repeat) => repeat.timeSec);
+    let timeSec = 0;
+    for (const repeat of repeats) timeSec += repeat.timeSec;
     return roundFloatError(pacePer100(timeSec, distanceIn(repeats)));
 }
 
 /** What their pace is worth over 100, so that the effort of 25s and of 400s can be compared. */
-export const effortOf = (group: Group) => paceIn(group) * (100 / group[0].distance) ** FATIGUE_POWER;
+export function effortOf(group: Group): number {
+    const { distance } = group[0];
+    return paceIn(group) * (100 / distance) ** (distance < 100 ? FATIGUE_POWER.short : FATIGUE_POWER.long);
+}
 
 export function lapsSpanning(parts: readonly { laps: LapRange }[]): LapRange {
     return { first: parts[0]?.laps.first ?? 0, last: parts.at(-1)?.laps.last ?? 0 };
@@ -71,17 +79,19 @@ export function byImportance(groups: Group[]): Group[] {
         .map(({ group }) => group);
 }
 
-/** Of a set with fast swims spread among steady ones, as in "every third fast", only the fast ones. */
+/** Of a set with fast swims among steady ones, as in "every third fast", only the fast ones. */
 function fastOnes(group: Group): Group {
     if (group.length < 5) return group;
     const times = group.map(({ timeSec }) => timeSec).sort((a, b) => a - b);
     const gap = times.findIndex(
-        (timeSec, index) => index > 1 && isSlower(timeSec, times[index - 1] ?? NaN, TWO_SPEEDS),
+        (timeSec, index) => index > 1 && isSlower(timeSec, times[index - 1] ?? NaN, TWO_SPEEDS.spread),
     );
     if (gap < 0 || gap > times.length - 2) return group;
     const isFast = ({ timeSec }: Repeat) => timeSec < (times[gap] ?? 0);
-    const isSpread = runsOf(group, (a, b) => isFast(a) === isFast(b)).length > 3;
-    return isSpread ? (group.filter(isFast) as Group) : group;
+    const runs = runsOf(group, (a, b) => isFast(a) === isFast(b)).length;
+    const isBurst =
+        !isFast(group[0]) && isSlower(times[gap] ?? NaN, times[gap - 1] ?? NaN, TWO_SPEEDS.together);
+    return runs > 3 || isBurst ? (group.filter(isFast) as Group) : group;
 }
 
 /** Like swims, the most important first. */
@@ -95,23 +105,16 @@ export function groupsIn(blocks: readonly SwumBlock[]): Group[] {
 
 function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {
     const [{ distance, stroke }] = group;
+    if (blocks.length === 1 && blocks[0]?.repeats.length === group.length) return 'nothing';
     const members = new Set(group);
-    const has = (test: (other: Repeat) => boolean) =>
-        blocks.some(({ repeats }) => repeats.some((other) => !members.has(other) && test(other)));
-    const isSlowTwin = (other: Repeat) => other.easy || (other.stroke === stroke && isTelling(other));
+    const others = blocks.flatMap(({ repeats }) => repeats.filter((other) => !members.has(other)));
+    const asFar = others.filter((other) => other.distance === distance);
 
-    if (has((other) => other.distance === distance && other.stroke === stroke && isSlowTwin(other)))
-        return 'speed';
-    if (
-        has(
-            (other) =>
-                (other.distance === distance || stroke !== 'free') && other.stroke !== stroke && !other.easy,
-        )
-    )
+    if (asFar.some((other) => other.stroke === stroke && (other.easy || isTelling(other)))) return 'speed';
+    if ((stroke === 'free' ? asFar : others).some((other) => other.stroke !== stroke && !other.easy))
         return 'stroke';
-    if (has((other) => other.distance === distance && other.easy)) return 'speed';
-    if (has((other) => other.distance === distance)) return 'trust';
-    return has(() => true) ? 'distance' : 'nothing';
+    if (asFar.some(({ easy }) => easy)) return 'speed';
+    return asFar.length > 0 ? 'trust' : others.length > 0 ? 'distance' : 'nothing';
 }
 
 /**

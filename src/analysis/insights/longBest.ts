@@ -4,7 +4,7 @@ import type { InsightOf } from '../../models/insight';
 import { formatPace } from '../../utils/format';
 import { roundFloatError } from '../../utils/maths';
 import { fromMetricPace, toMetres } from '../../utils/units';
-import { capitalised } from '../../utils/words';
+import { capitalised, spokenSplit, withArticle } from '../../utils/words';
 import { bestPace, recentBestLaps } from '../history/bestLaps';
 import { RECENT_MS, swimsSince } from '../history/history';
 import { pacePer100 } from '../metrics/totals';
@@ -15,9 +15,10 @@ import { figures, type Voice, type Wording } from './wording';
 type LongBest = InsightOf<'long_best'>;
 
 const LEAST_SWIMS = 6;
+const LEAST_DISTANCE = 200;
 
 export function detect({ focus: { key }, swim, history, efforts }: CoachFacts): LongBest | null {
-    if (!key || key.distance < PACED_FROM || key.stroke === 'mixed') return null;
+    if (!key || key.distance < LEAST_DISTANCE || key.stroke === 'mixed') return null;
     const { distance, stroke } = key;
     if (swimsSince(history.recent, swim.startAt - RECENT_MS).length < LEAST_SWIMS) return null;
 
@@ -27,7 +28,7 @@ export function detect({ focus: { key }, swim, history, efforts }: CoachFacts): 
     const paceSec = roundFloatError(pacePer100(Math.min(...key.times), distance));
     // A record distance has its own bests.
     const isRecordDistance = efforts.some((effort) => effort.distance === distance);
-    const isBest = previousSec === null || (paceSec < previousSec && !isRecordDistance);
+    const isBest = previousSec === null ? distance >= PACED_FROM : paceSec < previousSec && !isRecordDistance;
     return isBest ? { kind: 'long_best', distance, stroke, paceSec, previousSec } : null;
 }
 
@@ -43,7 +44,7 @@ export function describe(insight: LongBest, { pool: { unit } }: Voice): Wording 
         chip: previousSec === null ? 'Longest in 90 days' : `90-day best ${nameSwims(insight)}`,
         text: capitalised(best),
         headlines: [],
-        sentence: `${previousSec === null ? `Today’s ${plural(distance, 1)} is` : 'You swam'} ${best}.`,
+        sentence: `${previousSec === null ? `Today’s ${plural(distance, 1)} is` : `${capitalised(withArticle(nameSwims(insight)))} in ${spokenSplit((paceSec * distance) / 100)} is`} ${best}.`,
         meaning: 'Long unbroken swims are the plainest test of endurance.',
         figures: figures({
             [nameSwims(insight)]: formatPace(paceSec, unit),

@@ -10,7 +10,7 @@ const EVEN = { share: 0.02, longShare: 0.03, longFrom: 5 };
 /** A watch starts and stops a little off, so less than this is no difference. */
 const NOISE_SEC = 1;
 
-const CHANGE = { fade: 0.03, descent: 0.02, quickened: 0.025, standsOut: 0.02, inGroups: 0.04 };
+const CHANGE = { fade: 0.03, descent: 0.02, quickened: 0.025, standsOut: 0.02, oneOff: 0.05, inGroups: 0.04 };
 
 /** A last repeat this near the early ones has come back. */
 const BACK_ON_PACE = 0.015;
@@ -59,9 +59,11 @@ function descends(times: readonly number[], gain: number, slackSec = 0): boolean
 function isFade(times: readonly number[]): boolean {
     const { first, last } = thirds(times);
     const earlySec = mean(first);
+    const half = times.length >> 1;
     const isOffPace = (timeSec: number) => timeSec > earlySec * (1 + BACK_ON_PACE);
     return (
         isSlower(mean(last), earlySec, CHANGE.fade) &&
+        mean(times.slice(-half)) > mean(times.slice(0, half)) * (1 + BACK_ON_PACE) &&
         isOffPace(lastOf(times)) &&
         last.filter(isOffPace).length * 2 > last.length
     );
@@ -98,6 +100,11 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
 
     if (descends(times, CHANGE.descent)) return 'descended';
     if (hasSettled && !isEven(times) && standsOut(firstOf(times), allButFirst)) return 'fast-first';
+    const slowest = times.indexOf(Math.max(...times));
+    const others = times.filter((_, index) => index !== slowest);
+    const isOneOff = times.length > 4 && isEven(others);
+    if (isOneOff && isSlower(times[slowest] ?? NaN, Math.max(...others), CHANGE.oneOff))
+        return 'held-but-one';
     if (isFade(times)) return 'faded';
     if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';
 
@@ -107,8 +114,7 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
         mean(last) <= mean(times.slice(first.length, -last.length)) + NOISE_SEC / 2 &&
         Math.max(...last) < mean(first);
     if (isEven(times)) return isQuicker ? 'quickened' : 'held';
-    const slowest = times.indexOf(Math.max(...times));
-    if (times.length > 4 && isEven(times.filter((_, index) => index !== slowest))) return 'held-but-one';
+    if (isOneOff) return 'held-but-one';
     if (isQuicker) return 'quickened';
     return times.length > 4 && isFade(allButLast) && lastOf(times) < mean(times)
         ? 'faded-but-last'

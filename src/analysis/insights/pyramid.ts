@@ -12,8 +12,8 @@ type Pyramid = InsightOf<'pyramid'>;
 
 const LEAST_PAIRS = 2;
 
-/** Tiring a little is no fault, so a slower way back needs the wider margin. */
-const CHANGE = { quicker: 0.008, slower: 0.025 };
+/** Tiring a little is no fault, so a slower way back needs the wider margin. Far slower was meant. */
+const CHANGE = { quicker: 0.008, slower: 0.025, easedOff: 0.12 };
 
 export const savedSec = (pairs: Pyramid['pairs']) => sumBy(pairs, ({ upSec, downSec }) => upSec - downSec);
 
@@ -34,7 +34,8 @@ export function detect({ focus: { blocks, lines } }: CoachFacts): Pyramid | null
     });
     if (pairs.length < Math.max(LEAST_PAIRS, work.length >> 1)) return null;
     const saved = savedSec(pairs) / sumBy(pairs, ({ upSec }) => upSec);
-    return saved >= CHANGE.quicker || saved <= -CHANGE.slower
+    const hasEasedOff = pairs.some(({ upSec, downSec }) => downSec > upSec * (1 + CHANGE.easedOff));
+    return saved >= CHANGE.quicker || (saved <= -CHANGE.slower && !hasEasedOff)
         ? { kind: 'pyramid', pairs, laps: block.laps }
         : null;
 }

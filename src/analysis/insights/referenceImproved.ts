@@ -13,7 +13,9 @@ const LEAST_GAIN_SEC = 1;
 
 export function detect({ swim, reference, referenceBefore }: CoachFacts): ReferenceImproved | null {
     if (reference?.from?.workoutId !== swim.id || !referenceBefore) return null;
-    if (reference.provisional || referenceBefore.provisional) return null;
+    // A mixed lap is the likeliest to be miscounted, so it earns no praise.
+    if (reference.from.stroke === 'mixed' || reference.provisional || referenceBefore.provisional)
+        return null;
     const inPool = (secPer100M: number) => roundFloatError(fromMetricPace(secPer100M, swim.pool.unit));
     const [paceSec, previousSec] = [inPool(reference.secPer100M), inPool(referenceBefore.secPer100M)];
     const { distance, stroke } = reference.from;

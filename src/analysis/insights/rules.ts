@@ -53,11 +53,11 @@ const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     fast_start: fastStart,
     split_range: splitRange,
     sound_lengths: soundLengths,
+    stroke_drift: strokeDrift,
     set_uneven: setUneven,
     best_swims: bestSwims,
     comeback,
     volume_jump: volumeJump,
-    stroke_drift: strokeDrift,
     same_set: sameSet,
     same_distance: sameDistance,
     second_set: secondSet,
@@ -102,7 +102,10 @@ export const STANDBY: ReadonlySet<InsightKind> = new Set(['regular', 'first_swim
 
 const INSIGHTS_COVERED = 3;
 
-const ALL_RULES = Object.entries(RULES) as [InsightKind, Rule<Insight>][];
+const DETECTORS = (Object.keys(RULES) as InsightKind[]).map((kind) => ({
+    detect: RULES[kind].detect,
+    judgesTheSet: ABOUT_THE_SET.has(kind),
+}));
 
 /** A long time away comes before all else but a record, and a record set in a warm-up after all else. */
 function rankOf(insight: Insight): number {
@@ -115,9 +118,9 @@ function rankOf(insight: Insight): number {
 export function findInsights(facts: CoachFacts): Insight[] {
     if (facts.mostlyInDoubt) return [];
     const found: Insight[] = [];
-    for (const [kind, rule] of ALL_RULES) {
-        if (facts.session.kind === 'recovery' && ABOUT_THE_SET.has(kind)) continue;
-        const insight = rule.detect(facts);
+    const isEasyDay = facts.session.kind === 'recovery';
+    for (const { detect, judgesTheSet } of DETECTORS) {
+        const insight = isEasyDay && judgesTheSet ? null : detect(facts);
         if (insight) found.push(insight);
     }
     return found.sort((a, b) => rankOf(a) - rankOf(b));

@@ -11,7 +11,7 @@ import { figures, type Voice, type Wording } from './wording';
 
 type SameSet = InsightOf<'same_set'>;
 
-/** Mixed laps may be other strokes on another day, so most of the work must be known. */
+/** The mix of strokes may differ on another day, so most of the work must be trusted, and in one. */
 const LEAST_SHARE_KNOWN = 0.75;
 
 /** A wider gap than this was swum with another aim, and is no change in form. */
@@ -19,8 +19,8 @@ const WIDEST_GAP = 0.08;
 
 const NO_CHANGE = { paceSec: 1, restSec: 5, heartRate: 3 };
 
-export function resultOf({ blocks, lines, work, isCore }: Focus): SetResult | null {
-    const known = distanceIn(work.filter(({ stroke }) => stroke !== 'mixed'));
+export function resultOf({ blocks, lines, work, key, isCore }: Focus): SetResult | null {
+    const known = distanceIn(work.filter(({ stroke }) => stroke !== 'mixed' && stroke === key?.stroke));
     if (lines.length === 0 || isCore || known === 0 || known < distanceIn(workOf(blocks)) * LEAST_SHARE_KNOWN)
         return null;
     return {

@@ -3,7 +3,7 @@ import type { InsightOf, SetFigures } from '../../models/insight';
 import type { SwumBlock } from '../../models/session';
 import { runsOf } from '../../utils/lists';
 import { maxBy, mean, sumBy } from '../../utils/maths';
-import { capitalised, spokenSplit } from '../../utils/words';
+import { capitalised, spokenSplit, withArticle } from '../../utils/words';
 import { workOf } from '../session/blocks';
 import { repeatsLine } from '../session/lines';
 import type { CoachFacts } from './focus';
@@ -28,7 +28,7 @@ import type { Wording } from './wording';
 type SecondSet = InsightOf<'second_set'>;
 
 /** Of the key swims' importance. */
-const LEAST_IMPORTANCE = 0.3;
+const LEAST_IMPORTANCE = 0.25;
 
 /** Swims at this much less effort than the key ones were easy, unless their stroke is a slower one. */
 const EASY = 1.08;
@@ -39,7 +39,7 @@ function weightBeside(key: Group | undefined, group: Group): number {
     const effort = effortOf(group);
     const keyEffort = key ? effortOf(key) : effort;
     if (group.length === 1 && distance < PACED_FROM && effort >= keyEffort) return 0;
-    if (stroke !== 'mixed' && stroke !== key?.[0].stroke)
+    if (stroke !== 'mixed' && stroke !== 'free' && stroke !== key?.[0].stroke)
         return importanceOf(group, Math.max(keyEffort, effort));
     return effort > keyEffort * EASY ? 0 : importanceOf(group, keyEffort);
 }
@@ -77,9 +77,17 @@ export function detect({ focus, blocks }: CoachFacts): SecondSet | null {
     if (focus.isLoose) return null;
     const paced = ladderSwims(focus);
     const withinMainSet = rest
-        .filter(([first, second]) => !paced.includes(first) && (second || first.distance >= PACED_FROM))
+        .filter((group) =>
+            paced.includes(group[0])
+                ? isDescent(alikeOf(group, focus.blocks))
+                : group.length > 1 || group[0].distance >= PACED_FROM,
+        )
         .map((group): Candidate => ({
-            importance: weightBeside(key, group),
+            // Half of the main set is never left unsaid.
+            importance:
+                distanceIn(group) * 2 >= distanceIn(focus.work)
+                    ? distanceIn(group)
+                    : weightBeside(key, group),
             figures: () => ({
                 lines: [],
                 key: alikeOf(group, focus.blocks, focus.lines.length > 0),
@@ -113,6 +121,8 @@ function sentenceOf({ set }: SecondSet): string {
     const them = toldBy === 'nothing' ? 'them' : theRepeats(key);
     const lead = `You also swam ${aSet(lines)}`;
     if (isDescent(key)) return `${lead}, taking ${them} ${descent}.`;
+    if (pacing === 'quickened' || pacing === 'fast-last')
+        return `${lead}, finishing ${them} with ${withArticle(spokenSplit(lastOf(times)))}.`;
     if (pacing === 'held' && paceSec === null) return `${lead}, holding ${them} ${between(times)}.`;
     return `${lead}${withFigures(set)}.`;
 }

@@ -16,7 +16,10 @@ export function describe({ repeats }: SetUneven): Wording {
     const { distance, times, stroke } = repeats;
     const { quickestSec, slowestSec } = rangeOf(times);
     const range = `from ${spokenSplit(quickestSec)} to ${spokenSplit(slowestSec)}`;
-    const went = times.length > MOST_LISTED ? `ranged ${range}` : `took ${listTimes(times)}`;
+    const went =
+        times.length > MOST_LISTED
+            ? `ranged from ${spokenSplit(slowestSec)} down to a best of ${spokenSplit(quickestSec)}`
+            : `took ${listTimes(times)}`;
     const endedBest = stroke !== 'mixed' && lastOf(times) === quickestSec;
     const remark = endedBest
         ? ', and you saved the quickest for last'
@@ -27,7 +30,8 @@ export function describe({ repeats }: SetUneven): Wording {
         tone: endedBest ? 'strength' : 'note',
         chip: endedBest ? `Last ${plural(distance, 1)} quickest` : `${plural(distance, times.length)} varied`,
         text: `${capitalised(nameRepeats(repeats))}, ${range}`,
-        headlines: [],
+        headlines: [`${capitalised(nameRepeats(repeats))}, the best in ${spokenSplit(quickestSec)}`],
+        namesAStrength: times.length > MOST_LISTED,
         sentence: `${capitalised(theRepeats(repeats))} ${went}${remark}.`,
         meaning:
             'Times that go up and down are right if the set asked for it. If not, pick one pace and keep to it.',

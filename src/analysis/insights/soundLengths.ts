@@ -17,7 +17,7 @@ import { figures, type Voice, type Wording } from './wording';
 type SoundLengths = InsightOf<'sound_lengths'>;
 
 const LEAST = { distance: 400, shareUndoubted: 0.75, shareCounted: 0.5 };
-const CHANGE = { slower: 0.03, quicker: 0.015 };
+const CHANGE = { slower: 0.025, quicker: 0.015 };
 
 export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | null {
     if (focus.key) return null;
@@ -77,7 +77,7 @@ export function describe(
         chip,
         text,
         headlines: [text],
-        sentence: `${verdict}: the ${count} lengths of ${STROKE_WORDS[stroke].name} that are in no doubt averaged ${per100(earlySec)} in their first half and ${formatClock(lateSec)} in their second.`,
+        sentence: `${verdict}: the ${count} good lengths of ${STROKE_WORDS[stroke].name} averaged ${per100(earlySec)} in the first half and ${formatClock(lateSec)} in the second.`,
         meaning: 'Once the doubtful lengths are fixed or confirmed, the whole swim is read split by split.',
         figures: figures({
             'Lengths counted': String(count),

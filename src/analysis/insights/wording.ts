@@ -17,6 +17,8 @@ export interface Wording extends Omit<WordedInsight, 'kind'> {
     headlines: string[];
     /** For the paragraph, where the main set has been named. */
     sentence: string;
+    /** It is no praise as a whole, but its sentence names the best of the swimming. */
+    namesAStrength?: boolean;
 }
 
 export function figures(values: Record<string, string>): Figure[] {

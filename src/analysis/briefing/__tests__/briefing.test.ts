@@ -91,7 +91,7 @@ describe('any briefing', () => {
             expect(paragraph).toMatch(/^[A-Z](\S* ){14,89}\S+\.$/);
             expect(nextStep).toMatch(/\d.*(Z[1-5]| drill)/);
             expect(JSON.stringify([headline, paragraph, nextStep, insights])).not.toMatch(
-                /NaN|undefined|Infinity| {2}|false/,
+                /NaN|undefined|Infinity| {2}|[^:]false/,
             );
         }
     });
