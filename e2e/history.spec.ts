@@ -23,7 +23,7 @@ const YEARS = [
     ['2018-05-14', session([['free', 4, 99], ...hundreds(9, 105)])],
     ['2019-03-08', session([...hundreds(10, 104), ...times(4, ['fly', 2, 55])])],
     ['2019-04-02', times(5, ['free', 4, 220]), 50],
-    ['2019-04-09', times(5, ['free', 4, 216]), 50],
+    ['2019-05-07', times(5, ['free', 4, 216]), 50],
     ['2024-08-14', session(ladders(106, 106, 106))],
     ['2024-12-11', session(ladders(103, 104, 105))],
     ['2025-03-21', session(ladders(102, 101, 100))],
@@ -55,10 +55,10 @@ test.describe('with years of swims', { tag: '@history' }, () => {
         await expect(page.getByRole('heading', { level: 1 })).toHaveText('3 × (100, 200, 300) free');
         await expect(swimmer.text('1:41 /100 m on 21 Mar')).toBeVisible();
         await expect(swimmer.text('5 s faster since August')).toBeVisible();
-        await expect(swimmer.text('Round 3').locator('../../..')).toHaveText('Round 310:3010:00−30');
+        await expect(page.getByRole('row', { name: 'Round 3' })).toHaveText('Round 310:3010:00−30');
 
         await swimmer.tap('11 Dec 2024 1:44', 'Swum 3 times');
-        await expect(swimmer.text('Round 1').locator('../../..')).toHaveText('Round 110:3610:18−18');
+        await expect(page.getByRole('row', { name: 'Round 1' })).toHaveText('Round 110:3610:18−18');
     });
 
     test('search finds sets, strokes and months, and the filters narrow it', async ({ swimmer }) => {

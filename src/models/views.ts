@@ -92,4 +92,9 @@ export interface SetOuting extends SetInWorkout {
     part: Part;
     /** Seconds per 100 of the pool's unit. Null when none of its times can be quoted. */
     pace: number | null;
+    /** How many swims of work it had, and how many of them the pace stands on. */
+    repeats: number;
+    timedRepeats: number;
+    /** For a set of several strokes: equal where as many of its swims were in each. */
+    strokeMix: string | null;
 }

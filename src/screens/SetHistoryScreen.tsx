@@ -1,7 +1,7 @@
 /** A set's history: its pace each time in this pool, this time against the last, and a way to each swim. */
 import { minBy } from 'es-toolkit/array';
 import { FlatList, StyleSheet } from 'react-native';
-import { isTimed, type SetHistory } from '../analysis/progress/setHistory';
+import { isTimed, isWhollyTimed, type SetHistory } from '../analysis/progress/setHistory';
 import { nameSet } from '../analysis/session/notation';
 import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
@@ -12,7 +12,7 @@ import Screen from '../components/common/Screen';
 import Stack from '../components/common/Stack';
 import AgainstLastTime from '../components/history/AgainstLastTime';
 import CardSlice from '../components/history/CardSlice';
-import { dateOfOuting, paceOfOuting, roleOfOuting } from '../components/history/outingWords';
+import { dateOfOuting, paceOfOuting, roleOfOuting, shareTimed } from '../components/history/outingWords';
 import SetPaceCard from '../components/history/SetPaceCard';
 import TimeRow from '../components/history/TimeRow';
 import { useSetHistory } from '../hooks/queries/useSetHistory';
@@ -25,10 +25,15 @@ import { formatPool } from '../utils/format';
 function Outings({ history }: { history: SetHistory }) {
     const today = useDay();
     const { outings, current, pool } = history;
-    const timed = outings.filter(isTimed);
+    const timed = outings.filter(isTimed).filter(isWhollyTimed);
     const quickest = timed.length > 1 && minBy(timed, ({ pace }) => pace);
     const remarkOf = (outing: SetOuting) =>
-        [outing === current && 'This time', outing === quickest && 'Quickest', roleOfOuting(outing)]
+        [
+            outing === current && 'This time',
+            outing === quickest && 'Quickest',
+            roleOfOuting(outing) || (outing.strokeMix !== current.strokeMix && 'Other mix'),
+            shareTimed(outing),
+        ]
             .filter(Boolean)
             .join(' · ');
     return (

@@ -1,5 +1,5 @@
 /** One set over time: which of its outings compare, and one outing against another. */
-import { maxBy } from 'es-toolkit/array';
+import { countBy, maxBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Block, Line, Part, SwumBlock } from '../../models/session';
 import type { Pool, Stroke, StrokeCounting } from '../../models/swim';
@@ -29,14 +29,26 @@ export function setsOf<B extends Block>(session: readonly B[], pool: Pool) {
 
 export const isWork = (part: Part) => part === 'main' || part === 'other';
 
-/** The same set swum as a warm-up, as work and as a cool-down is three different efforts. */
+/** "1 back,3 free" for 4 × 200 free and back, which on another day may be mostly back. */
+export function strokeMixOf(blocks: readonly SwumBlock[]): string | null {
+    if (uniq(blocks.flatMap((block) => block.strokes)).length < 2) return null;
+    const counts = Object.entries(countBy(workOf(blocks), (repeat) => repeat.stroke));
+    return counts
+        .sort()
+        .map(([stroke, count]) => `${count} ${stroke}`)
+        .join();
+}
+
+/** A set is another effort as a warm-up, as work and as a cool-down, and with another mix of strokes. */
 export function isLikeEffort(a: SetOuting, b: SetOuting): boolean {
-    return a.part === b.part || (isWork(a.part) && isWork(b.part));
+    return a.strokeMix === b.strokeMix && (a.part === b.part || (isWork(a.part) && isWork(b.part)));
 }
 
 export type TimedOuting = SetOuting & { pace: number };
 
 export const isTimed = (outing: SetOuting): outing is TimedOuting => outing.pace !== null;
+
+export const isWhollyTimed = (outing: SetOuting) => outing.timedRepeats === outing.repeats;
 
 /** Among a set's outings, oldest first: the first that compares with this one, and the one to hold it against. */
 export function earlierOutings(outings: readonly SetOuting[], current: SetOuting) {
@@ -95,13 +107,14 @@ function piecesOf({ blocks }: SwumSet, by: SetComparison['by']) {
 }
 
 /**
- * Round by round where a round holds unlike swims, and otherwise repeat by repeat. Easy swims are left out.
+ * Round by round where rounds hold unlike swims, all timed, and otherwise repeat by repeat, without easy swims.
  * Like meets like: the second 100 fly of this time meets the second 100 fly of last time, wherever it came.
  */
 export function compareSets(before: SwumSet | null, now: SwumSet): SetComparison {
-    const by = now.blocks.every((block) => block.rounds > 1 && workSteps(block).length > 1)
-        ? 'round'
-        : 'repeat';
+    const hasWholeRounds = (set: SwumSet) =>
+        set.blocks.every((block) => block.rounds > 1 && workSteps(block).length > 1) &&
+        workOf(set.blocks).every((repeat) => repeat.trusted);
+    const by = [before ?? now, now].every(hasWholeRounds) ? 'round' : 'repeat';
     const unmet = before ? piecesOf(before, by) : [];
     const both = (figureOf: (set: SwumSet) => number | null): Compared => ({
         before: before && figureOf(before),

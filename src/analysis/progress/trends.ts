@@ -1,6 +1,6 @@
 /** The figures of the trend charts. Every average is over the swims themselves, never over other averages. */
 import { groupBy, maxBy } from 'es-toolkit/array';
-import { mean, sumBy } from 'es-toolkit/math';
+import { clamp, mean, sumBy } from 'es-toolkit/math';
 import type { PeriodSlice, Totals } from '../../models/views';
 import type { Day, DayRange } from '../../utils/days';
 import { pacePer100 } from '../metrics/totals';
@@ -8,6 +8,8 @@ import type { Calendar, TrendRange } from './periods';
 
 /** With fewer swims than this, a figure has no trend. */
 export const LEAST_SWIMS = 2;
+
+const MOST_PERIODS_AN_END = 4;
 
 export interface Series {
     /** One for each period. Null is a period with nothing to go by. */
@@ -68,6 +70,12 @@ export function byPeriod(periods: readonly DayRange[], slices: Slices): Slices[]
     return periods.map((_, index) => groups[index] ?? []);
 }
 
+/** A change is between the first few periods and the last few, so that one odd week doesn't decide it. */
+function endsOf<T>(periods: readonly T[]) {
+    const count = clamp(Math.round(periods.length / 3), 1, MOST_PERIODS_AN_END);
+    return { early: periods.slice(0, count), late: periods.slice(-count) };
+}
+
 function averageSeries(
     figure: keyof typeof AVERAGES,
     periods: readonly DayRange[],
@@ -79,12 +87,11 @@ function averageSeries(
 
     const each = byPeriod(periods, counted);
     const swum = each.filter((ofPeriod) => ofPeriod.length > 0);
-    // The last third of the periods against the first third, so that one odd week doesn't decide it.
-    const third = Math.max(1, Math.round(swum.length / 3));
+    const { early, late } = endsOf(swum);
     return {
         values: each.map((ofPeriod) => (ofPeriod.length > 0 ? of(ofPeriod) : null)),
         overall: of(counted),
-        change: swum.length > 1 ? of(swum.slice(-third).flat()) - of(swum.slice(0, third).flat()) : null,
+        change: swum.length > 1 ? of(late.flat()) - of(early.flat()) : null,
     };
 }
 
@@ -103,9 +110,9 @@ function referenceSeries(each: readonly Slices[]): Series | null {
     const values = each.map(
         (slices) => maxBy(slices, (slice) => slice.referenceAt ?? -Infinity)?.referenceSecPer100M ?? null,
     );
-    const [first, ...later] = values.filter((value) => value !== null);
-    const latest = later.at(-1);
-    return first && latest ? { values, overall: latest, change: latest - first } : null;
+    const known = values.filter((value) => value !== null);
+    const latest = known.length > 1 && known.at(-1);
+    return latest ? { values, overall: latest, change: latest - mean(endsOf(known).early) } : null;
 }
 
 /** Periods before the first swim ever weren't missed. The last isn't over, so it can raise the average but not lower it. */

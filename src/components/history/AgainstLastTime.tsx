@@ -19,7 +19,7 @@ import Heading from '../common/Heading';
 import HelpLabel from '../common/HelpLabel';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
-import { dateOfOuting, roleOfOuting } from './outingWords';
+import { dateOfOuting, howUnlike } from './outingWords';
 
 interface ComparedRow extends Compared {
     label: string;
@@ -50,7 +50,7 @@ function rowsOf(
         show: hasTenths ? formatSplit : formatClock,
     }));
     const averages: ComparedRow[] = [
-        { ...pace, label: 'Pace /100', term: 'pace', decimals: 0, show: formatClock },
+        { ...pace, label: 'Pace', term: 'pace', decimals: 0, show: formatClock },
         { ...restSec, label: 'Rest', term: 'rest', decimals: 0, show: formatClock, isNeutral: true },
         {
             ...strokesPerLength,
@@ -64,8 +64,15 @@ function rowsOf(
     return [...timeRows, ...averages.filter(({ now }) => now !== null)];
 }
 
+const COLUMN_HEADING = {
+    role: 'columnheader',
+    variant: 'caption',
+    ink: 'secondary',
+    tabular: false,
+} as const;
+
 const Cell = (props: AppTextProps) => (
-    <AppText variant="small" align="right" tabular style={styles.cell} {...props} />
+    <AppText role="cell" variant="small" align="right" tabular style={styles.cell} {...props} />
 );
 
 function Figures({ row, isAlone }: { row: ComparedRow; isAlone: boolean }) {
@@ -94,36 +101,39 @@ export default function AgainstLastTime({ history: { current, last, comparison }
     const today = useDay();
     const rows = rowsOf(comparison, { before: last?.pace ?? null, now: current.pace });
     const hasGaps = comparison.times.some(({ before, now }) => now === null || (last && before === null));
-    const lastRole = last && roleOfOuting(last).toLowerCase();
+
     return (
         <Card>
             <Heading title={last ? 'Against last time' : 'This time'} />
-            {last && (
-                <Row gap="xs" style={styles.headings}>
-                    {[last, current].map((outing) => (
-                        <Cell key={outing.workoutId} variant="caption" ink="secondary" tabular={false}>
-                            {dateOfOuting(outing, today)}
+            <Stack gap="md" role="table">
+                {last && (
+                    <Row gap="xs" role="row" style={styles.headings}>
+                        <Stack grow role="cell" />
+                        {[last, current].map((outing) => (
+                            <Cell key={outing.workoutId} {...COLUMN_HEADING}>
+                                {dateOfOuting(outing, today)}
+                            </Cell>
+                        ))}
+                        <Cell {...COLUMN_HEADING} aria-label="Change" style={styles.change}>
+                            ±
                         </Cell>
-                    ))}
-                    <Cell style={styles.change} />
-                </Row>
-            )}
-            {rows.map((row, index) => (
-                <Row key={index} gap="xs">
-                    <Stack grow>
-                        <HelpLabel term={row.term} variant="label" ink="text">
-                            {row.label}
-                        </HelpLabel>
-                    </Stack>
-                    <Figures row={row} isAlone={!last} />
-                </Row>
-            ))}
+                    </Row>
+                )}
+                {rows.map((row, index) => (
+                    <Row key={index} gap="xs" role="row">
+                        <Stack grow role="rowheader">
+                            <HelpLabel term={row.term} variant="label" ink="text">
+                                {row.label}
+                            </HelpLabel>
+                        </Stack>
+                        <Figures row={row} isAlone={!last} />
+                    </Row>
+                ))}
+            </Stack>
             {last && !isLikeEffort(last, current) && (
-                <FieldNote hint={`Last time it was ${lastRole ? `your ${lastRole}` : 'part of the work'}.`} />
+                <FieldNote hint={`Last time it was swum ${howUnlike(last, current)}.`} />
             )}
-            {hasGaps && (
-                <FieldNote hint={`A ${DASH} is a swim that has no match, or no time that can be trusted.`} />
-            )}
+            {hasGaps && <FieldNote hint="A dash is a swim with no match, or no sure time." />}
         </Card>
     );
 }

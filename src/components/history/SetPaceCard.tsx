@@ -1,4 +1,5 @@
 /** A set's pace this time, and each time that it was swum. */
+import { uniq } from 'es-toolkit/array';
 import { isLikeEffort, isTimed, type SetHistory } from '../../analysis/progress/setHistory';
 import { useDay } from '../../hooks/ui/useDay';
 import type { SetOuting } from '../../models/views';
@@ -10,7 +11,7 @@ import Card from '../common/Card';
 import FieldNote from '../common/FieldNote';
 import Figure from '../common/Figure';
 import Row from '../common/Row';
-import { dateOfOuting, paceOfOuting, roleOfOuting } from './outingWords';
+import { dateOfOuting, howUnlike, paceOfOuting } from './outingWords';
 
 export default function SetPaceCard({ history: { outings, current, first, pool } }: { history: SetHistory }) {
     const today = useDay();
@@ -21,7 +22,9 @@ export default function SetPaceCard({ history: { outings, current, first, pool }
         if (outing === current) return 'current';
         return isLikeEffort(outing, current) ? undefined : 'aside';
     };
-    const role = roleOfOuting(current).toLowerCase();
+    const unlike = uniq(
+        timed.flatMap((outing) => (markOf(outing) === 'aside' ? howUnlike(outing, current) : [])),
+    );
     return (
         <Card>
             {isTimed(current) ? (
@@ -51,15 +54,7 @@ export default function SetPaceCard({ history: { outings, current, first, pool }
                     readoutOf={(index) => describe(timed[index] ?? newest)}
                 />
             )}
-            {timed.some((outing) => markOf(outing) === 'aside') && (
-                <FieldNote
-                    hint={
-                        role
-                            ? `The line joins the times that it was your ${role}.`
-                            : 'The grey dots are warm-ups and cool-downs.'
-                    }
-                />
-            )}
+            {unlike.length > 0 && <FieldNote hint={`Grey dots were swum ${unlike.sort().join(' or ')}.`} />}
         </Card>
     );
 }

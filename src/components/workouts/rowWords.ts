@@ -17,8 +17,9 @@ export function rowWords(line: WorkoutLine, today: Day): { title: string; detail
 
 /** Why a search found a swim, where its main set doesn't say: its note, or another of its sets. */
 export function foundBy({ blocks, note, day }: WorkoutLine, query: string): string | null {
+    const main = mainSetOf(blocks);
     const candidates = [
-        { words: null, met: termsMet(query, { lines: mainSetOf(blocks), day }) },
+        { words: null, met: termsMet(query, { lines: main, text: shortNameOfSet(main), day }) },
         { words: `“${note}”`, met: termsMet(query, { text: note ?? '', day }) },
         ...blocks.map((block) => ({
             // Swimming with no pattern has a name that wouldn't show what was found in it.

@@ -4,8 +4,9 @@ import type { SwimFacts } from '../../analysis/measureSwim';
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { distanceOf, efficiencyOf, metresOf, movingSecOf } from '../../analysis/metrics/totals';
 import { searchableText } from '../../analysis/progress/searchTerms';
-import { setsOf } from '../../analysis/progress/setHistory';
-import { workPaceOf } from '../../analysis/session/blocks';
+import { setsOf, strokeMixOf } from '../../analysis/progress/setHistory';
+import { mainSetOf, workOf, workPaceOf } from '../../analysis/session/blocks';
+import { shortNameOfSet } from '../../analysis/session/notation';
 import { formatPool } from '../../utils/format';
 
 export const HISTORY_TABLES = `
@@ -50,6 +51,9 @@ CREATE TABLE swum_sets (
     local_day INTEGER NOT NULL,
     part TEXT NOT NULL,
     pace REAL,
+    repeats INTEGER NOT NULL,
+    timed_repeats INTEGER NOT NULL,
+    stroke_mix TEXT,
     PRIMARY KEY (set_key, start_at, workout_id, block),
     UNIQUE (workout_id, block)
 ) WITHOUT ROWID;
@@ -97,22 +101,30 @@ function searchRow({ swim, day, session: { blocks, kind }, records, doubts }: Sw
         has_uncounted_lap: Number(swim.laps.some((lap) => lap.excluded)),
         terms: searchableText({
             lines: blocks,
-            text: [swim.note, kind, Math.round(distanceOf(swim))].join(' ; '),
+            text: [swim.note, kind, shortNameOfSet(mainSetOf(blocks)), Math.round(distanceOf(swim))].join(
+                ' ; ',
+            ),
             day,
         }),
     };
 }
 
 function setRows({ swim, day, blocks: session }: SwimFacts) {
-    return setsOf(session, swim.pool).map(({ key, index, part, blocks }) => ({
-        set_key: key,
-        start_at: swim.startAt,
-        workout_id: swim.id,
-        block: index,
-        local_day: day,
-        part,
-        pace: workPaceOf(blocks, swim.pool),
-    }));
+    return setsOf(session, swim.pool).map(({ key, index, part, blocks }) => {
+        const work = workOf(blocks);
+        return {
+            set_key: key,
+            start_at: swim.startAt,
+            workout_id: swim.id,
+            block: index,
+            local_day: day,
+            part,
+            pace: workPaceOf(blocks, swim.pool),
+            repeats: work.length,
+            timed_repeats: work.filter((repeat) => repeat.trusted).length,
+            stroke_mix: strokeMixOf(blocks),
+        };
+    });
 }
 
 /** One swim's rows, by table. */

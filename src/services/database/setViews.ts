@@ -13,7 +13,8 @@ import type { Day } from '../../utils/days';
 import type { Sql } from './sql';
 import { loadDetails } from './workoutDetails';
 
-const OUTING = 'workout_id AS workoutId, block, local_day AS day, part, pace';
+const OUTING =
+    'workout_id AS workoutId, block, local_day AS day, part, pace, repeats, timed_repeats AS timedRepeats, stroke_mix AS strokeMix';
 
 /** How often each block of a workout has been swum, by the block's index. One with no pattern is missing. */
 export async function timesSwum(sql: Sql, workoutId: string): Promise<Partial<Record<number, number>>> {
@@ -25,7 +26,7 @@ export async function timesSwum(sql: Sql, workoutId: string): Promise<Partial<Re
     return Object.fromEntries(rows.map(({ block, times }) => [block, times]));
 }
 
-/** The last few timed outings of a set as work, oldest first. */
+/** The last few wholly timed outings of a set as work that compare with its latest, oldest first. */
 export async function latestOutings(
     sql: Sql,
     key: string,
@@ -34,11 +35,11 @@ export async function latestOutings(
 ): Promise<TimedOuting[]> {
     const outings = await sql.getAllAsync<TimedOuting>(
         `SELECT ${OUTING} FROM swum_sets
-        WHERE set_key = ? AND local_day >= ? AND part IN ('main', 'other') AND pace IS NOT NULL
+        WHERE set_key = ? AND local_day >= ? AND part IN ('main', 'other') AND timed_repeats = repeats
         ORDER BY start_at DESC, workout_id DESC, block DESC LIMIT ?`,
         [key, since, count],
     );
-    return outings.reverse();
+    return outings.filter(({ strokeMix }) => strokeMix === outings[0]?.strokeMix).reverse();
 }
 
 /** Null once the workout is gone, or no longer has such a block. */

@@ -2,8 +2,8 @@
 import * as fc from 'fast-check';
 import { anySwim } from '../../../../test/arbitraries';
 import { dayOf, logOf } from '../../../../test/history';
-import { bestEfforts } from '../../../analysis/history/records';
 import { checkedLaps } from '../../../analysis/doubts/findDoubts';
+import { bestEfforts } from '../../../analysis/history/records';
 import { startOfLastYear, TREND_RANGES } from '../../../analysis/progress/periods';
 import { swimWeekOf } from '../../../analysis/progress/week';
 import { weekOfDay } from '../../../utils/days';
@@ -40,6 +40,7 @@ const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(it
 const average = (items, valueOf) => sum(items, valueOf) / items.length;
 const near = (value) => (value === null ? null : expect.closeTo(value, 4));
 
+const few = (periods) => Math.min(4, Math.max(1, Math.round(periods.length / 3)));
 const mondayOf = (day) => day - ((day + 3) % 7);
 const monthOf = (day) =>
     new Date(day * 24 * HOUR_MS).getUTCFullYear() * 12 + new Date(day * 24 * HOUR_MS).getUTCMonth();
@@ -106,13 +107,13 @@ function expectTrends(trends, swims, today, range) {
     const series = (some, figureOf) => {
         if (some.length < 2) return null;
         const swum = split(some).filter((period) => period.length > 0);
-        const third = Math.max(1, Math.round(swum.length / 3));
+
         return {
             values: split(some).map((period) => (period.length > 0 ? near(figureOf(period)) : null)),
             overall: near(figureOf(some)),
             change: near(
                 swum.length > 1
-                    ? figureOf(swum.slice(-third).flat()) - figureOf(swum.slice(0, third).flat())
+                    ? figureOf(swum.slice(-few(swum)).flat()) - figureOf(swum.slice(0, few(swum)).flat())
                     : null,
             ),
         };
@@ -142,7 +143,7 @@ function expectTrends(trends, swims, today, range) {
                 : {
                       values: references.map(near),
                       overall: near(known.at(-1)),
-                      change: near(known.at(-1) - known[0]),
+                      change: near(known.at(-1) - average(known.slice(0, few(known)), Number)),
                   },
     });
 
