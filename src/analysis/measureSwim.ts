@@ -33,7 +33,6 @@ export interface SwimFacts {
     /** None for a totals-only swim, whose time may include rests and so says nothing of pace. */
     laps: readonly CheckedLap[];
     strokes: StrokeTotals;
-    byStroke: Map<string, { length: number }>;
     medianPaces: MedianPaces;
 
     blocks: SwumBlock[];
@@ -93,12 +92,6 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
         mostlyInDoubt: doubts.length > 0 && isMostlyInDoubt(checked),
         laps,
         strokes: strokeTotalsOf(laps, pool),
-        byStroke: new Map(
-            Object.entries(strokeTotalsOf(laps, { length: 1, unit: 'm' })).map(([name, { metres }]) => [
-                name,
-                { length: metres },
-            ]),
-        ),
         medianPaces,
         blocks,
         session: { blocks: storedBlocks(blocks), kind },

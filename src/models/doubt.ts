@@ -23,7 +23,7 @@ export const doubtSchema = z.discriminatedUnion('kind', [
         kind: z.literal('beats-best'),
         ...span,
         bestSecPer100M: z.number(),
-        inAnyStroke: z.boolean(),
+        against: z.enum(['stroke', 'any-stroke', 'recent-form']),
     }),
 ]);
 export type Doubt = z.infer<typeof doubtSchema>;

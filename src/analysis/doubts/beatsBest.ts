@@ -17,6 +17,7 @@ type Band = (typeof BANDS)[number];
 
 /** A lap in less than this share of the best time is a doubt. */
 const LEAST_SHARE = 0.94;
+const LONG_LAP = { metres: 180, leastShare: 0.97 };
 
 /** Of the latest twenty, as some may be known only by their totals. */
 const SWIMS_WITH_LAPS = 15;
@@ -46,6 +47,14 @@ function bestEver(stroke: Stroke, metres: number, bests: History['bests']): numb
     return best;
 }
 
+/** Only such a lap can be doubted for beating an all-time best. */
+export function isQuickEnoughToDoubt(
+    { stroke, metres, secPer100M }: Omit<BestLap, 'count'>,
+    bests: History['bests'],
+): boolean {
+    return secPer100M < bestEver(stroke, metres, bests) * (stroke === 'mixed' ? 1 : LEAST_SHARE);
+}
+
 function countLikeLaps(swims: readonly DoubtSummary[], stroke: Stroke, { fromMetres }: Band): number {
     return sumBy(swims, ({ bestLaps }) =>
         Math.max(
@@ -57,30 +66,48 @@ function countLikeLaps(swims: readonly DoubtSummary[], stroke: Stroke, { fromMet
 
 type Finding = Omit<Extract<Doubt, { kind: 'beats-best' }>, 'lap' | 'first' | 'count'>;
 
+function beats(
+    pace: number,
+    bestSecPer100M: number,
+    share: number,
+    against: Finding['against'],
+): Finding | null {
+    return pace < bestSecPer100M * share ? { kind: 'beats-best', bestSecPer100M, against } : null;
+}
+
+/** A long lap of mixed strokes would set the reference pace, so it is held against today's form too. */
+function beatsRecentForm(pace: number, lately: readonly DoubtSummary[]): Finding | null {
+    const bestLaps = ([] as BestLap[]).concat(...lately.map((swim) => swim.bestLaps));
+    const long = bestLaps.filter(({ stroke, metres }) => stroke !== 'mixed' && metres >= LONG_LAP.metres);
+    if (long.length < LIKE_LAPS) return null;
+    return beats(pace, Math.min(...long.map((lap) => lap.secPer100M)), LONG_LAP.leastShare, 'recent-form');
+}
+
 export function beatsBest(
-    { stroke, metres, secPer100M }: Omit<BestLap, 'count'>,
+    lap: Omit<BestLap, 'count'>,
     startAt: number,
     { recent, bests }: History<DoubtSummary>,
+    usualSecPer100M: number,
 ): Finding | null {
-    if (recent.length < LATEST_SWIMS) return null;
-    const ownBest = bestEver(stroke, metres, bests);
-    if (secPer100M >= ownBest * (stroke === 'mixed' ? 1 : LEAST_SHARE)) return null;
+    const { stroke, metres, secPer100M: pace } = lap;
+    const isQuickLongMix =
+        stroke === 'mixed' && metres >= LONG_LAP.metres && pace < usualSecPer100M * LEAST_SHARE;
+    if (recent.length < LATEST_SWIMS || !(isQuickLongMix || isQuickEnoughToDoubt(lap, bests))) return null;
     if (recent.filter((swim) => swim.bestLaps.length > 0).length < SWIMS_WITH_LAPS) return null;
 
     const lately = swimsSince(recent, startAt - STILL_TELLING_MS);
     const band = bandOf(metres);
-    const knowsStrokes = sumBy(RACE_STROKES, (other) => countLikeLaps(lately, other, band)) >= LIKE_LAPS;
-    // Miscounted lengths are mislabelled too, and no mix of strokes outruns the quickest one.
-    const isMixOfKnown = stroke === 'mixed' && knowsStrokes;
-    if (!isMixOfKnown && countLikeLaps(lately, stroke, band) >= LIKE_LAPS) {
-        const isBeyond = secPer100M < ownBest * LEAST_SHARE;
-        return isBeyond ? { kind: 'beats-best', bestSecPer100M: ownBest, inAnyStroke: false } : null;
+    const ownBest = bestEver(stroke, metres, bests);
+    const anyBest = Math.min(ownBest, ...RACE_STROKES.map((other) => bestEver(other, metres, bests)));
+    const knowsStrokes = RACE_STROKES.some((other) => countLikeLaps(lately, other, band) >= LIKE_LAPS);
+    if (stroke === 'mixed') {
+        // Miscounted lengths are mislabelled too, and no mix of strokes outruns the quickest one.
+        const found =
+            (knowsStrokes && beats(pace, anyBest, 1, 'any-stroke')) ||
+            (isQuickLongMix && beatsRecentForm(pace, lately));
+        if (found) return found;
     }
-
+    if (countLikeLaps(lately, stroke, band) >= LIKE_LAPS) return beats(pace, ownBest, LEAST_SHARE, 'stroke');
     // Only freestyle can be seldom swum and yet far quicker than the rest.
-    if (stroke === 'free' || !knowsStrokes) return null;
-    const bestSecPer100M = Math.min(ownBest, ...RACE_STROKES.map((other) => bestEver(other, metres, bests)));
-    return secPer100M < bestSecPer100M * (isMixOfKnown ? 1 : LEAST_SHARE)
-        ? { kind: 'beats-best', bestSecPer100M, inAnyStroke: true }
-        : null;
+    return stroke !== 'free' && knowsStrokes ? beats(pace, anyBest, LEAST_SHARE, 'any-stroke') : null;
 }

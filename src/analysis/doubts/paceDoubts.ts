@@ -118,6 +118,11 @@ export function paceDoubtsIn(
         if (isFarSlower || pace > SLOWEST_SEC_PER_100_M) return [{ kind: 'too-slow', ...whole, usualSec }];
     }
     if (!isFullStroke || kit || context.totalsOnly) return [];
-    const beyond = beatsBest({ stroke, metres, secPer100M: pace }, context.startAt, context.history);
+    const beyond = beatsBest(
+        { stroke, metres, secPer100M: pace },
+        context.startAt,
+        context.history,
+        context.usual.free ?? fastest,
+    );
     return beyond ? [{ ...beyond, ...whole }] : [];
 }

@@ -21,16 +21,22 @@ export interface DoubtWords {
 const dismiss = 'It’s right';
 const BY_HAND = { accept: 'Correct it', dismiss };
 
+const BEST_NAMES = {
+    stroke: 'At your best pace in that stroke, over this far or further, it',
+    'any-stroke': 'At your best pace in any stroke, over this far or further, it',
+    'recent-form': 'At the pace of your best recent 200 or more, it',
+};
+
 function beatsBestWords(doubt: Extract<Doubt, { kind: 'beats-best' }>, lap: Lap, pool: Pool): DoubtWords {
     const distance = lapDistance(lap, pool);
     const bestPace = fromMetricPace(doubt.bestSecPer100M, pool.unit);
     const gain = 1 - pacePer100(lap.timeSec, distance) / bestPace;
     const swum = `Lap ${doubt.lap + 1} is ${nameLine(repeatsLine(1, distance, lap.stroke))} in ${spokenSplit(lap.timeSec)}.`;
-    const best = `Your best pace ${doubt.inAnyStroke ? 'in any stroke' : 'in that stroke'}, over this far or further, would take ${spokenSplit((bestPace * distance) / 100)}.`;
+    const best = `${BEST_NAMES[doubt.against]} would take ${spokenSplit((bestPace * distance) / 100)}.`;
     return {
         title:
-            lap.stroke === 'mixed' && doubt.inAnyStroke
-                ? 'A lap of mixed strokes beats your best'
+            lap.stroke === 'mixed' && doubt.against !== 'stroke'
+                ? 'This is very quick for mixed strokes'
                 : `This beats your best by ${formatPercent(gain)}`,
         detail: `${swum} ${best} It sets no record or pace until you say that it’s right.`,
         ...BY_HAND,

@@ -15,8 +15,8 @@ export interface History<S extends DoubtSummary = Summary> {
     /** The swims of the last 90 days, and at least the latest twenty, oldest first. */
     recent: readonly S[];
     /**
-     * The best of every earlier swim's `bestValues`. They may make a difference only to a swim that has a
-     * doubt or improves on one of them: that is how a change finds the swims that it affects.
+     * The best of every earlier swim's `bestValues`. Doubts aside, a best may make a difference only to a
+     * swim that improves on it: that is how a change finds the swims that it affects.
      */
     bests: ReadonlyMap<string, number>;
     /** The latest swim of each main set, among those that a timeline has passed. */
@@ -88,38 +88,4 @@ export class Timeline<S extends DoubtSummary = Summary> {
         }
         this.simultaneous = [];
     }
-}
-
-/** A summary that has not changed is the same object in both. */
-export function hasSameRecent(
-    { recent: a }: History<DoubtSummary>,
-    { recent: b }: History<DoubtSummary>,
-): boolean {
-    return a.length === b.length && a.every((swim, index) => swim === b[index]);
-}
-
-/** Whether a swim that was analysed against one history may come out otherwise against another. */
-export function isAffected<S extends DoubtSummary>(swim: S, a: History<S>, b: History<S>): boolean {
-    const { hasDoubts, mainSetKey } = swim;
-    const setsABest = ({ bests }: History<S>) => improvedValues(swim, bests).length > 0;
-    return (
-        !hasSameRecent(a, b) ||
-        (mainSetKey !== null && a.mainSets.get(mainSetKey) !== b.mainSets.get(mainSetKey)) ||
-        hasDoubts ||
-        setsABest(a) ||
-        setsABest(b)
-    );
-}
-
-/** Whether two histories differ in nothing but their main sets. */
-export function haveConverged<S extends DoubtSummary>(a: History<S>, b: History<S>): boolean {
-    if (a.bests.size !== b.bests.size) return false;
-    for (const [key, value] of a.bests) if (b.bests.get(key) !== value) return false;
-    return hasSameRecent(a, b);
-}
-
-/** The main sets whose latest swim is not the same in both. */
-export function differingMainSets<S extends DoubtSummary>(a: History<S>, b: History<S>): string[] {
-    const keys = new Set([...a.mainSets.keys(), ...b.mainSets.keys()]);
-    return [...keys].filter((key) => a.mainSets.get(key) !== b.mainSets.get(key));
 }

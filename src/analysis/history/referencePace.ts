@@ -4,7 +4,7 @@ import type { ManualPaces } from '../../models/profile';
 import type { SwumEffort } from '../../models/record';
 import type { Summary } from '../../models/summary';
 import type { Unit } from '../../models/swim';
-import { type Problem, referencePaceProblem } from '../../models/validation';
+import { type Problem, referencePaceProblem, UNCLEAR_TIME } from '../../models/validation';
 import type { Day } from '../../utils/days';
 import { runsOf } from '../../utils/lists';
 import { minBy, roundFloatError, sumBy } from '../../utils/maths';
@@ -118,8 +118,9 @@ export function referenceOn(day: Day, automatic: Reference | null, paces: Manual
 /** Seconds per 100 from a 400 and a 200 time trial: the pace of the extra 200. */
 export function paceFromTimeTrials(sec400: number, sec200: number): { secPer100: number; problem: Problem } {
     const secPer100 = (sec400 - sec200) / 2;
+    if (Number.isNaN(secPer100)) return { secPer100, problem: UNCLEAR_TIME };
     if (!(sec400 > 0 && sec200 > 0))
-        return { secPer100, problem: 'Enter both times, in minutes and seconds up to 59.' };
+        return { secPer100, problem: 'Enter both times, in minutes and seconds.' };
     if (sec200 * 2 >= sec400) return { secPer100, problem: 'The 200 must be at a faster pace than the 400.' };
     return { secPer100, problem: referencePaceProblem(secPer100) };
 }

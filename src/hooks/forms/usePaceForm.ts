@@ -27,11 +27,12 @@ export function usePaceForm(toType: boolean, onSaved: () => void) {
     const [entries, setEntries] = useState({ pace: storedEntry, trial400: '', trial200: '' });
     const [triedWay, setTriedWay] = useState<PaceWay | null>(null);
 
-    const typedSec = secondsOfEntry(entries.pace);
+    const secondsIn = (name: keyof typeof entries) => secondsOfEntry(entries[name] || '0');
+    const typedSec = secondsIn('pace');
     const { secPer100, problem } =
         way === 'Typed'
             ? { secPer100: typedSec, problem: referencePaceProblem(typedSec) }
-            : paceFromTimeTrials(secondsOfEntry(entries.trial400), secondsOfEntry(entries.trial200));
+            : paceFromTimeTrials(secondsIn('trial400'), secondsIn('trial200'));
 
     async function save() {
         const store = (pace: number | null) =>

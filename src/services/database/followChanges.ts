@@ -4,7 +4,7 @@
  * 100 fly record and whose main set was 8 × 200:
  *
  * - Until 30 May it was among the recent swims, so every swim up to then is analysed again.
- * - From there only the fly record differs. Swims are passed over, unless they set a best or have a doubt.
+ * - From there only the fly record differs. Swims are passed over, unless they now set it or have a doubt.
  * - On 9 July a swim beat the old record. The timelines now agree, and the walk ends.
  * - The next 8 × 200, two years on, had been compared with the deleted one. It gets a walk of its own.
  */
@@ -13,10 +13,9 @@ import {
     differingMainSets,
     hasSameRecent,
     haveConverged,
-    type History,
     isAffected,
-    Timeline,
-} from '../../analysis/history/history';
+} from '../../analysis/history/differences';
+import { type History, Timeline } from '../../analysis/history/history';
 import type { Checkpoint } from '../../models/checkpoint';
 import type { DoubtSummary, Summary } from '../../models/summary';
 import type { Workout } from '../../models/swim';

@@ -95,6 +95,17 @@ describe('beyond the swimmer’s best', () => {
         expect(kindsOf(...twenty, adding(lap))).toEqual(isDoubt ? ['beats-best'] : []);
     });
 
+    test('holds a long mixed lap against recent form, as it would set the reference pace', () => {
+        const heyday = swimOf([typedLap(16, 380)], { startAt: day(-900) });
+        const mixed = (timeSec) =>
+            doubtsOf(heyday, ...twenty, adding(typedLap(8, timeSec, { stroke: 'mixed' })));
+        const slowDays = swimsBefore(20, -1, typedSet(8, times(4, 220)));
+        expect(
+            doubtsOf(heyday, ...slowDays, swimOf([typedLap(8, 200, { stroke: 'mixed' }), typedLap(16, 440)])),
+        ).toMatchObject([{ against: 'recent-form', bestSecPer100M: 110 }]);
+        expect(mixed(216)).toEqual([]);
+    });
+
     test('compares across pools in metres', () => {
         const inYards = (timeSec) => swimOf([typedLap(4, timeSec)], { pool: POOL_25YD });
         expect([kindsOf(...twenty, inYards(88)), kindsOf(...twenty, inYards(85))]).toEqual([
