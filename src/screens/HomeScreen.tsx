@@ -1,5 +1,6 @@
 /** Home: this week, the goal, the last swim and the next workout. */
 import type { SwimWeek } from '../analysis/progress/week';
+import BackupReminder from '../components/backup/BackupReminder';
 import ListRow from '../components/common/ListRow';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
@@ -64,7 +65,7 @@ export default function HomeScreen() {
                                 onPress={() => routes.navigate('Goal')}
                             />
                         )}
-                        {!last && <NoWorkouts />}
+                        {last ? <BackupReminder /> : <NoWorkouts />}
                     </>
                 )}
             </Loaded>

@@ -1,5 +1,6 @@
 /** Settings: the profile, the goal, the look, the swimmer's data, and help. */
 import Constants from 'expo-constants';
+import BackupRow from '../components/backup/BackupRow';
 import AppText from '../components/common/AppText';
 import ListGroup from '../components/common/ListGroup';
 import ListRow from '../components/common/ListRow';
@@ -39,6 +40,7 @@ export default function SettingsScreen() {
             </Section>
             <Section title="Your data">
                 <ListGroup>
+                    <BackupRow />
                     <ListRow
                         icon="sync"
                         label="Strava"

@@ -1,11 +1,11 @@
 /** The app's dependencies, with the database open. */
 import { createContext, use } from 'react';
-import type { Services } from '../../services/dependencies';
+import type { Dependencies } from '../../services/dependencies';
 
-export const ServicesContext = createContext<Services | null>(null);
+export const ServicesContext = createContext<Dependencies | null>(null);
 
-export function useServices(): Services {
+export function useServices(): Dependencies {
     const services = use(ServicesContext);
-    if (!services) throw new Error('Services are only available behind the start-up gate.');
+    if (!services) throw new Error('Dependencies are only available behind the start-up gate.');
     return services;
 }

@@ -4,12 +4,12 @@ import { useCallback } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { Checkpoint } from '../../models/checkpoint';
 import { Cancelled } from '../../models/errors';
-import type { Services } from '../../services/dependencies';
+import type { Dependencies } from '../../services/dependencies';
 import { showError } from '../../services/device/toasts';
 import { createCheckpoint } from '../../utils/checkpoints';
 import { useServices } from '../app/useServices';
 
-export type Tools = Services & { checkpoint: Checkpoint; signal: AbortSignal };
+export type Tools = Dependencies & { checkpoint: Checkpoint; signal: AbortSignal };
 type Work = (tools: Tools) => Promise<void>;
 
 interface TaskOptions {
