@@ -1,5 +1,6 @@
 /** Effort zones, from a lap's pace against the reference pace. */
-import { isTechniqueWork, type Lap, type Pool } from '../../models/swim';
+import type { CheckedLap } from '../../models/doubt';
+import { isTechniqueWork, type Pool } from '../../models/swim';
 import type { Zone } from '../../models/zone';
 import { roundFloatError } from '../../utils/maths';
 import { lapPaceSecPer100M, movingSecOf } from './totals';
@@ -16,18 +17,18 @@ export function zoneOf(pace: number, referencePace: number): Zone {
     return ratio >= ZONE_FAST_EDGES[4] ? 4 : 5;
 }
 
-/** Kick and drill are slow by design, and an estimated time was never measured, so they have no zone. */
-export function hasZone(lap: Lap): boolean {
-    return !isTechniqueWork(lap.stroke) && !lap.timeEstimated;
+/** Kick and drill are slow by design, an estimate was never measured, and a lap in doubt may be miscounted. */
+export function hasZone(lap: CheckedLap): boolean {
+    return !isTechniqueWork(lap.stroke) && !lap.timeEstimated && !lap.doubted;
 }
 
-export function lapZone(lap: Lap, pool: Pool, referenceSecPer100M: number): Zone | null {
+export function lapZone(lap: CheckedLap, pool: Pool, referenceSecPer100M: number): Zone | null {
     return hasZone(lap) ? zoneOf(lapPaceSecPer100M(lap, pool), referenceSecPer100M) : null;
 }
 
 /** Each zone's share of the time of the laps that have a zone. All are 0 where no lap has one. */
 export function zoneShares(
-    laps: readonly Lap[],
+    laps: readonly CheckedLap[],
     pool: Pool,
     referenceSecPer100M: number,
 ): Record<Zone, number> {

@@ -1,4 +1,5 @@
 /** The kind of day that a swim was, from its main set. */
+import type { PlanGoal } from '../../models/focusSet';
 import type { Repeat, SessionKind, SwumBlock } from '../../models/session';
 import { isTechniqueWork, type Pool } from '../../models/swim';
 import { sumBy } from '../../utils/maths';
@@ -13,6 +14,10 @@ interface Context {
     /** Null where there is none that can be relied on. */
     referenceSecPer100M: number | null;
     usualMetres: number | null;
+    /** The swimmer's usual freestyle pace. Only asked for where a day might be a recovery. */
+    usualSecPer100M?(): number | undefined;
+    /** Of the plan that the swim followed. It settles what the laps leave open, and never overrules them. */
+    goal?: PlanGoal;
 }
 
 /** The share of the main set's work that decides its kind. */
@@ -29,8 +34,7 @@ const SPRINT = {
 const LEAST_WORK = { threshold: 400, endurance: 600, enduranceByDistanceAlone: 1000 };
 const LONG_REPEAT = 200;
 
-/** An easy swim of the usual distance is endurance. */
-const RECOVERY = { ofUsual: 0.85, mostWithNoUsual: 1500 };
+const RECOVERY = { ofUsual: 0.85, mostWithNoUsual: 1500, slower: 1.04 };
 
 /** The paces to beat for a sprint, with and without a long rest or an easy swim after it. */
 interface SprintPaces {
@@ -74,9 +78,22 @@ function tally(
     return sums;
 }
 
+/** A quick reference puts ordinary swimming in Z1, so an easy day must also be short and slow for this swimmer. */
+function isLighterThanUsual(
+    blocks: readonly SwumBlock[],
+    { pool, usualMetres, usualSecPer100M }: Context,
+): boolean {
+    const short = usualMetres
+        ? fromMetres(usualMetres, pool.unit) * RECOVERY.ofUsual
+        : RECOVERY.mostWithNoUsual;
+    if (sumBy(blocks, lineDistance) > short) return false;
+    const usualPace = fromMetricPace(usualSecPer100M?.() ?? 0, pool.unit);
+    return (workPaceOf(mainSetOf(blocks), pool) ?? 0) >= usualPace * RECOVERY.slower;
+}
+
 /** Null where the data can't tell. */
 export function kindOf(blocks: readonly SwumBlock[], context: Context): SessionKind | null {
-    const { pool, referenceSecPer100M, usualMetres } = context;
+    const { pool, referenceSecPer100M, goal } = context;
     const main = mainSetOf(blocks);
     if (main.length === 0) return null;
     if (main[0]?.shape === 'test') return 'test';
@@ -87,15 +104,18 @@ export function kindOf(blocks: readonly SwumBlock[], context: Context): SessionK
     const work = tally(repeats, hasEasySwims, sprintPacesOf(blocks, pool, reference), reference);
     const most = work.all * SHARE.most;
     if (work.technique >= work.all * SHARE.technique) return 'technique';
-    if (work.sprint >= most) return 'sprint';
+    if (
+        work.sprint >= most ||
+        (goal === 'speed' && (work.easy + work.steady < most || work.freestyle < most))
+    )
+        return 'sprint';
     if (work.hard >= most) return work.all >= LEAST_WORK.threshold ? 'threshold' : null;
+
+    if (goal === 'recovery' || goal === 'technique') return goal;
 
     // A slow zone shows an easy effort only in freestyle: hard breaststroke is slow too.
     if (work.freestyle >= most) {
-        const short = usualMetres
-            ? fromMetres(usualMetres, pool.unit) * RECOVERY.ofUsual
-            : RECOVERY.mostWithNoUsual;
-        if (work.easy >= work.all * SHARE.recovery && sumBy(blocks, lineDistance) <= short) return 'recovery';
+        if (work.easy >= work.all * SHARE.recovery && isLighterThanUsual(blocks, context)) return 'recovery';
         if (work.easy + work.steady >= most && work.all >= LEAST_WORK.endurance) return 'endurance';
     }
     return work.long >= most && work.all >= LEAST_WORK.enduranceByDistanceAlone ? 'endurance' : null;

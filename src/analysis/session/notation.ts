@@ -88,11 +88,12 @@ function writeSwims({ rounds, steps, strokes }: Line): string {
     const [first] = steps;
     if (first?.reps === 1 && steps.length === 1 && rounds > 1)
         return writeSwims({ shape: 'repeats', rounds: 1, steps: [{ ...first, reps: rounds }], strokes });
-    const list = steps.map(writeStep).join(', ');
-    return spaced(
-        rounds > 1 ? `${rounds} × (${list})` : list,
-        steps.some((step) => step.stroke) ? '' : writeStrokes(strokes),
-    );
+    const stroke = steps.some((step) => step.stroke) ? '' : writeStrokes(strokes);
+    const written = steps.map(writeStep);
+    if (rounds > 1) return spaced(`${rounds} × (${written.join(', ')})`, stroke);
+    // The stroke is the work's, so it goes before an easy last swim.
+    const easyEnd = steps.length > 1 && steps.at(-1)?.easy ? `, ${written.pop()}` : '';
+    return spaced(written.join(', '), stroke) + easyEnd;
 }
 
 /** A line without its send-off: "8 × 200 free", "3 × (100, 200, 300) free" or "100 to 400 pyramid". */

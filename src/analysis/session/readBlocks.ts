@@ -3,6 +3,7 @@ import type { CheckedLap, Doubt } from '../../models/doubt';
 import type { SwumBlock } from '../../models/session';
 import type { Pool, Recording } from '../../models/swim';
 import { checkedLaps } from '../doubts/findDoubts';
+import { asPlanned } from './reading/asPlanned';
 import { type Draft, draftOf } from './reading/draftBlock';
 import { findPatterns } from './reading/findPatterns';
 import { findTest } from './reading/findTest';
@@ -28,13 +29,22 @@ function markedIn(repeats: readonly MeasuredRepeat[]): [number, number] | null {
     return marks.includes(true) ? [marks.indexOf(true), marks.lastIndexOf(true)] : null;
 }
 
+function testOf(repeats: MeasuredRepeat[], sessionEase: number): Draft {
+    for (const between of repeats.slice(1, -1)) between.easy = true;
+    return draftOf({ shape: 'test', repeats }, sessionEase);
+}
+
 /** The main set is the one that the swimmer marked, or else a test, or else the weightiest. */
-function outlineOf(repeats: readonly MeasuredRepeat[], pool: Pool, sessionEase: number): Outline {
+function outlineOf(
+    repeats: readonly MeasuredRepeat[],
+    { pool, plan }: Setting,
+    sessionEase: number,
+): Outline {
     const test = findTest(repeats);
     const known = markedIn(repeats) ?? test;
     if (!known) {
         const sets = setsOf(repeats, pool, sessionEase);
-        const index = pickMainSet(sets, sessionEase);
+        const index = pickMainSet(sets);
         if (index < 0) return { before: sets.flat(), main: [], after: [] };
         return {
             before: sets.slice(0, index).flat(),
@@ -44,14 +54,13 @@ function outlineOf(repeats: readonly MeasuredRepeat[], pool: Pool, sessionEase: 
     }
 
     const [first, last] = known;
-    const linesOf = (part: readonly MeasuredRepeat[]) => setsOf(part, pool, sessionEase).flat();
     const main = repeats.slice(first, last + 1);
     const isTest = first === test?.[0] && last === test[1];
-    if (isTest) for (const between of main.slice(1, -1)) between.easy = true;
+    const line = isTest ? testOf(main, sessionEase) : plan && asPlanned(main, plan.mainSet);
     return {
-        before: linesOf(repeats.slice(0, first)),
-        main: isTest ? [draftOf({ shape: 'test', repeats: main }, sessionEase)] : linesOf(main),
-        after: linesOf(repeats.slice(last + 1)),
+        before: setsOf(repeats.slice(0, first), pool, sessionEase).flat(),
+        main: line ? [line] : setsOf(main, pool, sessionEase).flat(),
+        after: setsOf(repeats.slice(last + 1), pool, sessionEase).flat(),
     };
 }
 
@@ -63,7 +72,7 @@ export function readBlocks(
 ): SwumBlock[] {
     const repeats = repeatsOf(laps, swim, doubts);
     const sessionEase = meanOf(repeats, 'ease');
-    return blocksOfOutline(outlineOf(repeats, swim.pool, sessionEase), sessionEase);
+    return blocksOfOutline(outlineOf(repeats, swim, sessionEase), sessionEase);
 }
 
 /** The same for a stored swim, with the doubts of its analysis. */

@@ -6,6 +6,7 @@ import { checkedLaps } from '../../analysis/doubts/findDoubts';
 import { blocksOf } from '../../analysis/session/readBlocks';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import type { Analysis } from '../../models/analysis';
+import type { Swim } from '../../models/swim';
 import { radius, space } from '../../theme';
 import { pageContent } from '../common/Page';
 import Stack from '../common/Stack';
@@ -33,7 +34,7 @@ interface SwimReviewProps<S> extends Pick<Analysis, 'doubts' | 'reference'> {
     belowSession?: ReactNode;
 }
 
-export default function SwimReview<S extends Amendable>({
+export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
     swim,
     doubts,
     reference,
@@ -45,12 +46,12 @@ export default function SwimReview<S extends Amendable>({
     belowSession,
 }: SwimReviewProps<S>) {
     const styles = useStyles();
-    const { pool, laps, source, totalsOnly } = swim;
+    const { pool, laps, source, totalsOnly, plan } = swim;
     const [target, setTarget] = useState<CorrectionTarget | null>(null);
     const [openLaps, setOpenLaps] = useState<Partial<Record<number, boolean>>>({});
     const blocks = useMemo(
-        () => blocksOf({ pool, laps, source, totalsOnly }, doubts),
-        [pool, laps, source, totalsOnly, doubts],
+        () => blocksOf({ pool, laps, source, totalsOnly, plan }, doubts),
+        [pool, laps, source, totalsOnly, plan, doubts],
     );
     const items = useMemo(() => lapListItems(blocks, checkedLaps(laps, doubts)), [blocks, laps, doubts]);
 

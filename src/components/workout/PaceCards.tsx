@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { checkedLaps } from '../../analysis/doubts/findDoubts';
 import { hasZone, zoneShares } from '../../analysis/metrics/zones';
 import type { WorkoutDetail } from '../../models/views';
+import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Divider from '../common/Divider';
 import PacePrompt from '../paces/PacePrompt';
@@ -20,14 +21,19 @@ export default function PaceCards(detail: WorkoutDetail) {
         <>
             <Card>
                 <LengthChart laps={laps} pool={pool} reference={reference} />
-                {laps.some(hasZone) && (
+                {recorded.some(hasZone) && (
                     <>
                         <Divider />
-                        {reference && (
+                        {reference && laps.some(hasZone) && (
                             <ZoneBar
                                 shares={zoneShares(laps, pool, reference.secPer100M)}
                                 provisional={reference.provisional}
                             />
+                        )}
+                        {reference && doubts.length > 0 && (
+                            <AppText variant="caption" ink="secondary">
+                                A lap in doubt has no zone until the doubt is answered.
+                            </AppText>
                         )}
                         <PacePrompt detail={detail} />
                     </>

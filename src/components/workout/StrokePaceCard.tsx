@@ -1,5 +1,5 @@
 /** How far and how fast a swim went in each stroke. */
-import { lengthsByStroke, strokeTotalsOf } from '../../analysis/metrics/strokeTotals';
+import { strokeTotalsOf } from '../../analysis/metrics/strokeTotals';
 import { pacePer100 } from '../../analysis/metrics/totals';
 import { STROKE_WORDS } from '../../data/labels';
 import type { CheckedLap } from '../../models/doubt';
@@ -17,7 +17,7 @@ interface StrokePaceCardProps {
 }
 
 export default function StrokePaceCard({ laps, pool }: StrokePaceCardProps) {
-    const totals = strokeTotalsOf(lengthsByStroke(laps), pool);
+    const totals = strokeTotalsOf(laps, pool);
     const swum = STROKES.flatMap((stroke) =>
         totals[stroke] ? { name: capitalised(STROKE_WORDS[stroke].name), ...totals[stroke] } : [],
     );

@@ -13,7 +13,7 @@ const HINT = 0.5;
 
 /**
  * The step in pace that is a break by itself. The least is needed to leave a warm-up, and the most to slow
- * down, since a set may fade. A side of one or two repeats adds to it.
+ * down, since a set may fade. A side of one or two repeats adds to it, unless they ease off after a whole set.
  */
 const PACE_STEP = {
     fromWarmUp: 0.06,
@@ -43,6 +43,13 @@ export function isMarkedApart(a: MeasuredRepeat, b: MeasuredRepeat): boolean {
     return sendOffSec !== b.swum[0].sendOffSec || kit?.join() !== b.swum[0].kit?.join();
 }
 
+/** Typed rows of three or more, each with its own rest. */
+function isNewRow(repeats: Side, start: number, index: number): boolean {
+    if (index - start < 3 || repeats.length - index < 3) return false;
+    const [a, b, c, d, e] = repeats.slice(index - 3, index + 2).map(({ restSec }) => restSec);
+    return a === b && b === c && c !== d && d === e;
+}
+
 const easeOf = ({ ease }: MeasuredRepeat) => ease;
 const countOf = (side: Side, { stroke }: MeasuredRepeat) =>
     side.filter((repeat) => repeat.stroke === stroke).length;
@@ -56,7 +63,11 @@ function paceSign(before: Side, after: Side, leavesWarmUp: boolean, slowerStep: 
     const quickerStep = leavesWarmUp && after.length > 2 ? PACE_STEP.fromWarmUp : PACE_STEP.quicker;
     const needed =
         (step > 0 ? slowerStep : quickerStep) +
-        (fewest === 1 ? PACE_STEP.forOne : fewest === 2 ? PACE_STEP.forTwo : 0);
+        (fewest > 2 || (step > 0 && before.length === VIEW)
+            ? 0
+            : fewest === 2
+              ? PACE_STEP.forTwo
+              : PACE_STEP.forOne);
     const size = Math.abs(step);
     if (size < needed * HINT) return 0;
 
@@ -96,9 +107,14 @@ function strokeSign(before: Side, after: Side): number {
     const fewer = Math.min(countOf(before, last), countOf(after, next));
     const more = Math.max(countOf(before, last), countOf(after, next));
     if (last.typed || isTechniqueWork(last.stroke) !== isTechniqueWork(next.stroke))
-        return more > 1 || before.length + after.length < VIEW ? 1 : 0;
+        return more > 1 || before.length + after.length < VIEW ? 1 + HINT * (more - 1) : 0;
     if (more < 3) return 0;
-    return fewer >= 3 && last.stroke !== 'mixed' && next.stroke !== 'mixed' ? 1 : HINT;
+
+    // One odd label at the others' pace is a stray one, and `mixed` says little even in a run.
+    const isNamed = last.stroke !== 'mixed' && next.stroke !== 'mixed';
+    if (fewer > 1) return isNamed && fewer + more >= 6 ? 1 : HINT;
+    if (Math.abs(last.logPace - next.logPace) < PACE_STEP.fromWarmUp) return isNamed ? HINT : 0;
+    return isNamed && Math.min(before.length, after.length) === 1 && last.distance >= 100 ? 1 : HINT;
 }
 
 function restSign(before: Side, after: Side, longRestSec: number): number {
@@ -125,7 +141,7 @@ export function breakSign(repeats: Side, start: number, index: number, longRestS
     const last = repeats[index - 1];
     const next = repeats[index];
     if (!last || !next) return 0;
-    if (isMarkedApart(last, next)) return Infinity;
+    if (isMarkedApart(last, next) || (last.typed && isNewRow(repeats, start, index))) return Infinity;
     const isSeamless =
         (last.stroke === next.stroke ||
             (!last.typed && (last.stroke === 'mixed' || next.stroke === 'mixed'))) &&

@@ -1,5 +1,6 @@
 /** Turns a pattern into its line: its steps, their strokes, which are easy, and the send-off. */
 import type { Line, Step } from '../../../models/session';
+import { isTechniqueWork } from '../../../models/swim';
 import { runsOf } from '../../../utils/lists';
 import { sumBy } from '../../../utils/maths';
 import { withLikeStepsJoined } from '../lines';
@@ -35,8 +36,9 @@ function isOwnStroke(repeats: readonly MeasuredRepeat[], place: number, period: 
     const isPair =
         (place < 2 || repeats[place - 2]?.lengthCount !== lengthCount) &&
         (place + 1 === period || repeats[place + 1]?.lengthCount !== lengthCount);
+    const partsDrillFromSwimming = isTechniqueWork(stroke) || isTechniqueWork(before ?? 'free');
     return (
-        isPair &&
+        (isPair || partsDrillFromSwimming) &&
         repeats.every(
             (repeat, index) =>
                 index % period !== place ||
@@ -105,6 +107,21 @@ function loneDraft(repeats: MeasuredRepeat[]): Draft {
     return { line, repeats, work: repeats, distance, ease };
 }
 
+const workIn = (repeats: MeasuredRepeat[]) =>
+    repeats.some(({ easy }) => easy) ? repeats.filter(({ easy }) => !easy) : repeats;
+
+/** Completes a line with the send-off and the kit of the repeats that swam it. */
+export function draftOfLine(line: Line, repeats: MeasuredRepeat[], work = workIn(repeats)): Draft {
+    const sendOffSec = line.steps.length === 1 && repeats.length > 1 ? sendOffOf(repeats) : undefined;
+    if (sendOffSec !== undefined) line.sendOffSec = sendOffSec;
+    const kit = work[0]?.swum[0].kit;
+    if (kit && work.every(({ swum }) => swum[0].kit?.join() === kit.join())) line.kit = [...kit];
+    const distance = repeats.reduce((sum, repeat) => sum + repeat.distance, 0);
+    // Drills and kick say little of effort.
+    const swimming = line.strokes.length > 1 ? work.filter(({ stroke }) => !isTechniqueWork(stroke)) : work;
+    return { line, repeats, work, distance, ease: meanOf(swimming.length > 0 ? swimming : work, 'ease') };
+}
+
 /** Marks the repeats' rounds and easy swims, and puts their stray labels right, as it goes. */
 export function draftOf(pattern: Pattern, sessionEase: number): Draft {
     const { repeats } = pattern;
@@ -112,24 +129,19 @@ export function draftOf(pattern: Pattern, sessionEase: number): Draft {
     let { shape, period = repeats.length } = pattern;
     if (shape === 'rounds') markEasyInRounds(pattern, sessionEase);
     if (shape === 'repeats') {
+        mendStrayLabels(repeats);
         markEasyAmong(repeats, sessionEase);
         period = periodOfEasySwims(repeats) ?? period;
         if (period < repeats.length) shape = 'rounds';
     }
     const groups = shape === 'repeats' ? [{ reps: repeats.length, repeats }] : stepGroups(pattern, period);
-    const work = repeats.filter(({ easy }) => !easy);
+    const work = workIn(repeats);
     if (shape === 'rounds') sameStrokeGroups(work, groups).forEach(mendStrayLabels);
-    else if (shape !== 'mixed') mendStrayLabels(work);
+    else if (shape === 'repeats' ? work !== repeats : shape !== 'mixed') mendStrayLabels(work);
 
     const strokes = strokesOf(work);
     const steps = withLikeStepsJoined(stepsOf(groups, strokes.length > 1, repeats.length % period > 0));
     const line: Line = { shape, rounds: Math.ceil(repeats.length / period), steps, strokes };
-    if (shape === 'repeats' && work.length < repeats.length) line.fast = work.length;
-    const sendOffSec = steps.length === 1 ? sendOffOf(repeats) : undefined;
-    if (sendOffSec !== undefined) line.sendOffSec = sendOffSec;
-    const kit = work[0]?.swum[0].kit;
-    if (kit && work.every(({ swum }) => swum[0].kit?.join() === kit.join())) line.kit = [...kit];
-
-    const distance = repeats.reduce((sum, repeat) => sum + repeat.distance, 0);
-    return { line, repeats, work, distance, ease: meanOf(work, 'ease') };
+    if (shape === 'repeats' && work !== repeats) line.fast = work.length;
+    return draftOfLine(line, repeats, work);
 }

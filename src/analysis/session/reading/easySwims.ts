@@ -16,7 +16,12 @@ export function isEasyBeside(group: Group, work: Group, sessionEase: number): bo
     const stroke = group[0]?.stroke ?? 'free';
     const workStroke = work[0]?.stroke ?? 'free';
     const ease = meanOf(group, 'ease');
-    if (ease < sessionEase + EASY.thanSession || isTechniqueWork(stroke) || isTechniqueWork(workStroke))
+    if (
+        ease < sessionEase + EASY.thanSession ||
+        stroke === 'fly' ||
+        isTechniqueWork(stroke) ||
+        isTechniqueWork(workStroke)
+    )
         return false;
     const isComparable = group.every(
         (repeat) => repeat.stroke === 'free' || repeat.stroke === 'mixed' || repeat.stroke === workStroke,
@@ -65,10 +70,13 @@ export function markEasyAmong(repeats: Group, sessionEase: number): void {
     const fastSpread = firstEasy - widest - (eases[0] ?? 0);
     if (changes < FAST_AND_EASY.leastChanges || fastSpread >= 2 * widest) return;
 
-    // A beginner's slower stroke is no easy swim, unless it comes strictly by turns.
+    // Recovery is swum on the front or the back. A beginner's slow breaststroke is none, unless it comes by turns.
     const hasOwnStroke = easy.some(
         ({ stroke }) =>
-            stroke !== 'free' && stroke !== 'mixed' && fast.every((other) => other.stroke !== stroke),
+            stroke !== 'free' &&
+            stroke !== 'mixed' &&
+            stroke !== 'back' &&
+            fast.every((other) => other.stroke !== stroke),
     );
     if ((!hasOwnStroke || changes === repeats.length - 1) && isEasyBeside(easy, fast, sessionEase))
         for (const repeat of easy) repeat.easy = true;

@@ -1,15 +1,7 @@
 /** Lines that come round again, and so are one set though they make no exact rounds. */
 import type { Step } from '../../../models/session';
 import type { Draft } from './draftBlock';
-import {
-    distanceBetween,
-    isLone,
-    isOneEffort,
-    isTechnique,
-    isWarmUp,
-    MOST_SIZE_RATIO,
-    ratio,
-} from './effort';
+import { distanceBetween, isLone, isOneEffort, isSameSort, isWarmUp, MOST_SIZE_RATIO, ratio } from './effort';
 import { meanOf } from './repeats';
 
 /** The most that swims of one distance differ in effort within a set. A whole line swum again may differ more. */
@@ -76,7 +68,7 @@ function isMoreOfTheSame(a: Draft, b: Draft): boolean {
     return (
         Math.abs(gap) <= (isSameLine ? SAME_EFFORT.sameLine : SAME_EFFORT.sameSwims) &&
         !isWarmUp(a, gap) &&
-        isTechnique(a) === isTechnique(b)
+        isSameSort(a, b)
     );
 }
 
@@ -112,6 +104,7 @@ function areLongSwims(a: Draft, b: Draft): boolean {
         isLong(a) &&
         isLong(b) &&
         a.line.strokes[0] === b.line.strokes[0] &&
+        isSameSort(a, b) &&
         !isWarmUp(a, gap)
     );
 }

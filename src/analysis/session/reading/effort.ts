@@ -13,10 +13,12 @@ export const MOST_SIZE_RATIO = 3;
 export const ratio = (a: number, b: number) => (a > b ? a / b : b / a);
 export const isLone = ({ repeats }: Draft) => repeats.length === 1;
 export const isTechnique = ({ line }: Draft) => line.strokes.every(isTechniqueWork);
+export const isSameSort = (a: Draft, b: Draft) =>
+    isTechnique(a) === isTechnique(b) && a.line.kit?.join() === b.line.kit?.join();
 
-/** An early line is the warm-up if it is `slower` than what follows. A short first line is, unless it is harder. */
+/** An early line is the warm-up if it is `slower` than what follows. A short first line is, unless it is far harder. */
 export function isWarmUp({ repeats }: Draft, slower: number): boolean {
-    if (repeats[0]?.laps.first === 0 && repeats[repeats.length - 1]?.early) return slower > -WARM_UP_SLOWER;
+    if (repeats[0]?.laps.first === 0 && repeats[repeats.length - 1]?.early) return slower > -EFFORT_SLACK;
     return (
         repeats[(repeats.length - 1) >> 1]?.early === true &&
         slower > WARM_UP_SLOWER * (repeats[0]?.laps.first === 0 ? 1 : 2)
@@ -26,7 +28,7 @@ export function isWarmUp({ repeats }: Draft, slower: number): boolean {
 /** `a` is the earlier line. */
 export function isOneEffort(a: Draft, b: Draft): boolean {
     const gap = a.ease - b.ease;
-    if (isWarmUp(a, gap) || isTechnique(a) !== isTechnique(b)) return false;
+    if (isWarmUp(a, gap) || !isSameSort(a, b)) return false;
     if (Math.abs(gap) <= EFFORT_SLACK) return true;
     // A set may hold one pace as its distance changes.
     return (

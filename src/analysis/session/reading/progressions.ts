@@ -58,6 +58,7 @@ function endOfWay(drafts: readonly Draft[], start: number, way: number): number 
 
 /** The last line of the progression that starts at `start`, or `start` where none does. */
 export function endOfProgression(drafts: readonly Draft[], start: number): number {
+    if (start === drafts.length - 1) return start;
     return Math.max(endOfWay(drafts, start, 1), endOfWay(drafts, start, -1));
 }
 

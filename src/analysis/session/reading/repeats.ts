@@ -21,7 +21,7 @@ export interface MeasuredRepeat extends Repeat {
     ease: number;
 }
 
-export type Setting = Pick<Swim, 'pool' | 'source'>;
+export type Setting = Pick<Swim, 'pool' | 'source' | 'plan'>;
 
 /** How much slower than freestyle a stroke commonly is, at one effort. */
 const STROKE_ALLOWANCE: Record<Stroke, number> = {

@@ -8,7 +8,7 @@ const LONGEST_ROUND = { repeats: 24, steps: 6 };
 const MOST_FLAWS = 8;
 
 /** Small costs, which settle what distances alone leave open. */
-const TIE_BREAK = { unevenness: 3, openEnd: 0.4, oddModel: 0.05 };
+const TIE_BREAK = { unevenness: 3, openEnd: 0.3, easyStart: 1.2, oddModel: 0.05 };
 
 /** A round that starts in the middle of like repeats, at no change of pace, is likely out of step. */
 const MID_RUN = { cost: 1.5, paceSlack: 0.06 };
@@ -25,7 +25,7 @@ function roundBefore({ recorded, costs }: Search, start: number, period: number)
     for (let slot = period - 1; slot >= 0; slot--) {
         const model = recorded[start + slot] as Place;
         const place = fit(recorded, index - 1, -1, model.lengthCount, model.like);
-        if (!place) return [];
+        if (!place || (place.cost > 0 && cost > 0)) return [];
         places.push(place);
         index = place.start;
         cost += place.cost;
@@ -65,10 +65,15 @@ function mayEndAt(
     );
 }
 
+/** A coach writes the work first, and the easy swim after it. */
+function startsEasy(round: readonly Place[]): boolean {
+    return (round[0]?.like.ease ?? 0) - (round[round.length - 1]?.like.ease ?? 0) > EASY_BETWEEN;
+}
+
 /** Takes the `period` swims from `start` as the model round, and offers every count of rounds that follows it. */
 function followRounds(search: Search, start: number, period: number, lineCost: number): void {
-    const { recorded, costs } = search;
-    const places = roundBefore(search, start, period);
+    const { recorded, costs, lengthCounts } = search;
+    const places = start >= period ? roundBefore(search, start, period) : [];
     const shape = period === 1 ? 'repeats' : 'rounds';
     let cost = (costs[places[0]?.start ?? start] ?? 0) + lineCost;
     let support = 0;
@@ -82,14 +87,16 @@ function followRounds(search: Search, start: number, period: number, lineCost: n
     for (let slot = 0, flaws = 0, index = start + period; flaws <= MOST_FLAWS;) {
         const { lengthCount } = recorded[start + slot] as Place;
         const fellow = places[places.length - period] as Place;
-        const place = fit(recorded, index, 1, lengthCount, fellow.like);
+        const isExact = lengthCounts[index] === lengthCount;
+        const place = isExact ? recorded[index] : fit(recorded, index, 1, lengthCount, fellow.like);
         if (!place || (place.cost > 0 && support < 0)) return;
         if (place.cost > 0) {
             flaws++;
             cost += place.cost + (fellow.like.distance % 100 > 0 ? TIE_BREAK.oddModel : 0);
         } else if (period > 1) {
             cost += (unevenness(fellow, place) * TIE_BREAK.unevenness) / period;
-            if (places.length === period) cost += edgeCost(fellow, place);
+            if (places.length === period)
+                cost += edgeCost(fellow, place) > 0 || startsEasy(places) ? TIE_BREAK.easyStart : 0;
         } else {
             const jump = unevenness(fellow, place);
             if (jump > JUMP.least) cost += Math.min(JUMP.mostCost, jump * JUMP.cost);
@@ -151,7 +158,7 @@ function isMidRun({ lengthCounts: counts, recorded }: Search, index: number): bo
 export function offerRounds(search: Search, start: number): void {
     const counts = search.lengthCounts;
     const before = counts[start] ?? 0;
-    const mayFollowMiscount = start > 0 && Math.abs((counts[start - 1] ?? 0) - before) === 1;
+    const mayFollowMiscount = before > 8 && start > 0 && Math.abs((counts[start - 1] ?? 0) - before) === 1;
     if (!isUnderWay(search, start, 1) && (mayFollowMiscount || comesAgain(counts, start, 1)))
         followRounds(search, start, 1, COST.repeats);
 

@@ -56,6 +56,13 @@ function areRounds(repeats: Round, period: number, end: number, longRestSec: num
     return true;
 }
 
+/** The same drills and swims in the same order, as in 4 × (2 × 50 drill, 50 free). Two by turns need no rounds. */
+function areDrillRounds(repeats: Round, period: number): boolean {
+    const repeatsEvery = (step: number) =>
+        repeats.every(({ stroke }, index) => stroke === repeats[index % step]?.stroke);
+    return period > 2 && repeats.length % period === 0 && repeatsEvery(period) && !repeatsEvery(2);
+}
+
 const plain = (repeats: MeasuredRepeat[]): Pattern => ({
     shape: repeats.length > 1 ? 'repeats' : 'single',
     repeats,
@@ -63,7 +70,9 @@ const plain = (repeats: MeasuredRepeat[]): Pattern => ({
 
 /** One swim may be left over after three rounds or more. */
 function asRounds(repeats: MeasuredRepeat[], longRestSec: number): Pattern[] | null {
+    const hasDrills = repeats.length > 5 && repeats.some(({ stroke }) => isTechniqueWork(stroke));
     for (let period = 2; period <= LONGEST_ROUND && period * 2 <= repeats.length; period++) {
+        if (hasDrills && areDrillRounds(repeats, period)) return [{ shape: 'rounds', repeats, period }];
         const spare = repeats.length % period;
         const end = repeats.length - spare;
         if (spare > (end > 2 * period ? 1 : 0) || !areRounds(repeats, period, end, longRestSec)) continue;

@@ -80,6 +80,12 @@ function areStray(group: Group, usual: Group, total: number): boolean {
             Math.abs(gap) < PACE_SLACK.rare
         );
     }
+    // Freestyle is misread when it is sprinted, but `mixed` that is quicker than another stroke has freestyle in it.
+    if (
+        usual[0]?.stroke !== 'free' &&
+        usual.every((repeat) => pace < paceAsHundred(repeat) - PACE_SLACK.rare)
+    )
+        return false;
     if (isRare || group.length === 1)
         return usual.some((repeat) => pace < paceAsHundred(repeat) + PACE_SLACK.rare);
     return group.length <= total * MOST_OF_LABELS.mixed && gap < PACE_SLACK.common;
