@@ -37,10 +37,8 @@ test.describe('logging a swim', { tag: '@logging' }, () => {
         await swimmer.tap('Back');
         await swimmer.page.clock.setSystemTime(TUESDAY);
         expect(
-            await tapsToScore(swimmer, () =>
-                swimmer.tap('Log manually', ...'15', '00', 'Next', ...'40', '00'),
-            ),
-        ).toBe(9);
+            await tapsToScore(swimmer, () => swimmer.tap('Log manually', ...'15', '00', 'Next', ...'40')),
+        ).toBe(8);
     });
 
     test('8 × 100 with strokes and rest takes at most 16 taps, and is there after a restart', async ({

@@ -34,9 +34,14 @@ export function hasOwnTotal(form: LogForm): boolean {
     return !form.totalsOnly || form.keptTotal !== undefined;
 }
 
+/** No whole swim takes under a minute, so for a total "40" is 40:00. */
+export function totalEntryOf(keys: string): string {
+    return /^[1-9]\d?$/.test(keys) ? `${keys}00` : keys;
+}
+
 /** An edited swim keeps its total, less the time of any laps that were removed. */
 function totalSecOf(form: LogForm, rows: readonly RowReading[]): number | null {
-    if (hasOwnTotal(form) && form.duration !== '') return secondsOfEntry(form.duration) || 0;
+    if (hasOwnTotal(form) && form.duration !== '') return secondsOfEntry(totalEntryOf(form.duration)) || 0;
     if (!form.keptTotal) return null;
     const { totalSec, lapsSec } = form.keptTotal;
     const leftSec = sumBy(rows, ({ row, reps }) => (row.original ? reps * knownSecOf(row.original) : 0));
@@ -47,7 +52,8 @@ export function readForm(form: LogForm): FormReading {
     const { pool } = form;
     const read = (row: LogRow, place: RowPlace): RowReading[] =>
         isBlank(row) ? [] : [{ place, row, reps: repsOf(row), lap: lapOfRow(row, pool) }];
-    const typed = form.totalsOnly ? read(form.whole, 'whole') : form.rows.flatMap(read);
+    const whole = { ...form.whole, time: form.whole.time && totalEntryOf(form.whole.time) };
+    const typed = form.totalsOnly ? read(whole, 'whole') : form.rows.flatMap(read);
     const totalSec = totalSecOf(form, typed);
     const laps = estimateTimes(
         typed.flatMap(({ reps, lap }) => new Array<Lap>(reps).fill(lap)),

@@ -12,7 +12,7 @@ export function fromMetres(metres: number, unit: Unit): number {
 }
 
 export function poolMetres(pool: Pool): number {
-    return toMetres(exactLengthOf(pool), pool.unit);
+    return (Number.isInteger(pool.length) ? pool.length : exactLengthOf(pool)) * METRES_IN[pool.unit];
 }
 
 /** Seconds per 100 of `unit`, as seconds per 100 m. */

@@ -17,7 +17,7 @@ import { pageContent } from '../common/Page';
 import Row from '../common/Row';
 import Tap from '../common/Tap';
 import CheckChip from '../pickers/CheckChip';
-import { FIELD_WORDS, showEntry } from './logWords';
+import { FIELD_WORDS, showCell } from './logWords';
 import StrokeSheet from './StrokeSheet';
 import TotalCell from './TotalCell';
 import TotalProblem from './TotalProblem';
@@ -43,7 +43,7 @@ export default function JustTheTotal({ editor, reading, above }: JustTheTotalPro
         const isFocused = focus?.row === 'whole' && columnOf(focus.field) === column;
         const isWrong = own.some(({ cell }) => cell.row !== null && columnOf(cell.field) === column);
         const entry = entryOfRow(whole, field, pool);
-        const text = showEntry(field, entry, isFocused);
+        const text = showCell(form, { row: 'whole', field }, isFocused);
         return (
             <Tap
                 aria-label={`${FIELD_WORDS[field].label}: ${text} ${unit}`.trim()}

@@ -31,7 +31,7 @@ import Pills from '../common/Pills';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import NumberPad from '../pickers/NumberPad';
-import { FIELD_WORDS, showEntry, showTotal } from './logWords';
+import { FIELD_WORDS, showCell, showEntry, showTotal } from './logWords';
 
 interface LogPadProps {
     editor: LogEditor;
@@ -42,8 +42,7 @@ interface LogPadProps {
 
 function promptFor(form: LogForm, { row, field }: Cell): string {
     if (row === null) return 'Total time, with rests';
-    if (row === 'whole')
-        return entryAt(form, { row, field }) ? 'Time in the pool' : 'Time in the pool (4000 is 40:00)';
+    if (row === 'whole') return 'Time in the pool';
     if (field === 'reps') return 'How many times you swam it';
     if (field === 'strokes') return 'Strokes per length (optional)';
     return `Time for each ${entryAt(form, { row, field: 'distance' }) || 'lap'} (140 is 1:40)`;
@@ -115,9 +114,7 @@ export default function LogPad({ editor, reading, cell, bottomInset }: LogPadPro
                         />
                     ) : (
                         <AppText variant="title" maxFontSizeMultiplier={1.3}>
-                            {cell.row === null
-                                ? showTotal(form, reading, true)
-                                : showEntry(cell.field, entryAt(form, cell), true)}
+                            {cell.row === null ? showTotal(form, reading, true) : showCell(form, cell, true)}
                         </AppText>
                     )}
                 </Stack>

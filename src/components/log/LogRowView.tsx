@@ -37,7 +37,7 @@ export interface LogRowViewProps {
 
 export const CELL_GAP = 3;
 
-const FIRST_HINT = 'One row for each set. Times can stay blank.';
+const FIRST_HINT = 'A row for each set. Times are optional.';
 
 function LogRowView({
     index,

@@ -48,7 +48,8 @@ export default function LogTable({ editor, reading, above, below }: LogTableProp
     const styles = useStyles();
     const { typing, form, problems, update } = editor;
     const { focus, extent } = typing;
-    const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
+    const margin = useWindowDimensions().width < NARROW_SCREEN ? space.xs : space.lg;
+    const besideTable = { paddingHorizontal: space.lg - margin };
     const [opened, setOpened] = useState<RowSheetTarget | null>(null);
 
     const estimates = new Map(
@@ -98,7 +99,7 @@ export default function LogTable({ editor, reading, above, below }: LogTableProp
                 </Row>
                 <TotalProblem editor={editor} />
             </Stack>
-            {focus?.row !== null && below}
+            {below && focus?.row !== null && <View style={besideTable}>{below}</View>}
         </Stack>
     );
     return (
@@ -108,7 +109,7 @@ export default function LogTable({ editor, reading, above, below }: LogTableProp
                 data={[{ extent }, ...rows]}
                 renderItem={renderItem}
                 ListHeaderComponent={above}
-                ListHeaderComponentStyle={styles.above}
+                ListHeaderComponentStyle={[styles.above, besideTable]}
                 ListFooterComponent={footer}
                 stickyHeaderIndices={STICKY}
                 removeClippedSubviews={false}
@@ -122,7 +123,12 @@ export default function LogTable({ editor, reading, above, below }: LogTableProp
                     isSeeking.current = true;
                     list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
                 }}
-                contentContainerStyle={[pageContent, styles.content, isNarrow && styles.narrow]}
+                contentContainerStyle={{
+                    ...pageContent,
+                    gap: 0,
+                    paddingBottom: space.sm,
+                    paddingHorizontal: margin,
+                }}
             />
             {opened && <RowSheet editor={editor} target={opened} onClose={() => setOpened(null)} />}
         </>
@@ -130,8 +136,6 @@ export default function LogTable({ editor, reading, above, below }: LogTableProp
 }
 
 const useStyles = themedStyles((colors) => ({
-    content: { gap: 0, paddingBottom: space.sm },
-    narrow: { paddingLeft: space.xs, paddingRight: space.xs },
     above: { paddingBottom: space.md },
     inCard: {
         paddingHorizontal: TABLE_PADDING,

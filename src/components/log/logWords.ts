@@ -2,8 +2,9 @@
 import { lapDistance, pacePer100 } from '../../analysis/metrics/totals';
 import { writeReps } from '../../analysis/session/notation';
 import { KIT_NAMES } from '../../data/kit';
-import type { FormReading } from '../../logForm/readForm';
+import { type FormReading, totalEntryOf } from '../../logForm/readForm';
 import { isBlank, lapOfRow, repsOf } from '../../logForm/rows';
+import { entryAt } from '../../logForm/typing';
 import type { Cell, LogForm, LogRow } from '../../models/logForm';
 import type { Pool } from '../../models/swim';
 import { DASH, formatClock, formatNumber, formatPace } from '../../utils/format';
@@ -52,6 +53,18 @@ export function rowSummary(row: LogRow, pool: Pool): string {
     return parts.filter(Boolean).join(' · ');
 }
 
+function showTotalKeys(keys: string, isBeingTyped: boolean): string {
+    const entry = totalEntryOf(keys);
+    return isBeingTyped && entry !== keys ? `${keys} min` : showEntry('duration', entry, isBeingTyped);
+}
+
+export function showCell(form: LogForm, cell: Cell, isBeingTyped: boolean): string {
+    const keys = cell.row === 'whole' && cell.field === 'time' && form.whole.time;
+    return keys
+        ? showTotalKeys(keys, isBeingTyped)
+        : showEntry(cell.field, entryAt(form, cell), isBeingTyped);
+}
+
 /** As typed, or else what the swim would be saved with, once every lap has a time. */
 export function showTotal(
     form: LogForm,
@@ -61,5 +74,5 @@ export function showTotal(
     const isKnown = totalSec !== null || (laps.length > 0 && laps.every((lap) => lap.timeSec > 0));
     return form.duration === '' && isKnown
         ? formatClock(durationSec)
-        : showEntry('duration', form.duration, isBeingTyped);
+        : showTotalKeys(form.duration, isBeingTyped);
 }

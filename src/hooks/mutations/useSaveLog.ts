@@ -35,7 +35,13 @@ export function useSaveLog(subject: LogSubject, workout: Workout | undefined) {
         { database, now, checkpoint }: Tools,
     ) {
         const swim = swimOfForm(form, now());
-        const [found] = await database.read((sql) => findDuplicates(sql, [identityOf(swim)]));
+        const [match] = await database.read((sql) => findDuplicates(sql, [identityOf(swim)]));
+        // Two swims typed one after the other share a start only because neither was given one.
+        const isAnother =
+            form.startAssumed &&
+            match?.other.source === 'manual' &&
+            match.other.durationSec !== swim.durationSec;
+        const found = isAnother ? null : match;
         if (found && !choice) return setDuplicate(found);
 
         const newSwim = { swim, duplicate: found, choice, followsPlan: subject.kind === 'plan' };

@@ -71,8 +71,13 @@ describe('just the total', () => {
         expect(distanceOf(saved({ ...form, pool: POOL_25YD }))).toBe(1500);
     });
 
-    test('refuses minutes keyed as seconds, and needs both figures', () => {
-        expect(problemsOf(keyed('1500 40', NEW_TOTAL))).toEqual(['time']);
+    test('takes one or two digits as minutes', () => {
+        expect(saved(keyed('1500 40', NEW_TOTAL))).toEqual(saved(form));
+        expect(saved(keyed('15 4=90')).durationSec).toBe(5400);
+    });
+
+    test('refuses an impossible time, and needs both figures', () => {
+        expect(problemsOf(keyed('1500 105', NEW_TOTAL))).toEqual(['time']);
         expect(problemsOf(NEW_TOTAL)).toEqual(['lengths', 'time']);
     });
 
@@ -165,7 +170,7 @@ test.each([
     ['8 4 140  175', 'rest'],
     ['8 4 140  @20', 'sendOff'],
     ['8 4   @20', 'sendOff'],
-    ['8 4=45', 'duration'],
+    ['8 4=145', 'duration'],
     [`${HUNDREDS}=1000`, 'duration'],
     [`${HUNDREDS}=1500`, 'duration'],
 ])('"%s" has a problem with its %s', (keys, field) => {

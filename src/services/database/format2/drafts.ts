@@ -1,6 +1,6 @@
 /** What the second format changes for drafts: a cell no longer stands for the one above it. */
 import type { Migration, Sql } from '../sql';
-import { type FirstRecording, offsetOfFirstFormat, withProvenance } from './swims';
+import { asWrittenNow, type FirstRecording, offsetOfFirstFormat, withProvenance } from './swims';
 
 const CELLS = ['reps', 'stroke', 'lengths', 'time', 'strokes', 'rest'] as const;
 type Cells = Record<(typeof CELLS)[number], string | null>;
@@ -69,6 +69,7 @@ function converted({ form: stored, source, length, unit }: DraftRow) {
     const totalsOnly = form.totalsOnly && rows.length === 1 && (rows[0]?.reps ?? '1') === '1';
     return {
         ...form,
+        pool: asWrittenNow(form.pool),
         utcOffsetMin: offsetOfFirstFormat(form.startAt, form.hasClockTime),
         startAssumed: source === null,
         totalsOnly,

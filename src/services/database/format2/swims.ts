@@ -39,14 +39,28 @@ export interface FirstRecording {
     laps: { stroke: string; lengthCount: number; strokeCount: number | null; lengths: unknown[] }[];
 }
 
+/** Pools of three lengths to the 100 or the 50 are now written in one way, and measured exactly. */
+const THIRDS = [
+    { whole: 100, written: 33.33 },
+    { whole: 50, written: 16.67 },
+];
+const THIRD_TOLERANCE = 0.04;
+
+const thirdOf = (length: number) =>
+    THIRDS.find(({ whole }) => Math.abs(length - whole / 3) < THIRD_TOLERANCE);
+
+export function asWrittenNow({ length, unit }: FirstRecording['pool']): FirstRecording['pool'] {
+    return { length: thirdOf(length)?.written ?? length, unit };
+}
+
 /**
  * Marks laps that are stored as JSON, as the SQL below marks those in rows. Strava and some watches gave
  * distances, from which the lengths were only worked out, and strokes were typed per length.
  */
 export function withProvenance(recording: FirstRecording, source: string): FirstRecording {
-    const isThird = Math.abs(recording.pool.length - 100 / 3) < 0.04;
-    const pool = isThird ? { ...recording.pool, length: 33.33 } : recording.pool;
-    const lengthMetres = (isThird ? 100 / 3 : pool.length) * (METRES_IN[pool.unit] ?? 1);
+    const pool = asWrittenNow(recording.pool);
+    const third = thirdOf(pool.length);
+    const lengthMetres = (third ? third.whole / 3 : pool.length) * (METRES_IN[pool.unit] ?? 1);
     const isStated =
         source === 'strava' ||
         (source === 'fit' &&
@@ -71,6 +85,18 @@ async function convertRecordings(sql: Sql): Promise<void> {
     }
 }
 
+function poolsOfAThird({ whole, written }: (typeof THIRDS)[number]): string {
+    const exact = `(${whole} / 3.0)`;
+    const scaled = (column: string) => `round(${column} / pool_length * ${exact}, 8)`;
+    const isSuchAPool = `abs(pool_length - ${exact}) < ${THIRD_TOLERANCE}`;
+    return `
+UPDATE workouts SET pool_length = ${written}, distance = ${scaled('distance')}, metres = ${scaled('metres')},
+    recorded_metres = iif(recorded IS NULL, ${scaled('metres')}, recorded_metres) WHERE ${isSuchAPool};
+UPDATE profile SET pool_length = ${written} WHERE ${isSuchAPool};
+UPDATE planned_workouts SET pool_length = ${written} WHERE ${isSuchAPool};
+`;
+}
+
 export const SWIMS: Migration = [
     `
 ALTER TABLE workouts ADD COLUMN utc_offset_min INTEGER NOT NULL DEFAULT 0;
@@ -81,12 +107,9 @@ ALTER TABLE workouts ADD COLUMN plan TEXT;
 ALTER TABLE laps ADD COLUMN heart_rate REAL;
 ALTER TABLE laps ADD COLUMN marks TEXT;
 ALTER TABLE lengths ADD COLUMN stroke_by_hand INTEGER NOT NULL DEFAULT 0;
-
-UPDATE workouts SET pool_length = 33.33, distance = round(distance / pool_length) * 100.0 / 3,
-    metres = round(metres / pool_length * 100.0 / 3, 8),
-    recorded_metres = iif(recorded IS NULL, round(metres / pool_length * 100.0 / 3, 8), recorded_metres)
-WHERE abs(pool_length - 100.0 / 3) < 0.04;
-
+`,
+    ...THIRDS.map(poolsOfAThird),
+    `
 UPDATE laps SET marks = '{"countedPerLength":true}'
 WHERE stroke_count IS NOT NULL AND workout_id IN (SELECT id FROM workouts WHERE source = 'manual');
 
