@@ -76,7 +76,7 @@ test.describe('plans', { tag: '@plans' }, () => {
         await page.reload();
         await swimmer.tap(/^Workout under way/);
         await expect(swimmer.button(/^Done: /)).toHaveCount(2);
-        await swimmer.tap('Finish here', 'Log this swim');
+        await swimmer.tap('Finish here', 'Log this swim', ...'900');
         await swimmer.save();
         await expect(swimmer.text(/none of the \w+ repeats in the planned main set/)).toBeVisible();
         await expect(swimmer.text('New record')).toHaveCount(0);

@@ -104,7 +104,6 @@ export interface PlanToLog {
         pull: boolean;
         restSec: number;
         sendOffSec: number | null;
-        targetSec: number | null;
         inMainSet: boolean;
     }[];
 }

@@ -6,9 +6,9 @@ import type { PlanToLog, SavedPlan, Timed, TimedBlock, TimedSet } from '../model
 import { MEDLEY_ORDER, type Stroke } from '../models/swim';
 import { runsOf } from '../utils/lists';
 import { lineOfBlock, mainBlockOf } from './blocks';
-import { doneBlocks } from './poolside';
+import { doneBlocks, stageOf } from './poolside';
 
-export interface SingleSwim {
+interface SingleSwim {
     set: TimedSet;
     stroke: Stroke;
     targetSec: number | null;
@@ -31,9 +31,10 @@ export function swimsOfBlock({ rounds, sets }: TimedBlock): SingleSwim[] {
     return range(rounds).flatMap(() => sets.flatMap(swimsOfSet));
 }
 
-/** The blocks that were ticked at the poolside, or all of them if none was. */
+/** The blocks that were ticked at the poolside, or all of them if the swim wasn't followed there to its end. */
 export function planToLog(plan: Timed<SavedPlan>): PlanToLog {
-    const blocks = plan.place.done.length > 0 ? doneBlocks(plan) : plan.blocks;
+    const isOver = stageOf(plan) === 'over';
+    const blocks = isOver ? doneBlocks(plan) : plan.blocks;
     const rows = blocks.flatMap((block) => {
         const laps = swimsOfBlock(block).map(({ set, stroke }) => ({
             distance: set.distance,
@@ -41,12 +42,11 @@ export function planToLog(plan: Timed<SavedPlan>): PlanToLog {
             pull: set.style === 'pull',
             restSec: set.restSec,
             sendOffSec: set.sendOffSec,
-            targetSec: set.firstSec ? null : set.targetSec,
             inMainSet: block.role === 'main',
         }));
         return runsOf(laps, isEqual).map((run) => ({ ...run[0], reps: run.length }));
     });
-    return { pool: plan.pool, startedAt: plan.place.startedAt, rows };
+    return { pool: plan.pool, startedAt: isOver ? plan.place.startedAt : null, rows };
 }
 
 export function followedPlanOf(plan: Timed<SavedPlan>): FollowedPlan {

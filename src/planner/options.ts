@@ -6,9 +6,12 @@ import type { PlanBlock, PlanSet, Role } from '../models/plan';
 import { exactLengthOf, isTechniqueWork, MEDLEY_ORDER } from '../models/swim';
 import type { Random } from '../utils/random';
 import { blockDistance, blockLengths, isEasyBetween, repeatCount } from './blocks';
-import { MAIN_SETS } from './recipes/mainSets';
+import { ENDURANCE } from './recipes/endurance';
 import { OTHER_SETS } from './recipes/otherSets';
 import type { DraftSet } from './recipes/recipe';
+import { RECOVERY } from './recipes/recovery';
+import { SPEED } from './recipes/speed';
+import { TECHNIQUE } from './recipes/technique';
 import { distanceInPool, restFor, type Sizing } from './sizing';
 
 export type LooseBlock = Omit<PlanBlock, 'part'>;
@@ -21,6 +24,8 @@ export interface Option {
     /** Chance and mild preferences, which decide among good blocks. Lower is better. */
     taste: number;
 }
+
+const MAIN_SETS = { endurance: ENDURANCE, speed: SPEED, technique: TECHNIQUE, recovery: RECOVERY };
 
 const CHANCE = { ofRecipe: 0.4, ofSize: 0.1 };
 

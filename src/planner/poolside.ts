@@ -5,6 +5,14 @@ import { durationOf } from './targets';
 
 export const NOT_STARTED: PoolsidePlace = { done: [], current: 0, startedAt: null };
 
+/** A tick older than this was made on another occasion. */
+const LONGEST_SWIM_MS = 4 * 60 * 60 * 1000;
+
+export function stageOf({ blocks, place }: SavedPlan): 'planned' | 'under-way' | 'over' {
+    if (place.done.length === 0) return 'planned';
+    return place.current < blocks.length ? 'under-way' : 'over';
+}
+
 export function doneBlocks<B>({ blocks, place }: { blocks: B[]; place: PoolsidePlace }): B[] {
     return blocks.filter((_, index) => place.done.includes(index));
 }
@@ -13,11 +21,12 @@ export function doneBlocks<B>({ blocks, place }: { blocks: B[]; place: PoolsideP
 export function afterBlockDone({ blocks, place }: Timed<SavedPlan>, now: number): PoolsidePlace {
     const { current } = place;
     const done = [...place.done, current];
-    const blockMs = durationOf(blocks.slice(current, current + 1)).totalSec * 1000;
+    const doneMs = durationOf(doneBlocks({ blocks, place: { ...place, done } })).totalSec * 1000;
+    const isSameSwim = place.startedAt !== null && now - place.startedAt < LONGEST_SWIM_MS;
     return {
         done,
         current: range(current + 1, blocks.length).find((index) => !done.includes(index)) ?? blocks.length,
-        startedAt: place.startedAt ?? Math.round(now - blockMs),
+        startedAt: isSameSwim ? place.startedAt : Math.round(now - doneMs),
     };
 }
 

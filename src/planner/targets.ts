@@ -73,7 +73,8 @@ function timeSet(set: PlanSet, block: PlanBlock, plan: Plan, swimmer: Swimmer): 
 
     const lastSec = aim?.sec ?? Math.max(idealSec, set.zone > 3 ? 0 : floorSec);
     const swimSec = (lastSec + (firstSec ?? lastSec)) / 2;
-    const goesOnTheClock = repeatCount(block) > 1 && (aim !== null || pace.basis !== 'assumed');
+    const isRepeat = easy ? set.reps * block.rounds > 1 : repeatCount(block) > 1;
+    const goesOnTheClock = isRepeat && (aim !== null || pace.basis !== 'assumed');
     const sendOffSec = set.sendOffSec ?? (goesOnTheClock ? onPaceClock(swimSec + set.restSec) : null);
     return {
         ...set,

@@ -7,7 +7,7 @@ import type { Plan, PlanBlock, PlanSet, SavedPlan, Timed, TimedBlock, TimedSet }
 import { isTechniqueWork } from '../models/swim';
 import type { Zone } from '../models/zone';
 import { formatClock, formatDistance, formatMinutes, formatNumber } from '../utils/format';
-import { isEasyBetween, lineOfBlock, mainBlockOf, totalDistance } from './blocks';
+import { lineOfBlock, mainBlockOf, totalDistance } from './blocks';
 import { doneBlocks } from './poolside';
 import { durationOf } from './targets';
 
@@ -30,14 +30,12 @@ export function durationWords({ blocks }: Timed<Plan>): string {
     return `${formatMinutes(swimmingSec)} swimming · ${formatMinutes(totalSec)} with rests`;
 }
 
-/** One set among its block's others: "2 × 100", "50 easy" or "50 catch-up". */
+/** One set among its block's others: "2 × 100", "50 back" or "50 catch-up". */
 export function setTitle(set: PlanSet, block: PlanBlock): string {
     const { reps, distance, stroke, drill } = set;
     if (drill) return `${writeReps(reps, distance)} ${DRILLS[drill].name}`;
-    if (isEasyBetween(set, block)) return `${writeReps(reps, distance)} easy`;
-    return lineOfBlock(block).strokes.length > 1
-        ? nameLine(repeatsLine(reps, distance, stroke))
-        : writeReps(reps, distance);
+    const isOneStroke = block.sets.every((other) => other.stroke === stroke);
+    return isOneStroke ? writeReps(reps, distance) : nameLine(repeatsLine(reps, distance, stroke));
 }
 
 /** "3 × (300, 200, 100) free", "4 × 50 build" or "6 × 50 catch-up". */
@@ -55,12 +53,12 @@ export function blockNote({ note, sets }: PlanBlock): string {
     return drill ? DRILLS[drill].cue : note;
 }
 
-/** "1:42", "1:50 → 1:42" or, for a set that is swum by feel, "flat out". None where its title says it all. */
-export function aimWords(set: TimedSet, block: PlanBlock): string | null {
+/** "1:42", "1:50 → 1:42" or, for a set that is swum by feel, "flat out". Kick and drill have none. */
+export function aimWords(set: TimedSet): string | null {
     const { targetSec, firstSec, zone, stroke, style } = set;
     if (targetSec !== null)
         return [firstSec, targetSec].flatMap((sec) => (sec === null ? [] : formatClock(sec))).join(' → ');
-    if (isTechniqueWork(stroke) || isEasyBetween(set, block)) return null;
+    if (isTechniqueWork(stroke)) return null;
     return style === 'build' ? 'build' : BY_FEEL[zone];
 }
 

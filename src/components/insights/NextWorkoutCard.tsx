@@ -4,6 +4,7 @@ import { usePlanActions } from '../../hooks/mutations/usePlanActions';
 import { usePlanState } from '../../hooks/queries/usePlan';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { PlanState, SavedPlan, Timed } from '../../models/plan';
+import { stageOf } from '../../planner/poolside';
 import { blockGist, blockTitle, durationWords, planTitle } from '../../planner/words';
 import { formatPool } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -15,6 +16,8 @@ import Loaded from '../common/Loaded';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import PlanBlockView from '../planner/PlanBlockView';
+
+const POOLSIDE_LABELS = { planned: 'Swim it now', 'under-way': 'Carry on swimming', over: 'See what you swam' };
 
 function NothingPlanned({ last }: { last: PlanState | null }) {
     const routes = useRoutes();
@@ -75,7 +78,7 @@ function Planned({ plan }: { plan: Timed<SavedPlan> }) {
             </Stack>
             <Button
                 icon="swim"
-                label={plan.place.done.length > 0 ? 'Carry on swimming' : 'Swim it now'}
+                label={POOLSIDE_LABELS[stageOf(plan)]}
                 onPress={() => routes.navigate('Poolside')}
             />
             <Button

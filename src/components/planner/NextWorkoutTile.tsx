@@ -3,6 +3,7 @@ import { PLAN_GOAL_NAMES } from '../../data/labels';
 import { usePlanState } from '../../hooks/queries/usePlan';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import { totalDistance } from '../../planner/blocks';
+import { stageOf } from '../../planner/poolside';
 import { durationOf } from '../../planner/targets';
 import { mainSetTitle, progressWords } from '../../planner/words';
 import { formatDistance, formatMinutes } from '../../utils/format';
@@ -12,14 +13,16 @@ import Heading from '../common/Heading';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 
+const TITLES = { planned: 'Next workout', 'under-way': 'Workout under way', over: 'Ready to log' };
+
 export default function NextWorkoutTile() {
     const routes = useRoutes();
     const state = usePlanState().data;
     if (!state || state.doneBy) return null;
 
     const { plan } = state;
-    const isUnderWay = plan.place.done.length > 0;
-    const figures = isUnderWay
+    const stage = stageOf(plan);
+    const figures = stage !== 'planned'
         ? [`${progressWords(plan)} ${plan.pool.unit} done`]
         : [
               formatDistance(totalDistance(plan.blocks), plan.pool.unit),
@@ -27,7 +30,7 @@ export default function NextWorkoutTile() {
           ];
     return (
         <Card onPress={() => routes.navigate('Poolside')}>
-            <Heading title={isUnderWay ? 'Workout under way' : 'Next workout'}>
+            <Heading title={TITLES[stage]}>
                 <Icon name="chevron-right" />
             </Heading>
             <Stack>

@@ -43,7 +43,7 @@ export default function PaceNote({ planner, timed }: { planner: PlannerState; ti
     function noteOf(): string | null {
         const { name } = STROKE_WORDS[stroke];
         if (pace.basis === 'assumed')
-            return `With no reference pace, this assumes ${written(swimmer.assumedPace)}, and has no targets or send-offs.`;
+            return `Targets and send-offs need a reference pace. This assumes ${written(swimmer.assumedPace)}.`;
         if (!reference) return 'With no reference pace yet, these times come from your recent swims.';
         if (reference.provisional)
             return 'Your reference pace is provisional, so these times may be too easy.';

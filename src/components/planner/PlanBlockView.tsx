@@ -13,10 +13,10 @@ import Stack from '../common/Stack';
 import ZoneBadge from '../common/ZoneBadge';
 
 /** "Hold 1:42 · on 2:00 · rest 0:20". */
-function instructions(set: TimedSet, block: TimedBlock): string {
+function instructions(set: TimedSet): string {
     const { targetSec, firstSec, sendOffSec, restSec } = set;
     const aim =
-        targetSec !== null && firstSec === null ? `hold ${aimWords(set, block)}` : aimWords(set, block);
+        targetSec !== null && firstSec === null ? `hold ${aimWords(set)}` : aimWords(set);
     return [aim, sendOffSec && `on ${formatClock(sendOffSec)}`, `rest ${formatClock(restSec)}`]
         .filter(Boolean)
         .join(' · ');
@@ -24,7 +24,7 @@ function instructions(set: TimedSet, block: TimedBlock): string {
 
 function SetRow({ set, block }: { set: TimedSet; block: TimedBlock }) {
     const isAlone = block.sets.length === 1;
-    const words = instructions(set, block);
+    const words = instructions(set);
     return (
         <Row>
             <ZoneBadge zone={set.zone} />

@@ -7,7 +7,7 @@ import { usePlanActions } from '../../hooks/mutations/usePlanActions';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { SavedPlan, Timed } from '../../models/plan';
 import { totalDistance } from '../../planner/blocks';
-import { afterBlockDone, doneBlocks, movedTo } from '../../planner/poolside';
+import { afterBlockDone, doneBlocks, movedTo, stageOf } from '../../planner/poolside';
 import { progressWords } from '../../planner/words';
 import { column, space } from '../../theme';
 import { formatDistance } from '../../utils/format';
@@ -34,7 +34,7 @@ export default function Poolside({ plan }: { plan: Timed<SavedPlan> }) {
         list.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ABOVE_CURRENT), animated: false });
 
     const swum = totalDistance(doneBlocks(plan));
-    const isOver = place.current >= blocks.length;
+    const isOver = stageOf(plan) === 'over';
     const footer = isOver ? (
         <Button large label="Log this swim" onPress={() => routes.replace('Log', { kind: 'plan' })} />
     ) : (
@@ -75,7 +75,7 @@ export default function Poolside({ plan }: { plan: Timed<SavedPlan> }) {
                                 aria-level={2}
                             >{`${formatDistance(swum, plan.pool.unit)} done`}</AppText>
                             <AppText ink="secondary">
-                                Log it with the sets that you ticked. Your times can stay blank.
+                                Log it with the sets that you ticked. All it needs is your total time.
                             </AppText>
                             <Button
                                 look="secondary"

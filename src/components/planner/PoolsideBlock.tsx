@@ -1,9 +1,11 @@
 /** The block to swim now, in type that can be read from the water. */
 import { useWindowDimensions, View } from 'react-native';
 import { PART_NAMES } from '../../analysis/session/notation';
-import { themedStyles, useColors } from '../../hooks/ui/useTheme';
+import { themedStyles } from '../../hooks/ui/useTheme';
 import type { TimedBlock, TimedSet } from '../../models/plan';
 import { isTechniqueWork } from '../../models/swim';
+import { ZONES } from '../../models/zone';
+import { isEasyBetween } from '../../planner/blocks';
 import { aimWords, blockNote, blockTitle, setTitle } from '../../planner/words';
 import { column, radius, space } from '../../theme';
 import { formatClock } from '../../utils/format';
@@ -37,9 +39,10 @@ const clockOf = ({ sendOffSec, restSec }: TimedSet) => formatClock(sendOffSec ??
 const clockCaption = ({ sendOffSec }: TimedSet) => (sendOffSec === null ? 'Rest' : 'Go on');
 
 function OneSet({ set, block }: { set: TimedSet; block: TimedBlock }) {
-    const aim = aimWords(set, block);
+    const styles = useStyles();
+    const aim = aimWords(set);
     return (
-        <Row wrap gap="sm" style={useStyles().figures}>
+        <View style={styles.figures}>
             {set.reps * block.rounds > 1 && (
                 <Stack>
                     <Caption>{clockCaption(set)}</Caption>
@@ -56,13 +59,12 @@ function OneSet({ set, block }: { set: TimedSet; block: TimedBlock }) {
                     </Huge>
                 </Stack>
             )}
-        </Row>
+        </View>
     );
 }
 
 function SetTable({ block }: { block: TimedBlock }) {
     const styles = useStyles();
-    const { zones } = useColors();
     // One heading has to hold for the whole column.
     const isOnClock = block.sets.every(({ sendOffSec }) => sendOffSec !== null);
     return (
@@ -96,7 +98,7 @@ function SetTable({ block }: { block: TimedBlock }) {
                         align="right"
                         style={styles.cell}
                     >
-                        {aimWords(set, block)}
+                        {aimWords(set)}
                     </Huge>
                 </Row>
             ))}
@@ -108,13 +110,15 @@ export default function PoolsideBlock({ block }: { block: TimedBlock }) {
     const styles = useStyles();
     const only = block.sets.length === 1 && block.sets[0];
     const title = blockTitle(block);
+    const work = block.sets.filter((set) => !isTechniqueWork(set.stroke) && !isEasyBetween(set, block));
+    const zones = ZONES.filter((zone) => work.some((set) => set.zone === zone));
     return (
         <View style={styles.card} aria-live="polite">
             <Row spread>
                 <AppText variant="overline" ink="accent" style={styles.part}>
                     {PART_NAMES[block.part === 'main' && block.role !== 'main' ? 'other' : block.part]}
                 </AppText>
-                {only && !isTechniqueWork(only.stroke) && <ZoneBadge zone={only.zone} />}
+                <Row gap="xs" style={styles.zones}>{zones.map((zone) => <ZoneBadge key={zone} zone={zone} />)}</Row>
             </Row>
             <Stack gap="xs">
                 <Huge size={only && title.length <= 13 ? 46 : 32} role="heading" aria-level={2}>
@@ -138,7 +142,7 @@ const useStyles = themedStyles((colors) => ({
     },
     part: { fontSize: 16, lineHeight: 22 },
     note: { fontSize: 19, lineHeight: 26 },
-    figures: { columnGap: space.xxl },
-    zone: { alignSelf: 'stretch', width: 6, borderRadius: radius.round },
+    figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 44, rowGap: space.sm },
+    zones: { transform: [{ scale: 1.25 }], transformOrigin: 'right' },
     cell: { width: '27%', flexShrink: 0 },
 }));

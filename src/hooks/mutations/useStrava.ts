@@ -1,5 +1,6 @@
 /** Connecting to Strava, syncing and disconnecting, each with a line that says how it went. */
 import { difference } from 'es-toolkit/array';
+import { useEffect } from 'react';
 import type { DuplicateChoice } from '../../models/duplicate';
 import { removeStravaHistory } from '../../services/database/stravaLink';
 import type { StravaDependencies } from '../../services/dependencies';
@@ -32,6 +33,8 @@ export function useStrava(parts: StravaDependencies) {
     const routes = useRoutes();
     const run = useTask();
     const { report, syncing } = useStravaStore();
+    // What has been read isn't shown again, but questions wait for their answers.
+    useEffect(() => () => useStravaStore.setState(({ report: { questions } }) => ({ report: { questions } })), []);
     const connector = { ...parts, database, now };
 
     const attempt = (label: string, work: (tools: Tools) => Promise<StravaReport>, background = false) =>

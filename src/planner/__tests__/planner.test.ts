@@ -207,7 +207,7 @@ test('a sprint 25 is a sprint, or goes by feel for someone who has yet to swim o
             .flatMap((block) =>
                 block.sets
                     .filter(({ zone, distance }) => zone > 3 && distance === 25)
-                    .map((set) => aimWords(set, block)),
+                    .map((set) => aimWords(set)),
             );
     expect([new Set(aims('typed')), new Set(aims('triathlete'))]).toEqual([
         new Set(['0:20']),

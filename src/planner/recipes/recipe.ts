@@ -1,4 +1,5 @@
 /** What a recipe is, and the few words that recipes are written in. */
+import { range } from 'es-toolkit/math';
 import type { Drill } from '../../models/focusSet';
 import type { PlanSet } from '../../models/plan';
 import type { Stroke } from '../../models/swim';
@@ -22,6 +23,11 @@ export interface Recipe {
 export const COUNTS = [2, 3, 4, 5, 6, 8, 10, 12, 16, 20];
 export const FEW = [2, 3, 4, 6, 8];
 export const ROUNDS = [2, 3, 4, 5, 6];
+
+export const MEDLEY_ORDER_NOTE = 'Fly, back, breast, free';
+
+/** 1, 2, 3, 2, 1. */
+export const upAndDown = (top: number) => [...range(1, top), ...range(top, 0, -1)];
 
 export function swim(
     reps: number,

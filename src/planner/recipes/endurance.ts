@@ -1,0 +1,121 @@
+/** Main sets for endurance, in Z2 and Z3. */
+import { range } from 'es-toolkit/math';
+import { MEDLEY_ORDER } from '../../models/swim';
+import { COUNTS, drill, isFly, isMedley, isOneStroke, isSteadyStroke, MEDLEY_ORDER_NOTE, type Recipe, ROUNDS, swim, upAndDown } from './recipe';
+
+export const ENDURANCE: readonly Recipe[] = [
+    {
+        note: 'Hold one pace from first to last',
+        suits: isSteadyStroke,
+        counts: COUNTS,
+        distances: [25, 50, 100, 150, 200],
+        sets: (d, n, { main }) => [swim(n, d, main, 3)],
+    },
+    {
+        note: 'Settle in, and keep your stroke long',
+        suits: isSteadyStroke,
+        counts: [3, 4, 5, 6, 8],
+        distances: [50, 100, 200, 300, 400, 500],
+        sets: (d, n, { main }) => [swim(n, d, main, 2)],
+    },
+    {
+        note: 'Each quicker than the last',
+        suits: isSteadyStroke,
+        rounds: [1, 2, 3, 4],
+        counts: [3, 4],
+        distances: [50, 100, 200],
+        sets: (d, n, { main }) => [swim(n, d, main, 3, 'descend')],
+    },
+    {
+        note: 'Lift the pace as they get shorter',
+        suits: isSteadyStroke,
+        rounds: [2, 3, 4],
+        distances: [25, 50, 100],
+        sets: (d, _, { main }) => [swim(1, 3 * d, main, 2), swim(1, 2 * d, main, 3), swim(1, d, main, 3)],
+    },
+    {
+        note: 'Steady on the long rungs, strong on the last two',
+        suits: isSteadyStroke,
+        rounds: [1, 2],
+        counts: [4, 5, 6],
+        distances: [25, 50, 100],
+        sets: (d, n, { main }) => range(n, 0, -1).map((rung) => swim(1, rung * d, main, rung > 2 ? 2 : 3)),
+    },
+    {
+        note: 'Steady on the way up, strong on the way down',
+        suits: isSteadyStroke,
+        counts: [3, 4, 5],
+        distances: [25, 50, 100],
+        sets: (d, n, { main }) =>
+            upAndDown(n).map((rung, index) => swim(1, rung * d, main, index < n ? 2 : 3)),
+    },
+    {
+        note: 'Start steady, then hold a strong pace',
+        suits: isSteadyStroke,
+        counts: [2, 3, 4, 5, 6],
+        distances: [25, 50, 100],
+        sets: (d, n, { main }) => [swim(n, 3 * d, main, 2), swim(n, 2 * d, main, 3), swim(n, d, main, 3)],
+    },
+    {
+        note: 'The long one steady, the short ones strong',
+        suits: isSteadyStroke,
+        rounds: [2, 3, 4],
+        counts: [2, 4],
+        distances: [25, 50, 100],
+        sets: (d, n, { main }) => [swim(1, n * d, main, 2), swim(n, d, main, 3)],
+    },
+    {
+        note: 'Keep your rhythm, and recover on the easy swim',
+        suits: (sizing) => isOneStroke(sizing) && sizing.main !== sizing.easy,
+        rounds: [1, ...ROUNDS],
+        counts: [1, 3, 4, 6],
+        distances: [25, 50],
+        sets: (d, n, { main, easy }) => [swim(n, d, main, 3), swim(1, n % 2 ? d : 2 * d, easy, 1)],
+    },
+    {
+        note: 'Long and low, then quicker on the short ones',
+        suits: isFly,
+        rounds: ROUNDS,
+        counts: [1, 2],
+        distances: [25],
+        sets: (d, n, { easy }) => [swim(n, 2 * d, 'fly', 2), swim(2, d, 'fly', 3), swim(1, 2 * d, easy, 1)],
+    },
+    {
+        note: 'Find the rhythm in the drill, then keep it',
+        suits: isFly,
+        rounds: ROUNDS,
+        counts: [4],
+        distances: [25, 50],
+        sets: (d, n, { easy, drills }) => [drill(1, d, drills[1]), swim(n, d, 'fly', 2), swim(1, d, easy, 1)],
+    },
+    {
+        note: 'An even effort through all four strokes',
+        suits: isMedley,
+        counts: COUNTS,
+        distances: [100, 200],
+        sets: (d, n) => [swim(n, d, 'im', 3)],
+    },
+    {
+        note: MEDLEY_ORDER_NOTE,
+        suits: isMedley,
+        counts: [2, 4, 8, 12, 16],
+        distances: [25, 50],
+        sets: (d, n) => [swim(n, d, 'im', 3, 'medley-order')],
+    },
+    {
+        note: 'A medley in pieces. Single-arm fly is fine',
+        suits: isMedley,
+        rounds: [2, 3, 4, 5],
+        counts: [1, 2, 3],
+        distances: [25, 50],
+        sets: (d, n) => MEDLEY_ORDER.map((stroke) => swim(1, stroke === 'fly' ? d : n * d, stroke, 2)),
+    },
+    {
+        note: 'Work the medleys, and keep moving between them',
+        suits: isMedley,
+        rounds: ROUNDS,
+        counts: [2, 3],
+        distances: [100, 200],
+        sets: (d, n, { easy }) => [swim(n, d, 'im', 3), swim(1, d, easy, 2)],
+    },
+];
