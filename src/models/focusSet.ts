@@ -1,6 +1,7 @@
 /** The set that a briefing's next step asks for, for the planner to build a workout around. */
 import * as z from 'zod/mini';
 import { MAX_LENGTHS_PER_SWIM } from './limits';
+import { lineSchema } from './session';
 import { poolSchema, RACE_STROKES, STROKES } from './swim';
 import { type Zone, ZONES } from './zone';
 
@@ -47,6 +48,8 @@ export const focusSetSchema = z.object({
     pool: poolSchema,
     rounds: count,
     sets: z.array(setToSwimSchema).check(z.minLength(1)),
+    /** The same sets as the briefing wrote them. */
+    lines: z.optional(z.array(lineSchema)),
 });
 export type FocusSet = z.infer<typeof focusSetSchema>;
 

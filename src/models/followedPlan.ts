@@ -15,13 +15,14 @@ const plannedRepeatSchema = z.object({
 });
 export type PlannedRepeat = z.infer<typeof plannedRepeatSchema>;
 
-const outline = { goal: z.enum(PLAN_GOALS), unit: z.enum(UNITS), mainSet: lineSchema };
+const outline = { goal: z.enum(PLAN_GOALS), unit: z.enum(UNITS), mainLines: z.array(lineSchema) };
 
 /** The targets stay as they stood on the day. */
 export const followedPlanSchema = z.object({
     ...outline,
     /** Names the plan, which is done for as long as a swim remembers it. */
     savedAt: z.number(),
+    mainSet: lineSchema,
     repeats: z.array(plannedRepeatSchema),
 });
 export type FollowedPlan = z.infer<typeof followedPlanSchema>;

@@ -1,9 +1,7 @@
 /** A planned workout: what was asked for, the blocks that were written, and how far they have been swum. */
 import * as z from 'zod/mini';
-import { PLAN_GOALS, setToSwimSchema } from './focusSet';
+import { focusSetSchema, PLAN_GOALS, setToSwimSchema } from './focusSet';
 import { type Pool, poolSchema, RACE_STROKES, type Stroke } from './swim';
-
-export type { FocusSet } from './focusSet';
 
 export const PLAN_PARTS = ['warm-up', 'main', 'cool-down'] as const;
 export type PlanPart = (typeof PLAN_PARTS)[number];
@@ -36,6 +34,8 @@ const planBlockSchema = z.object({
     role: z.enum(ROLES),
     rounds: setToSwimSchema.shape.reps,
     sets: z.array(planSetSchema).check(z.minLength(1)),
+    /** Only a briefing's set has its own. Any other block's line follows from its sets. */
+    lines: focusSetSchema.shape.lines,
     /** How to swim it. */
     note: z.string(),
 });

@@ -25,19 +25,23 @@ export function repeatCount({ rounds, sets }: Sized): number {
     return rounds * sumBy(sets, ({ reps }) => reps);
 }
 
-/** A swim in Z1 between harder ones. */
+/** An untimed swim in Z1 between harder ones. */
 export function isEasyBetween(set: PlanSet, { sets }: Pick<PlanBlock, 'sets'>): boolean {
-    return set.zone === 1 && !isTechniqueWork(set.stroke) && sets.some(({ zone }) => zone > 1);
+    return set.zone === 1 && set.targetSec === null && !isTechniqueWork(set.stroke) && sets.some(({ zone }) => zone > 1);
 }
 
 export function mainBlockOf<B extends PlanBlock>({ blocks }: { blocks: B[] }): B {
-    const main = maxBy(blocks, ({ role }) => Number(role === 'main'));
+    const main = maxBy(blocks, ({ role, part }) => Number(role === 'main') + Number(part === 'main'));
     if (!main) throw new RangeError('A plan has at least one block.');
     return main;
 }
 
-/** The block as a line of a session, which is what the notation writes. */
-export function lineOfBlock(block: PlanBlock): Line {
+/** The block as lines of a session, which are what the notation writes. */
+export function linesOfBlock(block: PlanBlock): Line[] {
+    return block.lines ?? [lineOfSets(block)];
+}
+
+function lineOfSets(block: PlanBlock): Line {
     const work = block.sets.filter((set) => !isEasyBetween(set, block));
     const strokes = uniq(work.map(({ stroke }) => stroke));
     // "6 × 50 fly, 100 easy" must not read as if the easy swim were fly too.
@@ -51,10 +55,5 @@ export function lineOfBlock(block: PlanBlock): Line {
     );
     const style = work[0]?.style;
     const line = lineOf(steps, style === 'medley-order' ? [...MEDLEY_ORDER] : strokes, block.rounds);
-    const sendOffSec = work.length === 1 && work[0]?.sendOffSec;
-    return {
-        ...line,
-        ...(style === 'pull' && { kit: ['pull-buoy'] }),
-        ...(sendOffSec && steps.length === 1 && { sendOffSec }),
-    };
+    return style === 'pull' ? { ...line, kit: ['pull-buoy'] } : line;
 }

@@ -5,7 +5,7 @@ import type { FollowedPlan } from '../models/followedPlan';
 import type { PlanToLog, SavedPlan, Timed, TimedBlock, TimedSet } from '../models/plan';
 import { MEDLEY_ORDER, type Stroke } from '../models/swim';
 import { runsOf } from '../utils/lists';
-import { lineOfBlock, mainBlockOf } from './blocks';
+import { linesOfBlock, mainBlockOf } from './blocks';
 import { doneBlocks, stageOf } from './poolside';
 
 interface SingleSwim {
@@ -64,7 +64,8 @@ export function followedPlanOf(plan: Timed<SavedPlan>): FollowedPlan {
         savedAt: plan.savedAt,
         goal: plan.goal,
         unit: plan.pool.unit,
-        mainSet: lineOfBlock(mainBlock),
+        mainLines: linesOfBlock(mainBlock),
+mainSet: linesOfBlock(mainBlock)[0] as FollowedPlan['mainSet'],
         repeats,
     };
 }

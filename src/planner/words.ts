@@ -1,13 +1,13 @@
 /** A plan in words. Its lines are written by the notation that sessions use. */
 import { repeatsLine } from '../analysis/session/lines';
-import { nameLine, writeReps } from '../analysis/session/notation';
+import { nameLine, nameSet, writeReps } from '../analysis/session/notation';
 import { DRILLS } from '../data/drills';
 import { PLAN_GOAL_NAMES } from '../data/labels';
 import type { Plan, PlanBlock, PlanSet, SavedPlan, Timed, TimedBlock, TimedSet } from '../models/plan';
 import { isTechniqueWork } from '../models/swim';
 import type { Zone } from '../models/zone';
 import { formatClock, formatDistance, formatMinutes, formatNumber } from '../utils/format';
-import { lineOfBlock, mainBlockOf, totalDistance } from './blocks';
+import { linesOfBlock, mainBlockOf, totalDistance } from './blocks';
 import { doneBlocks } from './poolside';
 import { durationOf } from './targets';
 
@@ -41,10 +41,10 @@ export function setTitle(set: PlanSet, block: PlanBlock): string {
 /** "3 × (300, 200, 100) free", "4 × 50 build" or "6 × 50 catch-up". */
 export function blockTitle(block: PlanBlock): string {
     const only = block.sets.length === 1 ? block.sets[0] : undefined;
-    const line = lineOfBlock(block);
+    const lines = linesOfBlock(block);
     const kind = only?.drill ? DRILLS[only.drill].name : only?.style === 'build' && only.style;
-    if (kind) return `${nameLine({ ...line, strokes: [] })} ${kind}`;
-    return only?.style === 'descend' ? `${nameLine(line)}, descend` : nameLine(line);
+    if (kind) return `${nameSet(lines.map((line) => ({ ...line, strokes: [] })))} ${kind}`;
+    return only?.style === 'descend' ? `${nameSet(lines)}, descend` : nameSet(lines);
 }
 
 /** A set of one drill is explained by that drill's cue. */

@@ -8,7 +8,7 @@ import { groupBy } from '../../utils/lists';
 import { inWords, spokenTime } from '../../utils/words';
 import { distanceOf } from '../metrics/totals';
 import { isPlannedDistance, isPlannedStroke, type Pair, pairRepeats } from '../plans/pairRepeats';
-import { nameLine } from '../session/notation';
+import { nameSet } from '../session/notation';
 import type { CoachFacts } from './focus';
 import { figures, type Voice, type Wording } from './wording';
 
@@ -38,7 +38,7 @@ function timesOf(work: readonly Pair[], keyLaps: readonly number[]): AgainstPlan
 
 export function detect({ swim, blocks, focus }: CoachFacts): AgainstPlan | null {
     if (!swim.plan) return null;
-    const { goal, unit, mainSet, repeats } = swim.plan;
+    const { goal, unit, mainLines, repeats } = swim.plan;
     const pairs = pairRepeats(
         repeats,
         blocks.flatMap((block) => block.repeats),
@@ -52,7 +52,7 @@ export function detect({ swim, blocks, focus }: CoachFacts): AgainstPlan | null 
         kind: 'against_plan',
         goal,
         unit,
-        mainSet,
+        mainLines,
         plannedDistance: sumBy(repeats, ({ distance }) => distance),
         swumDistance: distanceOf(swim),
         repeats: swim.totalsOnly
@@ -76,7 +76,7 @@ function verdictOn({ meanSec, meanTargetSec }: NonNullable<AgainstPlan['times']>
 }
 
 export function describe(insight: AgainstPlan, { pool }: Voice): Wording {
-    const { goal, mainSet, repeats, times, laps } = insight;
+    const { goal, mainLines, repeats, times, laps } = insight;
     const planned = formatDistance(insight.plannedDistance, insight.unit);
     const swum = formatDistance(insight.swumDistance, pool.unit);
     const isCutShort = repeats !== null && repeats.swum < repeats.planned;
@@ -85,7 +85,7 @@ export function describe(insight: AgainstPlan, { pool }: Voice): Wording {
         : swum === planned
           ? `the planned ${planned}`
           : `${swum} against a planned ${planned}`;
-    const facts = { Planned: planned, Swum: swum, 'Planned main set': nameLine(mainSet) };
+    const facts = { Planned: planned, Swum: swum, 'Planned main set': nameSet(mainLines) };
     if (!times) {
         return {
             tone: 'note',

@@ -17,7 +17,11 @@ import Row from '../common/Row';
 import Stack from '../common/Stack';
 import PlanBlockView from '../planner/PlanBlockView';
 
-const POOLSIDE_LABELS = { planned: 'Swim it now', 'under-way': 'Carry on swimming', over: 'See what you swam' };
+const POOLSIDE_LABELS = {
+    planned: 'Swim it now',
+    'under-way': 'Carry on swimming',
+    over: 'See what you swam',
+};
 
 function NothingPlanned({ last }: { last: PlanState | null }) {
     const routes = useRoutes();

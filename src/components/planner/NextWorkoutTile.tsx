@@ -22,12 +22,13 @@ export default function NextWorkoutTile() {
 
     const { plan } = state;
     const stage = stageOf(plan);
-    const figures = stage !== 'planned'
-        ? [`${progressWords(plan)} ${plan.pool.unit} done`]
-        : [
-              formatDistance(totalDistance(plan.blocks), plan.pool.unit),
-              formatMinutes(durationOf(plan.blocks).totalSec),
-          ];
+    const figures =
+        stage !== 'planned'
+            ? [`${progressWords(plan)} ${plan.pool.unit} done`]
+            : [
+                  formatDistance(totalDistance(plan.blocks), plan.pool.unit),
+                  formatMinutes(durationOf(plan.blocks).totalSec),
+              ];
     return (
         <Card onPress={() => routes.navigate('Poolside')}>
             <Heading title={TITLES[stage]}>

@@ -1,9 +1,10 @@
-/** Says where a plan's times come from, when that isn't simply the reference pace. */
+/** Says where a plan's times come from, when that isn't simply the reference pace, and what became of a briefing's set. */
 import { STROKE_WORDS } from '../../data/labels';
 import type { PlannerState } from '../../hooks/forms/usePlanner';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { Plan, Timed } from '../../models/plan';
-import { mainBlockOf } from '../../planner/blocks';
+import { blockDistance, mainBlockOf } from '../../planner/blocks';
+import { FROM_BRIEFING } from '../../planner/focusBlock';
 import { isPaceUnplaced, paceIn } from '../../planner/swimmer';
 import { formatPace } from '../../utils/format';
 import { fromMetricPace } from '../../utils/units';
@@ -19,7 +20,7 @@ const EVERYDAY_STROKES = ['free', 'back', 'breast'] as const;
 
 export default function PaceNote({ planner, timed }: { planner: PlannerState; timed: Timed<Plan> }) {
     const routes = useRoutes();
-    const { swimmer } = planner.inputs;
+    const { swimmer, focusSet } = planner.inputs;
     const { reference } = swimmer;
     const { stroke, pool } = timed;
     const pace = paceIn(stroke, swimmer, timed);
@@ -42,14 +43,17 @@ export default function PaceNote({ planner, timed }: { planner: PlannerState; ti
 
     function noteOf(): string | null {
         const { name } = STROKE_WORDS[stroke];
+        const main = mainBlockOf(timed);
+        if (focusSet && main.note !== FROM_BRIEFING) return 'Your briefing’s set is too long for this plan, so it is left out.';
+        if (focusSet && blockDistance(main) < blockDistance(focusSet)) return 'Your briefing’s set is shortened to fit this plan.';
         if (pace.basis === 'assumed')
             return `Targets and send-offs need a reference pace. This assumes ${written(swimmer.assumedPace)}.`;
         if (!reference) return 'With no reference pace yet, these times come from your recent swims.';
         if (reference.provisional)
             return 'Your reference pace is provisional, so these times may be too easy.';
-        if (mainBlockOf(timed).sets.some(({ beyondBest }) => beyondBest))
+        if (main.sets.some(({ beyondBest }) => beyondBest))
             return 'Where a target would have to beat your best lap of the last 90 days, you go by feel.';
-        if (pace.secPer100M === reference.secPer100M) return null;
+        if (focusSet || pace.secPer100M === reference.secPer100M) return null;
         const whose = pace.basis === 'estimated' ? 'an estimate of your' : 'your own';
         return `Times and zones go by ${whose} ${name} pace. Your log will show other zones, as it has one reference pace for every stroke.`;
     }

@@ -15,8 +15,7 @@ import ZoneBadge from '../common/ZoneBadge';
 /** "Hold 1:42 · on 2:00 · rest 0:20". */
 function instructions(set: TimedSet): string {
     const { targetSec, firstSec, sendOffSec, restSec } = set;
-    const aim =
-        targetSec !== null && firstSec === null ? `hold ${aimWords(set)}` : aimWords(set);
+    const aim = targetSec !== null && firstSec === null ? `hold ${aimWords(set)}` : aimWords(set);
     return [aim, sendOffSec && `on ${formatClock(sendOffSec)}`, `rest ${formatClock(restSec)}`]
         .filter(Boolean)
         .join(' · ');

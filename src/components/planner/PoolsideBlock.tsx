@@ -80,12 +80,6 @@ function SetTable({ block }: { block: TimedBlock }) {
             </Row>
             {block.sets.map((set, index) => (
                 <Row key={index}>
-                    <View
-                        style={[
-                            styles.zone,
-                            !isTechniqueWork(set.stroke) && { backgroundColor: zones[set.zone] },
-                        ]}
-                    />
                     <Stack grow>
                         <Huge size={set.drill ? 22 : 28}>{setTitle(set, block)}</Huge>
                     </Stack>
@@ -118,7 +112,11 @@ export default function PoolsideBlock({ block }: { block: TimedBlock }) {
                 <AppText variant="overline" ink="accent" style={styles.part}>
                     {PART_NAMES[block.part === 'main' && block.role !== 'main' ? 'other' : block.part]}
                 </AppText>
-                <Row gap="xs" style={styles.zones}>{zones.map((zone) => <ZoneBadge key={zone} zone={zone} />)}</Row>
+                <Row gap="xs" style={styles.zones}>
+                    {zones.map((zone) => (
+                        <ZoneBadge key={zone} zone={zone} />
+                    ))}
+                </Row>
             </Row>
             <Stack gap="xs">
                 <Huge size={only && title.length <= 13 ? 46 : 32} role="heading" aria-level={2}>

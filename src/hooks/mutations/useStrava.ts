@@ -34,7 +34,10 @@ export function useStrava(parts: StravaDependencies) {
     const run = useTask();
     const { report, syncing } = useStravaStore();
     // What has been read isn't shown again, but questions wait for their answers.
-    useEffect(() => () => useStravaStore.setState(({ report: { questions } }) => ({ report: { questions } })), []);
+    useEffect(
+        () => () => useStravaStore.setState(({ report: { questions } }) => ({ report: { questions } })),
+        [],
+    );
     const connector = { ...parts, database, now };
 
     const attempt = (label: string, work: (tools: Tools) => Promise<StravaReport>, background = false) =>

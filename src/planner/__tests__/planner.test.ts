@@ -3,6 +3,7 @@ import { inputsFor, logWith, SESSIONS } from '../../../test/planning';
 import { POOL_25M, POOL_25YD, POOL_50M } from '../../../test/swims';
 import { bestPace } from '../../analysis/history/bestLaps';
 import { zoneOf } from '../../analysis/metrics/zones';
+import { repeatsLine } from '../../analysis/session/lines';
 import { drillsFor } from '../../data/drills';
 import { PLAN_GOALS } from '../../models/focusSet';
 import { exactLengthOf, RACE_STROKES } from '../../models/swim';
@@ -278,6 +279,14 @@ describe('a briefing’s set', () => {
             rounds: 2,
             sets: [{ targetSec: 104 }, { targetSec: 312 }],
         });
+    });
+
+    test('keeps the briefing’s own words, and none of its timed swims becomes an easy one', () => {
+        const lines = [repeatsLine(2, 300, 'free'), repeatsLine(4, 100, 'free')];
+        const sets = [set(2, 300, { zone: 1, targetSec: 350 }), set(4, 100, { targetSec: 103 })];
+        const plan = planFor('typed', {}, { focusSet: { rounds: 1, sets, lines } });
+        expect(mainSetTitle(plan)).toBe('2 × 300 free + 4 × 100 free');
+        expect(mainBlockOf(plan).sets.map(aimWords)).toEqual(['5:50', '1:43']);
     });
 
     test.each(PLAN_GOALS)('of any size fits a %s plan of any distance', (goal) => {

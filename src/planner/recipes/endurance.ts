@@ -1,7 +1,19 @@
 /** Main sets for endurance, in Z2 and Z3. */
 import { range } from 'es-toolkit/math';
 import { MEDLEY_ORDER } from '../../models/swim';
-import { COUNTS, drill, isFly, isMedley, isOneStroke, isSteadyStroke, MEDLEY_ORDER_NOTE, type Recipe, ROUNDS, swim, upAndDown } from './recipe';
+import {
+    COUNTS,
+    drill,
+    isFly,
+    isMedley,
+    isOneStroke,
+    isSteadyStroke,
+    MEDLEY_ORDER_NOTE,
+    type Recipe,
+    ROUNDS,
+    swim,
+    upAndDown,
+} from './recipe';
 
 export const ENDURANCE: readonly Recipe[] = [
     {

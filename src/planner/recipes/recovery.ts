@@ -1,5 +1,14 @@
 /** Main sets for recovery, in Z1. Fly and medley are hard work at any speed, so there is only a taste of them. */
-import { isFly, isMedley, isSteadyStroke, MEDLEY_ORDER_NOTE, type Recipe, ROUNDS, swim, upAndDown } from './recipe';
+import {
+    isFly,
+    isMedley,
+    isSteadyStroke,
+    MEDLEY_ORDER_NOTE,
+    type Recipe,
+    ROUNDS,
+    swim,
+    upAndDown,
+} from './recipe';
 
 export const RECOVERY: readonly Recipe[] = [
     {
