@@ -27,7 +27,12 @@ export function repeatCount({ rounds, sets }: Sized): number {
 
 /** An untimed swim in Z1 between harder ones. */
 export function isEasyBetween(set: PlanSet, { sets }: Pick<PlanBlock, 'sets'>): boolean {
-    return set.zone === 1 && set.targetSec === null && !isTechniqueWork(set.stroke) && sets.some(({ zone }) => zone > 1);
+    return (
+        set.zone === 1 &&
+        set.targetSec === null &&
+        !isTechniqueWork(set.stroke) &&
+        sets.some(({ zone }) => zone > 1)
+    );
 }
 
 export function mainBlockOf<B extends PlanBlock>({ blocks }: { blocks: B[] }): B {

@@ -44,8 +44,10 @@ export default function PaceNote({ planner, timed }: { planner: PlannerState; ti
     function noteOf(): string | null {
         const { name } = STROKE_WORDS[stroke];
         const main = mainBlockOf(timed);
-        if (focusSet && main.note !== FROM_BRIEFING) return 'Your briefing’s set is too long for this plan, so it is left out.';
-        if (focusSet && blockDistance(main) < blockDistance(focusSet)) return 'Your briefing’s set is shortened to fit this plan.';
+        if (focusSet && main.note !== FROM_BRIEFING)
+            return 'Your briefing’s set is too long for this plan, so it is left out.';
+        if (focusSet && blockDistance(main) < blockDistance(focusSet))
+            return 'Your briefing’s set is shortened to fit this plan.';
         if (pace.basis === 'assumed')
             return `Targets and send-offs need a reference pace. This assumes ${written(swimmer.assumedPace)}.`;
         if (!reference) return 'With no reference pace yet, these times come from your recent swims.';

@@ -86,7 +86,7 @@ export async function loadPlanState(sql: Sql, now: number): Promise<PlanState | 
     return { plan: withTimes(plan, swimmerOf(await loadCurrentPaces(sql, now))), doneBy: swim?.id ?? null };
 }
 
-export async function loadNextPlan(sql: Sql, now = Date.now()): Promise<Timed<SavedPlan> | null> {
+export async function loadNextPlan(sql: Sql, now: number): Promise<Timed<SavedPlan> | null> {
     const state = await loadPlanState(sql, now);
     return state && !state.doneBy ? state.plan : null;
 }
