@@ -21,8 +21,9 @@ interface Filling {
     cost: number;
 }
 
-/** `other` is what a block's chance usually comes to, so that leaving it out gains nothing by that. */
-const EMPTY_SLOT_COST = { essential: 1000, other: 0.15 };
+/** A slot that is empty or under half its size costs about what a block's chance does, and so gains nothing. */
+const TOKEN_COST = 0.15;
+const ESSENTIAL_COST = 1000;
 
 function cheapestOfEachSize(fillings: readonly Filling[], mostLengths: number): Filling[] {
     const bySize = new Map<number, Filling>();
@@ -34,15 +35,13 @@ function cheapestOfEachSize(fillings: readonly Filling[], mostLengths: number): 
 }
 
 function choicesFor({ options, wantedLengths, isEssential }: OpenSlot, partLengths: number): Filling[] {
-    const miss = (lengths: number) => Math.abs(lengths - wantedLengths) / partLengths;
+    const miss = (lengths: number) => Math.abs(lengths - wantedLengths) / partLengths + (lengths < wantedLengths / 2 ? TOKEN_COST : 0);
     const choices = options.map(({ block, lengths, flaws, taste }) => ({
         blocks: [block],
         lengths,
         cost: miss(lengths) + flaws + taste,
     }));
-    const emptyCost = isEssential
-        ? EMPTY_SLOT_COST.essential
-        : wantedLengths && miss(0) + EMPTY_SLOT_COST.other;
+    const emptyCost = isEssential ? ESSENTIAL_COST : miss(0);
     return cheapestOfEachSize([...choices, { blocks: [], lengths: 0, cost: emptyCost }], partLengths);
 }
 

@@ -35,7 +35,7 @@ const PREFERENCE = { usualRepeat: 0.06, pieces: 0.04 };
 const EASY_ROLES: readonly Role[] = ['loosen', 'change', 'easy'];
 
 /** As multiples of the swimmer's usual repeat: the longest single one, and the range of a block's average. */
-const STRETCH = { longest: 2, mostMean: 1.5, leastMean: 0.3 };
+const STRETCH = { longest: 2, mostMean: 1.5, leastMean: 0.7 };
 
 /** Someone whose usual repeat is shorter than this can't go further and still be swimming easily. */
 const LEAST_REPEAT_TO_CRUISE = 90;
@@ -48,7 +48,7 @@ const WORK_LIMITS = [
     { zone: 5, repeats: 3, least: 200, most: 500 },
 ];
 
-function setOf(draft: DraftSet, sizing: Sizing): PlanSet {
+function setOf({ leastRestSec = 0, ...draft }: DraftSet, sizing: Sizing): PlanSet {
     const { pool } = sizing;
     const legs = MEDLEY_ORDER.length;
     // A medley takes the same number of lengths in each stroke.
@@ -59,7 +59,7 @@ function setOf(draft: DraftSet, sizing: Sizing): PlanSet {
                   pool,
               )
             : distanceInPool(draft.distance, pool);
-    return { ...draft, distance, restSec: restFor({ ...draft, distance }, sizing), targetSec: null };
+    return { ...draft, distance, restSec: Math.max(leastRestSec, restFor({ ...draft, distance }, sizing)), targetSec: null };
 }
 
 /** 0 up to a limit. Past it, 1 and rising. */
@@ -84,7 +84,9 @@ function rate(block: LooseBlock, sizing: Sizing): Pick<Option, 'flaws' | 'taste'
         usualRepeat(easy) >= LEAST_REPEAT_TO_CRUISE || (role === 'main' && (zone === 2 || zone === 3));
     const tooLong = sumBy(sets, (set) => over(stretchOf(set, sizing), mayStretch(set) ? STRETCH.longest : 1));
     const tooLongOnAverage = repeatCount(work) > 1 ? over(meanStretch, STRETCH.mostMean) : 0;
-    const tooShort = isSteadyWork ? over(STRETCH.leastMean, meanStretch) / 2 : 0;
+    // 100s suit anyone who can swim further.
+    const leastMean = Math.min(STRETCH.leastMean, LEAST_REPEAT_TO_CRUISE / usualRepeat(sizing.main));
+    const tooShort = isSteadyWork ? over(leastMean, meanStretch) : 0;
     const tooMany = over(repeatCount(block), MOST_REPEATS);
     const tooHard = sumBy(WORK_LIMITS, ({ zone, repeats, least, most }) =>
         over(

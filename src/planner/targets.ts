@@ -18,6 +18,11 @@ export const BETWEEN_BLOCKS_SEC = 30;
 /** A sprint that the swimmer's best lap slows by more than this would be no sprint. */
 const SPRINT_SLACK = 1.05;
 
+interface Aim {
+    sec: number;
+    zone: Zone;
+}
+
 /** Pace over the reference pace. A sprint is quicker the shorter it is: 0.92 for a 100, 0.85 for a 50, 0.78 for a 25. */
 function paceRatio(zone: Zone, metres: number): number {
     return ZONE_TARGETS[zone] + (zone === 5 ? 0.1 * Math.log(Math.min(1, Math.max(0.2, metres / 100))) : 0);
@@ -27,17 +32,19 @@ function paceRatio(zone: Zone, metres: number): number {
  * The whole second to aim for, and its zone. Null means swimming by feel: either no whole second is in the zone,
  * or the swimmer has yet to swim a lap that quick, and isn't asked to beat their best.
  */
-function aimFor(zone: Zone, idealSec: number, referenceSec: number, floorSec: number) {
-    const aims = [Math.round(idealSec), Math.ceil(idealSec), Math.floor(idealSec)]
-        .map((sec) => Math.max(sec, floorSec))
-        .map((sec) => ({ sec, zone: zoneOf(sec, referenceSec) }));
+function aimFor(zone: Zone, metres: number, referenceSec: number, floorSec: number): Aim | null {
+    const idealSec = referenceSec * paceRatio(zone, metres);
     if (zone === 5 && floorSec > Math.ceil(idealSec * SPRINT_SLACK)) return null;
-    // Threshold work that has to be a little slower is still endurance work.
-    return aims.find((aim) => aim.zone === zone) ?? aims.find((aim) => zone === 3 && aim.zone === 2) ?? null;
+    const sec = [Math.round(idealSec), Math.ceil(idealSec), Math.floor(idealSec)]
+        .map((whole) => Math.max(whole, floorSec))
+        .find((whole) => zoneOf(whole, referenceSec) === zone);
+    if (sec) return { sec, zone };
+    // Endurance work that can't be asked for at threshold is swum steady.
+    return zone === 3 ? aimFor(2, metres, referenceSec, floorSec) : null;
 }
 
 /** A briefing's set keeps its time. The zone of that time moves with the reference pace. */
-function ownAimOf({ targetSec: sec, zone }: PlanSet, metres: number, { reference }: Swimmer) {
+function ownAimOf({ targetSec: sec, zone }: PlanSet, metres: number, { reference }: Swimmer): Aim | null {
     if (sec === null) return null;
     return {
         sec,
@@ -65,10 +72,10 @@ function timeSet(set: PlanSet, block: PlanBlock, plan: Plan, swimmer: Swimmer): 
     const hasOnePace = !easy && !isTechniqueWork(stroke) && style !== 'build' && style !== 'medley-order';
     const aim =
         ownAimOf(set, metres, swimmer) ??
-        (hasOnePace && pace.basis !== 'assumed' ? aimFor(set.zone, idealSec, referenceSec, floorSec) : null);
+        (hasOnePace && pace.basis !== 'assumed' ? aimFor(set.zone, metres, referenceSec, floorSec) : null);
     const firstSec =
         aim && style === 'descend'
-            ? Math.max(Math.round(referenceSec * ZONE_TARGETS[2]), aim.sec + set.reps - 1)
+            ? Math.max(Math.round((aim.sec * ZONE_TARGETS[2]) / ZONE_TARGETS[3]), aim.sec + set.reps - 1)
             : null;
 
     const lastSec = aim?.sec ?? Math.max(idealSec, set.zone > 3 ? 0 : floorSec);

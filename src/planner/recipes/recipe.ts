@@ -6,7 +6,7 @@ import type { Stroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
 import type { Sizing } from '../sizing';
 
-export type DraftSet = Pick<PlanSet, 'reps' | 'distance' | 'stroke' | 'zone' | 'drill' | 'style'>;
+export type DraftSet = Pick<PlanSet, 'reps' | 'distance' | 'stroke' | 'zone' | 'drill' | 'style'> & { leastRestSec?: number };
 
 /** A kind of block. It can be written with any of its rounds, counts and distances. */
 export interface Recipe {
@@ -37,6 +37,11 @@ export function swim(
     style?: PlanSet['style'],
 ): DraftSet {
     return { reps, distance, stroke, zone, drill: null, ...(style && { style }) };
+}
+
+/** An easy swim, with time to get set for the next fast one. */
+export function recover(distance: number, stroke: Stroke): DraftSet {
+    return { ...swim(1, distance, stroke, 1), leastRestSec: 30 };
 }
 
 export const kick = (reps: number, distance: number) => swim(reps, distance, 'kick', 1);

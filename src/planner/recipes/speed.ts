@@ -1,6 +1,6 @@
 /** Main sets for speed, in Z4 and Z5. */
 import { MEDLEY_ORDER } from '../../models/swim';
-import { isMedley, isOneStroke, isSteadyStroke, MEDLEY_ORDER_NOTE, type Recipe, swim } from './recipe';
+import { isMedley, isOneStroke, isSteadyStroke, MEDLEY_ORDER_NOTE, type Recipe, recover, swim } from './recipe';
 
 export const SPEED: readonly Recipe[] = [
     {
@@ -8,14 +8,14 @@ export const SPEED: readonly Recipe[] = [
         rounds: [3, 4, 5, 6, 8],
         counts: [50, 100],
         distances: [100],
-        sets: (d, easyDistance, { main, easy }) => [swim(1, d, main, 4), swim(1, easyDistance, easy, 1)],
+        sets: (d, easyDistance, { main, easy }) => [swim(1, d, main, 4), recover(easyDistance, easy)],
     },
     {
         note: 'Race each one, and take all the rest',
         suits: isOneStroke,
         rounds: [1, 3, 4, 5, 6, 8, 10],
         distances: [25, 50],
-        sets: (d, _, { main, easy }) => [swim(1, d, main, 5), swim(1, d, easy, 1)],
+        sets: (d, _, { main, easy }) => [swim(1, d, main, 5), recover(d, easy)],
     },
     {
         note: 'Explode off the wall, and finish to the touch',
@@ -23,7 +23,7 @@ export const SPEED: readonly Recipe[] = [
         rounds: [2, 3, 4],
         counts: [2, 4],
         distances: [25, 50],
-        sets: (d, n, { main, easy }) => [swim(4, d, main, 5), swim(1, n * d, easy, 1)],
+        sets: (d, n, { main, easy }) => [swim(4, d, main, 5), recover(n * d, easy)],
     },
     {
         note: 'Quicker as they get shorter',
@@ -34,7 +34,7 @@ export const SPEED: readonly Recipe[] = [
             swim(1, 4 * d, main, 4),
             swim(1, 2 * d, main, 5),
             swim(2, d, main, 5),
-            swim(1, 100, easy, 1),
+            recover(100, easy),
         ],
     },
     {
@@ -46,7 +46,7 @@ export const SPEED: readonly Recipe[] = [
         sets: (d, easyDistance, { main, easy }) => [
             swim(1, 2 * d, main, 4),
             swim(2, d, main, 5),
-            swim(1, easyDistance, easy, 1),
+            recover(easyDistance, easy),
         ],
     },
     {
@@ -57,7 +57,7 @@ export const SPEED: readonly Recipe[] = [
         distances: [50],
         sets: (d, easyDistance, { easy }) => [
             ...MEDLEY_ORDER.map((stroke) => swim(1, d, stroke, 4)),
-            swim(1, easyDistance, easy, 1),
+            recover(easyDistance, easy),
         ],
     },
     {
