@@ -35,7 +35,8 @@ function cheapestOfEachSize(fillings: readonly Filling[], mostLengths: number): 
 }
 
 function choicesFor({ options, wantedLengths, isEssential }: OpenSlot, partLengths: number): Filling[] {
-    const miss = (lengths: number) => Math.abs(lengths - wantedLengths) / partLengths + (lengths < wantedLengths / 2 ? TOKEN_COST : 0);
+    const miss = (lengths: number) =>
+        Math.abs(lengths - wantedLengths) / partLengths + (lengths < wantedLengths / 2 ? TOKEN_COST : 0);
     const choices = options.map(({ block, lengths, flaws, taste }) => ({
         blocks: [block],
         lengths,

@@ -59,7 +59,12 @@ function setOf({ leastRestSec = 0, ...draft }: DraftSet, sizing: Sizing): PlanSe
                   pool,
               )
             : distanceInPool(draft.distance, pool);
-    return { ...draft, distance, restSec: Math.max(leastRestSec, restFor({ ...draft, distance }, sizing)), targetSec: null };
+    return {
+        ...draft,
+        distance,
+        restSec: Math.max(leastRestSec, restFor({ ...draft, distance }, sizing)),
+        targetSec: null,
+    };
 }
 
 /** 0 up to a limit. Past it, 1 and rising. */

@@ -42,7 +42,8 @@ const BEGINNER = { repeat: 50, restSec: 30 };
 const CLOCK_STEP_SEC = 5;
 
 /** What a coach gives after a steady repeat. */
-const steadyRestSec = (distance: number) => (distance > 250 ? 30 : distance > 75 ? 20 : distance > 35 ? 15 : 10);
+const steadyRestSec = (distance: number) =>
+    distance > 250 ? 30 : distance > 75 ? 20 : distance > 35 ? 15 : 10;
 
 export const onPaceClock = (seconds: number) => Math.round(seconds / CLOCK_STEP_SEC) * CLOCK_STEP_SEC;
 

@@ -121,12 +121,12 @@ describe.each([
                 }),
                 {
                     seed: PLAN_GOALS.indexOf(goal),
-                    numRuns: Number(process.env.PLAN_RUNS ?? 1),
+                    numRuns: 1,
                     endOnFailure: true,
                     unbiased: true,
                 },
             ),
-        600_000,
+        60_000,
     );
 });
 

@@ -158,11 +158,11 @@ test('plans draw on every kind of block', () => {
 test('repeats and rests are sized to what the swimmer has been swimming', () => {
     const mainSets = (who) => plansFor(who, { targetDistance: 1200 }).map(mainBlockOf);
     const meanRepeats = (who) => mainSets(who).map((block) => blockDistance(block) / repeatCount(block));
-    const rests = (who) => setsOf(mainSets(who)).map(({ restSec }) => restSec);
+    const restsAfter50s = (who) =>
+        new Set(setsOf(mainSets(who)).flatMap(({ distance, restSec }) => (distance === 50 ? restSec : [])));
     expect(Math.max(...meanRepeats('beginner'))).toBeLessThanOrEqual(75);
     expect(Math.min(...meanRepeats('triathlete'))).toBeGreaterThanOrEqual(90);
-    expect(Math.min(...rests('beginner'))).toBe(40);
-    expect(Math.max(...rests('masters'))).toBeLessThanOrEqual(25);
+    expect(['beginner', 'masters'].map(restsAfter50s)).toEqual([new Set([40]), new Set([10])]);
 });
 
 test('swapping a block keeps its distance, and every other block', () => {

@@ -6,7 +6,9 @@ import type { Stroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
 import type { Sizing } from '../sizing';
 
-export type DraftSet = Pick<PlanSet, 'reps' | 'distance' | 'stroke' | 'zone' | 'drill' | 'style'> & { leastRestSec?: number };
+export type DraftSet = Pick<PlanSet, 'reps' | 'distance' | 'stroke' | 'zone' | 'drill' | 'style'> & {
+    leastRestSec?: number;
+};
 
 /** A kind of block. It can be written with any of its rounds, counts and distances. */
 export interface Recipe {

@@ -1,6 +1,14 @@
 /** Main sets for speed, in Z4 and Z5. */
 import { MEDLEY_ORDER } from '../../models/swim';
-import { isMedley, isOneStroke, isSteadyStroke, MEDLEY_ORDER_NOTE, type Recipe, recover, swim } from './recipe';
+import {
+    isMedley,
+    isOneStroke,
+    isSteadyStroke,
+    MEDLEY_ORDER_NOTE,
+    type Recipe,
+    recover,
+    swim,
+} from './recipe';
 
 export const SPEED: readonly Recipe[] = [
     {
