@@ -63,6 +63,8 @@ export interface DateQuestion {
     about: 'dateOrder' | 'dash';
     example: string;
     choices: readonly (DateOrder | DashMeaning)[];
+    /** The days since 1970 that the example could be. */
+    days: readonly number[];
 }
 
 /** What a file leaves open, each with the value that it was read with. */

@@ -1,4 +1,5 @@
 /** The Import screen while there is no swim to preview: the help, and why the last pick gave none. */
+import { isWaiting } from '../../services/import/batch';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import Notice from '../common/Notice';
@@ -7,7 +8,6 @@ import StoppedFile from './files/StoppedFile';
 import ImportHelp from './ImportHelp';
 import type { ImportStep } from './importStep';
 import { passedOverLine } from './importWords';
-import { isWaiting } from '../../services/import/batch';
 
 export default function FileChooser(step: ImportStep) {
     const { batch, pick } = step.importer;

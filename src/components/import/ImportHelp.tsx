@@ -13,7 +13,8 @@ const WAYS_TO_A_FILE = {
     Garmin: 'On the Garmin Connect website, open the swim and export the original. Pick the ZIP as it is.',
     'Apple Watch': 'Export the workout as FIT with an app such as HealthFit or RunGap.',
     'Coros, Suunto and FORM': 'Open the swim in their own app, and export it as FIT, or FORM’s as CSV.',
-    'Years at once': 'Export Garmin Connect’s activity list as CSV, or download your archive from Strava.',
+    'Years at once':
+        'Export Garmin Connect’s activity list as CSV, or download your archive from Strava. If that is over 20 MB, pick the activities.csv in it.',
 };
 
 const EXAMPLE = [

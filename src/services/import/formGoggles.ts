@@ -1,9 +1,15 @@
 /** Reads the CSV of FORM goggles: one row a length or a rest, in any order. */
 import { poolOf } from '../../analysis/metrics/pools';
 import { Refusal } from '../../models/errors';
-import { type FileReading, NotAPoolSwim, type ReadOptions } from '../../models/fileReading';
-import type { Unit } from '../../models/swim';
+import {
+    type FileReading,
+    type ImportedSwim,
+    NotAPoolSwim,
+    type ReadOptions,
+} from '../../models/fileReading';
+import type { Start, Unit } from '../../models/swim';
 import { poolLengthProblem } from '../../models/validation';
+import { type NonEmpty, runsOf } from '../../utils/lists';
 import { assembleLaps, type RecordedLength } from './assembleLaps';
 import { believableHeartRate } from './believable';
 import { dateReaderOf } from './csv/dates';
@@ -21,6 +27,9 @@ const LENGTH_HEADINGS: readonly (readonly [string, Unit])[] = [
     ['Length (yds)', 'yd'],
     ['Length (y)', 'yd'],
 ];
+
+/** Rests have rows too, so a gap between rows is where one export was pasted under another. */
+const LONGEST_GAP_SEC = 3600;
 
 const CLOCK_TIME = /\d:\d\d/;
 
@@ -59,6 +68,38 @@ function entryReader(header: Row, lengthHeading: string) {
     };
 }
 
+type Entry = ReturnType<ReturnType<typeof entryReader>> & { start: Start };
+
+function swimOf(
+    entries: NonEmpty<Entry>,
+    placeInFile: number,
+    lengthHeading: string,
+    unit: Unit,
+): ImportedSwim | null {
+    const [first, ...swum] = entries.filter(({ distance }) => distance > 0);
+    if (!first) return null;
+    if (swum.some(({ distance }) => distance !== first.distance)) throw new NotAPoolSwim();
+    const problem = poolLengthProblem(first.distance);
+    if (problem) throw badCell(first.row, lengthHeading, String(first.distance), problem);
+
+    const lengths: RecordedLength[] = [];
+    for (const { stroke, distance, timeSec, strokeCount, heartRate } of entries) {
+        const last = lengths.at(-1);
+        if (distance > 0)
+            lengths.push({ stroke, timeSec, strokeCount, heartRate, pauseSec: 0, endsLap: false });
+        else if (last) Object.assign(last, { pauseSec: last.pauseSec + timeSec, endsLap: true });
+    }
+    return draftSwim({
+        ...assembleLaps(lengths),
+        ...entries[0].start,
+        source: 'csv',
+        device: 'FORM',
+        placeInFile,
+        strokeCounting: 'both-arms',
+        pool: poolOf(first.distance, unit),
+    });
+}
+
 export function readFormGoggles(allRows: readonly Row[], options: ReadOptions): FileReading {
     const [header, ...rows] = allRows.slice(allRows.findIndex(isFormHeader));
     const lengthColumn = header && LENGTH_HEADINGS.find(([heading]) => columnOf(header, heading) >= 0);
@@ -84,29 +125,15 @@ export function readFormGoggles(allRows: readonly Row[], options: ReadOptions): 
         // A spreadsheet drops the hours from the cumulative time, so it only breaks ties.
         .sort((a, b) => a.start.startAt - b.start.startAt || a.endSec - b.endSec);
 
-    const lengths: RecordedLength[] = [];
-    for (const { stroke, distance, timeSec, strokeCount, heartRate } of entries) {
-        const last = lengths.at(-1);
-        if (distance > 0)
-            lengths.push({ stroke, timeSec, strokeCount, heartRate, pauseSec: 0, endsLap: false });
-        else if (last) Object.assign(last, { pauseSec: last.pauseSec + timeSec, endsLap: true });
-    }
-
-    const [first, ...swum] = entries.filter(({ distance }) => distance > 0);
-    if (!first) throw new Refusal('This FORM file has no length in it.');
-    if (swum.some(({ distance }) => distance !== first.distance)) throw new NotAPoolSwim();
-    const problem = poolLengthProblem(first.distance);
-    if (problem) throw badCell(first.row, lengthHeading, String(first.distance), problem);
-    const swim = draftSwim({
-        ...assembleLaps(lengths),
-        ...(entries[0] ?? first).start,
-        source: 'csv',
-        device: 'FORM',
-        strokeCounting: 'both-arms',
-        pool: poolOf(first.distance, unit),
-    });
+    const visits = runsOf(
+        entries,
+        (before, { start }) =>
+            start.startAt - before.start.startAt <= (before.timeSec + LONGEST_GAP_SEC) * 1000,
+    );
+    const swims = visits.flatMap((visit, place) => swimOf(visit, place, lengthHeading, unit) ?? []);
+    if (swims.length === 0) throw new Refusal('This FORM file has no length in it.');
     const skippedRows = rows
         .filter((row) => !isEntry(row) && row.cells.some((cell) => /^\d/.test(cell)))
         .map((row) => skipped(row, 'total', 'It is neither a length nor a rest.'));
-    return { swims: [swim], skippedRows, open: { dates: isAsExported ? [] : dates.questions } };
+    return { swims, skippedRows, open: { dates: isAsExported ? [] : dates.questions } };
 }

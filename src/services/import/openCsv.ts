@@ -6,7 +6,7 @@ import { isFormHeader, readFormGoggles } from './formGoggles';
 import { readSplits } from './garmin/readSplits';
 import { splitColumnsOf } from './garmin/splitColumns';
 import type { OpenedFile } from './openedFile';
-import { tableOf, tableScore } from './sheet/findHeader';
+import { LEAST_SCORE, tableOf, tableScore } from './sheet/findHeader';
 import { couldHoldSwims } from './sheet/guessMatch';
 import { layoutOf } from './sheet/knownLayouts';
 import { readSheet } from './sheet/readSheet';
@@ -61,10 +61,11 @@ function cutOf(text: string): { separator: string; open: Opener } {
         if (open) return { separator, open };
         heads.set(separator, head);
     }
-    return {
-        separator: maxBy(SEPARATORS, (each) => tableScore(heads.get(each) ?? [])) ?? ',',
-        open: openSheet,
-    };
+    const [separator, head] = maxBy([...heads], ([, rows]) => tableScore(rows)) ?? [',', []];
+    // Any other text is turned away by its first rows, however long it is.
+    if (tableScore(head) < LEAST_SCORE)
+        throw new OtherKindOfFile(specColumnsProblem(tableOf(head, HEAD_ROWS).header) ?? '');
+    return { separator, open: openSheet };
 }
 
 /** Where a space follows every separator, Papa Parse would not see a value's opening quotation mark. */

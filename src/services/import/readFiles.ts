@@ -13,8 +13,9 @@ import { MAX_FILES_AT_ONCE } from '../../models/limits';
 import { partOf } from '../../utils/checkpoints';
 import { formatCount } from '../../utils/format';
 import { unpack } from './archive/unpack';
+import { isFit } from './fit/decode';
 import type { OpenedFile } from './openedFile';
-import { packingOf } from './otherKinds';
+import { otherKindProblem, packingOf } from './otherKinds';
 import { bytesOf, openFile, readOpened, type SwimFile } from './readSwimFile';
 
 export interface FileOutcome extends FileReading {
@@ -111,13 +112,19 @@ export async function readFiles(
 
     async function readArchive(name: string, bytes: Uint8Array, own: ReadOptions): Promise<FileOutcome[]> {
         const inside: FileOutcome[] = [];
-        await unpack(
-            name,
-            bytes,
-            async (entry, content, checkpoint) =>
-                void inside.push(await read(entry, content, { ...own, checkpoint })),
-            own.checkpoint,
-        );
+        // Sheets are slow to read, so they wait until the archive is known to be within its limits.
+        const sheets: [string, Uint8Array][] = [];
+        const take = async (entry: string, content: Uint8Array) => {
+            if (isFit(content) || otherKindProblem(content)) inside.push(await read(entry, content, own));
+            else sheets.push([entry, content]);
+        };
+        await unpack(name, bytes, take, partOf(own.checkpoint, 0, 0.8));
+        const reading = partOf(own.checkpoint, 0.8, 1);
+        for (const [index, [entry, content]] of sheets.entries()) {
+            const checkpoint = partOf(reading, index / sheets.length, (index + 1) / sheets.length);
+            inside.push(await read(entry, content, { ...own, checkpoint }));
+            await checkpoint?.(1);
+        }
         if (inside.length === 1) return inside;
         const kept = inside.filter((outcome) => !isOtherFile(outcome));
         if (kept.every(isOtherActivity)) {

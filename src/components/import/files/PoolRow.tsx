@@ -20,7 +20,7 @@ export default function PoolRow({ pool, unsaid, onChoose }: PoolRowProps) {
                 icon="pool"
                 ink={unsaid ? 'gold' : 'accent'}
                 label={`${formatPool(pool)} pool${unsaid ? '?' : ''}`}
-                detail={unsaid ? `The file names no ${unsaid}. Change it if this is wrong.` : undefined}
+                detail={unsaid ? `The file names no ${unsaid}` : undefined}
                 onPress={() => setOpen(true)}
             />
             {isOpen && <PoolSheet pool={pool} onChoose={onChoose} onClose={() => setOpen(false)} />}

@@ -1,14 +1,15 @@
 /** How many rows were left out and why, which opens the list of them. */
 import { sortBy } from 'es-toolkit/array';
 import { useState } from 'react';
+import type { SkippedRow } from '../../../models/fileReading';
 import type { FileOutcome } from '../../../services/import/readFiles';
-import { formatCount, formatNumber } from '../../../utils/format';
+import { formatCount } from '../../../utils/format';
 import ListRow from '../../common/ListRow';
 import { skippedLine } from '../importWords';
 import ReasonsSheet from './ReasonsSheet';
 
 /** Rows that may have been swims come before hundreds of runs. */
-const FIRST_KINDS = ['unreadable', 'spoiled', 'total', 'no-distance', 'other-sport'];
+const urgencyOf = ({ kind }: SkippedRow) => (kind === 'unreadable' ? 0 : kind === 'other-sport' ? 2 : 1);
 
 export const hasSkippedRows = (file: FileOutcome) => file.skippedRows.length > 0;
 
@@ -20,7 +21,7 @@ export default function SkippedRows({ files }: { files: readonly FileOutcome[] }
         files.flatMap(({ name, skippedRows }) =>
             skippedRows.map((row) => ({
                 ...row,
-                name: `Row ${formatNumber(row.row)}${files.length > 1 ? ` of ${name}` : ''}`,
+                name: `Row ${row.row}${files.length > 1 ? ` of ${name}` : ''}`,
             })),
         );
     return (
@@ -35,7 +36,7 @@ export default function SkippedRows({ files }: { files: readonly FileOutcome[] }
             {isOpen && (
                 <ReasonsSheet
                     title={title}
-                    reasons={sortBy(named(), [({ kind }) => FIRST_KINDS.indexOf(kind)])}
+                    reasons={sortBy(named(), [urgencyOf])}
                     onClose={() => setOpen(false)}
                 />
             )}

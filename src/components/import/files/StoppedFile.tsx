@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { BadRows, DateAnswerNeeded } from '../../../models/fileReading';
 import type { FileGroup } from '../../../services/import/batch';
+import { formatDayAs } from '../../../utils/days';
 import { formatCount } from '../../../utils/format';
 import { sumBy } from '../../../utils/maths';
 import Button from '../../common/Button';
@@ -18,11 +19,12 @@ interface StoppedFileProps extends ImportStep {
 export default function StoppedFile({ importer, onMatch, files, children }: StoppedFileProps) {
     const [{ refusal, answers, opened }] = files;
     if (refusal instanceof DateAnswerNeeded) {
+        const days = refusal.question.days.map((day) => formatDayAs(day, 'd MMMM yyyy'));
         return (
             <Notice
                 icon="calendar-question"
                 title={dateQuestionWords(refusal.question)}
-                text={`Nothing in ${nameOfGroup(files)} settles it.`}
+                text={`${days.length > 1 ? `It could be ${days.join(' or ')}. ` : ''}Nothing in ${nameOfGroup(files)} says which.`}
             >
                 <DateChoices
                     question={refusal.question}

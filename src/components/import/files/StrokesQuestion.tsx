@@ -50,7 +50,7 @@ export default function StrokesQuestion({ file: { swims, open }, onAnswer }: Str
                         </Section>
                     )}
                     {strokeCounting && (
-                        <Section title="People count both arms, watches one">
+                        <Section title="Watches count one arm">
                             <Pills
                                 name="Arms counted"
                                 choices={STROKE_COUNTINGS}

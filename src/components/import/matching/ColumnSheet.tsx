@@ -1,4 +1,5 @@
 /** Asks what one column holds, and then in which unit. */
+import { useState } from 'react';
 import { themedStyles } from '../../../hooks/ui/useTheme';
 import { type ColumnUse, type Field, FIELD_UNITS, type FieldUnit } from '../../../models/columnMatch';
 import { radius, space } from '../../../theme';
@@ -20,8 +21,12 @@ interface ColumnSheetProps {
     onClose(): void;
 }
 
+/** Offered only where the app finds them. */
+const UNMISTAKABLE: readonly FieldUnit[] = ['days', 'ms'];
+
 export default function ColumnSheet({ heading, samples, use, onChange, onClose }: ColumnSheetProps) {
     const styles = useStyles();
+    const [firstUnit] = useState(use?.unit);
     const choose = (field: Field | null) => {
         if (field !== use?.field) onChange(field && { field });
         if (!field || FIELD_UNITS[field].length === 0) onClose();
@@ -43,7 +48,11 @@ export default function ColumnSheet({ heading, samples, use, onChange, onClose }
                                         role="radio"
                                         aria-checked={isChosen}
                                         onPress={() => choose(field)}
-                                        style={[styles.field, isChosen && styles.chosen]}
+                                        style={[
+                                            styles.field,
+                                            fields.length > 4 && styles.third,
+                                            isChosen && styles.chosen,
+                                        ]}
                                     >
                                         <AppText
                                             variant="label"
@@ -59,7 +68,12 @@ export default function ColumnSheet({ heading, samples, use, onChange, onClose }
                         {use && fields.includes(use.field) && FIELD_UNITS[use.field].length > 0 && (
                             <Pills<FieldUnit>
                                 name={`${FIELD_NAMES[use.field]} is written in`}
-                                choices={FIELD_UNITS[use.field]}
+                                choices={FIELD_UNITS[use.field].filter(
+                                    (unit) =>
+                                        unit === firstUnit ||
+                                        unit === use.unit ||
+                                        !UNMISTAKABLE.includes(unit),
+                                )}
                                 chosen={use.unit ?? null}
                                 labelOf={(unit) =>
                                     unit === 'pool' && use.field === 'pool' ? 'Ask me' : UNIT_NAMES[unit]
@@ -81,9 +95,10 @@ export default function ColumnSheet({ heading, samples, use, onChange, onClose }
 const useStyles = themedStyles((colors) => ({
     field: {
         flexGrow: 1,
-        paddingHorizontal: space.md,
+        paddingHorizontal: space.xs,
         borderRadius: radius.tile,
         backgroundColor: colors.page,
     },
+    third: { minWidth: '30%' },
     chosen: { backgroundColor: colors.accent },
 }));

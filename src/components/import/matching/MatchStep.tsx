@@ -44,10 +44,13 @@ export default function MatchStep({ file, opened, onDone, onBack }: MatchStepPro
                     What do these columns hold?
                 </AppText>
                 <AppText variant="small" ink="secondary">
-                    {file.refusal instanceof MatchNeeded
-                        ? `${file.name} · ${file.refusal.message} Match its own instead.`
-                        : file.name}
+                    {file.name}
                 </AppText>
+                {file.refusal instanceof MatchNeeded && (
+                    <AppText variant="caption" ink="gold">
+                        {`${file.refusal.message} It can still be read:`}
+                    </AppText>
+                )}
             </Stack>
             <Pills<ColumnMatch['rowIs']>
                 name="What a row is"

@@ -36,8 +36,8 @@ export const FIELD_NAMES: Record<Field, string> = {
 /** What the swimmer can choose. The other fields are only in Lanenote's own export. */
 export const FIELD_GROUPS: Record<string, readonly Field[]> = {
     'Every swim needs': ['date', 'distance', 'lengths', 'time'],
-    'Of a swim': ['startTime', 'endTime', 'duration', 'pool', 'unit', 'sport', 'effort', 'note'],
-    'Of a lap': ['lap', 'session', 'reps', 'stroke', 'strokes', 'rest', 'sendOff', 'heartRate', 'kit'],
+    'Of a swim': ['startTime', 'endTime', 'duration', 'pool', 'unit', 'sport', 'heartRate', 'effort', 'note'],
+    'Of a lap': ['lap', 'session', 'reps', 'stroke', 'strokes', 'rest', 'sendOff', 'kit'],
 };
 
 export const UNIT_NAMES: Record<FieldUnit, string> = {

@@ -35,6 +35,7 @@ describe('Garmin Connect’s splits', () => {
 
     test.each([
         ['a summary that was typed over', GARMIN_CSV.replace('Summary', '8 Jan, in all')],
+        ['a summary with no label', GARMIN_CSV.replace('Summary', '')],
         ['sums under the summary', `${GARMIN_CSV}\nTotal,,,110,2750,55:00,,,,,,,330,,`],
     ])('count no laps in %s', async (_, text) => {
         expect(await readOne(text)).toEqual(await readOne(GARMIN_CSV));
@@ -110,6 +111,13 @@ describe('FORM’s CSV', () => {
         const beats = ['Avg BPM (moving)', 120, 150, 0, 0, 0];
         const { laps } = await readOne(FORM_LINES.map((line, index) => `${line},${beats[index]}`).join('\n'));
         expect(laps.map(({ heartRate }) => heartRate)).toEqual([135, undefined]);
+    });
+
+    test('gives two swims for two exports pasted together', async () => {
+        const { swims } = await read(
+            [...FORM_LINES, ...FORM_LINES.map((line) => line.replace('03/04', '03/06'))].join('\n'),
+        );
+        expect(swims.map(({ laps }) => laps.length)).toEqual([2, 2]);
     });
 
     test('is asked about when a spreadsheet has respelled its dates', async () => {

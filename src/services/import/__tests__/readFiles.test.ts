@@ -1,5 +1,5 @@
-import { deflateRawSync } from 'node:zlib';
 import { gzipSync, strToU8, Zip, ZipPassThrough, zipSync } from 'fflate';
+import { deflateRawSync } from 'node:zlib';
 import { fitMessagesOf } from '../../../../dev/samples/swimFiles';
 import { writeFit } from '../../../../dev/samples/writeFit';
 import { fileOf, GARMIN_CSV, READ_OPTIONS } from '../../../../test/files';

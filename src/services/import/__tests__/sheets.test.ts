@@ -123,6 +123,21 @@ describe('a swimmer’s own sheet', () => {
         ['Date,Distance,Time / 46095,"1,500 m",0.027777778', SWIM],
         ['Den;Uplaváno;Čas;Cena / 14. 3. 2026;1500;40:00;100', SWIM],
         ['2026-03-14,1500,40', SWIM],
+        ['Päivä;Matka;Aika / 14.3.2026;1500;0.40.00', SWIM],
+        [`set,${OWN} / 1,2026-03-14,1,free,40,1600 / 2,2026-03-14,1,back,20,800`, SWIM],
+        ['Date,Travel time,Distance,Duration / 2026-03-14,25,1500,40', SWIM],
+        [
+            'Date,Distance,Swim time,Total time / 2026-03-14,1000,18:30,25:00',
+            '14 Mar, 1000 m in 18:30 of 25:00',
+        ],
+        [
+            'Date,Sport,Km,Minutes / 2026-03-14,Run,5,25 / ,Swim,1.5,40 / ,,6.5,65',
+            `${SWIM}; 2 other-sport; 4 other-sport`,
+        ],
+        [
+            'Date,Lap,Stroke,Metres,Time / 2026-03-14,1,free,100,1:40 / ,2,back,50,1:00 / ,Summary,mixed,150,3:00',
+            '14 Mar, 150 m in 2:40; 4 total',
+        ],
         ['Year,Month,Day,How many laps?,How long (minutes)? / 2026,3,14,60,40', SWIM],
         ['Date,Free,Back,Minutes / 2026-03-14,1000,500,40', SWIM],
         ['Date,Run (km),Run time,Swim (m),Swim time / 2026-03-14,5,0:25:00,1500,0:40:00', SWIM],
@@ -187,6 +202,13 @@ describe('a swimmer’s own sheet', () => {
         expect(
             await wordsOf('Date,Distance,Time / 2026-03-14,1500,40', { answers: { pool: POOL_25YD } }),
         ).toBe('14 Mar, 1500 yd in 40:00');
+    });
+
+    test('is refused when its repeats come to millions of laps', async () => {
+        const rows = new Array(300).fill('2026-03-14,5000,25,20');
+        await expect(readAsGuessed(['Date,Reps,Distance,Time', ...rows])).rejects.toThrow(
+            'over 1,000,000 laps',
+        );
     });
 
     test('estimates laps that have only a send-off', async () => {

@@ -3,8 +3,8 @@ import { Refusal } from '../../../models/errors';
 import { MAX_FILE_BYTES, MAX_FILE_MB } from '../../../models/limits';
 import { formatNumber } from '../../../utils/format';
 
-export const MAX_ENTRIES = 5000;
-export const MAX_UNPACKED_MB = 200;
+const MAX_ENTRIES = 5000;
+const MAX_UNPACKED_MB = 200;
 
 const PICK_THE_SWIMS = 'Unpack it in your Files app, and pick the swims.';
 

@@ -9,7 +9,7 @@ import { packingOf } from '../otherKinds';
 import { Allowance, damaged, pastLimit } from './limits';
 import { zipEntries } from './zipDirectory';
 
-export type FileTaker = (name: string, bytes: Uint8Array, checkpoint?: Checkpoint) => Promise<void>;
+type FileTaker = (name: string, bytes: Uint8Array) => Promise<void>;
 
 /** Deflate packs at most about 1,000 to 1, so this much unpacks to 8 MB before the limits are looked at. */
 const PACKED_BYTES_A_STEP = 8192;
@@ -74,7 +74,7 @@ export function unpack(
         checkpoint?: Checkpoint,
     ): Promise<void> {
         const packing = packingOf(bytes);
-        if (!packing) return take(name, bytes, checkpoint);
+        if (!packing) return take(name, bytes);
         if (room[packing] === 0) throw pastLimit('is nested deeper than a ZIP within a ZIP');
         const inside = { ...room, [packing]: room[packing] - 1 };
 

@@ -86,17 +86,21 @@ export function dateAdvice(text: string): string {
         : 'Write it like 2026-03-14 or 2026-03-14 07:30.';
 }
 
-/** The ways of reading that no other beats, by reading every date that they do and more. */
+/** A date that fits only another order than this many others is a slip, and is reported as one. */
+const DATES_TO_ONE_SLIP = 10;
+
+/** The ways of reading that no other beats by reading more of the dates. */
 function unbeaten<Way>(
     ways: readonly Way[],
     dates: readonly Written[],
     reads: (date: Written, way: Way) => boolean,
 ) {
     const marks = ways.map((way) => dates.map((date) => reads(date, way)));
-    const covers = (a: boolean[], b: boolean[]) => b.every((mark, index) => !mark || a[index]);
+    const readsAlone = (own: boolean[], other: boolean[]) =>
+        own.filter((mark, index) => mark && !other[index]).length;
     return ways.filter((_, way) => {
         const own = marks[way] ?? [];
-        return !marks.some((other) => covers(other, own) && !covers(own, other));
+        return marks.every((other) => readsAlone(other, own) <= DATES_TO_ONE_SLIP * readsAlone(own, other));
     });
 }
 
@@ -145,7 +149,14 @@ export function dateReaderOf(texts: Iterable<string>, { now, answers }: ReadOpti
         const differs = (date: Written) => new Set(choices.map((way) => valueOf(date, way))).size > 1;
         const unclear = choices.length > 1 && dates.find(differs);
         if (!unclear) return choices[0];
-        const question = { about, example: unclear.text, choices };
+        const question = {
+            about,
+            example: unclear.text,
+            choices,
+            days: DATE_ORDERS.filter((each) => choices.some((way) => way === each)).flatMap(
+                (each) => unclear.day(each) ?? [],
+            ),
+        };
         if (!answer || !choices.includes(answer)) throw new DateAnswerNeeded(question);
         questions.push(question);
         return answer;

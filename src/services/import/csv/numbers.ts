@@ -30,7 +30,7 @@ const DISTANCE_UNITS: readonly (readonly [FieldUnit, RegExp])[] = [
 
 /** What people write for a figure that they don't have. */
 export function isBlank(text: string): boolean {
-    return /^([-–—?]*|#?n\/?a|null|none|nan)$/i.test(text);
+    return text === '' || /^([-–—?]+|#?n\/?a|null|none|nan)$/i.test(text);
 }
 
 /** "1,200" and "1.200" are 1.2, unless that is below the least that makes sense: then they are 1200. */
@@ -50,7 +50,7 @@ const secondsOf = (hours = '', minutes = '', seconds = '') =>
         3,
     );
 
-/** "1:40.5", "0:01:40", "1m40s" or "1 h 5 min". The column's unit settles "40", and whether "1:05" has hours. */
+/** "1:40.5", "0:01:40", "0.01.40", "1m40s" or "1 h 5 min". The column's unit settles "40", and whether "1:05" has hours. */
 export function parseSeconds(text: string, unit: FieldUnit = 'sec', leastSensible = 0): number {
     if (text.length > LONGEST_FIGURE || text === '') return NaN;
     const [, wholeMinutes, tens, ones = '0'] =
@@ -61,7 +61,8 @@ export function parseSeconds(text: string, unit: FieldUnit = 'sec', leastSensibl
     const bare = parseNumber(text, leastSensible / scale);
     if (!Number.isNaN(bare)) return scale === 1 ? bare : roundTo(bare * scale, 3);
 
-    const [clock, hours, first, second, suffix] = CLOCK.exec(text) ?? [];
+    const [clock, hours, first, second, suffix] =
+        CLOCK.exec(/^\d+\.\d\d\.\d\d$/.test(text) ? text.replaceAll('.', ':') : text) ?? [];
     if (clock) {
         const endsInMinutes = !hours && (suffix ? /^h/i.test(suffix) : unit === 'hours');
         return endsInMinutes ? secondsOf(first, second) : secondsOf(hours, first, second);

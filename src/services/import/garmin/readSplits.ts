@@ -42,7 +42,9 @@ function partRows(rows: readonly Row[], { interval, lengths, distance, time }: S
     const isSum = (row: Row) =>
         row.cells.slice(0, interval + 1).some((cell) => /[^\d.,-]/.test(cell)) && !isNumbered(row);
     const lastNumbered = withFigures.map(isNumbered).lastIndexOf(true);
-    const end = withFigures.findIndex((row, index) => index > lastNumbered && isSum(row));
+    const end = withFigures.findIndex(
+        (row, index) => index > lastNumbered && (isSum(row) || parseNumber(cellOf(row, lengths)) > 1),
+    );
     const splits = new Set(withFigures.slice(0, end < 0 ? undefined : end).filter((row) => !isSum(row)));
     return {
         splits: [...splits],
@@ -123,7 +125,7 @@ function lengthsOf(
     };
     for (const [lap, ...lengthRows] of runsOf(splits, (_, split) => split.isLength)) {
         const swum = lengthRows.filter(({ distance }) => distance > 0);
-        if (lap.isLength || (lap.distance === 0 && swum.length > 0)) {
+        if (lap.distance === 0 ? swum.length > 0 : lap.isLength) {
             throw new Refusal(
                 `Row ${(swum[0] ?? lap).row.number}: this length is under no lap with a distance. ${EXPORT_AGAIN}`,
             );

@@ -14,6 +14,9 @@ export interface SplitColumns {
     time: number;
 }
 
+/** The splits have 15. */
+const MOST_COLUMNS = 30;
+
 const isClock = (cell: string) => /^\d+:\d\d/.test(cell);
 
 export const hasTimes = ({ cells }: Row) => cells.filter(isClock).length >= 2;
@@ -21,7 +24,7 @@ export const hasTimes = ({ cells }: Row) => cells.filter(isClock).length >= 2;
 /** Null for any other sheet. The splits have a number, lengths and a distance, and then a time and its running total. */
 export function splitColumnsOf(rows: readonly Row[]): SplitColumns | null {
     const splits = rows.filter(hasTimes);
-    const columns = splits[0]?.cells.map((_, column) => column) ?? [];
+    const columns = splits[0]?.cells.slice(0, MOST_COLUMNS).map((_, column) => column) ?? [];
     const holding = (passes: (cell: string) => boolean, end = columns.length) =>
         columns.slice(0, end).filter((column) =>
             mostly(
@@ -57,10 +60,9 @@ export function figureColumnsOf(
     const valueOf = (row: Row, column: number) => parseNumber(cellOf(row, column), 10);
     const perLength = (row: Row, value: number) => value / valueOf(row, lengths);
     const filled = (column: number) => laps.filter((row) => valueOf(row, column) > 0);
-    const columns = (laps[0]?.cells ?? [])
+    const columns = (laps[0]?.cells.slice(0, MOST_COLUMNS) ?? [])
         .map((_, column) => column)
-        .filter((column) => column > time && filled(column).length > 0)
-        .slice(0, 20);
+        .filter((column) => column > time && filled(column).length > 0);
 
     /** The other column that holds this figure, give or take its rounding. */
     const columnHolding = (from: number, figureOf: (row: Row) => number) =>

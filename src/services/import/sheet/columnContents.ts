@@ -62,6 +62,8 @@ export function mayBeTimesOfDay({ figures }: Column): boolean {
 function holdsStartTimes(column: Column, all: readonly Column[]): boolean {
     if (column.timeUnit && column.timeUnit !== 'hours') return false;
     if (rankOf('time', column) < 0) return mostly(column.figures, (cell) => secondsOfDay(cell) >= 0);
+    if (/swim|total|lap|moving/.test(column.key) && !column.cells.some((cell) => /[ap]m/i.test(cell)))
+        return false;
     const isDuration = (other: Column) =>
         other !== column &&
         Math.max(rankOf('duration', other), rankOf('time', other)) >= 0 &&
@@ -72,17 +74,17 @@ function holdsStartTimes(column: Column, all: readonly Column[]): boolean {
     );
 }
 
-/** 1, 2, 3, either way round. Beside a column of sets they start again with each set, and number no swim's laps. */
+/** Beside these, laps may be numbered from 1 in each set, and their numbers don't tell where a swim begins. */
+export const holdsSetNumbers = ({ name, cells }: Column) =>
+    name === 'set' && mostly(cells, (cell) => /^\d+$/.test(cell));
+
+/** 1, 2, 3, either way round. */
 function holdsLapNumbers({ figures, name }: Column, all: readonly Column[]): boolean {
     const numbers = figures.map((cell) => parseNumber(cell.replace(/^\D+/, '')));
     const steps = numbers.slice(1).map((value, index) => Math.abs(value - (numbers[index] ?? NaN)));
     const counts = steps.length === 0 || steps.filter((step) => step === 1).length > steps.length / 3;
     const isFromOne = numbers.includes(1) || (name === 'lap' && steps.length > 0);
-    return (
-        counts &&
-        isFromOne &&
-        !all.some((other) => other.name === 'set' && mostly(other.cells, (cell) => /^\d+$/.test(cell)))
-    );
+    return counts && isFromOne && !all.some(holdsSetNumbers);
 }
 
 /** "Total time" beside "Time", or "Total distance" beside "Laps", is the sum so far if it grows with each row's. */

@@ -11,16 +11,19 @@ const isFigure = (cell: string) => /^\d/.test(cell);
 const isDataRow = ({ cells }: Row) =>
     cells.filter((cell) => /\d/.test(cell)).length >= 3 && cells.some(looksLikeDate);
 
-/** Higher for a row that is more like a header. A title or a remark scores under 2. */
-export function headerScore(row: Row): number {
+/** A title or a remark scores less: it has one known heading at most. */
+export const LEAST_SCORE = 1.5;
+
+/** The known headings in a row. Of equal rows, the one nearest to Lanenote's own columns is ahead. */
+function headerScore(row: Row): number {
     if (row.cells.some(isFigure) && isDataRow(row)) return 0;
     return row.cells.filter(isKnownHeading).length - missingHeadings(row).length / 100;
 }
 
 /** How well a separator cut these rows. */
 export function tableScore(head: readonly Row[]): number {
-    const first = head.find(isDataRow);
-    return Math.max(0, ...head.map(headerScore)) + (first ? 2 : 0);
+    const hasFigures = head.some(({ cells }) => cells.filter(isFigure).length >= 3);
+    return Math.max(0, ...head.map(headerScore)) + (head.some(isDataRow) ? 4 : hasFigures ? 2 : 0);
 }
 
 function isUnitsRow({ cells }: Row): boolean {
@@ -44,7 +47,7 @@ export function tableOf(rows: readonly Row[], headRows: number): Table {
     const firstData = head.findIndex(isDataRow);
     const wordsIn = ({ cells }: Row) => cells.filter((cell) => cell && !isFigure(cell)).length;
     const wordiest = maxBy(head.slice(0, Math.max(0, firstData)).reverse(), wordsIn);
-    const isSure = best && (headerScore(best) > 1.5 || firstData < 0);
+    const isSure = best && (headerScore(best) > LEAST_SCORE || firstData < 0);
     const found = isSure ? best : wordiest && wordsIn(wordiest) >= 2 ? wordiest : undefined;
 
     const below = rows.slice(found ? head.indexOf(found) + 1 : 0);

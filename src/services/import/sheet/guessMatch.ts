@@ -4,9 +4,16 @@ import type { Unit } from '../../../models/swim';
 import { maxBy, median, minBy } from '../../../utils/maths';
 import { parseStroke } from '../csv/strokeNames';
 import { cellOf, mostly, type Table } from '../csv/table';
-import { type Column, columnsOf, couldHold, distanceIn, mayBeTimesOfDay } from './columnContents';
+import {
+    type Column,
+    columnsOf,
+    couldHold,
+    distanceIn,
+    holdsSetNumbers,
+    mayBeTimesOfDay,
+} from './columnContents';
 import { guessTimeUnit, oddnessOfTimes, type SampleRow, sampleRowsOf, withUnits } from './guessUnits';
-import { rankOf } from './headings';
+import { PHRASE_RANK, PHRASED, rankOf } from './headings';
 import { requiredFieldOf, specColumnsProblem } from './specColumns';
 
 const MEASURES: readonly Field[] = ['distance', 'lengths', 'time', 'duration', 'endTime', 'sendOff'];
@@ -31,22 +38,30 @@ function give(field: Field, ...columns: (Column | undefined)[]): void {
     for (const column of columns) if (column) column.field = field;
 }
 
-/** The fields are given out in the order of `FIELDS`. */
-function matchByHeadings(columns: readonly Column[]): void {
+function matchField(columns: readonly Column[], field: Field, takesPhrases: boolean): void {
+    const named = freeOf(columns).filter(
+        (column) => rankOf(field, column) >= 0 && (takesPhrases || rankOf(field, column) < PHRASE_RANK),
+    );
     // Of two columns with one heading, only the swimmer knows which is meant.
     const hasTwin = (column: Column) => columns.some((other) => other !== column && other.key === column.key);
-    for (const field of FIELDS.filter((each) => holding(columns, each).length === 0)) {
-        const named = freeOf(columns).filter((column) => rankOf(field, column) >= 0 && !hasTwin(column));
-        const fitting = named.filter((column) => couldHold(field, column, columns));
-        // "Swim time" before "Time", before "Total time"; and metres before kilometres, which are rounded.
-        const handicapOf = ({ key, distanceUnit }: Column) =>
-            (key.includes('swim') ? 0 : 0.2) +
-            (key.includes('total') ? 0.2 : 0) +
-            (distanceUnit === 'km' || distanceUnit === 'mi' ? 0.5 : 0);
-        give(
-            field,
-            minBy(fitting, (column) => rankOf(field, column) + handicapOf(column)),
-        );
+    const fitting = named.filter((column) => !hasTwin(column) && couldHold(field, column, columns));
+    // "Swim time" before "Time", before "Total time"; and metres before kilometres, which are rounded.
+    const handicapOf = ({ key, distanceUnit }: Column) =>
+        (key.includes('swim') ? 0 : 0.2) +
+        (key.includes('total') ? 0.2 : 0) +
+        (distanceUnit === 'km' || distanceUnit === 'mi' ? 0.5 : 0);
+    give(
+        field,
+        minBy(fitting, (column) => rankOf(field, column) + handicapOf(column)),
+    );
+}
+
+/** Whole names first, in the order of `FIELDS`. Phrases then supply only what is still lacking. */
+function matchByHeadings(columns: readonly Column[]): void {
+    for (const field of FIELDS) if (holding(columns, field).length === 0) matchField(columns, field, false);
+    for (const alike of PHRASED) {
+        for (const field of alike)
+            if (holding(columns, ...alike).length === 0) matchField(columns, field, true);
     }
     if (holding(columns, 'time').length === 0) give('time', ...holding(columns, 'duration'));
 }
@@ -144,6 +159,7 @@ export function guessMatch(table: Table, usual: Unit): ColumnMatch {
         withUnits(table, { rowIs, columns: columns.map(({ field }) => (field ? { field } : null)) }, usual);
     const isOwn = specColumnsProblem(table.header) === null;
     if (isOwn) for (const column of columns) column.field = requiredFieldOf(column.key);
+    if (columns.some(holdsSetNumbers)) for (const column of holding(columns, 'lap')) column.field = undefined;
     matchByHeadings(columns);
     if (isOwn) return matchAs('lap');
 

@@ -31,7 +31,8 @@ const NAMES: Record<Field, string> = {
         gesamtzeit, durée, duración, duração, durata, duur, varighed, varighet, kesto, 时长, time`,
     rest: 'rest, rest time, rest after, rest interval, recovery, pause, repos, descanso, recupero, rust, vila',
     sendOff: 'send off, on, interval, cycle, abgang',
-    strokes: `strokes, stroke count, spl, züge, schläge, mouvements, brazadas, braçadas, bracciate, slagen`,
+    strokes: `strokes, stroke count, spl, züge, schläge, mouvements, nombre total de mouvements,
+        brazadas, braçadas, bracciate, slagen`,
     pool: `pool length, pool, pool size, pool len, course, lane length, lap length, becken, beckenlänge, bahnlänge,
         schwimmbadlänge, bassin, longueur de piscine, piscine, piscina, vasca, baanlengte, bassäng, length`,
     unit: 'unit, units, pool unit, pool units, distance unit, einheit, unité, unidad',
@@ -64,9 +65,16 @@ const PADDING = /^(total|swim|swimming|swum|workout|activity|session|number|num|
 const ANOTHER_FIGURE =
     /^(\d+\w*|pace|speed|per|pro|par|por|av[eg]\w*|mean|best|fastest|pb|max|goal|target|plan\w*|cum\w*|to|so|run\w*|bike|cycl\w*|ride|walk\w*|week\w*|month\w*|year\w*|[my]td|remain\w*|left|rest\w*|warm\w*|cool\w*|kick|zone\d?|sleep|cal\w*|kcal|steps|elev\w*|units?|ø|moyen\w*|m[eé]di[ao])$/;
 
-/** The fields that a phrase is searched for, ranked after every whole name. */
-const PHRASED: readonly Field[] = ['date', 'distance', 'lengths', 'time', 'duration', 'note'];
-const PHRASE_RANK = 100;
+/** The fields that a phrase is searched for, with those that can stand for each other together. */
+export const PHRASED: readonly (readonly Field[])[] = [
+    ['date'],
+    ['distance', 'lengths'],
+    ['time', 'duration'],
+    ['note'],
+];
+
+/** After every whole name. */
+export const PHRASE_RANK = 100;
 
 /** Spreadsheets often garble accented letters, and people often leave their accents off. */
 const withoutAccented = (word: string) => word.replace(/[\u00c0-\u024f\ufffd]/g, '');
@@ -152,7 +160,7 @@ function ranksOf(name: string): Partial<Record<Field, number>> | undefined {
 /** How good a name this is for the field, from 0 for the best; -1 when it is none of its names. */
 export function rankOf(field: Field, { name, topics }: Heading): number {
     const ranks = ranksOf(name);
-    if (ranks || !PHRASED.includes(field)) return ranks?.[field] ?? -1;
+    if (ranks || !PHRASED.flat().includes(field)) return ranks?.[field] ?? -1;
     return topics.some((topic) => ranksOf(topic)?.[field] !== undefined) ? PHRASE_RANK : -1;
 }
 

@@ -1,4 +1,5 @@
 /** Reads one row of a sheet that was swum, refusing a bad value by its row and column. */
+import { poolOfMetres } from '../../../analysis/metrics/pools';
 import type { Field } from '../../../models/columnMatch';
 import { EFFORT, isWithin } from '../../../models/limits';
 import type { Lap, Pool, Stroke, Swim } from '../../../models/swim';
@@ -9,7 +10,6 @@ import {
     type Problem,
     restProblem,
 } from '../../../models/validation';
-import { poolOfMetres } from '../../../analysis/metrics/pools';
 import { believableHeartRate, LONGEST_PAUSE_SEC } from '../believable';
 import {
     mayBeMinutesAsHours,

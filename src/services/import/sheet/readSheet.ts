@@ -15,7 +15,9 @@ import { MAX_NOTE_LENGTH } from '../../../models/limits';
 import type { Lap, StrokeCounting } from '../../../models/swim';
 import { lapProblem, strokesPerLengthProblem } from '../../../models/validation';
 import { inSteps, partOf } from '../../../utils/checkpoints';
+import { formatNumber } from '../../../utils/format';
 import type { NonEmpty } from '../../../utils/lists';
+import { sumBy } from '../../../utils/maths';
 import { BadRow, skipped, type Table } from '../csv/table';
 import { draftSwim } from '../draftSwim';
 import { groupLaps } from './groupLaps';
@@ -35,6 +37,9 @@ interface Counting {
     strokesPer: StrokesPer | undefined;
     strokeCounting: StrokeCounting;
 }
+
+/** About what 20 MB holds, at a row a lap. */
+const MOST_LAPS = 1_000_000;
 
 function checkLapNumbers(entries: readonly Entry[], cells: MatchedCells): void {
     const numbered = entries.filter(({ swum, lapNumber }) => swum && lapNumber !== null);
@@ -135,6 +140,11 @@ export async function readSheet(
         }
     }
 
+    if (sumBy(entries, ({ swum }) => swum?.reps ?? 0) > MOST_LAPS) {
+        throw new Refusal(
+            `With its repeats this file has over ${formatNumber(MOST_LAPS)} laps, which is more than Lanenote reads.`,
+        );
+    }
     const areTotals = match.rowIs === 'swim';
     const rules = { areTotals, timesWholeSets: timesWholeSets(entries) };
     const likely = likelyPool(entries, options.pool);
@@ -172,8 +182,12 @@ export async function readSheet(
     const poolsLacking = (what: SheetPool['lacks']) =>
         found.filter(({ lacks }) => lacks === what).map(({ pool }) => pool);
     const isCountingOpen = guessed && !layout.strokeCounting && !cells.has('strokeCounting');
+    const isSelfEvident =
+        layout.isStrict &&
+        header.cells.every((heading, column) => !heading || match.columns[column]) &&
+        !cells.has('sport');
     const open = {
-        match: layout.isKnown ? answers.match : match,
+        match: isSelfEvident ? answers.match : match,
         dates: questions,
         pool: poolsLacking('length')[0],
         unitless: uniqBy(poolsLacking('unit'), ({ length }) => length),

@@ -56,6 +56,9 @@ export async function sortRows(
     const dates = new RowDates(rows, cells, options);
     const totalOf = totalFinder(cells);
     const width = cells.header.cells.length;
+    const namesItsSwims =
+        !areLaps && rows.some((row) => cells.text(row, 'sport') && !isOtherSport(row, cells));
+    let otherSport: string | null = null;
 
     /** A title, a remark, a date for the rows below, or a template's row that was never filled in. */
     function passOver(row: Row) {
@@ -74,8 +77,18 @@ export async function sortRows(
         }
     }
 
+    /** It has what the laps above it have and a total lacks: a stroke, a number in their count, or a new date. */
+    function isNamedLap(row: Row, lapNumber: number | null, hasStroke: boolean): boolean {
+        const above = entries.at(-1)?.lapNumber ?? null;
+        if (hasStroke && (lapNumber !== null || above === null)) return true;
+        const isInCount = lapNumber === 1 || Math.abs((lapNumber ?? NaN) - (above ?? NaN)) === 1;
+        return (isInCount && !cells.has('stroke')) || dates.isNewDate(row);
+    }
+
     function sortRow(row: Row) {
-        const otherSport = otherSportOf(row, cells, layout);
+        const continuesSport =
+            areLaps && cells.has('sport') && !cells.text(row, 'sport') && !dates.isNewDate(row);
+        if (!continuesSport) otherSport = otherSportOf(row, cells, layout);
         if (otherSport) {
             dates.enter(row);
             return row.cells.some(hasDigit) ? skip(row, 'other-sport', otherSport) : undefined;
@@ -94,14 +107,15 @@ export async function sortRows(
             return skip(row, 'no-distance', 'It is marked as a comment.');
 
         const amounts = amountsOf(row, cells);
-        const isNextLap = lapNumber !== null && Math.abs(lapNumber - (entries.at(-1)?.lapNumber ?? 0)) === 1;
-        const isNamed = areLaps
-            ? hasStroke || (!cells.has('stroke') && (isNextLap || lapNumber === 1)) || dates.isNewDate(row)
-            : dates.hasOwnDate(row);
-        const total = totalOf(row, amounts, isNamed);
+        const total = totalOf(
+            row,
+            amounts,
+            areLaps ? isNamedLap(row, lapNumber, hasStroke) : dates.hasOwnDate(row),
+        );
         if (total) return skip(row, 'total', total);
 
         dates.enter(row);
+        if (namesItsSwims && !cells.text(row, 'sport')) return skip(row, 'other-sport', 'It names no sport.');
         if (row.cells.length > width && row.cells.slice(width).some(Boolean) && !cells.endsInNote(row)) {
             throw new BadRow(
                 row,
@@ -132,7 +146,7 @@ export async function sortRows(
         const swum = isRest ? null : readRow(row, amounts, cells, layout.isStrict);
         const number = Number.isInteger(lapNumber) ? lapNumber : null;
         entries.push({ row, start, session: cells.text(row, 'session'), lapNumber: number, swum, restSec });
-        if (!areLaps && !cells.has('sport')) dates.forget();
+        if (!areLaps && !namesItsSwims) dates.forget();
     }
 
     await inSteps(rows, options.checkpoint, (row) => {
