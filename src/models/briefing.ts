@@ -11,6 +11,8 @@ const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'excluded', 'broken', '
 const subjectSchema = z.discriminatedUnion('about', [
     z.extend(setFiguresSchema, {
         about: z.literal('set'),
+        /** As recorded. */
+        distance: z.number(),
         /** Only where the rests were much alike. */
         restSec: z.nullable(z.number()),
         /** Their distance and time are as recorded. */
@@ -26,12 +28,15 @@ const subjectSchema = z.discriminatedUnion('about', [
         hasTimes: z.boolean(),
         /** The lines are only part of the main set. */
         isCore: z.boolean(),
+        /** Of a few like swims whose distances are in doubt. */
+        unsureTimes: z.array(z.number()),
         isEasyDay: z.boolean(),
     }),
     z.object({ about: z.literal('totals') }),
     z.object({ about: z.literal('doubts') }),
 ]);
 export type Subject = z.infer<typeof subjectSchema>;
+export type SetSubject = Extract<Subject, { about: 'set' }>;
 
 const NEXT_STEP_REASONS = [
     'start-slower',
@@ -39,7 +44,9 @@ const NEXT_STEP_REASONS = [
     'hold-quicker',
     'descend-again',
     'add-repeat',
+    'add-round',
     'quicker',
+    'quicker-after-holding',
     'less-rest',
     'go-further',
     'in-pieces',
@@ -47,6 +54,7 @@ const NEXT_STEP_REASONS = [
     'negative-split',
     'consolidate',
     'tighten',
+    'compare',
     'settle-in',
     'pick-up',
     'add-structure',
@@ -70,6 +78,8 @@ const nextStepSchema = z.object({
     toldBy: alikeSchema.shape.toldBy,
     /** A zone goes by feel where there is no sound reference pace, and reads low in a slower stroke. */
     zoneBy: z.enum(['pace', 'slower-stroke', 'test', 'feel']),
+    /** How much quicker its time is than today's, where that is the step. */
+    savedSec: z.optional(z.number()),
     focusSet: focusSetSchema,
 });
 export type NextStep = z.infer<typeof nextStepSchema>;

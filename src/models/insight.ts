@@ -107,8 +107,11 @@ export const insightSchema = z.discriminatedUnion('kind', [
         trend: z.enum(['held', 'quickened', 'varied']),
         stroke,
         rungs: z.array(rungSchema),
+        /** What else the set holds. */
+        beside: z.enum(['nothing', 'distances', 'strokes']),
         laps: lapRangeSchema,
     }),
+    fact('stroke_mix', { strokes: z.array(alikeSchema), laps: lapRangeSchema }),
     fact('pyramid', {
         pairs: z.array(z.object({ distance: number, upSec: number, downSec: number })),
         laps: lapRangeSchema,
@@ -153,6 +156,7 @@ export const insightSchema = z.discriminatedUnion('kind', [
     fact('swolf_best', { stroke: raceStroke, swolf: number, previous: number, strokesPerLength: number }),
     fact('technique_day', { work: z.array(z.enum(['drill', 'kick'])), distance: number, share: number }),
     fact('zone_heavy', { repeats: alikeSchema, zone: z.literal(ZONES), count: number, referenceSec: number }),
+    fact('above_usual', { repeats: alikeSchema, paceSec: number, usualSec: number }),
     fact('regular', { swims: number, weeks: number }),
     fact('first_swim', { distance: number }),
 ]);

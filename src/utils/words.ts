@@ -30,9 +30,12 @@ export function spokenTime(seconds: number): string {
     return Math.round(seconds) < 60 ? `${Math.round(seconds)} s` : formatClock(seconds);
 }
 
-/** A time as swum: "41.2 s" or "1:31.4". A whole number of seconds, or a long time, needs no tenths. */
-export function spokenSplit(seconds: number): string {
-    if (seconds >= TENTHS_BELOW_SEC || Math.round(seconds * 10) % 10 === 0) return spokenTime(seconds);
+const hasTenths = (seconds: number) => Math.round(seconds * 10) % 10 !== 0;
+
+/** A time as swum: "41.2 s" or "1:31.4". It is as exact as those it is `among`: whole or long times have no tenths. */
+export function spokenSplit(seconds: number, among: readonly number[] = []): string {
+    const all = [seconds, ...among];
+    if (Math.max(...all) >= TENTHS_BELOW_SEC || !all.some(hasTenths)) return spokenTime(seconds);
     const split = formatSplit(seconds);
     return split.includes(':') ? split : `${split} s`;
 }

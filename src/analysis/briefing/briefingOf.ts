@@ -20,14 +20,18 @@ const BESIDE_THE_SET: ReadonlySet<InsightKind> = new Set([
     'zone_heavy',
     'season_best',
     'long_best',
+    'above_usual',
 ] as const);
 
 const wordsIn = (text: string) => text.split(' ');
 
-/** The top three, and the best strength where none of them is one. */
-function coveredOf(insights: readonly Said[]): Said[] {
+/** The top three, and the best strength where none of them is one. Beside times, being a first swim is none. */
+function coveredOf(insights: readonly Said[], hasTimes: boolean): Said[] {
     const top = topInsights(insights);
-    const strength = insights.find(({ tone, namesAStrength }) => tone === 'strength' || namesAStrength);
+    const strength = insights.find(
+        ({ kind, tone, namesAStrength }) =>
+            (tone === 'strength' || namesAStrength) && !(hasTimes && kind === 'first_swim'),
+    );
     return strength && !top.includes(strength) ? [...top, strength] : top;
 }
 
@@ -71,9 +75,9 @@ export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing
         kind: insight.kind,
         ...describeInsight(insight, voice),
     }));
-    const covered = coveredOf(insights);
+    const covered = coveredOf(insights, subject.about === 'set' && subject.hasTimes);
     const areTimesGiven = covered.some(({ kind }) => ABOUT_THE_KEY_SWIMS.has(kind));
-    const subjectWords = describeSubject(subject, swim, analysis.doubts, areTimesGiven);
+    const subjectWords = describeSubject(subject, swim, analysis, areTimesGiven);
     const isNamed = analysis.insights.some((insight) => namesTheSet(insight, subject));
     const headlines = [...covered, subjectWords].flatMap((words) => words.headlines);
     return {
@@ -81,9 +85,10 @@ export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing
         paragraph: paragraphOf(covered, isNamed ? { ...subjectWords, opening: '' } : subjectWords),
         nextStep: describeNextStep(nextStep),
         keySet: nextStep.key,
-        focusSet: nextStep.focusSet,
+        focusSet: { ...nextStep.focusSet, lines: nextStep.lines },
         insights: insights.filter(
-            (insight, rank) => covered.includes(insight) || (rank < MOST_CHIPS && !STANDBY.has(insight.kind)),
+            (insight, rank) =>
+                rank === 0 || covered.includes(insight) || (rank < MOST_CHIPS && !STANDBY.has(insight.kind)),
         ),
     };
 }

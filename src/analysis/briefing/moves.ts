@@ -5,7 +5,15 @@ import { clamp, mean, median } from '../../utils/maths';
 import type { CoachFacts } from '../insights/focus';
 import { distanceIn, type Group, usualRestAfter } from '../insights/likeSwims';
 import { distanceOf } from '../metrics/totals';
-import { askForBlocks, askForRepeats, inWholeLengths, onTheClock, setToSwim, type Wish } from './setsToSwim';
+import { lineDistance } from '../session/lines';
+import {
+    askForBlocks,
+    askForRepeats,
+    inWholeLengths,
+    onTheClock,
+    type Wish,
+    withinReach,
+} from './setsToSwim';
 import { steadyRestSec } from './subject';
 
 /** A set of this many repeats, or this far, is long enough. Short repeats go in pairs. */
@@ -14,13 +22,15 @@ const GROWS = { belowReps: 10, belowDistance: 1600, fromTwoUpTo: 200, inPairsUpT
 /** A second off a swim shorter than this is no small step. */
 const QUICKER = { secPer100: 1, shortest: 50 };
 
+const NEAR_A_RECORD = 0.025;
+
 const LESS_REST = { fromSec: 20, share: 0.2, offSendOffSec: 5 };
 
 /** A single swim grows only once it is a long one, or most of the session. */
 const FURTHER = { share: 0.1, shortStep: 50, longStep: 100, mostSteps: 2, from: 800, ofSession: 0.5 };
 
 /** A single swim in pieces is a little quicker, and further in all. */
-const BROKEN = { from: 300, longFrom: 600, growth: 1.3, secPer100: 1, restSec: 20 };
+const BROKEN = { from: 200, leastReps: 4, longFrom: 600, growth: 1.3, secPer100: 1, restSec: 20 };
 
 /** With this share of a set of several lines, the key swims are asked for alone. */
 const NEARLY_ALL = 0.8;
@@ -29,6 +39,8 @@ const NEARLY_ALL = 0.8;
 export interface Today {
     facts: CoachFacts;
     wish: Wish & { timeSec: number };
+    /** They hold a new record, which another pool's times can't make easy to beat. */
+    isAtBest: boolean;
     /** The lines to swim again, or none where those swims are the whole set. */
     blocks: readonly SwumBlock[];
 }
@@ -66,9 +78,16 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
     };
 
     // Laps that the watch called mixed are no proof of what the swimmer can do in one stroke.
-    const isBeyondItsStroke = isPlain && (setToSwim(wish, facts).targetSec ?? 0) > Math.ceil(timeSec) + 1;
+    const isBeyondItsStroke = isPlain && withinReach(wish, timeSec, facts) > Math.ceil(timeSec) + 1;
     return {
         facts,
+        isAtBest: facts.records.some(
+            (record) =>
+                record.previousSec &&
+                record.distance === distance &&
+                record.stroke === stroke &&
+                record.timeSec > timeSec * (1 - NEAR_A_RECORD),
+        ),
         wish: isBeyondItsStroke ? { ...wish, stroke: 'mixed' } : wish,
         blocks: isPlain ? [] : blocks,
     };
@@ -90,7 +109,7 @@ function inReach(
     reason: NextStepReason,
     change: Partial<Wish> & { timeSec: number },
 ): NextStep | null {
-    const { targetSec } = setToSwim({ ...today.wish, ...change }, today.facts);
+    const targetSec = withinReach({ ...today.wish, ...change }, change.timeSec, today.facts);
     return targetSec === change.timeSec ? again(today, reason, change) : null;
 }
 
@@ -101,7 +120,11 @@ export function quicker(
 ): NextStep | null {
     const { distance, timeSec } = today.wish;
     const wantedSec = Math.min(Math.round(timeSec - (secPer100 * distance) / 100), Math.round(timeSec) - 1);
-    return distance >= QUICKER.shortest ? inReach(today, reason, { timeSec: wantedSec }) : null;
+    const step =
+        distance >= QUICKER.shortest && !today.isAtBest
+            ? inReach(today, reason, { timeSec: wantedSec })
+            : null;
+    return step && { ...step, savedSec: Math.round(timeSec) - wantedSec };
 }
 
 export function moreRepeats(today: Today, whateverItsSize = false): NextStep | null {
@@ -111,6 +134,21 @@ export function moreRepeats(today: Today, whateverItsSize = false): NextStep | n
     if (today.blocks.length > 0 || !isSmallStep || !(hasRoom || whateverItsSize)) return null;
     const more = distance <= GROWS.inPairsUpTo && reps >= GROWS.inPairsFrom && reps % 2 === 0 ? 2 : 1;
     return again(today, 'add-repeat', { reps: reps + more });
+}
+
+export function anotherRound(today: Today): NextStep | null {
+    const [block] = today.blocks;
+    if (!block || today.blocks.length > 1 || block.rounds < 3 || lineDistance(block) >= GROWS.belowDistance)
+        return null;
+    const step = again(today, 'add-round');
+    const rounds = block.rounds + 1;
+    if (step.focusSet.rounds !== block.rounds) return null;
+    return {
+        ...step,
+        lines: step.lines.map((line) => ({ ...line, rounds })),
+        key: { ...step.key, reps: Math.round((step.key.reps * rounds) / block.rounds) },
+        focusSet: { ...step.focusSet, rounds },
+    };
 }
 
 export function lessRest(today: Today, fromSec = LESS_REST.fromSec): NextStep | null {
@@ -145,7 +183,7 @@ export function inPieces(today: Today): NextStep | null {
     if (!isOneSwim(today) || whole < BROKEN.from || stroke === 'im') return null;
     const distance = inWholeLengths(whole < BROKEN.longFrom ? 100 : 200, today.facts.swim.pool);
     return inReach(today, 'in-pieces', {
-        reps: Math.round((whole * BROKEN.growth) / distance),
+        reps: Math.max(BROKEN.leastReps, Math.round((whole * BROKEN.growth) / distance)),
         distance,
         timeSec: Math.floor(distance * (timeSec / whole - BROKEN.secPer100 / 100)),
         restSec: BROKEN.restSec,

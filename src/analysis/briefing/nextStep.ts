@@ -5,7 +5,7 @@ import type { Alike, Insight } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { isRaceStroke, isTechniqueWork, type Stroke } from '../../models/swim';
 import { clamp, maxBy, median, minBy } from '../../utils/maths';
-import { fromMetricPace } from '../../utils/units';
+import { fromMetres, fromMetricPace } from '../../utils/units';
 import type { CoachFacts } from '../insights/focus';
 import { distanceIn, paceIn, usualRestAfter } from '../insights/likeSwims';
 import { LEAST_FOR_A_VERDICT } from '../insights/pacing';
@@ -20,19 +20,18 @@ const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500];
 const TEST_SET = { reps: 8, distance: 100, restSec: 15 };
 const DRILL_SET = { reps: 6, distance: 50 };
 const REST_SEC = 20;
+const SHORT_SESSION = 800;
 
 /** Well inside Z1, and the gentle end of Z2. */
 const OF_REFERENCE = { 1: 1.2, 2: 1.13 };
 
-/** Modest repeats that anyone who did this swim can do: about a third of it, in no longer swims than it had. */
-function modestSet({ swim, blocks, strokes }: CoachFacts, wanted = 100): Wish {
+/** Modest repeats that the swimmer can surely do: about a third of this swim, or of a usual one if that is longer. */
+function modestSet({ swim, blocks, strokes, score }: CoachFacts, wanted = 100): Wish {
+    const size = Math.max(distanceOf(swim), fromMetres(score.usualMetres ?? 0, swim.pool.unit));
     const longest = swim.totalsOnly ? wanted : Math.max(...workOf(blocks).map(({ distance }) => distance));
-    const distance = inWholeLengths(
-        Math.min(wanted, longest, distanceOf(swim) < 800 ? 50 : wanted),
-        swim.pool,
-    );
+    const distance = inWholeLengths(Math.min(wanted, longest, size < SHORT_SESSION ? 50 : wanted), swim.pool);
     return {
-        reps: clamp(2 * Math.round(distanceOf(swim) / distance / 6), 4, 8),
+        reps: clamp(2 * Math.round(size / distance / 6), 4, 8),
         distance,
         stroke: mostSwumStroke(strokes) === 'breast' ? 'breast' : 'free',
         restSec: Math.max(REST_SEC, onTheClock(usualRestAfter(workOf(blocks), blocks) ?? 0)),
@@ -125,8 +124,7 @@ function addStructure({ stroke }: Alike, facts: CoachFacts): NextStep {
 
 /** `said` are the insights that the briefing speaks of, so that a step never follows from one that it doesn't. */
 export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextStep {
-    const has = (kind: Insight['kind']) => said.some((insight) => insight.kind === kind);
-    if (has('volume_jump')) return modestSetIn(1, 'recover', facts);
+    if (said.some(({ kind }) => kind === 'volume_jump')) return modestSetIn(1, 'recover', facts);
     if (facts.session.kind === 'recovery' && !facts.mostlyInDoubt) return modestSetIn(2, 'pick-up', facts);
     for (const insight of said) {
         if (insight.kind === 'stroke_drift') return lengthenStroke(insight.stroke, facts);

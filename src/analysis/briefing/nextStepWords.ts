@@ -2,19 +2,25 @@
 import { DRILLS } from '../../data/drills';
 import { ZONE_NAMES } from '../../data/labels';
 import type { NextStep, NextStepReason } from '../../models/briefing';
+import { formatDistance } from '../../utils/format';
+import { sumBy } from '../../utils/maths';
 import { spokenTime, withArticle } from '../../utils/words';
-import { aSet, nameSwims, onRest, PACED_FROM, per100, theSwims } from '../insights/setPhrases';
+import { aSet, onRest, PACED_FROM, per100, theSwims } from '../insights/setPhrases';
 import { pacePer100 } from '../metrics/totals';
+import { lineDistance } from '../session/lines';
 import { writeReps } from '../session/notation';
 
-const REASONS: Record<NextStepReason, string> = {
-    'start-slower': 'Start easier, so that the pace lasts.',
+const reasonsFor = (saved: string): Record<NextStepReason, string> => ({
+    'start-slower': 'The start was too quick to last, so begin easier.',
     'even-out': 'Aim for one pace throughout.',
     'hold-quicker': 'You had more at the end, so start quicker and stay there.',
     'descend-again': 'Descend it the same way, a touch quicker throughout.',
     'negative-split': 'Match the time, with the second half the quicker.',
     'add-repeat': 'Keep the pace, and make the set a little longer.',
-    quicker: 'Go a little quicker.',
+    'add-round': 'Keep the pace, and add a round.',
+    quicker: `Your recent bests leave room to take ${saved} off.`,
+    'quicker-after-holding': `That pace held, so take ${saved} off.`,
+    compare: 'Repeat it stroke for stroke, and edge the average down.',
     'less-rest': 'Keep the pace on a little less rest.',
     'go-further': 'Go a little further at the same pace.',
     'in-pieces': 'Practise a quicker pace in shorter pieces.',
@@ -33,10 +39,10 @@ const REASONS: Record<NextStepReason, string> = {
     'time-it': 'Note each time, so that there is pacing to read.',
     'no-kit': 'See what carries over without the kit.',
     'full-stroke': 'Carry that feel into full stroke.',
-};
+});
 
 /** A longer name than this is not written out again under a paragraph that has just given it. */
-const LONGEST_NAME = 40;
+const LONGEST_NAME = 48;
 
 /** "holding 1:40", "holding the 300s at 4:07" or "aiming for 25:10 (1:41 per 100)". `swims` is null for a whole set. */
 function aimOf(
@@ -46,7 +52,8 @@ function aimOf(
 ): string {
     const pace = distance >= PACED_FROM ? ` (${per100(pacePer100(targetSec, distance))})` : '';
     const time = `${spokenTime(targetSec)}${pace}`;
-    if (reason === 'descend-again') return `${swims ? `with ${swims} ` : ''}averaging ${time}`;
+    if (reason === 'descend-again' || reason === 'compare')
+        return `${swims ? `with ${swims} ` : ''}averaging ${time}`;
     if (reason === 'tighten') return `with none${swims ? ` of ${swims}` : ''} slower than ${time}`;
     if (!swims) return `${reps > 1 ? 'holding' : 'aiming for'} ${time}`;
     return `${reps > 1 ? 'holding' : 'with'} ${swims} at ${time}`;
@@ -55,28 +62,28 @@ function aimOf(
 function zoneOf(step: NextStep): string {
     const { zone } = step.key;
     return {
-        pace: step.reason === 'tighten' ? ` (Z${zone}${zone < 5 ? ' or harder' : ''})` : ` in Z${zone}`,
+        pace: step.reason === 'tighten' ? `, which is Z${zone}` : ` in Z${zone}`,
         test: `, which is Z${zone} by that pace`,
-        feel: `, ${step.key.targetSec ? '' : 'at '}${withArticle(ZONE_NAMES[zone].toLowerCase())} effort (about Z${zone})`,
-        'slower-stroke': ` (Z${zone} on your zones, which go by your quickest stroke)`,
+        feel: `. Make it ${withArticle(ZONE_NAMES[zone].toLowerCase())} effort, about Z${zone}`,
+        'slower-stroke': `. That is Z${zone} by freestyle pace`,
     }[step.zoneBy];
 }
 
 export function describeNextStep(step: NextStep): string {
     const { reason, lines, key, toldBy } = step;
+    const why = reasonsFor(spokenTime(step.savedSec ?? 0))[reason];
     const hasSendOff = lines.some(({ sendOffSec }) => sendOffSec);
     const rest = key.restSec && !hasSendOff ? onRest(lines, spokenTime(key.restSec)) : '';
     if (key.drill) {
         const { name, cue } = DRILLS[key.drill];
-        return `${REASONS[reason]} Before the main set, swim ${writeReps(key.reps, key.distance)} ${name} drill${rest}. ${cue}.`;
+        return `${why} Before the main set, swim ${writeReps(key.reps, key.distance)} ${name} drill${rest}. ${cue}.`;
     }
     const name = aSet(lines);
     const isLong = name.length > LONGEST_NAME && key.targetSec !== null;
-    const swims = isLong
-        ? `its ${nameSwims(key, key.reps)}`
-        : toldBy === 'nothing'
-          ? null
-          : theSwims({ ...key, toldBy }, key.reps);
+    const set = isLong
+        ? `the same ${formatDistance(sumBy(lines, lineDistance), step.focusSet.pool.unit)} set`
+        : name;
+    const swims = toldBy === 'nothing' && !isLong ? null : theSwims({ ...key, toldBy }, key.reps);
     const aim = key.targetSec === null ? '' : `, ${aimOf(step, swims, key.targetSec)}`;
-    return `${REASONS[reason]} Swim ${isLong ? 'the same set' : name}${rest}${aim}${zoneOf(step)}.`;
+    return `${why} Swim ${set}${rest}${aim}${zoneOf(step)}.`;
 }

@@ -1,15 +1,16 @@
 /** Turns a wish for a set into one that can be swum: a time within reach, and the zone of that time. */
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import { goalOfZone, type SetToSwim } from '../../models/focusSet';
+import type { Reference } from '../../models/pace';
 import type { Line, Repeat, SwumBlock } from '../../models/session';
 import { exactLengthOf, isRaceStroke, isTechniqueWork, type Pool, type Stroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
 import { runsOf } from '../../utils/lists';
 import { meanBy } from '../../utils/maths';
-import { toMetres } from '../../utils/units';
+import { toMetres, toMetricPace } from '../../utils/units';
 import { quickestAllowedSec } from '../history/bestLaps';
 import type { CoachFacts } from '../insights/focus';
-import { lineOfBlock } from '../insights/likeSwims';
+import { lineOfBlock, paceIn } from '../insights/likeSwims';
 import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOfLengths, pacePer100 } from '../metrics/totals';
 import { zoneOf } from '../metrics/zones';
@@ -38,25 +39,42 @@ export function inWholeLengths(distance: number, pool: Pool): number {
     return distanceOfLengths(Math.max(1, Math.round(distance / exactLengthOf(pool))), pool);
 }
 
-/** A provisional pace is known to be too slow, so zones go by the pace that the swimmer's sets suggest. */
-export const soundReference = ({ reference }: CoachFacts) => (reference?.provisional ? null : reference);
+/** Not one that is provisional, nor an automatic one that a swim with no set in it beat by a zone on average. */
+export function soundReference({ reference, focus, swim }: CoachFacts): Reference | null {
+    if (!reference || reference.provisional) return null;
+    const isOutswum =
+        reference.from &&
+        focus.isLoose &&
+        zoneOf(toMetricPace(paceIn(focus.work), swim.pool.unit), reference.secPer100M) === 5;
+    return isOutswum ? null : reference;
+}
 
 function zoneFor({ distance, feel }: Wish, targetSec: number | null, facts: CoachFacts): Zone {
     const { reference, paceOffer, session, swim } = facts;
     const isSprint = session.kind === 'sprint' && distance <= LONGEST_SPRINT;
-    const pace = reference?.provisional ? paceOffer : reference;
+    const pace = reference?.provisional ? paceOffer : soundReference(facts);
     if (!targetSec || !pace) return feel ?? (isSprint ? 5 : 2);
     const zone = zoneOf(pacePer100(targetSec, toMetres(distance, swim.pool.unit)), pace.secPer100M);
     // A suggested pace is too rough a guess to call anything a sprint.
     return zone === 5 && pace === paceOffer && !isSprint ? 4 : zone;
 }
 
-export function setToSwim(wish: Wish, facts: CoachFacts): SetToSwim {
+/** In whole seconds. Today's own laps mostly settle it, without a search of the 90 days. */
+export function withinReach(
+    wish: Wish,
+    timeSec: number,
+    { swim, ownBestLaps, bestLaps }: CoachFacts,
+): number {
+    const wantedSec = Math.max(1, Math.round(timeSec));
+    const isProven = wantedSec >= (quickestAllowedSec(ownBestLaps, wish, swim.pool.unit) ?? Infinity);
+    return isProven
+        ? wantedSec
+        : Math.max(wantedSec, quickestAllowedSec(bestLaps, wish, swim.pool.unit) ?? 0);
+}
+
+function setToSwim(wish: Wish, facts: CoachFacts): SetToSwim {
     const { reps, distance, stroke, timeSec, restSec = null, sendOffSec = null, drill = null } = wish;
-    const { unit } = facts.swim.pool;
-    const targetSec = timeSec
-        ? Math.max(Math.round(timeSec), quickestAllowedSec(facts.bestLaps, wish, unit) ?? 1)
-        : null;
+    const targetSec = timeSec ? withinReach(wish, timeSec, facts) : null;
     const zone = zoneFor(wish, targetSec, facts);
     return { reps, distance, stroke, zone, targetSec, restSec, sendOffSec, drill };
 }
@@ -102,9 +120,10 @@ export function askForRepeats(reason: NextStepReason, wish: Wish, facts: CoachFa
 const isAlike = (a: SetToSwim, b: SetToSwim) =>
     a.distance === b.distance && a.stroke === b.stroke && a.zone === b.zone && a.targetSec === b.targetSec;
 
+const isSame = (a: SetToSwim, b?: SetToSwim) => a.reps === b?.reps && isAlike(a, b);
+
 /** The shortest run of sets that repeats to give them all. The last round may lack its easy swim. */
 function inRounds(sets: SetToSwim[]): { rounds: number; sets: SetToSwim[] } {
-    const isSame = (a: SetToSwim, b?: SetToSwim) => a.reps === b?.reps && isAlike(a, b);
     for (let size = 1; size <= Math.min(MOST_SETS_IN_A_ROUND, Math.ceil(sets.length / 2)); size++) {
         const missing = (size - (sets.length % size)) % size;
         const isWhole = missing === 0 || (missing === 1 && sets[size - 1]?.targetSec === null);

@@ -1,15 +1,16 @@
 /** What a session was about, which its briefing opens with. */
-import type { Subject } from '../../models/briefing';
+import type { SetSubject, Subject } from '../../models/briefing';
 import type { CheckedLap } from '../../models/doubt';
 import type { Repeat, SwumBlock } from '../../models/session';
 import { isTechniqueWork, type Pool } from '../../models/swim';
-import { median, roundFloatError } from '../../utils/maths';
+import { median, roundFloatError, sumBy } from '../../utils/maths';
 import type { CoachFacts } from '../insights/focus';
 import { isTelling, restsAfter } from '../insights/likeSwims';
+import { MOST_LISTED } from '../insights/setPhrases';
 import { distanceOf, movingSecOf } from '../metrics/totals';
 import { lapsOf, workOf } from '../session/blocks';
 
-type LeftOut = Extract<Subject, { about: 'set' }>['leftOut'];
+type LeftOut = SetSubject['leftOut'];
 
 /** Rests are alike when this share of them is this near the median. */
 const ALIKE_RESTS = { share: 0.75, within: 0.25, withinSec: 5 };
@@ -48,14 +49,27 @@ export function subjectOf({ swim, mostlyInDoubt, session: { kind }, focus }: Coa
     if (mostlyInDoubt) return { about: 'doubts' };
     if (swim.totalsOnly) return { about: 'totals' };
     const { lines, key, paceSec, blocks } = focus;
+    const work = workOf(blocks);
+    const leftOut = leftOutOf(work, swim.pool);
+    const areFewAndAlike =
+        work.length > 1 &&
+        work.length <= MOST_LISTED &&
+        work.every(({ distance }) => distance === work[0]?.distance);
     return {
         about: 'set',
+        distance: sumBy(blocks, ({ laps }) =>
+            distanceOf({ pool: swim.pool, laps: swim.laps.slice(laps.first, laps.last + 1) }),
+        ),
         lines,
         key: focus.isLoose ? null : key,
         paceSec,
         hasTimes: key !== null,
         restSec: lines.length > 0 ? steadyRestSec(blocks) : null,
-        leftOut: leftOutOf(workOf(blocks), swim.pool),
+        leftOut,
+        unsureTimes:
+            !key && leftOut?.why === 'doubted' && areFewAndAlike
+                ? work.map(({ swum }) => roundFloatError(movingSecOf(swum)))
+                : [],
         isCore: focus.isCore,
         isEasyDay: kind === 'recovery',
     };

@@ -1,17 +1,17 @@
 /** A briefing's opening sentence, the headlines to fall back on, and what it must own up to. */
-import type { Subject } from '../../models/briefing';
-import type { Doubt } from '../../models/doubt';
+import type { Analysis } from '../../models/analysis';
+import type { SetSubject, Subject } from '../../models/briefing';
 import type { Swim } from '../../models/swim';
 import { formatClock, formatDistance, formatMinutes } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
-import { capitalised, inWords, spokenSplit, spokenTime } from '../../utils/words';
-import { aSet, inTimes, nameRepeats, onRest, withFigures } from '../insights/setPhrases';
-import { distanceOf, lengthCountOf, movingSecOf } from '../metrics/totals';
+import { capitalised, inWords, spokenTime, withArticle } from '../../utils/words';
+import { firstOf, isEven, isSlower, lastOf } from '../insights/pacing';
+import { aSet, onRest, withFigures } from '../insights/setPhrases';
+import { distanceOf, movingSecOf } from '../metrics/totals';
 import { lineDistance } from '../session/lines';
 import { shortNameOfSet } from '../session/notation';
+import { caveatOf } from './caveats';
 import { onTheClock } from './setsToSwim';
-
-type SetSubject = Extract<Subject, { about: 'set' }>;
 
 export interface SubjectWords {
     headlines: string[];
@@ -21,45 +21,7 @@ export interface SubjectWords {
     overview: string;
 }
 
-/** Doubts elsewhere are worth a word from this share of the swim. */
-const MUCH_IN_DOUBT = 0.2;
-
-function leftOutCaveat({ leftOut, hasTimes, lines }: SetSubject, { pool }: Swim): string | null {
-    if (!leftOut) return null;
-    const { count, why, distance, timeSec } = leftOut;
-    if (!hasTimes) {
-        const recorded = `${lines.length === 1 && lines[0]?.shape === 'single' ? 'It' : 'One swim'} was recorded as ${formatDistance(distance, pool.unit)} in ${spokenSplit(timeSec)}`;
-        return {
-            doubted:
-                count === 1
-                    ? `${recorded}, but some lengths look wrong, so check them.`
-                    : 'The times don’t look right, so there is no verdict on them until you check them.',
-            estimated: 'The times are estimates, so there is no pacing to judge.',
-            kit: 'Kit changes your speed, so the times are not judged or compared.',
-            excluded: 'You chose not to count it, so its times are not judged.',
-            broken: 'The swims were broken up, so there is no pacing to judge.',
-            other: 'Too few of the times can be counted to judge the pacing.',
-        }[why];
-    }
-    const [swims, are, them] = count > 1 ? ['swims', 'are', 'them'] : ['swim', 'is', 'it'];
-    const which = {
-        doubted: `doubtful ${swims}`,
-        estimated: `untimed ${swims}`,
-        kit: `${swims} with kit`,
-        excluded: `${swims} that you chose not to count`,
-        broken: `${swims} recorded in parts`,
-        other: `${swims} recorded as ${formatDistance(distance, pool.unit)}${count > 1 ? ' in all' : ''}`,
-    };
-    const until = why === 'doubted' ? ` until you check ${them}` : '';
-    return `${capitalised(inWords(count))} ${which[why]} ${are} left out of these times${until}.`;
-}
-
-function doubtsCaveat({ laps }: Swim, doubts: readonly Doubt[]): string | null {
-    const doubted = [...new Set(doubts.flatMap(({ lap }) => laps[lap] ?? []))];
-    if (lengthCountOf(doubted) < lengthCountOf(laps) * MUCH_IN_DOUBT) return null;
-    const have = doubted.length > 1 ? 'laps have' : 'lap has';
-    return `${capitalised(inWords(doubted.length))} ${have} doubtful lengths for you to check.`;
-}
+const WELL_MATCHED = 0.01;
 
 function restOf({ restSec, lines }: SetSubject): string {
     if (restSec === null) return '';
@@ -69,11 +31,45 @@ function restOf({ restSec, lines }: SetSubject): string {
     );
 }
 
+function leadOf({ isEasyDay, isCore }: SetSubject, isAllOfIt: boolean): string {
+    if (isEasyDay) return 'This was an easy day, built on';
+    return isAllOfIt ? 'You swam' : isCore ? 'The core of the main set was' : 'The main set was';
+}
+
+/** Two swims are too few for a verdict, but a second as quick as the first is worth pointing out. */
+function pairRemark({ key, paceSec }: SetSubject): string {
+    if (key?.times.length !== 2 || paceSec !== null) return '';
+    if (isSlower(firstOf(key.times), lastOf(key.times), WELL_MATCHED)) return ', the second the quicker';
+    return isEven(key.times, WELL_MATCHED) ? ', a well-matched pair' : '';
+}
+
+/** The set with a figure for all of it, or else its size: some of its swims alone would be a fragment. */
+function headlinesOf(subject: SetSubject, size: string): string[] {
+    const { lines, key, paceSec } = subject;
+    const [name, shortName] = [capitalised(aSet(lines)), shortNameOfSet(lines)];
+    const shape = lines.length === 1 ? lines[0]?.shape : null;
+    const isLadder = shape === 'ladder' || shape === 'pyramid';
+    const isPartlyFast = shape === 'repeats' && key?.toldBy === 'speed' && lines[0]?.fast === undefined;
+    const figures =
+        paceSec !== null || key?.toldBy === 'nothing'
+            ? withFigures(subject)
+            : isPartlyFast && `, ${inWords(key.times.length)} of them fast`;
+    return [
+        ...(figures ? [`${name}${figures}`, `${shortName}${figures}`] : []),
+        ...(key && !isLadder
+            ? [`${size} as ${aSet(lines)}`, ...(lines.length === 1 ? [`${size} as ${shortName}`] : [])]
+            : key
+              ? []
+              : [name]),
+        capitalised(withArticle(`${size} ${isLadder ? shape : 'main set'}`)),
+    ];
+}
+
 /** Where an insight goes on to give the key swims' times, the opening only sums up a whole set. */
 export function describeSubject(
     subject: Subject,
     swim: Swim,
-    doubts: readonly Doubt[],
+    { doubts }: Analysis,
     areTimesGiven: boolean,
 ): SubjectWords {
     const hasDoubts = doubts.length > 0;
@@ -101,43 +97,39 @@ export function describeSubject(
 
     const { lines, key, hasTimes, isEasyDay } = subject;
     const figures = withFigures(subject);
-    const caveat = leftOutCaveat(subject, swim) ?? doubtsCaveat(swim, doubts);
+    const caveat = caveatOf(subject, swim, doubts);
     const isOfWholeSet = subject.paceSec !== null || key?.toldBy === 'nothing';
     const summary = areTimesGiven && !isOfWholeSet ? '' : figures;
-    const ofKey = key ? [capitalised(`${nameRepeats(key)} ${inTimes(key)}`)] : [];
-    if (lines.length === 0)
+    const size = formatDistance(subject.distance, swim.pool.unit);
+    const toCheck = !hasTimes && subject.leftOut?.why === 'doubted';
+    if (lines.length === 0) {
+        const what = subject.isCore ? `${size} of varied swims` : `${distance} of varied swimming`;
         return {
             headlines: [
-                `${subject.isCore ? 'A varied main set' : distance}${figures || (hasDoubts && !hasTimes ? ', with lengths to check' : subject.isCore ? '' : ' of varied swimming')}`,
-                ...ofKey,
-                distance,
+                toCheck ? `${distance}, with lengths to check` : `${what}${isOfWholeSet ? figures : ''}`,
+                what,
             ],
-            opening: `${subject.isCore ? 'The main set was a mix of swims' : `${youSwam} ${distance} in no set pattern`}${summary}.`,
+            opening: subject.isCore
+                ? `The main set was ${what}${summary}.`
+                : `${youSwam} ${distance} in no set pattern${summary}.`,
             caveat,
             overview: `That took ${about}${swimming} of swimming time, not counting any rests.`,
         };
+    }
 
     const isAllOfIt = [sumBy(lines, lineDistance), subject.leftOut?.distance].includes(distanceOf(swim));
-    const lead = isEasyDay
-        ? 'This was an easy day, built on'
-        : isAllOfIt
-          ? 'You swam'
-          : subject.isCore
-            ? 'The core of the main set was'
-            : 'The main set was';
-    const name = shortNameOfSet(lines);
+    const set = `${toCheck ? 'what looks like ' : ''}${aSet(lines)}`;
     return {
         headlines: [
-            ...(isEasyDay ? [`An easy ${distance}`] : []),
-            ...(!hasTimes && hasDoubts ? [`${name}, with lengths to check`] : []),
-            capitalised(`${aSet(lines)}${figures}`),
-            `${name}${figures}`,
-            ...ofKey,
-            name,
-            distance,
+            ...(isEasyDay
+                ? [`An easy ${distance}`]
+                : toCheck
+                  ? [`${distance} recorded, with lengths to check`]
+                  : []),
+            ...headlinesOf(subject, size),
         ],
-        opening: `${lead} ${aSet(lines)}${restOf(subject)}${summary}.`,
+        opening: `${leadOf(subject, isAllOfIt)} ${set}${restOf(subject)}${summary}${isEasyDay ? '' : pairRemark(subject)}.`,
         caveat,
-        overview,
+        overview: isEasyDay ? 'Easy swimming helps you recover, and its times need no judging.' : overview,
     };
 }

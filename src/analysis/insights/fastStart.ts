@@ -20,7 +20,8 @@ export function describe({ swim }: FastStart): Wording {
         chip: 'Fast start',
         text,
         headlines: [text],
-        sentence: `The ${plural(distance, 1)} opened with ${withArticle(plural(splitDistance, 1))} split of ${spokenSplit(firstOf(splits))}, then settled ${between(splits.slice(1))}.`,
+        sentence: `The ${plural(distance, 1)} opened with ${withArticle(plural(splitDistance, 1))} split of ${spokenSplit(firstOf(splits), splits)}, then held steady ${between(splits.slice(1), splits)}.`,
+        namesAStrength: true,
         meaning: 'The start of a long swim always feels easy. Hold back there, and spend it at the end.',
         ...evidenceOfLongSwim(swim),
     };

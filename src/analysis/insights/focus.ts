@@ -1,5 +1,5 @@
 /** The swimming that a briefing is about, and the like swims that carry it. */
-import type { LongSwim, SetFigures } from '../../models/insight';
+import type { Alike, LongSwim, SetFigures } from '../../models/insight';
 import type { Repeat, SwumBlock } from '../../models/session';
 import { sumBy } from '../../utils/maths';
 import type { SwimFacts } from '../measureSwim';
@@ -17,6 +17,8 @@ export interface Focus extends SetFigures {
     work: readonly Repeat[];
     /** Like swims among them. The first are the key swims. */
     groups: readonly Group[];
+    /** Where the work is mostly one stroke over several distances, the swims whose paces compare. */
+    ladder: readonly Repeat[];
     /** There is no main set, and no like swims are enough of the work to stand in for one. */
     isLoose: boolean;
     /** The key swim by its splits, where it is one swim and much of the work. */
@@ -35,7 +37,10 @@ const MOST = { lines: 4, steps: 5 };
 const SAME_AIM = 0.035;
 
 /** Shares of the work. With less of it trusted than this, what is left doesn't speak for the set. */
-const LEAST_SHARE = { trusted: 0.3, core: 0.35, longSwim: 0.35, inPlaceOfASet: 0.5 };
+const LEAST_SHARE = { trusted: 0.4, core: 0.35, longSwim: 0.35, inPlaceOfASet: 0.5, ladder: 0.6 };
+
+/** Below this distance a swim is quick by nature, and says little of the pace that was held. */
+const SHORTEST_PACED = 75;
 
 const isShort = (blocks: readonly SwumBlock[]) =>
     blocks.length <= MOST.lines && sumBy(blocks, ({ steps }) => steps.length) <= MOST.steps;
@@ -56,15 +61,30 @@ function coreOf(main: readonly SwumBlock[]): readonly SwumBlock[] {
         lines.filter(({ groups }) => groups.some(test)).map(({ block }) => block);
 
     const twins = lines
-        .filter(({ groups }) => groups.includes(key) || groups.slice(0, 1).some(isTwin))
+        .filter(
+            ({ block, groups }) =>
+                groups.includes(key) ||
+                (block.steps.length <= 2 && !block.fast && groups.slice(0, 1).some(isTwin)),
+        )
         .map(({ block }) => block);
-    if (main.length < MOST.lines && isShort(main) && having(isTwin).length === having(isLike).length)
-        return main;
+    const likeCount = sumBy(lines, ({ groups }) => groups.find(isLike)?.length ?? 0);
+    const hasOneAim = likeCount < LEAST_FOR_A_VERDICT || having(isTwin).length === having(isLike).length;
+    if (main.length < MOST.lines && isShort(main) && hasOneAim) return main;
     const core = isShort(twins) ? twins : having((group) => group === key);
     const standsOut =
         key.length >= LEAST_FOR_A_VERDICT ||
         distanceIn(workOf(core)) >= distanceIn(workOf(main)) * LEAST_SHARE.core;
     return standsOut ? core : [];
+}
+
+function ladderIn(work: readonly Repeat[], key: Alike | null): Repeat[] {
+    if (!key || key.stroke === 'mixed' || key.toldBy === 'speed' || key.distance < SHORTEST_PACED) return [];
+    const swims = work.filter(({ stroke, distance }) => stroke === key.stroke && distance >= SHORTEST_PACED);
+    const isEnough =
+        swims.length >= LEAST_FOR_A_VERDICT &&
+        swims.length > key.times.length &&
+        distanceIn(swims) >= distanceIn(work) * LEAST_SHARE.ladder;
+    return isEnough ? swims : [];
 }
 
 export function focusOf({ blocks: all }: SwimFacts): Focus {
@@ -81,10 +101,15 @@ export function focusOf({ blocks: all }: SwimFacts): Focus {
     const groups = isKnown ? groupsIn(blocks) : [];
     const [key = []] = groups;
     const keyShare = distanceIn(key) / distanceIn(work);
-    const isLoose = !isSet && keyShare < LEAST_SHARE.inPlaceOfASet;
+    const isThread = main.length > 0 && key.length >= LEAST_FOR_A_VERDICT && keyShare >= LEAST_SHARE.core;
+    const isLoose = !isSet && !isThread && keyShare < LEAST_SHARE.inPlaceOfASet;
     const single = key.length === 1 && keyShare >= LEAST_SHARE.longSwim && !isLoose && key[0];
+    const figures = figuresOf(blocks, groups, isSet);
     return {
-        ...figuresOf(blocks, groups, isSet),
+        lines: figures.lines,
+        key: figures.key,
+        paceSec: figures.paceSec,
+        ladder: ladderIn(work, figures.key),
         blocks,
         isCore: core.length < main.length,
         work,

@@ -2,28 +2,24 @@
 import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf, Rung } from '../../models/insight';
 import type { Repeat } from '../../models/session';
-import { groupBy, runsOf } from '../../utils/lists';
 import { formatClock, formatDistance, formatPace } from '../../utils/format';
+import { groupBy, runsOf } from '../../utils/lists';
 import { maxBy, minBy, sumBy } from '../../utils/maths';
-import { listed } from '../../utils/words';
+import { capitalised, listed } from '../../utils/words';
+import { workOf } from '../session/blocks';
 import { writeReps } from '../session/notation';
-import type { CoachFacts, Focus } from './focus';
-import { distanceIn, lapsSpanning, paceIn } from './likeSwims';
+import type { CoachFacts } from './focus';
+import { lapsSpanning, paceIn } from './likeSwims';
 import { gotSlower } from './paceDrop';
 import { firstOf, isEven, isSlower, lastOf, LEAST_FOR_A_VERDICT } from './pacing';
-import { detect as detectPyramid } from './pyramid';
 import { gotQuicker } from './setDescended';
 import { per100, plural } from './setPhrases';
 import type { Voice, Wording } from './wording';
 
 type LadderPace = InsightOf<'ladder_pace'>;
 
-const LEAST_SHARE_OF_WORK = 0.6;
-const HELD = { eachRung: 0.02, eachSwim: 0.06 };
+const HELD = { eachRung: 0.025, eachSwim: 0.045 };
 const QUICKENED = 0.03;
-
-/** Below this distance a swim is quick by nature, and says little of the pace that was held. */
-const SHORTEST_PACED = 75;
 
 const MOST_RUNGS_LISTED = 3;
 
@@ -42,48 +38,48 @@ function quickens(rungs: readonly Rung[]): boolean {
     );
 }
 
-/** The swims whose paces are compared: none where the work is not mostly one stroke over several distances. */
-export function ladderSwims({ work, key }: Focus): Repeat[] {
-    if (!key || key.stroke === 'mixed' || key.toldBy === 'speed' || key.distance < SHORTEST_PACED) return [];
-    const swims = work.filter(({ stroke, distance }) => stroke === key.stroke && distance >= SHORTEST_PACED);
-    const isEnough =
-        swims.length >= LEAST_FOR_A_VERDICT &&
-        swims.length > key.times.length &&
-        distanceIn(swims) >= distanceIn(work) * LEAST_SHARE_OF_WORK;
-    return isEnough ? swims : [];
-}
+const rungsByDistance = (swims: readonly Repeat[]) =>
+    [...groupBy(swims, ({ distance }) => distance).values()].map(rungOf);
+const areLevel = (rungs: readonly Rung[]) =>
+    isEven(
+        rungs.map(({ paceSec }) => paceSec),
+        HELD.eachRung,
+    );
 
-export function detect(facts: CoachFacts): LadderPace | null {
-    const { focus } = facts;
-    const { key, lines } = focus;
-    const swims = ladderSwims(focus);
-    if (!key || swims.length === 0) return null;
+const isHeld = (swims: readonly Repeat[]) =>
+    areLevel(rungsByDistance(swims)) &&
+    isEven(
+        swims.map((swim) => paceIn([swim])),
+        HELD.eachSwim,
+    );
 
-    const byDistance = [...groupBy(swims, ({ distance }) => distance).values()].map(rungOf);
-    const fact = { kind: 'ladder_pace', stroke: key.stroke, laps: lapsSpanning(swims) } as const;
-    const inOrder = runsOf(swims, (a, b) => a.distance === b.distance).map(rungOf);
-    if (lines.length > 0 && quickens(inOrder)) return { ...fact, trend: 'quickened', rungs: inOrder };
+export function detect({ focus }: CoachFacts): LadderPace | null {
+    const { key, lines, ladder, work, blocks } = focus;
+    if (!key || ladder.length === 0) return null;
+    const { stroke } = key;
+    const all = workOf(blocks);
+    const factOf = (
+        trend: LadderPace['trend'],
+        swims: readonly Repeat[],
+        rungs = rungsByDistance(swims),
+    ): LadderPace => {
+        const beside = all.some((swim) => swim.stroke !== stroke)
+            ? 'strokes'
+            : all.length > swims.length
+              ? 'distances'
+              : 'nothing';
+        return { kind: 'ladder_pace', trend, stroke, rungs, beside, laps: lapsSpanning(swims) };
+    };
+
+    const withShortOnes = work.filter((swim) => swim.stroke === stroke);
+    const inOrder = runsOf(withShortOnes, (a, b) => a.distance === b.distance).map(rungOf);
+    if (lines.length > 0 && withShortOnes.length === all.length && quickens(inOrder))
+        return factOf('quickened', all, inOrder);
     if (gotSlower(key) || gotQuicker(key) || key.pacing === 'uneven') return null;
 
-    const isHeld =
-        isEven(
-            byDistance.map(({ paceSec }) => paceSec),
-            HELD.eachRung,
-        ) &&
-        isEven(
-            swims.map((swim) => paceIn([swim])),
-            HELD.eachSwim,
-        );
-    if (isHeld) return { ...fact, trend: 'held', rungs: byDistance };
-    // A bare range is worth giving only for a set that has nothing better said of it.
-    const isSaidBetter =
-        lines.length === 0 ||
-        detectPyramid(facts) ||
-        isEven(
-            byDistance.map(({ paceSec }) => paceSec),
-            HELD.eachRung,
-        );
-    return isSaidBetter ? null : { ...fact, trend: 'varied', rungs: byDistance };
+    const held = [withShortOnes, ladder].find(isHeld);
+    if (held) return factOf('held', held);
+    return lines.length > 0 && key.pacing === null ? factOf('varied', withShortOnes) : null;
 }
 
 /** "1:22 per 100 on the 100s and 1:23 on the 300". */
@@ -100,7 +96,7 @@ function listRungs(rungs: readonly (Rung | undefined)[], join: (parts: string[])
 
 const fromTo = (parts: string[]) => `from ${parts.join(' to ')}`;
 
-function wordsOf({ trend, rungs, stroke }: LadderPace, { pool }: Voice) {
+function wordsOf({ trend, rungs, stroke, beside }: LadderPace, { pool }: Voice) {
     const total = sumBy(rungs, ({ reps, distance }) => reps * distance);
     const work = `${formatDistance(total, pool.unit)} of ${STROKE_WORDS[stroke].name}`;
     if (trend === 'quickened')
@@ -112,19 +108,23 @@ function wordsOf({ trend, rungs, stroke }: LadderPace, { pool }: Voice) {
 
     const ends = [minBy(rungs, (rung) => rung.paceSec), maxBy(rungs, (rung) => rung.paceSec)];
     const [quickest, slowest] = ends.map((rung) => formatClock(rung?.paceSec ?? 0));
-    if (trend === 'held')
+    const inStroke = beside === 'strokes' ? ` in ${STROKE_WORDS[stroke].name}` : '';
+    if (trend === 'held') {
+        const them = `the ${listed(rungs.map(({ distance, reps }) => plural(distance, reps)))}${inStroke}`;
+        const pace = quickest === slowest ? quickest : `between ${quickest} and ${slowest}`;
         return {
-            chip: 'One pace throughout',
-            text: `${work} held at one pace`,
-            sentence: `Your pace hardly moved: every distance averaged ${quickest === slowest ? quickest : `between ${quickest} and ${slowest}`} per 100.`,
+            chip: beside === 'nothing' ? 'One pace throughout' : 'Pace held',
+            text: `${beside === 'nothing' ? work : capitalised(them)} held at one pace`,
+            sentence: `Your pace hardly moved with the distance: ${them} averaged ${pace} per 100.`,
         };
+    }
     return {
         chip: 'Pace by distance',
         text: `${work} at ${quickest} to ${slowest} per 100`,
         sentence:
             rungs.length > MOST_RUNGS_LISTED
-                ? `Your average pace ran ${listRungs(ends, fromTo)}.`
-                : `You averaged ${listRungs(rungs, listed)}.`,
+                ? `Your average pace${inStroke} ran ${listRungs(ends, fromTo)}.`
+                : `You averaged ${listRungs(rungs, listed)}${inStroke}.`,
     };
 }
 

@@ -1,9 +1,9 @@
 /** Sorts a set's swims into those that can be compared with each other, and weighs them. */
 import type { Alike, SetFigures } from '../../models/insight';
 import type { LapRange, Line, Repeat, SwumBlock } from '../../models/session';
-import { isTechniqueWork } from '../../models/swim';
+import { isTechniqueWork, type Lap } from '../../models/swim';
 import { type NonEmpty, runsOf } from '../../utils/lists';
-import { median, roundFloatError, sumBy } from '../../utils/maths';
+import { meanBy, median, roundFloatError } from '../../utils/maths';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats } from '../session/blocks';
 import { isDescent, isSlower, LEAST_FOR_A_VERDICT, pacingOf } from './pacing';
@@ -19,9 +19,11 @@ const FATIGUE_POWER = { short: 0.07, long: 0.045 };
 /** A gap this wide in a set's times parts its fast swims from the steady ones. Together, they need more of one. */
 const TWO_SPEEDS = { spread: 0.045, together: 0.09 };
 
+const hasKit = ({ kit }: Lap) => kit !== undefined;
+
 /** Full-stroke work, measured, in no doubt and without kit. */
 export function isTelling({ trusted, easy, stroke, swum }: Repeat): boolean {
-    return trusted && !easy && !isTechniqueWork(stroke) && !swum.some((lap) => lap.kit);
+    return trusted && !easy && !isTechniqueWork(stroke) && !swum.some(hasKit);
 }
 
 export function distanceIn(repeats: readonly Repeat[]): number {
@@ -71,8 +73,7 @@ export function importanceOf(group: Group, usualEffort: number): number {
 
 export function byImportance(groups: Group[]): Group[] {
     if (groups.length < 2) return groups;
-    const usualEffort =
-        sumBy(groups, (group) => effortOf(group) * distanceIn(group)) / sumBy(groups, distanceIn);
+    const usualEffort = meanBy(groups, effortOf);
     return groups
         .map((group) => ({ group, importance: importanceOf(group, usualEffort) }))
         .sort((a, b) => b.importance - a.importance)
@@ -119,7 +120,7 @@ function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {
 
 /**
  * Swims with no pattern may each have had another aim, so only even ones get a verdict. Mixed laps may each be
- * another mix, so they never fade.
+ * another mix, so they get one only for a pattern too plain for that.
  */
 export function alikeOf(group: Group, blocks: readonly SwumBlock[], isSet = true): Alike {
     const [{ distance, stroke }] = group;
@@ -130,7 +131,10 @@ export function alikeOf(group: Group, blocks: readonly SwumBlock[], isSet = true
         runs.map((run) => run.length),
     );
     const stands =
-        (isSet && (stroke !== 'mixed' || isDescent(paced))) ||
+        (isSet &&
+            (stroke !== 'mixed' ||
+                isDescent(paced) ||
+                (paced.pacing === 'fast-first' && times.length > LEAST_FOR_A_VERDICT))) ||
         paced.pacing === null ||
         paced.pacing === 'held';
     const told = toldBy(group, blocks);

@@ -20,14 +20,15 @@ const LEAST_DISTANCE = 200;
 export function detect({ focus: { key }, swim, history, efforts }: CoachFacts): LongBest | null {
     if (!key || key.distance < LEAST_DISTANCE || key.stroke === 'mixed') return null;
     const { distance, stroke } = key;
+    // A record distance has its own bests.
+    const isRecordDistance = efforts.some((effort) => effort.distance === distance);
+    if (isRecordDistance && distance < PACED_FROM) return null;
     if (swimsSince(history.recent, swim.startAt - RECENT_MS).length < LEAST_SWIMS) return null;
 
     const { unit } = swim.pool;
     const best = bestPace(recentBestLaps(history.recent, swim.startAt), stroke, toMetres(distance, unit));
     const previousSec = best && roundFloatError(fromMetricPace(best, unit));
     const paceSec = roundFloatError(pacePer100(Math.min(...key.times), distance));
-    // A record distance has its own bests.
-    const isRecordDistance = efforts.some((effort) => effort.distance === distance);
     const isBest = previousSec === null ? distance >= PACED_FROM : paceSec < previousSec && !isRecordDistance;
     return isBest ? { kind: 'long_best', distance, stroke, paceSec, previousSec } : null;
 }

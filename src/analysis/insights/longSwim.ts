@@ -4,7 +4,7 @@ import type { Repeat } from '../../models/session';
 import { chunksOf } from '../../utils/lists';
 import { mean, median, roundFloatError, sumBy } from '../../utils/maths';
 import { allLengthsOf } from '../metrics/laps';
-import { firstOf, isEven, isSlower } from './pacing';
+import { firstOf, isEven, isSlower, thirds } from './pacing';
 
 const LEAST_SPLITS = 4;
 const CHANGE = { negative: 0.01, positive: 0.03, fastStart: 0.05 };
@@ -44,8 +44,9 @@ function isFastStart({ splits }: Times): boolean {
     const rest = splits.slice(1);
     return (
         isSlower(mean(rest), firstOf(splits), CHANGE.fastStart) &&
-        isSlower(Math.min(...rest), firstOf(splits), CHANGE.fastStart / 2) &&
-        isEven(rest, LEVEL)
+        isSlower(Math.min(...rest), firstOf(splits), 0) &&
+        isEven(rest, LURCH) &&
+        !isSlower(mean(thirds(rest).last), mean(thirds(rest).first), CHANGE.positive)
     );
 }
 

@@ -36,23 +36,23 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
     if (pacing === 'fast-first')
         return {
             text: `${name}, steady after a quick first one`,
-            sentence: `The first of ${them} went out in ${spokenSplit(firstOf(times))}, and the others settled ${between(times.slice(1))}.`,
+            sentence: `The first of ${them} went out in a quick ${spokenSplit(firstOf(times), times)}, and the others settled ${between(times.slice(1), times)}.`,
         };
     if (pacing === 'faded-in-groups')
         return {
             text: `${name}, slowing within each group`,
-            sentence: `${capitalised(them)} slowed within each group, ${acrossGroups(repeats)}.`,
+            sentence: `You found your speed again for each group, but ${them} slowed within it, ${acrossGroups(repeats)}.`,
         };
     if (pacing === 'faded-but-last') {
         const { first, last } = thirds(times.slice(0, -1));
         return {
             text: `${name}: a fade, then a good finish`,
-            sentence: `${capitalised(them)} drifted from an average of ${spokenSplit(mean(first))} early on to ${spokenSplit(mean(last))}, before you brought the last back to ${spokenSplit(lastOf(times))}.`,
+            sentence: `${capitalised(them)} drifted from an average of ${spokenSplit(mean(first), times)} early on to ${spokenSplit(mean(last), times)}, before you brought the last back to ${spokenSplit(lastOf(times), times)}.`,
         };
     }
     return {
         text: `${name}, slower towards the end`,
-        sentence: `${capitalised(them)} slowed: ${earlyAndLate(times)}.`,
+        sentence: `You had good speed early, but ${them} slowed: ${earlyAndLate(times)}.`,
     };
 }
 
@@ -68,6 +68,7 @@ export function describe({ repeats }: PaceDrop): Wording {
         text: capitalised(text),
         headlines: [capitalised(text)],
         sentence,
+        namesAStrength: true,
         meaning: 'A fade usually comes from the start. Going out a little slower often lowers the average.',
         ...evidenceOfRepeats(repeats),
     };

@@ -29,6 +29,11 @@ export function rangeOf(times: readonly number[]): { quickestSec: number; slowes
     return { quickestSec: Math.min(...times), slowestSec: Math.max(...times) };
 }
 
+export function withoutSlowest(times: readonly number[]): number[] {
+    const slowest = times.indexOf(Math.max(...times));
+    return times.filter((_, index) => index !== slowest);
+}
+
 /** By at least a share of the other time, and by more than a watch's noise. */
 export function isSlower(timeSec: number, otherSec: number, share: number): boolean {
     return roundFloatError(timeSec - otherSec - Math.max(otherSec * share, NOISE_SEC)) >= 0;
@@ -39,8 +44,8 @@ export function isEven(
     share = times.length < EVEN.longFrom ? EVEN.share : EVEN.longShare,
 ): boolean {
     const meanSec = mean(times);
-    const slackSec = Math.max(meanSec * share, NOISE_SEC);
-    return times.every((timeSec) => roundFloatError(Math.abs(timeSec - meanSec) - slackSec) <= 0);
+    const widestSec = Math.max(Math.max(...times) - meanSec, meanSec - Math.min(...times));
+    return roundFloatError(widestSec - Math.max(meanSec * share, NOISE_SEC)) <= 0;
 }
 
 export function inGroups(times: readonly number[], sizes: readonly number[]): number[][] {
@@ -59,63 +64,86 @@ function descends(times: readonly number[], gain: number, slackSec = 0): boolean
 function isFade(times: readonly number[]): boolean {
     const { first, last } = thirds(times);
     const earlySec = mean(first);
+    const onPaceSec = earlySec * (1 + BACK_ON_PACE);
     const half = times.length >> 1;
-    const isOffPace = (timeSec: number) => timeSec > earlySec * (1 + BACK_ON_PACE);
     return (
+        lastOf(times) > onPaceSec &&
         isSlower(mean(last), earlySec, CHANGE.fade) &&
         mean(times.slice(-half)) > mean(times.slice(0, half)) * (1 + BACK_ON_PACE) &&
-        isOffPace(lastOf(times)) &&
-        last.filter(isOffPace).length * 2 > last.length
+        last.filter((timeSec) => timeSec > onPaceSec).length * 2 > last.length
     );
 }
 
+/** The end must beat the middle too, or the set peaked and fell back. */
+function endsQuicker(times: readonly number[]): boolean {
+    const { first, last } = thirds(times);
+    const earlySec = mean(first);
+    return (
+        Math.max(...last) < earlySec &&
+        isSlower(earlySec, mean(last), CHANGE.quickened) &&
+        mean(last) <= mean(times.slice(first.length, -last.length)) + NOISE_SEC / 2
+    );
+}
+
+function standsOut(timeSec: number, others: readonly number[]): boolean {
+    return isSlower(Math.min(...others), timeSec, CHANGE.standsOut) && isEven(others) && !isFade(others);
+}
+
+const descendsAsAGroup = (group: readonly number[]) =>
+    group.length > 2 && descends(group, CHANGE.inGroups, NOISE_SEC);
+const fadesAsAGroup = (group: readonly number[]) => isSlower(lastOf(group), firstOf(group), CHANGE.standsOut);
+
 /** Sets such as "3 × (4 × 50), descend 1 to 4", whether or not anything lay between the groups. */
 function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pacing' | 'groups'> | null {
-    const isGrouped = (sizes: number[]) => sizes.length > 1 && sizes.every((size) => size > 1);
+    if (times.length < LEAST_FOR_A_VERDICT * 2) return null;
     const equalGroups = GROUP_SIZES.filter((size) => times.length % size === 0).map((size) =>
         new Array<number>(times.length / size).fill(size),
     );
     const descending = [runs, ...equalGroups].find(
-        (sizes) =>
-            isGrouped(sizes) &&
-            inGroups(times, sizes).every(
-                (group) => group.length > 2 && descends(group, CHANGE.inGroups, NOISE_SEC),
-            ),
+        (sizes) => sizes.length > 1 && inGroups(times, sizes).every(descendsAsAGroup),
     );
     if (descending) return { pacing: 'descended-in-groups', groups: descending };
 
-    const fades =
-        isGrouped(runs) &&
+    const isInRounds =
+        runs.length > 1 &&
         times.length >= runs.length * LEAST_FOR_A_VERDICT &&
-        inGroups(times, runs).every((group) => isSlower(lastOf(group), firstOf(group), CHANGE.standsOut));
-    return fades && !isEven(times) ? { pacing: 'faded-in-groups', groups: runs } : null;
+        inGroups(times, runs).every(fadesAsAGroup);
+    // Groups that only the times show need the clearer sign.
+    const fading = isInRounds
+        ? runs
+        : equalGroups.find(
+              (sizes) =>
+                  sizes.length > 1 &&
+                  inGroups(times, sizes).every(
+                      (group) => fadesAsAGroup(group) && firstOf(group) === Math.min(...group),
+                  ),
+          );
+    const restarts =
+        fading &&
+        inGroups(times, fading).every(
+            (group, index, all) => firstOf(group) < mean(all[index - 1] ?? [Infinity]),
+        );
+    return restarts && !isEven(times) ? { pacing: 'faded-in-groups', groups: fading } : null;
 }
 
+/** The first that fits, from the most particular pattern to none. */
 function plainPacing(times: readonly number[]): Alike['pacing'] {
-    const [allButFirst, allButLast] = [times.slice(1), times.slice(0, -1)];
+    if (descends(times, CHANGE.descent)) return 'descended';
+    const isAllEven = isEven(times);
     const isLong = times.length > LEAST_FOR_A_VERDICT;
     const hasSettled = isLong || !isSlower(lastOf(times), times[1] ?? NaN, BACK_ON_PACE / 2);
-    const standsOut = (timeSec: number, others: readonly number[]) =>
-        isEven(others) && !isFade(others) && isSlower(Math.min(...others), timeSec, CHANGE.standsOut);
+    if (!isAllEven && hasSettled && standsOut(firstOf(times), times.slice(1))) return 'fast-first';
 
-    if (descends(times, CHANGE.descent)) return 'descended';
-    if (hasSettled && !isEven(times) && standsOut(firstOf(times), allButFirst)) return 'fast-first';
-    const slowest = times.indexOf(Math.max(...times));
-    const others = times.filter((_, index) => index !== slowest);
-    const isOneOff = times.length > 4 && isEven(others);
-    if (isOneOff && isSlower(times[slowest] ?? NaN, Math.max(...others), CHANGE.oneOff))
-        return 'held-but-one';
+    const others = withoutSlowest(times);
+    const isOneOff = !isAllEven && times.length > 4 && isEven(others) && !isFade(others);
+    if (isOneOff && isSlower(Math.max(...times), Math.max(...others), CHANGE.oneOff)) return 'held-but-one';
     if (isFade(times)) return 'faded';
-    if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';
 
-    const { first, last } = thirds(times);
-    const isQuicker =
-        isSlower(mean(first), mean(last), CHANGE.quickened) &&
-        mean(last) <= mean(times.slice(first.length, -last.length)) + NOISE_SEC / 2 &&
-        Math.max(...last) < mean(first);
-    if (isEven(times)) return isQuicker ? 'quickened' : 'held';
+    const allButLast = times.slice(0, -1);
+    if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';
     if (isOneOff) return 'held-but-one';
-    if (isQuicker) return 'quickened';
+    if (endsQuicker(times)) return 'quickened';
+    if (isAllEven) return 'held';
     return times.length > 4 && isFade(allButLast) && lastOf(times) < mean(times)
         ? 'faded-but-last'
         : 'uneven';

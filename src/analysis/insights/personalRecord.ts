@@ -31,8 +31,8 @@ export function detect(facts: CoachFacts): PersonalRecord | null {
     return { kind: 'pr', record, others, isIncidental: earned.length === 0 };
 }
 
-const timeOf = ({ timeSec, approximate }: BestTime) =>
-    `${approximate ? 'about ' : ''}${spokenSplit(timeSec)}`;
+const timeOf = ({ timeSec, previousSec, approximate }: BestTime) =>
+    `${approximate ? 'about ' : ''}${spokenSplit(timeSec, [previousSec])}`;
 
 /** "200 free in 2:40.8", or "200 free split of 2:40.8 in the 400". */
 export function nameBestTime(best: BestTime): string {

@@ -18,7 +18,8 @@ export function describe({ swim }: PositiveSplit): Wording {
         chip: 'Slower second half',
         text,
         headlines: [text],
-        sentence: `The ${plural(swim.distance, 1)} slowed as it went: ${halvesTook(swim)}.`,
+        sentence: `You had good speed early, but the ${plural(swim.distance, 1)} slowed: ${halvesTook(swim)}.`,
+        namesAStrength: true,
         meaning:
             'Time gained early in a long swim costs more later. Level halves are usually quicker overall.',
         ...evidenceOfLongSwim(swim),

@@ -45,7 +45,7 @@ export function describe({ pairs, laps }: Pyramid): Wording {
     const way = saved > 0 ? 'quicker' : 'slower';
     const clearest = maxBy(pairs, (pair) => savedSec([pair]) * saved);
     const example = clearest
-        ? `, with the ${formatNumber(clearest.distance)} in ${spokenSplit(clearest.downSec)} against ${spokenSplit(clearest.upSec)}`
+        ? `, with the ${formatNumber(clearest.distance)} in ${spokenSplit(clearest.downSec, [clearest.upSec])} against ${spokenSplit(clearest.upSec, [clearest.downSec])}`
         : '';
     const text = `A pyramid, ${way} on the way back`;
     return {

@@ -1,4 +1,4 @@
-/** The swimmer keeps turning up. */
+/** The swimmer keeps turning up, which is the news in a swim with no times. */
 import type { InsightOf } from '../../models/insight';
 import { capitalised, inWords } from '../../utils/words';
 import type { CoachFacts } from './focus';
@@ -9,10 +9,11 @@ type Regular = InsightOf<'regular'>;
 const WEEKS = 4;
 const LEAST_SWIMS = 6;
 
-export function detect({ day, history }: CoachFacts): Regular | null {
+export function detect({ day, history, focus }: CoachFacts): Regular | null {
+    if (focus.key) return null;
     const weeksAgo = history.recent
-        .map((earlier) => Math.max(0, Math.floor((day - earlier.day) / 7)))
-        .filter((weeks) => weeks < WEEKS);
+        .filter((earlier) => day - earlier.day < WEEKS * 7)
+        .map((earlier) => Math.max(0, Math.floor((day - earlier.day) / 7)));
     const swims = weeksAgo.length + 1;
     const isEveryWeek = new Set([0, ...weeksAgo]).size === WEEKS;
     return isEveryWeek && swims >= LEAST_SWIMS ? { kind: 'regular', swims, weeks: WEEKS } : null;

@@ -1,7 +1,8 @@
 /** Every insight's rule, in order of how much its finding matters. */
 import type { Insight, InsightKind, InsightOf } from '../../models/insight';
-import * as bestSwims from './bestSwims';
+import * as aboveUsual from './aboveUsual';
 import * as againstPlan from './againstPlan';
+import * as bestSwims from './bestSwims';
 import * as comeback from './comeback';
 import * as fastStart from './fastStart';
 import * as firstSwim from './firstSwim';
@@ -28,6 +29,7 @@ import * as setUneven from './setUneven';
 import * as soundLengths from './soundLengths';
 import * as splitRange from './splitRange';
 import * as strokeDrift from './strokeDrift';
+import * as strokeMix from './strokeMix';
 import * as swolfBest from './swolfBest';
 import * as techniqueDay from './techniqueDay';
 import * as volumeJump from './volumeJump';
@@ -46,6 +48,7 @@ const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     pyramid,
     set_descended: setDescended,
     pace_drop: paceDrop,
+    stroke_mix: strokeMix,
     set_held: setHeld,
     ladder_pace: ladderPace,
     negative_split: negativeSplit,
@@ -69,6 +72,7 @@ const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     technique_day: techniqueDay,
     swolf_best: swolfBest,
     zone_heavy: zoneHeavy,
+    above_usual: aboveUsual,
     regular,
     first_swim: firstSwim,
 };
@@ -85,6 +89,7 @@ export const ABOUT_THE_KEY_SWIMS: ReadonlySet<InsightKind> = new Set([
 export const ABOUT_THE_SET: ReadonlySet<InsightKind> = new Set([
     ...ABOUT_THE_KEY_SWIMS,
     'pyramid',
+    'stroke_mix',
     'ladder_pace',
     'negative_split',
     'positive_split',
@@ -98,7 +103,7 @@ export const ABOUT_THE_SET: ReadonlySet<InsightKind> = new Set([
 ] as const);
 
 /** True of many swims, so they are said only for want of another strength. */
-export const STANDBY: ReadonlySet<InsightKind> = new Set(['regular', 'first_swim'] as const);
+export const STANDBY: ReadonlySet<InsightKind> = new Set(['above_usual', 'regular', 'first_swim'] as const);
 
 const INSIGHTS_COVERED = 3;
 
@@ -115,6 +120,28 @@ function rankOf(insight: Insight): number {
     return insight.kind === 'comeback' && insight.days >= comeback.LONG_AWAY_DAYS ? -1 : 0;
 }
 
+/** Two rules may find much the same thing. */
+function saysItBetter(other: Insight, insight: Insight): boolean {
+    switch (insight.kind) {
+        case 'set_held':
+        case 'set_uneven':
+            return other.kind === 'stroke_mix' || (other.kind === 'ladder_pace' && other.trend === 'held');
+        case 'ladder_pace':
+            return insight.trend === 'varied' && other.kind === 'pyramid';
+        case 'long_best':
+            return other.kind === 'reference_improved' && other.distance === insight.distance;
+        case 'second_set': {
+            const best = other.kind === 'pr' ? other.record : other.kind === 'season_best' && other.best;
+            const { lines, key } = insight.set;
+            return best
+                ? key.laps.length === 1 && key.laps[0] === best.laps.first
+                : other.kind === 'stroke_mix' && lines.length === 0;
+        }
+        default:
+            return false;
+    }
+}
+
 export function findInsights(facts: CoachFacts): Insight[] {
     if (facts.mostlyInDoubt) return [];
     const found: Insight[] = [];
@@ -123,7 +150,9 @@ export function findInsights(facts: CoachFacts): Insight[] {
         const insight = isEasyDay && judgesTheSet ? null : detect(facts);
         if (insight) found.push(insight);
     }
-    return found.sort((a, b) => rankOf(a) - rankOf(b));
+    return found
+        .filter((insight) => !found.some((other) => saysItBetter(other, insight)))
+        .sort((a, b) => rankOf(a) - rankOf(b));
 }
 
 /** Those that a briefing always speaks of. The screen shows the zones, so they are told only on a quiet day. */

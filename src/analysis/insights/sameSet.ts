@@ -17,6 +17,7 @@ const LEAST_SHARE_KNOWN = 0.75;
 /** A wider gap than this was swum with another aim, and is no change in form. */
 const WIDEST_GAP = 0.08;
 
+const LEVEL_IS_NEWS_FOR_DAYS = 90;
 const NO_CHANGE = { paceSec: 1, restSec: 5, heartRate: 3 };
 
 export function resultOf({ blocks, lines, work, key, isCore }: Focus): SetResult | null {
@@ -30,10 +31,12 @@ export function resultOf({ blocks, lines, work, key, isCore }: Focus): SetResult
     };
 }
 
-export function detect({ focus, lastTime }: CoachFacts): SameSet | null {
+export function detect({ focus, lastTime, day }: CoachFacts): SameSet | null {
     const then = lastTime?.notes.mainSet;
     const now = then && resultOf(focus);
     if (!now || Math.abs(now.paceSec / then.paceSec - 1) > WIDEST_GAP) return null;
+    const isLevel = Math.abs(now.paceSec - then.paceSec) < NO_CHANGE.paceSec;
+    if (isLevel && day - lastTime.day > LEVEL_IS_NEWS_FOR_DAYS) return null;
     return { kind: 'same_set', lines: focus.lines, now, then, day: lastTime.day };
 }
 

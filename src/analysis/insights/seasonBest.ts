@@ -1,10 +1,10 @@
 /** No record, but the main set held the best time at a record distance in this pool in 90 days. */
-import type { InsightOf } from '../../models/insight';
+import type { BestTime, InsightOf } from '../../models/insight';
 import type { SwumEffort } from '../../models/record';
 import { formatSplit } from '../../utils/format';
 import { maxBy } from '../../utils/maths';
 import { spokenSplit } from '../../utils/words';
-import { RECENT_MS, swimsSince } from '../history/history';
+import { RECENT_MS } from '../history/history';
 import { recordKey } from '../history/records';
 import type { CoachFacts } from './focus';
 import { lapsSpanning } from './likeSwims';
@@ -17,24 +17,33 @@ type SeasonBest = InsightOf<'season_best'>;
 /** The best of a handful of swims is no news, and nor is a margin inside a watch's error. */
 const LEAST = { swims: 6, marginSec: 0.3, distance: 100 };
 
-export function detect({ swim, history, efforts, records, focus }: CoachFacts): SeasonBest | null {
-    const season = swimsSince(history.recent, swim.startAt - RECENT_MS);
-    const { first, last } = lapsSpanning(focus.blocks);
-    const isAimedAt = ({ distance, laps }: SwumEffort) =>
-        laps.first >= first &&
-        laps.last <= last &&
-        (distance >= LEAST.distance || distance === focus.key?.distance);
-    const bests = efforts.filter(isAimedAt).flatMap((effort) => {
-        const key = recordKey(swim.pool, effort);
-        const isMatched = season.some(
-            ({ bestValues }) => (bestValues[key] ?? Infinity) < effort.timeSec + LEAST.marginSec,
-        );
-        if (isMatched) return [];
-        const times = season.flatMap(({ bestValues }) => bestValues[key] ?? []);
-        const isRecord = records.some((record) => recordKey(swim.pool, record) === key);
-        return times.length < LEAST.swims || isRecord ? [] : bestTimeOf(effort, Math.min(...times));
-    });
-    const best = maxBy(bests, ({ distance }) => distance);
+function asSeasonBest(effort: SwumEffort, { swim, history }: CoachFacts): BestTime | null {
+    const key = recordKey(swim.pool, effort);
+    const isRecord = effort.timeSec < (history.bests.get(key) ?? Infinity);
+    if (isRecord) return null;
+    const times: number[] = [];
+    for (const { startAt, bestValues } of history.recent) {
+        const timeSec = bestValues[key];
+        if (timeSec === undefined || startAt < swim.startAt - RECENT_MS) continue;
+        if (timeSec < effort.timeSec + LEAST.marginSec) return null;
+        times.push(timeSec);
+    }
+    return times.length < LEAST.swims ? null : bestTimeOf(effort, Math.min(...times));
+}
+
+export function detect(facts: CoachFacts): SeasonBest | null {
+    const { blocks, key } = facts.focus;
+    const { first, last } = lapsSpanning(blocks);
+    const aimedAt = facts.efforts.filter(
+        ({ distance, laps }) =>
+            laps.first >= first &&
+            laps.last <= last &&
+            (distance >= LEAST.distance || distance === key?.distance),
+    );
+    const best = maxBy(
+        aimedAt.map((effort) => asSeasonBest(effort, facts)),
+        (time) => time?.distance ?? 0,
+    );
     return best ? { kind: 'season_best', best } : null;
 }
 

@@ -1,12 +1,13 @@
 /** The key swims of the main set got quicker. */
 import type { Alike, InsightOf } from '../../models/insight';
-import { capitalised, inWords, spokenSplit } from '../../utils/words';
+import { capitalised, inWords } from '../../utils/words';
 import type { CoachFacts } from './focus';
 import { firstOf, lastOf } from './pacing';
 import {
     acrossGroups,
     earlyAndLate,
     evidenceOfRepeats,
+    fromTo,
     listTimes,
     MOST_LISTED,
     nameRepeats,
@@ -39,9 +40,7 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
             sentence: `You finished ${theRepeats(repeats)} quicker than you began: ${earlyAndLate(times)}.`,
         };
     const descent =
-        times.length > MOST_LISTED
-            ? `, from ${spokenSplit(firstOf(times))} to ${spokenSplit(lastOf(times))}`
-            : `: ${listTimes(times)}`;
+        times.length > MOST_LISTED ? `, ${fromTo(firstOf(times), lastOf(times))}` : `: ${listTimes(times)}`;
     return {
         text: `${name}, each one quicker`,
         sentence: `You took ${theRepeats(repeats)} down every time${descent}.`,

@@ -3,8 +3,7 @@ import type { Alike, InsightOf } from '../../models/insight';
 import { roundTo } from '../../utils/maths';
 import { capitalised, inWords, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { detect as detectLadderPace } from './ladderPace';
-import { lastOf, rangeOf } from './pacing';
+import { lastOf, rangeOf, withoutSlowest } from './pacing';
 import { between, evidenceOfRepeats, nameRepeats, plural, theRepeats } from './setPhrases';
 import type { Wording } from './wording';
 
@@ -17,12 +16,8 @@ export function wasHeld({ pacing }: Alike): boolean {
     return pacing === 'held' || pacing === 'held-but-one' || pacing === 'fast-last';
 }
 
-export function detect(facts: CoachFacts): SetHeld | null {
-    const { key } = facts.focus;
-    // A whole ladder at one pace says this and more.
-    return key && wasHeld(key) && detectLadderPace(facts)?.trend !== 'held'
-        ? { kind: 'set_held', repeats: key }
-        : null;
+export function detect({ focus: { key } }: CoachFacts): SetHeld | null {
+    return key && wasHeld(key) ? { kind: 'set_held', repeats: key } : null;
 }
 
 function wordsOf(repeats: Alike): { text: string; sentence: string } {
@@ -30,17 +25,16 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
     const { quickestSec, slowestSec } = rangeOf(times);
     const name = nameRepeats(repeats);
     if (pacing === 'fast-last') {
-        const last = spokenSplit(lastOf(times));
+        const last = spokenSplit(lastOf(times), times);
         return {
-            text: `${name}, steady with a ${last} to finish`,
-            sentence: `You held ${theRepeats(repeats)} ${between(times.slice(0, -1))} until the last, which was your quickest at ${last}.`,
+            text: `${name}, steady with a fast finish`,
+            sentence: `You held ${theRepeats(repeats)} ${between(times.slice(0, -1), times)} until the last, which was your quickest at ${last}.`,
         };
     }
     if (pacing === 'held-but-one') {
-        const others = times.filter((_, index) => index !== times.indexOf(slowestSec));
         return {
             text: `${name}, all but one on pace`,
-            sentence: `Apart from one in ${spokenSplit(slowestSec)}, you held ${theRepeats(repeats)} ${between(others)}.`,
+            sentence: `Apart from one in ${spokenSplit(slowestSec, times)}, you held ${theRepeats(repeats)} ${between(withoutSlowest(times), times)}.`,
         };
     }
     const spreadSec = Math.ceil(roundTo(slowestSec - quickestSec, 1));

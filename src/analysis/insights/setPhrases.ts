@@ -58,7 +58,7 @@ export const per100 = (paceSec: number) => `${formatClock(paceSec)} per 100`;
 /** Within their set: "the 300s", "the fast 100s", "the free 400s" or "the 400 free". */
 export function theSwims(repeats: Pick<Alike, 'distance' | 'stroke' | 'toldBy'>, count: number): string {
     const { distance, stroke, toldBy } = repeats;
-    if (count === 1) return `${toldBy === 'trust' ? 'one' : 'the'} ${nameSwims(repeats)}`;
+    if (count === 1) return `the ${nameSwims(repeats)}`;
     const which = toldBy === 'speed' ? 'fast ' : toldBy === 'stroke' ? `${STROKE_WORDS[stroke].word} ` : '';
     return `the ${which}${plural(distance, count)}`;
 }
@@ -77,11 +77,18 @@ export function nameRepeats(repeats: Alike): string {
     return [inWords(times.length), ...which, plural(distance, times.length)].filter(Boolean).join(' ');
 }
 
-export const listTimes = (times: readonly number[]) => listed(times.map(spokenSplit));
+export const listTimes = (times: readonly number[]) =>
+    listed(times.map((timeSec) => spokenSplit(timeSec, times)));
+
+export const fromTo = (fromSec: number, toSec: number) =>
+    `from ${spokenSplit(fromSec, [toSec])} to ${spokenSplit(toSec, [fromSec])}`;
 
 /** "between 1:38 and 1:41", or "at 1:40" where they are all the same. */
-export function between(times: readonly number[]): string {
-    const [quickest, slowest] = [spokenSplit(Math.min(...times)), spokenSplit(Math.max(...times))];
+export function between(times: readonly number[], among = times): string {
+    const [quickest, slowest] = [
+        spokenSplit(Math.min(...times), among),
+        spokenSplit(Math.max(...times), among),
+    ];
     return quickest === slowest ? `at ${quickest}` : `between ${quickest} and ${slowest}`;
 }
 
@@ -90,18 +97,20 @@ export function earlyAndLate(times: readonly number[]): string {
     if (times.length <= MOST_LISTED) return listTimes(times);
     const { first, last } = thirds(times);
     const count = inWords(first.length);
-    return `the first ${count} averaged ${spokenSplit(mean(first))} and the last ${count} ${spokenSplit(mean(last))}`;
+    return `the first ${count} averaged ${spokenSplit(mean(first), times)} and the last ${count} ${spokenSplit(mean(last), times)}`;
 }
 
 /** "from an average of 42.9 s on the first of each to 35.5 s on the last". */
 export function acrossGroups({ times, groups = [] }: Alike): string {
-    const [first, last] = [firstOf, lastOf].map((end) => spokenSplit(mean(inGroups(times, groups).map(end))));
+    const [first, last] = [firstOf, lastOf].map((end) =>
+        spokenSplit(mean(inGroups(times, groups).map(end)), times),
+    );
     return `from an average of ${first} on the first of each to ${last} on the last`;
 }
 
 /** "in 5:12 (1:18 per 100)", "in 4:08 and 4:05" or "averaging 1:40". */
 export function inTimes({ distance, times }: Alike): string {
-    if (times.length > 2) return `averaging ${spokenSplit(mean(times))}`;
+    if (times.length > 2) return `averaging ${spokenSplit(mean(times), times)}`;
     const isPaced = times.length === 1 && distance >= PACED_FROM;
     return `in ${listTimes(times)}${isPaced ? ` (${per100(pacePer100(firstOf(times), distance))})` : ''}`;
 }
@@ -110,6 +119,7 @@ export function inTimes({ distance, times }: Alike): string {
 export function withFigures({ key, paceSec, lines }: SetFigures): string {
     if (paceSec !== null) return `, averaging ${per100(paceSec)}`;
     if (!key) return '';
+    if (key.toldBy === 'trust' && key.times.length === 1) return `, one of them ${inTimes(key)}`;
     if (key.toldBy !== 'nothing' || lines.length === 0) return `, with ${theRepeats(key)} ${inTimes(key)}`;
     return `${key.times.length > 1 ? ',' : ''} ${inTimes(key)}`;
 }
@@ -145,7 +155,7 @@ export function nameHalves({ distance, halfDistance }: LongSwim): [string, strin
 /** "the first half took 8:02 and the second half 7:51". */
 export function halvesTook(swim: LongSwim): string {
     const [first, last] = nameHalves(swim);
-    return `the ${first} took ${spokenSplit(swim.firstHalfSec)} and the ${last} ${spokenSplit(swim.lastHalfSec)}`;
+    return `the ${first} took ${spokenSplit(swim.firstHalfSec, [swim.lastHalfSec])} and the ${last} ${spokenSplit(swim.lastHalfSec, [swim.firstHalfSec])}`;
 }
 
 export function evidenceOfLongSwim(swim: LongSwim): Evidence {

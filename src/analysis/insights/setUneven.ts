@@ -3,7 +3,15 @@ import type { InsightOf } from '../../models/insight';
 import { capitalised, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
 import { lastOf, rangeOf } from './pacing';
-import { evidenceOfRepeats, listTimes, MOST_LISTED, nameRepeats, plural, theRepeats } from './setPhrases';
+import {
+    evidenceOfRepeats,
+    fromTo,
+    listTimes,
+    MOST_LISTED,
+    nameRepeats,
+    plural,
+    theRepeats,
+} from './setPhrases';
 import type { Wording } from './wording';
 
 type SetUneven = InsightOf<'set_uneven'>;
@@ -15,10 +23,10 @@ export function detect({ focus: { key, isLoose } }: CoachFacts): SetUneven | nul
 export function describe({ repeats }: SetUneven): Wording {
     const { distance, times, stroke } = repeats;
     const { quickestSec, slowestSec } = rangeOf(times);
-    const range = `from ${spokenSplit(quickestSec)} to ${spokenSplit(slowestSec)}`;
+    const range = fromTo(quickestSec, slowestSec);
     const went =
         times.length > MOST_LISTED
-            ? `ranged from ${spokenSplit(slowestSec)} down to a best of ${spokenSplit(quickestSec)}`
+            ? `ranged from a best of ${spokenSplit(quickestSec, times)} to ${spokenSplit(slowestSec, times)}`
             : `took ${listTimes(times)}`;
     const endedBest = stroke !== 'mixed' && lastOf(times) === quickestSec;
     const remark = endedBest
@@ -30,7 +38,7 @@ export function describe({ repeats }: SetUneven): Wording {
         tone: endedBest ? 'strength' : 'note',
         chip: endedBest ? `Last ${plural(distance, 1)} quickest` : `${plural(distance, times.length)} varied`,
         text: `${capitalised(nameRepeats(repeats))}, ${range}`,
-        headlines: [`${capitalised(nameRepeats(repeats))}, the best in ${spokenSplit(quickestSec)}`],
+        headlines: [],
         namesAStrength: times.length > MOST_LISTED,
         sentence: `${capitalised(theRepeats(repeats))} ${went}${remark}.`,
         meaning:

@@ -1,9 +1,9 @@
 /** A long swim with no trend: how close together its splits were. */
 import type { InsightOf } from '../../models/insight';
-import { capitalised, spokenSplit, withArticle } from '../../utils/words';
+import { capitalised, withArticle } from '../../utils/words';
 import type { CoachFacts } from './focus';
 import { isEven, rangeOf } from './pacing';
-import { between, evidenceOfLongSwim, halvesTook, nameSwims, plural } from './setPhrases';
+import { between, evidenceOfLongSwim, fromTo, halvesTook, nameSwims, plural } from './setPhrases';
 import type { Wording } from './wording';
 
 type SplitRange = InsightOf<'split_range'>;
@@ -27,7 +27,7 @@ export function describe({ swim }: SplitRange): Wording {
         return { ...shared, tone: 'strength', chip: 'Even splits', text, headlines: [text], sentence };
     }
     const { quickestSec, slowestSec } = rangeOf(swim.splits);
-    const range = `${split} splits from ${spokenSplit(quickestSec)} to ${spokenSplit(slowestSec)}`;
+    const range = `${split} splits ${fromTo(quickestSec, slowestSec)}`;
     const name = capitalised(withArticle(nameSwims(swim)));
     if (!isEven([swim.firstHalfSec, swim.lastHalfSec], LEVEL_HALVES)) {
         const sentence = `In the ${whole}, ${halvesTook(swim)}, with ${range}.`;

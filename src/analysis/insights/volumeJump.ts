@@ -8,39 +8,39 @@ import type { CoachFacts } from './focus';
 import { figures, type Voice, type Wording } from './wording';
 
 type VolumeJump = InsightOf<'volume_jump'>;
-type Swims = readonly Pick<Summary, 'day' | 'metres'>[];
 
 const JUMP = { overUsual: 1.5, overBiggest: 1.2, leastSwims: 3 };
-const WEEKS_COMPARED = 4;
 const BUILD_UP_DAYS = 21;
 
-/** As of the last of some swims. Each of the four weeks before must have had a swim. */
-function jumpIn(swims: Swims): VolumeJump | null {
-    const today = swims.at(-1)?.day ?? 0;
-    const weeks = new Array<number>(WEEKS_COMPARED + 1).fill(0);
-    let swimsThisWeek = 0;
-    for (const { day, metres } of swims) {
-        const weeksAgo = Math.max(0, Math.floor((today - day) / 7));
-        if (weeksAgo <= WEEKS_COMPARED) weeks[weeksAgo] = (weeks[weeksAgo] ?? 0) + metres;
+/** As of one swim, given those before it. Each of the four earlier weeks must have had a swim. */
+function jumpAt(today: Pick<Summary, 'day' | 'metres'>, earlier: readonly Summary[]): VolumeJump | null {
+    const weeks = [today.metres, 0, 0, 0, 0];
+    let swimsThisWeek = 1;
+    for (const { day, metres, mostlyInDoubt } of earlier) {
+        if (today.day - day >= weeks.length * 7 || mostlyInDoubt) continue;
+        const weeksAgo = Math.max(0, Math.floor((today.day - day) / 7));
+        weeks[weeksAgo] = (weeks[weeksAgo] ?? 0) + metres;
         if (weeksAgo === 0) swimsThisWeek++;
     }
+    if (swimsThisWeek < JUMP.leastSwims || weeks.includes(0)) return null;
     const [weekMetres = 0, ...before] = weeks.map(roundFloatError);
     const usualMetres = mean(before);
     const isJump =
-        swimsThisWeek >= JUMP.leastSwims &&
-        before.every(Boolean) &&
         weekMetres >= Math.max(usualMetres * JUMP.overUsual, Math.max(...before) * JUMP.overBiggest);
     return isJump ? { kind: 'volume_jump', weekMetres, usualMetres } : null;
 }
 
-export function detect({ swim, day, history }: CoachFacts): VolumeJump | null {
-    const earlier = history.recent.filter(({ mostlyInDoubt }) => !mostlyInDoubt);
-    const jump = jumpIn([...earlier, { day, metres: metresOf(swim) }]);
-    const wasSaid = () =>
-        earlier.some(
-            (other, index) => day - other.day <= BUILD_UP_DAYS && jumpIn(earlier.slice(0, index + 1)),
+export function detect({ swim, day, history: { recent } }: CoachFacts): VolumeJump | null {
+    const jump = jumpAt({ day, metres: metresOf(swim) }, recent);
+    const wasSaid =
+        jump &&
+        recent.some(
+            (other, index) =>
+                day - other.day <= BUILD_UP_DAYS &&
+                !other.mostlyInDoubt &&
+                jumpAt(other, recent.slice(0, index)),
         );
-    return jump && !wasSaid() ? jump : null;
+    return wasSaid ? null : jump;
 }
 
 export function describe({ weekMetres, usualMetres }: VolumeJump, { unit }: Voice): Wording {

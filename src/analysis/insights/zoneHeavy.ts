@@ -20,7 +20,7 @@ const MOST = 0.7;
 const LEAST_DISTANCE = 100;
 
 export function detect({ focus: { key, lines }, reference, swim }: CoachFacts): ZoneHeavy | null {
-    if (!key || lines.length === 0 || key.distance < LEAST_DISTANCE) return null;
+    if (!key?.pacing || lines.length === 0 || key.distance < LEAST_DISTANCE) return null;
     if (!reference || reference.provisional || reference.from?.workoutId === swim.id) return null;
     // A zone tells the effort only in the stroke that the reference pace is for.
     if (key.stroke !== (reference.from?.stroke ?? 'free')) return null;
@@ -39,7 +39,7 @@ export function detect({ focus: { key, lines }, reference, swim }: CoachFacts): 
 export function describe({ repeats, zone, count, referenceSec }: ZoneHeavy, { pool }: Voice): Wording {
     const all = repeats.times.length;
     const effort = ZONE_NAMES[zone].toLowerCase();
-    const them = `${count < all ? 'most of ' : ''}${theRepeats(repeats)} ${all > 1 ? 'were' : 'was'}`;
+    const them = `${count < all ? 'most of ' : ''}${theRepeats(repeats)} were`;
     const evidence = evidenceOfRepeats(repeats);
     return {
         ...evidence,

@@ -11,6 +11,7 @@ const ICONS: Partial<Record<InsightKind, IconName>> = {
     set_descended: 'stairs-up',
     set_uneven: 'chart-line-variant',
     ladder_pace: 'ladder',
+    stroke_mix: 'shuffle-variant',
     pyramid: 'triangle-outline',
     best_swims: 'swim',
     negative_split: 'chevron-double-up',

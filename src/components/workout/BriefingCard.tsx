@@ -27,7 +27,6 @@ export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
         analysis,
         useProfile().unit,
     );
-    const toPlan = { ...focusSet, set: { ...keySet, restSec: keySet.restSec ?? 20 } };
     return (
         <Card>
             <Heading title="Briefing" />
@@ -51,7 +50,7 @@ export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
             <Inset tinted>
                 <Heading title="Next step" term={keySet.drill ?? `z${keySet.zone}`} />
                 <AppText variant="lead">{nextStep}</AppText>
-                <Tap onPress={() => routes.navigate('Planner', { focusSet: toPlan })} style={styles.link}>
+                <Tap onPress={() => routes.navigate('Planner', { focusSet })} style={styles.link}>
                     <Row gap="xs">
                         <AppText variant="label" ink="accent">
                             Plan this workout

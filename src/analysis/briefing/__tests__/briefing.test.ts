@@ -24,7 +24,7 @@ describe('a first swim whose only long laps are its warm-up and cool-down', () =
     });
 
     test('names the next step’s effort by the pace that the set suggests', () => {
-        expect(nextStep).toMatch(/× 100 free.*\(about Z[34]\)\.$/);
+        expect(nextStep).toMatch(/× 100 free.*about Z[34]\.$/);
     });
 });
 

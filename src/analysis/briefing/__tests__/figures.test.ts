@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 import { generateSwims } from '../../../../dev/samples/generateSwims';
 import { anyLog, anyMarkedSwim } from '../../../../test/arbitraries';
-import { day, PROFILE, withIds } from '../../../../test/swims';
+import { day, PROFILE, swimOf, typedLap, withIds } from '../../../../test/swims';
 import { fromMetres } from '../../../utils/units';
 import { analyzeAll } from '../../analyzeSwim';
 import { lapDistance, metresOf } from '../../metrics/totals';
+import { blocksOf } from '../../session/readBlocks';
 import { briefingOf } from '../briefingOf';
-import { figuresInLaps, withEarlierSwims } from './figuresInLaps';
+import { counts, figuresInLaps, paceOf, withEarlierSwims } from './figuresInLaps';
 
 const TIME = /(?:(\d+):)?(\d+):(\d\d(?:\.\d)?)|(\d+(?:\.\d)?) s\b/g;
 
@@ -28,7 +29,22 @@ function unexplainedIn(sentence, { swum, averages, paces, rests, gaps }) {
         .map(([text]) => `${text} in “${sentence}”`);
 }
 
+const anyLadder = fc
+    .array(fc.tuple(fc.integer({ min: 92, max: 98 }), fc.constantFrom('free', 'free', 'free', 'back')), {
+        minLength: 7,
+        maxLength: 7,
+    })
+    .map((swims) =>
+        swimOf(
+            swims.map(([paceSec, stroke], index) => {
+                const lengthCount = [2, 4, 8, 12, 8, 4, 2][index];
+                return typedLap(lengthCount, (lengthCount * paceSec) / 4 - 3, { stroke });
+            }),
+        ),
+    );
+
 const logs = [
+    ...fc.sample(anyLadder, { seed: 15, numRuns: 100 }).map((swim) => [swim]),
     ...fc.sample(anyLog(4), { seed: 13, numRuns: 150 }),
     ...fc.sample(anyMarkedSwim, { seed: 14, numRuns: 150 }).map((swim) => [swim]),
     ...Array.from({ length: 25 }, (_, seed) => generateSwims({ count: 6, days: 20, endAt: day(0), seed })),
@@ -76,6 +92,34 @@ test('every distance in a briefing is the total of some of its laps, or of an ea
         }),
     );
     expect(unexplained).toEqual([]);
+});
+
+test('a claim of one pace names its distances, and holds for all the counted swims of each', () => {
+    let claims = 0;
+    for (const { swim, analysis, sentences } of logs.flat()) {
+        const [, named, paces] =
+            sentences.join(' ').match(/hardly moved.*?: the (.*?) averaged (.*?) per 100/) ?? [];
+        if (!named) continue;
+        claims++;
+        const { stroke, laps } = analysis.insights.find(({ kind }) => kind === 'ladder_pace');
+        const bounds = [...paces.matchAll(/(\d+):(\d\d)/g)].map(
+            ([, minutes, seconds]) => minutes * 60 + Number(seconds),
+        );
+        const swims = blocksOf(swim, analysis.doubts)
+            .filter((block) => block.laps.last >= laps.first && block.laps.first <= laps.last)
+            .flatMap(({ repeats }) => repeats.filter((repeat) => counts(repeat) && repeat.stroke === stroke));
+        for (const distance of named.match(/\d+(,\d{3})?/g)) {
+            const pace = Math.round(
+                paceOf(
+                    swims.filter(
+                        (repeat) => Math.round(repeat.distance) === Number(distance.replace(',', '')),
+                    ),
+                ),
+            );
+            expect([pace >= bounds[0], pace <= bounds.at(-1)]).toEqual([true, true]);
+        }
+    }
+    expect(claims).toBeGreaterThan(10);
 });
 
 test('a wrong time, or an average that isn’t called one, would be caught', () => {

@@ -7,10 +7,10 @@ const sum = (values) => values.reduce((total, value) => total + value, 0);
 const mean = (values) => sum(values) / values.length;
 const tenths = (seconds) => Math.round(seconds * 10 + 1e-7) / 10;
 const timeOf = (pieces) => sum(pieces.map(({ timeSec }) => timeSec));
-const paceOf = (repeats) => (timeOf(repeats) * 100) / sum(repeats.map(({ distance }) => distance));
+export const paceOf = (repeats) => (timeOf(repeats) * 100) / sum(repeats.map(({ distance }) => distance));
 const lengthsOf = (repeat) =>
     repeat.swum.flatMap((lap) => (repeat.swum.every(({ lengths }) => lengths.length) ? lap.lengths : lap));
-const counts = (repeat) =>
+export const counts = (repeat) =>
     !repeat.easy &&
     repeat.trusted &&
     !['drill', 'kick'].includes(repeat.stroke) &&
@@ -94,7 +94,9 @@ export function figuresInLaps({ swim, analysis }) {
             );
             for (const { distance, reps } of fact.rungs) {
                 const like = swims.filter((repeat) => repeat.distance === distance);
-                averages.push(paceOf(like.slice(0, reps)), paceOf(like.slice(-reps)));
+                if (fact.trend === 'quickened')
+                    averages.push(paceOf(like.slice(0, reps)), paceOf(like.slice(-reps)));
+                else averages.push(paceOf(like));
             }
         }
         if (fact.pairs) {
@@ -124,7 +126,7 @@ export function figuresInLaps({ swim, analysis }) {
     };
 }
 
-/** Records and the reference pace have tests of their own against the laps. */
+/** Records, the usual pace and the reference pace have tests of their own against the laps. */
 export function withEarlierSwims({ figures, swim, analysis }, earlier) {
     const longLaps = earlier.map(({ summary }) => summary.longLap?.secPer100M);
     const paceTest = analysis.insights.find(({ kind }) => kind === 'test');
@@ -146,6 +148,7 @@ export function withEarlierSwims({ figures, swim, analysis }, earlier) {
         ],
         gaps: [
             ...figures.gaps,
+            ...analysis.insights.map(({ usualSec, paceSec }) => usualSec - paceSec),
             ...analysis.records.map(({ timeSec, previousSec }) => tenths(previousSec) - tenths(timeSec)),
             ...earlier.map((other) => Math.abs(tenths(other.figures.mainPace) - tenths(figures.mainPace))),
             ...earlier.map((other) =>

@@ -161,10 +161,22 @@ test('the best SWOLF is compared only where strokes were counted the same way', 
     expect(brief([counted(22, 0, 'both-arms'), counted(11, 3, 'one-arm')]).kinds).not.toContain('swolf_best');
 });
 
-test('regular swimming is the strength only of a day that has no other', () => {
-    const month = [0, 4, 8, 12, 16, 20].map((days) => hundreds(88, days));
-    expect(brief([...month, sessionOf(set(100, [90, 93, 96, 99]), 24)]).paragraph).toContain(
-        'seven swims in four weeks',
+describe('for want of another strength', () => {
+    const month = [0, 4, 8, 12, 16, 20].map((days) =>
+        swimOf([...set(400, [360]), ...set(400, [440])], { startAt: day(days) }),
     );
-    expect(brief([...month, hundreds(88, 24)]).paragraph).not.toContain('four weeks');
+
+    test('swims with no verdict are held against the usual pace of their stroke', () => {
+        expect(brief([...month, swimOf(set(300, [280, 290]), { startAt: day(24) })]).paragraph).toContain(
+            'The 300s averaged 5 s per 100 quicker than your usual freestyle in this pool.',
+        );
+    });
+
+    test('regular swimming is told only of a swim with no times', () => {
+        const total = swimOf([typedLap(20, 900)], { totalsOnly: true, startAt: day(24) });
+        expect(brief([...month, total]).paragraph).toContain('seven swims in four weeks');
+        expect(brief([...month, swimOf(set(100, [130, 140]), { startAt: day(24) })]).paragraph).not.toContain(
+            'four weeks',
+        );
+    });
 });

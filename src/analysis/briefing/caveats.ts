@@ -1,0 +1,54 @@
+/** What a briefing must own up to: the swims that its figures leave out, and why. */
+import type { SetSubject } from '../../models/briefing';
+import type { Doubt } from '../../models/doubt';
+import type { Swim } from '../../models/swim';
+import { formatDistance } from '../../utils/format';
+import { capitalised, inWords, spokenSplit } from '../../utils/words';
+import { listTimes } from '../insights/setPhrases';
+import { lengthCountOf } from '../metrics/totals';
+
+/** Doubts outside the main set are worth a word from this share of the swim. */
+const MUCH_IN_DOUBT = 0.2;
+
+function leftOutCaveat({ leftOut, hasTimes, lines, unsureTimes }: SetSubject, { pool }: Swim): string | null {
+    if (!leftOut) return null;
+    const { count, why, distance, timeSec } = leftOut;
+    if (unsureTimes.length > 0)
+        return `They took ${listTimes(unsureTimes)}, but the watch seems to have miscounted ${count === unsureTimes.length ? 'them' : `${inWords(count)} of them`}, so check the lengths.`;
+    if (!hasTimes) {
+        const recorded = `${lines.length === 1 && lines[0]?.shape === 'single' ? 'It' : 'One swim'} was recorded as ${formatDistance(distance, pool.unit)} in ${spokenSplit(timeSec)}`;
+        return {
+            doubted:
+                count === 1
+                    ? `${recorded}, but some lengths look wrong, so check them.`
+                    : 'The times don’t look right, so there is no verdict on them until you check them.',
+            estimated: 'The times are estimates, so there is no pacing to judge.',
+            kit: 'Kit changes your speed, so the times are not judged or compared.',
+            excluded: 'You chose not to count it, so its times are not judged.',
+            broken: 'The swims were broken up, so there is no pacing to judge.',
+            other: 'Too few of the times can be counted to judge the pacing.',
+        }[why];
+    }
+    const [swims, are, them] = count > 1 ? ['swims', 'are', 'them'] : ['swim', 'is', 'it'];
+    const which = {
+        doubted: `doubtful ${swims}`,
+        estimated: `untimed ${swims}`,
+        kit: `${swims} with kit`,
+        excluded: `${swims} that you chose not to count`,
+        broken: `${swims} recorded in parts`,
+        other: `${swims} recorded as ${formatDistance(distance, pool.unit)}${count > 1 ? ' in all' : ''}`,
+    };
+    const until = why === 'doubted' ? ` until you check ${them}` : '';
+    return `${capitalised(inWords(count))} ${which[why]} ${are} left out of these times${until}.`;
+}
+
+function doubtsCaveat({ laps }: Swim, doubts: readonly Doubt[]): string | null {
+    const doubted = [...new Set(doubts.flatMap(({ lap }) => laps[lap] ?? []))];
+    if (lengthCountOf(doubted) < lengthCountOf(laps) * MUCH_IN_DOUBT) return null;
+    const have = doubted.length > 1 ? 'laps have' : 'lap has';
+    return `${capitalised(inWords(doubted.length))} ${have} doubtful lengths for you to check.`;
+}
+
+export function caveatOf(subject: SetSubject, swim: Swim, doubts: readonly Doubt[]): string | null {
+    return leftOutCaveat(subject, swim) ?? doubtsCaveat(swim, doubts);
+}

@@ -1,0 +1,52 @@
+/** A main set that took three or more strokes over one distance, stroke by stroke. */
+import { STROKE_WORDS } from '../../data/labels';
+import type { InsightOf } from '../../models/insight';
+import { MEDLEY_ORDER } from '../../models/swim';
+import { formatSplit } from '../../utils/format';
+import { mean, minBy, sumBy } from '../../utils/maths';
+import { inWords, listed, spokenSplit } from '../../utils/words';
+import type { CoachFacts } from './focus';
+import { alikeOf, distanceIn, lapsSpanning } from './likeSwims';
+import { nameSwims, plural } from './setPhrases';
+import type { Wording } from './wording';
+
+type StrokeMix = InsightOf<'stroke_mix'>;
+
+const LEAST = { strokes: 3, shareOfWork: 0.6 };
+
+export function detect({ focus: { key, groups, work, blocks, lines } }: CoachFacts): StrokeMix | null {
+    if (!key || lines.length === 0 || groups.length < LEAST.strokes) return null;
+    const byStroke = MEDLEY_ORDER.flatMap((stroke) =>
+        groups.filter(([swim]) => swim.stroke === stroke && swim.distance === key.distance),
+    );
+    if (byStroke.length < LEAST.strokes || sumBy(byStroke, distanceIn) < distanceIn(work) * LEAST.shareOfWork)
+        return null;
+    return {
+        kind: 'stroke_mix',
+        strokes: byStroke.map((group) => alikeOf(group, blocks)),
+        laps: lapsSpanning(blocks),
+    };
+}
+
+export function describe({ strokes, laps }: StrokeMix): Wording {
+    const all = strokes.flatMap(({ times }) => times);
+    const swims = plural(strokes[0]?.distance ?? 0, all.length);
+    const quickest = STROKE_WORDS[minBy(strokes, ({ times }) => mean(times))?.stroke ?? 'free'].name;
+    const each = strokes.map(
+        ({ stroke, times }) => `${spokenSplit(mean(times), all)} ${STROKE_WORDS[stroke].word}`,
+    );
+    const text = `${swims} of ${inWords(strokes.length)} strokes, with ${quickest} the quickest`;
+    return {
+        tone: 'strength',
+        chip: `${strokes.length} strokes`,
+        text,
+        headlines: [text],
+        sentence: `You worked ${inWords(strokes.length)} strokes, and the ${swims} averaged ${listed(each)}.`,
+        meaning: 'In a medley, the stroke furthest behind the others has the most time to give.',
+        figures: strokes.map((swum) => ({
+            label: nameSwims(swum, swum.times.length),
+            value: formatSplit(mean(swum.times)),
+        })),
+        laps,
+    };
+}
