@@ -10,6 +10,7 @@ import type { Swim } from '../models/swim';
 import { type Day, dayOfSwim } from '../utils/days';
 import { checkSwim } from './doubts/checkSwim';
 import { checkedLaps, isMostlyInDoubt } from './doubts/findDoubts';
+import { usualPacesOf } from './doubts/usualPaces';
 import { recentBestLaps } from './history/bestLaps';
 import { type History, RECENT_MS, swimsSince, usualMetresAt } from './history/history';
 import { paceOfferOf, setPaceOf } from './history/paceOffers';
@@ -81,8 +82,16 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
     const reference = referenceOn(day, automatic, paces);
 
     const usualMetres = usualMetresAt(history, startAt);
-    const referenceSecPer100M = reference && !reference.provisional ? reference.secPer100M : null;
-    const kind = kindOf(blocks, { pool, referenceSecPer100M, usualMetres });
+    const referenceBefore = reference?.from ? automaticPaceOf(before) : reference;
+    const kind = kindOf(blocks, {
+        pool,
+        // Against a pace that only this swim gives, its set would be at threshold whatever the effort.
+        referenceSecPer100M:
+            reference && referenceBefore && !reference.provisional ? reference.secPer100M : null,
+        usualMetres,
+        usualSecPer100M: () => usualPacesOf({}, startAt, recent).free,
+        goal: swim.plan?.goal,
+    });
 
     return {
         swim,
@@ -105,7 +114,7 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
         setPace,
         hasAutomaticPace: automatic !== null,
         reference,
-        referenceBefore: reference?.from ? automaticPaceOf(before) : reference,
+        referenceBefore,
         paceOffer: paceOfferOf(blocks, pool.unit, reference, own, quickest),
         score: scoreOf(swim, usualMetres, reference?.secPer100M ?? null),
     };

@@ -7,8 +7,6 @@ import { poolMetres } from '../../utils/units';
 import { strokeWithin } from './laps';
 import { lapMetres, pacePer100 } from './totals';
 
-export const lengthsByStroke = (laps: readonly CheckedLap[]) => laps;
-
 function addTo(totals: StrokeTotals, stroke: Stroke, metres: number, timeSec: number): void {
     const total = (totals[stroke] ??= { metres: 0, timeSec: 0 });
     total.metres += metres;

@@ -2,8 +2,6 @@
 import type { Profile } from '../../models/profile';
 import { useProfileStore } from '../../stores/profileStore';
 
-export { useSaveProfile } from '../mutations/useSaveProfile';
-
 export function useProfile(): Profile {
     const { profile } = useProfileStore();
     if (!profile) throw new Error('There is no profile before onboarding.');
