@@ -97,6 +97,26 @@ test.describe('changing a saved swim', { tag: '@logging' }, () => {
         await expect(swimmer.tile('Distance')).toContainText('600 m');
     });
 
+    test('a swim imported in Berlin keeps its day in London, where its file is still a duplicate', async ({
+        swimmer,
+        page,
+    }) => {
+        const browser = await page.context().newCDPSession(page);
+        const flyTo = async (timezoneId) => {
+            await browser.send('Emulation.setTimezoneOverride', { timezoneId });
+            await page.reload();
+        };
+        await flyTo('Europe/Berlin');
+        await swimmer.preview(lapsFile('8,240,30', '6,185,'));
+        await swimmer.save();
+        await flyTo('Europe/London');
+        await swimmer.preview(lapsFile('8,240,30', '6,185,'));
+        await swimmer.tap('Skip');
+        await swimmer.openTab('Workouts');
+        await expect(swimmer.workoutRows()).toHaveText([/Mon\s16\sMar/]);
+        await expect(page.getByRole('heading', { name: /^16\D+22\sMar/ })).toBeVisible();
+    });
+
     test('among 100 laps the headings stay in view, and a far row’s problem is brought into it', async ({
         swimmer,
         page,

@@ -2,8 +2,7 @@
 import type { Migration, Sql } from '../sql';
 import { asWrittenNow, type FirstRecording, offsetOfFirstFormat, withProvenance } from './swims';
 
-const CELLS = ['reps', 'stroke', 'lengths', 'time', 'strokes', 'rest'] as const;
-type Cells = Record<(typeof CELLS)[number], string | null>;
+type Cells = Record<'reps' | 'stroke' | 'lengths' | 'time' | 'strokes' | 'rest', string | null>;
 
 interface FirstForm {
     startAt: number;
