@@ -22,7 +22,7 @@ function standing({ analysis: { score, records, session }, usualScores }: Workou
         if (session.kind === 'test') return 'A test is about its times, not its score';
         if (session.kind === 'recovery') return 'An easy day is meant to score less';
     }
-    return `Your ${kind ? `${kind} days` : 'swims'} usually score ${low === high ? low : `${low}–${high}`}`;
+    return `Your ${kind ? `${kind} days` : 'swims mostly'} score ${low === high ? low : `${low}–${high}`}`;
 }
 
 function caveat({ workout: { totalsOnly, laps } }: WorkoutDetail): string | null {

@@ -26,6 +26,7 @@ const SHARE = { technique: 0.3, most: 0.5, recovery: 0.9 };
 /** Short repeats are quick by nature, so sprints must also have their rest, or be far quicker still. */
 const SPRINT = {
     longest: 100,
+    mostPerEasySwim: 5,
     restPerSwim: 0.75,
     ofReference: 0.99,
     ofReferenceUnrested: 0.9,
@@ -100,7 +101,8 @@ export function kindOf(blocks: readonly SwumBlock[], context: Context): SessionK
 
     const reference = referenceSecPer100M && fromMetricPace(referenceSecPer100M, pool.unit);
     const repeats = workOf(main);
-    const hasEasySwims = repeats.length < sumBy(main, (block) => block.repeats.length);
+    const easyCount = sumBy(main, (block) => block.repeats.length) - repeats.length;
+    const hasEasySwims = easyCount * SPRINT.mostPerEasySwim >= repeats.length;
     const work = tally(repeats, hasEasySwims, sprintPacesOf(blocks, pool, reference), reference);
     const most = work.all * SHARE.most;
     if (work.technique >= work.all * SHARE.technique) return 'technique';

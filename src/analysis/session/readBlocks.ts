@@ -44,22 +44,19 @@ function outlineOf(
     const known = markedIn(repeats) ?? test;
     if (!known) {
         const sets = setsOf(repeats, pool, sessionEase);
-        const index = pickMainSet(sets);
-        if (index < 0) return { before: sets.flat(), main: [], after: [] };
-        return {
-            before: sets.slice(0, index).flat(),
-            main: sets[index] ?? [],
-            after: sets.slice(index + 1).flat(),
-        };
+        const drafts = sets.flat();
+        const main = pickMainSet(sets, drafts);
+        const start = main[0] ? drafts.indexOf(main[0]) : drafts.length;
+        return { before: drafts.slice(0, start), main, after: drafts.slice(start + main.length) };
     }
 
     const [first, last] = known;
     const main = repeats.slice(first, last + 1);
     const isTest = first === test?.[0] && last === test[1];
-    const line = isTest ? testOf(main, sessionEase) : plan && asPlanned(main, plan.mainSet);
+    const lines = isTest ? [testOf(main, sessionEase)] : plan && asPlanned(main, plan.mainLines);
     return {
         before: setsOf(repeats.slice(0, first), pool, sessionEase).flat(),
-        main: line ? [line] : setsOf(main, pool, sessionEase).flat(),
+        main: lines ?? setsOf(main, pool, sessionEase).flat(),
         after: setsOf(repeats.slice(last + 1), pool, sessionEase).flat(),
     };
 }

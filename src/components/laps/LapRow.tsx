@@ -7,7 +7,7 @@ import type { CheckedLap } from '../../models/doubt';
 import type { Reference } from '../../models/pace';
 import type { Pool } from '../../models/swim';
 import { fonts, space } from '../../theme';
-import { formatNumber, formatSplit } from '../../utils/format';
+import { formatNumber } from '../../utils/format';
 import { capitalised } from '../../utils/words';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -15,7 +15,7 @@ import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 import ZoneBadge from '../common/ZoneBadge';
-import { dotted, estimateMark, nameSwim, restWords } from '../session/blockWords';
+import { dotted, nameSwim, restWords, timeOf } from '../session/blockWords';
 
 interface LapRowProps {
     lap: CheckedLap;
@@ -31,7 +31,7 @@ interface LapRowProps {
 
 export default function LapRow({ lap, number, pool, reference, easy, isOpen, onToggle }: LapRowProps) {
     const title = nameSwim(lapDistance(lap, pool), lap.stroke);
-    const time = estimateMark([lap]) + formatSplit(lap.timeSec);
+    const time = timeOf([lap]);
     const rest = lap.restSec === null ? '' : lap.restSec === 0 ? 'no rest' : restWords(lap.restSec, [lap]);
     const zone = reference && lapZone(lap, pool, reference.secPer100M);
     const marks = [
@@ -60,16 +60,16 @@ export default function LapRow({ lap, number, pool, reference, easy, isOpen, onT
                             </AppText>
                         )}
                     </Stack>
-                    <AppText variant="label" tabular style={styles.time}>
-                        {time}
-                    </AppText>
-                    {rest ? (
-                        <AppText variant="caption" ink="secondary" align="right" tabular style={styles.rest}>
-                            {rest}
+                    <Stack>
+                        <AppText variant="label" align="right" tabular style={styles.time}>
+                            {time}
                         </AppText>
-                    ) : (
-                        <View style={styles.rest} />
-                    )}
+                        {rest ? (
+                            <AppText variant="caption" ink="secondary" align="right" tabular>
+                                {rest}
+                            </AppText>
+                        ) : null}
+                    </Stack>
                 </Row>
                 {reference && <View style={styles.zone}>{zone && <ZoneBadge zone={zone} />}</View>}
                 <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
@@ -79,10 +79,9 @@ export default function LapRow({ lap, number, pool, reference, easy, isOpen, onT
 }
 
 const styles = StyleSheet.create({
-    number: { minWidth: 18, flexShrink: 0 },
-    figures: { flex: 1, justifyContent: 'flex-end', paddingRight: space.xs },
+    number: { minWidth: 20, flexShrink: 0 },
+    figures: { flex: 1, justifyContent: 'flex-end', paddingRight: space.sm, paddingVertical: 6 },
     name: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
     time: { fontFamily: fonts.extrabold },
-    rest: { minWidth: 62 },
     zone: { minWidth: 28 },
 });

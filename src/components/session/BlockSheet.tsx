@@ -45,7 +45,7 @@ function figuresOf(block: SwumBlock, pool: Pool) {
         Distance: formatDistance(distanceOf({ laps: lapsOf(block.repeats), pool }), pool.unit),
         [block.repeats.some(({ easy }) => easy) ? 'Pace, without the easy swims' : 'Pace']:
             pace && formatPace(pace, pool.unit),
-        'Average time': times?.average,
+        'Average time': block.steps[0]?.distance !== 100 && times?.average,
         'Quickest to slowest': times?.range,
         'Usual rest': restSec && formatClock(restSec),
         'Strokes a length': efficiency && formatNumber(efficiency.strokesPerLength, 1),

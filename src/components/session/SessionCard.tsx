@@ -12,7 +12,7 @@ import Stack from '../common/Stack';
 import MainSetLink from '../history/MainSetLink';
 import BlockLine from './BlockLine';
 import BlockSheet from './BlockSheet';
-import { blockFacts, partName } from './blockWords';
+import { blockFacts, dotted, partName, zonesOf } from './blockWords';
 import type { SessionProps } from './sessionProps';
 import SetChart from './SetChart';
 
@@ -38,7 +38,7 @@ export default function SessionCard<S extends Amendable>(props: SessionProps<S>)
         0,
         blocks.findIndex(({ part }) => part === 'main'),
     );
-    const facts = main.length > 0 && blockFacts(main, pool);
+    const facts = dotted([blockFacts(main, pool), zonesOf(main, pool, reference)]);
     return (
         <Card style={styles.card}>
             <Heading title="The session" term="session" />

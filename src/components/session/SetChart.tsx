@@ -2,18 +2,16 @@
 import { useMemo, useState } from 'react';
 import { G, Rect, Text } from 'react-native-svg';
 import { paceOf } from '../../analysis/metrics/totals';
-import { hasZone, zoneOf } from '../../analysis/metrics/zones';
 import { roundsOf, workOf } from '../../analysis/session/blocks';
 import { useColors } from '../../hooks/ui/useTheme';
 import type { Reference } from '../../models/pace';
 import type { SwumBlock } from '../../models/session';
 import type { Pool } from '../../models/swim';
 import { fonts } from '../../theme';
-import { formatClock, formatCount, formatSplit } from '../../utils/format';
+import { formatClock, formatCount } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
-import { fromMetricPace } from '../../utils/units';
 import ChartFrame, { PLOT_HEIGHT } from '../charts/ChartFrame';
-import { dotted, estimateMark, nameSwim, repeatTime } from './blockWords';
+import { dotted, nameSwim, repeatTime, timeOf, zoneOfRepeat } from './blockWords';
 import { paceScale } from './paceScale';
 
 interface SetChartProps {
@@ -22,7 +20,7 @@ interface SetChartProps {
     reference: Reference | null;
 }
 
-const BARS = { least: 3, most: 100, gap: 3, lowest: 4, corner: 4 };
+const BARS = { least: 3, most: 100, gap: 3, lowest: 12, corner: 4 };
 const LABEL = { size: 11, width: 27, height: 16 };
 const MOST_NAMED_ROUNDS = 4;
 
@@ -43,8 +41,7 @@ function plot({ blocks, pool, reference }: SetChartProps) {
             const start = (swum + breaks * breakDistance) * slotsPerDistance;
             swum += repeat.distance;
             const pace = paceOf({ laps: repeat.swum, pool });
-            const isZoned = reference && repeat.trusted && repeat.swum.every(hasZone);
-            const zone = isZoned ? zoneOf(pace, fromMetricPace(reference.secPer100M, pool.unit)) : null;
+            const zone = zoneOfRepeat(repeat, pool, reference);
             return { repeat, pace, zone, start, slots: repeat.distance * slotsPerDistance };
         }),
     );
@@ -54,7 +51,7 @@ function plot({ blocks, pool, reference }: SetChartProps) {
     const rounds =
         blocks.length === 1 && groups.length > 1
             ? groups.map((_, index) => `Round ${index + 1}`)
-            : ['First', 'Last'];
+            : ['Pace per 100. Taller is faster.'];
     return {
         bars,
         ...paceScale(quickest, slowest, LABEL.height),
@@ -78,7 +75,7 @@ function Chart({ blocks, pool, reference }: SetChartProps) {
         touched &&
         dotted([
             nameSwim(touched.repeat.distance, touched.repeat.stroke),
-            estimateMark(touched.repeat.swum) + formatSplit(touched.repeat.timeSec),
+            timeOf(touched.repeat.swum),
             touched.zone && `Z${touched.zone}`,
         ]);
     return (

@@ -1,5 +1,6 @@
 /** A block's figures in a few words. */
-import { movingSecOf } from '../../analysis/metrics/totals';
+import { movingSecOf, paceOf } from '../../analysis/metrics/totals';
+import { hasZone, zoneOf } from '../../analysis/metrics/zones';
 import {
     alikeRepeats,
     heartRateOf,
@@ -10,14 +11,23 @@ import {
 } from '../../analysis/session/blocks';
 import { repeatsLine } from '../../analysis/session/lines';
 import { nameLine, PART_NAMES } from '../../analysis/session/notation';
+import type { Reference } from '../../models/pace';
 import type { Block, Repeat, SwumBlock } from '../../models/session';
 import type { Lap, Pool, Stroke } from '../../models/swim';
+import { type Zone, ZONES } from '../../models/zone';
 import { formatClock, formatNumber, formatSplit } from '../../utils/format';
 import { meanBy } from '../../utils/maths';
+import { fromMetricPace } from '../../utils/units';
 
 /** Goes before a time that is partly an estimate. */
 export function estimateMark(laps: readonly Lap[]): string {
     return laps.some((lap) => lap.timeEstimated) ? '≈ ' : '';
+}
+
+/** The time of one swim: to the tenth if it was measured. */
+export function timeOf(laps: readonly Lap[]): string {
+    const mark = estimateMark(laps);
+    return mark + (mark ? formatClock : formatSplit)(movingSecOf(laps));
 }
 
 /** What a send-off leaves of an estimated time is an estimate too. */
@@ -61,15 +71,37 @@ export function blockFacts(blocks: readonly SwumBlock[], pool: Pool): string {
     const [only, another] = blocks;
     const times = repeatTimesOf(blocks);
     const pace = workPaceOf(blocks, pool);
-    const isAverageThePace = times && only?.steps[0]?.distance === 100;
+    const isAverageEnough = times && (only?.steps[0]?.distance ?? 0) <= 100;
     const restSec = only?.steps.length === 1 && !only.sendOffSec && !another && usualRestSec(only);
     const heartRate = heartRateOf(lapsOf(workOf(blocks)));
     return dotted([
         times && `Average ${times.average}`,
-        pace && !isAverageThePace && `${formatClock(pace)} per 100`,
+        pace && !isAverageEnough && `${formatClock(pace)} per 100`,
         restSec && restWords(restSec, lapsOf(only.repeats)),
         heartRate && `${formatNumber(heartRate)} bpm`,
     ]);
+}
+
+/** A repeat that can't be trusted has none. */
+export function zoneOfRepeat(
+    { trusted, swum }: Repeat,
+    pool: Pool,
+    reference: Reference | null,
+): Zone | null {
+    if (!reference || !trusted || !swum.every(hasZone)) return null;
+    return zoneOf(paceOf({ laps: swum, pool }), fromMetricPace(reference.secPer100M, pool.unit));
+}
+
+/** "Z3" or "Z3 to Z5, provisional", for the work. */
+export function zonesOf(
+    blocks: readonly SwumBlock[],
+    pool: Pool,
+    reference: Reference | null,
+): string | null {
+    const swum = new Set(workOf(blocks).map((repeat) => zoneOfRepeat(repeat, pool, reference)));
+    const zones = ZONES.filter((zone) => swum.has(zone));
+    if (zones.length === 0) return null;
+    return `Z${zones[0]}${zones.length > 1 ? ` to Z${zones.at(-1)}` : ''}${reference?.provisional ? ', provisional' : ''}`;
 }
 
 /** A round's swimming time, without its rests. */

@@ -5,7 +5,7 @@ import { PLOT_HEIGHT } from '../charts/ChartFrame';
 
 /** The base line lies this much slower than the slowest bar, so that small differences look small. */
 const BASE = 1.12;
-const TICK_STEPS_SEC = [5, 10, 15, 30, 60, 120, 300];
+const TICK_STEPS_SEC = [5, 10, 15, 20, 30, 60, 120, 300];
 const MOST_TICKS = 3;
 
 export function paceScale(quickest: number, slowest: number, headroom: number) {

@@ -27,7 +27,7 @@ interface LengthChartProps {
 const WIDEST_SCALE = { fast: 0.6, slow: 1.8 };
 
 const MOST_SLOTS = 140;
-const HEADROOM = 6;
+const HEADROOM = 8;
 
 function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | null, colors: Palette) {
     const lengths = laps.flatMap((lap, lapIndex) => {
@@ -42,7 +42,8 @@ function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | nu
             color: length.doubted ? colors.secondary : lapColor,
         }));
     });
-    const paces = new Float64Array(lengths.map(({ pace }) => pace)).sort();
+    const sure = lengths.filter(({ doubted }) => !doubted);
+    const paces = new Float64Array((sure.length > 0 ? sure : lengths).map(({ pace }) => pace)).sort();
     const [quickest = 0, usual = 0, slowest = 0] = [paces[0], paces[paces.length >> 1], paces.at(-1)];
     const { topOf, ticks } = paceScale(
         Math.max(quickest, usual * WIDEST_SCALE.fast),

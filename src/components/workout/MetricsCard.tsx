@@ -1,5 +1,5 @@
 /** A workout's five metrics, and its heart rate where it has one. */
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { distanceOf, efficiencyOf, movingSecOf, paceOf } from '../../analysis/metrics/totals';
 import { heartRateOf } from '../../analysis/session/blocks';
@@ -23,6 +23,8 @@ interface Metric {
     unit?: string;
 }
 
+const THREE_COLUMNS_FROM = 350;
+
 /** Where kick or drill makes the whole swim's pace slower than the swimming was. */
 function fullStrokeNote({ laps, pool }: Recording): string | null {
     const swum = laps.filter(({ stroke }) => !isTechniqueWork(stroke));
@@ -35,6 +37,8 @@ function fullStrokeNote({ laps, pool }: Recording): string | null {
 
 export default function MetricsCard({ swim }: { swim: Recording }) {
     const { laps, pool, totalsOnly } = swim;
+    const { width, fontScale } = useWindowDimensions();
+    const cellWidth = width / fontScale < THREE_COLUMNS_FROM ? '50%' : '33.3%';
     const isUsualUnit = useProfile().unit === pool.unit;
     const efficiency = efficiencyOf(allLengthsOf(laps));
     const heartRate = heartRateOf(laps);
@@ -52,7 +56,13 @@ export default function MetricsCard({ swim }: { swim: Recording }) {
             value: about + formatClock(paceOf(swim)),
             unit: isUsualUnit ? '/100' : `/100 ${pool.unit}`,
         },
-        { label: 'SWOLF', term: 'swolf', value: efficiency ? about + formatNumber(efficiency.swolf) : DASH },
+        {
+            label: 'SWOLF',
+            term: 'swolf',
+            value: efficiency
+                ? estimateMark(laps.filter((lap) => lap.strokeCount)) + formatNumber(efficiency.swolf)
+                : DASH,
+        },
         {
             label: 'Strokes',
             term: 'stroke-count',
@@ -72,7 +82,7 @@ export default function MetricsCard({ swim }: { swim: Recording }) {
         <Card>
             <Row wrap gap="none" style={styles.grid}>
                 {metrics.map(({ label, term, value, unit }) => (
-                    <Stack key={label} style={styles.cell}>
+                    <Stack key={label} style={[styles.cell, { minWidth: cellWidth }]}>
                         <HelpLabel term={term}>{label}</HelpLabel>
                         <AppText variant="heading">
                             {unit ? `${value} ` : value}
@@ -95,7 +105,6 @@ export default function MetricsCard({ swim }: { swim: Recording }) {
 }
 
 const styles = StyleSheet.create({
-    grid: { rowGap: space.md, alignItems: 'flex-start', marginRight: -space.sm },
-    // A cell is never narrower than its text, so large text makes two columns of three.
-    cell: { minWidth: '33.3%', maxWidth: '100%', paddingRight: space.xs, gap: 2 },
+    grid: { marginBottom: -space.md, alignItems: 'flex-start', marginRight: -space.sm },
+    cell: { maxWidth: '100%', paddingRight: space.xs, paddingBottom: space.md, gap: 2 },
 });

@@ -27,7 +27,7 @@ test('a swim in yards is explained in yards', () => {
 test('the score is held against the usual for its kind of day, but never against a record', () => {
     const usual = { low: 90, high: 95, kind: 'threshold' };
     expect(explain([FOUR_HUNDREDS]).standing).toBeNull();
-    expect(explain([FOUR_HUNDREDS], usual).standing).toBe('Your threshold days usually score 90–95');
+    expect(explain([FOUR_HUNDREDS], usual).standing).toBe('Your threshold days score 90–95');
     const quicker = swimOf(typedSet(4, [97, 98]), { startAt: day(4) });
     expect(explain([FOUR_HUNDREDS, quicker], usual).standing).toBe('A record counts for more than the score');
 });

@@ -31,6 +31,11 @@ test('without a reference, only distance, or speed against the rest of the swim,
     expect(kindFor('400@125 10x100@101r15', context)).toBeNull();
 });
 
+test('Z1 is no recovery for someone who usually swims at that pace', () => {
+    expect(kindFor('200@135 4x200@122r20', { usualSecPer100M: () => 121 })).toBe('endurance');
+    expect(kindFor('200@135 4x200@122r20', { usualSecPer100M: () => 110 })).toBe('recovery');
+});
+
 test('slow breaststroke, estimates and kit say nothing of effort', () => {
     expect(kindFor('200@135 6x100breast@125r20')).toBeNull();
     const swim = swimFrom('400@125 8x100@101r15');

@@ -164,14 +164,16 @@ describe('the main set', () => {
 
     test('keeps a plan’s own line when it was swum as planned, and not otherwise', () => {
         const plan = {
-            mainSet: lineOf(
-                [
-                    { reps: 1, distance: 50 },
-                    { reps: 1, distance: 50, easy: true },
-                ],
-                ['breast'],
-                4,
-            ),
+            mainLines: [
+                lineOf(
+                    [
+                        { reps: 1, distance: 50 },
+                        { reps: 1, distance: 50, easy: true },
+                    ],
+                    ['breast'],
+                    4,
+                ),
+            ],
         };
         const swum = (laps) =>
             mainText(withMarks(swimFrom(`200@120 ${laps}`, { plan }), 1, 8, { inMainSet: true }));

@@ -1,36 +1,46 @@
-/** A main set that was swum just as it was planned keeps the plan's own line. */
-import type { Line } from '../../../models/session';
-import { isTechniqueWork, type Stroke } from '../../../models/swim';
+/** A main set that was swum just as it was planned keeps the plan's own lines. */
+import type { Line, Step } from '../../../models/session';
+import { isTechniqueWork } from '../../../models/swim';
 import { type Draft, draftOfLine } from './draftBlock';
 import type { MeasuredRepeat } from './repeats';
 
-/** A watch has no label of its own for most kick and drill. */
-function agrees({ stroke, typed }: MeasuredRepeat, planned: readonly Stroke[]): boolean {
-    return planned.includes(stroke) || (!typed && (stroke === 'mixed' || planned.some(isTechniqueWork)));
+function fills(repeat: MeasuredRepeat | undefined, step: Step, line: Line): boolean {
+    if (!repeat || Math.abs(repeat.distance - step.distance) >= 1) return false;
+    const planned = step.stroke ? [step.stroke] : line.strokes;
+    // A watch has no label of its own for most kick and drill.
+    const mayBeMisread = !repeat.typed && (repeat.stroke === 'mixed' || planned.some(isTechniqueWork));
+    return step.easy || planned.includes(repeat.stroke) || mayBeMisread;
 }
 
-/** Null where the repeats differ from the plan in number, distance or stroke. */
-export function asPlanned(
-    repeats: MeasuredRepeat[],
-    { shape, rounds, steps, strokes, fast }: Line,
-): Draft | null {
-    const round = steps.flatMap((step) => new Array<typeof step>(step.reps).fill(step));
-    const isAsPlanned =
-        fast === undefined &&
-        repeats.length === round.length * rounds &&
-        repeats.every((repeat, index) => {
-            const step = round[index % round.length];
-            return (
-                step &&
-                Math.abs(repeat.distance - step.distance) < 1 &&
-                (step.easy || agrees(repeat, step.stroke ? [step.stroke] : strokes))
-            );
-        });
-    if (!isAsPlanned) return null;
+/** The step and the round of each swim that a line asks for. */
+function swimsOf({ rounds, steps }: Line) {
+    return Array.from({ length: rounds }, (_, round) =>
+        steps
+            .filter(({ between }) => !between || round < rounds - 1)
+            .flatMap((step) => Array.from({ length: step.reps }, () => ({ step, round }))),
+    ).flat();
+}
 
-    repeats.forEach((repeat, index) => {
-        repeat.round = Math.floor(index / round.length);
-        repeat.easy = round[index % round.length]?.easy === true && round.some(({ easy }) => !easy);
+/** Null where the repeats differ from the plan in number, distance or stroke, or it doesn't say which are easy. */
+export function asPlanned(repeats: MeasuredRepeat[], lines: readonly Line[]): Draft[] | null {
+    let next = 0;
+    const parts = lines.map((line) => {
+        const swims = swimsOf(line);
+        return { line, swims, swum: repeats.slice(next, (next += swims.length)) };
     });
-    return draftOfLine({ shape, rounds, steps, strokes }, repeats);
+    const isAsPlanned = parts.every(
+        ({ line, swims, swum }) =>
+            line.fast === undefined &&
+            swims.some(({ step }) => !step.easy) &&
+            swims.every(({ step }, index) => fills(swum[index], step, line)),
+    );
+    if (next !== repeats.length || !isAsPlanned) return null;
+
+    return parts.map(({ line: { shape, rounds, steps, strokes }, swims, swum }) => {
+        swum.forEach((repeat, index) => {
+            repeat.round = swims[index]?.round ?? 0;
+            repeat.easy = swims[index]?.step.easy ?? false;
+        });
+        return draftOfLine({ shape, rounds, steps, strokes }, swum);
+    });
 }

@@ -20,7 +20,11 @@ export interface Draft {
     distance: number;
     /** Of its work. */
     ease: number;
+    /** It is all kick and drill. */
+    isTechnique: boolean;
 }
+
+const MOST_NAMED_STROKES = 5;
 
 /** A step's repeats, from every round. */
 interface StepGroup {
@@ -69,11 +73,12 @@ function stepGroups({ shape, repeats }: Pattern, period: number): StepGroup[] {
     return groups;
 }
 
-/** Steps name their strokes only where each has one of its own. */
+/** Steps name their strokes only where they are few, and each has one of its own. */
 function stepsOf(groups: readonly StepGroup[], hasManyStrokes: boolean, lacksLastStep: boolean): Step[] {
     const differ =
         hasManyStrokes &&
         groups.length > 1 &&
+        groups.length <= MOST_NAMED_STROKES &&
         groups.every(({ repeats }) => repeats[0]?.easy || strokesOf(repeats).length === 1);
     return groups.map(({ reps, repeats }, index) => {
         const { distance, easy, stroke } = repeats[0] as MeasuredRepeat;
@@ -104,7 +109,7 @@ function loneDraft(repeats: MeasuredRepeat[]): Draft {
     const { distance, stroke, ease, swum } = repeats[0] as MeasuredRepeat;
     const line: Line = { shape: 'single', rounds: 1, steps: [{ reps: 1, distance }], strokes: [stroke] };
     if (swum[0].kit) line.kit = [...swum[0].kit];
-    return { line, repeats, work: repeats, distance, ease };
+    return { line, repeats, work: repeats, distance, ease, isTechnique: isTechniqueWork(stroke) };
 }
 
 const workIn = (repeats: MeasuredRepeat[]) =>
@@ -119,7 +124,14 @@ export function draftOfLine(line: Line, repeats: MeasuredRepeat[], work = workIn
     const distance = repeats.reduce((sum, repeat) => sum + repeat.distance, 0);
     // Drills and kick say little of effort.
     const swimming = line.strokes.length > 1 ? work.filter(({ stroke }) => !isTechniqueWork(stroke)) : work;
-    return { line, repeats, work, distance, ease: meanOf(swimming.length > 0 ? swimming : work, 'ease') };
+    return {
+        line,
+        repeats,
+        work,
+        distance,
+        ease: meanOf(swimming.length > 0 ? swimming : work, 'ease'),
+        isTechnique: line.strokes.every(isTechniqueWork),
+    };
 }
 
 /** Marks the repeats' rounds and easy swims, and puts their stray labels right, as it goes. */

@@ -5,13 +5,14 @@ import { distanceBetween, isLone, isOneEffort, isSameSort, isWarmUp, MOST_SIZE_R
 import { meanOf } from './repeats';
 
 /** The most that swims of one distance differ in effort within a set. A whole line swum again may differ more. */
-const SAME_EFFORT = { longSwims: 0.035, sameSwims: 0.06, sameLine: 0.1 };
+const SAME_EFFORT = { onePace: 0.035, sameSwims: 0.06, sameLine: 0.1 };
 const BETWEEN = { mostLines: 2, easier: 0.1 };
 const SERIES_RATIO = 2;
 const LONG_SWIM = 250;
 const SHORTEST_LONE_ECHO = 200;
 
 const isLong = ({ line: { steps } }: Draft) => steps.length === 1 && (steps[0]?.distance ?? 0) >= LONG_SWIM;
+const shareAStroke = (a: Draft, b: Draft) => a.line.strokes.some((stroke) => b.line.strokes.includes(stroke));
 const isSlight = (draft: Draft) => isLone(draft) && draft.distance < SHORTEST_LONE_ECHO;
 
 /** Lines with the same count in each step, as 2 × (3 × 100, 150) and 3 × (3 × 75, 125) have. */
@@ -64,7 +65,7 @@ function isMoreOfTheSame(a: Draft, b: Draft): boolean {
 
     const gap = haveSameDistances ? a.ease - b.ease : easeOfShared(a, b) - easeOfShared(b, a);
     const isSameLine =
-        haveSameDistances && (a.line.steps.length > 1 || (a.repeats.length > 2 && areBuiltAlike(a, b)));
+        (a.line.steps.length > 1 && b.line.steps.length > 1) || (a.repeats.length > 2 && areBuiltAlike(a, b));
     return (
         Math.abs(gap) <= (isSameLine ? SAME_EFFORT.sameLine : SAME_EFFORT.sameSwims) &&
         !isWarmUp(a, gap) &&
@@ -93,14 +94,27 @@ function areLooseRounds(drafts: readonly Draft[], first: number, second: number)
         (afterA.repeats.length > 2 && areBuiltAlike(afterA, afterB) && isOneEffort(afterA, afterB));
     if (!isFollowedAlike) return false;
     const isWorkTheLarger = distanceBetween(drafts, first, second) <= Math.max(a.distance, b.distance);
-    return isMoreOfTheSame(a, b) || (isMarked && isWorkTheLarger && isOneEffort(a, b));
+    return (
+        isMoreOfTheSame(a, b) ||
+        (isMarked && isWorkTheLarger && a.line.steps.length + b.line.steps.length === 2 && isOneEffort(a, b))
+    );
+}
+
+/** The same line again at another distance: 4 × 200 and 4 × 100 at one pace, or rounds built alike. */
+function areInSeries(a: Draft, b: Draft): boolean {
+    if (a.repeats.length < 3 || ratio(a.distance, b.distance) > SERIES_RATIO || !areBuiltAlike(a, b))
+        return false;
+    const isOnePace =
+        a.line.strokes.join() === b.line.strokes.join() &&
+        Math.abs(meanOf(a.work, 'logPace') - meanOf(b.work, 'logPace')) <= SAME_EFFORT.onePace;
+    return (a.line.steps.length > 1 ? shareAStroke(a, b) : isOnePace) && isOneEffort(a, b);
 }
 
 /** Long swims of one stroke at one effort are one set, whatever their distances. */
 function areLongSwims(a: Draft, b: Draft): boolean {
     const gap = a.ease - b.ease;
     return (
-        Math.abs(gap) <= SAME_EFFORT.longSwims &&
+        Math.abs(gap) <= SAME_EFFORT.onePace &&
         isLong(a) &&
         isLong(b) &&
         a.line.strokes[0] === b.line.strokes[0] &&
@@ -112,19 +126,22 @@ function areLongSwims(a: Draft, b: Draft): boolean {
 /** The last line that the line at `start` is tied to by coming round again. */
 export function endOfEcho(drafts: readonly Draft[], start: number): number {
     const first = drafts[start] as Draft;
-    for (let index = Math.min(start + 1 + BETWEEN.mostLines, drafts.length - 1); index > start; index--) {
+    const mostBetween = first.line.steps.length > 1 ? BETWEEN.mostLines + 1 : BETWEEN.mostLines;
+    for (let index = Math.min(start + 1 + mostBetween, drafts.length - 1); index > start; index--) {
         if (index > start + 1 && areLooseRounds(drafts, start, index)) return index + 1;
         const echo = drafts[index] as Draft;
         const between = distanceBetween(drafts, start, index);
-        if (between > Math.min(first.distance, echo.distance) || isSlight(first) || isSlight(echo)) continue;
+        if (
+            between > Math.min(first.distance, echo.distance) * (isLong(first) && isLong(echo) ? 2 : 1) ||
+            isSlight(first) ||
+            isSlight(echo)
+        )
+            continue;
         if (between > 0 && ratio(first.distance, echo.distance) > MOST_SIZE_RATIO && first.line.rounds === 1)
             continue;
-        const isNextInSeries =
-            first.line.steps.length > 1 &&
-            areBuiltAlike(first, echo) &&
-            ratio(first.distance, echo.distance) < SERIES_RATIO &&
-            isOneEffort(first, echo);
-        if (isNextInSeries || areLongSwims(first, echo) || isMoreOfTheSame(first, echo)) return index;
+        if (areInSeries(first, echo) || areLongSwims(first, echo)) return index;
+        if (isMoreOfTheSame(first, echo) && (shareAStroke(first, echo) || areBuiltAlike(first, echo)))
+            return index;
     }
     return start;
 }

@@ -1,10 +1,10 @@
 /** What lines must share to be one set. */
-import { isTechniqueWork } from '../../../models/swim';
 import type { Draft } from './draftBlock';
 import { meanOf } from './repeats';
 
-/** The most that two lines of one set differ in effort. */
+/** The most that two lines of one set differ in effort. Across strokes the measure is rougher. */
 export const EFFORT_SLACK = 0.08;
+const OTHER_STROKE_SLACK = 0.11;
 const WARM_UP_SLOWER = 0.025;
 
 /** The most that the lines of one set differ in size. */
@@ -12,9 +12,8 @@ export const MOST_SIZE_RATIO = 3;
 
 export const ratio = (a: number, b: number) => (a > b ? a / b : b / a);
 export const isLone = ({ repeats }: Draft) => repeats.length === 1;
-export const isTechnique = ({ line }: Draft) => line.strokes.every(isTechniqueWork);
 export const isSameSort = (a: Draft, b: Draft) =>
-    isTechnique(a) === isTechnique(b) && a.line.kit?.join() === b.line.kit?.join();
+    a.isTechnique === b.isTechnique && a.line.kit?.join() === b.line.kit?.join();
 
 /** An early line is the warm-up if it is `slower` than what follows. A short first line is, unless it is far harder. */
 export function isWarmUp({ repeats }: Draft, slower: number): boolean {
@@ -29,10 +28,13 @@ export function isWarmUp({ repeats }: Draft, slower: number): boolean {
 export function isOneEffort(a: Draft, b: Draft): boolean {
     const gap = a.ease - b.ease;
     if (isWarmUp(a, gap) || !isSameSort(a, b)) return false;
-    if (Math.abs(gap) <= EFFORT_SLACK) return true;
+    const strokes = [a.line.strokes[0], b.line.strokes[0]];
+    const isAnotherStroke =
+        strokes[0] !== strokes[1] && !strokes.includes('mixed') && !isLone(a) && !isLone(b);
+    if (Math.abs(gap) <= (isAnotherStroke ? OTHER_STROKE_SLACK : EFFORT_SLACK)) return true;
     // A set may hold one pace as its distance changes.
     return (
-        a.line.strokes[0] === b.line.strokes[0] &&
+        strokes[0] === strokes[1] &&
         Math.abs(meanOf(a.work, 'logPace') - meanOf(b.work, 'logPace')) <= EFFORT_SLACK
     );
 }

@@ -21,7 +21,7 @@ export interface Place {
  * when the pace is far too quick, or the count is odd: few sets end at the far wall.
  */
 const FLAW_COST = { plainMiscount: 1.5, miscount: 2.2, cutInTwo: 2.3, cutInHalf: 4.5 };
-const FLAW_SUPPORT = { slight: 0, rightTime: -1, miscount: -2, cut: -3 };
+const FLAW_SUPPORT = { slight: 0, plain: -1, miscount: -2, cut: -3 };
 
 export const MOST_LENGTHS_OUT = 2;
 
@@ -43,14 +43,23 @@ function isMiscount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredR
     );
 }
 
-function mayBeOneSwim(a: MeasuredRepeat, b: MeasuredRepeat, like: MeasuredRepeat): boolean {
+/** Two laps as one swim, where no rest is known between them and their pace is right. */
+function cutInTwo({ start, like: a }: Place, { end, like: b }: Place, like: MeasuredRepeat): Place | null {
     const logPace = Math.log((a.timeSec + b.timeSec) / (a.distance + b.distance));
-    return (
+    const mayBeOneSwim =
         !a.typed &&
         (a.restSec ?? 0) <= LONGEST_STUMBLE_SEC &&
         isTechniqueWork(a.stroke) === isTechniqueWork(b.stroke) &&
-        Math.abs(logPace - like.logPace) < MISCOUNT.paceSlack
-    );
+        Math.abs(logPace - like.logPace) < MISCOUNT.paceSlack;
+    if (!mayBeOneSwim) return null;
+
+    const areHalves = a.lengthCount === b.lengthCount;
+    const onlyInside = Math.min(a.lengthCount, b.lengthCount) > MOST_LENGTHS_OUT;
+    const cost = areHalves ? FLAW_COST.cutInHalf : FLAW_COST.cutInTwo;
+    const isStumble =
+        Math.min(a.lengthCount, b.lengthCount) * 3 <= Math.max(a.lengthCount, b.lengthCount) && !onlyInside;
+    const support = isStumble ? FLAW_SUPPORT.plain : FLAW_SUPPORT.cut;
+    return { start, end, lengthCount: a.lengthCount + b.lengthCount, like, cost, support, onlyInside };
 }
 
 function miscounted({ start, end, like: repeat }: Place, lengthCount: number, like: MeasuredRepeat): Place {
@@ -61,7 +70,7 @@ function miscounted({ start, end, like: repeat }: Place, lengthCount: number, li
     const support = isSlight
         ? FLAW_SUPPORT.slight
         : hasRightTime
-          ? FLAW_SUPPORT.rightTime
+          ? FLAW_SUPPORT.plain
           : FLAW_SUPPORT.miscount;
     return {
         start,
@@ -102,18 +111,8 @@ export function fit(
 
     const neighbour = missing > 0 && index + direction >= 0 ? recorded[index + direction] : undefined;
     if (neighbour?.lengthCount === missing) {
-        const first = direction > 0 ? place : neighbour;
-        const cost = missing === place.lengthCount ? FLAW_COST.cutInHalf : FLAW_COST.cutInTwo;
-        if (mayBeOneSwim(first.like, (direction > 0 ? neighbour : place).like, like))
-            return {
-                start: first.start,
-                end: first.start + 2,
-                lengthCount,
-                like,
-                cost,
-                support: FLAW_SUPPORT.cut,
-                onlyInside: Math.min(missing, place.lengthCount) > MOST_LENGTHS_OUT,
-            };
+        const cut = direction > 0 ? cutInTwo(place, neighbour, like) : cutInTwo(neighbour, place, like);
+        if (cut) return cut;
     }
 
     if (Math.abs(missing) > MOST_LENGTHS_OUT) return null;

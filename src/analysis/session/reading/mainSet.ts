@@ -2,7 +2,6 @@
 import { isTechniqueWork } from '../../../models/swim';
 import { clamp, meanBy, sumBy } from '../../../utils/maths';
 import type { Draft } from './draftBlock';
-import { isTechnique } from './effort';
 import { paceAsHundred } from './repeats';
 
 /** A line weighs its distance, times those of these that apply. */
@@ -16,6 +15,9 @@ const WEIGHT = {
     earlyButQuick: 0.5,
 };
 
+/** A set loses weight for each line beyond its first, so that a sprawling one gives way to a plain one. */
+const EXTRA_LINE_WEIGHT = 0.9;
+
 /** Each 1% by which a line is quicker than the session adds 5% to its weight, up to a limit. */
 const EFFORT = { gain: 5, most: 0.15 };
 
@@ -25,11 +27,11 @@ const LONE_SET = { leastShare: 0.3, leastDistance: 200, quicker: 0.08 };
 const LONG_SWIM = 800;
 const LONGEST_WARM_UP_SWIM = 500;
 
-function structureOf({ repeats, distance, line }: Draft): number {
+/** A long swim is a set in itself, unless it opens a session that has real sets. */
+function structureOf({ repeats, distance, line }: Draft, hasPatterns: boolean): number {
     if (repeats.length > 2) return line.rounds === 2 ? WEIGHT.pair : 1;
-    return repeats.length === 2 || (distance >= LONG_SWIM && repeats[0]?.laps.first !== 0)
-        ? WEIGHT.pair
-        : WEIGHT.single;
+    const isLongSwim = distance >= LONG_SWIM && !(hasPatterns && repeats[0]?.laps.first === 0);
+    return repeats.length === 2 || isLongSwim ? WEIGHT.pair : WEIGHT.single;
 }
 
 function sizeOf({ repeats }: Draft, earlyWeight: number): number {
@@ -44,35 +46,45 @@ function sizeOf({ repeats }: Draft, earlyWeight: number): number {
 
 /** Swimmers differ so widely in their other strokes that only half the allowance for a stroke is given here. */
 function cautiousEaseOf({ ease, work, line: { strokes } }: Draft): number {
-    const isPlain = strokes.every((stroke) => stroke === 'free') || strokes.some(isTechniqueWork);
+    const isPlain = (strokes.length === 1 && strokes[0] === 'free') || strokes.some(isTechniqueWork);
     return isPlain ? ease : (ease + meanBy(work, paceAsHundred)) / 2;
 }
 
 function weightOf(draft: Draft, quicker: number): number {
-    if (isTechnique(draft)) return sizeOf(draft, WEIGHT.early) * structureOf(draft) * WEIGHT.technique;
+    if (draft.isTechnique) return sizeOf(draft, WEIGHT.early) * WEIGHT.technique;
     const size = sizeOf(draft, quicker > 0 ? WEIGHT.earlyButQuick : WEIGHT.early);
-    return size * structureOf(draft) * Math.exp(clamp(quicker, -EFFORT.most, EFFORT.most) * EFFORT.gain);
+    return size * Math.exp(clamp(quicker, -EFFORT.most, EFFORT.most) * EFFORT.gain);
 }
 
-/** The index of the main set, or -1 in a swim with no structure. */
-export function pickMainSet(sets: readonly Draft[][]): number {
-    const drafts = sets.flat();
+/** One of the sets or one of their lines; none in a swim with no structure. `drafts` are the sets' lines in order. */
+export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]): Draft[] {
     const eases = drafts.map(cautiousEaseOf);
     const total = sumBy(drafts, ({ distance }) => distance);
     const sessionEase =
-        drafts.reduce((sum, { distance }, at) => sum + distance * (eases[at] ?? 0), 0) / total;
-    let next = 0;
-    const weights = sets.map((set) =>
-        set.reduce((sum, draft) => sum + weightOf(draft, sessionEase - (eases[next++] ?? 0)), 0),
-    );
-    const index = weights.reduce((best, weight, at) => (weight > (weights[best] ?? 0) ? at : best), 0);
+        drafts.reduce((sum, { distance }, index) => sum + distance * (eases[index] ?? 0), 0) / total;
+    const hasPatterns = drafts.some(({ repeats }) => repeats.length > 2);
 
-    const main = sets[index] ?? [];
+    let main: Draft[] = [];
+    let heaviest = 0;
+    let index = 0;
+    sets.forEach((set) => {
+        let sum = 0;
+        set.forEach((draft) => {
+            const weight =
+                weightOf(draft, sessionEase - (eases[index++] ?? 0)) * structureOf(draft, hasPatterns);
+            sum += weight;
+            if (weight <= heaviest) return;
+            main = [draft];
+            heaviest = weight;
+        });
+        const weight = sum * EXTRA_LINE_WEIGHT ** (set.length - 1);
+        if (weight <= heaviest) return;
+        main = set;
+        heaviest = weight;
+    });
+
     const only = main[0];
-    if (!only || main.length > 1 || only.repeats.length > 2) return only ? index : -1;
-    const standsOut = only.distance >= LONE_SET.leastDistance && sessionEase - only.ease >= LONE_SET.quicker;
-    const hasStructure = drafts.some(({ repeats }) => repeats.length > 2);
-    const isLarge = only.distance >= total * LONE_SET.leastShare;
-    // Effort in other strokes is too rough a measure to tell.
-    return isLarge || hasStructure || (standsOut && only.line.strokes[0] === 'free') ? index : -1;
+    if (!only || hasPatterns || main.length > 1 || only.distance >= total * LONE_SET.leastShare) return main;
+    const isQuickFreestyle = only.line.strokes[0] === 'free' && sessionEase - only.ease >= LONE_SET.quicker;
+    return isQuickFreestyle && only.distance >= LONE_SET.leastDistance ? main : [];
 }

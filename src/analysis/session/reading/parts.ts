@@ -2,7 +2,6 @@
 import type { Part, SwumBlock } from '../../../models/session';
 import { runsOf } from '../../../utils/lists';
 import { type Draft, draftOf } from './draftBlock';
-import { isTechnique } from './effort';
 import { meanOf } from './repeats';
 
 /** A session's lines. With no main set, all of them come `before`. */
@@ -15,7 +14,7 @@ export interface Outline {
 /** This many short lines in a row, of one or two swims each, are written as one. A main set is spelled out further. */
 const LOOSE = { leastLines: 3, leastInMainSet: 5, longest: 500 };
 const WARM_UP = { longest: 1200, slower: 0.04 };
-const COOL_DOWN = { longest: 800, short: 400, last: -0.005, earlier: 0.1, slack: 0.05 };
+const COOL_DOWN = { longest: 800, short: 400, mostRepeats: 6, last: -0.005, earlier: 0.1, slack: 0.05 };
 
 function isLoose({ repeats, distance, line }: Draft): boolean {
     return repeats.length <= 2 && distance < LOOSE.longest && !line.kit && !repeats[0]?.typed;
@@ -30,20 +29,14 @@ function withLooseLinesJoined(drafts: Draft[], leastLines: number): Draft[] {
     );
 }
 
-/** The first line, and those that start early and are easier than the main set. */
+/** The first line, and early ones that are easier than the main set. A lone swim need only be no harder. */
 function countWarmUps(before: readonly Draft[], main: Draft): number {
     let swum = 0;
-    const count = before.findIndex((draft, index) => {
-        const { distance, ease, repeats } = draft;
+    const count = before.findIndex(({ distance, ease, repeats, isTechnique }, index) => {
         swum += distance;
-        return (
-            index > 0 &&
-            !(
-                repeats[0]?.early &&
-                swum <= WARM_UP.longest &&
-                (ease > main.ease + WARM_UP.slower || isTechnique(draft))
-            )
-        );
+        const isEasier =
+            isTechnique || ease - main.ease > (repeats.length > 1 ? WARM_UP.slower : -WARM_UP.slower);
+        return index > 0 && !(repeats[0]?.early && swum <= WARM_UP.longest && isEasier);
     });
     return count < 0 ? before.length : count;
 }
@@ -65,7 +58,16 @@ function countCoolDowns(after: readonly Draft[], main: Draft, sessionEase: numbe
     const count = [...after].reverse().findIndex((draft, index) => {
         swum += draft.distance;
         const longest = draft.ease > sessionEase ? COOL_DOWN.longest : COOL_DOWN.short;
-        return swum > longest || !isNoHarder(draft, main, index === 0 ? COOL_DOWN.last : COOL_DOWN.earlier);
+        return (
+            swum > longest ||
+            !isNoHarder(
+                draft,
+                main,
+                index === 0 && draft.repeats.length <= COOL_DOWN.mostRepeats
+                    ? COOL_DOWN.last
+                    : COOL_DOWN.earlier,
+            )
+        );
     });
     return count < 0 ? after.length : count;
 }

@@ -1,9 +1,10 @@
 /** Lines that step one way in distance, as 6 × 150, 6 × 100, 6 × 50 do. */
 import { type Draft, draftOf } from './draftBlock';
 import { isEasyBeside } from './easySwims';
-import { distanceBetween, EFFORT_SLACK, isLone, isOneEffort, MOST_SIZE_RATIO, ratio } from './effort';
+import { distanceBetween, isLone, isOneEffort, MOST_SIZE_RATIO, ratio } from './effort';
 
 const STEPS = { least: 3, mostRatio: 2 };
+const CLOSE_EFFORT = 0.045;
 
 /** What lies between two steps is at most this many lines, and this share of the smaller step. */
 const BETWEEN = { mostLines: 2, mostShare: 0.6 };
@@ -38,14 +39,13 @@ function endOfWay(drafts: readonly Draft[], start: number, way: number): number 
             continue;
         const isLevel = a.distance === b.distance;
         const isNextStep =
-            (isLevel
-                ? index === end + 1
-                : ratio(a.reps * a.distance, b.reps * b.distance) <= MOST_SIZE_RATIO) &&
+            (!isLevel || (index === end + 1 && Math.abs(last.ease - next.ease) < CLOSE_EFFORT)) &&
+            ratio(a.reps * a.distance, b.reps * b.distance) <= MOST_SIZE_RATIO &&
             stepsOf(next, way) > 0 &&
             distanceBetween(drafts, end, index) <=
                 BETWEEN.mostShare * Math.min(last.distance, next.distance) &&
             // An easier lone swim, or last line, is more likely a recovery or the cool-down.
-            ((!isLone(next) && index < drafts.length - 1) || next.ease - last.ease < EFFORT_SLACK * 0.6) &&
+            ((!isLone(next) && index < drafts.length - 1) || next.ease - last.ease < CLOSE_EFFORT) &&
             isOneEffort(last, next);
         if (!isNextStep) continue;
         steps += stepsOf(next, way) - (isLevel ? 1 : 0);

@@ -8,7 +8,7 @@ const LONGEST_ROUND = { repeats: 24, steps: 6 };
 const MOST_FLAWS = 8;
 
 /** Small costs, which settle what distances alone leave open. */
-const TIE_BREAK = { unevenness: 3, openEnd: 0.3, easyStart: 1.2, oddModel: 0.05 };
+const TIE_BREAK = { unevenness: 3, openEnd: 0.3, easyStart: 1.2, twoStrokes: 1.2, oddModel: 0.05 };
 
 /** A round that starts in the middle of like repeats, at no change of pace, is likely out of step. */
 const MID_RUN = { cost: 1.5, paceSlack: 0.06 };
@@ -70,6 +70,22 @@ function startsEasy(round: readonly Place[]): boolean {
     return (round[0]?.like.ease ?? 0) - (round[round.length - 1]?.like.ease ?? 0) > EASY_BETWEEN;
 }
 
+/** What speaks against rounds ending here. Two rounds in different strokes are often chance. */
+function endCost(places: readonly Place[], period: number): number {
+    const first = places[0] as Place;
+    const last = places[places.length - 1] as Place;
+    const fellow = places[places.length - 1 - period] as Place;
+    if (places.length % period > 0) return TIE_BREAK.openEnd + edgeCost(last, fellow);
+
+    const isChancy =
+        places.length === 2 * period &&
+        last.like.stroke !== fellow.like.stroke &&
+        first.like.stroke !== places[period]?.like.stroke;
+    // The last of the easy swims between is often the easiest.
+    const endsEasy = fellow.like.ease - first.like.ease > EASY_BETWEEN;
+    return (endsEasy ? 0 : edgeCost(last, fellow)) + (isChancy ? TIE_BREAK.twoStrokes : 0);
+}
+
 /** Takes the `period` swims from `start` as the model round, and offers every count of rounds that follows it. */
 function followRounds(search: Search, start: number, period: number, lineCost: number): void {
     const { recorded, costs, lengthCounts } = search;
@@ -110,16 +126,7 @@ function followRounds(search: Search, start: number, period: number, lineCost: n
         if (period === 1) {
             if (!place.onlyInside) offer(search, cost, shape, places, period);
         } else if (slot === 0 || mayEndAt(search, start, period, slot, Math.floor(places.length / period))) {
-            const isOpen = slot > 0;
-            // The last of the easy swims between is often the easiest.
-            const isEasyStep = !isOpen && fellow.like.ease - (places[0] as Place).like.ease > EASY_BETWEEN;
-            offer(
-                search,
-                cost + (isEasyStep ? 0 : edgeCost(place, fellow)) + (isOpen ? TIE_BREAK.openEnd : 0),
-                shape,
-                places,
-                period,
-            );
+            offer(search, cost + endCost(places, period), shape, places, period);
         }
     }
 }
