@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { swimOf, typedLap } from '../../../../test/swims';
 import { blockSchema } from '../../../models/session';
 import { STROKES } from '../../../models/swim';
@@ -7,8 +7,8 @@ import { lapsOf, storedBlocks } from '../blocks';
 import { lineDistance } from '../lines';
 import { writeLine } from '../notation';
 import { blocksOf } from '../readBlocks';
-import { boardOf } from './board';
-import { generatedWorkout, MAIN_SETS } from './generatedWorkouts';
+import { boardOf } from '../../../../test/boards';
+import { generatedWorkout, MAIN_SETS } from '../../../../test/generatedWorkouts';
 
 const EACH_SHAPE = 100;
 

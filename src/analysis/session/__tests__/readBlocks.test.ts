@@ -2,7 +2,7 @@ import { POOL_50M, swimOf, timedLap, typedLap } from '../../../../test/swims';
 import { alikeRepeats, heartRateOf, roundsOf, testOf, workPaceOf } from '../blocks';
 import { lineOf } from '../lines';
 import { blocksOf } from '../readBlocks';
-import { boardOf, mainOf, mainText, swimFrom, withMarks } from './board';
+import { boardOf, mainOf, mainText, swimFrom, withMarks } from '../../../../test/boards';
 
 const again = (count, text) => Array(count).fill(text).join(' ');
 const session = (main) => `500@112 ${main} 150@125`;

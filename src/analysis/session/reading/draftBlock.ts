@@ -36,7 +36,8 @@ interface StepGroup {
 function isOwnStroke(repeats: readonly MeasuredRepeat[], place: number, period: number): boolean {
     const { stroke, lengthCount } = repeats[place] as MeasuredRepeat;
     const before = repeats[place - 1]?.stroke;
-    if (stroke === before || period === repeats.length) return false;
+    const isBetween = place > (repeats.length % period || period);
+    if (stroke === before || period === repeats.length || isBetween) return false;
     const isPair =
         (place < 2 || repeats[place - 2]?.lengthCount !== lengthCount) &&
         (place + 1 === period || repeats[place + 1]?.lengthCount !== lengthCount);

@@ -14,7 +14,7 @@ export interface Outline {
 /** This many short lines in a row, of one or two swims each, are written as one. A main set is spelled out further. */
 const LOOSE = { leastLines: 3, leastInMainSet: 5, longest: 500 };
 const WARM_UP = { longest: 1200, slower: 0.04 };
-const COOL_DOWN = { longest: 800, short: 400, mostRepeats: 6, last: -0.005, earlier: 0.1, slack: 0.05 };
+const COOL_DOWN = { longest: 800, short: 400, slower: 0.1, perRepeat: 0.012, slack: 0.05 };
 
 function isLoose({ repeats, distance, line }: Draft): boolean {
     return repeats.length <= 2 && distance < LOOSE.longest && !line.kit && !repeats[0]?.typed;
@@ -58,16 +58,9 @@ function countCoolDowns(after: readonly Draft[], main: Draft, sessionEase: numbe
     const count = [...after].reverse().findIndex((draft, index) => {
         swum += draft.distance;
         const longest = draft.ease > sessionEase ? COOL_DOWN.longest : COOL_DOWN.short;
-        return (
-            swum > longest ||
-            !isNoHarder(
-                draft,
-                main,
-                index === 0 && draft.repeats.length <= COOL_DOWN.mostRepeats
-                    ? COOL_DOWN.last
-                    : COOL_DOWN.earlier,
-            )
-        );
+        // The more it looks like a set, the slower it must be.
+        const slower = index > 0 ? COOL_DOWN.slower : Math.min(COOL_DOWN.slower, (draft.repeats.length - 2.5) * COOL_DOWN.perRepeat);
+        return swum > longest || !isNoHarder(draft, main, slower);
     });
     return count < 0 ? after.length : count;
 }

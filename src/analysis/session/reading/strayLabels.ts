@@ -6,11 +6,11 @@ import { type MeasuredRepeat, paceAsHundred, relabel } from './repeats';
 type Group = readonly MeasuredRepeat[];
 
 /** Where this share of the labels take turns, as in IM order, the rest were misread. */
-const TURNS = { agreement: 0.7, most: 4 };
+const TURNS = { agreement: 0.7, most: 4, view: 12 };
 
 /** `mixed` needs only one misread length, so it may be most of the labels. Any other stray label is rare. */
 const MOST_OF_LABELS = { mixed: 0.7, rare: 0.25 };
-const PACE_SLACK = { common: 0.025, rare: 0.04 };
+const PACE_SLACK = { common: 0.025, rare: 0.04, byTurns: 0.08 };
 
 /** In the order first swum. */
 export function strokesOf(repeats: Group): Stroke[] {
@@ -91,19 +91,21 @@ function areStray(group: Group, usual: Group, total: number): boolean {
     return group.length <= total * MOST_OF_LABELS.mixed && gap < PACE_SLACK.common;
 }
 
+function mendTurns(repeats: Group, turns: readonly Stroke[]): void {
+    repeats.forEach((repeat, index) => {
+        const stroke = turns[index % turns.length] ?? 'mixed';
+        if (stroke === repeat.stroke || stroke === 'mixed' || isSwimmersWord(repeat) || isTechniqueWork(repeat.stroke)) return;
+        const gap = paceAsHundred(repeat) - meanBy(withStroke(repeats.slice(Math.max(0, index - TURNS.view), index + TURNS.view), stroke), paceAsHundred);
+        if (Math.abs(gap) < PACE_SLACK.byTurns) relabel(repeat, stroke);
+    });
+}
+
 /** Repeats that were swum at the pace of the commonest stroke among them take that stroke. */
 export function mendStrayLabels(repeats: Group): void {
     const strokes = strokesOf(repeats);
     if (strokes.length === 1) return;
     const turns = turnsOf(repeats);
-    if (turns) {
-        repeats.forEach((repeat, index) => {
-            const stroke = turns[index % turns.length] ?? 'mixed';
-            if (!isSwimmersWord(repeat) && stroke !== 'mixed' && !isTechniqueWork(repeat.stroke))
-                relabel(repeat, stroke);
-        });
-        return;
-    }
+    if (turns) return mendTurns(repeats, turns);
 
     const groups = strokes.map((stroke) => withStroke(repeats, stroke));
     const usual = groups.reduce((a, b) => (namedCount(b) > namedCount(a) ? b : a));
