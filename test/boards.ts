@@ -1,7 +1,7 @@
 /** Laps written in a few characters each, and sessions read back as text. */
-import { swimOf, typedLap } from './swims';
 import { writeLine } from '../src/analysis/session/notation';
 import { blocksOf } from '../src/analysis/session/readBlocks';
+import { swimOf, typedLap } from './swims';
 
 /** "4x100@90r20 200back@110": an optional count, the distance, a stroke, the pace per 100 and the rest after each. */
 export function swimFrom(text, fields = {}) {

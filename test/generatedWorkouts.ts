@@ -1,6 +1,6 @@
 /** Seeded workouts of every shape, each as its coach wrote it and as a watch or a log would have recorded it. */
-import { POOL_25M, POOL_25YD, POOL_50M, swimOf, typedLap } from './swims';
 import { pickOne, seededRandom } from '../src/utils/random';
+import { POOL_25M, POOL_25YD, POOL_50M, swimOf, typedLap } from './swims';
 
 /** As multiples of the swimmer's pace for hard 100s. */
 const EFFORT = { flatOut: 0.9, fast: 0.93, work: 1, steady: 1.08, loose: 1.14, easy: 1.25 };

@@ -1,9 +1,9 @@
 /** Lines as a coach writes them. Sessions, plans and next steps all take their words from here. */
-import { maxBy, sumBy } from '../../utils/maths';
 import { STROKE_WORDS } from '../../data/labels';
 import type { Line, Part, SessionKind, Step } from '../../models/session';
 import { MEDLEY_ORDER, type Stroke } from '../../models/swim';
 import { formatClock, formatNumber } from '../../utils/format';
+import { maxBy, sumBy } from '../../utils/maths';
 import { inWords, listed } from '../../utils/words';
 import { lineDistance, workSteps } from './lines';
 

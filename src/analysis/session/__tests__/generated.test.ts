@@ -1,4 +1,6 @@
 import * as fc from 'fast-check';
+import { boardOf } from '../../../../test/boards';
+import { generatedWorkout, MAIN_SETS } from '../../../../test/generatedWorkouts';
 import { swimOf, typedLap } from '../../../../test/swims';
 import { blockSchema } from '../../../models/session';
 import { STROKES } from '../../../models/swim';
@@ -7,8 +9,6 @@ import { lapsOf, storedBlocks } from '../blocks';
 import { lineDistance } from '../lines';
 import { writeLine } from '../notation';
 import { blocksOf } from '../readBlocks';
-import { boardOf } from '../../../../test/boards';
-import { generatedWorkout, MAIN_SETS } from '../../../../test/generatedWorkouts';
 
 const EACH_SHAPE = 100;
 

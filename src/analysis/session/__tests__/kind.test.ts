@@ -1,7 +1,7 @@
+import { swimFrom, withMarks } from '../../../../test/boards';
 import { POOL_25M } from '../../../../test/swims';
 import { kindOf } from '../kind';
 import { blocksOf } from '../readBlocks';
-import { swimFrom, withMarks } from '../../../../test/boards';
 
 const kindFor = (swim, context = {}) =>
     kindOf(blocksOf(typeof swim === 'string' ? swimFrom(swim) : swim, []), {

@@ -1,6 +1,6 @@
+import { mainOf, swimFrom, withMarks } from '../../../../test/boards';
 import { lineDistance, lineOf, repeatsLine, setKeyOf } from '../lines';
 import { nameSet, shortNameOfSet, writeLine } from '../notation';
-import { mainOf, swimFrom, withMarks } from '../../../../test/boards';
 
 const steps = (...distances) => distances.map((distance) => ({ reps: 1, distance }));
 const easy = (distance) => ({ reps: 1, distance, easy: true });

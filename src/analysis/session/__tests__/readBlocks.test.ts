@@ -1,8 +1,8 @@
+import { boardOf, mainOf, mainText, swimFrom, withMarks } from '../../../../test/boards';
 import { POOL_50M, swimOf, timedLap, typedLap } from '../../../../test/swims';
 import { alikeRepeats, heartRateOf, roundsOf, testOf, workPaceOf } from '../blocks';
 import { lineOf } from '../lines';
 import { blocksOf } from '../readBlocks';
-import { boardOf, mainOf, mainText, swimFrom, withMarks } from '../../../../test/boards';
 
 const again = (count, text) => Array(count).fill(text).join(' ');
 const session = (main) => `500@112 ${main} 150@125`;

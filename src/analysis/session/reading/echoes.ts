@@ -141,7 +141,9 @@ export function endOfEcho(drafts: readonly Draft[], start: number): number {
             continue;
         if (areInSeries(first, echo) || areLongSwims(first, echo)) return index;
         // In another stroke, only the whole line again belongs to the set.
-        const isWholeLine = first.repeats.length === echo.repeats.length || Math.min(first.line.steps.length, echo.line.steps.length) > 1;
+        const isWholeLine =
+            first.repeats.length === echo.repeats.length ||
+            Math.min(first.line.steps.length, echo.line.steps.length) > 1;
         if (isMoreOfTheSame(first, echo) && (isWholeLine || shareAStroke(first, echo))) return index;
     }
     return start;

@@ -59,7 +59,10 @@ function countCoolDowns(after: readonly Draft[], main: Draft, sessionEase: numbe
         swum += draft.distance;
         const longest = draft.ease > sessionEase ? COOL_DOWN.longest : COOL_DOWN.short;
         // The more it looks like a set, the slower it must be.
-        const slower = index > 0 ? COOL_DOWN.slower : Math.min(COOL_DOWN.slower, (draft.repeats.length - 2.5) * COOL_DOWN.perRepeat);
+        const slower =
+            index > 0
+                ? COOL_DOWN.slower
+                : Math.min(COOL_DOWN.slower, (draft.repeats.length - 2.5) * COOL_DOWN.perRepeat);
         return swum > longest || !isNoHarder(draft, main, slower);
     });
     return count < 0 ? after.length : count;

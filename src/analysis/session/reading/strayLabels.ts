@@ -94,8 +94,19 @@ function areStray(group: Group, usual: Group, total: number): boolean {
 function mendTurns(repeats: Group, turns: readonly Stroke[]): void {
     repeats.forEach((repeat, index) => {
         const stroke = turns[index % turns.length] ?? 'mixed';
-        if (stroke === repeat.stroke || stroke === 'mixed' || isSwimmersWord(repeat) || isTechniqueWork(repeat.stroke)) return;
-        const gap = paceAsHundred(repeat) - meanBy(withStroke(repeats.slice(Math.max(0, index - TURNS.view), index + TURNS.view), stroke), paceAsHundred);
+        if (
+            stroke === repeat.stroke ||
+            stroke === 'mixed' ||
+            isSwimmersWord(repeat) ||
+            isTechniqueWork(repeat.stroke)
+        )
+            return;
+        const gap =
+            paceAsHundred(repeat) -
+            meanBy(
+                withStroke(repeats.slice(Math.max(0, index - TURNS.view), index + TURNS.view), stroke),
+                paceAsHundred,
+            );
         if (Math.abs(gap) < PACE_SLACK.byTurns) relabel(repeat, stroke);
     });
 }
