@@ -57,5 +57,3 @@ export interface Dependencies {
     strava: StravaDependencies | null;
     now(): number;
 }
-
-export type Services = Dependencies;

@@ -11,6 +11,9 @@ function emitterFor(mock) {
     return (event) => [...listeners].forEach((listener) => listener(event));
 }
 
+// React Native defines this, and Node 20 doesn't.
+globalThis.navigator ??= { product: 'ReactNative' };
+
 const emitLink = emitterFor(Linking);
 
 const system = {
