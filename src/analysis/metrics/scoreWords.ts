@@ -1,6 +1,6 @@
 /** The Swim Score's parts with their inputs in words, and what the score should be held against. */
 import { SCORE_WEIGHTS, type ScoreParts } from '../../models/analysis';
-import type { Unit } from '../../models/swim';
+import type { Lap, Unit } from '../../models/swim';
 import type { WorkoutDetail } from '../../models/views';
 import { formatMetricPaceIn, formatNumber, formatPercent } from '../../utils/format';
 import { roundToTotal } from '../../utils/maths';
@@ -8,8 +8,9 @@ import { fromMetres } from '../../utils/units';
 import { capitalised } from '../../utils/words';
 import { isBroken } from '../history/records';
 
-function consistencyBasis(lapCount: number, variation: number): string {
-    if (lapCount === 1) return 'only one lap';
+function consistencyBasis(laps: readonly Lap[], variation: number): string {
+    if (laps.length === 1) return 'only one lap';
+    if (laps.every((lap) => lap.timeEstimated)) return 'laps not timed';
     return variation < 0.005 ? 'all one pace' : `laps vary ${formatPercent(variation)}`;
 }
 
@@ -47,7 +48,7 @@ export function explainScore(detail: WorkoutDetail, profileUnit: Unit) {
         pace: reference
             ? `reference ${formatMetricPaceIn(reference.secPer100M, pool.unit)}`
             : 'no reference yet',
-        consistency: consistencyBasis(laps.length, score.variation),
+        consistency: consistencyBasis(laps, score.variation),
     };
     const points = roundToTotal(score.parts, score.total);
     return {

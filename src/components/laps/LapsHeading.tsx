@@ -1,7 +1,6 @@
 /** The heading of the lap list, with what holds for all of its laps. */
 import { StyleSheet } from 'react-native';
 import { movingSecOf } from '../../analysis/metrics/totals';
-import { hasZone } from '../../analysis/metrics/zones';
 import type { Reference } from '../../models/pace';
 import type { Recording } from '../../models/swim';
 import { space } from '../../theme';
@@ -13,6 +12,7 @@ import Stack from '../common/Stack';
 
 interface LapsHeadingProps {
     swim: Recording;
+    /** Null where the swim shows no zones. */
     reference: Reference | null;
 }
 
@@ -36,7 +36,7 @@ export default function LapsHeading({
                     >{`${formatClock(durationSec)} with rests`}</AppText>
                 )}
             </Heading>
-            {reference?.provisional && !totalsOnly && laps.some(hasZone) && (
+            {reference?.provisional && (
                 <HelpLabel term="provisional" ink="gold">
                     These zones are provisional.
                 </HelpLabel>

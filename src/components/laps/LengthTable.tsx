@@ -47,7 +47,7 @@ export default function LengthTable({ lap, onEditLap, onEditLength }: LengthTabl
                         <AppText variant="badge" ink={length.doubted ? 'gold' : 'text'} tabular>
                             {about + formatSplit(length.timeSec)}
                         </AppText>
-                        <AppText
+{lap.strokeCount !== null && (<><AppText
                             variant="caption"
                             ink="secondary"
                             tabular
@@ -58,7 +58,7 @@ export default function LengthTable({ lap, onEditLap, onEditLength }: LengthTabl
                             variant="caption"
                             ink="secondary"
                             tabular
-                        >{`SWOLF ${efficiency ? about + formatNumber(efficiency.swolf) : DASH}`}</AppText>
+                        >{`SWOLF ${efficiency ? about + formatNumber(efficiency.swolf) : DASH}`}</AppText></>)}
                     </Row>
                 );
                 return isTimed ? (

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { amend, type Amendable } from '../../analysis/corrections/amend';
 import { checkedLaps } from '../../analysis/doubts/findDoubts';
+import { hasZone } from '../../analysis/metrics/zones';
 import { blocksOf } from '../../analysis/session/readBlocks';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import type { Analysis } from '../../models/analysis';
@@ -55,6 +56,8 @@ export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
     );
     const items = useMemo(() => lapListItems(blocks, checkedLaps(laps, doubts)), [blocks, laps, doubts]);
 
+    const zonesFrom = !totalsOnly && laps.some(hasZone) ? reference : null;
+
     const contentOf = (item: LapListItem) => {
         if ('block' in item) return <BlockHeading block={item.block} part={item.part} pool={pool} />;
         if ('round' in item) return <RoundHeading round={item.round} />;
@@ -66,7 +69,7 @@ export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
                     lap={lap}
                     number={index + 1}
                     pool={pool}
-                    reference={totalsOnly ? null : reference}
+                    reference={zonesFrom}
                     easy={easy}
                     isOpen={isOpen}
                     onToggle={() => setOpenLaps({ ...openLaps, [index]: !isOpen })}
@@ -102,7 +105,7 @@ export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
                 onChange={onChange}
             />
             {belowSession}
-            <LapsHeading swim={swim} reference={reference} />
+            <LapsHeading swim={swim} reference={zonesFrom} />
         </Stack>
     );
 

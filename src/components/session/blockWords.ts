@@ -5,6 +5,7 @@ import {
     alikeRepeats,
     heartRateOf,
     lapsOf,
+    testOf,
     usualRestSec,
     workOf,
     workPaceOf,
@@ -73,10 +74,14 @@ export function blockFacts(blocks: readonly SwumBlock[], pool: Pool): string {
     const pace = workPaceOf(blocks, pool);
     const isAverageEnough = times && (only?.steps[0]?.distance ?? 0) <= 100;
     const restSec = only?.steps.length === 1 && !only.sendOffSec && !another && usualRestSec(only);
-    const heartRate = heartRateOf(lapsOf(workOf(blocks)));
+    const work = workOf(blocks);
+    const trusted = work.filter((repeat) => repeat.trusted).length;
+    const speed = testOf(blocks)
+        ? work.map(({ distance, swum }) => `${formatNumber(distance)} in ${timeOf(swum)}`).join(', ')
+        : dotted([times && `Average ${times.average}`, pace && !isAverageEnough && `${formatClock(pace)} per 100`]);
+    const heartRate = heartRateOf(lapsOf(work));
     return dotted([
-        times && `Average ${times.average}`,
-        pace && !isAverageEnough && `${formatClock(pace)} per 100`,
+        speed && trusted < work.length ? `${speed}, from ${trusted} of ${work.length}` : speed,
         restSec && restWords(restSec, lapsOf(only.repeats)),
         heartRate && `${formatNumber(heartRate)} bpm`,
     ]);

@@ -39,7 +39,7 @@ function plot(laps: readonly CheckedLap[], pool: Pool, reference: Reference | nu
             lapIndex,
             mark: estimateMark([lap]) || (lap.lengths.length === 0 ? 'average ' : ''),
             pace: pacePer100(length.timeSec, lapDistance(lap, pool) / lap.lengthCount),
-            color: length.doubted ? colors.secondary : lapColor,
+            color: length.doubted ? colors.gold : lapColor,
         }));
     });
     const sure = lengths.filter(({ doubted }) => !doubted);
