@@ -135,6 +135,8 @@ export interface Briefing {
     headline: string;
     paragraph: string;
     nextStep: string;
+    /** The same in its two parts: the reason, and the set to swim. */
+    nextStepParts: { why: string; what: string };
     /** The repeats that the next step's time and zone are for. */
     keySet: SetToSwim;
     /** All that the next step asks for. */

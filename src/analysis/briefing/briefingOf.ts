@@ -80,10 +80,12 @@ export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing
     const subjectWords = describeSubject(subject, swim, analysis, areTimesGiven);
     const isNamed = analysis.insights.some((insight) => namesTheSet(insight, subject));
     const headlines = [...covered, subjectWords].flatMap((words) => words.headlines);
+    const { why, what } = describeNextStep(nextStep);
     return {
         headline: headlines.find(({ length }) => length <= LONGEST_HEADLINE) ?? '',
         paragraph: paragraphOf(covered, isNamed ? { ...subjectWords, opening: '' } : subjectWords),
-        nextStep: describeNextStep(nextStep),
+        nextStep: `${why} ${what}`,
+        nextStepParts: { why, what },
         keySet: nextStep.key,
         focusSet: { ...nextStep.focusSet, lines: nextStep.lines },
         insights: insights.filter(

@@ -1,7 +1,7 @@
 /** A next step in words: why, the set in the board's notation, its zone or drill, and its time. */
 import { DRILLS } from '../../data/drills';
 import { ZONE_NAMES } from '../../data/labels';
-import type { NextStep, NextStepReason } from '../../models/briefing';
+import type { Briefing, NextStep, NextStepReason } from '../../models/briefing';
 import { formatDistance } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { spokenTime, withArticle } from '../../utils/words';
@@ -69,14 +69,14 @@ function zoneOf(step: NextStep): string {
     }[step.zoneBy];
 }
 
-export function describeNextStep(step: NextStep): string {
+export function describeNextStep(step: NextStep): Briefing['nextStepParts'] {
     const { reason, lines, key, toldBy } = step;
     const why = reasonsFor(spokenTime(step.savedSec ?? 0))[reason];
     const hasSendOff = lines.some(({ sendOffSec }) => sendOffSec);
     const rest = key.restSec && !hasSendOff ? onRest(lines, spokenTime(key.restSec)) : '';
     if (key.drill) {
         const { name, cue } = DRILLS[key.drill];
-        return `${why} Before the main set, swim ${writeReps(key.reps, key.distance)} ${name} drill${rest}. ${cue}.`;
+        return { why, what: `Before the main set, swim ${writeReps(key.reps, key.distance)} ${name} drill${rest}. ${cue}.` };
     }
     const name = aSet(lines);
     const isLong = name.length > LONGEST_NAME && key.targetSec !== null;
@@ -85,5 +85,5 @@ export function describeNextStep(step: NextStep): string {
         : name;
     const swims = toldBy === 'nothing' && !isLong ? null : theSwims({ ...key, toldBy }, key.reps);
     const aim = key.targetSec === null ? '' : `, ${aimOf(step, swims, key.targetSec)}`;
-    return `${why} Swim ${set}${rest}${aim}${zoneOf(step)}.`;
+    return { why, what: `Swim ${set}${rest}${aim}${zoneOf(step)}.` };
 }

@@ -69,7 +69,7 @@ export function describe(insight: SameSet, voice: Voice): Wording {
     const heartRate = nowAndThen(now.heartRate, then.heartRate, formatNumber);
     return {
         tone,
-        chip: `Same set, ${isLevel ? 'level' : `${spokenGap(savedSec)} ${way}`}`,
+        chip: `Same set, ${isLevel ? 'level' : way}`,
         text: `${name}, ${change} ${isLevel ? '' : 'on '}${date}`,
         headlines: tone === 'strength' ? [`${name}, quicker than last time`] : [],
         sentence: `Your average was ${change} the same set on ${date}${atWhatCost(insight)}.`,
@@ -77,7 +77,7 @@ export function describe(insight: SameSet, voice: Voice): Wording {
             'The same set in the same pool is the fairest measure of form, though one day proves little.',
         figures: figures({
             'Last time': date,
-            [`Average per 100 ${voice.pool.unit}`]: `${formatSplit(now.paceSec)}, was ${formatSplit(then.paceSec)}`,
+            [`Per 100 ${voice.pool.unit}`]: `${formatSplit(now.paceSec)}, was ${formatSplit(then.paceSec)}`,
             ...(rest && { 'Usual rest': rest }),
             ...(heartRate && { 'Heart rate': heartRate }),
         }),

@@ -4,7 +4,7 @@ import type { Alike, LongSwim, SetFigures } from '../../models/insight';
 import type { Line } from '../../models/session';
 import type { Stroke } from '../../models/swim';
 import { formatClock, formatNumber, formatSplit } from '../../utils/format';
-import { mean } from '../../utils/maths';
+import { mean, roundTo } from '../../utils/maths';
 import { inWords, listed, spokenSplit, withArticle } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
 import { repeatsLine } from '../session/lines';
@@ -134,8 +134,7 @@ export function evidenceOfRepeats({ times, laps }: Alike): Evidence {
         laps: range,
         figures: figures({
             Average: formatSplit(mean(times)),
-            Quickest: formatSplit(quickestSec),
-            Slowest: formatSplit(slowestSec),
+            'Quickest to slowest': spokenSplit(roundTo(slowestSec, 1) - roundTo(quickestSec, 1)),
         }),
         chart: {
             title: 'Each repeat',

@@ -34,8 +34,6 @@ export default function EvidenceSheet({ insight, onClose }: EvidenceSheetProps) 
                 </Stack>
             </Row>
             <Inset>
-                {chart && <TimeBars {...chart} />}
-                {chart && <Divider />}
                 {figures.map(({ label, value }, index) => (
                     <Row key={index} spread wrap>
                         <AppText variant="small" ink="secondary">
@@ -44,6 +42,8 @@ export default function EvidenceSheet({ insight, onClose }: EvidenceSheetProps) 
                         <AppText variant="strong">{value}</AppText>
                     </Row>
                 ))}
+                {chart && <Divider />}
+                {chart && <TimeBars {...chart} />}
             </Inset>
             {meaning && (
                 <AppText variant="small" ink="secondary">

@@ -14,6 +14,7 @@ import Heading from '../common/Heading';
 import Icon from '../common/Icon';
 import Inset from '../common/Inset';
 import Row from '../common/Row';
+import Stack from '../common/Stack';
 import Tap from '../common/Tap';
 import EvidenceSheet from '../insights/EvidenceSheet';
 import { insightLook } from '../insights/insightLook';
@@ -22,7 +23,7 @@ import PlanDoneNote from '../planner/PlanDoneNote';
 export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
     const routes = useRoutes();
     const [opened, setOpened] = useState<WordedInsight | null>(null);
-    const { paragraph, nextStep, keySet, focusSet, insights } = briefingOf(
+    const { paragraph, nextStepParts, keySet, focusSet, insights } = briefingOf(
         workout,
         analysis,
         useProfile().unit,
@@ -49,7 +50,8 @@ export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
             )}
             <Inset tinted>
                 <Heading title="Next step" term={keySet.drill ?? `z${keySet.zone}`} />
-                <AppText variant="lead">{nextStep}</AppText>
+                <Stack gap="xs"><AppText variant="small">{nextStepParts.why}</AppText>
+<AppText variant="lead">{nextStepParts.what}</AppText></Stack>
                 <Tap onPress={() => routes.navigate('Planner', { focusSet })} style={styles.link}>
                     <Row gap="xs">
                         <AppText variant="label" ink="accent">
