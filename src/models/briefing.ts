@@ -11,8 +11,8 @@ const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'excluded', 'broken', '
 const subjectSchema = z.discriminatedUnion('about', [
     z.extend(setFiguresSchema, {
         about: z.literal('set'),
-        /** As recorded. */
-        distance: z.number(),
+        /** Of the whole main set, as recorded. */
+        mainDistance: z.number(),
         /** Only where the rests were much alike. */
         restSec: z.nullable(z.number()),
         /** Their distance and time are as recorded. */

@@ -8,7 +8,7 @@ import type { CoachFacts } from '../insights/focus';
 import { isTelling, restsAfter } from '../insights/likeSwims';
 import { MOST_LISTED } from '../insights/setPhrases';
 import { distanceOf, movingSecOf } from '../metrics/totals';
-import { lapsOf, workOf } from '../session/blocks';
+import { lapsOf, mainSetOf, workOf } from '../session/blocks';
 
 type LeftOut = SetSubject['leftOut'];
 
@@ -45,7 +45,7 @@ export function leftOutOf(work: readonly Repeat[], pool: Pool): LeftOut {
     };
 }
 
-export function subjectOf({ swim, mostlyInDoubt, session: { kind }, focus }: CoachFacts): Subject {
+export function subjectOf({ swim, mostlyInDoubt, session, focus }: CoachFacts): Subject {
     if (mostlyInDoubt) return { about: 'doubts' };
     if (swim.totalsOnly) return { about: 'totals' };
     const { lines, key, paceSec, blocks } = focus;
@@ -57,7 +57,7 @@ export function subjectOf({ swim, mostlyInDoubt, session: { kind }, focus }: Coa
         work.every(({ distance }) => distance === work[0]?.distance);
     return {
         about: 'set',
-        distance: sumBy(blocks, ({ laps }) =>
+        mainDistance: sumBy(mainSetOf(session.blocks), ({ laps }) =>
             distanceOf({ pool: swim.pool, laps: swim.laps.slice(laps.first, laps.last + 1) }),
         ),
         lines,
@@ -71,6 +71,6 @@ export function subjectOf({ swim, mostlyInDoubt, session: { kind }, focus }: Coa
                 ? work.map(({ swum }) => roundFloatError(movingSecOf(swum)))
                 : [],
         isCore: focus.isCore,
-        isEasyDay: kind === 'recovery',
+        isEasyDay: session.kind === 'recovery',
     };
 }

@@ -1,7 +1,7 @@
 /** A briefing's opening sentence, the headlines to fall back on, and what it must own up to. */
 import type { Analysis } from '../../models/analysis';
 import type { SetSubject, Subject } from '../../models/briefing';
-import type { Swim } from '../../models/swim';
+import type { Swim, Unit } from '../../models/swim';
 import { formatClock, formatDistance, formatMinutes } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { capitalised, inWords, spokenTime, withArticle } from '../../utils/words';
@@ -31,9 +31,9 @@ function restOf({ restSec, lines }: SetSubject): string {
     );
 }
 
-function leadOf({ isEasyDay, isCore }: SetSubject, isAllOfIt: boolean): string {
+function leadOf({ isEasyDay, isCore, mainDistance }: SetSubject, isAllOfIt: boolean, unit: Unit): string {
     if (isEasyDay) return 'This was an easy day, built on';
-    return isAllOfIt ? 'You swam' : isCore ? 'The core of the main set was' : 'The main set was';
+    return isAllOfIt ? 'You swam' : isCore ? `The main set was ${formatDistance(mainDistance, unit)}, built on` : 'The main set was';
 }
 
 /** Two swims are too few for a verdict, but a second as quick as the first is worth pointing out. */
@@ -48,7 +48,8 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
     const { lines, key, paceSec } = subject;
     const [name, shortName] = [capitalised(aSet(lines)), shortNameOfSet(lines)];
     const shape = lines.length === 1 ? lines[0]?.shape : null;
-    const isLadder = shape === 'ladder' || shape === 'pyramid';
+    const isLadder = (shape === 'ladder' || shape === 'pyramid') && !subject.isCore;
+    const as = subject.isCore ? 'built on' : 'as';
     const isPartlyFast = shape === 'repeats' && key?.toldBy === 'speed' && lines[0]?.fast === undefined;
     const figures =
         paceSec !== null || key?.toldBy === 'nothing'
@@ -57,7 +58,7 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
     return [
         ...(figures ? [`${name}${figures}`, `${shortName}${figures}`] : []),
         ...(key && !isLadder
-            ? [`${size} as ${aSet(lines)}`, ...(lines.length === 1 ? [`${size} as ${shortName}`] : [])]
+            ? [`${size} ${as} ${aSet(lines)}`, ...(lines.length === 1 ? [`${size} ${as} ${shortName}`] : [])]
             : key
               ? []
               : [name]),
@@ -100,7 +101,7 @@ export function describeSubject(
     const caveat = caveatOf(subject, swim, doubts);
     const isOfWholeSet = subject.paceSec !== null || key?.toldBy === 'nothing';
     const summary = areTimesGiven && !isOfWholeSet ? '' : figures;
-    const size = formatDistance(subject.distance, swim.pool.unit);
+    const size = formatDistance(subject.mainDistance, swim.pool.unit);
     const toCheck = !hasTimes && subject.leftOut?.why === 'doubted';
     if (lines.length === 0) {
         const what = subject.isCore ? `${size} of varied swims` : `${distance} of varied swimming`;
@@ -128,7 +129,7 @@ export function describeSubject(
                   : []),
             ...headlinesOf(subject, size),
         ],
-        opening: `${leadOf(subject, isAllOfIt)} ${set}${restOf(subject)}${summary}${isEasyDay ? '' : pairRemark(subject)}.`,
+        opening: `${leadOf(subject, isAllOfIt, swim.pool.unit)} ${set}${restOf(subject)}${summary}${isEasyDay ? '' : pairRemark(subject)}.`,
         caveat,
         overview: isEasyDay ? 'Easy swimming helps you recover, and its times need no judging.' : overview,
     };

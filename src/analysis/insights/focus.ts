@@ -1,10 +1,10 @@
 /** The swimming that a briefing is about, and the like swims that carry it. */
 import type { Alike, LongSwim, SetFigures } from '../../models/insight';
 import type { Repeat, SwumBlock } from '../../models/session';
-import { sumBy } from '../../utils/maths';
 import type { SwimFacts } from '../measureSwim';
 import { mainSetOf, workOf } from '../session/blocks';
-import { byImportance, distanceIn, figuresOf, type Group, groupsIn, isTelling, paceIn } from './likeSwims';
+import { coreOfSet, LEAST_SHARE_FOR_A_CORE } from './coreOfSet';
+import { distanceIn, figuresOf, type Group, groupsIn, isTelling } from './likeSwims';
 import { longSwimOf } from './longSwim';
 import { LEAST_FOR_A_VERDICT } from './pacing';
 
@@ -30,52 +30,11 @@ export interface CoachFacts extends SwimFacts {
     focus: Focus;
 }
 
-/** As much as one sentence can name. */
-const MOST = { lines: 4, steps: 5 };
-
-/** Like swims in two lines had one aim when their paces are this close. */
-const SAME_AIM = 0.035;
-
 /** Shares of the work. With less of it trusted than this, what is left doesn't speak for the set. */
-const LEAST_SHARE = { trusted: 0.4, core: 0.35, longSwim: 0.35, inPlaceOfASet: 0.5, ladder: 0.6 };
+const LEAST_SHARE = { trusted: 0.4, longSwim: 0.35, inPlaceOfASet: 0.5, ladder: 0.6 };
 
 /** Below this distance a swim is quick by nature, and says little of the pace that was held. */
 const SHORTEST_PACED = 75;
-
-const isShort = (blocks: readonly SwumBlock[]) =>
-    blocks.length <= MOST.lines && sumBy(blocks, ({ steps }) => steps.length) <= MOST.steps;
-
-/**
- * A main set of many lines, or of like swims with different aims, is told by its weightiest line and that
- * line's twins. It has no core where no line stands out.
- */
-function coreOf(main: readonly SwumBlock[]): readonly SwumBlock[] {
-    if (main.length < 2) return main;
-    const lines = main.map((block) => ({ block, groups: block.shape === 'mixed' ? [] : groupsIn([block]) }));
-    const [key] = byImportance(lines.flatMap(({ groups }) => groups));
-    if (!key) return isShort(main) ? main : [];
-    const isLike = ([{ distance, stroke }]: Group) =>
-        distance === key[0].distance && stroke === key[0].stroke;
-    const isTwin = (group: Group) => isLike(group) && Math.abs(paceIn(group) / paceIn(key) - 1) <= SAME_AIM;
-    const having = (test: (group: Group) => boolean) =>
-        lines.filter(({ groups }) => groups.some(test)).map(({ block }) => block);
-
-    const twins = lines
-        .filter(
-            ({ block, groups }) =>
-                groups.includes(key) ||
-                (block.steps.length <= 2 && !block.fast && groups.slice(0, 1).some(isTwin)),
-        )
-        .map(({ block }) => block);
-    const likeCount = sumBy(lines, ({ groups }) => groups.find(isLike)?.length ?? 0);
-    const hasOneAim = likeCount < LEAST_FOR_A_VERDICT || having(isTwin).length === having(isLike).length;
-    if (main.length < MOST.lines && isShort(main) && hasOneAim) return main;
-    const core = isShort(twins) ? twins : having((group) => group === key);
-    const standsOut =
-        key.length >= LEAST_FOR_A_VERDICT ||
-        distanceIn(workOf(core)) >= distanceIn(workOf(main)) * LEAST_SHARE.core;
-    return standsOut ? core : [];
-}
 
 function ladderIn(work: readonly Repeat[], key: Alike | null): Repeat[] {
     if (!key || key.stroke === 'mixed' || key.toldBy === 'speed' || key.distance < SHORTEST_PACED) return [];
@@ -89,7 +48,7 @@ function ladderIn(work: readonly Repeat[], key: Alike | null): Repeat[] {
 
 export function focusOf({ blocks: all }: SwimFacts): Focus {
     const main = mainSetOf(all);
-    const core = coreOf(main);
+    const core = coreOfSet(main);
     const isSet = core.length > 0;
     const blocks =
         [core, main, all.filter(({ part }) => part === 'other')].find(({ length }) => length > 0) ?? all;
@@ -101,7 +60,7 @@ export function focusOf({ blocks: all }: SwimFacts): Focus {
     const groups = isKnown ? groupsIn(blocks) : [];
     const [key = []] = groups;
     const keyShare = distanceIn(key) / distanceIn(work);
-    const isThread = main.length > 0 && key.length >= LEAST_FOR_A_VERDICT && keyShare >= LEAST_SHARE.core;
+    const isThread = main.length > 0 && key.length >= LEAST_FOR_A_VERDICT && keyShare >= LEAST_SHARE_FOR_A_CORE;
     const isLoose = !isSet && !isThread && keyShare < LEAST_SHARE.inPlaceOfASet;
     const single = key.length === 1 && keyShare >= LEAST_SHARE.longSwim && !isLoose && key[0];
     const figures = figuresOf(blocks, groups, isSet);

@@ -10,7 +10,7 @@ const EVEN = { share: 0.02, longShare: 0.03, longFrom: 5 };
 /** A watch starts and stops a little off, so less than this is no difference. */
 const NOISE_SEC = 1;
 
-const CHANGE = { fade: 0.03, descent: 0.02, quickened: 0.025, standsOut: 0.02, oneOff: 0.05, inGroups: 0.04 };
+const CHANGE = { fade: 0.03, descent: 0.02, quickened: 0.025, standsOut: 0.02, oneOff: 0.04, inGroups: 0.04 };
 
 /** A last repeat this near the early ones has come back. */
 const BACK_ON_PACE = 0.015;
@@ -135,16 +135,16 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
     if (!isAllEven && hasSettled && standsOut(firstOf(times), times.slice(1))) return 'fast-first';
 
     const others = withoutSlowest(times);
-    const isOneOff = !isAllEven && times.length > 4 && isEven(others) && !isFade(others);
+    const isOneOff = !isAllEven && isLong && isEven(others) && !isFade(others);
     if (isOneOff && isSlower(Math.max(...times), Math.max(...others), CHANGE.oneOff)) return 'held-but-one';
     if (isFade(times)) return 'faded';
 
     const allButLast = times.slice(0, -1);
     if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';
-    if (isOneOff) return 'held-but-one';
+    if (isOneOff && times.length > 4) return 'held-but-one';
     if (endsQuicker(times)) return 'quickened';
     if (isAllEven) return 'held';
-    return times.length > 4 && isFade(allButLast) && lastOf(times) < mean(times)
+    return times.length > 5 && isFade(allButLast) && lastOf(times) <= mean(thirds(allButLast).first) * (1 + CHANGE.fade)
         ? 'faded-but-last'
         : 'uneven';
 }

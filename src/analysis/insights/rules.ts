@@ -83,13 +83,13 @@ export const ABOUT_THE_KEY_SWIMS: ReadonlySet<InsightKind> = new Set([
     'pace_drop',
     'set_held',
     'set_uneven',
+'stroke_mix',
 ] as const);
 
 /** How the main set went. These follow straight on from its name, and an easy day has none of them. */
 export const ABOUT_THE_SET: ReadonlySet<InsightKind> = new Set([
     ...ABOUT_THE_KEY_SWIMS,
     'pyramid',
-    'stroke_mix',
     'ladder_pace',
     'negative_split',
     'positive_split',
@@ -126,6 +126,8 @@ function saysItBetter(other: Insight, insight: Insight): boolean {
         case 'set_held':
         case 'set_uneven':
             return other.kind === 'stroke_mix' || (other.kind === 'ladder_pace' && other.trend === 'held');
+        case 'best_swims':
+            return other.kind === 'ladder_pace' || other.kind === 'long_best';
         case 'ladder_pace':
             return insight.trend === 'varied' && other.kind === 'pyramid';
         case 'long_best':

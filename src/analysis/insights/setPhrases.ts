@@ -7,7 +7,7 @@ import { formatClock, formatNumber, formatSplit } from '../../utils/format';
 import { mean, roundTo } from '../../utils/maths';
 import { inWords, listed, spokenSplit, withArticle } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
-import { repeatsLine } from '../session/lines';
+import { lineOf, repeatsLine } from '../session/lines';
 import { nameLine, writeLine } from '../session/notation';
 import { firstOf, inGroups, lastOf, rangeOf, thirds } from './pacing';
 import { figures, type Wording } from './wording';
@@ -26,20 +26,19 @@ export function nameSwims({ distance, stroke }: { distance: number; stroke: Stro
     return nameLine(repeatsLine(reps, distance, stroke));
 }
 
+function aLine(line: Line): string {
+    const name = writeLine(line);
+    return line.shape === 'single' || /ladder|pyramid|test/.test(name) ? withArticle(name) : name;
+}
+
+const isPlain = ({ shape, fast, strokes }: Line) => (shape === 'single' || shape === 'repeats') && fast === undefined && strokes.length < 2;
+
 /** A set inside a sentence: "8 × 100 free on 1:45", "a 400 free" or "a 100 to 400 pyramid". */
 export function aSet(lines: readonly Line[]): string {
-    const aLine = (line: Line) => {
-        const name = writeLine(line);
-        const isOneThing = line.shape === 'single' || /ladder|pyramid|test/.test(name);
-        return isOneThing ? withArticle(name) : name;
-    };
-    const isPlain = lines.every(
-        ({ shape, fast }) => (shape === 'single' || shape === 'repeats') && fast === undefined,
-    );
-    const names = lines.map(aLine);
-    return isPlain && lines.every(({ strokes }) => strokes.length < 2)
-        ? listed(names)
-        : names.join(', then ');
+    const [first] = lines;
+    if (!first || lines.length === 1 || !lines.every(isPlain)) return lines.map(aLine).join(', then ');
+    const isOneLine = lines.every((line) => line.strokes[0] === first.strokes[0] && !line.sendOffSec && !line.kit);
+    return isOneLine ? aLine(lineOf(lines.flatMap(({ steps }) => steps), first.strokes)) : listed(lines.map(aLine));
 }
 
 /** " on 20 s rest", after a comma where the set's name ends in a remark of its own. */

@@ -12,12 +12,12 @@ import type { Wording } from './wording';
 
 type StrokeMix = InsightOf<'stroke_mix'>;
 
-const LEAST = { strokes: 3, shareOfWork: 0.6 };
+const LEAST = { strokes: 3, shareOfWork: 0.6, shareOfKey: 0.3 };
 
 export function detect({ focus: { key, groups, work, blocks, lines } }: CoachFacts): StrokeMix | null {
-    if (!key || lines.length === 0 || groups.length < LEAST.strokes) return null;
+    if (!key || key.toldBy === 'speed' || lines.length === 0 || groups.length < LEAST.strokes) return null;
     const byStroke = MEDLEY_ORDER.flatMap((stroke) =>
-        groups.filter(([swim]) => swim.stroke === stroke && swim.distance === key.distance),
+        groups.filter((group) => group[0].stroke === stroke && group[0].distance === key.distance && group.length >= key.times.length * LEAST.shareOfKey),
     );
     if (byStroke.length < LEAST.strokes || sumBy(byStroke, distanceIn) < distanceIn(work) * LEAST.shareOfWork)
         return null;
@@ -41,7 +41,7 @@ export function describe({ strokes, laps }: StrokeMix): Wording {
         chip: `${strokes.length} strokes`,
         text,
         headlines: [text],
-        sentence: `You worked ${inWords(strokes.length)} strokes, and the ${swims} averaged ${listed(each)}.`,
+        sentence: `You worked ${inWords(strokes.length)} strokes, and the ${swims} ${all.length > strokes.length ? 'averaged' : 'took'} ${listed(each)}.`,
         meaning: 'In a medley, the stroke furthest behind the others has the most time to give.',
         figures: strokes.map((swum) => ({
             label: nameSwims(swum, swum.times.length),
