@@ -76,7 +76,10 @@ export function describeNextStep(step: NextStep): Briefing['nextStepParts'] {
     const rest = key.restSec && !hasSendOff ? onRest(lines, spokenTime(key.restSec)) : '';
     if (key.drill) {
         const { name, cue } = DRILLS[key.drill];
-        return { why, what: `Before the main set, swim ${writeReps(key.reps, key.distance)} ${name} drill${rest}. ${cue}.` };
+        return {
+            why,
+            what: `Before the main set, swim ${writeReps(key.reps, key.distance)} ${name} drill${rest}. ${cue}.`,
+        };
     }
     const name = aSet(lines);
     const isLong = name.length > LONGEST_NAME && key.targetSec !== null;

@@ -33,7 +33,11 @@ function restOf({ restSec, lines }: SetSubject): string {
 
 function leadOf({ isEasyDay, isCore, mainDistance }: SetSubject, isAllOfIt: boolean, unit: Unit): string {
     if (isEasyDay) return 'This was an easy day, built on';
-    return isAllOfIt ? 'You swam' : isCore ? `The main set was ${formatDistance(mainDistance, unit)}, built on` : 'The main set was';
+    return isAllOfIt
+        ? 'You swam'
+        : isCore
+          ? `The main set was ${formatDistance(mainDistance, unit)}, built on`
+          : 'The main set was';
 }
 
 /** Two swims are too few for a verdict, but a second as quick as the first is worth pointing out. */

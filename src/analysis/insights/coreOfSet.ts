@@ -23,12 +23,16 @@ const blocksIn = (lines: readonly WeighedLine[]) => lines.map(({ block }) => blo
 const isShort = (lines: readonly WeighedLine[], mostLines = MOST.coreLines) =>
     lines.length <= mostLines && sumBy(lines, ({ block }) => block.steps.length) <= MOST.steps;
 
-const isLike = (group: Group, key: Group) => group[0].distance === key[0].distance && group[0].stroke === key[0].stroke;
-const isTwin = (group: Group, key: Group) => isLike(group, key) && Math.abs(paceIn(group) / paceIn(key) - 1) <= SAME_AIM;
+const isLike = (group: Group, key: Group) =>
+    group[0].distance === key[0].distance && group[0].stroke === key[0].stroke;
+const isTwin = (group: Group, key: Group) =>
+    isLike(group, key) && Math.abs(paceIn(group) / paceIn(key) - 1) <= SAME_AIM;
 
 function hasOneAim(lines: readonly WeighedLine[], key: Group): boolean {
     const like = lines.flatMap(({ groups }) => groups.filter((group) => isLike(group, key)));
-    return sumBy(like, ({ length }) => length) < LEAST_FOR_A_VERDICT || like.every((group) => isTwin(group, key));
+    return (
+        sumBy(like, ({ length }) => length) < LEAST_FOR_A_VERDICT || like.every((group) => isTwin(group, key))
+    );
 }
 
 /**
@@ -40,13 +44,16 @@ export function coreOfSet(main: readonly SwumBlock[]): readonly SwumBlock[] {
     if (main.length < 2) return patterned;
     const lines = patterned.map((block) => ({ block, groups: groupsIn([block]) }));
     const [key] = byImportance(lines.flatMap(({ groups }) => groups));
-    if (lines.length === main.length && isShort(lines, MOST.wholeLines) && (!key || hasOneAim(lines, key))) return main;
+    if (lines.length === main.length && isShort(lines, MOST.wholeLines) && (!key || hasOneAim(lines, key)))
+        return main;
     if (!key) return [];
 
     const holding = lines.filter(({ groups }) => groups.includes(key));
     const ofItsStroke = lines.filter(({ block }) => block.strokes.join() === key[0].stroke);
     const twins = lines.filter(
-        ({ block, groups }) => groups.includes(key) || (block.steps.length <= 2 && !block.fast && groups[0] && isTwin(groups[0], key)),
+        ({ block, groups }) =>
+            groups.includes(key) ||
+            (block.steps.length <= 2 && !block.fast && groups[0] && isTwin(groups[0], key)),
     );
     const isThread =
         holding.every((line) => ofItsStroke.includes(line)) &&

@@ -60,7 +60,8 @@ export function focusOf({ blocks: all }: SwimFacts): Focus {
     const groups = isKnown ? groupsIn(blocks) : [];
     const [key = []] = groups;
     const keyShare = distanceIn(key) / distanceIn(work);
-    const isThread = main.length > 0 && key.length >= LEAST_FOR_A_VERDICT && keyShare >= LEAST_SHARE_FOR_A_CORE;
+    const isThread =
+        main.length > 0 && key.length >= LEAST_FOR_A_VERDICT && keyShare >= LEAST_SHARE_FOR_A_CORE;
     const isLoose = !isSet && !isThread && keyShare < LEAST_SHARE.inPlaceOfASet;
     const single = key.length === 1 && keyShare >= LEAST_SHARE.longSwim && !isLoose && key[0];
     const figures = figuresOf(blocks, groups, isSet);

@@ -6,7 +6,7 @@ import { type NonEmpty, runsOf } from '../../utils/lists';
 import { meanBy, median, roundFloatError } from '../../utils/maths';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats } from '../session/blocks';
-import { isDescent, isSlower, LEAST_FOR_A_VERDICT, pacingOf } from './pacing';
+import { isDescent, isSlower, LEAST_FOR_A_VERDICT, pacingOf, rangeOf } from './pacing';
 
 export type Group = NonEmpty<Repeat>;
 
@@ -18,6 +18,8 @@ const FATIGUE_POWER = { short: 0.07, long: 0.045 };
 
 /** A gap this wide in a set's times parts its fast swims from the steady ones. Together, they need more of one. */
 const TWO_SPEEDS = { spread: 0.045, together: 0.09 };
+
+const FITS_IN = 0.01;
 
 const hasKit = ({ kit }: Lap) => kit !== undefined;
 
@@ -95,13 +97,21 @@ function fastOnes(group: Group): Group {
     return runs > 3 || isBurst ? (group.filter(isFast) as Group) : group;
 }
 
+const isAsRecorded = ({ stroke, swum }: Repeat) => swum[0]?.stroke === stroke;
+
+/** Among several strokes, a lap that the watch called something else may well be, unless its time fits in. */
+function sureOnes(group: Group): Group {
+    const sure = group.filter(isAsRecorded);
+    if (sure.length === group.length || sure.length === 0) return group;
+    const { quickestSec, slowestSec } = rangeOf(sure.map(({ timeSec }) => timeSec));
+    return group.filter(({ timeSec }) => !isSlower(quickestSec, timeSec, FITS_IN) && !isSlower(timeSec, slowestSec, FITS_IN)) as Group;
+}
+
 /** Like swims, the most important first. */
 export function groupsIn(blocks: readonly SwumBlock[]): Group[] {
-    return byImportance(
-        alikeRepeats(blocks)
-            .filter((group): group is Group => group.every(isTelling))
-            .map(fastOnes),
-    );
+    const groups = alikeRepeats(blocks).filter((group): group is Group => group.every(isTelling));
+    const hasSeveralStrokes = blocks.some(({ strokes }) => strokes.length > 1);
+    return byImportance((hasSeveralStrokes ? groups.map(sureOnes) : groups).map(fastOnes));
 }
 
 function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {
@@ -111,8 +121,8 @@ function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {
     const others = blocks.flatMap(({ repeats }) => repeats.filter((other) => !members.has(other)));
     const asFar = others.filter((other) => other.distance === distance);
 
-    if (asFar.some((other) => other.stroke === stroke && (other.easy || isTelling(other)))) return 'speed';
-    if ((stroke === 'free' ? asFar : others).some((other) => other.stroke !== stroke && !other.easy))
+    if (asFar.some((other) => other.stroke === stroke && (other.easy || (isTelling(other) && isAsRecorded(other))))) return 'speed';
+    if ((stroke === 'free' ? asFar : others).some((other) => (other.stroke !== stroke || !isAsRecorded(other)) && !other.easy))
         return 'stroke';
     if (asFar.some(({ easy }) => easy)) return 'speed';
     return asFar.length > 0 ? 'trust' : others.length > 0 ? 'distance' : 'nothing';

@@ -144,7 +144,9 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
     if (isOneOff && times.length > 4) return 'held-but-one';
     if (endsQuicker(times)) return 'quickened';
     if (isAllEven) return 'held';
-    return times.length > 5 && isFade(allButLast) && lastOf(times) <= mean(thirds(allButLast).first) * (1 + CHANGE.fade)
+    return times.length > 5 &&
+        isFade(allButLast) &&
+        lastOf(times) <= mean(thirds(allButLast).first) * (1 + CHANGE.fade)
         ? 'faded-but-last'
         : 'uneven';
 }

@@ -83,7 +83,7 @@ export const ABOUT_THE_KEY_SWIMS: ReadonlySet<InsightKind> = new Set([
     'pace_drop',
     'set_held',
     'set_uneven',
-'stroke_mix',
+    'stroke_mix',
 ] as const);
 
 /** How the main set went. These follow straight on from its name, and an easy day has none of them. */

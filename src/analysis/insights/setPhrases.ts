@@ -31,14 +31,24 @@ function aLine(line: Line): string {
     return line.shape === 'single' || /ladder|pyramid|test/.test(name) ? withArticle(name) : name;
 }
 
-const isPlain = ({ shape, fast, strokes }: Line) => (shape === 'single' || shape === 'repeats') && fast === undefined && strokes.length < 2;
+const isPlain = ({ shape, fast, strokes }: Line) =>
+    (shape === 'single' || shape === 'repeats') && fast === undefined && strokes.length < 2;
 
 /** A set inside a sentence: "8 × 100 free on 1:45", "a 400 free" or "a 100 to 400 pyramid". */
 export function aSet(lines: readonly Line[]): string {
     const [first] = lines;
     if (!first || lines.length === 1 || !lines.every(isPlain)) return lines.map(aLine).join(', then ');
-    const isOneLine = lines.every((line) => line.strokes[0] === first.strokes[0] && !line.sendOffSec && !line.kit);
-    return isOneLine ? aLine(lineOf(lines.flatMap(({ steps }) => steps), first.strokes)) : listed(lines.map(aLine));
+    const isOneLine = lines.every(
+        (line) => line.strokes[0] === first.strokes[0] && !line.sendOffSec && !line.kit,
+    );
+    return isOneLine
+        ? aLine(
+              lineOf(
+                  lines.flatMap(({ steps }) => steps),
+                  first.strokes,
+              ),
+          )
+        : listed(lines.map(aLine));
 }
 
 /** " on 20 s rest", after a comma where the set's name ends in a remark of its own. */

@@ -17,7 +17,12 @@ const LEAST = { strokes: 3, shareOfWork: 0.6, shareOfKey: 0.3 };
 export function detect({ focus: { key, groups, work, blocks, lines } }: CoachFacts): StrokeMix | null {
     if (!key || key.toldBy === 'speed' || lines.length === 0 || groups.length < LEAST.strokes) return null;
     const byStroke = MEDLEY_ORDER.flatMap((stroke) =>
-        groups.filter((group) => group[0].stroke === stroke && group[0].distance === key.distance && group.length >= key.times.length * LEAST.shareOfKey),
+        groups.filter(
+            (group) =>
+                group[0].stroke === stroke &&
+                group[0].distance === key.distance &&
+                group.length >= key.times.length * LEAST.shareOfKey,
+        ),
     );
     if (byStroke.length < LEAST.strokes || sumBy(byStroke, distanceIn) < distanceIn(work) * LEAST.shareOfWork)
         return null;

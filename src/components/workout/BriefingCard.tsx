@@ -50,8 +50,10 @@ export default function BriefingCard({ workout, analysis }: WorkoutDetail) {
             )}
             <Inset tinted>
                 <Heading title="Next step" term={keySet.drill ?? `z${keySet.zone}`} />
-                <Stack gap="xs"><AppText variant="small">{nextStepParts.why}</AppText>
-<AppText variant="lead">{nextStepParts.what}</AppText></Stack>
+                <Stack gap="xs">
+                    <AppText variant="small">{nextStepParts.why}</AppText>
+                    <AppText variant="lead">{nextStepParts.what}</AppText>
+                </Stack>
                 <Tap onPress={() => routes.navigate('Planner', { focusSet })} style={styles.link}>
                     <Row gap="xs">
                         <AppText variant="label" ink="accent">
