@@ -151,7 +151,7 @@ export const insightSchema = z.discriminatedUnion('kind', [
     fact('comeback', { days: number }),
     fact('reference_improved', { distance: number, stroke, paceSec: number, previousSec: number }),
     fact('season_best', { best: bestTimeSchema }),
-    fact('long_best', { distance: number, stroke, paceSec: number, previousSec: numberOrNull }),
+    fact('long_best', { reps: number, distance: number, stroke, paceSec: number, previousSec: numberOrNull }),
     fact('longest_swim', { distance: number, previous: number }),
     fact('swolf_best', { stroke: raceStroke, swolf: number, previous: number, strokesPerLength: number }),
     fact('technique_day', { work: z.array(z.enum(['drill', 'kick'])), distance: number, share: number }),

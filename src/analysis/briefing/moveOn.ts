@@ -8,6 +8,7 @@ import { firstOf, isDescent, isSlower } from '../insights/pacing';
 import { savedSec } from '../insights/pyramid';
 import { gotQuicker } from '../insights/setDescended';
 import { PACED_FROM } from '../insights/setPhrases';
+import { workOf } from '../session/blocks';
 import {
     again,
     anotherRound,
@@ -19,6 +20,7 @@ import {
     type Today,
     todayOf,
 } from './moves';
+import { leftOutOf } from './subject';
 
 /** Rest this long, and most of the swim's own time, is cut before anything is added. */
 const AMPLE_REST = { sec: 45, ofSwim: 0.8 };
@@ -31,10 +33,11 @@ function liftSlowRung(facts: CoachFacts): NextStep | null {
         facts.focus.groups.filter(([first]) => paced.has(first)),
         paceIn,
     );
-    // The longest swim is the slowest by nature.
+    // The longest swim is the slowest by nature, and a slow shortest one was an easy swim.
     const lags =
         slowest &&
         [...paced].some(({ distance }) => distance > slowest[0].distance) &&
+        [...paced].some(({ distance }) => distance < slowest[0].distance) &&
         isSlower(paceIn(slowest), paceIn([...paced]), SLOW_RUNG.share);
     return lags ? quicker(todayOf(slowest, facts), 'slow-rung', SLOW_RUNG.secPer100) : null;
 }
@@ -75,7 +78,11 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
     const ladder = said.find((insight) => insight.kind === 'ladder_pace');
 
     if (kinds.has('comeback')) return again(today, 'settle-in');
-    if (group.length * 2 <= today.wish.reps && facts.doubts.length > 0) return again(today, 'clean-turns');
+    if (
+        group.length * 2 <= today.wish.reps &&
+        leftOutOf(workOf(facts.focus.blocks), facts.swim.pool)?.why === 'doubted'
+    )
+        return again(today, 'clean-turns');
     if (kinds.has('positive_split') && !startedQuickly(facts.focus.longSwim)) return again(today, 'even-out');
     if (cameBackSlower || kinds.has('pace_drop') || kinds.has('positive_split') || kinds.has('fast_start'))
         return again(today, 'start-slower', { timeSec: Math.max(mean(key.times), median(key.times)) });

@@ -5,7 +5,7 @@ import { isTechniqueWork, type Lap } from '../../models/swim';
 import { type NonEmpty, runsOf } from '../../utils/lists';
 import { meanBy, median, roundFloatError } from '../../utils/maths';
 import { pacePer100 } from '../metrics/totals';
-import { alikeRepeats } from '../session/blocks';
+import { alikeRepeats, workOf } from '../session/blocks';
 import { isDescent, isSlower, LEAST_FOR_A_VERDICT, pacingOf, rangeOf } from './pacing';
 
 export type Group = NonEmpty<Repeat>;
@@ -104,7 +104,9 @@ function sureOnes(group: Group): Group {
     const sure = group.filter(isAsRecorded);
     if (sure.length === group.length || sure.length === 0) return group;
     const { quickestSec, slowestSec } = rangeOf(sure.map(({ timeSec }) => timeSec));
-    return group.filter(({ timeSec }) => !isSlower(quickestSec, timeSec, FITS_IN) && !isSlower(timeSec, slowestSec, FITS_IN)) as Group;
+    return group.filter(
+        ({ timeSec }) => !isSlower(quickestSec, timeSec, FITS_IN) && !isSlower(timeSec, slowestSec, FITS_IN),
+    ) as Group;
 }
 
 /** Like swims, the most important first. */
@@ -121,8 +123,17 @@ function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {
     const others = blocks.flatMap(({ repeats }) => repeats.filter((other) => !members.has(other)));
     const asFar = others.filter((other) => other.distance === distance);
 
-    if (asFar.some((other) => other.stroke === stroke && (other.easy || (isTelling(other) && isAsRecorded(other))))) return 'speed';
-    if ((stroke === 'free' ? asFar : others).some((other) => (other.stroke !== stroke || !isAsRecorded(other)) && !other.easy))
+    if (
+        asFar.some(
+            (other) => other.stroke === stroke && (other.easy || (isTelling(other) && isAsRecorded(other))),
+        )
+    )
+        return 'speed';
+    if (
+        (stroke === 'free' ? asFar : others).some(
+            (other) => (other.stroke !== stroke || !isAsRecorded(other)) && !other.easy,
+        )
+    )
         return 'stroke';
     if (asFar.some(({ easy }) => easy)) return 'speed';
     return asFar.length > 0 ? 'trust' : others.length > 0 ? 'distance' : 'nothing';
@@ -130,7 +141,8 @@ function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {
 
 /**
  * Swims with no pattern may each have had another aim, so only even ones get a verdict. Mixed laps may each be
- * another mix, so they get one only for a pattern too plain for that.
+ * another mix, as may a small part of a set of many strokes, so they get one
+ * only for a pattern too plain for that.
  */
 export function alikeOf(group: Group, blocks: readonly SwumBlock[], isSet = true): Alike {
     const [{ distance, stroke }] = group;
@@ -140,13 +152,13 @@ export function alikeOf(group: Group, blocks: readonly SwumBlock[], isSet = true
         times,
         runs.map((run) => run.length),
     );
-    const stands =
-        (isSet &&
-            (stroke !== 'mixed' ||
-                isDescent(paced) ||
-                (paced.pacing === 'fast-first' && times.length > LEAST_FOR_A_VERDICT))) ||
-        paced.pacing === null ||
-        paced.pacing === 'held';
+    const isPlainToSee =
+        isDescent(paced) || (paced.pacing === 'fast-first' && times.length > LEAST_FOR_A_VERDICT);
+    const isAmongStrokes =
+        blocks.some(({ strokes }) => strokes.length > 2) &&
+        distanceIn(group) * 3 < distanceIn(workOf(blocks));
+    const isSure = stroke !== 'mixed' && !isAmongStrokes;
+    const stands = paced.pacing === null || paced.pacing === 'held' || (isSet && (isSure || isPlainToSee));
     const told = toldBy(group, blocks);
     return {
         distance,

@@ -4,7 +4,6 @@ import type { InsightOf } from '../../models/insight';
 import { formatPace } from '../../utils/format';
 import { roundFloatError } from '../../utils/maths';
 import { fromMetricPace, toMetres } from '../../utils/units';
-import { capitalised, spokenSplit, withArticle } from '../../utils/words';
 import { bestPace, recentBestLaps } from '../history/bestLaps';
 import { RECENT_MS, swimsSince } from '../history/history';
 import { pacePer100 } from '../metrics/totals';
@@ -30,22 +29,24 @@ export function detect({ focus: { key }, swim, history, efforts }: CoachFacts): 
     const previousSec = best && roundFloatError(fromMetricPace(best, unit));
     const paceSec = roundFloatError(pacePer100(Math.min(...key.times), distance));
     const isBest = previousSec === null ? distance >= PACED_FROM : paceSec < previousSec && !isRecordDistance;
-    return isBest ? { kind: 'long_best', distance, stroke, paceSec, previousSec } : null;
+    return isBest
+        ? { kind: 'long_best', reps: key.times.length, distance, stroke, paceSec, previousSec }
+        : null;
 }
 
 export function describe(insight: LongBest, { pool: { unit } }: Voice): Wording {
-    const { distance, stroke, paceSec, previousSec } = insight;
+    const { distance, stroke, reps, paceSec, previousSec } = insight;
     const { name } = STROKE_WORDS[stroke];
     const best =
         previousSec === null
             ? `your longest unbroken ${name} in 90 days`
-            : `your best ${name} pace over ${plural(distance, 1)} or more in 90 days`;
+            : `your best ${name} pace at that distance or more in 90 days`;
     return {
         tone: 'strength',
         chip: previousSec === null ? 'Longest in 90 days' : `90-day best ${nameSwims(insight)}`,
-        text: capitalised(best),
+        text: `${nameSwims(insight)}: ${best}`,
         headlines: [],
-        sentence: `${previousSec === null ? `Today’s ${plural(distance, 1)} is` : `${capitalised(withArticle(nameSwims(insight)))} in ${spokenSplit((paceSec * distance) / 100)} is`} ${best}.`,
+        sentence: `Today’s ${reps > 1 && previousSec !== null ? 'quickest ' : ''}${plural(distance, 1)} is ${best}.`,
         meaning: 'Long unbroken swims are the plainest test of endurance.',
         figures: figures({
             [nameSwims(insight)]: formatPace(paceSec, unit),

@@ -7,7 +7,7 @@ import { formatClock, formatNumber, formatSplit } from '../../utils/format';
 import { mean, roundTo } from '../../utils/maths';
 import { inWords, listed, spokenSplit, withArticle } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
-import { lineOf, repeatsLine } from '../session/lines';
+import { repeatsLine } from '../session/lines';
 import { nameLine, writeLine } from '../session/notation';
 import { firstOf, inGroups, lastOf, rangeOf, thirds } from './pacing';
 import { figures, type Wording } from './wording';
@@ -38,17 +38,14 @@ const isPlain = ({ shape, fast, strokes }: Line) =>
 export function aSet(lines: readonly Line[]): string {
     const [first] = lines;
     if (!first || lines.length === 1 || !lines.every(isPlain)) return lines.map(aLine).join(', then ');
-    const isOneLine = lines.every(
+    const isOneStroke = lines.every(
         (line) => line.strokes[0] === first.strokes[0] && !line.sendOffSec && !line.kit,
     );
-    return isOneLine
-        ? aLine(
-              lineOf(
-                  lines.flatMap(({ steps }) => steps),
-                  first.strokes,
-              ),
-          )
-        : listed(lines.map(aLine));
+    return listed(
+        lines.map((line, index) =>
+            aLine(isOneStroke && index < lines.length - 1 ? { ...line, strokes: [] } : line),
+        ),
+    );
 }
 
 /** " on 20 s rest", after a comma where the set's name ends in a remark of its own. */
