@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
 import { AccessibilityInfo } from 'react-native';
 import { fakeStravaDependencies } from '../dev/strava/fakeDependencies';
 import { TEST_CODE } from '../dev/strava/fakeStrava';
@@ -9,10 +10,14 @@ import { installLog, isIos, launch, press, sees, tap, type } from '../test/phone
 import { system } from '../test/phone/system';
 
 /** The phone's own keychain and browser, with a stand-in for Strava's server. Gives the requests that reach it. */
-async function launchAtStrava() {
+async function launchAtStrava({ latencyMs = 0 } = {}) {
     const { http } = fakeStravaDependencies();
     const requests = [];
-    http.interceptors.request.use((config) => requests.push(config.url) && config);
+    http.interceptors.request.use(async (config) => {
+        requests.push(config.url);
+        await delay(latencyMs);
+        return config;
+    });
     await installLog();
     launch((real) => ({ strava: { ...real.strava, http } }));
     await tap('Settings', 'Strava');
@@ -58,6 +63,20 @@ test('the redirect connects, and Delete all data revokes the access and empties 
         0,
         [],
     ]);
+});
+
+test('a sync that is under way ends first, and writes nothing back', async () => {
+    const requests = await launchAtStrava({ latencyMs: 2000 });
+    await startSigningIn();
+    await agreeOnStrava();
+    await press('Sync now');
+    await deleteAllData();
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    expect([requests.at(-1), system.secrets.size]).toEqual(['/oauth/revoke', 0]);
+    await tap('Continue', 'Get started');
+    await sees('No workouts yet');
+    await tap('Settings');
+    await sees('Not connected');
 });
 
 test('offline, Delete all data still removes the secrets, and says that Strava wasn’t told', async () => {

@@ -7,11 +7,18 @@ import { StoredDatabase } from '../src/services/database/storedDatabase';
 import type { Dependencies } from '../src/services/dependencies';
 import { deviceDependencies } from '../src/services/device/deviceDependencies';
 import { sqliteFiles } from '../src/services/device/sqliteFiles';
+import { watchDroppedFiles } from './droppedFiles';
 import { addSampleSeason } from './samples/season';
 import { fakeStravaDependencies } from './strava/fakeDependencies';
 
+const isBrowser = Platform.OS === 'web';
+
 const real = deviceDependencies('lanenote-dev.db');
-const ownLog: Dependencies = { ...real, strava: fakeStravaDependencies(real.strava?.secrets) };
+const ownLog: Dependencies = {
+    ...real,
+    files: isBrowser ? { ...real.files, watchOpened: watchDroppedFiles } : real.files,
+    strava: fakeStravaDependencies(real.strava?.secrets),
+};
 
 /** The season has a file of its own, made afresh at each start. The app's first read queues behind that. */
 const sampleSeason = once((): Dependencies => {
@@ -20,8 +27,6 @@ const sampleSeason = once((): Dependencies => {
     database.write((sql) => addSampleSeason(sql, Date.now())).catch(console.error);
     return { ...ownLog, database };
 });
-
-const isBrowser = Platform.OS === 'web';
 
 export default function DevApp() {
     const [showsSeason, setShowsSeason] = useState(

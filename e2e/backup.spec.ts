@@ -73,7 +73,7 @@ test.describe('Backup', { tag: '@backup' }, () => {
     }) => {
         await addTwoSwims(swimmer);
         const backup = await backUp(swimmer);
-        await swimmer.choose(/^Yards|^yd/);
+        await swimmer.choose('Yards');
         await swimmer.openTab('Home');
         await swimmer.tap(/^Last swim/, 'Delete');
 
@@ -84,7 +84,7 @@ test.describe('Backup', { tag: '@backup' }, () => {
         await expect(swimmer.text('1 swim restored')).toBeInViewport();
 
         await swimmer.preview({ ...backup, name: 'renamed' });
-        await expect(swimmer.text(/Here: .*yd/)).toBeVisible();
+        await expect(swimmer.text(/Here: .*yards/)).toBeVisible();
         await expect(swimmer.button('Done')).toBeVisible();
         await swimmer.choose('Replace');
         await swimmer.tap('Restore and replace');
@@ -130,13 +130,13 @@ test.describe('Backup', { tag: '@backup' }, () => {
         await importHistory(swimmer, 9);
         await changeLogFile(page, (bytes) => afterStatement(bytes, "UPDATE workouts SET source = 'manual'"));
         await swimmer.button(/^Last swim/).waitFor();
-        await expect(swimmer.text('in no backup')).toHaveCount(0);
+        await expect(swimmer.text('aren’t backed up')).toHaveCount(0);
         await swimmer.logSwim(FOUR_HUNDREDS);
-        await swimmer.tap('Back', /^10\styped or corrected swims are in no backup/);
+        await swimmer.tap('Back', /^10\sswims that you typed/);
         await downloadOf(swimmer, () => swimmer.tap('Back up now'));
         await swimmer.tap('Back');
         await swimmer.button(/^Last swim/).waitFor();
-        await expect(swimmer.text('in no backup')).toHaveCount(0);
+        await expect(swimmer.text('aren’t backed up')).toHaveCount(0);
     });
 
     test('a damaged cache is rebuilt without a question, and saving works', async ({ swimmer, page }) => {
@@ -185,5 +185,22 @@ test.describe('Backup', { tag: '@backup' }, () => {
         await deleteAllData(swimmer);
         await freeSomeSpace();
         await swimmer.onboard();
+    });
+});
+
+test.describe('"Open with Lanenote"', { tag: '@import' }, () => {
+    test.use({ entry: 'dev' });
+
+    test('a file waits through onboarding, and then gets the usual preview', async ({ swimmer, page }) => {
+        await swimmer.button('Continue').waitFor();
+        await page.evaluate((bytes) => {
+            const dataTransfer = new DataTransfer();
+            dataTransfer.items.add(new File([bytes], 'sample.fit'));
+            dispatchEvent(new DragEvent('drop', { dataTransfer }));
+        }, new Uint8Array(SAMPLE_FIT.content));
+        await expect(swimmer.text('Your file opens after')).toBeVisible();
+        await swimmer.tap('Continue', 'Get started', 'Join them');
+        await swimmer.save();
+        await expect(swimmer.text('2,000 m').first()).toBeVisible();
     });
 });

@@ -7,6 +7,12 @@ export interface BackupStatus {
     swimsAtRisk: number;
 }
 
+export interface SwimCounts {
+    total: number;
+    /** Added or changed since the last backup. */
+    newer: number;
+}
+
 /** What a damaged log no longer holds. */
 export interface Losses {
     savedSwims: number;

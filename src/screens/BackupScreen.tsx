@@ -1,5 +1,5 @@
 /** Backing up, with the ways to restore and to export. */
-import { riskWords, whenMade } from '../components/backup/backupWords';
+import { whenMade } from '../components/backup/backupWords';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
@@ -13,16 +13,23 @@ import Row from '../components/common/Row';
 import Screen from '../components/common/Screen';
 import Stack from '../components/common/Stack';
 import { useSaveToFile } from '../hooks/mutations/useSaveToFile';
-import { useBackupStatus, useSwimCount } from '../hooks/queries/useBackupStatus';
+import { together } from '../hooks/queries/together';
+import { useBackupStatus, useSwimCounts } from '../hooks/queries/useBackupStatus';
 import { useDay } from '../hooks/ui/useDay';
 import { useRoutes } from '../hooks/ui/useRoutes';
-import type { BackupStatus } from '../models/backup';
+import type { BackupStatus, SwimCounts } from '../models/backup';
 import { formatCount } from '../utils/format';
 
-function LastBackup({ status, swimCount }: { status: BackupStatus; swimCount: number }) {
+function coverWords(status: BackupStatus, { total, newer }: SwimCounts): string {
+    if (total === 0) return 'No swims to back up yet';
+    if (status.lastMadeAt === null) return `${formatCount(total, 'swim is', 'swims are')} only on this phone`;
+    return newer > 0 ? `${formatCount(newer, 'swim')} added or changed since` : 'It holds all your swims';
+}
+
+function LastBackup({ status, counts }: { status: BackupStatus; counts: SwimCounts }) {
     const today = useDay();
-    const { lastMadeAt, swimsAtRisk } = status;
-    const isSafe = lastMadeAt !== null && swimsAtRisk === 0;
+    const { lastMadeAt } = status;
+    const isSafe = lastMadeAt !== null && counts.newer === 0;
     return (
         <Card look="hero">
             <Heading title="Last backup" />
@@ -37,15 +44,13 @@ function LastBackup({ status, swimCount }: { status: BackupStatus; swimCount: nu
                         {lastMadeAt === null ? 'None yet' : whenMade(lastMadeAt, today)}
                     </AppText>
                     <AppText variant="small" ink="secondary">
-                        {swimsAtRisk > 0
-                            ? riskWords(status)
-                            : `${formatCount(swimCount, 'swim')} on this phone`}
+                        {coverWords(status, counts)}
                     </AppText>
                 </Stack>
             </Row>
             <Divider />
             <AppText variant="small">
-                One file holds your swims, notes and fixes, your goal, plan and settings. Keep it off this
+                One file holds your swims, notes and fixes, your goal, plan and settings. Keep a copy off this
                 phone, such as on a computer or in a cloud folder.
             </AppText>
             <AppText variant="caption" ink="secondary">
@@ -58,14 +63,15 @@ function LastBackup({ status, swimCount }: { status: BackupStatus; swimCount: nu
 export default function BackupScreen() {
     const routes = useRoutes();
     const { backUp, exportLaps } = useSaveToFile();
-    const status = useBackupStatus();
-    const { data: swimCount = 0 } = useSwimCount();
+    const backups = together(useBackupStatus(), useSwimCounts());
     return (
         <Screen
             title="Backup and export"
             footer={<Button icon="content-save-outline" label="Back up now" onPress={backUp} />}
         >
-            <Loaded query={status}>{(read) => <LastBackup status={read} swimCount={swimCount} />}</Loaded>
+            <Loaded query={backups}>
+                {([status, counts]) => <LastBackup status={status} counts={counts} />}
+            </Loaded>
             <ListGroup>
                 <ListRow
                     icon="backup-restore"
@@ -73,7 +79,7 @@ export default function BackupScreen() {
                     detail="See what it holds before anything changes"
                     onPress={() => routes.navigate('Restore')}
                 />
-                {swimCount > 0 && (
+                {backups.data?.[1].total !== 0 && (
                     <ListRow
                         icon="table-arrow-right"
                         label="Export all laps"

@@ -11,9 +11,17 @@ export async function eraseEverything({
     database,
     now,
 }: Dependencies): Promise<boolean> {
-    // Files go first: on a full phone, the other stores need room even to remove something.
-    files.forget();
-    await database.erase();
-    await forgetFlags(flags);
-    return strava ? revokeAccess({ ...strava, now }) : true;
+    // The database goes first: on a full phone, the other stores need room even to remove something.
+    const erasing = database.erase();
+    // A step that fails keeps none of the others from running.
+    const afterwards = Promise.allSettled([erasing]);
+    const steps = [
+        afterwards.then(() => (strava ? revokeAccess({ ...strava, now }) : true)),
+        afterwards.then(() => forgetFlags(flags)),
+        afterwards.then(() => files.forget()),
+        erasing,
+    ] as const;
+    await Promise.allSettled(steps);
+    const [isRevoked] = await Promise.all(steps);
+    return isRevoked;
 }

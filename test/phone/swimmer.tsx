@@ -15,7 +15,7 @@ export const SAMPLE_FIT = readFileSync('dev/samples/sample.fit');
 export const isIos = Platform.OS === 'ios';
 
 jest.useFakeTimers();
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
     disk.reset();

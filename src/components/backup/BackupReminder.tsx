@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { useBackupStatus } from '../../hooks/queries/useBackupStatus';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import { space } from '../../theme';
+import { formatNumber } from '../../utils/format';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Tap from '../common/Tap';
-import { riskWords } from './backupWords';
 
 const MANY_SWIMS = 10;
 
@@ -18,7 +18,7 @@ export default function BackupReminder() {
         <Tap onPress={() => routes.navigate('Backup')} style={styles.line}>
             <Icon name="backup-restore" />
             <AppText variant="caption" ink="secondary" grow>
-                {riskWords(status)}
+                {`${formatNumber(status.swimsAtRisk)} swims that you typed or corrected aren’t backed up`}
             </AppText>
             <AppText variant="label" ink="accent" style={styles.action}>
                 Back up

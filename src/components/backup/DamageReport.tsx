@@ -1,6 +1,6 @@
 /** Says what a damaged log lost and what was saved. The damaged file is kept until the swimmer agrees. */
-import { BackHandler } from 'react-native';
-import { useSaveDamagedFile } from '../../hooks/mutations/useSaveDamagedFile';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useDamagedLog } from '../../hooks/mutations/useDamagedLog';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { useDay } from '../../hooks/ui/useDay';
 import type { Losses } from '../../models/backup';
@@ -13,61 +13,69 @@ import FieldNote from '../common/FieldNote';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import Page from '../common/Page';
+import Stack from '../common/Stack';
 import { listOfDates } from './backupWords';
 
-function lostSwimsWords({ savedSwims, lostStarts }: Losses): string {
-    if (lostStarts) return `${formatCount(lostStarts.length, 'swim')} couldn’t be read`;
-    return savedSwims > 0 ? 'Other swims couldn’t be read' : 'No swim could be read';
+function LossList({ savedSwims, lostStarts, others }: Losses) {
+    const today = useDay();
+    const lostSwims = lostStarts
+        ? formatCount(lostStarts.length, 'swim')
+        : savedSwims > 0
+          ? 'Some swims'
+          : 'Your swims';
+    return (
+        <ListGroup>
+            {savedSwims > 0 && <ListRow icon="check" label={`${formatCount(savedSwims, 'swim')} saved`} />}
+            {lostStarts?.length !== 0 && (
+                <ListRow
+                    icon="alert-outline"
+                    ink="gold"
+                    label={`${lostSwims} couldn’t be read`}
+                    detail={lostStarts ? listOfDates(lostStarts.map(dayOnPhone), today) : undefined}
+                />
+            )}
+            {others.length > 0 && (
+                <ListRow icon="alert-outline" ink="gold" label="May be missing" detail={others.join(' · ')} />
+            )}
+        </ListGroup>
+    );
 }
 
 export default function DamageReport({ losses, onAgree }: { losses: Losses; onAgree(): void }) {
-    const { savedSwims, lostStarts, others } = losses;
-    const today = useDay();
-    const copy = useSaveDamagedFile();
+    const { saveCopy, result, problem, goOn } = useDamagedLog(onAgree);
     // Back would otherwise close the screens underneath, with whatever was typed in them.
     useAndroidBack(() => BackHandler.exitApp());
+    const footer = (
+        <>
+            <View style={styles.centred}>
+                <Button compact look="link" label="Save a copy of the damaged file" onPress={saveCopy} />
+                <FieldNote hint={result} problem={problem} />
+            </View>
+            <Button label="Continue with the new log" onPress={goOn} />
+        </>
+    );
     return (
-        <Page
-            footer={
-                <>
-                    <FieldNote hint={copy.result} problem={copy.problem} />
-                    <Button compact look="link" label="Save a copy of the damaged file" onPress={copy.save} />
-                    <Button label="Continue with the new log" onPress={onAgree} />
-                </>
-            }
-        >
-            <EmptyState
-                icon="database-alert-outline"
-                ink="gold"
-                title="Your log’s file is damaged"
-                text="Lanenote has saved all that it could read into a new log."
-            />
-            <ListGroup>
-                {savedSwims > 0 && (
-                    <ListRow icon="check" label={`${formatCount(savedSwims, 'swim')} saved`} />
-                )}
-                {lostStarts?.length !== 0 && (
-                    <ListRow
-                        icon="alert-outline"
+        <Page footer={footer}>
+            <Stack gap="md" style={styles.report}>
+                <View>
+                    <EmptyState
+                        icon="database-alert-outline"
                         ink="gold"
-                        label={lostSwimsWords(losses)}
-                        detail={lostStarts ? listOfDates(lostStarts.map(dayOnPhone), today) : undefined}
+                        title="Your log’s file is damaged"
+                        text="Lanenote has put whatever it could read into a new log."
                     />
-                )}
-                {others.map((name) => (
-                    <ListRow
-                        key={name}
-                        icon="alert-outline"
-                        ink="gold"
-                        label={name}
-                        detail="Couldn’t be read"
-                    />
-                ))}
-            </ListGroup>
-            <AppText variant="small" ink="secondary">
-                The damaged file is kept until you continue. A backup, or your watch’s files, can then bring
-                back what is missing.
-            </AppText>
+                </View>
+                <LossList {...losses} />
+                <AppText variant="small" ink="secondary" align="center">
+                    The damaged file is kept until you continue. A backup, or your watch’s files, can then
+                    bring back what is missing.
+                </AppText>
+            </Stack>
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    report: { flexGrow: 1, justifyContent: 'center' },
+    centred: { alignItems: 'center' },
+});

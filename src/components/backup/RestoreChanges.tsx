@@ -1,7 +1,9 @@
 /** What a restore would add, and a choice for each thing that this phone has in another version. */
 import { StyleSheet, View } from 'react-native';
+import { UNIT_NAMES } from '../../data/labels';
 import { useDay } from '../../hooks/ui/useDay';
 import type { Unit } from '../../models/swim';
+import { planTitle } from '../../planner/words';
 import { SHELVES, type StoredBelongings } from '../../services/backup/belongings';
 import type { Setting } from '../../services/backup/compare';
 import type { Replaceable, RestorePreview } from '../../services/backup/restore';
@@ -31,11 +33,12 @@ const ROWS: Record<Setting, { icon: IconName; label: string }> = {
 
 function gistOf(setting: Setting, { profile, goal, plan }: StoredBelongings, unit: Unit, today: Day) {
     if (setting === 'goal' && goal) return formatGoal(goal, unit);
-    if (setting === 'plan' && plan) return `Saved ${formatDate(dayOnPhone(plan.savedAt), today)}`;
+    if (setting === 'plan' && plan)
+        return `${planTitle(plan)}, saved ${formatDate(dayOnPhone(plan.savedAt), today)}`;
     if (setting !== 'profile' || !profile) return undefined;
     const { manualPaceSecPer100M: pace } = profile;
-    const paceWords = pace === null ? 'automatic pace' : formatMetricPaceIn(pace, profile.unit);
-    return `${formatPool(profile.pool)} pool, ${paceWords} per 100 ${profile.unit}`;
+    const paceWords = pace === null ? 'automatic pace' : `pace ${formatMetricPaceIn(pace, profile.unit)}`;
+    return `${formatPool(profile.pool)} pool, ${UNIT_NAMES[profile.unit].toLowerCase()}, ${paceWords}`;
 }
 
 export default function RestoreChanges({ preview, replacing, onChoose }: RestoreChangesProps) {

@@ -1,16 +1,10 @@
 /** How backups, and the swims in them, are spoken of. */
 import { uniq } from 'es-toolkit/array';
-import type { BackupStatus } from '../../models/backup';
 import { type Day, formatDate, formatRecentDay, formatStart, onPhoneClock } from '../../utils/days';
-import { formatCount } from '../../utils/format';
 
 /** "Today, 07:30". */
 export function whenMade(madeAt: number, today: Day): string {
     return formatStart({ ...onPhoneClock(madeAt), hasClockTime: true }, today, formatRecentDay);
-}
-
-export function riskWords({ swimsAtRisk }: BackupStatus): string {
-    return `${formatCount(swimsAtRisk, 'typed or corrected swim is', 'typed or corrected swims are')} in no backup`;
 }
 
 const datesOf = (days: readonly Day[]) => uniq(days).sort((a, b) => a - b);

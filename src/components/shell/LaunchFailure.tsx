@@ -6,6 +6,7 @@ import DeleteEverything from '../backup/DeleteEverything';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import Page from '../common/Page';
+import Sheet from '../common/Sheet';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -22,28 +23,36 @@ function explain(error: Error): string {
 export default function LaunchFailure({ error, onRetry }: { error: Error; onRetry(): unknown }) {
     const [isDeleting, setDeleting] = useState(false);
     const retry = isBrowser ? () => location.reload() : onRetry;
-    const explanation = (
-        <EmptyState
-            icon="database-alert-outline"
-            ink="gold"
-            title="Your swims can’t be opened"
-            text={explain(error)}
-        >
-            <Button label={isBrowser ? 'Reload' : 'Try again'} onPress={retry} />
-            {!isDeleting && !isHeldElsewhere(error) && (
-                <Button compact look="dangerLink" label="Delete all data" onPress={() => setDeleting(true)} />
-            )}
-        </EmptyState>
-    );
-    if (!isDeleting) return <Page>{explanation}</Page>;
     return (
-        <DeleteEverything onDeleted={onRetry}>
-            {(form, button) => (
-                <Page footer={button}>
-                    {explanation}
-                    {form}
-                </Page>
+        <Page>
+            <EmptyState
+                icon="database-alert-outline"
+                ink="gold"
+                title="Your swims can’t be opened"
+                text={explain(error)}
+            >
+                <Button label={isBrowser ? 'Reload' : 'Try again'} onPress={retry} />
+                {!isHeldElsewhere(error) && (
+                    <Button
+                        compact
+                        look="dangerLink"
+                        label="Delete all data"
+                        onPress={() => setDeleting(true)}
+                    />
+                )}
+            </EmptyState>
+            {isDeleting && (
+                <Sheet title="Delete all data" onClose={() => setDeleting(false)}>
+                    <DeleteEverything onDeleted={onRetry}>
+                        {(form, button) => (
+                            <>
+                                {form}
+                                {button}
+                            </>
+                        )}
+                    </DeleteEverything>
+                </Sheet>
             )}
-        </DeleteEverything>
+        </Page>
     );
 }

@@ -5,7 +5,22 @@ import { hideToast, showError } from '../../services/device/toasts';
 import { eraseEverything } from '../../services/eraseEverything';
 import { NOT_REVOKED } from '../../services/strava/failures';
 import { useProfileStore } from '../../stores/profileStore';
+import { useStravaStore } from '../../stores/stravaStore';
 import { useTask } from './useTask';
+
+/** A sync that went on would write swims and tokens back. */
+function endSync(): Promise<void> {
+    const { syncing } = useStravaStore.getState();
+    if (!syncing) return Promise.resolve();
+    return new Promise((resolve) => {
+        const stopWatching = useStravaStore.subscribe((state) => {
+            if (state.syncing) return;
+            stopWatching();
+            resolve();
+        });
+        syncing.stop();
+    });
+}
 
 export function useEraseEverything(): (onDeleted?: () => unknown) => Promise<void> {
     const run = useTask();
@@ -14,9 +29,11 @@ export function useEraseEverything(): (onDeleted?: () => unknown) => Promise<voi
         run(
             'Deleting everything',
             async (services) => {
-                // An offer to undo holds a copy of a workout.
-                hideToast();
+                await endSync();
                 const isRevoked = await eraseEverything(services);
+                // An offer to undo, and a sync's open questions, hold copies of swims.
+                hideToast();
+                useStravaStore.setState({ report: {} });
                 queries.removeQueries({ type: 'inactive' });
                 useProfileStore.setState({ profile: null });
                 if (!isRevoked) showError(new Refusal(NOT_REVOKED), NOT_REVOKED);

@@ -4,4 +4,4 @@ import { useRead } from './useRead';
 
 export const useBackupStatus = () => useRead(['backupStatus'], loadBackupStatus);
 
-export const useSwimCount = () => useRead(['swimCount'], countSwims);
+export const useSwimCounts = () => useRead(['swimCounts'], countSwims);

@@ -15,11 +15,13 @@ export async function backUp(
 ): Promise<SavedFile> {
     const madeAt = now();
     const choices = await loadFlags(flags);
-    const bytes = await database.read((sql) =>
-        writeBackup(sql, { madeAt, choices }, partOf(checkpoint, 0, 0.7)),
-    );
-    await readBackup(bytes, partOf(checkpoint, 0.7, 1)).catch((cause: unknown) => {
-        throw cause instanceof Refusal ? new Error('A new backup could not be restored.', { cause }) : cause;
+    const bytes = await database.read(async (sql) => {
+        const written = await writeBackup(sql, { madeAt, choices }, partOf(checkpoint, 0, 0.7));
+        // If it can't be restored, a stored value is garbled. Out of this job, the cause starts a recovery.
+        await readBackup(written, partOf(checkpoint, 0.7, 1)).catch((error: unknown) => {
+            throw error instanceof Refusal ? error.cause : error;
+        });
+        return written;
     });
 
     const saved = await files.save({

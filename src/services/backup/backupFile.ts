@@ -38,7 +38,7 @@ export async function writeBackup(
     const packer = new LinePacker();
     const add = (values: readonly object[]) => packer.add(values.map((value) => JSON.stringify(value)));
     add([
-        { format: BACKUP_FORMAT, version: BACKUP_VERSION, madeAt, swims: await countSwims(sql) },
+        { format: BACKUP_FORMAT, version: BACKUP_VERSION, madeAt, swims: (await countSwims(sql)).total },
         { ...(await loadBelongings(sql)), choices },
     ]);
     await forEachPage(sql, add, checkpoint);

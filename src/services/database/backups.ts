@@ -1,6 +1,6 @@
 /** What backups need of the database: every swim in turn, and when the last backup was made. */
 import { chunk } from 'es-toolkit/array';
-import type { BackupStatus } from '../../models/backup';
+import type { BackupStatus, SwimCounts } from '../../models/backup';
 import type { Checkpoint } from '../../models/checkpoint';
 import type { Workout } from '../../models/swim';
 import { loadWorkouts } from './loadWorkouts';
@@ -30,8 +30,12 @@ export async function forEachPage(
     }
 }
 
-export async function countSwims(sql: Sql): Promise<number> {
-    return (await firstRow<{ count: number }>(sql, 'SELECT COUNT(*) AS count FROM workouts'))?.count ?? 0;
+export async function countSwims(sql: Sql): Promise<SwimCounts> {
+    const counts = await firstRow<SwimCounts>(
+        sql,
+        'SELECT COUNT(*) AS total, total(updated_at > (SELECT made_at FROM last_backup)) AS newer FROM workouts',
+    );
+    return counts ?? { total: 0, newer: 0 };
 }
 
 export async function loadBackupStatus(sql: Sql): Promise<BackupStatus> {

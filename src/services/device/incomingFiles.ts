@@ -10,7 +10,7 @@ function phoneFile(uri: string, name?: string, size?: number): SwimFile {
     return { name: name ?? file.name, size: size ?? file.size, bytes: () => file.bytes() };
 }
 
-function browserFile(file: globalThis.File): SwimFile {
+export function browserFile(file: globalThis.File): SwimFile {
     return { name: file.name, size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
 }
 

@@ -66,7 +66,7 @@ export function sqliteFiles(logName: string): DatabaseFiles {
         async bytes(slot) {
             const database = await openOnce(slot);
             if (Platform.OS === 'web') return new Uint8Array(await database.serializeAsync());
-            return new File(`file://${database.databasePath}`).bytes();
+            return new File(`file://${encodeURI(database.databasePath)}`).bytes();
         },
     };
 }

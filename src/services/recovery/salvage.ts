@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit/array';
 import type { Losses } from '../../models/backup';
 import type { Checkpoint } from '../../models/checkpoint';
 import type { Pool } from '../../models/swim';
+import { workoutSchema } from '../../models/swimSchema';
 import { partOf } from '../../utils/checkpoints';
 import { SHELVES } from '../backup/belongings';
 import { listSwims } from '../database/backups';
@@ -25,7 +26,8 @@ const REMOVE_PARTS_OF_SWIMS = `
     )`;
 
 async function removeGarbled(sql: Sql, ids: readonly string[]): Promise<void> {
-    if (await unlessDamaged(loadWorkouts(sql, ids))) return;
+    const checked = loadWorkouts(sql, ids).then((swims) => swims.map((swim) => workoutSchema.parse(swim)));
+    if (await unlessDamaged(checked)) return;
     if (ids.length === 1) await sql.runAsync('DELETE FROM workouts WHERE id = ?', [...ids]);
     else for (const id of ids) await removeGarbled(sql, [id]);
 }
@@ -53,33 +55,42 @@ async function ensureProfile(sql: Sql): Promise<void> {
     await saveProfile(sql, { pool, unit: pool.unit, manualPaceSecPer100M: null }, savedAt);
 }
 
+async function copyOut(damaged: Connection, fresh: Connection, checkpoint?: Checkpoint) {
+    // With this on, SQLite reads a file that is cut off, or whose list of tables is damaged.
+    await damaged.execAsync('PRAGMA writable_schema = ON');
+    try {
+        await migrate(fresh, (await unlessDamaged(formatOf(damaged))) || undefined);
+        const torn = await inTransaction(fresh, (sql) => copyTables(damaged, sql, checkpoint));
+        return { torn, listed: await unlessDamaged(listSwims(damaged)) };
+    } finally {
+        await damaged.execAsync('PRAGMA writable_schema = OFF');
+    }
+}
+
 /** Null when nothing was lost but caches. The damaged database is only read. */
 export async function salvage(
     damaged: Connection,
     fresh: Connection,
     checkpoint: Checkpoint,
 ): Promise<Losses | null> {
-    // With this on, SQLite reads a file that is cut off, or whose list of tables is damaged.
-    await damaged.execAsync('PRAGMA writable_schema = ON');
-    await migrate(fresh, (await unlessDamaged(formatOf(damaged))) || undefined);
-    const torn = await inTransaction(fresh, (sql) => copyTables(damaged, sql, partOf(checkpoint, 0, 0.4)));
-    const listed = await unlessDamaged(listSwims(damaged));
+    const { torn, listed } = await copyOut(damaged, fresh, partOf(checkpoint, 0, 0.3));
     const copied = await listSwims(fresh);
 
     await prepare(fresh);
     return inTransaction(fresh, async (sql) => {
         await sql.execAsync(REMOVE_PARTS_OF_SWIMS);
-        for (const page of chunk(copied, SWIMS_AT_A_TIME)) {
+        const pages = chunk(copied, SWIMS_AT_A_TIME);
+        for (const [index, page] of pages.entries()) {
             await removeGarbled(
                 sql,
                 page.map(({ id }) => id),
             );
-            await checkpoint(0.4);
+            await checkpoint(0.3 + (0.2 * index) / pages.length);
         }
         const others = await namesOfLost(sql, torn);
         if (torn.has('lengths')) others.push('The lengths of some laps');
         await ensureProfile(sql);
-        await rebuildAnalyses(sql, partOf(checkpoint, 0.4, 1));
+        await rebuildAnalyses(sql, partOf(checkpoint, 0.5, 1));
 
         const saved = new Set((await listSwims(sql)).map(({ id }) => id));
         const known = torn.has('workouts') ? listed : copied;

@@ -146,6 +146,17 @@ describe('worse damage', () => {
         expect([plan, drafts.length, app.told[0].others]).toEqual([null, 2, ['Next workout']]);
     });
 
+    test('a garbled swim that no screen has met doesn’t stop a backup', async () => {
+        const app = await appOn(
+            await afterStatement(sound.bytes, "UPDATE laps SET stroke = 'fr?e' WHERE id = 99"),
+        );
+        const { backup } = await previewRestore(app, await backupOf(app));
+        expect([backup.workouts.length, app.told[0].lostStarts.length]).toEqual([
+            sound.contents.swims.length - 1,
+            1,
+        ]);
+    });
+
     test('a file that is no database at all gives an empty log', async () => {
         const { losses } = await expectHonestRecovery(withPageRuined(sound.bytes, 1));
         expect(losses).toMatchObject({ savedSwims: 0, lostStarts: null });
@@ -202,4 +213,12 @@ test('deleting all data runs no statement, so neither damage nor full storage ca
     await eraseEverything(app);
     expect([app.disk.connections, app.flags.items.size, onStatement.mock.calls]).toEqual([{}, 0, []]);
     expect(await contentsOf(app)).toMatchObject({ profile: null, swims: [] });
+});
+
+test('if one store can’t be emptied, the others still are, and the failure comes out', async () => {
+    const app = await appOn(sound.bytes);
+    app.flags.removeItem = () => Promise.reject(new Error('locked'));
+    app.files.forget = jest.fn();
+    await expect(eraseEverything(app)).rejects.toThrow('locked');
+    expect([app.disk.connections, app.files.forget.mock.calls.length]).toEqual([{}, 1]);
 });
