@@ -3,6 +3,7 @@ import { repeatsLine } from '../analysis/session/lines';
 import { nameLine, nameSet, writeReps } from '../analysis/session/notation';
 import { DRILLS } from '../data/drills';
 import { PLAN_GOAL_NAMES } from '../data/labels';
+import type { Drill } from '../models/focusSet';
 import type { Plan, PlanBlock, PlanSet, SavedPlan, Timed, TimedBlock, TimedSet } from '../models/plan';
 import { isTechniqueWork } from '../models/swim';
 import type { Zone } from '../models/zone';
@@ -12,6 +13,9 @@ import { doneBlocks } from './poolside';
 import { durationOf } from './targets';
 
 const BY_FEEL: Record<Zone, string> = { 1: 'easy', 2: 'steady', 3: 'strong', 4: 'hard', 5: 'flat out' };
+
+/** "50 6-1-6" would read as one number. */
+const drillWords = (drill: Drill) => DRILLS[drill].name.replace(/^(?=\d)/, 'drill ');
 
 /** "Endurance, 2,000 m". */
 export function planTitle({ goal, blocks, pool }: Plan): string {
@@ -33,7 +37,7 @@ export function durationWords({ blocks }: Timed<Plan>): string {
 /** One set among its block's others: "2 × 100", "50 back" or "50 catch-up". */
 export function setTitle(set: PlanSet, block: PlanBlock): string {
     const { reps, distance, stroke, drill } = set;
-    if (drill) return `${writeReps(reps, distance)} ${DRILLS[drill].name}`;
+    if (drill) return `${writeReps(reps, distance)} ${drillWords(drill)}`;
     const isOneStroke = block.sets.every((other) => other.stroke === stroke);
     return isOneStroke ? writeReps(reps, distance) : nameLine(repeatsLine(reps, distance, stroke));
 }
@@ -42,7 +46,7 @@ export function setTitle(set: PlanSet, block: PlanBlock): string {
 export function blockTitle(block: PlanBlock): string {
     const only = block.sets.length === 1 ? block.sets[0] : undefined;
     const lines = linesOfBlock(block);
-    const kind = only?.drill ? DRILLS[only.drill].name : only?.style === 'build' && only.style;
+    const kind = only?.drill ? drillWords(only.drill) : only?.style === 'build' && only.style;
     if (kind) return `${nameSet(lines.map((line) => ({ ...line, strokes: [] })))} ${kind}`;
     return only?.style === 'descend' ? `${nameSet(lines)}, descend` : nameSet(lines);
 }

@@ -46,7 +46,7 @@ export default function DuplicatePrompt({
     swim,
     children,
 }: DuplicatePromptProps) {
-    const text = `${reasonWords(duplicate)} Replacing it keeps its note and effort.`;
+    const text = `${reasonWords(duplicate)} Replace deletes it, but keeps its note and effort.`;
     return (
         <Notice icon="content-copy" title="Possible duplicate" text={text}>
             <Inset>

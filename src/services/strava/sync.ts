@@ -4,8 +4,9 @@ import { isCertain } from '../../analysis/duplicates/duplicates';
 import { identityOf } from '../../analysis/duplicates/identity';
 import type { Checkpoint } from '../../models/checkpoint';
 import type { Duplicate, DuplicateChoice, SwimIdentity } from '../../models/duplicate';
-import { Cancelled, Refusal } from '../../models/errors';
+import { Cancelled } from '../../models/errors';
 import type { Pool } from '../../models/swim';
+import { recordingProblem, startProblem } from '../../models/validation';
 import type { Database, Job } from '../database/database';
 import { findDuplicates } from '../database/duplicates';
 import { saveNewSwims } from '../database/newSwims';
@@ -75,6 +76,7 @@ async function bringIn(
     if (match) return isCertain(match) ? settle('duplicate') : { activity, swim: totals, duplicate: match };
 
     const swim = swimOfActivity(activity, await fetchLaps(), usualPool);
+    if (recordingProblem(swim) ?? startProblem(swim.startAt, now())) return 'unreadable';
     return writeIfLinked(database, async (sql) => {
         // Its file may have been imported while the laps were on their way.
         const [duplicate] = await findDuplicates(sql, [totals]);
@@ -86,9 +88,7 @@ async function bringIn(
 }
 
 function outcomeOfFailure(error: unknown): Outcome {
-    if (error instanceof StravaFailure) {
-        if (ONE_ACTIVITY_FAILURES.includes(error.kind)) return 'notSent';
-    } else if (error instanceof Refusal) return 'unreadable';
+    if (error instanceof StravaFailure && ONE_ACTIVITY_FAILURES.includes(error.kind)) return 'notSent';
     throw error;
 }
 
