@@ -22,7 +22,6 @@ export const followedPlanSchema = z.object({
     ...outline,
     /** Names the plan, which is done for as long as a swim remembers it. */
     savedAt: z.number(),
-    mainSet: lineSchema,
     repeats: z.array(plannedRepeatSchema),
 });
 export type FollowedPlan = z.infer<typeof followedPlanSchema>;

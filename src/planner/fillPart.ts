@@ -1,7 +1,7 @@
 /**
  * Picks one block for each slot of a part, so that together they take exactly its lengths.
  *
- * Say that the main part is 56 lengths (1,400 m), and its slots want 7 lengths of kick or drill, a main set of 37
+ * Say that the main part is 56 lengths (1,400 m), and its slots want about 7 lengths of kick or drill, a main set of 37
  * and 11 of steady swimming. No set that a coach would write has those sizes. So each way to make 56 is given a
  * cost: how far its blocks are from the sizes wanted, plus their flaws and a little chance. The cheapest might be
  * 4 × 50 kick (8), a 100 to 300 pyramid (36) and 3 × 100 pull (12).

@@ -65,7 +65,6 @@ export function followedPlanOf(plan: Timed<SavedPlan>): FollowedPlan {
         goal: plan.goal,
         unit: plan.pool.unit,
         mainLines: linesOfBlock(mainBlock),
-        mainSet: linesOfBlock(mainBlock)[0] as FollowedPlan['mainSet'],
         repeats,
     };
 }

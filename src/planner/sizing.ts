@@ -1,5 +1,6 @@
 /** Fits distances and rests to a pool and a swimmer. */
 import { clamp } from 'es-toolkit/math';
+import { onTheClock } from '../analysis/briefing/setsToSwim';
 import { distanceOfLengths } from '../analysis/metrics/totals';
 import { drillsFor } from '../data/drills';
 import type { Drill, PlanGoal, SetToSwim } from '../models/focusSet';
@@ -39,13 +40,10 @@ const MOST_USUAL: Record<Stroke, number> = {
 };
 
 const BEGINNER = { repeat: 50, restSec: 30 };
-const CLOCK_STEP_SEC = 5;
 
 /** What a coach gives after a steady repeat. */
 const steadyRestSec = (distance: number) =>
     distance > 250 ? 30 : distance > 75 ? 20 : distance > 35 ? 15 : 10;
-
-export const onPaceClock = (seconds: number) => Math.round(seconds / CLOCK_STEP_SEC) * CLOCK_STEP_SEC;
 
 /** With no swims to go by, a slow pace or a short plan suggests short repeats. */
 function guessRepeat(secPer100M: number, distance: number): number {
@@ -115,5 +113,5 @@ function leastRestSec({ distance, stroke, zone }: RestedSet): number {
 }
 
 export function restFor(set: RestedSet, { restScale }: Sizing): number {
-    return clamp(onPaceClock(steadyRestSec(set.distance) * restScale), leastRestSec(set), 60);
+    return clamp(onTheClock(steadyRestSec(set.distance) * restScale), leastRestSec(set), 60);
 }

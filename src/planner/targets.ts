@@ -1,5 +1,6 @@
 /** A plan's times and send-offs. They are worked out whenever it is shown, so they follow the reference pace. */
 import { sumBy } from 'es-toolkit/math';
+import { onTheClock } from '../analysis/briefing/setsToSwim';
 import { quickestAllowedSec } from '../analysis/history/bestLaps';
 import { ZONE_TARGETS } from '../analysis/history/targetTimes';
 import { pacePer100 } from '../analysis/metrics/totals';
@@ -9,7 +10,6 @@ import { isTechniqueWork } from '../models/swim';
 import type { Zone } from '../models/zone';
 import { toMetres } from '../utils/units';
 import { isEasyBetween, repeatCount } from './blocks';
-import { onPaceClock } from './sizing';
 import { paceIn, type Swimmer } from './swimmer';
 
 /** To drink, and to read the next line. */
@@ -82,7 +82,7 @@ function timeSet(set: PlanSet, block: PlanBlock, plan: Plan, swimmer: Swimmer): 
     const swimSec = (lastSec + (firstSec ?? lastSec)) / 2;
     const isRepeat = easy ? set.reps * block.rounds > 1 : repeatCount(block) > 1;
     const goesOnTheClock = isRepeat && (aim !== null || pace.basis !== 'assumed');
-    const sendOffSec = set.sendOffSec ?? (goesOnTheClock ? onPaceClock(swimSec + set.restSec) : null);
+    const sendOffSec = set.sendOffSec ?? (goesOnTheClock ? onTheClock(swimSec + set.restSec) : null);
     return {
         ...set,
         zone: aim?.zone ?? set.zone,

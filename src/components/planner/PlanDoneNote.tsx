@@ -15,10 +15,9 @@ export default function PlanDoneNote({ workout }: { workout: Workout }) {
         <Row>
             <Icon name="clipboard-check-outline" ink="accent" />
             <Stack grow>
-                <AppText
-                    variant="small"
-                    ink="secondary"
-                >{`Counted as your ${workout.plan.goal} plan`}</AppText>
+                <AppText variant="small" ink="secondary">
+                    Counted as your plan
+                </AppText>
             </Stack>
             <Button
                 compact

@@ -3,6 +3,7 @@ import { COMMON_POOLS, isWholeLengths, poolThatFits } from '../../analysis/metri
 import { elapsedSecOf } from '../../analysis/metrics/totals';
 import type { Pool, Swim } from '../../models/swim';
 import { MINUTE_MS, onPhoneClock } from '../../utils/days';
+import { believableOffset } from '../import/believable';
 import { lapsByDistance, type Stretch } from '../import/lapsByDistance';
 import { STRAVA_SITE } from './http';
 import { idOf, type StravaLap, type StravaSwim } from './replies';
@@ -54,10 +55,8 @@ function stretchesOf(lap: StravaLap): Stretch[] {
 /** `start_date_local` is the clock at the pool, though it is written as if it were UTC. */
 function startOf({ start_date, start_date_local }: StravaSwim) {
     const startAt = Date.parse(start_date);
-    const utcOffsetMin = (Date.parse(start_date_local ?? '') - startAt) / MINUTE_MS;
-    return utcOffsetMin % 15 === 0 && Math.abs(utcOffsetMin) <= 14 * 60
-        ? { startAt, utcOffsetMin }
-        : onPhoneClock(startAt);
+    const utcOffsetMin = believableOffset((Date.parse(start_date_local ?? '') - startAt) / MINUTE_MS);
+    return utcOffsetMin === undefined ? onPhoneClock(startAt) : { startAt, utcOffsetMin };
 }
 
 export function swimOfActivity(
