@@ -82,7 +82,8 @@ function timeSet(set: PlanSet, block: PlanBlock, plan: Plan, swimmer: Swimmer): 
     const swimSec = (lastSec + (firstSec ?? lastSec)) / 2;
     const isRepeat = easy ? set.reps * block.rounds > 1 : repeatCount(block) > 1;
     const goesOnTheClock = isRepeat && (aim !== null || pace.basis !== 'assumed');
-    const sendOffSec = set.sendOffSec ?? (goesOnTheClock ? onTheClock(swimSec + set.restSec) : null);
+    const sendOffSec =
+        set.sendOffSec ?? (goesOnTheClock ? onTheClock((firstSec ?? lastSec) + set.restSec) : null);
     return {
         ...set,
         zone: aim?.zone ?? set.zone,

@@ -128,12 +128,11 @@ describe.each(PLAN_GOALS)('a plan for %s', (goal) => {
     );
 
     test('gives every repeat a send-off that leaves its rest', () => {
-        const repeats = setsOf(planFor('typed', { goal }).blocks.filter((block) => repeatCount(block) > 1));
-        expect(
-            repeats.filter(
-                ({ sendOffSec, swimSec, restSec }) => Math.abs(sendOffSec - swimSec - restSec) > 2.5,
-            ),
-        ).toEqual([]);
+        const blocks = plansFor('typed', { goal }).flatMap((plan) => plan.blocks);
+        const repeats = setsOf(blocks).filter(({ reps }) => reps > 1);
+        const isOff = ({ sendOffSec, firstSec, swimSec, restSec }) =>
+            Math.abs(sendOffSec - (firstSec ?? swimSec) - restSec) > 2.501;
+        expect(repeats.filter(isOff)).toEqual([]);
     });
 });
 
