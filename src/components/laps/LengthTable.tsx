@@ -47,18 +47,22 @@ export default function LengthTable({ lap, onEditLap, onEditLength }: LengthTabl
                         <AppText variant="badge" ink={length.doubted ? 'gold' : 'text'} tabular>
                             {about + formatSplit(length.timeSec)}
                         </AppText>
-{lap.strokeCount !== null && (<><AppText
-                            variant="caption"
-                            ink="secondary"
-                            tabular
-                            align="right"
-                            style={styles.strokes}
-                        >{`${efficiency ? formatNumber(efficiency.strokesPerLength, 1) : DASH} strokes`}</AppText>
-                        <AppText
-                            variant="caption"
-                            ink="secondary"
-                            tabular
-                        >{`SWOLF ${efficiency ? about + formatNumber(efficiency.swolf) : DASH}`}</AppText></>)}
+                        {lap.strokeCount !== null && (
+                            <>
+                                <AppText
+                                    variant="caption"
+                                    ink="secondary"
+                                    tabular
+                                    align="right"
+                                    style={styles.strokes}
+                                >{`${efficiency ? formatNumber(efficiency.strokesPerLength, 1) : DASH} strokes`}</AppText>
+                                <AppText
+                                    variant="caption"
+                                    ink="secondary"
+                                    tabular
+                                >{`SWOLF ${efficiency ? about + formatNumber(efficiency.swolf) : DASH}`}</AppText>
+                            </>
+                        )}
                     </Row>
                 );
                 return isTimed ? (

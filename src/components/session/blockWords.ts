@@ -78,7 +78,10 @@ export function blockFacts(blocks: readonly SwumBlock[], pool: Pool): string {
     const trusted = work.filter((repeat) => repeat.trusted).length;
     const speed = testOf(blocks)
         ? work.map(({ distance, swum }) => `${formatNumber(distance)} in ${timeOf(swum)}`).join(', ')
-        : dotted([times && `Average ${times.average}`, pace && !isAverageEnough && `${formatClock(pace)} per 100`]);
+        : dotted([
+              times && `Average ${times.average}`,
+              pace && !isAverageEnough && `${formatClock(pace)} per 100`,
+          ]);
     const heartRate = heartRateOf(lapsOf(work));
     return dotted([
         speed && trusted < work.length ? `${speed}, from ${trusted} of ${work.length}` : speed,

@@ -1,10 +1,10 @@
 /** Finds the cheapest way to write a run of repeats, by dynamic programming over their distances. */
 import type { Shape } from '../../../models/session';
 import type { Pool } from '../../../models/swim';
-import { exactPlace, repeatAt } from './fit';
+import { exactPlace, type Place, repeatAt } from './fit';
 import { offerLadders } from './ladders';
 import type { MeasuredRepeat } from './repeats';
-import { offerRounds } from './rounds';
+import { offerRepeats, offerRounds, periodsOf } from './rounds';
 import { COST, offer, type Search } from './search';
 
 export interface Pattern {
@@ -14,31 +14,54 @@ export interface Pattern {
     period?: number;
 }
 
+function newSearch(repeats: readonly MeasuredRepeat[]): Search {
+    const lengthCounts: number[] = [];
+    const nextChanges: number[] = [];
+    const costs = [0];
+    const endings = [undefined];
+    for (let index = 1; index <= repeats.length; index++) {
+        const { lengthCount } = repeats[index - 1] as MeasuredRepeat;
+        lengthCounts.push(lengthCount);
+        costs.push(Infinity);
+        endings.push(undefined);
+        if (repeats[index]?.lengthCount !== lengthCount)
+            while (nextChanges.length < index) nextChanges.push(index);
+    }
+    return { recorded: repeats.map(exactPlace), lengthCounts, nextChanges, costs, endings };
+}
+
+/** Offers every pattern that starts within a run of one distance. */
+function offerFromRun(search: Search, first: number, end: number): void {
+    const { costs, recorded } = search;
+    const { single } = COST;
+    const periods = periodsOf(search, end);
+    for (let start = first; start < end; start++) {
+        const cost = costs[start] ?? 0;
+        if (cost + single < (costs[start + 1] ?? 0))
+            offer(search, cost + single, 'single', [recorded[start] as Place]);
+        if (start === first || cost < (costs[start - 1] ?? 0)) offerRepeats(search, start);
+        for (let index = 0; index < periods.length; index++) offerRounds(search, start, periods[index] ?? 0);
+    }
+    offerLadders(search, end - 1);
+}
+
 /** The patterns cover the repeats, in order. */
 export function findPatterns(repeats: readonly MeasuredRepeat[], pool: Pool): Pattern[] {
-    const recorded = repeats.map(exactPlace);
-    const lengthCounts = repeats.map((repeat) => repeat.lengthCount);
-    const nextChanges = new Array<number>(repeats.length).fill(repeats.length);
-    for (let index = repeats.length - 2; index >= 0; index--)
-        nextChanges[index] =
-            lengthCounts[index] === lengthCounts[index + 1] ? (nextChanges[index + 1] ?? 0) : index + 1;
-    const costs = new Array<number>(repeats.length + 1).fill(Infinity).fill(0, 0, 1);
-    const endings = new Array<undefined>(repeats.length + 1).fill(undefined);
-    const search: Search = { recorded, lengthCounts, nextChanges, costs, endings };
-
-    recorded.forEach((place, start) => {
-        const alone = (costs[start] ?? 0) + COST.single;
-        if (alone < (costs[start + 1] ?? 0)) offer(search, alone, 'single', [place]);
-        offerRounds(search, start);
-        if (nextChanges[start] === start + 1) offerLadders(search, start);
-    });
+    const search = newSearch(repeats);
+    for (let first = 0; first < repeats.length;) {
+        const end = search.nextChanges[first] ?? repeats.length;
+        offerFromRun(search, first, end);
+        first = end;
+    }
 
     const patterns: Pattern[] = [];
     for (let writing = search.endings[repeats.length]; writing;) {
         const { shape, period, places, count } = writing;
         patterns.push({
             shape,
-            repeats: places.slice(0, count).map((place) => repeatAt(place, repeats, pool)),
+            repeats: places
+                .slice(0, count)
+                .map((place) => (place.cost > 0 ? repeatAt(place, repeats, pool) : place.like)),
             period: shape === 'rounds' ? period : undefined,
         });
         writing = search.endings[places[0]?.start ?? 0];

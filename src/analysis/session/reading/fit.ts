@@ -1,6 +1,6 @@
 /** Fitting what was recorded to what a pattern expects, with a cost for each flaw. */
 import { isTechniqueWork, type Pool } from '../../../models/swim';
-import { type MeasuredRepeat, recounted, rejoined, slowerIfMiscounted, slowerThan } from './repeats';
+import { type MeasuredRepeat, recount, rejoin, slowerIfMiscounted, slowerThan } from './repeats';
 
 /** A place in a pattern, filled by the repeats from `start` up to `end`. */
 export interface Place {
@@ -116,23 +116,24 @@ export function fit(
     }
 
     if (Math.abs(missing) > MOST_LENGTHS_OUT) return null;
-    // Where fast and easy swims or strokes take turns, its fellow may be a swim or two away.
-    const fellow = isMiscount(place.like, lengthCount, like)
-        ? like
-        : recorded
-              .slice(Math.max(0, index - 2), index + 3)
-              .find(
-                  (near) =>
-                      near.lengthCount === lengthCount && isMiscount(place.like, lengthCount, near.like),
-              )?.like;
-    return fellow ? miscounted(place, lengthCount, fellow) : null;
+    if (isMiscount(place.like, lengthCount, like)) return miscounted(place, lengthCount, like);
+
+    // Where fast and easy repeats or strokes take turns, its fellow may be a swim or two away.
+    if (
+        index === 0 ||
+        recorded[index - 1]?.lengthCount !== lengthCount ||
+        recorded[index + 1]?.lengthCount !== lengthCount
+    )
+        return null;
+    const fellow = recorded
+        .slice(Math.max(0, index - 2), index + 3)
+        .find((near) => near.lengthCount === lengthCount && isMiscount(place.like, lengthCount, near.like));
+    return fellow ? miscounted(place, lengthCount, fellow.like) : null;
 }
 
-/** The repeat that fills a place, as the board has it. */
+/** The repeat that fills a flawed place, as the board has it. */
 export function repeatAt(place: Place, repeats: readonly MeasuredRepeat[], pool: Pool): MeasuredRepeat {
-    if (place.cost === 0) return place.like;
-    const repeat = repeats.slice(place.start, place.end).reduce(rejoined);
-    return repeat.lengthCount === place.lengthCount
-        ? repeat
-        : recounted(repeat, place.lengthCount, place.like, pool);
+    const repeat = repeats.slice(place.start, place.end).reduce(rejoin);
+    recount(repeat, place.lengthCount, place.like, pool);
+    return repeat;
 }

@@ -14,7 +14,8 @@ export function joinSets(found: readonly Draft[], sessionEase: number): Draft[][
     const progressionEnds: number[] = [];
     for (let start = 0; start < found.length;) {
         const end = endOfProgression(found, start) + 1;
-        drafts.push(...written(found.slice(start, end), sessionEase));
+        if (end === start + 1) drafts.push(found[start] as Draft);
+        else drafts.push(...written(found.slice(start, end), sessionEase));
         while (progressionEnds.length < drafts.length) progressionEnds.push(drafts.length - 1);
         start = end;
     }

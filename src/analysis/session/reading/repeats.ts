@@ -5,7 +5,7 @@ import type { Pool, Stroke, Swim } from '../../../models/swim';
 import type { NonEmpty } from '../../../utils/lists';
 import { lengthsGainedBy } from '../../doubts/fixes';
 import { allLengthsOf, strokeOfLengths, unbrokenRuns } from '../../metrics/laps';
-import { distanceOf, distanceOfLengths, lapDistance } from '../../metrics/totals';
+import { distanceOf, distanceOfLengths } from '../../metrics/totals';
 
 /** Paces are logarithms, so that a difference of 0.05 is 5% at any speed. */
 export interface MeasuredRepeat extends Repeat {
@@ -52,6 +52,7 @@ function measured(
     let restSec: number | null = null;
     let trusted = true;
     let isOneStroke = true;
+    let isStated = false;
     for (let index = 0; index < swum.length; index++) {
         const lap = swum[index] as CheckedLap;
         lengthCount += lap.lengthCount;
@@ -59,10 +60,11 @@ function measured(
         restSec = lap.restSec;
         if (lap.doubted || lap.timeEstimated || lap.excluded) trusted = false;
         if (lap.stroke !== opening.stroke) isOneStroke = false;
+        if (lap.statedMetres) isStated = true;
     }
     const stroke = isOneStroke ? opening.stroke : strokeOfLengths(allLengthsOf(swum));
-    const recorded = swum.length > 1 ? distanceOf({ pool, laps: swum }) : lapDistance(opening, pool);
-    const distance = gained === 0 ? recorded : distanceOfLengths(lengthCount, pool);
+    const distance =
+        isStated && gained === 0 ? distanceOf({ pool, laps: swum }) : distanceOfLengths(lengthCount, pool);
 
     const logPace = Math.log(timeSec / distance);
     const allowance =
@@ -112,15 +114,20 @@ export function repeatsOf(
     setting: Setting,
     doubts: readonly Doubt[],
 ): MeasuredRepeat[] {
-    const gains = new Array<number>(laps.length).fill(0);
-    for (const doubt of doubts) gains[doubt.lap] = (gains[doubt.lap] ?? 0) + lengthsGainedBy(doubt);
+    const gains = doubts.length > 0 ? laps.map(() => 0) : null;
+    if (gains)
+        for (const doubt of doubts) gains[doubt.lap] = (gains[doubt.lap] ?? 0) + lengthsGainedBy(doubt);
 
     let next = 0;
     const repeats = unbrokenRuns(laps).map((swum) => {
         const first = next;
-        let gained = 0;
-        while (next < first + swum.length) gained += gains[next++] ?? 0;
-        return measured(swum, first, gained, setting);
+        next += swum.length;
+        return measured(
+            swum,
+            first,
+            gains?.slice(first, next).reduce((sum, gain) => sum + gain) ?? 0,
+            setting,
+        );
     });
     markEarly(repeats);
     if (doubts.length > 0) levelImplausible(repeats);
@@ -145,18 +152,17 @@ export function relabel(repeat: MeasuredRepeat, stroke: Stroke): void {
     repeat.stroke = stroke;
 }
 
-/** One swim that the watch cut in two. */
-export function rejoined(a: MeasuredRepeat, b: MeasuredRepeat): MeasuredRepeat {
-    return {
-        ...(a.lengthCount >= b.lengthCount ? a : b),
+/** Makes the longer of two repeats the one swim that the watch cut in two. */
+export function rejoin(a: MeasuredRepeat, b: MeasuredRepeat): MeasuredRepeat {
+    const whole: Partial<MeasuredRepeat> = {
         laps: { first: a.laps.first, last: b.laps.last },
         swum: [...a.swum, ...b.swum],
         lengthCount: a.lengthCount + b.lengthCount,
-        distance: a.distance + b.distance,
         timeSec: a.timeSec + b.timeSec,
         restSec: b.restSec,
         trusted: false,
     };
+    return Object.assign(a.lengthCount >= b.lengthCount ? a : b, whole);
 }
 
 /** How much slower a repeat really was, if the watch miscounted it and it was this long. */
@@ -164,24 +170,16 @@ export function slowerIfMiscounted(repeat: MeasuredRepeat, lengthCount: number):
     return Math.log(repeat.lengthCount / lengthCount);
 }
 
-/** A repeat that is a length or two out, at the board's distance, and whichever of its two paces is nearer `like`'s. */
-export function recounted(
-    repeat: MeasuredRepeat,
-    lengthCount: number,
-    like: MeasuredRepeat,
-    pool: Pool,
-): MeasuredRepeat {
+/** Gives a repeat the board's distance, and whichever of its two paces is nearer `like`'s. */
+export function recount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredRepeat, pool: Pool): void {
     const gap = slowerThan(repeat, like);
     const slower = slowerIfMiscounted(repeat, lengthCount);
     const shift = Math.abs(gap + slower) < Math.abs(gap) ? slower : 0;
-    return {
-        ...repeat,
-        lengthCount,
-        distance: distanceOfLengths(lengthCount, pool),
-        logPace: repeat.logPace + shift,
-        ease: repeat.ease + shift,
-        trusted: false,
-    };
+    repeat.lengthCount = lengthCount;
+    repeat.distance = distanceOfLengths(lengthCount, pool);
+    repeat.logPace += shift;
+    repeat.ease += shift;
+    repeat.trusted = false;
 }
 
 /** The mean of a pace over some or all of the repeats, by their distance. */

@@ -15,7 +15,11 @@ const PACE_SLACK = { common: 0.025, rare: 0.04, byTurns: 0.08 };
 /** In the order first swum. */
 export function strokesOf(repeats: Group): Stroke[] {
     const strokes: Stroke[] = [];
-    repeats.forEach(({ stroke }) => strokes.includes(stroke) || strokes.push(stroke));
+    for (let index = 0, previous; index < repeats.length; index++) {
+        const { stroke } = repeats[index] as MeasuredRepeat;
+        if (stroke !== previous && !strokes.includes(stroke)) strokes.push(stroke);
+        previous = stroke;
+    }
     return strokes;
 }
 
