@@ -1,6 +1,7 @@
 /** An import while it is previewed: what the files gave, and all that the swimmer has said of it since. */
 import { isEqual } from 'es-toolkit/predicate';
 import { amend, answerPool, answerStart } from '../../analysis/corrections/amend';
+import { withRemarks } from '../../analysis/corrections/marks';
 import { keptSwims } from '../../analysis/duplicates/choices';
 import { lapInPool } from '../../analysis/metrics/pools';
 import type { RememberedMatch } from '../../models/columnMatch';
@@ -87,6 +88,7 @@ function carryOver({ asRead, swim }: BatchSwim, reread: ImportedSwim): ImportedS
     if (swim.poolAssumed !== asRead.poolAssumed || !isSamePool(pool, asRead.pool)) {
         next = { ...answerPool(next, pool), poolAssumed: false };
     }
+    if (swim.note !== asRead.note || swim.effort !== asRead.effort) next = withRemarks(next, swim);
     if (!recorded) return next;
 
     // Laps that no fix touched are still in the recording's order.

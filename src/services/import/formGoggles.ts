@@ -14,7 +14,7 @@ import { assembleLaps, type RecordedLength } from './assembleLaps';
 import { believableHeartRate } from './believable';
 import { dateReaderOf } from './csv/dates';
 import { isBlank, parseNumber, parseSeconds } from './csv/numbers';
-import { isRestName, parseStroke } from './csv/strokeNames';
+import { parseStroke } from './csv/strokeNames';
 import { badCell, cellOf, columnOf, headingKey, type Row, skipped } from './csv/table';
 import { draftSwim } from './draftSwim';
 
@@ -58,7 +58,7 @@ function entryReader(header: Row, lengthHeading: string) {
             row,
             date: `${text('Swim Date')} ${text('Swim Time')}`,
             // The goggles see no arm strokes in a kick set, and call its lengths rest.
-            stroke: isRestName(text('Strk')) ? 'kick' : (parseStroke(text('Strk')) ?? 'mixed'),
+            stroke: /^rest$/i.test(text('Strk')) ? 'kick' : (parseStroke(text('Strk')) ?? 'mixed'),
             distance: figure(lengthHeading, parseNumber),
             timeSec: figure('Move Time', parseSeconds) + figure('Rest Time', parseSeconds),
             endSec: figure('Cumul Time', parseSeconds),

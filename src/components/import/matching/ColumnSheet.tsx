@@ -99,6 +99,6 @@ const useStyles = themedStyles((colors) => ({
         borderRadius: radius.tile,
         backgroundColor: colors.page,
     },
-    third: { minWidth: '30%' },
+    third: { minWidth: '32%' },
     chosen: { backgroundColor: colors.accent },
 }));

@@ -5,3 +5,13 @@ test.each([0, 1, 2, 3])('the checksum has CRC-16/ARC’s check value, %d bytes i
     expect(checksumOf(bytes)).toBe(0xbb3d);
     expect(checksumOf(bytes.subarray(9))).toBe(0);
 });
+
+test('folding gives what one bit at a time does, at any length', () => {
+    const bytes = Uint8Array.from({ length: 300 }, (_, index) => (index * index * 37 + 11) >> 2);
+    let crc = 0;
+    for (const [index, byte] of bytes.entries()) {
+        crc ^= byte;
+        for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? (crc >> 1) ^ 0xa001 : crc >> 1;
+        expect(checksumOf(bytes.subarray(0, index + 1))).toBe(crc);
+    }
+});

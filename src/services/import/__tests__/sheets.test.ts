@@ -123,6 +123,22 @@ describe('a swimmer’s own sheet', () => {
         ['Date,Distance,Time / 46095,"1,500 m",0.027777778', SWIM],
         ['Den;Uplaváno;Čas;Cena / 14. 3. 2026;1500;40:00;100', SWIM],
         ['2026-03-14,1500,40', SWIM],
+        [
+            'Date,Metres,Time / 2026-03-13,500,10 / 2026-03-14,1500,40 / 2026-03-15,, / ,2000,25',
+            `13 Mar, 500 m in 10:00; ${SWIM}; 5 total`,
+        ],
+        [
+            'Date,Stroke,Metres,Time / 2026-03-14,free,100,2:00 / ,back,,2:00 / ,free,50,1:00',
+            '14 Mar, 150 m in 3:00; 3 unreadable',
+        ],
+        [
+            'Date,Metres,Time,Feel / 2026-03-12,500,15,ok / 2026-03-13,1000,25,ok / 2026-03-14,1500,40,average',
+            `12 Mar, 500 m in 15:00; 13 Mar, 1000 m in 25:00; ${SWIM}`,
+        ],
+        [
+            'Date,Set,Metres,Time / 2026-03-14,Easy,400,8:00 / ,Total Immersion,100,3:00',
+            '14 Mar, 500 m in 11:00',
+        ],
         ['Päivä;Matka;Aika / 14.3.2026;1500;0.40.00', SWIM],
         [`set,${OWN} / 1,2026-03-14,1,free,40,1600 / 2,2026-03-14,1,back,20,800`, SWIM],
         ['Date,Travel time,Distance,Duration / 2026-03-14,25,1500,40', SWIM],
@@ -212,10 +228,17 @@ describe('a swimmer’s own sheet', () => {
     });
 
     test('estimates laps that have only a send-off', async () => {
-        const { swims } = await readAsGuessed(['Date,Reps,Distance,Interval', '2026-03-14,2,100,2:00']);
+        const { swims } = await readAsGuessed([
+            'Date,Distance,Interval',
+            '2026-03-14,100,2:00',
+            ',100,2:00',
+            ',200,4:00',
+            ',400,',
+        ]);
         expect(swims[0].laps).toMatchObject([
             { sendOffSec: 120, timeEstimated: true },
-            { timeEstimated: true },
+            { sendOffSec: 120 },
+            { sendOffSec: 240 },
         ]);
     });
 });

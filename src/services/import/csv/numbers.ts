@@ -36,6 +36,9 @@ export function isBlank(text: string): boolean {
 /** "1,200" and "1.200" are 1.2, unless that is below the least that makes sense: then they are 1200. */
 export function parseNumber(text: string, leastSensible = 0): number {
     if (text.length > LONGEST_FIGURE) return NaN;
+    // Most cells are a number as a program prints it, and need no pattern.
+    const printed = Number(text);
+    if (printed >= leastSensible && printed < Infinity && String(printed) === text) return printed;
     if (PLAIN.test(text)) {
         const value = Number(text.replace(',', '.'));
         if (value >= leastSensible || !EITHER_WAY.test(text)) return Number.isFinite(value) ? value : NaN;
@@ -53,9 +56,8 @@ const secondsOf = (hours = '', minutes = '', seconds = '') =>
 /** "1:40.5", "0:01:40", "0.01.40", "1m40s" or "1 h 5 min". The column's unit settles "40", and whether "1:05" has hours. */
 export function parseSeconds(text: string, unit: FieldUnit = 'sec', leastSensible = 0): number {
     if (text.length > LONGEST_FIGURE || text === '') return NaN;
-    const [, wholeMinutes, tens, ones = '0'] =
-        (unit === 'min.sec' && /^(\d+)[.,]([0-5])(\d)?$/.exec(text)) || [];
-    if (wholeMinutes) return secondsOf('', wholeMinutes, `${tens}${ones}`);
+    const dotted = unit === 'min.sec' && /^(\d+)[.,]([0-5]\d?)$/.exec(text);
+    if (dotted) return secondsOf('', dotted[1], dotted[2]?.padEnd(2, '0'));
 
     const scale = SECONDS_IN[unit] ?? 1;
     const bare = parseNumber(text, leastSensible / scale);
@@ -75,6 +77,14 @@ export function parseSeconds(text: string, unit: FieldUnit = 'sec', leastSensibl
 
 /** A spreadsheet takes "35:10" for hours and minutes, and saves "35:10:00". */
 export const mayBeMinutesAsHours = (text: string) => /^\d+:\d\d:00$/.test(text);
+
+/** No length takes this long. */
+const MISREAD_SEC = 600;
+
+/** It must have, when the time is far too long for its lengths. */
+export function isMinutesAsHours(text: string, lengths: number): boolean {
+    return mayBeMinutesAsHours(text) && parseSeconds(text) >= lengths * MISREAD_SEC;
+}
 
 export function parseDistanceUnit(text: string): FieldUnit | undefined {
     return DISTANCE_UNITS.find(([, pattern]) => pattern.test(text))?.[0];

@@ -46,10 +46,6 @@ export function parseKit(text: string): Kit[] {
     return KITS.filter((kit) => KIT_NAMES[kit].test(text));
 }
 
-export function isRestName(name: string): boolean {
-    return /^(rest|pause|break|idle|repos|descanso|riposo|rust|vila)\.?$/i.test(name);
-}
-
 /** Null for a name that means nothing. "Easy free" is free, "free kick" is kick, and "free/back" and "pull" are mixed. */
 export function parseStroke(name: string): Stroke | null {
     if (name === '' || name.length > LONGEST_NAME) return null;

@@ -10,7 +10,14 @@ import { median, roundTo, sumBy } from '../../../utils/maths';
 import { assembleLaps, type RecordedLength } from '../assembleLaps';
 import { assumedUnit } from '../assumedUnit';
 import { believableHeartRate } from '../believable';
-import { isBlank, mayBeMinutesAsHours, parseDistance, parseNumber, parseSeconds } from '../csv/numbers';
+import {
+    isBlank,
+    isMinutesAsHours,
+    mayBeMinutesAsHours,
+    parseDistance,
+    parseNumber,
+    parseSeconds,
+} from '../csv/numbers';
 import { parseStroke } from '../csv/strokeNames';
 import { badCell, cellOf, type Row, skipped } from '../csv/table';
 import { draftSwim } from '../draftSwim';
@@ -26,9 +33,6 @@ interface Split {
     strokeCount: number;
     heartRate: number | undefined;
 }
-
-/** No length takes this long, so a time with hours that says so was minutes and seconds. */
-const MISREAD_SEC = 600;
 
 const EXPORT_AGAIN = 'Export the file from Garmin Connect again.';
 
@@ -66,11 +70,7 @@ function readRows(rows: readonly Row[], header: Row | undefined, columns: SplitC
         columns,
     );
 
-    const hasMinutesAsHours = swum.some(
-        (row) =>
-            mayBeMinutesAsHours(text(row, 'time')) &&
-            parseSeconds(text(row, 'time')) >= lengthCountOf(row) * MISREAD_SEC,
-    );
+    const hasMinutesAsHours = swum.some((row) => isMinutesAsHours(text(row, 'time'), lengthCountOf(row)));
     const secondsIn = (cell: string) =>
         parseSeconds(cell) / (hasMinutesAsHours && mayBeMinutesAsHours(cell) ? 60 : 1);
 

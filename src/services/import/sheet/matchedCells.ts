@@ -1,5 +1,7 @@
 /** A sheet's cells by what their columns hold. */
+import { memoize } from 'es-toolkit/function';
 import type { ColumnMatch, Field, FieldUnit } from '../../../models/columnMatch';
+import type { Problem } from '../../../models/validation';
 import { isBlank } from '../csv/numbers';
 import { badCell, type BadRow, cellOf, type Row } from '../csv/table';
 
@@ -38,6 +40,13 @@ export class MatchedCells {
         return isBlank(text) ? '' : text;
     }
 
+    /** Works something out once for each different way in which these fields are filled. Most rows repeat another's. */
+    remembering<T>(fields: readonly Field[], workOut: (row: Row) => T): (row: Row) => T {
+        const columns = fields.flatMap((field) => this.columns[field] ?? []);
+        const getCacheKey = ({ asWritten }: Row) => columns.map((column) => asWritten[column]).join('\0');
+        return memoize(workOut, { getCacheKey });
+    }
+
     /** The filled cells of a figure, which may be in parts, such as minutes and seconds. */
     parts(row: Row, field: Field): { text: string; unit: FieldUnit | undefined }[] {
         const parts = [];
@@ -48,10 +57,12 @@ export class MatchedCells {
         return parts;
     }
 
-    /** A note in the last column runs over when it was typed with a separator in it. */
-    endsInNote(row: Row): boolean {
+    /** Only a note in the last column may run over, when it was typed with a separator in it. */
+    isTooWide(row: Row): boolean {
         const { columns } = this.match;
-        return columns.at(-1)?.field === 'note' && /[^\d\s.,:]/.test(cellOf(row, columns.length - 1));
+        if (row.cells.length <= columns.length || !row.cells.slice(columns.length).some(Boolean))
+            return false;
+        return !(columns.at(-1)?.field === 'note' && /[^\d\s.,:]/.test(cellOf(row, columns.length - 1)));
     }
 
     /** The swimmer's own words, untouched. */
@@ -67,6 +78,19 @@ export class MatchedCells {
 
     headingOf(field: Field): string {
         return this.columns[field]?.map((column) => columnNameOf(this.header, column)).join(', ') ?? field;
+    }
+
+    /** Gives the value back, or refuses its cell: as `unreadable` if it is NaN. */
+    checked(
+        row: Row,
+        field: Field,
+        value: number,
+        unreadable: string,
+        problemOf: (value: number) => Problem,
+    ): number {
+        const problem = Number.isNaN(value) ? unreadable : problemOf(value);
+        if (problem) throw this.refusal(row, field, problem);
+        return value;
     }
 
     refusal(row: Row, field: Field, reason: string, value?: string): BadRow {

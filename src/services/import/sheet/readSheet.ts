@@ -146,7 +146,11 @@ export async function readSheet(
         );
     }
     const areTotals = match.rowIs === 'swim';
-    const rules = { areTotals, timesWholeSets: timesWholeSets(entries) };
+    const rules = {
+        areTotals,
+        timesWholeSets: timesWholeSets(entries),
+        restsUntilSendOff: !cells.has('rest'),
+    };
     const likely = likelyPool(entries, options.pool);
     const groups = areTotals ? entries.map((entry) => [entry]) : groupLaps(entries);
     const found = groups.flatMap((group): SheetSwim[] => {

@@ -22,6 +22,8 @@ export interface LapRules {
     areTotals: boolean;
     /** A row of repeats gives the time of them all, not of each. */
     timesWholeSets: boolean;
+    /** The sheet has no column for rests, so they follow from its send-offs. */
+    restsUntilSendOff: boolean;
 }
 
 const SAME_DISTANCE_M = 0.02;
@@ -63,7 +65,7 @@ function extentOf(
 export function lapsOfRows(
     entries: readonly Entry[],
     pool: SheetPool,
-    { areTotals, timesWholeSets }: LapRules,
+    { areTotals, timesWholeSets, restsUntilSendOff }: LapRules,
 ): RowLap[] {
     const laps: RowLap[] = [];
     let lengthCount = 0;
@@ -89,7 +91,7 @@ export function lapsOfRows(
                 strokeCount: swum.strokes,
                 restSec:
                     swum.restSec ??
-                    (swum.restsUntilSendOff && timeSec > 0 && sendOffSec > timeSec
+                    (restsUntilSendOff && timeSec > 0 && sendOffSec > timeSec
                         ? roundTo(sendOffSec - timeSec, 3)
                         : null),
                 lengths: [],

@@ -23,7 +23,9 @@ export function likelyPool(entries: readonly Entry[], usual: Pool): Pool {
     const unit = entries.find(({ swum }) => swum?.distance?.unit)?.swum?.distance?.unit ?? usual.unit;
     const shortCourse = { length: SHORT_COURSE, unit };
     const fits = (pool: Pool) =>
-        entries.every(({ swum }) => isWholeLengths(toMetres(swum?.distance?.value ?? 0, unit), pool));
+        entries.every(
+            ({ swum }) => !swum?.distance || isWholeLengths(toMetres(swum.distance.value, unit), pool),
+        );
     return [usual, shortCourse].find(fits) ?? (unit === usual.unit ? usual : shortCourse);
 }
 

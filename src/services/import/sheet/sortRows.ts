@@ -1,16 +1,18 @@
 /** Accounts for every row of a sheet: each one with figures was swum, is a rest, or is skipped with its reason. */
+import type { Field } from '../../../models/columnMatch';
 import type { DateQuestion, ReadOptions, SkippedRow } from '../../../models/fileReading';
 import type { Start } from '../../../models/swim';
 import { restProblem } from '../../../models/validation';
 import { inSteps } from '../../../utils/checkpoints';
 import { parseNumber, parseSeconds } from '../csv/numbers';
-import { isRestName, parseStroke } from '../csv/strokeNames';
+import { parseStroke } from '../csv/strokeNames';
 import { BadRow, quoted, type Row, skipped } from '../csv/table';
-import { amountsOf } from './amounts';
+import { type Amounts, amountsOf } from './amounts';
 import type { Layout } from './knownLayouts';
 import type { MatchedCells } from './matchedCells';
-import { NOT_A_TIME, readRow, type SwumRow } from './readRow';
+import { rowReader, type SwumRow } from './readRow';
 import { RowDates } from './rowDates';
+import { NOT_A_TIME } from './rowTimes';
 import { isOtherSport, openWaterIn } from './sports';
 import { totalFinder } from './totals';
 
@@ -32,6 +34,10 @@ export interface SortedRows {
 
 const FIGURES = ['distance', 'lengths', 'time', 'duration'] as const;
 
+const COMMENT = /^#\s*[\da-z][^!?]*$/i;
+const TOO_WIDE =
+    'It has more values than the header has columns. Look for a decimal comma or a stray separator.';
+
 const hasDigit = (text: string) => /\d/.test(text);
 
 /** Why a row is no pool swim, or null. */
@@ -42,120 +48,148 @@ function otherSportOf(row: Row, cells: MatchedCells, layout: Layout): string | n
     return layout.isOpenWater?.(row) ? 'It has no pool length, and seems to be in open water.' : null;
 }
 
+/** Takes the rows in order, as each may lean on those above it for its date and its sport. */
+class RowSorter {
+    readonly entries: Entry[] = [];
+    readonly skippedRows: SkippedRow[] = [];
+    readonly dates: RowDates;
+    private readonly areLaps: boolean;
+    private readonly readRow: ReturnType<typeof rowReader>;
+    private readonly totalOf: ReturnType<typeof totalFinder>;
+    /** In a list of several sports, a row that names none is no swim. */
+    private readonly namesItsSwims: boolean;
+    private otherSport: string | null = null;
+
+    constructor(
+        rows: readonly Row[],
+        private readonly cells: MatchedCells,
+        private readonly layout: Layout,
+        options: ReadOptions,
+    ) {
+        this.dates = new RowDates(rows, cells, options);
+        this.areLaps = cells.match.rowIs === 'lap';
+        this.readRow = rowReader(cells, layout.isStrict);
+        this.totalOf = totalFinder(cells);
+        this.namesItsSwims =
+            !this.areLaps && rows.some((row) => cells.text(row, 'sport') && !isOtherSport(row, cells));
+    }
+
+    take(row: Row): void {
+        const { cells, dates, areLaps } = this;
+        const continuesSport =
+            areLaps && cells.has('sport') && !cells.text(row, 'sport') && !dates.isNewDate(row);
+        if (!continuesSport) this.otherSport = otherSportOf(row, cells, this.layout);
+        if (this.otherSport) {
+            dates.enter(row);
+            if (row.cells.some(hasDigit)) this.skip(row, 'other-sport', this.otherSport);
+            return;
+        }
+        if (!this.isFilledIn(row)) return this.passOver(row);
+        try {
+            this.takeFigures(row);
+        } catch (error) {
+            if (!(error instanceof BadRow)) throw error;
+            this.skip(row, 'unreadable', error.reason);
+        }
+        // In a diary of swims alone, a date serves one row.
+        if (!areLaps && !this.namesItsSwims) dates.forget();
+    }
+
+    private skip(row: Row, kind: SkippedRow['kind'], reason: string): void {
+        this.skippedRows.push(skipped(row, kind, reason));
+    }
+
+    private isFilledIn(row: Row): boolean {
+        const has = (field: Field) => hasDigit(this.cells.text(row, field));
+        return (
+            FIGURES.some(has) ||
+            (this.areLaps && has(parseStroke(this.cells.text(row, 'stroke')) ? 'lap' : 'rest'))
+        );
+    }
+
+    /** A title, a remark, a date for the rows below, or a template's row that was never filled in. */
+    private passOver(row: Row): void {
+        const { cells, dates } = this;
+        const text = (field: Field) => cells.text(row, field);
+        if (/[\d#]/.test(text('date')) && !COMMENT.test(text('date'))) dates.enter(row);
+        const isDated = dates.hasOwnDate(row);
+        const understood = [isDated && text('date'), text('startTime'), text('lap')];
+        const isStray = (cell: string, column: number) =>
+            hasDigit(cell) && !understood.includes(cell) && cell !== cells.header.cells[column];
+        if (row.cells.some(isStray) || (isDated && FIGURES.some(text))) {
+            this.skip(row, 'no-distance', 'It has no distance and no time in figures.');
+        }
+    }
+
+    /** It has what a total lacks: a swim its date, and a lap a stroke, a number in the count or a new date. */
+    private isNamed(row: Row, lapNumber: number | null, hasStroke: boolean): boolean {
+        if (!this.areLaps) return this.dates.hasOwnDate(row);
+        const above = this.entries.at(-1)?.lapNumber ?? null;
+        if (hasStroke && (lapNumber !== null || above === null)) return true;
+        const isInCount = lapNumber === 1 || Math.abs((lapNumber ?? NaN) - (above ?? NaN)) === 1;
+        return (isInCount && !this.cells.has('stroke')) || this.dates.isNewDate(row);
+    }
+
+    private takeFigures(row: Row): void {
+        const { cells, dates } = this;
+        const { isStrict } = this.layout;
+        if (COMMENT.test(cells.text(row, 'date')))
+            return this.skip(row, 'no-distance', 'It is marked as a comment.');
+
+        const lapText = cells.text(row, 'lap');
+        const number = lapText ? parseNumber(lapText.replace(/^(lap|#) ?|\.$/i, '')) : null;
+        const hasStroke = parseStroke(cells.text(row, 'stroke')) !== null;
+        const amounts = amountsOf(row, cells);
+        const total = this.totalOf(row, amounts, this.isNamed(row, number, hasStroke));
+        if (total) return this.skip(row, 'total', total);
+
+        dates.enter(row);
+        if (this.namesItsSwims && !cells.text(row, 'sport'))
+            return this.skip(row, 'other-sport', 'It names no sport.');
+        if (cells.isTooWide(row)) throw new BadRow(row, TOO_WIDE);
+
+        // Programs may give a rest a stroke and a distance of 0. With a stroke and a blank, the distance was forgotten.
+        const sizes = [amounts.lengths, amounts.distance?.value ?? null];
+        const hasNoDistance = sizes.every((size) => size === null || size === 0);
+        if (hasNoDistance && (!hasStroke || (!isStrict && sizes.includes(0))))
+            return this.takeRest(row, amounts, number);
+
+        const lapNumber = number !== null && Number.isInteger(number) && number >= 0 ? number : null;
+        if (isStrict && lapNumber !== number)
+            throw cells.refusal(row, 'lap', 'Laps are numbered 1, 2, 3 and so on.');
+        const start = dates.startOf(row);
+        if (!this.areLaps) amounts.durationSec ??= dates.secondsUntilEnd(row, start);
+        const swum = this.readRow(row, amounts);
+        this.entries.push({ row, start, session: cells.text(row, 'session'), lapNumber, swum, restSec: 0 });
+    }
+
+    private takeRest(row: Row, { timeSec }: Amounts, lapNumber: number | null): void {
+        const { cells } = this;
+        const restSec = this.areLaps
+            ? timeSec || parseSeconds(cells.text(row, 'rest') || '0', cells.units.rest)
+            : 0;
+        if (Number.isNaN(restSec)) throw cells.refusal(row, 'rest', NOT_A_TIME);
+        if (restSec === 0 || restProblem(restSec))
+            return this.skip(row, 'no-distance', 'It has no distance.');
+        const start = this.dates.startOf(row);
+        this.entries.push({
+            row,
+            start,
+            session: cells.text(row, 'session'),
+            lapNumber,
+            swum: null,
+            restSec,
+        });
+    }
+}
+
 export async function sortRows(
     rows: readonly Row[],
     cells: MatchedCells,
     layout: Layout,
     options: ReadOptions,
 ): Promise<SortedRows> {
-    const entries: Entry[] = [];
-    const skippedRows: SkippedRow[] = [];
-    const skip = (row: Row, kind: SkippedRow['kind'], reason: string) =>
-        void skippedRows.push(skipped(row, kind, reason));
-    const areLaps = cells.match.rowIs === 'lap';
-    const dates = new RowDates(rows, cells, options);
-    const totalOf = totalFinder(cells);
-    const width = cells.header.cells.length;
-    const namesItsSwims =
-        !areLaps && rows.some((row) => cells.text(row, 'sport') && !isOtherSport(row, cells));
-    let otherSport: string | null = null;
-
-    /** A title, a remark, a date for the rows below, or a template's row that was never filled in. */
-    function passOver(row: Row) {
-        const date = cells.text(row, 'date');
-        if (/[\d#]/.test(date) && !/^#\s*[a-z]/i.test(date)) dates.enter(row);
-        const isDated = dates.hasOwnDate(row);
-        const understood = [
-            isDated ? date : '',
-            cells.text(row, 'startTime'),
-            cells.text(row, 'lap'),
-            ...cells.header.cells,
-        ];
-        const hasStrayFigure = row.cells.some((cell) => hasDigit(cell) && !understood.includes(cell));
-        if (hasStrayFigure || (isDated && FIGURES.some((field) => cells.text(row, field)))) {
-            skip(row, 'no-distance', 'It has no distance and no time in figures.');
-        }
-    }
-
-    /** It has what the laps above it have and a total lacks: a stroke, a number in their count, or a new date. */
-    function isNamedLap(row: Row, lapNumber: number | null, hasStroke: boolean): boolean {
-        const above = entries.at(-1)?.lapNumber ?? null;
-        if (hasStroke && (lapNumber !== null || above === null)) return true;
-        const isInCount = lapNumber === 1 || Math.abs((lapNumber ?? NaN) - (above ?? NaN)) === 1;
-        return (isInCount && !cells.has('stroke')) || dates.isNewDate(row);
-    }
-
-    function sortRow(row: Row) {
-        const continuesSport =
-            areLaps && cells.has('sport') && !cells.text(row, 'sport') && !dates.isNewDate(row);
-        if (!continuesSport) otherSport = otherSportOf(row, cells, layout);
-        if (otherSport) {
-            dates.enter(row);
-            return row.cells.some(hasDigit) ? skip(row, 'other-sport', otherSport) : undefined;
-        }
-        const [lapText, strokeText] = [cells.text(row, 'lap'), cells.text(row, 'stroke')];
-        const lapNumber = lapText ? parseNumber(lapText.replace(/^(lap|#) ?|\.$/i, '')) : null;
-        const hasStroke = parseStroke(strokeText) !== null;
-        const isRestRow = areLaps && !hasStroke && row.cells.some(isRestName);
-        const hasFigures = FIGURES.some((field) => hasDigit(cells.text(row, field)));
-        const isFilledIn =
-            hasFigures ||
-            (areLaps && hasStroke && hasDigit(lapText)) ||
-            (isRestRow && hasDigit(cells.text(row, 'rest')));
-        if (!isFilledIn) return passOver(row);
-        if (/^#\s*\d/.test(cells.text(row, 'date')))
-            return skip(row, 'no-distance', 'It is marked as a comment.');
-
-        const amounts = amountsOf(row, cells);
-        const total = totalOf(
-            row,
-            amounts,
-            areLaps ? isNamedLap(row, lapNumber, hasStroke) : dates.hasOwnDate(row),
-        );
-        if (total) return skip(row, 'total', total);
-
-        dates.enter(row);
-        if (namesItsSwims && !cells.text(row, 'sport')) return skip(row, 'other-sport', 'It names no sport.');
-        if (row.cells.length > width && row.cells.slice(width).some(Boolean) && !cells.endsInNote(row)) {
-            throw new BadRow(
-                row,
-                'It has more values than the header has columns. Look for a decimal comma or a stray separator.',
-            );
-        }
-        const hasNoDistance = (amounts.lengths ?? 0) === 0 && (amounts.distance?.value ?? 0) === 0;
-        const isRest = hasNoDistance && !(layout.isStrict && hasStroke);
-        const restField = amounts.timeSec === null ? 'rest' : 'time';
-        const restSec = isRest
-            ? (amounts.timeSec ?? parseSeconds(cells.text(row, 'rest') || '0', cells.units.rest))
-            : 0;
-        if (isRest && (!areLaps || restSec === 0)) return skip(row, 'no-distance', 'It has no distance.');
-        if (Number.isNaN(restSec)) throw cells.refusal(row, restField, NOT_A_TIME);
-        if (restProblem(restSec))
-            return skip(row, 'no-distance', 'It has no distance, and is no believable rest.');
-        if (
-            !isRest &&
-            lapNumber !== null &&
-            !(Number.isInteger(lapNumber) && lapNumber >= 0) &&
-            layout.isStrict
-        ) {
-            throw cells.refusal(row, 'lap', 'Laps are numbered 1, 2, 3 and so on.');
-        }
-
-        const start = dates.startOf(row);
-        amounts.durationSec ??= areLaps ? null : dates.secondsUntilEnd(row, start);
-        const swum = isRest ? null : readRow(row, amounts, cells, layout.isStrict);
-        const number = Number.isInteger(lapNumber) ? lapNumber : null;
-        entries.push({ row, start, session: cells.text(row, 'session'), lapNumber: number, swum, restSec });
-        if (!areLaps && !namesItsSwims) dates.forget();
-    }
-
-    await inSteps(rows, options.checkpoint, (row) => {
-        try {
-            sortRow(row);
-        } catch (error) {
-            if (!(error instanceof BadRow)) throw error;
-            skip(row, 'unreadable', error.reason);
-        }
-    });
-    return { entries, skippedRows, questions: dates.questions };
+    const sorter = new RowSorter(rows, cells, layout, options);
+    await inSteps(rows, options.checkpoint, (row) => sorter.take(row));
+    return { entries: sorter.entries, skippedRows: sorter.skippedRows, questions: sorter.dates.questions };
 }

@@ -4,19 +4,34 @@ import type { Amounts } from './amounts';
 import type { MatchedCells } from './matchedCells';
 import { RunningSums } from './runningSums';
 
+/** "Week total" is a label wherever it stands. */
+const ENDS_IN_TOTAL = /(^| )((sub)?totals?|sum(me|mary)?|gesamt):?$/i;
+
+/** "Average" and "Total Immersion" may be only remarks. */
 const SUM_WORD =
-    /\b((sub|grand)?tota(l[es]?|al|lt|ux)|sum(me|ma|mary)?|(ins)?gesamt|average|avg|mean|overall|ytd)\b|итого|合计|合計/i;
-
-const NAMING_FIELDS = ['lap', 'stroke', 'sport'] as const;
-
-const LONGEST_LABEL = 40;
+    /\b((sub)?tota(l[es]?|al|lt|ux)|sum(me|ma|mary)?|(ins)?gesamt|average|avg|mean|overall|ytd)\b|итого|合计|合計/i;
 
 /** Two rounded times can be this far from their rounded sum. */
 const ROUNDING_SEC = 0.51;
 
+/** Under no heading, a word beside a swum row belongs to some sums next to the table. */
+function labelOf({ cells: texts }: Row, { header, match }: MatchedCells, isNamed: boolean) {
+    if (!SUM_WORD.test(texts.join())) return null;
+    let label: 'sure' | 'likely' | null = null;
+    for (const [column, text] of texts.entries()) {
+        if (!SUM_WORD.test(text)) continue;
+        const field = match.columns[column]?.field;
+        if (field === 'lap' || field === 'date') return 'sure';
+        if (!isNamed && (column === 0 || (field !== 'note' && (field || ENDS_IN_TOTAL.test(text)))))
+            return 'sure';
+        if (ENDS_IN_TOTAL.test(text) && header.cells[column]) label = 'likely';
+    }
+    return label;
+}
+
 /**
- * Takes each row with figures in turn, and says why it is a total, or null. A row is `named` when it has what
- * sets it apart as swum: a swim its own date, and a lap its own stroke or its number in the count.
+ * Takes each row with figures in turn, and says why it is a total, or null. A row `isNamed` when it has what sets
+ * it apart as swum: a swim its own date, and a lap its own stroke or its number in the count.
  */
 export function totalFinder(
     cells: MatchedCells,
@@ -27,28 +42,18 @@ export function totalFinder(
     return (row, { reps, lengths, distance, timeSec, durationSec }, isNamed) => {
         const size = distance?.value ?? lengths ?? 0;
         const seconds = timeSec ?? durationSec;
-        const labels = () => row.cells.filter((cell) => cell.length < LONGEST_LABEL && SUM_WORD.test(cell));
-        // Under no heading, a label belongs to some sums beside the table. In a note, it may be only a word.
-        const isInTable = (label: string, isExact: boolean) =>
-            cells.header.cells[row.cells.indexOf(label)] && (isExact || label !== cells.text(row, 'note'));
-        const above = asWritten.rowsAddingUpTo(size) ?? withRepeats.rowsAddingUpTo(size);
+        const label = labelOf(row, cells, isNamed);
+        const above =
+            (label || !isNamed) && (asWritten.rowsAddingUpTo(size) ?? withRepeats.rowsAddingUpTo(size));
         if (above) {
-            const isExact = seconds === null || Math.abs(seconds - above.seconds) <= ROUNDING_SEC;
+            const isExact = Math.abs((seconds ?? NaN) - above.seconds) <= ROUNDING_SEC;
+            const isBare = seconds === null && !cells.text(row, 'sendOff');
             // A total's time may take in rests that no row shows.
             const isLonger = isAboveNamed && above.count > 2 && (seconds ?? 0) > above.seconds;
-            const isLabelled = labels().some((label) => !isNamed || isInTable(label, isExact));
-            if (isLabelled || (!isNamed && (isExact || isLonger))) {
+            if (label || cells.match.rowIs === 'swim' || isBare || isExact || isLonger)
                 return `It is the total of the ${above.count} rows above it.`;
-            }
         }
-        const mayBeRemark = (label: string) =>
-            cells.match.rowIs === 'lap' && label === cells.text(row, 'note');
-        if (
-            isNamed
-                ? NAMING_FIELDS.some((field) => SUM_WORD.test(cells.text(row, field)))
-                : !labels().every(mayBeRemark)
-        )
-            return 'It is marked as a total or an average.';
+        if (label === 'sure') return 'It is marked as a total or an average.';
 
         asWritten.add(size, seconds ?? 0);
         withRepeats.add(size * reps, (seconds ?? 0) * reps);
