@@ -1,4 +1,5 @@
 /** Where a reference pace came from, and why another is offered, in plain words. */
+import { UNIT_NAMES } from '../../data/labels';
 import type { PaceOffer, Reference } from '../../models/pace';
 import type { Unit } from '../../models/swim';
 import { type Day, formatDate } from '../../utils/days';
@@ -16,8 +17,6 @@ interface Reader {
 
 type Origin = NonNullable<Reference['from']>;
 
-const UNIT_NAMES: Record<Unit, string> = { m: 'metres', yd: 'yards' };
-
 function when({ workoutId, day }: Pick<Origin, 'workoutId' | 'day'>, reader: Reader): string {
     return workoutId === reader.workoutId ? '' : ` on ${formatDate(day, reader.today)}`;
 }
@@ -28,7 +27,7 @@ function swumName(
     { unit }: Reader,
 ): string {
     const name = nameLine(repeatsLine(reps, swum.distance, swum.stroke));
-    return swum.unit === unit ? name : `${name} (${UNIT_NAMES[swum.unit]})`;
+    return swum.unit === unit ? name : `${name} (${UNIT_NAMES[swum.unit].toLowerCase()})`;
 }
 
 export function originWords(from: Origin, reader: Reader): string {

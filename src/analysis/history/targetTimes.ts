@@ -1,10 +1,9 @@
 /** The times to aim for, in plans and in a briefing's next step. */
 import type { Reference, StrokePaces } from '../../models/pace';
 import type { Summary } from '../../models/summary';
-import { isRaceStroke, type Pool, RACE_STROKES, type RaceStroke, type Stroke } from '../../models/swim';
+import { isRaceStroke, RACE_STROKES, type RaceStroke, type Stroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
 import { maxBy, sumBy } from '../../utils/maths';
-import { toMetres } from '../../utils/units';
 import { strokePaceOver } from '../metrics/strokeTotals';
 
 /** A pace well inside each zone, as a multiple of the reference pace. */
@@ -35,15 +34,4 @@ export function strokePacesOf(reference: Reference | null, recent: RecentSwims):
         if (pace) paces[stroke] = (secPer100M * pace) / anchorPace;
     }
     return paces;
-}
-
-/** Whole seconds for one repeat, or null when the swimmer's pace in its stroke is unknown. */
-export function targetSecFor(
-    { distance, stroke, zone }: { distance: number; stroke: Stroke; zone: Zone },
-    pool: Pool,
-    paces: StrokePaces,
-): number | null {
-    const pace = paces[stroke];
-    if (pace === undefined) return null;
-    return Math.round((pace * ZONE_TARGETS[zone] * toMetres(distance, pool.unit)) / 100);
 }
