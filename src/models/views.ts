@@ -2,7 +2,7 @@
 import type { Analysis, UsualScores } from './analysis';
 import type { SwumEffort } from './record';
 import type { Block, Part, SessionKind } from './session';
-import type { Pool, StrokeCounting, Workout } from './swim';
+import type { Pool, StrokeCounting, Unit, Workout } from './swim';
 
 export interface WorkoutDetail {
     workout: Workout;
@@ -11,11 +11,11 @@ export interface WorkoutDetail {
 }
 
 /** A workout as one line of a list. */
-export interface WorkoutLine extends Pick<Workout, 'id' | 'startAt' | 'source' | 'durationSec' | 'pool'> {
+export interface WorkoutLine extends Pick<Workout, 'id' | 'startAt' | 'source' | 'durationSec'> {
     day: number;
     /** In `unit`, which is the pool's. */
     distance: number;
-    unit: Pool['unit'];
+    unit: Unit;
     metres: number;
     movingSec: number;
     score: number;

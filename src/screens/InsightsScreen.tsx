@@ -1,52 +1,38 @@
 /** Insights: what holds across weeks, the next workout, and what stood out in each recent swim. */
-import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
-import Heading from '../components/common/Heading';
-import ListGroup from '../components/common/ListGroup';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
 import Section from '../components/common/Section';
-import Stack from '../components/common/Stack';
-import PatternRow from '../components/history/PatternRow';
+import AcrossTheWeeks from '../components/history/AcrossTheWeeks';
 import SwimInsights from '../components/history/SwimInsights';
 import AddSwimButtons from '../components/home/AddSwimButtons';
 import NextWorkoutCard from '../components/insights/NextWorkoutCard';
+import { together } from '../hooks/queries/together';
 import { useInsights } from '../hooks/queries/useInsights';
+import { usePlanState } from '../hooks/queries/usePlan';
 import { useDay } from '../hooks/ui/useDay';
-import { dayOfSwim, formatDate } from '../utils/days';
-
-/** After this long without a swim, the patterns say when they are from. */
-const STALE_DAYS = 7;
+import { dayOfSwim, dayOnPhone } from '../utils/days';
 
 export default function InsightsScreen() {
     const today = useDay();
-    const query = useInsights();
+    const query = together(useInsights(), usePlanState());
     return (
         <Screen isTab title="Insights">
             <Loaded query={query}>
-                {({ patterns, swims }) => {
-                    const lastDay = swims[0] ? dayOfSwim(swims[0].detail.workout) : today;
+                {([{ patterns, swims }, next]) => {
+                    // The planner comes back to this screen, so a plan leads on the day that it is saved.
+                    const planLeads = next !== null && dayOnPhone(next.plan.savedAt) === today;
                     const telling = swims.filter(({ insights }) => insights.length > 0);
                     return (
                         <>
-                            {patterns.length > 0 && (
-                                <Stack gap="sm">
-                                    <Heading title="Across the weeks" ink="secondary">
-                                        {today - lastDay > STALE_DAYS && (
-                                            <AppText
-                                                variant="caption"
-                                                ink="secondary"
-                                            >{`Up to ${formatDate(lastDay, today)}`}</AppText>
-                                        )}
-                                    </Heading>
-                                    <ListGroup>
-                                        {patterns.map((pattern, rank) => (
-                                            <PatternRow key={rank} pattern={pattern} />
-                                        ))}
-                                    </ListGroup>
-                                </Stack>
+                            {planLeads && <NextWorkoutCard />}
+                            {swims[0] && (
+                                <AcrossTheWeeks
+                                    patterns={patterns}
+                                    upTo={dayOfSwim(swims[0].detail.workout)}
+                                />
                             )}
-                            <NextWorkoutCard />
+                            {!planLeads && <NextWorkoutCard />}
                             {telling.length > 0 ? (
                                 <Section title="Recent swims">
                                     {telling.map((swim) => (

@@ -64,6 +64,8 @@ function rowsOf(
     return [...timeRows, ...averages.filter(({ now }) => now !== null)];
 }
 
+/** Four columns leave no room for a time to grow as far as other text does. */
+const GRID_TEXT = { maxFontSizeMultiplier: 1.2 };
 const COLUMN_HEADING = {
     role: 'columnheader',
     variant: 'caption',
@@ -72,7 +74,15 @@ const COLUMN_HEADING = {
 } as const;
 
 const Cell = (props: AppTextProps) => (
-    <AppText role="cell" variant="small" align="right" tabular style={styles.cell} {...props} />
+    <AppText
+        {...GRID_TEXT}
+        role="cell"
+        variant="small"
+        align="right"
+        tabular
+        style={styles.cell}
+        {...props}
+    />
 );
 
 function Figures({ row, isAlone }: { row: ComparedRow; isAlone: boolean }) {
@@ -122,7 +132,7 @@ export default function AgainstLastTime({ history: { current, last, comparison }
                 {rows.map((row, index) => (
                     <Row key={index} gap="xs" role="row">
                         <Stack grow role="rowheader">
-                            <HelpLabel term={row.term} variant="label" ink="text">
+                            <HelpLabel {...GRID_TEXT} term={row.term} variant="label" ink="text">
                                 {row.label}
                             </HelpLabel>
                         </Stack>

@@ -15,12 +15,12 @@ interface MainSetLinkProps {
 
 export default function MainSetLink({ workoutId, blocks }: MainSetLinkProps) {
     const timesOf = useTimesSwum(workoutId);
-    if (timesOf(WHOLE_MAIN_SET) > 1)
+    if (timesOf(WHOLE_MAIN_SET) > 0)
         return <SetHistoryLink workoutId={workoutId} blockIndex={WHOLE_MAIN_SET} />;
 
     const lines = blocks.flatMap((block, index) => (block.part === 'main' ? { block, index } : []));
     const known = maxBy(
-        lines.filter(({ index }) => timesOf(index) > 1),
+        lines.filter(({ index }) => timesOf(index) > 0),
         ({ block }) => lineDistance(block),
     );
     if (!known) return null;

@@ -1,4 +1,4 @@
-/** "Swum 6 times", which opens a block's history. A set that was swum only once has none. */
+/** "Swum 6 times", which opens a block's history. A set that no other swim has gets none. */
 import { StyleSheet } from 'react-native';
 import { useTimesSwum } from '../../hooks/queries/useSetHistory';
 import { useRoutes } from '../../hooks/ui/useRoutes';
@@ -21,7 +21,7 @@ interface SetHistoryLinkProps {
 export default function SetHistoryLink({ workoutId, blockIndex, name, onOpen }: SetHistoryLinkProps) {
     const routes = useRoutes();
     const times = useTimesSwum(workoutId)(blockIndex);
-    if (times < 2) return null;
+    if (times === 0) return null;
     const open = () => {
         onOpen?.();
         routes.push('SetHistory', { workoutId, block: blockIndex });

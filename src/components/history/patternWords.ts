@@ -53,8 +53,8 @@ export function patternWords(pattern: Pattern, unit: Unit, today: Day): PatternW
             );
             return {
                 ...trend(after < before),
-                title: `Your pace is ${Math.abs(after - before)} s ${after < before ? 'quicker' : 'slower'} than a month before`,
-                text: `Average per 100 ${unit}, over ${pattern.swims} swims in the ${pattern.pool} pool.`,
+                title: `${Math.abs(after - before)} s ${after < before ? 'quicker' : 'slower'} than a month before`,
+                text: `Average pace per 100 ${unit}, over ${pattern.swims} swims in the ${pattern.pool} pool.`,
                 evidence: bySpan(pattern.spans, [before, after].map(formatClock)),
             };
         }
@@ -63,7 +63,7 @@ export function patternWords(pattern: Pattern, unit: Unit, today: Day): PatternW
             return {
                 icon: 'waves',
                 isGood: after < before,
-                title: `Your SWOLF is ${formatNumber(Math.abs(after - before), 1)} ${after < before ? 'lower' : 'higher'} than a month before`,
+                title: `SWOLF ${formatNumber(Math.abs(after - before), 1)} ${after < before ? 'lower' : 'higher'} than a month before`,
                 text: `The average of ${pattern.swims} swims in the ${pattern.pool} pool.`,
                 evidence: bySpan(pattern.spans, [before.toFixed(1), after.toFixed(1)]),
             };
@@ -74,7 +74,7 @@ export function patternWords(pattern: Pattern, unit: Unit, today: Day): PatternW
             return {
                 icon: 'chart-bar',
                 isGood: change > 0,
-                title: `You swam ${formatPercent(Math.abs(change))} ${change > 0 ? 'more' : 'less'} than a month before`,
+                title: `Distance ${change > 0 ? 'up' : 'down'} ${formatPercent(Math.abs(change))} in a month`,
                 text: `${capitalised(inWords(after.swims))} ${after.swims === 1 ? 'swim' : 'swims'} in four weeks, against ${inWords(before.swims)} in the four before.`,
                 evidence: bySpan(
                     pattern.spans,

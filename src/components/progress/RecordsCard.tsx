@@ -31,7 +31,7 @@ function RecordRow({ record }: { record: DatedEffort }) {
     const { pool, stroke, distance, day } = record;
     return (
         <Tap onPress={() => routes.navigate('Record', { pool, stroke, distance })}>
-            <Row>
+            <Row wrap>
                 <AppText variant="label" style={styles.distance}>
                     {formatDistance(distance, pool.unit)}
                 </AppText>
@@ -123,5 +123,5 @@ export default function RecordsCard({ records }: { records: readonly DatedEffort
 const styles = StyleSheet.create({
     rows: { marginVertical: -space.sm },
     distance: { minWidth: 66 },
-    when: { flex: 1 },
+    when: { flexGrow: 1, flexBasis: 64 },
 });

@@ -7,7 +7,7 @@ export function useSetHistory(set: SetInWorkout) {
     return useRead(['set history', set], (sql) => loadSetHistory(sql, set));
 }
 
-/** How often a workout's block has been swum, by its index; 0 until that is known. */
+/** How often a workout's block has been swum, by its index; 0 where no other swim has it, or until that is known. */
 export function useTimesSwum(workoutId: string): (block: number) => number {
     const { data, isPlaceholderData } = useRead(['times swum', workoutId], (sql) =>
         timesSwum(sql, workoutId),

@@ -25,7 +25,7 @@ const NO_END = Number.MAX_SAFE_INTEGER;
 function listOf({ pages }: InfiniteData<Page>) {
     const { filter = {}, before = NO_END } = pages[0] ?? {};
     const lines = pages.flatMap((page) => page.lines);
-    return { filter, before, items: listItemsOf(lines, narrowsTheList(filter) ? 'month' : 'week', before) };
+    return { filter, items: listItemsOf(lines, narrowsTheList(filter) ? 'month' : 'week', before) };
 }
 
 export function useWorkoutList(filter: WorkoutFilter, before: Day = NO_END) {

@@ -16,11 +16,12 @@ import { loadDetails } from './workoutDetails';
 const OUTING =
     'workout_id AS workoutId, block, local_day AS day, part, pace, repeats, timed_repeats AS timedRepeats, stroke_mix AS strokeMix';
 
-/** How often each block of a workout has been swum, by the block's index. One with no pattern is missing. */
+/** How often each block of a workout has been swum, by the block's index. One that no other swim has is missing. */
 export async function timesSwum(sql: Sql, workoutId: string): Promise<Partial<Record<number, number>>> {
     const rows = await sql.getAllAsync<{ block: number; times: number }>(
         `SELECT block, (SELECT COUNT(*) FROM swum_sets WHERE set_key = own.set_key) AS times
-        FROM swum_sets AS own WHERE workout_id = ?`,
+        FROM swum_sets AS own WHERE workout_id = ?
+            AND EXISTS (SELECT 1 FROM swum_sets WHERE set_key = own.set_key AND workout_id <> own.workout_id)`,
         [workoutId],
     );
     return Object.fromEntries(rows.map(({ block, times }) => [block, times]));

@@ -1,6 +1,6 @@
 /** Workouts as lines of a list: a page at a time, searched and filtered. */
 import { searchNeedles } from '../../analysis/progress/searchTerms';
-import { type SessionKind, sessionSchema } from '../../models/session';
+import { sessionSchema } from '../../models/session';
 import type { WorkoutFilter, WorkoutLine } from '../../models/views';
 import { type Day, type DayRange, weekOfDay } from '../../utils/days';
 import { firstRow, type Sql, type SqlValue } from './sql';
@@ -34,7 +34,7 @@ function whereOf({ from, to }: DayRange, filter: WorkoutFilter) {
 
 const daysBefore = (to: Day): DayRange => ({ from: Number.MIN_SAFE_INTEGER, to });
 
-type LineRow = Omit<WorkoutLine, 'pool' | 'blocks'> & { poolLength: number; session: string };
+type LineRow = Omit<WorkoutLine, 'blocks'> & { session: string };
 
 /** Newest first. */
 export async function linesOfDays(
@@ -45,16 +45,15 @@ export async function linesOfDays(
     const { where, params } = whereOf(days, filter);
     const rows = await sql.getAllAsync<LineRow>(
         `SELECT id, swim.start_at AS startAt, entry.local_day AS day, source, duration_sec AS durationSec, distance,
-            pool_length AS poolLength, unit, metres, moving_sec AS movingSec, swim.score, open_doubts AS openDoubts, note,
+            unit, metres, moving_sec AS movingSec, swim.score, open_doubts AS openDoubts, note,
             (SELECT COUNT(previous_sec) FROM personal_records WHERE workout_id = id) AS recordsBroken,
             (SELECT analysis -> 'session' FROM analyses WHERE workout_id = id) AS session
         FROM search_entries AS entry CROSS JOIN workouts AS swim ON id = entry.workout_id
         WHERE ${where} ORDER BY entry.local_day DESC, swim.start_at DESC, id DESC`,
         params,
     );
-    return rows.map(({ poolLength, session, ...line }) => ({
+    return rows.map(({ session, ...line }) => ({
         ...line,
-        pool: { length: poolLength, unit: line.unit },
         blocks: sessionSchema.parse(JSON.parse(session)).blocks,
     }));
 }

@@ -43,6 +43,11 @@ describe('a set’s history', () => {
         expect((await mainSetHistory(log, -1)).last.pace).toBe(104);
     });
 
+    test('is not offered for a set that only one swim has, even twice', async () => {
+        const { sql, ids } = await logOf([session('2025-03-03', [...hundreds(100), WARM_UP])]);
+        expect(await timesSwum(sql, ids[0])).toEqual({});
+    });
+
     test('compares rounds with rounds, and strokes only where they were counted alike', async () => {
         const log = await logOf([
             session('2025-03-03', ladders([104, 105, 106], { heartRate: 150, strokeCount: 120 }), {
