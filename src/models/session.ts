@@ -17,7 +17,7 @@ export const stepSchema = z.object({
     /** Only where the steps of a line differ in stroke. */
     stroke: z.optional(strokeSchema),
     easy: z.optional(z.boolean()),
-    /** A round's last step, where the last round goes without it. */
+    /** It comes between a ladder's rungs, or between rounds: the last round goes without it. */
     between: z.optional(z.boolean()),
 });
 export type Step = z.infer<typeof stepSchema>;

@@ -14,7 +14,7 @@ export function lineOf(steps: Step[], strokes: Stroke[], rounds = 1): Line {
     if (rounds > 1) return { shape: 'rounds', rounds, steps, strokes };
     if (steps.length === 1)
         return { shape: steps[0]?.reps === 1 ? 'single' : 'repeats', rounds, steps, strokes };
-    const work = workSteps({ steps });
+    const work = steps.filter(({ easy, between }) => !easy && !between);
     const isMirrored = work.every((step, index) => step.distance === work.at(-1 - index)?.distance);
     return { shape: isMirrored && work.length > 2 ? 'pyramid' : 'ladder', rounds, steps, strokes };
 }
@@ -36,7 +36,10 @@ export function withLikeStepsJoined(steps: Step[]): Step[] {
 
 /** As written, easy swims included, in the pool's unit. */
 export function lineDistance({ rounds, steps }: Line): number {
-    return sumBy(steps, ({ reps, distance, between }) => (between ? rounds - 1 : rounds) * reps * distance);
+    return sumBy(
+        steps,
+        ({ reps, distance, between }) => (between && rounds > 1 ? rounds - 1 : rounds) * reps * distance,
+    );
 }
 
 interface KeyPart {

@@ -5,7 +5,7 @@ import { MEDLEY_ORDER, type Stroke } from '../../models/swim';
 import { formatClock, formatNumber } from '../../utils/format';
 import { maxBy, sumBy } from '../../utils/maths';
 import { inWords, listed } from '../../utils/words';
-import { lineDistance, workSteps } from './lines';
+import { lineDistance } from './lines';
 
 export const PART_NAMES: Record<Part, string> = {
     'warm-up': 'Warm-up',
@@ -33,6 +33,7 @@ const spaced = (...words: string[]) => words.filter(Boolean).join(' ');
 
 function writeStrokes(strokes: readonly Stroke[]): string {
     if (strokes.join() === MEDLEY_ORDER.join()) return 'in IM order';
+    if (MEDLEY_ORDER.every((stroke) => strokes.includes(stroke))) return 'in all strokes';
     return strokes.length > 3 ? 'mixed' : listed(strokes.map((stroke) => STROKE_WORDS[stroke].word));
 }
 
@@ -51,19 +52,23 @@ function writeStep({ reps, distance, stroke, easy }: Step): string {
     return spaced(writeReps(reps, distance), easy ? 'easy' : stroke ? STROKE_WORDS[stroke].word : '');
 }
 
-/** "100 to 400" for rungs that grow or shrink by one amount, and otherwise all of them. */
+/** "100 to 400" for rungs that grow or shrink by one amount, no more than the shortest, and otherwise all of them. */
 function writeRungs(rungs: readonly Step[]): string {
     const [a = 0, b = 0] = rungs.map((rung) => rung.distance);
     const isEven = rungs.every(({ distance }, index) => Math.abs(distance - a - (b - a) * index) < 1);
+    const isObvious = Math.abs(b - a) <= Math.min(a, rungs.at(-1)?.distance ?? 0) + 1;
     const written = rungs.map(({ distance }) => formatNumber(distance));
-    return isEven ? `${written[0]} to ${written.at(-1)}` : written.join(', ');
+    return isEven && isObvious ? `${written[0]} to ${written.at(-1)}` : written.join(', ');
 }
 
-/** Only single swims make a ladder by name, though a pyramid's top may be swum twice. */
+/** Only single swims that go one way make a ladder by name, though a pyramid's top may be swum twice. */
 function writeLadder(line: Line, rungs: readonly Step[]): string | null {
     const way = line.shape === 'pyramid' ? rungs.slice(0, Math.ceil(rungs.length / 2)) : rungs;
     const mostReps = (index: number) => (line.shape === 'pyramid' && index === way.length - 1 ? 2 : 1);
-    if (way.length < 3 || way.some(({ reps }, index) => reps > mostReps(index))) return null;
+    const ways = new Set(
+        way.slice(1).map(({ distance }, index) => Math.sign(distance - (way[index]?.distance ?? 0))),
+    );
+    if (way.length < 3 || ways.size > 1 || way.some(({ reps }, index) => reps > mostReps(index))) return null;
     const [stroke, ...others] = line.strokes;
     const isNamed = stroke && others.length === 0 && stroke !== 'free' && stroke !== 'mixed';
     return spaced(writeRungs(way), isNamed ? STROKE_WORDS[stroke].word : '', line.shape);
@@ -78,6 +83,7 @@ function stepBetween({ steps, rounds }: Line): Step | null {
         const isWorkAndEasy = steps.length === 2 && first.reps === 1 && last.reps === 1;
         return (last.easy ? isWorkAndEasy : last.between) ? last : null;
     }
+    if (second.between) return second;
     const alternates = steps.every((step, index) =>
         index % 2 === 0 ? !step.easy : step.easy && step.reps === 1 && step.distance === second.distance,
     );
@@ -107,7 +113,11 @@ export function nameLine(line: Line): string {
     }
 
     const between = stepBetween(line);
-    const written = !between ? steps : rounds > 1 ? steps.slice(0, -1) : workSteps(line);
+    const written = !between
+        ? steps
+        : rounds > 1
+          ? steps.slice(0, -1)
+          : steps.filter((_, index) => index % 2 === 0);
     const ladder = shape === 'ladder' || shape === 'pyramid' ? writeLadder(line, written) : null;
     const isPull = line.kit?.includes('pull-buoy') && line.strokes.join() === 'free';
     const strokes = isPull ? [] : line.strokes;

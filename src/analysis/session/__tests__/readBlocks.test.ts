@@ -28,6 +28,13 @@ describe('shapes', () => {
         ['5 × 100 breast, 50 easy between', again(5, '100breast@105 50@125')],
         ['4 × 300 free, 2 × 75 back between', `${again(3, '300@95 2x75back@105')} 300@95`],
         ['10 × 100 free, seven fast', '100@80 100@112 2x100@80 100@113 3x100@81 100@114 100@79'],
+        [
+            '500 to 100 ladder, 100 easy between',
+            '500@96 100@122 400@95 100@123 300@95 100@122 200@94 100@121 100@92',
+        ],
+        ['400, 200, 300 free, 4 × 25 back between', '400@95 4x25back@98 200@93 4x25back@98 300@94'],
+        ['4 × (4 × 50) mixed and free', again(4, '3x50mixed@98 50@90')],
+        ['2 × (6 × 75, 8 × 25, 200 easy) free', '6x75@90 8x25@80 200@120 6x75@91 8x25@81'],
         ['1,500 free', '1500@100'],
         ['400 and 200 test', '400@88 300@125 200@85'],
     ])('%s', (text, laps) => {
@@ -109,6 +116,18 @@ describe('flaws', () => {
             true,
             true,
             true,
+        ]);
+    });
+
+    test('a lap that is far too quick takes its place by its time', () => {
+        expect(mainText(session('3x75@92 100@69 75@91 100@68'))).toBe('6 × 75 free');
+    });
+
+    test('a warm-up and a cool-down make no extra round', () => {
+        expect(boardOf(`400@108 ${again(2, '3x100@90 400@95')} 3x100@112`)).toEqual([
+            'warm-up: 400 free',
+            'main: 2 × (3 × 100, 400) free',
+            'cool-down: 3 × 100 free',
         ]);
     });
 

@@ -16,7 +16,7 @@ function fills(repeat: MeasuredRepeat | undefined, step: Step, line: Line): bool
 function swimsOf({ rounds, steps }: Line) {
     return Array.from({ length: rounds }, (_, round) =>
         steps
-            .filter(({ between }) => !between || round < rounds - 1)
+            .filter(({ between }) => !between || rounds === 1 || round < rounds - 1)
             .flatMap((step) => Array.from({ length: step.reps }, () => ({ step, round }))),
     ).flat();
 }

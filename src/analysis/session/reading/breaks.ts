@@ -69,7 +69,9 @@ function paceSign(before: Side, after: Side, leavesWarmUp: boolean, slowerStep: 
               ? PACE_STEP.forTwo
               : PACE_STEP.forOne);
     const size = Math.abs(step);
-    if (size < needed * HINT) return 0;
+    // One length is timed too roughly to be a line of its own.
+    if (size < needed * HINT || (fewest === 1 && (after[0]?.distance ?? 0) < 50 && size < 2 * needed))
+        return 0;
 
     const gap =
         Math.min(...(step > 0 ? after : before).map(easeOf)) -

@@ -1,14 +1,14 @@
 /** Turns a pattern into its line: its steps, their strokes, which are easy, and the send-off. */
 import type { Line, Step } from '../../../models/session';
-import { isTechniqueWork } from '../../../models/swim';
+import { isTechniqueWork, MEDLEY_ORDER } from '../../../models/swim';
 import { runsOf } from '../../../utils/lists';
 import { sumBy } from '../../../utils/maths';
-import { withLikeStepsJoined } from '../lines';
-import { markEasyAmong, markEasyInRounds, periodOfEasySwims } from './easySwims';
+import { lineOf, withLikeStepsJoined } from '../lines';
+import { isEasyBeside, markEasyAmong, markEasyInRounds, periodOfEasySwims } from './easySwims';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
 import { sendOffOf } from './sendOff';
-import { mendStrayLabels, strokesOf, usualStrokeOf } from './strayLabels';
+import { isInMedleyOrder, mendStrayLabels, strokesOf, usualStrokeOf } from './strayLabels';
 
 /** A block that has no part yet. */
 export interface Draft {
@@ -135,15 +135,34 @@ export function draftOfLine(line: Line, repeats: MeasuredRepeat[], work = workIn
     };
 }
 
+/** Rungs, each but perhaps the last followed by the same swims. */
+function spacedDraftOf(repeats: MeasuredRepeat[], period: number, sessionEase: number): Draft {
+    const rungs = repeats.filter((_, index) => index % period === 0);
+    const between = repeats.filter((_, index) => index % period > 0);
+    [rungs, between].forEach(mendStrayLabels);
+    const [stroke = 'mixed', another] = strokesOf(between);
+    const step: Step = { reps: period - 1, distance: between[0]?.distance ?? 0, between: true };
+    if (isEasyBeside(between, rungs, sessionEase)) {
+        step.easy = true;
+        for (const repeat of between) repeat.easy = true;
+    } else step.stroke = another ? 'mixed' : stroke;
+
+    const steps = rungs.flatMap(({ distance }, index) =>
+        index * period + 1 < repeats.length ? [{ reps: 1, distance }, step] : { reps: 1, distance },
+    );
+    return draftOfLine(lineOf(steps, strokesOf(rungs)), repeats);
+}
+
 /** Marks the repeats' rounds and easy swims, and puts their stray labels right, as it goes. */
 export function draftOf(pattern: Pattern, sessionEase: number): Draft {
     const { repeats } = pattern;
     if (repeats.length === 1) return loneDraft(repeats);
     let { shape, period = repeats.length } = pattern;
+    if (shape === 'ladder' && period < repeats.length) return spacedDraftOf(repeats, period, sessionEase);
     if (shape === 'rounds') markEasyInRounds(pattern, sessionEase);
     if (shape === 'repeats') {
         mendStrayLabels(repeats);
-        markEasyAmong(repeats, sessionEase);
+        if (!isInMedleyOrder(repeats)) markEasyAmong(repeats, sessionEase);
         period = periodOfEasySwims(repeats) ?? period;
         if (period < repeats.length) shape = 'rounds';
     }
@@ -153,6 +172,9 @@ export function draftOf(pattern: Pattern, sessionEase: number): Draft {
     else if (shape === 'repeats' ? work !== repeats : shape !== 'mixed') mendStrayLabels(work);
 
     const strokes = strokesOf(work);
+    // Strokes in this order are written "in IM order", which they must then keep to.
+    if (strokes.length === MEDLEY_ORDER.length && strokes[0] === 'fly' && !isInMedleyOrder(work))
+        strokes.reverse();
     const steps = withLikeStepsJoined(stepsOf(groups, strokes.length > 1, repeats.length % period > 0));
     const line: Line = { shape, rounds: Math.ceil(repeats.length / period), steps, strokes };
     if (shape === 'repeats' && work !== repeats) line.fast = work.length;

@@ -6,11 +6,12 @@ import { offerLadders } from './ladders';
 import type { MeasuredRepeat } from './repeats';
 import { offerRepeats, offerRounds, periodsOf } from './rounds';
 import { COST, offer, type Search } from './search';
+import { offerSpacedRungs } from './spacedRungs';
 
 export interface Pattern {
     shape: Shape;
     repeats: MeasuredRepeat[];
-    /** How many repeats make a round. Without it they are all one round. */
+    /** How many repeats make a round, or a rung with what follows it. Without it they are all one round. */
     period?: number;
 }
 
@@ -32,17 +33,21 @@ function newSearch(repeats: readonly MeasuredRepeat[]): Search {
 
 /** Offers every pattern that starts within a run of one distance. */
 function offerFromRun(search: Search, first: number, end: number): void {
-    const { costs, recorded } = search;
+    const { costs, endings, recorded } = search;
     const { single } = COST;
     const periods = periodsOf(search, end);
     for (let start = first; start < end; start++) {
         const cost = costs[start] ?? 0;
         if (cost + single < (costs[start + 1] ?? 0))
             offer(search, cost + single, 'single', [recorded[start] as Place]);
-        if (start === first || cost < (costs[start - 1] ?? 0)) offerRepeats(search, start);
+        // Within a run, repeats start afresh only where another pattern has taken its first swims.
+        const shape = endings[start]?.shape;
+        if (start === first || (shape !== 'repeats' && shape !== 'single') || cost < (costs[start - 1] ?? 0))
+            offerRepeats(search, start);
         for (let index = 0; index < periods.length; index++) offerRounds(search, start, periods[index] ?? 0);
     }
     offerLadders(search, end - 1);
+    offerSpacedRungs(search, end - 1);
 }
 
 /** The patterns cover the repeats, in order. */
@@ -62,7 +67,7 @@ export function findPatterns(repeats: readonly MeasuredRepeat[], pool: Pool): Pa
             repeats: places
                 .slice(0, count)
                 .map((place) => (place.cost > 0 ? repeatAt(place, repeats, pool) : place.like)),
-            period: shape === 'rounds' ? period : undefined,
+            period: shape === 'repeats' ? count : period,
         });
         writing = search.endings[places[0]?.start ?? 0];
     }

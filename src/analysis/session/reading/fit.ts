@@ -26,12 +26,21 @@ const FLAW_SUPPORT = { slight: 0, plain: -1, miscount: -2, cut: -3 };
 export const MOST_LENGTHS_OUT = 2;
 
 /** A swimmer loses count only in a swim of some lengths. */
-const MISCOUNT = { oneOutFrom: 4, twoOutFrom: 12, slightShare: 1 / 12, paceSlack: 0.1, tooQuick: 0.35 };
+const MISCOUNT = {
+    oneOutFrom: 4,
+    twoOutFrom: 12,
+    slightShare: 1 / 12,
+    paceSlack: 0.1,
+    tooQuick: 0.35,
+    tooOdd: 0.25,
+};
 const LONGEST_STUMBLE_SEC = 8;
 
 /** Either the watch miscounted, and the time is as expected, or the swimmer did, and the pace is. */
 function isMiscount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredRepeat): boolean {
     if (isTechniqueWork(repeat.stroke) !== isTechniqueWork(like.stroke)) return false;
+    // A likely lap is never bent to fit an unlikely one.
+    if (like.oddness - repeat.oddness > MISCOUNT.tooOdd) return false;
     const gap = slowerThan(repeat, like);
     const isNear =
         lengthCount >=
@@ -54,7 +63,9 @@ function cutInTwo({ start, like: a }: Place, { end, like: b }: Place, like: Meas
     if (!mayBeOneSwim) return null;
 
     const areHalves = a.lengthCount === b.lengthCount;
-    const onlyInside = Math.min(a.lengthCount, b.lengthCount) > MOST_LENGTHS_OUT;
+    const onlyInside =
+        Math.min(a.lengthCount, b.lengthCount) >
+        (a.stroke === b.stroke || a.stroke === 'mixed' ? MOST_LENGTHS_OUT : 1);
     const cost = areHalves ? FLAW_COST.cutInHalf : FLAW_COST.cutInTwo;
     const isStumble =
         Math.min(a.lengthCount, b.lengthCount) * 3 <= Math.max(a.lengthCount, b.lengthCount) && !onlyInside;

@@ -44,11 +44,11 @@ function mayEndAt(
 ): boolean {
     const isLastStep =
         nextChanges[start + slot - 1] === start + slot && (nextChanges[start + slot] ?? 0) >= start + period;
-    if (!isLastStep || (rounds < 2 && period > 2)) return false;
+    if (!isLastStep || (rounds < 2 && period > slot + 1)) return false;
     const first = (recorded[start] as Place).like;
     const between = (recorded[start + slot] as Place).like;
     const isEasy = between.ease - first.ease > EASY_BETWEEN && !isTechniqueWork(first.stroke);
-    if (rounds < 2) return isEasy && between.lengthCount < first.lengthCount;
+    if (rounds < 2) return isEasy && (period > 3 || between.lengthCount < first.lengthCount);
     const isShorter =
         nextChanges[start] === start + slot &&
         between.lengthCount * (period - slot) <= first.lengthCount * slot;
@@ -76,7 +76,10 @@ function endCost(places: readonly Place[], period: number): number {
         first.like.stroke !== places[period]?.like.stroke;
     // The last of the easy swims between is often the easiest.
     const endsEasy = fellow.like.ease - first.like.ease > EASY_BETWEEN;
-    return (endsEasy ? 0 : edgeCost(last, fellow)) + (isChancy ? TIE_BREAK.twoStrokes : 0);
+    const edge = endsEasy ? 0 : edgeCost(last, fellow);
+    // A warm-up and a cool-down can look like one more round between them.
+    const bothEdges = edge && edgeCost(first, places[period] as Place);
+    return edge + bothEdges + (isChancy ? TIE_BREAK.twoStrokes : 0);
 }
 
 /** Takes the `period` swims from `start` as the model round, and offers every count of rounds that follows it. */

@@ -44,17 +44,27 @@ function addRung({ recorded }: Search, rungs: Place[], direction: 1 | -1, length
     return Boolean(place);
 }
 
+/** The same rung again, or the one before, is the turn of a pyramid and no miscount, unless the ladder then goes on. */
+function isTurning(
+    { lengthCounts: counts }: Search,
+    rungs: readonly Place[],
+    lengthsAt: (rung: number) => number,
+): boolean {
+    const { end } = rungs[rungs.length - 1] as Place;
+    if (counts[end] !== lengthsAt(rungs.length - 1) && counts[end] !== lengthsAt(rungs.length - 2))
+        return false;
+    const further = lengthsAt(rungs.length + 1);
+    return counts[end + 1] !== further && counts[end + 2] !== further;
+}
+
 function followLadder(search: Search, start: number, lengthsAt: (rung: number) => number): void {
     const rungs = search.recorded.slice(start, start + 2);
-    let next;
-    do next = search.lengthCounts[(rungs[rungs.length - 1] as Place).end];
     while (
         rungs.length < RUNGS.most &&
-        // The same rung again, or the one before, is the turn of a pyramid and no miscount.
-        next !== lengthsAt(rungs.length - 1) &&
-        next !== lengthsAt(rungs.length - 2) &&
+        !isTurning(search, rungs, lengthsAt) &&
         addRung(search, rungs, 1, lengthsAt(rungs.length))
     );
+    const next = search.lengthCounts[(rungs[rungs.length - 1] as Place).end];
     const top = lengthsAt(rungs.length - 1);
     let earlier = 0;
     while (earlier < RUNGS.mostBefore && addRung(search, rungs, -1, lengthsAt(-earlier - 1))) earlier++;

@@ -48,7 +48,7 @@ function isNoHarder({ ease, work, line }: Draft, main: Draft, slower: number): b
         line.strokes[0] === 'free' && main.line.strokes.some((stroke) => stroke !== 'free');
     return (
         (isSlowerByClock || (isFreeAfterStroke && (work[0]?.distance ?? 0) >= 50)) &&
-        ease - main.ease >= slower - COOL_DOWN.slack
+        ease - main.ease >= slower - (line.strokes[0] === 'free' || work.length <= 2 ? COOL_DOWN.slack : 0)
     );
 }
 
@@ -57,7 +57,7 @@ function countCoolDowns(after: readonly Draft[], main: Draft, sessionEase: numbe
     let swum = 0;
     const count = [...after].reverse().findIndex((draft, index) => {
         swum += draft.distance;
-        const longest = draft.ease > sessionEase ? COOL_DOWN.longest : COOL_DOWN.short;
+        const longest = draft.ease > sessionEase + WARM_UP.slower ? COOL_DOWN.longest : COOL_DOWN.short;
         // The more it looks like a set, the slower it must be.
         const slower =
             index > 0

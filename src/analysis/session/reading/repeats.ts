@@ -19,6 +19,8 @@ export interface MeasuredRepeat extends Repeat {
     logPace: number;
     /** Its pace as if it were a 100 free: higher is easier swimming. */
     ease: number;
+    /** How far that is from the session's, either way. */
+    oddness: number;
 }
 
 export type Setting = Pick<Swim, 'pool' | 'source' | 'plan'>;
@@ -38,6 +40,7 @@ const STROKE_ALLOWANCE: Record<Stroke, number> = {
 /** Pace slows by about 3% as the distance doubles, up to a 400. A lone short length is much of it push-off. */
 const DISTANCE_ALLOWANCE = { perLog: 0.04, longest: 400, loneLength: 0.05 };
 
+const BY_TIME = { tooQuick: 0.3, view: 3, slack: 0.06 };
 const USUAL_WARM_UP = { share: 0.3, most: 800 };
 
 function measured(
@@ -86,7 +89,27 @@ function measured(
         early: false,
         logPace,
         ease: logPace - allowance,
+        oddness: NaN,
     };
+}
+
+/** A lap that is far too quick for its swim, in just the time of two shorter ones near it, is one of those. */
+function placeByTime(repeats: readonly MeasuredRepeat[], pool: Pool): void {
+    const usual = meanOf(repeats, 'ease');
+    const quickest = usual - BY_TIME.tooQuick;
+    repeats.forEach((repeat, index) => {
+        repeat.oddness = Math.abs(repeat.ease - usual);
+        if (repeat.ease >= quickest || repeat.typed || repeat.swum[0].confirmed || repeat.swum[0].kit) return;
+        const [a, b] = repeats
+            .slice(Math.max(0, index - BY_TIME.view), index + BY_TIME.view + 1)
+            .filter(
+                ({ ease, lengthCount, timeSec }) =>
+                    ease >= quickest &&
+                    lengthCount === repeat.lengthCount - 1 &&
+                    Math.abs(Math.log(timeSec / repeat.timeSec)) < BY_TIME.slack,
+            );
+        if (a && b) recount(repeat, a.lengthCount, a, pool);
+    });
 }
 
 function markEarly(repeats: readonly MeasuredRepeat[]): void {
@@ -129,6 +152,7 @@ export function repeatsOf(
             setting,
         );
     });
+    placeByTime(repeats, setting.pool);
     markEarly(repeats);
     if (doubts.length > 0) levelImplausible(repeats);
     return repeats;
@@ -179,6 +203,7 @@ export function recount(repeat: MeasuredRepeat, lengthCount: number, like: Measu
     repeat.distance = distanceOfLengths(lengthCount, pool);
     repeat.logPace += shift;
     repeat.ease += shift;
+    repeat.oddness = like.oddness || 0;
     repeat.trusted = false;
 }
 

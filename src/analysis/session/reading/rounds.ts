@@ -17,13 +17,13 @@ function comesAgain(counts: readonly number[], start: number, period: number): b
     const end = start + period;
     let index = start;
     while (index < end && counts[index] === counts[index + period]) index++;
-    if (index === end || (period === 2 && index > start)) return true;
+    if (index === end || (index === end - 1 && period > 1)) return true;
 
     const missing = (counts[index] ?? 0) - (counts[index + period] ?? Infinity);
     const next = counts[index + 1 < end ? index + 1 : start];
     if (missing === counts[index + period + 1])
         return index + 1 === end || next === counts[index + period + 2];
-    const isLast = index + 1 === end && (period > 1 || (counts[index] ?? 0) > LONG_PAIR);
+    const isLast = period === 1 && (counts[index] ?? 0) > LONG_PAIR;
     return missing * missing <= MOST_LENGTHS_OUT ** 2 && (isLast || next === counts[index + period + 1]);
 }
 
@@ -66,6 +66,13 @@ export function offerRepeats(search: Search, start: number): void {
     if (mayFollowMiscount || comesAgain(counts, start, 1)) followRounds(search, start, 1, COST.repeats);
 }
 
+function followModel(search: Search, start: number, period: number, cost: number): void {
+    let steps = 0;
+    for (let index = start; index < start + period; index = search.nextChanges[index] ?? Infinity) steps++;
+    if (steps > 1 && steps <= LONGEST_ROUND.steps)
+        followRounds(search, start, period, cost + steps * COST.step);
+}
+
 export function offerRounds(search: Search, start: number, period: number): void {
     const { lengthCounts, nextChanges } = search;
     const end = start + period;
@@ -76,14 +83,20 @@ export function offerRounds(search: Search, start: number, period: number): void
     )
         return;
 
-    let steps = 0;
-    for (let index = start; index < end; index = nextChanges[index] ?? end) steps++;
-    const isOutOfStep = isMidRun(search, start) || isMidRun(search, end);
-    if (steps <= LONGEST_ROUND.steps)
-        followRounds(
-            search,
-            start,
-            period,
-            COST.rounds + steps * COST.step + (isOutOfStep ? MID_RUN.cost : 0),
-        );
+    // A round doesn't end in the middle of like repeats.
+    const endsMidRun =
+        lengthCounts[end - 2] === lengthCounts[end] && lengthCounts[end - 1] === lengthCounts[end];
+    if (
+        endsMidRun &&
+        unevenness(search.recorded[end - 1] as Place, search.recorded[end] as Place) < MID_RUN.paceSlack
+    )
+        return;
+
+    const cost = COST.rounds + (isMidRun(search, start) || isMidRun(search, end) ? MID_RUN.cost : 0);
+    followModel(search, start, period, cost);
+
+    // Where the first two rounds differ, the flaw may as well be in the first.
+    let same = 0;
+    while (same < period && lengthCounts[start + same] === lengthCounts[end + same]) same++;
+    if (same < period && end + period <= lengthCounts.length) followModel(search, end, period, cost);
 }

@@ -4,7 +4,15 @@ import { isTechniqueWork } from '../../../models/swim';
 import type { Place } from './fit';
 
 /** What each thing costs to write. */
-export const COST = { single: 2, repeats: 2.2, ladder: 3, pyramid: 3.2, rounds: 2, step: 1 };
+export const COST = {
+    single: 2,
+    repeats: 2.2,
+    ladder: 3,
+    pyramid: 3.2,
+    spacedRungs: 4.8,
+    rounds: 2,
+    step: 1,
+};
 const EASY_EDGE = { cost: 2.1, sameStroke: 0.11, otherStroke: 0.17 };
 
 /** A pattern that ends the cheapest writing of the repeats up to it. */

@@ -3,12 +3,14 @@ import { isTechniqueWork } from '../../../models/swim';
 import { breakSign, isMarkedApart, longRestSecOf } from './breaks';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
+import { strokesOf, usualStrokeOf } from './strayLabels';
 
 const LONGEST_ROUND = 12;
+const LEAST_LABELS = 8;
 const DESCENT = { leastRepeats: 3, gain: 0.04, wobble: 0.01 };
 
 /** The most that one round differs from the next in effort. Across strokes the measure is rougher. */
-const ONE_EFFORT = { sameStroke: 0.06, otherStroke: 0.15 };
+const ONE_EFFORT = { sameStroke: 0.06, otherStroke: 0.2 };
 
 type Round = readonly MeasuredRepeat[];
 
@@ -26,7 +28,10 @@ function isDescent(round: Round): boolean {
     );
 }
 
-const isOneStroke = (round: Round) => round.every(({ stroke }) => stroke === round[0]?.stroke);
+function isMostlyOneStroke(round: Round): boolean {
+    const usual = usualStrokeOf(round);
+    return round.filter(({ stroke }) => stroke !== usual).length * 4 <= round.length;
+}
 
 /** Rounds show by a long rest after each, by descending and starting again, or by three strokes in turn. */
 function areRounds(repeats: Round, period: number, end: number, longRestSec: number): boolean {
@@ -43,7 +48,12 @@ function areRounds(repeats: Round, period: number, end: number, longRestSec: num
         const isNewRound =
             rests ||
             (isDescent(before) && isDescent(after)) ||
-            (changesStroke && period > 2 && end > 2 * period && isOneStroke(before) && isOneStroke(after));
+            (changesStroke &&
+                period > 2 &&
+                end > 2 * period &&
+                isMostlyOneStroke(before) &&
+                isMostlyOneStroke(after) &&
+                usualStrokeOf(before) !== usualStrokeOf(after));
         if (
             !isNewRound ||
             isMarkedApart(last, next) ||
@@ -56,11 +66,22 @@ function areRounds(repeats: Round, period: number, end: number, longRestSec: num
     return true;
 }
 
-/** The same drills and swims in the same order, as in 4 × (2 × 50 drill, 50 free). Two by turns need no rounds. */
-function areDrillRounds(repeats: Round, period: number): boolean {
-    const repeatsEvery = (step: number) =>
-        repeats.every(({ stroke }, index) => stroke === repeats[index % step]?.stroke);
-    return period > 2 && repeats.length % period === 0 && repeatsEvery(period) && !repeatsEvery(2);
+const comeEvery = (repeats: Round, period: number) =>
+    repeats.every(({ stroke }, index) => stroke === repeats[index % period]?.stroke);
+
+/** The same labels in the same order, as in 4 × (2 × 50 drill, 50 free). Strokes that each take one turn need no rounds. */
+function areLabelRounds(repeats: Round, period: number): boolean {
+    if (
+        period < 3 ||
+        repeats.length < LEAST_LABELS ||
+        repeats.length % period > 0 ||
+        !comeEvery(repeats, period)
+    )
+        return false;
+    return (
+        strokesOf(repeats.slice(0, period)).length < period &&
+        ![2, 3, 4].some((shorter) => shorter < period && comeEvery(repeats, shorter))
+    );
 }
 
 const plain = (repeats: MeasuredRepeat[]): Pattern => ({
@@ -70,9 +91,10 @@ const plain = (repeats: MeasuredRepeat[]): Pattern => ({
 
 /** One swim may be left over after three rounds or more. */
 function asRounds(repeats: MeasuredRepeat[], longRestSec: number): Pattern[] | null {
-    const hasDrills = repeats.length > 5 && repeats.some(({ stroke }) => isTechniqueWork(stroke));
+    const firstStroke = repeats[0]?.stroke;
+    const strokesVary = repeats.some(({ stroke }) => stroke !== firstStroke);
     for (let period = 2; period <= LONGEST_ROUND && period * 2 <= repeats.length; period++) {
-        if (hasDrills && areDrillRounds(repeats, period)) return [{ shape: 'rounds', repeats, period }];
+        if (strokesVary && areLabelRounds(repeats, period)) return [{ shape: 'rounds', repeats, period }];
         const spare = repeats.length % period;
         const end = repeats.length - spare;
         if (spare > (end > 2 * period ? 1 : 0) || !areRounds(repeats, period, end, longRestSec)) continue;

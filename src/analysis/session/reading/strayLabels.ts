@@ -1,5 +1,6 @@
 /** Puts right the stroke labels that a watch got wrong, going by the repeats around them. */
-import { isTechniqueWork, type Stroke } from '../../../models/swim';
+import { isTechniqueWork, MEDLEY_ORDER, type Stroke } from '../../../models/swim';
+import { runsOf } from '../../../utils/lists';
 import { maxBy, meanBy } from '../../../utils/maths';
 import { type MeasuredRepeat, paceAsHundred, relabel } from './repeats';
 
@@ -7,6 +8,8 @@ type Group = readonly MeasuredRepeat[];
 
 /** Where this share of the labels take turns, as in IM order, the rest were misread. */
 const TURNS = { agreement: 0.7, most: 4, view: 12 };
+
+const MOST_OF_A_MEDLEY = 0.4;
 
 /** `mixed` needs only one misread length, so it may be most of the labels. Any other stray label is rare. */
 const MOST_OF_LABELS = { mixed: 0.7, rare: 0.25 };
@@ -33,6 +36,20 @@ export function usualStrokeOf(repeats: Group): Stroke {
     return (
         maxBy(strokes, (stroke) => withStroke(repeats, stroke).length - (stroke === 'mixed' ? 0.5 : 0)) ??
         'mixed'
+    );
+}
+
+/** Whether the strokes nearly always follow the medley's order, and have like shares. */
+export function isInMedleyOrder(repeats: Group): boolean {
+    if (repeats[0]?.stroke !== 'fly') return false;
+    const legs = runsOf(repeats, (a, b) => a.stroke === b.stroke).map(([{ stroke }]) =>
+        MEDLEY_ORDER.findIndex((leg) => leg === stroke),
+    );
+    const inOrder = legs.filter((leg, index) => leg === ((legs[index - 1] ?? -1) + 1) % MEDLEY_ORDER.length);
+    const shares = MEDLEY_ORDER.map((stroke) => withStroke(repeats, stroke).length / repeats.length);
+    return (
+        inOrder.length >= legs.length * TURNS.agreement &&
+        shares.every((share) => share > 0 && share <= MOST_OF_A_MEDLEY)
     );
 }
 
