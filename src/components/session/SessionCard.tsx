@@ -5,6 +5,7 @@ import type { Amendable } from '../../analysis/corrections/amend';
 import { mainSetOf } from '../../analysis/session/blocks';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import { radius, space } from '../../theme';
+import { formatCount } from '../../utils/format';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Heading from '../common/Heading';
@@ -16,6 +17,9 @@ import { blockFacts, dotted, partName, zonesOf } from './blockWords';
 import type { SessionProps } from './sessionProps';
 import SetChart from './SetChart';
 
+/** Before the main set, in it, and after it. The lap list, which draws only what is in view, has them all. */
+const MOST_LINES = 15;
+
 export default function SessionCard<S extends Amendable>(props: SessionProps<S>) {
     const { blocks, reference, workoutId } = props;
     const { pool } = props.swim;
@@ -24,16 +28,26 @@ export default function SessionCard<S extends Amendable>(props: SessionProps<S>)
     const main = useMemo(() => mainSetOf(blocks), [blocks]);
     if (blocks.length === 0) return null;
 
-    const lines = blocks.map((block, index) => (
-        <BlockLine
-            key={block.laps.first}
-            block={block}
-            pool={pool}
-            part={partName(block, blocks)}
-            opensPart={block.part !== blocks[index - 1]?.part}
-            onPress={() => setOpened(index)}
-        />
-    ));
+    const linesOf = (start: number, end = blocks.length) => (
+        <>
+            {blocks.slice(start, Math.min(end, start + MOST_LINES)).map((block, offset) => (
+                <BlockLine
+                    key={block.laps.first}
+                    block={block}
+                    pool={pool}
+                    part={partName(block, blocks)}
+                    opensPart={block.part !== blocks[start + offset - 1]?.part}
+                    onPress={() => setOpened(start + offset)}
+                />
+            ))}
+            {end > start + MOST_LINES && (
+                <AppText
+                    variant="caption"
+                    ink="secondary"
+                >{`And ${formatCount(end - start - MOST_LINES, 'more line')}, among the laps below`}</AppText>
+            )}
+        </>
+    );
     const firstMain = Math.max(
         0,
         blocks.findIndex(({ part }) => part === 'main'),
@@ -43,10 +57,10 @@ export default function SessionCard<S extends Amendable>(props: SessionProps<S>)
         <Card style={styles.card}>
             <Heading title="The session" term="session" />
             <View>
-                {lines.slice(0, firstMain)}
+                {linesOf(0, firstMain)}
                 {main.length > 0 && (
                     <View style={styles.main}>
-                        {lines.slice(firstMain, firstMain + main.length)}
+                        {linesOf(firstMain, firstMain + main.length)}
                         <Stack gap="sm">
                             {facts ? (
                                 <AppText variant="small" ink="secondary">
@@ -58,7 +72,7 @@ export default function SessionCard<S extends Amendable>(props: SessionProps<S>)
                         </Stack>
                     </View>
                 )}
-                {lines.slice(firstMain + main.length)}
+                {linesOf(firstMain + main.length)}
             </View>
             {opened !== null && <BlockSheet {...props} index={opened} onClose={() => setOpened(null)} />}
         </Card>

@@ -45,9 +45,9 @@ export function nameSwim(distance: number, stroke: Stroke): string {
     return nameLine(repeatsLine(1, distance, stroke));
 }
 
-/** Without a main set there are no parts to name. */
+/** Without a main set every line is `other`, the first included, and there are no parts to name. */
 export function partName({ part }: Block, blocks: readonly Block[]): string | null {
-    return blocks.length > 1 && blocks.some((block) => block.part === 'main') ? PART_NAMES[part] : null;
+    return blocks.length > 1 && blocks[0]?.part !== 'other' ? PART_NAMES[part] : null;
 }
 
 /** To the tenth under a minute, where a second is too coarse. */

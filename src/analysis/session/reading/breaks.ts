@@ -55,6 +55,7 @@ const countOf = (side: Side, { stroke }: MeasuredRepeat) =>
     side.filter((repeat) => repeat.stroke === stroke).length;
 const restsIn = (side: Side) => side.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []);
 const cycleOf = (side: Side) => median(side.map(({ timeSec }) => timeSec)) + median(restsIn(side));
+const spreadOf = (side: Side) => Math.max(...side.map(easeOf)) - Math.min(...side.map(easeOf));
 const riseOf = (side: Side) => (side[side.length - 1]?.ease ?? 0) - (side[0]?.ease ?? 0);
 
 function paceSign(before: Side, after: Side, leavesWarmUp: boolean, slowerStep: number): number {
@@ -77,7 +78,11 @@ function paceSign(before: Side, after: Side, leavesWarmUp: boolean, slowerStep: 
         Math.min(...(step > 0 ? after : before).map(easeOf)) -
         Math.max(...(step > 0 ? before : after).map(easeOf));
     const leastGap =
-        fewest < 3 ? size / 2 : leavesWarmUp && step < 0 && fewest === VIEW ? 0 : PACE_STEP.leastGap;
+        fewest < 3
+            ? Math.max(size / 2, step < 0 ? spreadOf(before) : 0)
+            : leavesWarmUp && step < 0 && fewest === VIEW
+              ? 0
+              : PACE_STEP.leastGap;
     // A steady descent or fade also leaves its halves apart, but it slopes within them too.
     const slope =
         (Math.sign(step) * (riseOf(before) + riseOf(after))) / Math.max(1, before.length + after.length - 2);
@@ -86,14 +91,14 @@ function paceSign(before: Side, after: Side, leavesWarmUp: boolean, slowerStep: 
 
 /** Level repeats at one end of the run, beside fast ones that have easy swims among them. `work` starts at the break. */
 function levelEndSign(level: Side, work: Side): number {
-    const eases = level.map(({ ease }) => ease);
-    const hardest = Math.min(...eases);
+    const hardest = Math.min(...level.map(easeOf));
     const areFast = work.map(({ ease }) => hardest - ease >= PACE_STEP.slower);
+    const fastCount = areFast.filter(Boolean).length;
     if (
         !areFast[0] ||
-        areFast.filter(Boolean).length < VIEW / 2 ||
-        !areFast.includes(false) ||
-        Math.max(...eases) - hardest > PACE_STEP.fromWarmUp
+        fastCount < VIEW / 2 ||
+        fastCount === work.length ||
+        spreadOf(level) > PACE_STEP.fromWarmUp
     )
         return 0;
     return level.length > 2 ? 1 : HINT;

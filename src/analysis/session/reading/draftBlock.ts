@@ -8,7 +8,7 @@ import { isEasyBeside, markEasyAmong, markEasyInRounds, periodOfEasySwims } from
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
 import { sendOffOf } from './sendOff';
-import { isInMedleyOrder, mendStrayLabels, strokesOf, usualStrokeOf } from './strayLabels';
+import { isInMedleyOrder, labelsComeEvery, mendStrayLabels, strokesOf, usualStrokeOf } from './strayLabels';
 
 /** A block that has no part yet. */
 export interface Draft {
@@ -168,8 +168,10 @@ export function draftOf(pattern: Pattern, sessionEase: number): Draft {
     }
     const groups = shape === 'repeats' ? [{ reps: repeats.length, repeats }] : stepGroups(pattern, period);
     const work = workIn(repeats);
-    if (shape === 'rounds') sameStrokeGroups(work, groups).forEach(mendStrayLabels);
-    else if (shape === 'repeats' ? work !== repeats : shape !== 'mixed') mendStrayLabels(work);
+    // Labels that come again in every round are no stray ones.
+    if (shape === 'rounds') {
+        if (!labelsComeEvery(repeats, period)) sameStrokeGroups(work, groups).forEach(mendStrayLabels);
+    } else if (shape === 'repeats' ? work !== repeats : shape !== 'mixed') mendStrayLabels(work);
 
     const strokes = strokesOf(work);
     // Strokes in this order are written "in IM order", which they must then keep to.

@@ -2,6 +2,7 @@
 import { isTechniqueWork } from '../../../models/swim';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
+import { strokesOf } from './strayLabels';
 
 type Group = readonly MeasuredRepeat[];
 
@@ -71,6 +72,7 @@ export function markEasyAmong(repeats: Group, sessionEase: number): void {
     if (changes < FAST_AND_EASY.leastChanges || fastSpread >= 2 * widest) return;
 
     // Recovery is swum on the front or the back. A beginner's slow breaststroke is none, unless it comes by turns.
+    const isByTurns = changes === repeats.length - 1;
     const hasOwnStroke = easy.some(
         ({ stroke }) =>
             stroke !== 'free' &&
@@ -78,7 +80,7 @@ export function markEasyAmong(repeats: Group, sessionEase: number): void {
             stroke !== 'back' &&
             fast.every((other) => other.stroke !== stroke),
     );
-    if ((!hasOwnStroke || changes === repeats.length - 1) && isEasyBeside(easy, fast, sessionEase))
+    if ((isByTurns || !(hasOwnStroke || strokesOf(fast).length > 2)) && isEasyBeside(easy, fast, sessionEase))
         for (const repeat of easy) repeat.easy = true;
 }
 

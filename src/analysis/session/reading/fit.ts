@@ -46,7 +46,7 @@ function isMiscount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredR
         lengthCount >=
         (Math.abs(repeat.lengthCount - lengthCount) > 1 ? MISCOUNT.twoOutFrom : MISCOUNT.oneOutFrom);
     return (
-        (isNear && Math.abs(gap) < MISCOUNT.paceSlack) ||
+        (isNear && Math.abs(gap) < MISCOUNT.paceSlack * (repeat.stroke === like.stroke ? 1 : 0.3)) ||
         Math.abs(gap + slowerIfMiscounted(repeat, lengthCount)) <
             Math.max(MISCOUNT.paceSlack, Math.abs(gap) / 4)
     );

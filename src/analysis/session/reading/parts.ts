@@ -20,9 +20,14 @@ function isLoose({ repeats, distance, line }: Draft): boolean {
     return repeats.length <= 2 && distance < LOOSE.longest && !line.kit && !repeats[0]?.typed;
 }
 
+/** Where the warm-up gives way to harder swimming. */
+function startsWork(a: Draft, b: Draft): boolean {
+    return a.repeats[0]?.early === true && !b.repeats[0]?.early && a.ease - b.ease > WARM_UP.slower;
+}
+
 function withLooseLinesJoined(drafts: Draft[], leastLines: number): Draft[] {
     if (drafts.length < leastLines) return drafts;
-    return runsOf(drafts, (a, b) => isLoose(a) && isLoose(b)).flatMap((run) =>
+    return runsOf(drafts, (a, b) => isLoose(a) && isLoose(b) && !startsWork(a, b)).flatMap((run) =>
         run.length < leastLines
             ? run
             : draftOf({ shape: 'mixed', repeats: run.flatMap(({ repeats }) => repeats) }, 0),

@@ -42,6 +42,9 @@ function endOfWay(drafts: readonly Draft[], start: number, way: number): number 
             (!isLevel || (index === end + 1 && Math.abs(last.ease - next.ease) < CLOSE_EFFORT)) &&
             ratio(a.reps * a.distance, b.reps * b.distance) <= MOST_SIZE_RATIO &&
             stepsOf(next, way) > 0 &&
+            // Only between real sets may the stroke change from step to step.
+            (last.line.strokes[0] === next.line.strokes[0] ||
+                (a.reps > 1 && b.reps > 1 && a.reps + b.reps > 4)) &&
             distanceBetween(drafts, end, index) <=
                 BETWEEN.mostShare * Math.min(last.distance, next.distance) &&
             // An easier lone swim, or last line, is more likely a recovery or the cool-down.

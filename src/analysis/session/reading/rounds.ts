@@ -4,7 +4,7 @@ import { followRounds } from './followRounds';
 import { COST, type Search, unevenness } from './search';
 
 /** These bounds keep the search linear in the number of laps. */
-const LONGEST_ROUND = { repeats: 24, steps: 6 };
+const LONGEST_ROUND = { repeats: 24, steps: 8 };
 
 /** Two swims of more lengths than this are repeats though one is a length out. */
 const LONG_PAIR = 8;

@@ -3,7 +3,7 @@ import { isTechniqueWork } from '../../../models/swim';
 import { breakSign, isMarkedApart, longRestSecOf } from './breaks';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
-import { strokesOf, usualStrokeOf } from './strayLabels';
+import { labelsComeEvery, strokesOf, usualStrokeOf } from './strayLabels';
 
 const LONGEST_ROUND = 12;
 const LEAST_LABELS = 8;
@@ -66,21 +66,18 @@ function areRounds(repeats: Round, period: number, end: number, longRestSec: num
     return true;
 }
 
-const comeEvery = (repeats: Round, period: number) =>
-    repeats.every(({ stroke }, index) => stroke === repeats[index % period]?.stroke);
-
 /** The same labels in the same order, as in 4 × (2 × 50 drill, 50 free). Strokes that each take one turn need no rounds. */
 function areLabelRounds(repeats: Round, period: number): boolean {
     if (
         period < 3 ||
         repeats.length < LEAST_LABELS ||
         repeats.length % period > 0 ||
-        !comeEvery(repeats, period)
+        !labelsComeEvery(repeats, period)
     )
         return false;
     return (
         strokesOf(repeats.slice(0, period)).length < period &&
-        ![2, 3, 4].some((shorter) => shorter < period && comeEvery(repeats, shorter))
+        ![2, 3, 4].some((shorter) => shorter < period && labelsComeEvery(repeats, shorter))
     );
 }
 

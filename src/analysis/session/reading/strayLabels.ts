@@ -29,6 +29,12 @@ export function strokesOf(repeats: Group): Stroke[] {
 const withStroke = (repeats: Group, stroke: Stroke) => repeats.filter((repeat) => repeat.stroke === stroke);
 const namedCount = (group: Group) => (group[0]?.stroke === 'mixed' ? 0 : group.length);
 
+export function labelsComeEvery(repeats: Group, period: number): boolean {
+    for (let index = period; index < repeats.length; index++)
+        if (repeats[index]?.stroke !== repeats[index - period]?.stroke) return false;
+    return true;
+}
+
 /** The stroke of most of some repeats. `mixed` loses a tie. */
 export function usualStrokeOf(repeats: Group): Stroke {
     const strokes = strokesOf(repeats);
