@@ -68,7 +68,7 @@ test.describe('with years of swims', { tag: '@history' }, () => {
         await expect(rows).toContainText(['8 Mar 2019', '14 May 2018']);
         await expect(rows).toHaveCount(2);
         await search.fill('butterfly');
-        await expect(rows).toHaveText([/4\s×\s50 fly/]);
+        await expect(rows).toHaveText([/4\s×\s50\sfly/]);
         await search.fill('march');
         await expect(rows).toHaveText([/21\sMar/, /8\sMar\s2019/]);
         await swimmer.tap('Records');
