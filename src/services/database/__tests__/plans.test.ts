@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { inputsFor, logWith, SESSIONS, swumOnTarget } from '../../../test/planning';
-import { NOW, openSqlite } from '../../../test/sqlite';
+import { inputsFor, logWith, SESSIONS, swumOnTarget } from '../../../../test/planning';
+import { NOW, openSqlite } from '../../../../test/sqlite';
 import {
     POOL_25M,
     POOL_25YD,
@@ -10,33 +10,26 @@ import {
     times,
     typedLap,
     typedSet,
-} from '../../../test/swims';
-import { briefingOf } from '../../analysis/briefing/briefingOf';
-import { identityOf } from '../../analysis/duplicates/identity';
-import { untiedFromPlan } from '../../analysis/plans/matchPlan';
-import { mainSetOf } from '../../analysis/session/blocks';
-import { PLAN_GOALS } from '../../models/focusSet';
-import { RACE_STROKES } from '../../models/swim';
-import { Database } from '../../services/database/database';
-import { findDuplicates } from '../../services/database/duplicates';
-import { deleteWorkout, updateWorkout } from '../../services/database/logChanges';
-import { MIGRATIONS } from '../../services/database/migrations';
-import { saveNewSwims } from '../../services/database/newSwims';
-import {
-    loadNextPlan,
-    loadPlanToLog,
-    loadSavedPlan,
-    repeatPlan,
-    saveNextPlan,
-    savePlace,
-} from '../../services/database/plans';
-import { saveProfile } from '../../services/database/profile';
-import { loadDetail } from '../../services/database/workoutDetails';
-import { DAY_MS } from '../../utils/days';
-import { mainBlockOf, repeatCount } from '../blocks';
-import { makePlan } from '../makePlan';
-import { afterBlockDone, movedTo } from '../poolside';
-import { blockNote, blockTitle } from '../words';
+} from '../../../../test/swims';
+import { briefingOf } from '../../../analysis/briefing/briefingOf';
+import { identityOf } from '../../../analysis/duplicates/identity';
+import { untiedFromPlan } from '../../../analysis/plans/matchPlan';
+import { mainSetOf } from '../../../analysis/session/blocks';
+import { PLAN_GOALS } from '../../../models/focusSet';
+import { RACE_STROKES } from '../../../models/swim';
+import { mainBlockOf, repeatCount } from '../../../planner/blocks';
+import { makePlan } from '../../../planner/makePlan';
+import { afterBlockDone, movedTo } from '../../../planner/poolside';
+import { blockNote, blockTitle } from '../../../planner/words';
+import { DAY_MS } from '../../../utils/days';
+import { Database } from '../database';
+import { findDuplicates } from '../duplicates';
+import { deleteWorkout, updateWorkout } from '../logChanges';
+import { MIGRATIONS } from '../migrations';
+import { saveNewSwims } from '../newSwims';
+import { loadNextPlan, loadPlanToLog, loadSavedPlan, repeatPlan, saveNextPlan, savePlace } from '../plans';
+import { saveProfile } from '../profile';
+import { loadDetail } from '../workoutDetails';
 
 const block = (part, role, reps, distance, zone, stroke = 'free') => ({
     part,
