@@ -84,7 +84,7 @@ test.describe('@paces', () => {
         await expect(swimmer.button(/100.*1:40\.0/)).toBeVisible();
 
         await swimmer.openTab('Workouts');
-        await swimmer.workoutRows().first().click();
+        await swimmer.workoutRows().filter({ hasText: '500' }).click();
         await swimmer.tap('It’s right');
         await expect(swimmer.text('This beats your best')).toBeHidden();
         await swimmer.backToTab('Progress');

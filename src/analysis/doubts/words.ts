@@ -3,16 +3,23 @@ import type { Doubt } from '../../models/doubt';
 import type { Lap, Pool, Recording } from '../../models/swim';
 import { formatCount, formatDistance, formatPercent } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
-import { fromMetricPace } from '../../utils/units';
 import { capitalised, inWords, listed, spokenSplit, spokenTime } from '../../utils/words';
 import { lengthsOrAverages } from '../metrics/laps';
-import { distanceOf, distanceOfLengths, lapDistance, pacePer100 } from '../metrics/totals';
+import { distanceOf, distanceOfLengths, lapDistance, lapMetres } from '../metrics/totals';
 import { repeatsLine } from '../session/lines';
 import { nameLine } from '../session/notation';
 import { lengthsGainedBy } from './fixes';
 
+export interface ComparedTime {
+    label: string;
+    timeSec: number;
+    shown: string;
+}
+
 export interface DoubtWords {
     title: string;
+    /** For a doubt about a lap's pace: its time, and the one that it was held against. */
+    compared?: ComparedTime[];
     detail: string;
     accept: string;
     dismiss: string;
@@ -21,24 +28,39 @@ export interface DoubtWords {
 const dismiss = 'It’s right';
 const BY_HAND = { accept: 'Correct it', dismiss };
 
-const BEST_NAMES = {
-    stroke: 'At your best pace in that stroke, over this far or further, it',
-    'any-stroke': 'At your best pace in any stroke, over this far or further, it',
-    'recent-form': 'At the pace of your best recent 200 or more, it',
+const BESTS = {
+    stroke: {
+        label: 'At your best pace',
+        phrase: 'any lap of that stroke that you have swum, this long or longer',
+    },
+    'any-stroke': {
+        label: 'At your best in any stroke',
+        phrase: 'any lap that you have swum, this long or longer',
+    },
+    'recent-form': {
+        label: 'At your recent best',
+        phrase: 'any recent lap of 200 or more in a single stroke',
+    },
 };
 
+function lapBeside(index: number, lap: Lap, pool: Pool, other: ComparedTime): ComparedTime[] {
+    const name = nameLine(repeatsLine(1, lapDistance(lap, pool), lap.stroke));
+    return [
+        { label: `Lap ${index + 1}, ${name}`, timeSec: lap.timeSec, shown: spokenSplit(lap.timeSec) },
+        other,
+    ];
+}
+
 function beatsBestWords(doubt: Extract<Doubt, { kind: 'beats-best' }>, lap: Lap, pool: Pool): DoubtWords {
-    const distance = lapDistance(lap, pool);
-    const bestPace = fromMetricPace(doubt.bestSecPer100M, pool.unit);
-    const gain = 1 - pacePer100(lap.timeSec, distance) / bestPace;
-    const swum = `Lap ${doubt.lap + 1} is ${nameLine(repeatsLine(1, distance, lap.stroke))} in ${spokenSplit(lap.timeSec)}.`;
-    const best = `${BEST_NAMES[doubt.against]} would take ${spokenSplit((bestPace * distance) / 100)}.`;
+    const timeSec = (doubt.bestSecPer100M * lapMetres(lap, pool)) / 100;
+    const { label, phrase } = BESTS[doubt.against];
     return {
         title:
             lap.stroke === 'mixed' && doubt.against !== 'stroke'
                 ? 'This is very quick for mixed strokes'
-                : `This beats your best by ${formatPercent(gain)}`,
-        detail: `${swum} ${best} It sets no record or pace until you say that it’s right.`,
+                : `This beats your best by ${formatPercent(1 - lap.timeSec / timeSec)}`,
+        compared: lapBeside(doubt.lap, lap, pool, { label, timeSec, shown: spokenSplit(timeSec) }),
+        detail: `It is quicker than ${phrase}. It sets no record or pace until you say that it’s right.`,
         ...BY_HAND,
     };
 }
@@ -60,10 +82,16 @@ export function doubtWords(doubt: Doubt, swim: Recording): DoubtWords {
         distanceOf(swim) + distanceOfLengths(lengthsGainedBy(doubt), pool),
         pool.unit,
     );
-    const covered = (usualSec: number | null) => {
+    const ofPace = (title: string, usualSec: number | null, advice: string): DoubtWords => {
+        const timeSec = (usualSec ?? 0) * doubt.count;
+        const usual = { label: 'At your usual pace', timeSec, shown: spokenTime(timeSec) };
+        if (usualSec && isWholeLap && !swim.totalsOnly) {
+            return { title, compared: lapBeside(doubt.lap, lap, pool, usual), detail: advice, ...BY_HAND };
+        }
         const distance = isWholeLap ? lapDistance(lap, pool) : distanceOfLengths(doubt.count, pool);
-        const usual = usualSec ? `, where you usually take about ${spokenTime(usualSec * doubt.count)}` : '';
-        return `${which} covers ${formatDistance(distance, pool.unit)} in ${time}${usual}.`;
+        const against = usualSec ? `, where you usually take about ${usual.shown}` : '';
+        const detail = `${which} covers ${formatDistance(distance, pool.unit)} in ${time}${against}. ${advice}`;
+        return { title, detail, ...BY_HAND };
     };
 
     switch (doubt.kind) {
@@ -109,17 +137,17 @@ export function doubtWords(doubt: Doubt, swim: Recording): DoubtWords {
                 ...BY_HAND,
             };
         case 'too-fast':
-            return {
-                title: 'This looks too fast to be true',
-                detail: `${covered(doubt.usualSec)} Check the pool length, the lengths and the time.`,
-                ...BY_HAND,
-            };
+            return ofPace(
+                'This looks too fast to be true',
+                doubt.usualSec,
+                'Check the pool length, the lengths and the time.',
+            );
         case 'too-slow':
-            return {
-                title: 'This looks too slow to be swimming',
-                detail: `${covered(doubt.usualSec)} The time may be mistyped, or the watch left running.`,
-                ...BY_HAND,
-            };
+            return ofPace(
+                'This looks too slow to be swimming',
+                doubt.usualSec,
+                'The time may be mistyped, or the watch left running.',
+            );
         case 'beats-best':
             return beatsBestWords(doubt, lap, pool);
     }

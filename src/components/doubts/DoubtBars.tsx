@@ -1,6 +1,5 @@
-/** What is in doubt among its neighbours, as bars of the figure that raised the doubt. */
+/** The doubted lengths among their neighbours, as bars of the figure that raised the doubt. */
 import { View } from 'react-native';
-import { isAboutTheLap } from '../../analysis/doubts/fixes';
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { lengthCountOf } from '../../analysis/metrics/totals';
 import { themedStyles } from '../../hooks/ui/useTheme';
@@ -23,10 +22,6 @@ const LEAST_HEIGHT = 3;
 const TALLEST = 3;
 
 function seriesOf({ laps, doubt }: DoubtBarsProps) {
-    if (isAboutTheLap(doubt, laps) && doubt.kind !== 'scrambled') {
-        const values = laps.map((lap) => lap.timeSec / lap.lengthCount);
-        return { name: 'Pace of each lap; lower is quicker', values, first: doubt.lap, count: 1 };
-    }
     const byStrokes = doubt.kind === 'phantom' || doubt.kind === 'too-many-strokes';
     return {
         name: byStrokes ? 'Strokes in each length' : 'Time for each length',
@@ -39,7 +34,8 @@ function seriesOf({ laps, doubt }: DoubtBarsProps) {
 export default function DoubtBars(props: DoubtBarsProps) {
     const styles = useStyles();
     const { name, values, first, count } = seriesOf(props);
-    if (values.length === 1) return null;
+    // Averages would be a row of equal bars.
+    if (!props.laps[props.doubt.lap]?.lengths.length) return null;
 
     const from = clamp(first - BARS / 2 + 1, 0, Math.max(0, values.length - BARS));
     const shown = values.slice(from, from + BARS);

@@ -18,6 +18,7 @@ import Heading from '../common/Heading';
 import Row from '../common/Row';
 import type { CorrectionTarget } from '../corrections/corrections';
 import DoubtBars from './DoubtBars';
+import TimesCompared from './TimesCompared';
 
 interface DoubtCardProps {
     swim: Recording;
@@ -44,7 +45,7 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
     if (!doubt) return null;
 
     const { laps, pool } = swim;
-    const { title, detail, accept, dismiss } = doubtWords(doubt, swim);
+    const { title, compared, detail, accept, dismiss } = doubtWords(doubt, swim);
     const fixable = doubts.filter(hasFix);
     const allFixed = fixDoubts(laps, fixable);
     const fixedDistance = distanceOf({ pool, laps: allFixed });
@@ -63,7 +64,7 @@ export default function DoubtCard({ swim, doubts, onCorrect, onCorrectByHand }: 
                 )}
             </Heading>
             <AppText variant="heading">{title}</AppText>
-            <DoubtBars laps={laps} doubt={doubt} />
+            {compared ? <TimesCompared times={compared} /> : <DoubtBars laps={laps} doubt={doubt} />}
             <AppText variant="small" ink="secondary">
                 {detail}
             </AppText>

@@ -133,7 +133,7 @@ describe('beyond the swimmer’s best', () => {
         expect([records, reference.secPer100M]).toEqual([[], 110]);
         expect(doubtWords(doubts[0], swim)).toMatchObject({
             title: 'This beats your best by 14%',
-            detail: expect.stringMatching(/Lap 7 is 200 free in 3:10.*3:40/),
+            compared: [{ label: 'Lap 7, 200 free', shown: '3:10' }, { shown: '3:40' }],
         });
 
         const after = (settle) => analyzeLast([...twenty, { ...swim, laps: settle(swim.laps, doubts) }]);
