@@ -2,7 +2,6 @@ import { boardOf, mainOf, mainText, swimFrom, withMarks } from '../../../../test
 import { POOL_50M, swimOf, timedLap, typedLap } from '../../../../test/swims';
 import { alikeRepeats, heartRateOf, roundsOf, testOf, workPaceOf } from '../blocks';
 import { lineOf } from '../lines';
-import { blocksOf } from '../readBlocks';
 
 const again = (count, text) => Array(count).fill(text).join(' ');
 const session = (main) => `500@112 ${main} 150@125`;
@@ -267,7 +266,10 @@ describe('what a block tells', () => {
     });
 });
 
-test('5,000 laps read as their one line', () => {
-    const [block, ...others] = blocksOf(swimFrom(again(1000, '200@95 4x50@90')), []);
-    expect([block.rounds, others]).toEqual([1000, []]);
+test('5,000 laps at a wandering pace read as their one line', () => {
+    const rounds = Array.from(
+        { length: 2500 },
+        (_, round) => `200@${94 + (round % 3)} 50@${125 + (round % 5)}`,
+    );
+    expect(boardOf(rounds.join(' '))).toEqual(['main: 2,500 × 200 free, 50 easy between']);
 });

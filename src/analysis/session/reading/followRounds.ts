@@ -11,6 +11,9 @@ const TIE_BREAK = { unevenness: 3, openEnd: 0.3, easyStart: 1.2, twoStrokes: 1.2
 
 /** Repeats are parted by pace later on. Here a jump in it only makes them yield a swim that another pattern wants. */
 const JUMP = { least: 0.09, cost: 5, mostCost: 1.7 };
+
+/** Only the first rounds are compared, so that small differences never add up to a reason for another line. */
+const ROUNDS_COMPARED = 6;
 const EASY_BETWEEN = 0.1;
 
 /** A flawed round just before the model one, where taking it in is cheaper than writing it apart. */
@@ -106,7 +109,8 @@ export function followRounds(search: Search, start: number, period: number, line
             flaws++;
             cost += place.cost + (fellow.like.distance % 100 > 0 ? TIE_BREAK.oddModel : 0);
         } else if (period > 1) {
-            cost += (unevenness(fellow, place) * TIE_BREAK.unevenness) / period;
+            if (places.length < period * ROUNDS_COMPARED)
+                cost += (unevenness(fellow, place) * TIE_BREAK.unevenness) / period;
             if (places.length === period)
                 cost += edgeCost(fellow, place) > 0 || startsEasy(places) ? TIE_BREAK.easyStart : 0;
         } else {
