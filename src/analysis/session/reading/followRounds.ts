@@ -4,7 +4,7 @@ import { fit, type Place } from './fit';
 import { edgeCost, offer, type Search, unevenness } from './search';
 
 /** Each flaw starts another search, so this bound keeps the whole linear in the number of laps. */
-const MOST_FLAWS = 8;
+const MOST_FLAWS = 5;
 
 /** Small costs, which settle what distances alone leave open. */
 const TIE_BREAK = { unevenness: 3, openEnd: 0.3, easyStart: 1.2, twoStrokes: 1.2, oddModel: 0.05 };

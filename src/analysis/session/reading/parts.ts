@@ -25,9 +25,9 @@ function startsWork(a: Draft, b: Draft): boolean {
     return a.repeats[0]?.early === true && !b.repeats[0]?.early && a.ease - b.ease > WARM_UP.slower;
 }
 
-function withLooseLinesJoined(drafts: Draft[], leastLines: number): Draft[] {
+function withLooseLinesJoined(drafts: Draft[], leastLines: number, isBreak?: typeof startsWork): Draft[] {
     if (drafts.length < leastLines) return drafts;
-    return runsOf(drafts, (a, b) => isLoose(a) && isLoose(b) && !startsWork(a, b)).flatMap((run) =>
+    return runsOf(drafts, (a, b) => isLoose(a) && isLoose(b) && !isBreak?.(a, b)).flatMap((run) =>
         run.length < leastLines
             ? run
             : draftOf({ shape: 'mixed', repeats: run.flatMap(({ repeats }) => repeats) }, 0),
@@ -88,7 +88,7 @@ export function blocksOfOutline(outline: Outline, sessionEase: number): SwumBloc
     const { main, after } = outline;
     if (main.length === 0) return blocksOf(outline.before, 'other');
     const largest = main.reduce((a, b) => (b.distance > a.distance ? b : a));
-    const before = withLooseLinesJoined(outline.before, LOOSE.leastLines);
+    const before = withLooseLinesJoined(outline.before, LOOSE.leastLines, startsWork);
     const warmUps = countWarmUps(before, largest);
     const firstCoolDown = after.length - countCoolDowns(after, largest, sessionEase);
     return before
