@@ -7,6 +7,10 @@ import { type LapRange, lineSchema } from './session';
 /** Why a swim of the main set has no say in its figures. */
 const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'excluded', 'broken', 'other'] as const;
 
+/** The whole main set, its weightiest line, like swims from across the session, or a swim with no set. */
+const scopeSchema = z.enum(['main', 'core', 'thread', 'swim']);
+export type Scope = z.infer<typeof scopeSchema>;
+
 /** What the session was about. */
 const subjectSchema = z.discriminatedUnion('about', [
     z.extend(setFiguresSchema, {
@@ -26,14 +30,16 @@ const subjectSchema = z.discriminatedUnion('about', [
         ),
         /** Some of its times can be trusted. */
         hasTimes: z.boolean(),
-        /** The lines are only part of the main set. */
-        isCore: z.boolean(),
+        scope: scopeSchema,
+        /** Other swims lay between its own. */
+        isSpreadOut: z.boolean(),
         /** Of a few like swims whose distances are in doubt. */
         unsureTimes: z.array(z.number()),
         isEasyDay: z.boolean(),
     }),
     z.object({ about: z.literal('totals') }),
     z.object({ about: z.literal('doubts') }),
+    z.object({ about: z.literal('little') }),
 ]);
 export type Subject = z.infer<typeof subjectSchema>;
 export type SetSubject = Extract<Subject, { about: 'set' }>;
@@ -54,6 +60,8 @@ const NEXT_STEP_REASONS = [
     'negative-split',
     'consolidate',
     'tighten',
+    'match-best-round',
+    'level-pair',
     'compare',
     'settle-in',
     'pick-up',
@@ -80,6 +88,8 @@ const nextStepSchema = z.object({
     zoneBy: z.enum(['pace', 'slower-stroke', 'test', 'feel']),
     /** How much quicker its time is than today's, where that is the step. */
     savedSec: z.optional(z.number()),
+    /** The time for each round's work, where that is the aim. */
+    roundSec: z.optional(z.number()),
     focusSet: focusSetSchema,
 });
 export type NextStep = z.infer<typeof nextStepSchema>;

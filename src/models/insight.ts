@@ -15,6 +15,7 @@ export const PACINGS = [
     'held',
     'held-but-one',
     'fast-last',
+    'quick-first',
     'descended',
     'descended-in-groups',
     'quickened',
@@ -53,6 +54,8 @@ export const setFiguresSchema = z.object({
     paceSec: numberOrNull,
 });
 export type SetFigures = z.infer<typeof setFiguresSchema>;
+
+const timedSetSchema = z.extend(setFiguresSchema, { key: alikeSchema });
 
 /** One unbroken swim by its splits, all as swum. */
 const longSwimSchema = z.object({
@@ -112,6 +115,15 @@ export const insightSchema = z.discriminatedUnion('kind', [
         laps: lapRangeSchema,
     }),
     fact('stroke_mix', { strokes: z.array(alikeSchema), laps: lapRangeSchema }),
+    fact('round_times', {
+        times: z.array(number),
+        trend: z.enum(['quicker', 'slower', 'level', 'varied']),
+        /** One round, where only the order of the strokes shows that there were rounds. */
+        byTurns: z.nullable(z.object({ reps: number, distance: number })),
+        /** The key swims are under half of the work. */
+        isTheStory: z.boolean(),
+        laps: lapRangeSchema,
+    }),
     fact('pyramid', {
         pairs: z.array(z.object({ distance: number, upSec: number, downSec: number })),
         laps: lapRangeSchema,
@@ -134,10 +146,12 @@ export const insightSchema = z.discriminatedUnion('kind', [
         lines: z.array(lineSchema),
         now: setResultSchema,
         then: setResultSchema,
+        /** The briefing leads with this set. */
+        isTold: z.boolean(),
         day: number,
     }),
     fact('same_distance', { distance: number, timeSec: number, previousSec: number, day: number }),
-    fact('second_set', { set: z.extend(setFiguresSchema, { key: alikeSchema }) }),
+    fact('second_set', { set: timedSetSchema, third: z.nullable(timedSetSchema) }),
     fact('stroke_drift', {
         distance: number,
         stroke,

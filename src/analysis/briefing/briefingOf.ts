@@ -80,7 +80,7 @@ export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing
     const subjectWords = describeSubject(subject, swim, analysis, areTimesGiven);
     const isNamed = analysis.insights.some((insight) => namesTheSet(insight, subject));
     const headlines = [...covered, subjectWords].flatMap((words) => words.headlines);
-    const { why, what } = describeNextStep(nextStep);
+    const { why, what } = describeNextStep(nextStep, subject.about === 'set' && subject.isSpreadOut);
     return {
         headline: headlines.find(({ length }) => length <= LONGEST_HEADLINE) ?? '',
         paragraph: paragraphOf(covered, isNamed ? { ...subjectWords, opening: '' } : subjectWords),

@@ -8,7 +8,7 @@ import { listTimes } from '../insights/setPhrases';
 import { lengthCountOf } from '../metrics/totals';
 
 /** Doubts outside the main set are worth a word from this share of the swim. */
-const MUCH_IN_DOUBT = 0.2;
+const MUCH_IN_DOUBT = 0.25;
 
 function leftOutCaveat({ leftOut, hasTimes, lines, unsureTimes }: SetSubject, { pool }: Swim): string | null {
     if (!leftOut) return null;
@@ -16,7 +16,12 @@ function leftOutCaveat({ leftOut, hasTimes, lines, unsureTimes }: SetSubject, { 
     if (unsureTimes.length > 0)
         return `They took ${listTimes(unsureTimes)}, but the watch seems to have miscounted ${count === unsureTimes.length ? 'them' : `${inWords(count)} of them`}, so check the lengths.`;
     if (!hasTimes) {
-        const recorded = `${lines.length === 1 && lines[0]?.shape === 'single' ? 'It' : 'One swim'} was recorded as ${formatDistance(distance, pool.unit)} in ${spokenSplit(timeSec)}`;
+        const [only] = lines.length === 1 && lines[0]?.shape === 'single' ? lines[0].steps : [];
+        const as =
+            only?.distance === distance
+                ? 'took'
+                : `was recorded as ${formatDistance(distance, pool.unit)} in`;
+        const recorded = `${only ? 'It' : 'One swim'} ${as} ${spokenSplit(timeSec)}`;
         return {
             doubted:
                 count === 1
@@ -36,7 +41,7 @@ function leftOutCaveat({ leftOut, hasTimes, lines, unsureTimes }: SetSubject, { 
         kit: `${swims} with kit`,
         excluded: `${swims} that you chose not to count`,
         broken: `${swims} recorded in parts`,
-        other: `${swims} recorded as ${formatDistance(distance, pool.unit)}${count > 1 ? ' in all' : ''}`,
+        other: `${swims} recorded as ${formatDistance(distance, pool.unit)}${count > 1 ? ' in all' : ` in ${spokenSplit(timeSec)}`}`,
     };
     const until = why === 'doubted' ? ` until you check ${them}` : '';
     return `${capitalised(inWords(count))} ${which[why]} ${are} left out of these times${until}.`;

@@ -11,14 +11,14 @@ import { subjectOf } from './subject';
 export function coachSwim(swimFacts: SwimFacts): { coaching: Coaching; notes: CoachNotes } {
     const facts = { ...swimFacts, focus: focusOf(swimFacts) };
     const insights = findInsights(facts);
-    const { swim, focus } = facts;
+    const { swim } = facts;
     return {
         coaching: {
             insights,
             briefing: { subject: subjectOf(facts), nextStep: nextStepOf(facts, topInsights(insights)) },
         },
         notes: {
-            mainSet: facts.mostlyInDoubt ? null : resultOf(focus),
+            mainSet: facts.mostlyInDoubt ? null : resultOf(facts),
             totalsSec: swim.totalsOnly ? movingSecOf(swim.laps) : null,
         },
     };

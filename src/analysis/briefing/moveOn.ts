@@ -1,10 +1,10 @@
 /** Chooses which one thing moves on from the set that was swum. */
 import type { NextStep } from '../../models/briefing';
 import type { Alike, Insight, InsightKind, LongSwim } from '../../models/insight';
-import { maxBy, mean, median } from '../../utils/maths';
+import { clamp, maxBy, mean, median } from '../../utils/maths';
 import type { CoachFacts } from '../insights/focus';
 import { type Group, paceIn } from '../insights/likeSwims';
-import { firstOf, isDescent, isSlower } from '../insights/pacing';
+import { firstOf, isDescent, isEven, isSlower } from '../insights/pacing';
 import { savedSec } from '../insights/pyramid';
 import { gotQuicker } from '../insights/setDescended';
 import { PACED_FROM } from '../insights/setPhrases';
@@ -24,6 +24,8 @@ import { leftOutOf } from './subject';
 
 /** Rest this long, and most of the swim's own time, is cut before anything is added. */
 const AMPLE_REST = { sec: 45, ofSwim: 0.8 };
+
+const SHORTEST_REST_CUT_SEC = 15;
 
 const SLOW_RUNG = { share: 0.02, secPer100: 2 };
 
@@ -57,17 +59,32 @@ function buildOn(today: Today, kinds: ReadonlySet<InsightKind>, wasHeld: boolean
         lessRest(today) ??
         moreRepeats(today, true) ??
         anotherRound(today) ??
+        lessRest(today, SHORTEST_REST_CUT_SEC) ??
         again(today, canBeBuilt ? 'negative-split' : 'consolidate')
     );
+}
+
+const tighten = (today: Today, times: readonly number[]) =>
+    again(today, 'tighten', { timeSec: Math.floor(mean([mean(times), Math.max(...times)])) });
+
+/** A quick start that set a best was no mistake. */
+function afterFade(today: Today, { times, laps, distance }: Alike, said: readonly Insight[]): NextStep {
+    const holdsABest = said.some((insight) => {
+        if (insight.kind === 'long_best' || insight.kind === 'reference_improved')
+            return insight.distance === distance;
+        const best = insight.kind === 'pr' ? insight.record : insight.kind === 'season_best' && insight.best;
+        return best && laps.includes(best.laps.first);
+    });
+    if (holdsABest) return times.length > 1 ? tighten(today, times) : again(today, 'even-out');
+    const timeSec = clamp(median(times), mean(times), mean([mean(times), Math.max(...times)]));
+    return again(today, 'start-slower', { timeSec });
 }
 
 /** Uneven times may have been asked for, or be other strokes, so the step leaves the quick ones alone. */
 function afterUneven(today: Today, { times, stroke, toldBy }: Alike): NextStep {
     if (stroke === 'mixed' || toldBy === 'stroke')
-        return again(today, 'compare', { timeSec: Math.floor(mean(times)) });
-    if (firstOf(times) === Math.min(...times))
-        return again(today, 'start-slower', { timeSec: median(times) });
-    return again(today, 'tighten', { timeSec: Math.floor(mean([mean(times), Math.max(...times)])) });
+        return quicker(today, 'compare') ?? again(today, 'consolidate');
+    return tighten(today, times);
 }
 
 /** Pacing is put right before anything is added. */
@@ -85,7 +102,16 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
         return again(today, 'clean-turns');
     if (kinds.has('positive_split') && !startedQuickly(facts.focus.longSwim)) return again(today, 'even-out');
     if (cameBackSlower || kinds.has('pace_drop') || kinds.has('positive_split') || kinds.has('fast_start'))
-        return again(today, 'start-slower', { timeSec: Math.max(mean(key.times), median(key.times)) });
+        return afterFade(today, key, said);
+
+    const rounds = said.find((insight) => insight.kind === 'round_times');
+    if (rounds?.trend === 'slower')
+        return { ...again(today, 'start-slower'), roundSec: Math.round(mean(rounds.times)) };
+    if (rounds?.isTheStory && rounds.trend !== 'level')
+        return {
+            ...(quicker(today, 'match-best-round') ?? again(today, 'match-best-round')),
+            roundSec: Math.ceil(Math.min(...rounds.times)),
+        };
 
     const mended =
         (kinds.has('long_rests') && lessRest(today)) || (ladder?.trend === 'varied' && liftSlowRung(facts));
@@ -95,5 +121,11 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
             quicker(today, isDescent(key) ? 'descend-again' : 'hold-quicker') ?? again(today, 'hold-quicker')
         );
     if (key.pacing === 'uneven') return afterUneven(today, key);
-    return buildOn(today, kinds, kinds.has('set_held') || ladder?.trend === 'held');
+    if (key.times.length === 2 && !isEven(key.times))
+        return quicker(today, 'level-pair') ?? again(today, 'even-out');
+    return buildOn(
+        today,
+        kinds,
+        kinds.has('set_held') || rounds?.trend === 'level' || ladder?.trend === 'held',
+    );
 }

@@ -170,7 +170,7 @@ export function further(today: Today): NextStep | null {
         return null;
     const step = distance < FURTHER.from ? FURTHER.shortStep : FURTHER.longStep;
     const steps = clamp(Math.floor((distance * FURTHER.share) / step), 1, FURTHER.mostSteps);
-    const longer = inWholeLengths((Math.floor(distance / step) + steps) * step, swim.pool);
+    const longer = inWholeLengths((Math.round(distance / step) + steps) * step, swim.pool);
     if (longer <= distance) return null;
     return inReach(today, 'go-further', {
         distance: longer,

@@ -6,20 +6,28 @@ import type { Repeat } from '../../models/session';
 import { isRaceStroke, isTechniqueWork, type Stroke } from '../../models/swim';
 import { clamp, maxBy, median, minBy } from '../../utils/maths';
 import { fromMetres, fromMetricPace } from '../../utils/units';
-import type { CoachFacts } from '../insights/focus';
+import { type CoachFacts, isTooLittle } from '../insights/focus';
 import { distanceIn, paceIn, usualRestAfter } from '../insights/likeSwims';
 import { LEAST_FOR_A_VERDICT } from '../insights/pacing';
 import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOf } from '../metrics/totals';
 import { workOf } from '../session/blocks';
 import { moveOn } from './moveOn';
-import { askForRepeats, inWholeLengths, onTheClock, soundReference, type Wish } from './setsToSwim';
+import {
+    askForRepeats,
+    inWholeLengths,
+    onTheClock,
+    soundReference,
+    type Wish,
+    withinReach,
+} from './setsToSwim';
 import { leftOutOf } from './subject';
 
 const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500];
 const TEST_SET = { reps: 8, distance: 100, restSec: 15 };
 const DRILL_SET = { reps: 6, distance: 50 };
 const REST_SEC = 20;
+const NEAR_ITS_PACE = 1.025;
 const SHORT_SESSION = 800;
 
 /** Well inside Z1, and the gentle end of Z2. */
@@ -106,9 +114,15 @@ function withoutTimes(facts: CoachFacts, said: readonly Insight[]): NextStep {
 
     const isAllTooQuick = facts.doubts.every(({ kind }) => kind === 'beats-best');
     const doubted: NextStepReason = isAllTooQuick ? 'confirm' : 'clean-turns';
-    const set = evenedOut(swims, maxBy(swims, ({ distance }) => distance)?.stroke ?? 'free', facts);
+    const set =
+        facts.focus.scope === 'swim'
+            ? modestSet(facts)
+            : evenedOut(swims, maxBy(swims, ({ distance }) => distance)?.stroke ?? 'free', facts);
     const sound = said.find((insight) => insight.kind === 'sound_lengths');
-    const timeSec = sound?.stroke === set.stroke ? Math.ceil((sound.paceSec * set.distance) / 100) : null;
+    const soundSec = sound?.stroke === set.stroke ? Math.ceil((sound.paceSec * set.distance) / 100) : null;
+    // A time well off the pace just quoted would only puzzle.
+    const timeSec =
+        soundSec && withinReach(set, soundSec, facts) <= soundSec * NEAR_ITS_PACE ? soundSec : null;
     return askForRepeats(
         why === 'kit' ? 'no-kit' : facts.doubts.length > 0 ? doubted : 'time-it',
         { ...set, timeSec },
@@ -125,7 +139,8 @@ function addStructure({ stroke }: Alike, facts: CoachFacts): NextStep {
 /** `said` are the insights that the briefing speaks of, so that a step never follows from one that it doesn't. */
 export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextStep {
     if (said.some(({ kind }) => kind === 'volume_jump')) return modestSetIn(1, 'recover', facts);
-    if (facts.session.kind === 'recovery' && !facts.mostlyInDoubt) return modestSetIn(2, 'pick-up', facts);
+    if ((facts.session.kind === 'recovery' || isTooLittle(facts)) && !facts.mostlyInDoubt)
+        return modestSetIn(2, 'pick-up', facts);
     for (const insight of said) {
         if (insight.kind === 'stroke_drift') return lengthenStroke(insight.stroke, facts);
         if (insight.kind === 'test' && insight.paceSec !== null)

@@ -11,25 +11,27 @@ import { lineDistance } from '../session/lines';
 import { writeReps } from '../session/notation';
 
 const reasonsFor = (saved: string): Record<NextStepReason, string> => ({
-    'start-slower': 'The start was too quick to last, so begin easier.',
+    'start-slower': 'Begin easier, and spread that early speed out.',
     'even-out': 'Aim for one pace throughout.',
     'hold-quicker': 'You had more at the end, so start quicker and stay there.',
-    'descend-again': 'Descend it the same way, a touch quicker throughout.',
+    'descend-again': `Descend it the same way, with ${saved} off today’s average.`,
     'negative-split': 'Match the time, with the second half the quicker.',
     'add-repeat': 'Keep the pace, and make the set a little longer.',
     'add-round': 'Keep the pace, and add a round.',
-    quicker: `Your recent bests leave room to take ${saved} off.`,
+    quicker: `For a small step on, take ${saved} off.`,
     'quicker-after-holding': `That pace held, so take ${saved} off.`,
-    compare: 'Repeat it stroke for stroke, and edge the average down.',
+    compare: `Repeat the set, with ${saved} off the average.`,
     'less-rest': 'Keep the pace on a little less rest.',
     'go-further': 'Go a little further at the same pace.',
     'in-pieces': 'Practise a quicker pace in shorter pieces.',
     'slow-rung': 'Lift the slowest rung towards the pace of the others.',
     confirm: 'See whether the times repeat, with no kit and a firm push off each wall.',
     consolidate: 'Make that pace stick before you ask for more.',
+    'match-best-round': 'Make your best round the standard for all of them.',
+    'level-pair': 'Bring the slower one towards the quicker.',
     tighten: 'Keep the quick ones, and bring the slowest down.',
     'settle-in': 'Settle back in before you add more.',
-    'pick-up': 'When you are fresh, get back to steady work.',
+    'pick-up': 'Next time, get back to steady work.',
     'add-structure': 'Turn it into equal repeats, so that you can track them.',
     'use-test': 'Train at your test pace.',
     recover: 'After a big week, make the next swim an easy one.',
@@ -40,6 +42,9 @@ const reasonsFor = (saved: string): Record<NextStepReason, string> => ({
     'no-kit': 'See what carries over without the kit.',
     'full-stroke': 'Carry that feel into full stroke.',
 });
+
+/** These ask for a set of their own, and not today's again. */
+const OTHER_SETS: ReadonlySet<NextStepReason> = new Set(['recover', 'pick-up', 'use-test'] as const);
 
 /** A longer name than this is not written out again under a paragraph that has just given it. */
 const LONGEST_NAME = 48;
@@ -69,7 +74,7 @@ function zoneOf(step: NextStep): string {
     }[step.zoneBy];
 }
 
-export function describeNextStep(step: NextStep): Briefing['nextStepParts'] {
+export function describeNextStep(step: NextStep, wasSpreadOut: boolean): Briefing['nextStepParts'] {
     const { reason, lines, key, toldBy } = step;
     const why = reasonsFor(spokenTime(step.savedSec ?? 0))[reason];
     const hasSendOff = lines.some(({ sendOffSec }) => sendOffSec);
@@ -87,6 +92,8 @@ export function describeNextStep(step: NextStep): Briefing['nextStepParts'] {
         ? `the same ${formatDistance(sumBy(lines, lineDistance), step.focusSet.pool.unit)} set`
         : name;
     const swims = toldBy === 'nothing' && !isLong ? null : theSwims({ ...key, toldBy }, key.reps);
+    const between = wasSpreadOut && !OTHER_SETS.has(reason) ? ' (same swims between)' : '';
+    const round = step.roundSec ? `, each round in ${spokenTime(step.roundSec)}` : '';
     const aim = key.targetSec === null ? '' : `, ${aimOf(step, swims, key.targetSec)}`;
-    return { why, what: `Swim ${set}${rest}${aim}${zoneOf(step)}.` };
+    return { why, what: `Swim ${set}${between || rest}${round}${aim}${zoneOf(step)}.` };
 }

@@ -55,8 +55,9 @@ function zoneFor({ distance, feel }: Wish, targetSec: number | null, facts: Coac
     const pace = reference?.provisional ? paceOffer : soundReference(facts);
     if (!targetSec || !pace) return feel ?? (isSprint ? 5 : 2);
     const zone = zoneOf(pacePer100(targetSec, toMetres(distance, swim.pool.unit)), pace.secPer100M);
-    // A suggested pace is too rough a guess to call anything a sprint.
-    return zone === 5 && pace === paceOffer && !isSprint ? 4 : zone;
+    if (pace !== paceOffer) return zone;
+    // A suggested pace is too rough a guess to call a working pace easy, or anything a sprint.
+    return zone === 1 ? (feel ?? 2) : zone === 5 && !isSprint ? 4 : zone;
 }
 
 /** In whole seconds. Today's own laps mostly settle it, without a search of the 90 days. */

@@ -4,7 +4,7 @@ import type { CheckedLap } from '../../models/doubt';
 import type { Repeat, SwumBlock } from '../../models/session';
 import { isTechniqueWork, type Pool } from '../../models/swim';
 import { median, roundFloatError, sumBy } from '../../utils/maths';
-import type { CoachFacts } from '../insights/focus';
+import { type CoachFacts, isTooLittle } from '../insights/focus';
 import { isTelling, restsAfter } from '../insights/likeSwims';
 import { MOST_LISTED } from '../insights/setPhrases';
 import { distanceOf, movingSecOf } from '../metrics/totals';
@@ -45,8 +45,10 @@ export function leftOutOf(work: readonly Repeat[], pool: Pool): LeftOut {
     };
 }
 
-export function subjectOf({ swim, mostlyInDoubt, session, focus }: CoachFacts): Subject {
+export function subjectOf(facts: CoachFacts): Subject {
+    const { swim, mostlyInDoubt, session, focus } = facts;
     if (mostlyInDoubt) return { about: 'doubts' };
+    if (isTooLittle(facts)) return { about: 'little' };
     if (swim.totalsOnly) return { about: 'totals' };
     const { lines, key, paceSec, blocks } = focus;
     const work = workOf(blocks);
@@ -64,13 +66,16 @@ export function subjectOf({ swim, mostlyInDoubt, session, focus }: CoachFacts): 
         key: focus.isLoose ? null : key,
         paceSec,
         hasTimes: key !== null,
-        restSec: lines.length > 0 ? steadyRestSec(blocks) : null,
+        restSec: lines.length > 0 && focus.scope !== 'thread' ? steadyRestSec(blocks) : null,
         leftOut,
         unsureTimes:
             !key && leftOut?.why === 'doubted' && areFewAndAlike
                 ? work.map(({ swum }) => roundFloatError(movingSecOf(swum)))
                 : [],
-        isCore: focus.isCore,
+        scope: focus.scope,
+        isSpreadOut:
+            focus.scope === 'thread' &&
+            work.some(({ laps }, index) => index > 0 && laps.first - 1 !== work[index - 1]?.laps.last),
         isEasyDay: session.kind === 'recovery',
     };
 }

@@ -1,10 +1,10 @@
 /** A briefing's opening sentence, the headlines to fall back on, and what it must own up to. */
 import type { Analysis } from '../../models/analysis';
 import type { SetSubject, Subject } from '../../models/briefing';
-import type { Swim, Unit } from '../../models/swim';
+import type { Swim } from '../../models/swim';
 import { formatClock, formatDistance, formatMinutes } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
-import { capitalised, inWords, spokenTime, withArticle } from '../../utils/words';
+import { capitalised, inWords, spokenSplit, spokenTime, withArticle } from '../../utils/words';
 import { firstOf, isEven, isSlower, lastOf } from '../insights/pacing';
 import { aSet, onRest, withFigures } from '../insights/setPhrases';
 import { distanceOf, movingSecOf } from '../metrics/totals';
@@ -31,13 +31,9 @@ function restOf({ restSec, lines }: SetSubject): string {
     );
 }
 
-function leadOf({ isEasyDay, isCore, mainDistance }: SetSubject, isAllOfIt: boolean, unit: Unit): string {
+function leadOf({ isEasyDay, scope }: SetSubject, isAllOfIt: boolean): string {
     if (isEasyDay) return 'This was an easy day, built on';
-    return isAllOfIt
-        ? 'You swam'
-        : isCore
-          ? `The main set was ${formatDistance(mainDistance, unit)}, built on`
-          : 'The main set was';
+    return isAllOfIt ? 'You swam' : scope === 'main' ? 'The main set was' : 'The heart of the session was';
 }
 
 /** Two swims are too few for a verdict, but a second as quick as the first is worth pointing out. */
@@ -52,8 +48,7 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
     const { lines, key, paceSec } = subject;
     const [name, shortName] = [capitalised(aSet(lines)), shortNameOfSet(lines)];
     const shape = lines.length === 1 ? lines[0]?.shape : null;
-    const isLadder = (shape === 'ladder' || shape === 'pyramid') && !subject.isCore;
-    const as = subject.isCore ? 'built on' : 'as';
+    const isLadder = shape === 'ladder' || shape === 'pyramid';
     const isPartlyFast = shape === 'repeats' && key?.toldBy === 'speed' && lines[0]?.fast === undefined;
     const figures =
         paceSec !== null || key?.toldBy === 'nothing'
@@ -61,12 +56,17 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
             : isPartlyFast && `, ${inWords(key.times.length)} of them fast`;
     return [
         ...(figures ? [`${name}${figures}`, `${shortName}${figures}`] : []),
-        ...(key && !isLadder
-            ? [`${size} ${as} ${aSet(lines)}`, ...(lines.length === 1 ? [`${size} ${as} ${shortName}`] : [])]
+        ...(subject.scope === 'main'
+            ? []
+            : [aSet(lines), shortName].map((set) => `A session built on ${set}`)),
+        ...(key && !isLadder && subject.scope === 'main'
+            ? [`${size} as ${aSet(lines)}`, ...(lines.length === 1 ? [`${size} as ${shortName}`] : [])]
             : key
               ? []
               : [name]),
-        capitalised(withArticle(`${size} ${isLadder ? shape : 'main set'}`)),
+        capitalised(
+            withArticle(`${size} ${subject.scope !== 'main' ? 'session' : isLadder ? shape : 'main set'}`),
+        ),
     ];
 }
 
@@ -92,6 +92,13 @@ export function describeSubject(
             caveat: 'Check the length of the pool first, and then the laps that are marked.',
             overview,
         };
+    if (subject.about === 'little')
+        return {
+            headlines: [`Only ${distance} recorded`],
+            opening: `Only ${distance} was recorded, in ${spokenSplit(movingSec)}, which is too little to judge.`,
+            caveat: 'If you swam more, edit this swim to add it.',
+            overview,
+        };
     if (subject.about === 'totals')
         return {
             headlines: [`${distance} in ${formatClock(movingSec)}`],
@@ -101,29 +108,31 @@ export function describeSubject(
         };
 
     const { lines, key, hasTimes, isEasyDay } = subject;
-    const figures = withFigures(subject);
+    // Beside the times of some 100s, another average per 100 would read as theirs.
+    const figures = withFigures(
+        areTimesGiven && key?.distance === 100 ? { ...subject, paceSec: null } : subject,
+    );
     const caveat = caveatOf(subject, swim, doubts);
     const isOfWholeSet = subject.paceSec !== null || key?.toldBy === 'nothing';
     const summary = areTimesGiven && !isOfWholeSet ? '' : figures;
-    const size = formatDistance(subject.mainDistance, swim.pool.unit);
+    const size = subject.scope === 'main' ? formatDistance(subject.mainDistance, swim.pool.unit) : distance;
     const toCheck = !hasTimes && subject.leftOut?.why === 'doubted';
     if (lines.length === 0) {
-        const what = subject.isCore ? `${size} of varied swims` : `${distance} of varied swimming`;
+        const what = `${distance} of varied swimming`;
         return {
             headlines: [
                 toCheck ? `${distance}, with lengths to check` : `${what}${isOfWholeSet ? figures : ''}`,
                 what,
             ],
-            opening: subject.isCore
-                ? `The main set was ${what}${summary}.`
-                : `${youSwam} ${distance} in no set pattern${summary}.`,
+            opening: `${youSwam} ${distance} in ${toCheck ? swimming : `no set pattern${summary}`}.`,
             caveat,
             overview: `That took ${about}${swimming} of swimming time, not counting any rests.`,
         };
     }
 
     const isAllOfIt = [sumBy(lines, lineDistance), subject.leftOut?.distance].includes(distanceOf(swim));
-    const set = `${toCheck ? 'what looks like ' : ''}${aSet(lines)}`;
+    const isAGuess = toCheck && sumBy(lines, lineDistance) !== subject.mainDistance;
+    const set = `${isAGuess ? 'what looks like ' : ''}${aSet(lines)}${subject.isSpreadOut ? ' (with other swims between)' : ''}`;
     return {
         headlines: [
             ...(isEasyDay
@@ -133,7 +142,7 @@ export function describeSubject(
                   : []),
             ...headlinesOf(subject, size),
         ],
-        opening: `${leadOf(subject, isAllOfIt, swim.pool.unit)} ${set}${restOf(subject)}${summary}${isEasyDay ? '' : pairRemark(subject)}.`,
+        opening: `${leadOf(subject, isAllOfIt)} ${set}${restOf(subject)}${summary}${isEasyDay ? '' : pairRemark(subject)}.`,
         caveat,
         overview: isEasyDay ? 'Easy swimming helps you recover, and its times need no judging.' : overview,
     };

@@ -2,21 +2,20 @@
 import type { Alike, LongSwim, SetFigures } from '../../models/insight';
 import type { Repeat, SwumBlock } from '../../models/session';
 import type { SwimFacts } from '../measureSwim';
-import { mainSetOf, workOf } from '../session/blocks';
-import { coreOfSet, LEAST_SHARE_FOR_A_CORE } from './coreOfSet';
-import { distanceIn, figuresOf, type Group, groupsIn, isTelling } from './likeSwims';
+import { metresOf } from '../metrics/totals';
+import { workOf } from '../session/blocks';
+import { type Heart, heartOfSession } from './heartOfSession';
+import { distanceIn, figuresOf, isTelling } from './likeSwims';
 import { longSwimOf } from './longSwim';
 import { LEAST_FOR_A_VERDICT } from './pacing';
+import { workSetsOf } from './workSets';
 
-export interface Focus extends SetFigures {
-    /** The main set, or the core of a sprawling one. A swim with none is about all but its warm-up and cool-down. */
-    blocks: readonly SwumBlock[];
-    /** The lines are not the whole main set. */
-    isCore: boolean;
+/** Its first group are the key swims. */
+export interface Focus extends SetFigures, Heart {
+    /** The whole session. */
+    sets: readonly SwumBlock[];
     /** The swims whose times say something. */
     work: readonly Repeat[];
-    /** Like swims among them. The first are the key swims. */
-    groups: readonly Group[];
     /** Where the work is mostly one stroke over several distances, the swims whose paces compare. */
     ladder: readonly Repeat[];
     /** There is no main set, and no like swims are enough of the work to stand in for one. */
@@ -33,6 +32,8 @@ export interface CoachFacts extends SwimFacts {
 /** Shares of the work. With less of it trusted than this, what is left doesn't speak for the set. */
 const LEAST_SHARE = { trusted: 0.4, longSwim: 0.35, inPlaceOfASet: 0.5, ladder: 0.6 };
 
+const TOO_LITTLE = 0.15;
+
 /** Below this distance a swim is quick by nature, and says little of the pace that was held. */
 const SHORTEST_PACED = 75;
 
@@ -46,35 +47,42 @@ function ladderIn(work: readonly Repeat[], key: Alike | null): Repeat[] {
     return isEnough ? swims : [];
 }
 
-export function focusOf({ blocks: all }: SwimFacts): Focus {
-    const main = mainSetOf(all);
-    const core = coreOfSet(main);
-    const isSet = core.length > 0;
-    const blocks =
-        [core, main, all.filter(({ part }) => part === 'other')].find(({ length }) => length > 0) ?? all;
+export function focusOf(facts: SwimFacts): Focus {
+    const sets = workSetsOf(facts.blocks);
+    const heart = heartOfSession(sets);
+    const { scope, blocks } = heart;
 
     const swum = workOf(blocks);
     const isKnown =
         distanceIn(swum.filter(({ trusted }) => trusted)) >= distanceIn(swum) * LEAST_SHARE.trusted;
     const work = isKnown ? swum.filter(isTelling) : [];
-    const groups = isKnown ? groupsIn(blocks) : [];
-    const [key = []] = groups;
-    const keyShare = distanceIn(key) / distanceIn(work);
-    const isThread =
-        main.length > 0 && key.length >= LEAST_FOR_A_VERDICT && keyShare >= LEAST_SHARE_FOR_A_CORE;
-    const isLoose = !isSet && !isThread && keyShare < LEAST_SHARE.inPlaceOfASet;
-    const single = key.length === 1 && keyShare >= LEAST_SHARE.longSwim && !isLoose && key[0];
-    const figures = figuresOf(blocks, groups, isSet);
+    const groups = isKnown ? heart.groups : [];
+    const keySwims = groups[0] ?? [];
+    const keyShare = distanceIn(keySwims) / distanceIn(work);
+    const isLoose = scope === 'swim' && keyShare < LEAST_SHARE.inPlaceOfASet;
+    const single = keySwims.length === 1 && keyShare >= LEAST_SHARE.longSwim && !isLoose && keySwims[0];
+    const { lines, key, paceSec } = figuresOf(blocks, groups, scope !== 'swim');
+    const longSwim = single ? longSwimOf(single) : null;
     return {
-        lines: figures.lines,
-        key: figures.key,
-        paceSec: figures.paceSec,
-        ladder: ladderIn(work, figures.key),
+        sets,
+        scope,
         blocks,
-        isCore: core.length < main.length,
-        work,
         groups,
+        lines,
+        key,
+        paceSec,
+        work,
+        ladder: ladderIn(work, key),
         isLoose,
-        longSwim: single ? longSwimOf(single) : null,
+        longSwim,
     };
+}
+
+/** A lap or two from someone who swims far more is a recording that stopped, or a dip. */
+export function isTooLittle({ swim, score, records }: SwimFacts): boolean {
+    return (
+        swim.laps.length <= 2 &&
+        !records.some(({ previousSec }) => previousSec) &&
+        metresOf(swim) < (score.usualMetres ?? 0) * TOO_LITTLE
+    );
 }

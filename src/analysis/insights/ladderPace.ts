@@ -18,7 +18,7 @@ import type { Voice, Wording } from './wording';
 
 type LadderPace = InsightOf<'ladder_pace'>;
 
-const HELD = { eachRung: 0.025, eachSwim: 0.045 };
+const HELD = { eachRung: 0.02, pair: 0.015, eachSwim: 0.045 };
 const QUICKENED = 0.03;
 
 const MOST_RUNGS_LISTED = 3;
@@ -77,7 +77,15 @@ export function detect({ focus }: CoachFacts): LadderPace | null {
         return factOf('quickened', all, inOrder);
     if (gotSlower(key) || gotQuicker(key) || key.pacing === 'uneven') return null;
 
-    const held = [withShortOnes, ladder].find(isHeld);
+    const hasATrend = focus.groups.some(
+        (group) =>
+            ladder.includes(group[0]) &&
+            !isEven(
+                group.map(({ timeSec }) => timeSec),
+                group.length > 2 ? undefined : HELD.pair,
+            ),
+    );
+    const held = !hasATrend && [withShortOnes, ladder].find(isHeld);
     if (held) return factOf('held', held);
     return lines.length > 0 && key.pacing === null ? factOf('varied', withShortOnes) : null;
 }

@@ -6,7 +6,15 @@ import { type NonEmpty, runsOf } from '../../utils/lists';
 import { meanBy, median, roundFloatError } from '../../utils/maths';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, workOf } from '../session/blocks';
-import { isDescent, isSlower, LEAST_FOR_A_VERDICT, pacingOf, rangeOf } from './pacing';
+import {
+    isDescent,
+    isEven,
+    isSlower,
+    LEAST_FOR_A_VERDICT,
+    pacingOf,
+    rangeOf,
+    slidesSteadily,
+} from './pacing';
 
 export type Group = NonEmpty<Repeat>;
 
@@ -17,7 +25,7 @@ const IMPORTANCE = { speedPower: 5, mixed: 0.4, withVerdict: 1.4 };
 const FATIGUE_POWER = { short: 0.07, long: 0.045 };
 
 /** A gap this wide in a set's times parts its fast swims from the steady ones. Together, they need more of one. */
-const TWO_SPEEDS = { spread: 0.045, together: 0.09 };
+const TWO_SPEEDS = { spread: 0.045, together: 0.09, easy: 0.15 };
 
 const FITS_IN = 0.01;
 
@@ -82,22 +90,51 @@ export function byImportance(groups: Group[]): Group[] {
         .map(({ group }) => group);
 }
 
+/** Swims that beat both neighbours at a regular beat, however the set drifted. */
+function onABeat(group: Group): Group | null {
+    const beats = group.flatMap(({ timeSec }, index) =>
+        [group[index - 1], group[index + 1]].every(
+            (next) => !next || isSlower(next.timeSec, timeSec, TWO_SPEEDS.spread),
+        )
+            ? [index]
+            : [],
+    );
+    const [first = 0, second = 0] = beats;
+    const every = second - first;
+    const isRegular =
+        first > 0 &&
+        beats.length >= LEAST_FOR_A_VERDICT &&
+        beats.length * every === group.length &&
+        beats.every((index, beat) => index === first + beat * every);
+    return isRegular ? (group.filter((_, index) => beats.includes(index)) as Group) : null;
+}
+
 /** Of a set with fast swims among steady ones, as in "every third fast", only the fast ones. */
 function fastOnes(group: Group): Group {
     if (group.length < 5) return group;
-    const times = group.map(({ timeSec }) => timeSec).sort((a, b) => a - b);
-    const gap = times.findIndex(
-        (timeSec, index) => index > 1 && isSlower(timeSec, times[index - 1] ?? NaN, TWO_SPEEDS.spread),
-    );
-    if (gap < 0 || gap > times.length - 2) return group;
+    const swum = group.map(({ timeSec }) => timeSec);
+    if (isEven(swum) || isDescent(pacingOf(swum))) return group;
+    const times = swum.sort((a, b) => a - b);
+    const gapOf = (share: number) =>
+        times.findIndex(
+            (timeSec, index) =>
+                index > 1 && index < times.length - 1 && isSlower(timeSec, times[index - 1] ?? NaN, share),
+        );
+    const toEasy = gapOf(TWO_SPEEDS.easy);
+    const toSteady = isSlower(group[0].timeSec, times[0] ?? NaN, TWO_SPEEDS.together)
+        ? gapOf(TWO_SPEEDS.together)
+        : -1;
+    const gap = [toEasy, toSteady].find((index) => index > 0) ?? gapOf(TWO_SPEEDS.spread);
     const isFast = ({ timeSec }: Repeat) => timeSec < (times[gap] ?? 0);
-    const runs = runsOf(group, (a, b) => isFast(a) === isFast(b)).length;
-    const isBurst =
-        !isFast(group[0]) && isSlower(times[gap] ?? NaN, times[gap - 1] ?? NaN, TWO_SPEEDS.together);
-    return runs > 3 || isBurst ? (group.filter(isFast) as Group) : group;
+    const isSpread =
+        gap * 3 <= times.length * 2 && runsOf(group, (a, b) => isFast(a) === isFast(b)).length > 4;
+    const isBurst = !isFast(group[0]) && gap === toSteady;
+    return gap > 0 && (toEasy > 0 || isSpread || isBurst)
+        ? (group.filter(isFast) as Group)
+        : (onABeat(group) ?? group);
 }
 
-const isAsRecorded = ({ stroke, swum }: Repeat) => swum[0]?.stroke === stroke;
+export const isAsRecorded = ({ stroke, swum }: Repeat) => swum[0]?.stroke === stroke;
 
 /** Among several strokes, a lap that the watch called something else may well be, unless its time fits in. */
 function sureOnes(group: Group): Group {
@@ -112,7 +149,7 @@ function sureOnes(group: Group): Group {
 /** Like swims, the most important first. */
 export function groupsIn(blocks: readonly SwumBlock[]): Group[] {
     const groups = alikeRepeats(blocks).filter((group): group is Group => group.every(isTelling));
-    const hasSeveralStrokes = blocks.some(({ strokes }) => strokes.length > 1);
+    const hasSeveralStrokes = groups.some(([{ stroke }]) => stroke !== groups[0]?.[0].stroke);
     return byImportance((hasSeveralStrokes ? groups.map(sureOnes) : groups).map(fastOnes));
 }
 
@@ -153,7 +190,8 @@ export function alikeOf(group: Group, blocks: readonly SwumBlock[], isSet = true
         runs.map((run) => run.length),
     );
     const isPlainToSee =
-        isDescent(paced) || (paced.pacing === 'fast-first' && times.length > LEAST_FOR_A_VERDICT);
+        isDescent(paced) ||
+        (stroke === 'mixed' && slidesSteadily(times.slice(times.length > LEAST_FOR_A_VERDICT ? 1 : 0)));
     const isAmongStrokes =
         blocks.some(({ strokes }) => strokes.length > 2) &&
         distanceIn(group) * 3 < distanceIn(workOf(blocks));

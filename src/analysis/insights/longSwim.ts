@@ -7,7 +7,7 @@ import { allLengthsOf } from '../metrics/laps';
 import { firstOf, isEven, isSlower, thirds } from './pacing';
 
 const LEAST_SPLITS = 4;
-const CHANGE = { negative: 0.01, positive: 0.03, fastStart: 0.05 };
+const CHANGE = { negative: 0.01, positive: 0.03, fastStart: 0.06 };
 
 /** Splits this near their mean are level, and one this much slower than the one before is a lurch. */
 const LEVEL = 0.035;
@@ -60,12 +60,12 @@ function isNegative({ splits, firstHalfSec, lastHalfSec }: Times): boolean {
     return isSlower(firstHalfSec, lastHalfSec, CHANGE.negative) && !lurches;
 }
 
-/** The medians must agree with the totals, so that one stop at a wall is no fade. */
+/** Most of the late splits must be slower, so that one stop at a wall is no fade. */
 function isPositive({ splits, firstHalfSec, lastHalfSec }: Times): boolean {
     const [early, late] = halvesOf(splits);
     return (
         isSlower(lastHalfSec, firstHalfSec, CHANGE.positive) &&
-        isSlower(median(late), median(early), CHANGE.positive / 2)
+        late.filter((split) => isSlower(split, median(early), CHANGE.positive / 2)).length * 2 > late.length
     );
 }
 

@@ -1,5 +1,6 @@
 /** How a run of like swims was paced, from their times alone. */
 import type { Alike } from '../../models/insight';
+import { runsOf } from '../../utils/lists';
 import { mean, roundFloatError } from '../../utils/maths';
 
 export const LEAST_FOR_A_VERDICT = 3;
@@ -10,7 +11,15 @@ const EVEN = { share: 0.02, longShare: 0.03, longFrom: 5 };
 /** A watch starts and stops a little off, so less than this is no difference. */
 const NOISE_SEC = 1;
 
-const CHANGE = { fade: 0.03, descent: 0.02, quickened: 0.025, standsOut: 0.02, oneOff: 0.04, inGroups: 0.04 };
+const CHANGE = {
+    fade: 0.03,
+    descent: 0.02,
+    quickened: 0.025,
+    standsOut: 0.02,
+    oneOff: 0.04,
+    jump: 0.055,
+    inGroups: 0.04,
+};
 
 /** A last repeat this near the early ones has come back. */
 const BACK_ON_PACE = 0.015;
@@ -74,6 +83,14 @@ function isFade(times: readonly number[]): boolean {
     );
 }
 
+/** With no jump and no real recovery, which a change of stroke would give. */
+export function slidesSteadily(times: readonly number[]): boolean {
+    return times.every((timeSec, index) => {
+        const before = times[index - 1] ?? timeSec;
+        return !isSlower(timeSec, before, CHANGE.jump) && !isSlower(before, timeSec, CHANGE.standsOut);
+    });
+}
+
 /** The end must beat the middle too, or the set peaked and fell back. */
 function endsQuicker(times: readonly number[]): boolean {
     const { first, last } = thirds(times);
@@ -99,7 +116,10 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
     const equalGroups = GROUP_SIZES.filter((size) => times.length % size === 0).map((size) =>
         new Array<number>(times.length / size).fill(size),
     );
-    const descending = [runs, ...equalGroups].find(
+    const sizesUntil = (restarts: (before: number, timeSec: number) => boolean) =>
+        runsOf(times, (before, timeSec) => !restarts(before, timeSec)).map(({ length }) => length);
+    const descents = sizesUntil((before, timeSec) => isSlower(timeSec, before, CHANGE.inGroups));
+    const descending = [runs, ...equalGroups, descents].find(
         (sizes) => sizes.length > 1 && inGroups(times, sizes).every(descendsAsAGroup),
     );
     if (descending) return { pacing: 'descended-in-groups', groups: descending };
@@ -109,11 +129,13 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
         times.length >= runs.length * LEAST_FOR_A_VERDICT &&
         inGroups(times, runs).every(fadesAsAGroup);
     // Groups that only the times show need the clearer sign.
+    const slides = sizesUntil((before, timeSec) => isSlower(before, timeSec, CHANGE.fade));
     const fading = isInRounds
         ? runs
-        : equalGroups.find(
+        : [...equalGroups, slides].find(
               (sizes) =>
                   sizes.length > 1 &&
+                  Math.min(...sizes) >= LEAST_FOR_A_VERDICT &&
                   inGroups(times, sizes).every(
                       (group) => fadesAsAGroup(group) && firstOf(group) === Math.min(...group),
                   ),
@@ -131,8 +153,10 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
     if (descends(times, CHANGE.descent)) return 'descended';
     const isAllEven = isEven(times);
     const isLong = times.length > LEAST_FOR_A_VERDICT;
-    const hasSettled = isLong || !isSlower(lastOf(times), times[1] ?? NaN, BACK_ON_PACE / 2);
-    if (!isAllEven && hasSettled && standsOut(firstOf(times), times.slice(1))) return 'fast-first';
+    const after = thirds(times.slice(1));
+    const hasSettled = !isSlower(mean(after.last), mean(after.first), BACK_ON_PACE / (isLong ? 1 : 2));
+    if (!isAllEven && hasSettled && standsOut(firstOf(times), times.slice(1)))
+        return isSlower(mean(times.slice(1)), firstOf(times), CHANGE.jump) ? 'fast-first' : 'quick-first';
 
     const others = withoutSlowest(times);
     const isOneOff = !isAllEven && isLong && isEven(others) && !isFade(others);
@@ -141,7 +165,7 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
 
     const allButLast = times.slice(0, -1);
     if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';
-    if (isOneOff && times.length > 4) return 'held-but-one';
+    if (isOneOff && (times.length > 4 || isEven(others, BACK_ON_PACE))) return 'held-but-one';
     if (endsQuicker(times)) return 'quickened';
     if (isAllEven) return 'held';
     return times.length > 5 &&

@@ -6,7 +6,7 @@ import * as bestSwims from './bestSwims';
 import * as comeback from './comeback';
 import * as fastStart from './fastStart';
 import * as firstSwim from './firstSwim';
-import type { CoachFacts } from './focus';
+import { type CoachFacts, isTooLittle } from './focus';
 import * as ladderPace from './ladderPace';
 import * as longBest from './longBest';
 import * as longestSwim from './longestSwim';
@@ -19,6 +19,7 @@ import * as positiveSplit from './positiveSplit';
 import * as pyramid from './pyramid';
 import * as referenceImproved from './referenceImproved';
 import * as regular from './regular';
+import * as roundTimes from './roundTimes';
 import * as sameDistance from './sameDistance';
 import * as sameSet from './sameSet';
 import * as seasonBest from './seasonBest';
@@ -48,6 +49,7 @@ const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     pyramid,
     set_descended: setDescended,
     pace_drop: paceDrop,
+    round_times: roundTimes,
     stroke_mix: strokeMix,
     set_held: setHeld,
     ladder_pace: ladderPace,
@@ -57,10 +59,10 @@ const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     split_range: splitRange,
     sound_lengths: soundLengths,
     stroke_drift: strokeDrift,
+    volume_jump: volumeJump,
     set_uneven: setUneven,
     best_swims: bestSwims,
     comeback,
-    volume_jump: volumeJump,
     same_set: sameSet,
     same_distance: sameDistance,
     second_set: secondSet,
@@ -90,6 +92,7 @@ export const ABOUT_THE_KEY_SWIMS: ReadonlySet<InsightKind> = new Set([
 export const ABOUT_THE_SET: ReadonlySet<InsightKind> = new Set([
     ...ABOUT_THE_KEY_SWIMS,
     'pyramid',
+    'round_times',
     'ladder_pace',
     'negative_split',
     'positive_split',
@@ -116,6 +119,7 @@ const DETECTORS = (Object.keys(RULES) as InsightKind[]).map((kind) => ({
 function rankOf(insight: Insight): number {
     if (insight.kind === 'test') return -2;
     if (insight.kind === 'pr') return insight.isIncidental ? 1 : -2;
+    if (insight.kind === 'round_times' && insight.isTheStory) return -0.5;
     if (STANDBY.has(insight.kind) || insight.kind === 'zone_heavy') return 2;
     return insight.kind === 'comeback' && insight.days >= comeback.LONG_AWAY_DAYS ? -1 : 0;
 }
@@ -123,13 +127,31 @@ function rankOf(insight: Insight): number {
 /** Two rules may find much the same thing. */
 function saysItBetter(other: Insight, insight: Insight): boolean {
     switch (insight.kind) {
+        case 'round_times':
+            return (
+                !insight.isTheStory &&
+                (other.kind === 'set_descended' ||
+                    other.kind === 'pace_drop' ||
+                    (insight.trend === 'level' &&
+                        (other.kind === 'set_held' || other.kind === 'ladder_pace')))
+            );
+        case 'above_usual':
+            return other.kind === 'same_set';
+        case 'pace_drop':
+            return other.kind === 'round_times' && other.isTheStory;
         case 'set_held':
         case 'set_uneven':
-            return other.kind === 'stroke_mix' || (other.kind === 'ladder_pace' && other.trend === 'held');
+            return (
+                (other.kind === 'round_times' && (other.isTheStory || other.trend === 'slower')) ||
+                other.kind === 'stroke_mix' ||
+                (other.kind === 'ladder_pace' && other.trend === 'held')
+            );
         case 'best_swims':
             return other.kind === 'ladder_pace' || other.kind === 'long_best';
         case 'ladder_pace':
-            return insight.trend === 'varied' && other.kind === 'pyramid';
+            return other.kind === 'round_times'
+                ? other.trend === 'quicker' || other.trend === 'slower'
+                : other.kind === 'pyramid';
         case 'long_best':
             return other.kind === 'reference_improved' && other.distance === insight.distance;
         case 'second_set': {
@@ -145,7 +167,7 @@ function saysItBetter(other: Insight, insight: Insight): boolean {
 }
 
 export function findInsights(facts: CoachFacts): Insight[] {
-    if (facts.mostlyInDoubt) return [];
+    if (facts.mostlyInDoubt || isTooLittle(facts)) return [];
     const found: Insight[] = [];
     const isEasyDay = facts.session.kind === 'recovery';
     for (const { detect, judgesTheSet } of DETECTORS) {

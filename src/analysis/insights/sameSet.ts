@@ -1,12 +1,13 @@
 /** The main set against the last time that it was the main set in this pool. */
 import type { InsightOf, SetResult } from '../../models/insight';
 import { formatClock, formatNumber, formatSplit } from '../../utils/format';
-import { roundTo } from '../../utils/maths';
+import { maxBy, roundTo } from '../../utils/maths';
 import { capitalised, spokenDay, spokenGap, spokenTime } from '../../utils/words';
-import { heartRateOf, lapsOf, workOf } from '../session/blocks';
+import { heartRateOf, lapsOf, mainSetOf, workOf } from '../session/blocks';
 import { shortNameOfSet } from '../session/notation';
-import type { CoachFacts, Focus } from './focus';
-import { distanceIn, paceIn, usualRestAfter } from './likeSwims';
+import type { CoachFacts } from './focus';
+import { distanceIn, isTelling, lineOfBlock, paceIn, usualRestAfter } from './likeSwims';
+import { aSet } from './setPhrases';
 import { figures, type Voice, type Wording } from './wording';
 
 type SameSet = InsightOf<'same_set'>;
@@ -17,27 +18,34 @@ const LEAST_SHARE_KNOWN = 0.75;
 /** A wider gap than this was swum with another aim, and is no change in form. */
 const WIDEST_GAP = 0.08;
 
-const LEVEL_IS_NEWS_FOR_DAYS = 90;
+/** Beating an old time is news at any date. Falling short of one from another year is not. */
+const NEWS_FOR_DAYS = 365;
+
 const NO_CHANGE = { paceSec: 1, restSec: 5, heartRate: 3 };
 
-export function resultOf({ blocks, lines, work, key, isCore }: Focus): SetResult | null {
-    const known = distanceIn(work.filter(({ stroke }) => stroke !== 'mixed' && stroke === key?.stroke));
-    if (lines.length === 0 || isCore || known === 0 || known < distanceIn(workOf(blocks)) * LEAST_SHARE_KNOWN)
-        return null;
+export function resultOf({ blocks }: CoachFacts): SetResult | null {
+    const main = mainSetOf(blocks);
+    const swum = workOf(main);
+    const work = swum.filter(isTelling);
+    const stroke = maxBy(work, ({ distance }) => distance)?.stroke ?? 'mixed';
+    const known = distanceIn(work.filter((swim) => swim.stroke === stroke));
+    if (stroke === 'mixed' || known < distanceIn(swum) * LEAST_SHARE_KNOWN) return null;
     return {
         paceSec: paceIn(work),
-        restSec: usualRestAfter(work, blocks),
+        restSec: usualRestAfter(work, main),
         heartRate: heartRateOf(lapsOf(work)),
     };
 }
 
-export function detect({ focus, lastTime, day }: CoachFacts): SameSet | null {
+export function detect(facts: CoachFacts): SameSet | null {
+    const { focus, lastTime, day } = facts;
     const then = lastTime?.notes.mainSet;
-    const now = then && resultOf(focus);
+    const now = then && resultOf(facts);
     if (!now || Math.abs(now.paceSec / then.paceSec - 1) > WIDEST_GAP) return null;
-    const isLevel = Math.abs(now.paceSec - then.paceSec) < NO_CHANGE.paceSec;
-    if (isLevel && day - lastTime.day > LEVEL_IS_NEWS_FOR_DAYS) return null;
-    return { kind: 'same_set', lines: focus.lines, now, then, day: lastTime.day };
+    const isQuicker = now.paceSec <= then.paceSec - NO_CHANGE.paceSec;
+    if (!isQuicker && day - lastTime.day > NEWS_FOR_DAYS) return null;
+    const lines = mainSetOf(facts.blocks).map(lineOfBlock);
+    return { kind: 'same_set', lines, now, then, day: lastTime.day, isTold: focus.scope === 'main' };
 }
 
 /** What else differed, since a pace means little without its cost. */
@@ -71,8 +79,8 @@ export function describe(insight: SameSet, voice: Voice): Wording {
         tone,
         chip: `Same set, ${isLevel ? 'level' : way}`,
         text: `${name}, ${change} ${isLevel ? '' : 'on '}${date}`,
-        headlines: tone === 'strength' ? [`${name}, quicker than last time`] : [],
-        sentence: `Your average was ${change} the same set on ${date}${atWhatCost(insight)}.`,
+        headlines: tone === 'strength' && insight.isTold ? [`${name}, quicker than last time`] : [],
+        sentence: `Your average${insight.isTold ? '' : ` over ${aSet(lines)}`} was ${change} the same set on ${date}${atWhatCost(insight)}.`,
         meaning:
             'The same set in the same pool is the fairest measure of form, though one day proves little.',
         figures: figures({

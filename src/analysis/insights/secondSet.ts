@@ -1,13 +1,13 @@
-/** The work that mattered most after the key swims: other swims of the main set, or another set. */
-import type { InsightOf, SetFigures } from '../../models/insight';
+/** The work that mattered most after the key swims: other swims of the same set, or up to two other sets. */
+import type { InsightOf } from '../../models/insight';
 import type { SwumBlock } from '../../models/session';
-import type { Stroke } from '../../models/swim';
+import { MEDLEY_ORDER, type Stroke } from '../../models/swim';
 import { runsOf } from '../../utils/lists';
-import { maxBy, mean, sumBy } from '../../utils/maths';
+import { mean, sumBy } from '../../utils/maths';
 import { capitalised, spokenSplit } from '../../utils/words';
-import { workOf } from '../session/blocks';
 import { repeatsLine } from '../session/lines';
 import type { CoachFacts, Focus } from './focus';
+import { isSure } from './heartOfSession';
 import { alikeOf, distanceIn, effortOf, figuresOf, type Group, groupsIn, importanceOf } from './likeSwims';
 import { firstOf, isDescent, lastOf } from './pacing';
 import {
@@ -27,12 +27,15 @@ import {
 import type { Wording } from './wording';
 
 type SecondSet = InsightOf<'second_set'>;
+type Told = SecondSet['set'];
 
-/** Of the key swims' importance. */
-const LEAST_IMPORTANCE = 0.25;
+/** Of the key swims' importance, for a second and a third set. A descent is worth telling at half the size. */
+const LEAST_IMPORTANCE = { second: 0.25, third: 0.5, descentCounts: 2, withNoKey: 200 };
 
 /** Swims at this much less effort than the key ones were easy, unless their stroke is a slower one. */
-const EASY = 1.08;
+const EASY = 1.09;
+
+const SHORTEST_SET = 150;
 
 interface Key {
     stroke: Stroke;
@@ -46,6 +49,7 @@ function weightOf(group: Group, key: Key | undefined): number {
     const effort = effortOf(group);
     const keyEffort = key?.effort ?? effort;
     if (group.length === 1 && distance < PACED_FROM && (effort >= keyEffort || !key?.isSet)) return 0;
+    if (distanceIn(group) < SHORTEST_SET && effort >= keyEffort) return 0;
     if (stroke !== 'mixed' && stroke !== 'free' && stroke !== key?.stroke)
         return importanceOf(group, Math.max(keyEffort, effort));
     return effort > keyEffort * EASY ? 0 : importanceOf(group, keyEffort);
@@ -53,34 +57,62 @@ function weightOf(group: Group, key: Key | undefined): number {
 
 interface Candidate {
     weight: number;
-    /** None for swims of the main set. */
+    /** None for swims of the key swims' own set. */
     block?: SwumBlock;
     groups: Group[];
 }
 
-/** A block is one set. Where it has no pattern, each run of like swims in it is one. */
-function candidatesIn(block: SwumBlock, key: Key | undefined): Candidate[] {
+/** A block is one set. Where its pattern is unsure, or some of it is told already, each run of like swims in it is one. */
+function candidatesIn(block: SwumBlock, key: Key | undefined, { scope, work }: Focus): Candidate[] {
     const groups = groupsIn([block]);
-    if (block.shape !== 'mixed') {
-        if (sumBy(groups, distanceIn) * 2 <= distanceIn(workOf([block]))) return [];
-        const weighed = block.strokes.length > 1 ? groups.slice(0, 1) : groups;
-        return [{ weight: sumBy(weighed, (group) => weightOf(group, key)), block, groups }];
+    const isPartlyTold = scope === 'thread' && block.repeats.some((swim) => work.includes(swim));
+    if (isSure(block) && !isPartlyTold) {
+        const isKnown = block.repeats.filter(({ trusted }) => trusted).length * 2 > block.repeats.length;
+        return isKnown ? [{ weight: sumBy(groups, (group) => weightOf(group, key)), block, groups }] : [];
     }
     return groups
-        .filter((group) => runsOf(group, (a, b) => a.laps.last + 1 === b.laps.first).length === 1)
-        .map((group) => ({ weight: weightOf(group, key), block, groups: [group] }));
+        .filter(
+            (group) =>
+                !work.includes(group[0]) &&
+                runsOf(group, (a, b) => a.laps.last + 1 === b.laps.first).length === 1,
+        )
+        .map((group) => {
+            const line = repeatsLine(group.length, group[0].distance, group[0].stroke);
+            return {
+                weight: weightOf(group, key),
+                block: { ...line, part: block.part, laps: block.laps, repeats: group },
+                groups: [group],
+            };
+        });
 }
 
-function figuresOfCandidate({ block, groups }: Candidate, focus: Focus): SetFigures {
+function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
+    const candidates: Candidate[] = [];
+    for (const group of focus.groups.slice(1)) {
+        const isWorthTelling = focus.ladder.includes(group[0])
+            ? group.length > 2 && isDescent(alikeOf(group, focus.blocks))
+            : group.length > 1 || (group[0].distance >= PACED_FROM && focus.paceSec === null);
+        // Half of the set is never left unsaid.
+        const isHalf = distanceIn(group) * 2 >= distanceIn(focus.work);
+        if (isWorthTelling)
+            candidates.push({ weight: isHalf ? distanceIn(group) : weightOf(group, key), groups: [group] });
+    }
+    for (const block of focus.sets) {
+        if ((block.part === 'other' || block.part === 'main') && !focus.blocks.includes(block))
+            candidates.push(...candidatesIn(block, key, focus));
+    }
+    return candidates;
+}
+
+function toldOf({ block, groups }: Candidate, focus: Focus): Told {
     const group = groups[0] as Group;
     if (!block)
         return { lines: [], key: alikeOf(group, focus.blocks, focus.lines.length > 0), paceSec: null };
-    if (block.shape !== 'mixed') return figuresOf([block], groups);
-    const { distance, stroke } = group[0];
-    return figuresOf([{ ...block, ...repeatsLine(group.length, distance, stroke), repeats: group }], groups);
+    const { lines, key, paceSec } = figuresOf([block], groups);
+    return { lines, key: key as Told['key'], paceSec };
 }
 
-export function detect({ focus, blocks }: CoachFacts): SecondSet | null {
+export function detect({ focus }: CoachFacts): SecondSet | null {
     if (focus.isLoose) return null;
     const keySwims = focus.groups[0];
     const key = keySwims && {
@@ -88,60 +120,72 @@ export function detect({ focus, blocks }: CoachFacts): SecondSet | null {
         effort: effortOf(keySwims),
         isSet: keySwims.length > 1,
     };
-    const candidates: Candidate[] = [];
-    for (const group of focus.groups.slice(1)) {
-        const isWorthTelling = focus.ladder.includes(group[0])
-            ? group.length > 2 && isDescent(alikeOf(group, focus.blocks))
-            : group.length > 1 || (group[0].distance >= PACED_FROM && focus.paceSec === null);
-        // Half of the main set is never left unsaid.
-        const isHalf = distanceIn(group) * 2 >= distanceIn(focus.work);
-        if (isWorthTelling)
-            candidates.push({ weight: isHalf ? distanceIn(group) : weightOf(group, key), groups: [group] });
-    }
-    for (const block of blocks) {
-        if ((block.part === 'other' || block.part === 'main') && !focus.blocks.includes(block))
-            candidates.push(...candidatesIn(block, key));
-    }
-
-    const best = maxBy(candidates, ({ weight }) => weight);
-    const ofKey = key ? importanceOf(keySwims, key.effort) : distanceIn(workOf(focus.blocks));
-    if (!best?.weight || best.weight < ofKey * LEAST_IMPORTANCE) return null;
-    const set = figuresOfCandidate(best, focus);
-    return set.key && { kind: 'second_set', set: { ...set, key: set.key } };
+    const ofKey = key
+        ? importanceOf(keySwims, key.effort)
+        : LEAST_IMPORTANCE.withNoKey / LEAST_IMPORTANCE.second;
+    const [second, third] = candidatesOf(focus, key)
+        .filter(({ weight }) => weight * LEAST_IMPORTANCE.descentCounts >= ofKey * LEAST_IMPORTANCE.second)
+        .map((candidate) => {
+            const set = toldOf(candidate, focus);
+            return {
+                set,
+                share: (candidate.weight / ofKey) * (isDescent(set.key) ? LEAST_IMPORTANCE.descentCounts : 1),
+            };
+        })
+        .sort((a, b) => b.share - a.share);
+    if (!second || second.share < LEAST_IMPORTANCE.second) return null;
+    return {
+        kind: 'second_set',
+        set: second.set,
+        third: third && third.share >= LEAST_IMPORTANCE.third ? third.set : null,
+    };
 }
 
-/** Only what went well is remarked on, as the aim of a lesser set is not known. */
-function sentenceOf({ set }: SecondSet): string {
-    const { lines, key, paceSec } = set;
+/** How it went, with its swims as `them`. A fade is told as a fact, since a lesser set may have been meant to ease off. */
+function howItWent({ key, paceSec }: Told, them: string): string | null {
     const { times, pacing, toldBy } = key;
-    const descent = key.groups
-        ? `down in groups, ${acrossGroups(key)}`
-        : `down ${fromTo(firstOf(times), lastOf(times))}`;
-    if (lines.length === 0) {
-        const them = capitalised(theRepeats(key));
-        if (isDescent(key)) return `${them} came ${descent}.`;
-        if (pacing === 'held') return `${them} stayed ${between(times)}.`;
-        return `${them} ${pacing ? `averaged ${spokenSplit(mean(times), times)}` : `took ${listTimes(times)}`}.`;
-    }
-    const them = toldBy === 'nothing' ? 'them' : theRepeats(key);
-    const lead = `You also swam ${aSet(lines)}`;
-    if (isDescent(key)) return `${lead}, taking ${them} ${descent}.`;
-    if (toldBy === 'nothing' && (pacing === 'quickened' || pacing === 'fast-last'))
-        return `${lead}, building ${them} ${fromTo(firstOf(times), lastOf(times))}.`;
-    if (pacing === 'held' && paceSec === null) return `${lead}, holding ${them} ${between(times)}.`;
-    return `${lead}${withFigures(set)}.`;
+    const ends = fromTo(firstOf(times), lastOf(times));
+    if (isDescent(key)) return `taking ${them} down ${key.groups ? `in groups, ${acrossGroups(key)}` : ends}`;
+    if (pacing === 'held' && paceSec === null) return `holding ${them} ${between(times)}`;
+    if (toldBy !== 'nothing') return null;
+    if ((pacing === 'quickened' || pacing === 'fast-last') && lastOf(times) === Math.min(...times))
+        return `building ${ends}`;
+    return pacing === 'faded' && firstOf(times) < mean(times) ? `slipping ${ends}` : null;
 }
 
-export function describe(insight: SecondSet): Wording {
-    const { key } = insight.set;
+function sentenceOf(set: Told, opening: string): string {
+    const { lines, key } = set;
+    const { times, pacing, toldBy } = key;
+    if (lines.length > 0) {
+        const how = howItWent(set, toldBy === 'nothing' ? 'them' : theRepeats(key));
+        const isMedley = lines.some(({ strokes }) => strokes.join() === MEDLEY_ORDER.join());
+        return `${opening} ${aSet(lines)}${isMedley && !isDescent(key) ? '' : how ? `, ${how}` : withFigures(set)}.`;
+    }
+    const them = capitalised(theRepeats(key));
+    if (isDescent(key))
+        return `${them} came down ${key.groups ? `in groups, ${acrossGroups(key)}` : fromTo(firstOf(times), lastOf(times))}.`;
+    if (pacing === 'held') return `${them} stayed ${between(times)}.`;
+    return `${them} ${pacing ? `averaged ${spokenSplit(mean(times), times)}` : `took ${listTimes(times)}`}.`;
+}
+
+export function describe({ set, third }: SecondSet): Wording {
+    const { key } = set;
     const verdict = isDescent(key) ? 'descended' : key.pacing === 'held' && 'held';
-    const swims = plural(key.distance, key.times.length);
+    const inOrder = (third ? [set, third] : [set]).sort(
+        (a, b) => a.lines.length - b.lines.length || firstOf(a.key.laps) - firstOf(b.key.laps),
+    );
     return {
         tone: verdict ? 'strength' : 'note',
-        chip: verdict ? `Also ${swims} ${verdict}` : `Also ${theRepeats(key)}`,
+        chip: verdict
+            ? `Also ${plural(key.distance, key.times.length)} ${verdict}`
+            : `Also ${theRepeats(key)}`,
         text: `${capitalised(nameRepeats(key))} ${inTimes(key)}`,
         headlines: [],
-        sentence: sentenceOf(insight),
+        sentence: inOrder
+            .map((told, index) =>
+                sentenceOf(told, inOrder[index - 1]?.lines.length ? 'Later came' : 'You also swam'),
+            )
+            .join(' '),
         ...evidenceOfRepeats(key),
     };
 }

@@ -13,7 +13,9 @@ type SetHeld = InsightOf<'set_held'>;
 const WIDEST_QUOTED_SEC = 4;
 
 export function wasHeld({ pacing }: Alike): boolean {
-    return pacing === 'held' || pacing === 'held-but-one' || pacing === 'fast-last';
+    return (
+        pacing === 'held' || pacing === 'held-but-one' || pacing === 'fast-last' || pacing === 'quick-first'
+    );
 }
 
 export function detect({ focus: { key } }: CoachFacts): SetHeld | null {
@@ -31,6 +33,11 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
             sentence: `You held ${theRepeats(repeats)} ${between(times.slice(0, -1), times)} until the last, which was your quickest at ${last}.`,
         };
     }
+    if (pacing === 'quick-first')
+        return {
+            text: `${name}, steady after a quick first one`,
+            sentence: `You opened ${theRepeats(repeats)} with a quick ${spokenSplit(quickestSec, times)}, then held the others ${between(times.slice(1), times)}.`,
+        };
     if (pacing === 'held-but-one') {
         return {
             text: `${name}, all but one on pace`,

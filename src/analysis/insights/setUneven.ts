@@ -29,11 +29,7 @@ export function describe({ repeats }: SetUneven): Wording {
             ? `ranged from a best of ${spokenSplit(quickestSec, times)} to ${spokenSplit(slowestSec, times)}`
             : `took ${listTimes(times)}`;
     const endedBest = stroke !== 'mixed' && lastOf(times) === quickestSec;
-    const remark = endedBest
-        ? ', and you saved the quickest for last'
-        : stroke === 'mixed'
-          ? ', though their strokes may have differed'
-          : '';
+    const remark = endedBest ? ', and you saved the quickest for last' : '';
     return {
         tone: endedBest ? 'strength' : 'note',
         chip: endedBest ? `Last ${plural(distance, 1)} quickest` : `${plural(distance, times.length)} varied`,

@@ -9,20 +9,25 @@ import { allLengthsOf } from '../metrics/laps';
 import { distanceOfLengths, pacePer100 } from '../metrics/totals';
 import { workOf } from '../session/blocks';
 import type { CoachFacts } from './focus';
-import { isTelling } from './likeSwims';
-import { isSlower } from './pacing';
+import { distanceIn, isTelling } from './likeSwims';
+import { isSlower, thirds } from './pacing';
 import { per100 } from './setPhrases';
 import { figures, type Voice, type Wording } from './wording';
 
 type SoundLengths = InsightOf<'sound_lengths'>;
 
-const LEAST = { distance: 400, shareUndoubted: 0.75, shareCounted: 0.5 };
+const LEAST = { distance: 500, shareUndoubted: 0.75, shareCounted: 0.5 };
 const CHANGE = { slower: 0.025, quicker: 0.015 };
 
 export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | null {
     if (focus.key) return null;
     const longest = maxBy(workOf(focus.blocks), ({ distance }) => distance);
-    if (!longest || longest.distance < LEAST.distance || longest.stroke === 'im') return null;
+    if (
+        !longest ||
+        longest.distance < Math.max(LEAST.distance, distanceIn(workOf(focus.blocks)) / 2) ||
+        longest.stroke === 'im'
+    )
+        return null;
     if (
         !isTelling({ ...longest, trusted: true }) ||
         longest.swum.some((lap) => lap.excluded || lap.lengths.length === 0)
@@ -45,9 +50,9 @@ export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | nu
                 distanceOfLengths(some.length, pool),
             ),
         );
-    const half = sound.length >> 1;
-    const [earlySec, lateSec] = [paceOf(sound.slice(0, half)), paceOf(sound.slice(half))];
-    const hasSlowed = isSlower(lateSec, Math.max(earlySec, paceOf(sound.slice(1, half))), CHANGE.slower);
+    const { first, last } = thirds(sound);
+    const [earlySec, lateSec] = [paceOf(first), paceOf(last)];
+    const hasSlowed = isSlower(lateSec, Math.max(earlySec, paceOf(first.slice(1))), CHANGE.slower);
     return {
         kind: 'sound_lengths',
         stroke: sound[0].stroke,
@@ -77,12 +82,12 @@ export function describe(
         chip,
         text,
         headlines: [text],
-        sentence: `${verdict}: the ${count} good lengths of ${STROKE_WORDS[stroke].name} averaged ${per100(earlySec)} in the first half and ${formatClock(lateSec)} in the second.`,
+        sentence: `${verdict}: the ${count} good lengths of ${STROKE_WORDS[stroke].name} averaged ${per100(earlySec)} in the first third and ${formatClock(lateSec)} in the last.`,
         meaning: 'Once the doubtful lengths are fixed or confirmed, the whole swim is read split by split.',
         figures: figures({
             'Lengths counted': String(count),
-            'First half of them': formatPace(earlySec, pool.unit),
-            'Second half of them': formatPace(lateSec, pool.unit),
+            'First third of them': formatPace(earlySec, pool.unit),
+            'Last third of them': formatPace(lateSec, pool.unit),
         }),
         laps,
     };

@@ -3,7 +3,16 @@ import type { InsightOf } from '../../models/insight';
 import { capitalised, withArticle } from '../../utils/words';
 import type { CoachFacts } from './focus';
 import { isEven, rangeOf } from './pacing';
-import { between, evidenceOfLongSwim, fromTo, halvesTook, nameSwims, plural } from './setPhrases';
+import {
+    between,
+    evidenceOfLongSwim,
+    fromTo,
+    halvesTook,
+    listTimes,
+    MOST_LISTED,
+    nameSwims,
+    plural,
+} from './setPhrases';
 import type { Wording } from './wording';
 
 type SplitRange = InsightOf<'split_range'>;
@@ -30,7 +39,10 @@ export function describe({ swim }: SplitRange): Wording {
     const range = `${split} splits ${fromTo(quickestSec, slowestSec)}`;
     const name = capitalised(withArticle(nameSwims(swim)));
     if (!isEven([swim.firstHalfSec, swim.lastHalfSec], LEVEL_HALVES)) {
-        const sentence = `In the ${whole}, ${halvesTook(swim)}, with ${range}.`;
+        const sentence =
+            swim.splits.length <= MOST_LISTED
+                ? `The ${split} splits of the ${whole} were ${listTimes(swim.splits)}.`
+                : `In the ${whole}, ${halvesTook(swim)}, with ${range}.`;
         return {
             ...shared,
             tone: 'note',

@@ -12,7 +12,7 @@ import type { Wording } from './wording';
 
 type StrokeMix = InsightOf<'stroke_mix'>;
 
-const LEAST = { strokes: 3, shareOfWork: 0.6, shareOfKey: 0.3 };
+const LEAST = { strokes: 3, shareOfWork: 0.6, shareOfKey: 0.2 };
 
 export function detect({ focus: { key, groups, work, blocks, lines } }: CoachFacts): StrokeMix | null {
     if (!key || key.toldBy === 'speed' || lines.length === 0 || groups.length < LEAST.strokes) return null;

@@ -10,8 +10,11 @@ import { figures, type Voice, type Wording } from './wording';
 type SwolfBest = InsightOf<'swolf_best'>;
 
 const LEAST_GAIN = 0.3;
+const LEAST_EARLIER_SWIMS = 3;
 
 export function detect(facts: CoachFacts): SwolfBest | null {
+    // In a young log nearly every swim is a best.
+    if (facts.history.recent.length < LEAST_EARLIER_SWIMS) return null;
     const improved = swolfValues(facts)
         .map((value) => ({ ...value, previous: facts.history.bests.get(value.key) ?? NaN }))
         .filter(({ swolf, previous }) => previous - swolf >= LEAST_GAIN);

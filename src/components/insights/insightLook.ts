@@ -12,6 +12,7 @@ const ICONS: Partial<Record<InsightKind, IconName>> = {
     set_uneven: 'chart-line-variant',
     ladder_pace: 'ladder',
     stroke_mix: 'shuffle-variant',
+    round_times: 'repeat',
     pyramid: 'triangle-outline',
     best_swims: 'swim',
     negative_split: 'chevron-double-up',

@@ -99,6 +99,18 @@ export function figuresInLaps({ swim, analysis }) {
                 else averages.push(paceOf(like));
             }
         }
+        if (fact.kind === 'round_times') {
+            const work = within(fact.laps).filter(counts);
+            const size = work.length / fact.times.length;
+            swum.push(...fact.times.map((_, round) => timeOf(work.slice(round * size, (round + 1) * size))));
+        }
+        if (fact.scope === 'thread' && fact.paceSec) {
+            const long = repeats.filter(
+                (repeat) => counts(repeat) && repeat.stroke === fact.key.stroke && repeat.distance >= 150,
+            );
+            const size = sum(fact.lines[0].steps.map(({ reps }) => reps));
+            averages.push(...long.map((_, first) => paceOf(long.slice(first, first + size))));
+        }
         if (fact.pairs) {
             const work = within(fact.laps).filter(counts);
             gaps.push(
@@ -108,10 +120,11 @@ export function figuresInLaps({ swim, analysis }) {
         if (fact.kind === 'sound_lengths') {
             const lengths = within(fact.laps)[0].swum.flatMap((lap) => lap.lengths);
             const sound = lengths.filter(({ doubted, stroke }) => !doubted && stroke === fact.stroke);
-            const halves = [sound.slice(0, sound.length >> 1), sound.slice(sound.length >> 1)];
+            const third = Math.max(1, Math.round(sound.length / 3));
+            const ends = [sound.slice(0, third), sound.slice(-third)];
             averages.push(
-                ...halves.map(
-                    (half) => (timeOf(half) * 100) / lapDistance({ lengthCount: half.length }, swim.pool),
+                ...ends.map(
+                    (end) => (timeOf(end) * 100) / lapDistance({ lengthCount: end.length }, swim.pool),
                 ),
             );
         }

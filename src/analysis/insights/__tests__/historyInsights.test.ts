@@ -155,10 +155,13 @@ test('a quicker 200 moves the reference pace', () => {
 test('the best SWOLF is compared only where strokes were counted the same way', () => {
     const counted = (strokeCount, days, strokeCounting) =>
         swimOf(times(3, timedLap(times(4, 25), { strokeCount })), { startAt: day(days), strokeCounting });
-    expect(brief([counted(12, 0, 'one-arm'), counted(11, 3, 'one-arm')]).paragraph).toContain(
-        'SWOLF averaged 36',
-    );
-    expect(brief([counted(22, 0, 'both-arms'), counted(11, 3, 'one-arm')]).kinds).not.toContain('swolf_best');
+    expect(
+        brief([...[0, 1, 2].map((days) => counted(12, days, 'one-arm')), counted(11, 3, 'one-arm')])
+            .paragraph,
+    ).toContain('SWOLF averaged 36');
+    expect(
+        brief([...[0, 1, 2].map((days) => counted(22, days, 'both-arms')), counted(11, 3, 'one-arm')]).kinds,
+    ).not.toContain('swolf_best');
 });
 
 describe('for want of another strength', () => {

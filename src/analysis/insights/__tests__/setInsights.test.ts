@@ -55,10 +55,10 @@ describe('the main set', () => {
         expect(kinds).toEqual(['first_swim']);
     });
 
-    test('mixed laps never fade', () => {
-        const { kinds } = brief(sessionOf(set(200, [170, 175, 180, 185], { stroke: 'mixed' })));
-        expect(kinds).toContain('set_uneven');
-        expect(kinds).not.toContain('pace_drop');
+    test('mixed laps fade only by a steady slide, as a jump may be another stroke', () => {
+        const mixed = (lapTimes) => brief(sessionOf(set(200, lapTimes, { stroke: 'mixed' }))).kinds;
+        expect(mixed([170, 175, 180, 185])).toContain('pace_drop');
+        expect(mixed([170, 171, 186, 185])).not.toContain('pace_drop');
     });
 
     test('a warm-up that slows is not spoken of, and its heading has no verdict', () => {
@@ -111,7 +111,7 @@ describe('several distances', () => {
             swimOf(rungs([100, 90], [200, 184], [300, 282], [200, 192], [100, 94])),
         );
         expect(paragraph).toContain('12 s slower in all than the way out, with the 200 in 3:12 against 3:04');
-        expect(nextStep).toMatch(/begin easier/);
+        expect(nextStep).toMatch(/Begin easier/);
     });
 
     test('with no pattern, the longest and the quickest swims are told', () => {
@@ -168,7 +168,7 @@ describe('a long swim', () => {
     test('a slow first 100 is no fast start, and the next step doesn’t say to start easier', () => {
         const { kinds, everything } = alone(bySplits([88.3, 83.9, 83.6, 97.3]));
         expect(kinds).not.toContain('fast_start');
-        expect(everything).not.toMatch(/fast start|begin easier/);
+        expect(everything).not.toMatch(/fast start|Begin easier/);
     });
 
     test('one stop at a wall is no fade', () => {
@@ -181,7 +181,7 @@ describe('a long swim', () => {
         const halves = times(2, { timeSec: 15, strokeCount: 5 });
         const { paragraph } = alone(timedLap([...times(12, 30), ...halves, ...times(12, 32)]));
         expect(paragraph).toContain(
-            'the 24 good lengths of freestyle averaged 2:00 per 100 in the first half and 2:08',
+            'the 24 good lengths of freestyle averaged 2:00 per 100 in the first third and 2:08',
         );
     });
 });

@@ -1,0 +1,69 @@
+import { brief, sessionOf, set } from '../../../../test/briefings';
+import { day, swimOf, times } from '../../../../test/swims';
+
+const medleys = (distance, lapTimes) => set(distance, lapTimes, { stroke: 'mixed' });
+
+describe('swims with others between them', () => {
+    test('are judged together', () => {
+        const { headline, paragraph } = brief(
+            sessionOf([
+                ...set(300, [301]),
+                ...medleys(100, [99, 100, 102]),
+                ...set(300, [295]),
+                ...medleys(150, [149, 154]),
+                ...set(300, [289]),
+            ]),
+        );
+        expect(headline).toMatch(/300.*, each one quicker/);
+        expect(paragraph).toContain('You took the 300s down every time: 5:01, 4:55 and 4:49.');
+    });
+
+    test('are not joined to like swims at another pace', () => {
+        const main = [
+            ...set(200, [160, 161, 160, 162]),
+            ...medleys(50, [50, 51, 50]),
+            ...set(200, [190, 191]),
+        ];
+        expect(brief(sessionOf(main)).kinds).not.toContain('pace_drop');
+    });
+});
+
+describe('rounds of all strokes', () => {
+    const rounds = (...changes) =>
+        changes.flatMap((change) =>
+            Object.entries({ fly: 50, back: 56, breast: 55, free: 49 }).flatMap(([stroke, sec]) =>
+                set(50, [sec + change], { stroke }),
+            ),
+        );
+
+    test('are told by their whole times', () => {
+        expect(brief(sessionOf(rounds(0, -1, -2))).paragraph).toContain(
+            'each one quicker: 3:30, 3:26 and 3:22.',
+        );
+    });
+
+    test('that slow are asked for at their average', () => {
+        expect(brief(sessionOf(rounds(0, 1, 2))).nextStep).toContain('each round in 3:34');
+    });
+});
+
+test('a fast swim on every third beat is no fade, though the set drifts', () => {
+    const lapTimes = [164, 150, 166, 171, 157, 171, 173, 151, 181, 176, 150, 178];
+    expect(brief(sessionOf(set(200, lapTimes))).analysis.briefing.subject.key.times).toEqual([
+        150, 157, 151, 150,
+    ]);
+});
+
+test('a quick start that set a record is not corrected', () => {
+    const before = sessionOf(set(100, [90, 90, 90, 90]));
+    const { kinds, nextStep } = brief([before, sessionOf(set(100, [86, 89, 91, 93]), 3)]);
+    expect(kinds).toEqual(expect.arrayContaining(['pr', 'pace_drop']));
+    expect(nextStep).toMatch(/^Keep the quick ones/);
+});
+
+test('one lap from someone who swims far more is too little to judge', () => {
+    const usual = [0, 2, 4, 6].map((days) => sessionOf(set(100, times(15, 100)), days));
+    const { headline, kinds } = brief([...usual, swimOf(set(50, [55]), { startAt: day(8) })]);
+    expect(headline).toBe('Only 50 m recorded');
+    expect(kinds).toEqual([]);
+});

@@ -1,0 +1,125 @@
+/** A set in rounds, by each round's whole time. Like rounds compare, whatever strokes are in them. */
+import type { InsightOf } from '../../models/insight';
+import type { Repeat, SwumBlock } from '../../models/session';
+import { formatSplit } from '../../utils/format';
+import { chunksOf } from '../../utils/lists';
+import { mean, minBy, roundFloatError, sumBy } from '../../utils/maths';
+import { capitalised, inWords } from '../../utils/words';
+import { roundsOf } from '../session/blocks';
+import type { CoachFacts } from './focus';
+import { distanceIn, isTelling, paceIn } from './likeSwims';
+import { firstOf, isEven, isSlower, lastOf, LEAST_FOR_A_VERDICT } from './pacing';
+import { between, fromTo, listTimes, plural } from './setPhrases';
+import { figures, type Wording } from './wording';
+
+type RoundTimes = InsightOf<'round_times'>;
+
+const SIZES_BY_TURNS = [4, 3, 5];
+const LEAST_SHARE_BY_TURNS = 0.85;
+const CHANGE = { quicker: 0.01, slower: 0.025, even: 0.015 };
+const SPRINT = 0.9;
+const MOST_ROUNDS_LISTED = 5;
+
+/** A watch calls any stroke mixed or free, so only the other labels tell two swims apart. */
+const isOtherStroke = (a: Repeat, b: Repeat) =>
+    a.stroke !== b.stroke && a.stroke !== 'mixed' && b.stroke !== 'mixed';
+
+/** Rounds as written, or equal swims whose strokes come round by turns. */
+function roundsIn(block: SwumBlock): Repeat[][] {
+    const { repeats, rounds, steps, strokes } = block;
+    if (rounds > 1) return roundsOf(block).map((round) => round.filter(({ easy }) => !easy));
+    if (steps.length > 1 || strokes.length < 2) return [];
+    const size = SIZES_BY_TURNS.find((each) => {
+        const again = repeats.slice(each).filter(({ stroke }, index) => stroke === repeats[index]?.stroke);
+        return (
+            repeats.length % each === 0 &&
+            again.length > 0 &&
+            again.length >= (repeats.length - each) * LEAST_SHARE_BY_TURNS
+        );
+    });
+    const alternates = repeats.every(({ stroke }, index) => stroke === repeats[index % 2]?.stroke);
+    return size && !alternates ? chunksOf(repeats, size) : [];
+}
+
+function trendOf(times: readonly number[]): RoundTimes['trend'] {
+    const steps = times.slice(1).map((timeSec, index) => timeSec - (times[index] ?? NaN));
+    if (steps.every((step) => step < 0) && isSlower(firstOf(times), lastOf(times), CHANGE.quicker))
+        return 'quicker';
+    if (steps.every((step) => step > 0) && isSlower(lastOf(times), firstOf(times), CHANGE.slower))
+        return 'slower';
+    return isEven(times, CHANGE.even) ? 'level' : 'varied';
+}
+
+export function detect({ focus: { blocks, lines, groups, work } }: CoachFacts): RoundTimes | null {
+    const [block] = blocks;
+    if (!block || lines.length !== 1 || groups.length < 2) return null;
+    const rounds = roundsIn(block);
+    const [first = []] = rounds;
+    const areAlike = rounds.every(
+        (round) =>
+            round.length === first.length &&
+            round.every(
+                (swim, index) =>
+                    isTelling(swim) &&
+                    swim.distance === first[index]?.distance &&
+                    !isOtherStroke(swim, first[index]),
+            ),
+    );
+    if (first.length < 2 || !areAlike) return null;
+
+    const times = rounds.map((round) => roundFloatError(sumBy(round, ({ timeSec }) => timeSec)));
+    const trend = trendOf(times);
+    const key = groups[0] ?? [];
+    const endedBest = minBy(key, ({ timeSec }) => timeSec) === key.at(-1);
+    if (trend === 'slower' && endedBest) return null;
+    // Sprints are the story of their rounds, however short they are.
+    const isTheStory = distanceIn(key) * 2 < distanceIn(work) && paceIn(key) > paceIn(work) * SPRINT;
+    if (times.length < LEAST_FOR_A_VERDICT && !(isTheStory && trend === 'quicker')) return null;
+    const byTurns = block.rounds > 1 ? null : { reps: first.length, distance: first[0]?.distance ?? 0 };
+    return trend === 'varied' && !isTheStory
+        ? null
+        : { kind: 'round_times', times, trend, byTurns, isTheStory, laps: block.laps };
+}
+
+function wordsOf({ times, trend, byTurns }: RoundTimes) {
+    const rounds = `${inWords(times.length)} rounds${byTurns ? ` of ${inWords(byTurns.reps)} ${plural(byTurns.distance, 2)}` : ''}`;
+    const isListed = times.length <= MOST_ROUNDS_LISTED;
+    const inOrder = isListed ? `: ${listTimes(times)}` : `, ${fromTo(firstOf(times), lastOf(times))}`;
+    const each = times.length > 2 ? 'each' : 'the second';
+    const took = isListed ? `took ${listTimes(times)}` : `came in ${between(times)}`;
+    return {
+        quicker: {
+            text: `${rounds}, ${each} one quicker`,
+            sentence: `Over ${rounds}, you swam ${each} one quicker${inOrder}.`,
+        },
+        slower: {
+            text: `${rounds}, ${each} one slower`,
+            sentence: `The first of the ${rounds} was your best, and ${each} ${times.length > 2 ? 'one after ' : ''}was slower${inOrder}.`,
+        },
+        level: {
+            text: `${rounds}, evenly paced`,
+            sentence: `You kept the ${rounds} level: the swimming in them ${took}.`,
+        },
+        varied: { text: `${rounds}, ${between(times)}`, sentence: `The swimming in the ${rounds} ${took}.` },
+    }[trend];
+}
+
+export function describe(insight: RoundTimes): Wording {
+    const { times, trend, laps } = insight;
+    const { text, sentence } = wordsOf(insight);
+    return {
+        tone: trend === 'slower' ? 'work-on' : trend === 'varied' ? 'note' : 'strength',
+        chip: `Rounds ${trend}`,
+        text: capitalised(text),
+        headlines: trend === 'varied' ? [] : [capitalised(text)],
+        sentence,
+        namesAStrength: trend === 'slower',
+        meaning: 'A round’s time is its work alone, without rests or easy swims, so it shows how you lasted.',
+        figures: figures({ Average: formatSplit(mean(times)) }),
+        chart: {
+            title: 'Each round',
+            bars: times.map((timeSec, index) => ({ label: `Round ${index + 1}`, timeSec })),
+        },
+        laps,
+    };
+}

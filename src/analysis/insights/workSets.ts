@@ -1,0 +1,69 @@
+/** A session's blocks as a coach would take them for judging, where the times say more than the watch's labels. */
+import type { Repeat, SwumBlock } from '../../models/session';
+import { groupBy, runsOf } from '../../utils/lists';
+import { maxBy } from '../../utils/maths';
+import { lineOf } from '../session/lines';
+import { isAsRecorded, isTelling, lapsSpanning } from './likeSwims';
+import { isDescent, isEven, pacingOf, slidesSteadily } from './pacing';
+
+const LEAST_STROKES_JOINED = 3;
+const MUCH_ALIKE = 0.03;
+
+const isPlainAside = ({ part, shape, fast, kit, sendOffSec }: SwumBlock) =>
+    part === 'other' && shape === 'repeats' && !fast && !kit && !sendOffSec;
+
+/** Neighbouring lines of one distance, each in its own stroke, are one set by strokes. */
+const goTogether = (a: SwumBlock, b: SwumBlock) =>
+    isPlainAside(a) &&
+    isPlainAside(b) &&
+    a.steps[0]?.distance === b.steps[0]?.distance &&
+    a.strokes[0] !== b.strokes[0];
+
+function joined(blocks: readonly SwumBlock[]): SwumBlock {
+    const repeats = blocks.flatMap((block) => block.repeats);
+    const strokes = [...new Set(blocks.flatMap((block) => block.strokes))];
+    const line = lineOf([{ reps: repeats.length, distance: repeats[0]?.distance ?? 0 }], strokes);
+    return { ...line, part: 'other', laps: lapsSpanning(blocks), repeats };
+}
+
+/** Equal swims whose times make one plain pattern were like swims, whatever strokes the watch gave them. */
+function byItsTimes(block: SwumBlock): SwumBlock {
+    const { strokes, steps, repeats } = block;
+    if (strokes.length !== 2 || steps.length > 1 || repeats.length < 4 || !repeats.every(isTelling))
+        return block;
+    const times = repeats.map(({ timeSec }) => timeSec);
+    const paced = pacingOf(times);
+    const isOneRun =
+        strokes.includes('mixed') &&
+        (isEven(times, MUCH_ALIKE) ||
+            isDescent(paced) ||
+            (paced.pacing === 'faded' && slidesSteadily(times)));
+    if (!isOneRun && paced.pacing !== 'descended-in-groups') return block;
+    const [stroke] = maxBy([...groupBy(repeats, (repeat) => repeat.stroke)], ([, like]) => like.length) ?? [];
+    return stroke ? { ...block, repeats: repeats.map((repeat) => ({ ...repeat, stroke })) } : block;
+}
+
+/** In a set of several strokes, a swim is judged in the stroke that its line gives it only where the watch agrees. */
+function byItsLabels(block: SwumBlock): SwumBlock {
+    const { strokes, repeats } = block;
+    if (strokes.length < 2 || repeats.every(isAsRecorded)) return block;
+    const isBorneOut = ({ distance, stroke }: Repeat) =>
+        strokes.length === 2 &&
+        repeats.some(
+            (other) => other.distance === distance && other.stroke === stroke && isAsRecorded(other),
+        );
+    const asRecorded = (repeat: Repeat) =>
+        repeat.stroke === 'im' || isBorneOut(repeat)
+            ? repeat
+            : { ...repeat, stroke: repeat.swum[0]?.stroke ?? repeat.stroke };
+    return { ...block, repeats: repeats.map(asRecorded) };
+}
+
+const forJudging = (block: SwumBlock) =>
+    block.part === 'main' || block.part === 'other' ? byItsTimes(byItsLabels(block)) : block;
+
+export function workSetsOf(blocks: readonly SwumBlock[]): SwumBlock[] {
+    return runsOf(blocks, goTogether).flatMap((run) =>
+        run.length >= LEAST_STROKES_JOINED ? joined(run) : run.map(forJudging),
+    );
+}
