@@ -67,6 +67,14 @@ describe('Garmin Connect’s splits', () => {
         expect([laps[0].strokeCount, laps[0].heartRate]).toEqual([110, undefined]);
     });
 
+    test('are refused when their columns have been moved about', async () => {
+        const swapped = rewritten((row) => Object.assign(row, { 3: row[4], 4: row[3] })).replace(
+            /^;1\..*\n/gm,
+            '',
+        );
+        await expect(read(swapped.replace('1,000', '1000'))).rejects.toThrow('as if columns had been moved');
+    });
+
     test('drop the rest of a watch left paused for a day', async () => {
         const { laps } = await readOne(GARMIN_CSV.replaceAll('0:30.0', '30:10:00'));
         expect(laps.map(({ restSec }) => restSec)).toEqual([null, null]);

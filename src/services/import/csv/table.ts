@@ -90,7 +90,7 @@ export function mostly<T>(items: readonly T[], passes: (item: T) => unknown): bo
 
 const cutTo = (length: number, text: string) => (text.length > length ? `${text.slice(0, length)}…` : text);
 
-export const quoted = (value: string) => `"${cutTo(LONGEST_QUOTED_VALUE, value)}"`;
+export const quoted = (value: string) => `"${cutTo(LONGEST_QUOTED_VALUE, value).replace(/\s/g, ' ')}"`;
 
 export class BadRow extends Refusal {
     constructor(

@@ -158,7 +158,7 @@ function lengthsOf(
 function poolLengthOf(laps: readonly Split[]): number {
     const middle = median(laps.map((lap) => lap.distance / lap.lengthCount));
     const agreeing = laps.filter((lap) => Math.abs(lap.distance / lap.lengthCount - middle) < 1);
-    if (agreeing.length <= laps.length / 2) {
+    if (agreeing.length <= laps.length / 2 || middle <= 1) {
         throw new Refusal(
             `This file’s distances don’t fit its lengths, as if columns had been moved. ${EXPORT_AGAIN}`,
         );
