@@ -13,7 +13,7 @@ export function mainSetOf<B extends Block>(blocks: readonly B[]): B[] {
 /** The repeats of some blocks, without the easy swims between. */
 export function workOf(blocks: readonly SwumBlock[]): Repeat[] {
     const work: Repeat[] = [];
-    for (const { repeats } of blocks) for (const repeat of repeats) if (!repeat.easy) work.push(repeat);
+    blocks.forEach(({ repeats }) => repeats.forEach((repeat) => repeat.easy || work.push(repeat)));
     return work;
 }
 
@@ -23,15 +23,20 @@ export function lapsOf(repeats: readonly Repeat[]): Repeat['swum'] {
     return laps;
 }
 
+const areAlike = (a: Repeat, b: Repeat) =>
+    a.distance === b.distance && a.stroke === b.stroke && a.swum[0]?.kit?.join() === b.swum[0]?.kit?.join();
+const distanceIn = (alike: readonly Repeat[]) => alike.length * (alike[0]?.distance ?? 0);
+
 /** Trusted work of one distance and stroke, such as the 300s of a ladder. The most swum come first. */
 export function alikeRepeats(blocks: readonly SwumBlock[]): Repeat[][] {
-    const trusted = workOf(blocks).filter((repeat) => repeat.trusted);
-    const groups = groupBy(
-        trusted,
-        ({ distance, stroke, swum }) => `${distance}${stroke}${swum[0]?.kit?.join()}`,
-    );
-    const distanceIn = (group: Repeat[]) => group.length * (group[0]?.distance ?? 0);
-    return [...groups.values()].sort((a, b) => distanceIn(b) - distanceIn(a));
+    const groups: Repeat[][] = [];
+    workOf(blocks).forEach((repeat) => {
+        if (!repeat.trusted) return;
+        const group = groups.find((like) => areAlike(like[0] as Repeat, repeat));
+        if (group) group.push(repeat);
+        else groups.push([repeat]);
+    });
+    return groups.sort((a, b) => distanceIn(b) - distanceIn(a));
 }
 
 export function roundsOf({ repeats }: SwumBlock): Repeat[][] {

@@ -25,8 +25,10 @@ function setsOf(repeats: readonly MeasuredRepeat[], pool: Pool, sessionEase: num
 
 /** The first and last repeat that the swimmer marked as the main set. */
 function markedIn(repeats: readonly MeasuredRepeat[]): [number, number] | null {
-    const marks = repeats.map(({ swum }) => swum[0].inMainSet);
-    return marks.includes(true) ? [marks.indexOf(true), marks.lastIndexOf(true)] : null;
+    let marked: [number, number] | null = null;
+    for (let index = 0; index < repeats.length; index++)
+        if (repeats[index]?.swum[0].inMainSet) (marked ??= [index, index])[1] = index;
+    return marked;
 }
 
 function testOf(repeats: MeasuredRepeat[], sessionEase: number): Draft {

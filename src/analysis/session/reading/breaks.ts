@@ -1,5 +1,4 @@
 /** The signs that one set ends and another starts inside a run of one distance. Signs add up, and 1 is a break. */
-import { isTechniqueWork } from '../../../models/swim';
 import { median } from '../../../utils/maths';
 import { meanOf, type MeasuredRepeat } from './repeats';
 
@@ -113,7 +112,7 @@ function strokeSign(before: Side, after: Side): number {
 
     const fewer = Math.min(countOf(before, last), countOf(after, next));
     const more = Math.max(countOf(before, last), countOf(after, next));
-    if (last.typed || isTechniqueWork(last.stroke) !== isTechniqueWork(next.stroke))
+    if (last.typed || last.isTechnique !== next.isTechnique)
         return more > 1 || before.length + after.length < VIEW ? 1 + HINT * (more - 1) : 0;
     if (more < 3) return 0;
 

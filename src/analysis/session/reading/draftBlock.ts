@@ -122,17 +122,18 @@ export function draftOfLine(line: Line, repeats: MeasuredRepeat[], work = workIn
     if (sendOffSec !== undefined) line.sendOffSec = sendOffSec;
     const kit = work[0]?.swum[0].kit;
     if (kit && work.every(({ swum }) => swum[0].kit?.join() === kit.join())) line.kit = [...kit];
-    const distance = repeats.reduce((sum, repeat) => sum + repeat.distance, 0);
-    // Drills and kick say little of effort.
-    const swimming = line.strokes.length > 1 ? work.filter(({ stroke }) => !isTechniqueWork(stroke)) : work;
-    return {
-        line,
-        repeats,
-        work,
-        distance,
-        ease: meanOf(swimming.length > 0 ? swimming : work, 'ease'),
-        isTechnique: line.strokes.every(isTechniqueWork),
-    };
+
+    let distance = 0;
+    let drills = 0;
+    for (let index = 0; index < repeats.length; index++) {
+        const repeat = repeats[index] as MeasuredRepeat;
+        distance += repeat.distance;
+        if (repeat.isTechnique && !repeat.easy) drills++;
+    }
+    const isTechnique = drills === work.length;
+    // Beside swimming, drills and kick say little of effort.
+    const telling = drills === 0 || isTechnique ? work : work.filter((repeat) => !repeat.isTechnique);
+    return { line, repeats, work, distance, ease: meanOf(telling, 'ease'), isTechnique };
 }
 
 /** Rungs, each but perhaps the last followed by the same swims. */

@@ -1,5 +1,6 @@
 /** Tells the easy swims of a pattern from its work. */
 import { isTechniqueWork } from '../../../models/swim';
+import { minBy } from '../../../utils/maths';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
 import { strokesOf } from './strayLabels';
@@ -36,24 +37,32 @@ export function isEasyBeside(group: Group, work: Group, sessionEase: number): bo
 
 /** Marks the places of a round that are easy in every round taken together. */
 export function markEasyInRounds({ repeats, period = 1 }: Pattern, sessionEase: number): void {
-    const places = repeats
-        .slice(0, period)
-        .map((_, place) => repeats.filter((_, index) => index % period === place));
     // Places of one distance side by side are one step, and are judged as one.
     const steps: MeasuredRepeat[][] = [];
-    places.forEach((group, place) => {
-        if (place > 0 && group[0]?.lengthCount === repeats[place - 1]?.lengthCount)
-            steps.at(-1)?.push(...group);
-        else steps.push(group);
+    for (let place = 0; place < period; place++) {
+        if (place === 0 || repeats[place]?.lengthCount !== repeats[place - 1]?.lengthCount) steps.push([]);
+        for (let index = place; index < repeats.length; index += period)
+            steps[steps.length - 1]?.push(repeats[index] as MeasuredRepeat);
+    }
+    const hardest = minBy(steps, (step) => meanOf(step, 'ease')) ?? [];
+    steps.forEach((step) => {
+        if (step !== hardest && isEasyBeside(step, hardest, sessionEase))
+            for (const repeat of step) repeat.easy = true;
     });
-    const hardest = steps.reduce((a, b) => (meanOf(b, 'ease') < meanOf(a, 'ease') ? b : a));
-    for (const step of steps)
-        if (isEasyBeside(step, hardest, sessionEase)) for (const repeat of step) repeat.easy = true;
+}
+
+function countJumps(repeats: Group): number {
+    let jumps = 0;
+    for (let index = 1; index < repeats.length; index++)
+        if (Math.abs((repeats[index]?.ease ?? 0) - (repeats[index - 1]?.ease ?? 0)) > FAST_AND_EASY.leastGap)
+            jumps++;
+    return jumps;
 }
 
 /** Marks, among repeats of one distance, those that are far slower than the others and scattered among them. */
 export function markEasyAmong(repeats: Group, sessionEase: number): void {
-    if (repeats.length < FAST_AND_EASY.leastRepeats) return;
+    if (repeats.length < FAST_AND_EASY.leastRepeats || countJumps(repeats) < FAST_AND_EASY.leastChanges)
+        return;
     const eases = new Float64Array(repeats.map(({ ease }) => ease)).sort();
     let widest = FAST_AND_EASY.leastGap;
     let firstEasy = Infinity;

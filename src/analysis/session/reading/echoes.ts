@@ -81,6 +81,8 @@ function areLooseRounds(drafts: readonly Draft[], first: number, second: number)
     const afterB = drafts[second + 1];
     if (
         !afterB ||
+        (afterA.work[0]?.distance !== afterB.work[0]?.distance &&
+            afterA.repeats.length !== afterB.repeats.length) ||
         ratio(afterA.distance, afterB.distance) > MOST_SIZE_RATIO ||
         ratio(a.work[0]?.distance ?? 0, b.work[0]?.distance ?? 0) > MOST_SIZE_RATIO
     )

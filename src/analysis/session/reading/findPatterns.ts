@@ -44,7 +44,10 @@ function offerFromRun(search: Search, first: number, end: number): void {
         const shape = endings[start]?.shape;
         if (start === first || (shape !== 'repeats' && shape !== 'single') || cost < (costs[start - 1] ?? 0))
             offerRepeats(search, start);
-        for (let index = 0; index < periods.length; index++) offerRounds(search, start, periods[index] ?? 0);
+        for (let index = 0; index < periods.length; index++) {
+            const period = periods[index] ?? 0;
+            if (start + period > end) offerRounds(search, start, period);
+        }
     }
     offerLadders(search, end - 1);
     offerSpacedRungs(search, end - 1);
@@ -62,13 +65,12 @@ export function findPatterns(repeats: readonly MeasuredRepeat[], pool: Pool): Pa
     const patterns: Pattern[] = [];
     for (let writing = search.endings[repeats.length]; writing;) {
         const { shape, period, places, count } = writing;
-        patterns.push({
-            shape,
-            repeats: places
-                .slice(0, count)
-                .map((place) => (place.cost > 0 ? repeatAt(place, repeats, pool) : place.like)),
-            period: shape === 'repeats' ? count : period,
-        });
+        const swum: MeasuredRepeat[] = [];
+        for (let index = 0; index < count; index++) {
+            const place = places[index] as Place;
+            swum.push(place.cost > 0 ? repeatAt(place, repeats, pool) : place.like);
+        }
+        patterns.push({ shape, repeats: swum, period: shape === 'repeats' ? count : period });
         writing = search.endings[places[0]?.start ?? 0];
     }
     return patterns.reverse();

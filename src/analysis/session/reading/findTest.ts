@@ -3,7 +3,7 @@ import { isTechniqueWork } from '../../../models/swim';
 import { sumBy } from '../../../utils/maths';
 import { meanOf, type MeasuredRepeat } from './repeats';
 
-export const TEST_DISTANCES = { long: 400, short: 200 };
+const TEST_DISTANCES = { long: 400, short: 200 };
 
 /** The 200 is quicker per 100 than the 400, but not by more than this. */
 const MOST_GAIN = 0.12;
@@ -38,18 +38,22 @@ function isTest(repeats: readonly MeasuredRepeat[], first: number, last: number)
     );
 }
 
+function quickestOf(repeats: readonly MeasuredRepeat[], wanted: number): number {
+    let quickest = -1;
+    for (let index = 0, leastSec = Infinity; index < repeats.length; index++) {
+        const { distance, timeSec } = repeats[index] as MeasuredRepeat;
+        if (distance !== wanted || timeSec >= leastSec) continue;
+        quickest = index;
+        leastSec = timeSec;
+    }
+    return quickest;
+}
+
 /** The indexes of the test's two swims, in the order swum. Only the quickest of each distance can be one. */
 export function findTest(repeats: readonly MeasuredRepeat[]): [number, number] | null {
-    let [long, short] = [-1, -1];
-    repeats.forEach(({ distance, timeSec }, index) => {
-        if (distance < TEST_DISTANCES.short - 1) return;
-        const rounded = Math.round(distance);
-        if (rounded === TEST_DISTANCES.long && timeSec < (repeats[long]?.timeSec ?? Infinity)) long = index;
-        if (rounded === TEST_DISTANCES.short && timeSec < (repeats[short]?.timeSec ?? Infinity))
-            short = index;
-    });
-    const [first, last] = [Math.min(long, short), Math.max(long, short)];
-    return first >= 0 && last - first <= RECOVERY.mostRepeats + 1 && isTest(repeats, first, last)
-        ? [first, last]
-        : null;
+    const long = quickestOf(repeats, TEST_DISTANCES.long);
+    const short = long < 0 ? -1 : quickestOf(repeats, TEST_DISTANCES.short);
+    if (short < 0 || Math.abs(long - short) > RECOVERY.mostRepeats + 1) return null;
+    const swims: [number, number] = long < short ? [long, short] : [short, long];
+    return isTest(repeats, ...swims) ? swims : null;
 }

@@ -1,5 +1,5 @@
 /** Fitting what was recorded to what a pattern expects, with a cost for each flaw. */
-import { isTechniqueWork, type Pool } from '../../../models/swim';
+import type { Pool } from '../../../models/swim';
 import { type MeasuredRepeat, recount, rejoin, slowerIfMiscounted, slowerThan } from './repeats';
 
 /** A place in a pattern, filled by the repeats from `start` up to `end`. */
@@ -38,7 +38,7 @@ const LONGEST_STUMBLE_SEC = 8;
 
 /** Either the watch miscounted, and the time is as expected, or the swimmer did, and the pace is. */
 function isMiscount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredRepeat): boolean {
-    if (isTechniqueWork(repeat.stroke) !== isTechniqueWork(like.stroke)) return false;
+    if (repeat.isTechnique !== like.isTechnique) return false;
     // A likely lap is never bent to fit an unlikely one.
     if (like.oddness - repeat.oddness > MISCOUNT.tooOdd) return false;
     const gap = slowerThan(repeat, like);
@@ -58,7 +58,7 @@ function cutInTwo({ start, like: a }: Place, { end, like: b }: Place, like: Meas
     const mayBeOneSwim =
         !a.typed &&
         (a.restSec ?? 0) <= LONGEST_STUMBLE_SEC &&
-        isTechniqueWork(a.stroke) === isTechniqueWork(b.stroke) &&
+        a.isTechnique === b.isTechnique &&
         Math.abs(logPace - like.logPace) < MISCOUNT.paceSlack;
     if (!mayBeOneSwim) return null;
 

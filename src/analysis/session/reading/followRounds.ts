@@ -1,5 +1,4 @@
 /** Follows a model round for as long as it comes again, and offers each count of rounds. */
-import { isTechniqueWork } from '../../../models/swim';
 import { fit, type Place } from './fit';
 import { edgeCost, offer, type Search, unevenness } from './search';
 
@@ -15,6 +14,8 @@ const JUMP = { least: 0.09, cost: 5, mostCost: 1.7 };
 /** Only the first rounds are compared, so that small differences never add up to a reason for another line. */
 const ROUNDS_COMPARED = 6;
 const EASY_BETWEEN = 0.1;
+
+export const isEasier = (a: Place, b: Place) => a.like.ease - b.like.ease > EASY_BETWEEN;
 
 /** A flawed round just before the model one, where taking it in is cheaper than writing it apart. */
 function roundBefore({ recorded, costs }: Search, start: number, period: number): Place[] {
@@ -50,20 +51,12 @@ function mayEndAt(
     if (!isLastStep || (rounds < 2 && period > slot + 1)) return false;
     const first = (recorded[start] as Place).like;
     const between = (recorded[start + slot] as Place).like;
-    const isEasy = between.ease - first.ease > EASY_BETWEEN && !isTechniqueWork(first.stroke);
+    const isEasy = between.ease - first.ease > EASY_BETWEEN && !first.isTechnique;
     if (rounds < 2) return isEasy && (period > 3 || between.lengthCount < first.lengthCount);
     const isShorter =
         nextChanges[start] === start + slot &&
         between.lengthCount * (period - slot) <= first.lengthCount * slot;
-    return (
-        isEasy ||
-        (isShorter && (isTechniqueWork(between.stroke) || between.ease > first.ease - EASY_BETWEEN / 2))
-    );
-}
-
-/** A coach writes the work first, and the easy swim after it. */
-function startsEasy(round: readonly Place[]): boolean {
-    return (round[0]?.like.ease ?? 0) - (round[round.length - 1]?.like.ease ?? 0) > EASY_BETWEEN;
+    return isEasy || (isShorter && (between.isTechnique || between.ease > first.ease - EASY_BETWEEN / 2));
 }
 
 /** What speaks against rounds ending here. Two rounds in different strokes are often chance. */
@@ -78,7 +71,7 @@ function endCost(places: readonly Place[], period: number): number {
         last.like.stroke !== fellow.like.stroke &&
         first.like.stroke !== places[period]?.like.stroke;
     // The last of the easy swims between is often the easiest.
-    const endsEasy = fellow.like.ease - first.like.ease > EASY_BETWEEN;
+    const endsEasy = isEasier(fellow, first);
     const edge = endsEasy ? 0 : edgeCost(last, fellow);
     // A warm-up and a cool-down can look like one more round between them.
     const bothEdges = edge && edgeCost(first, places[period] as Place);
@@ -111,8 +104,12 @@ export function followRounds(search: Search, start: number, period: number, line
         } else if (period > 1) {
             if (places.length < period * ROUNDS_COMPARED)
                 cost += (unevenness(fellow, place) * TIE_BREAK.unevenness) / period;
+            // A coach writes the work first, and the easy swim after it.
             if (places.length === period)
-                cost += edgeCost(fellow, place) > 0 || startsEasy(places) ? TIE_BREAK.easyStart : 0;
+                cost +=
+                    edgeCost(fellow, place) > 0 || isEasier(fellow, places[period - 1] as Place)
+                        ? TIE_BREAK.easyStart
+                        : 0;
         } else {
             const jump = unevenness(fellow, place);
             if (jump > JUMP.least) cost += Math.min(JUMP.mostCost, jump * JUMP.cost);

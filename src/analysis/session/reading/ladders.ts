@@ -1,5 +1,4 @@
 /** Offers the ladders and pyramids whose way is set by two neighbours: by their difference, or by doubling. */
-import { isTechniqueWork } from '../../../models/swim';
 import { fit, type Place } from './fit';
 import { COST, edgeCost, offer, type Search, unevenness } from './search';
 
@@ -13,14 +12,14 @@ const RUNG_CREDIT = { each: 0.15, mostRungs: 6 };
 
 function offerRungs(search: Search, shape: 'ladder' | 'pyramid', rungs: readonly Place[]): void {
     const first = rungs[0] as Place;
-    const isTechnique = isTechniqueWork(first.like.stroke);
+    const isTechnique = first.like.isTechnique;
     let flaws = first.cost;
     let uneven = 0;
     // The rungs that set its way prove little.
     let support = first.support - 1;
     for (let index = 1; index < rungs.length; index++) {
         const rung = rungs[index] as Place;
-        if (isTechniqueWork(rung.like.stroke) !== isTechnique) return;
+        if (rung.like.isTechnique !== isTechnique) return;
         flaws += rung.cost;
         support += rung.support;
         uneven += Math.max(0, unevenness(rungs[index - 1] as Place, rung) - UNEVENNESS.slack);

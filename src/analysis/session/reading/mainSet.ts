@@ -2,7 +2,7 @@
 import { isTechniqueWork } from '../../../models/swim';
 import { clamp, meanBy, sumBy } from '../../../utils/maths';
 import type { Draft } from './draftBlock';
-import { paceAsHundred } from './repeats';
+import { type MeasuredRepeat, paceAsHundred } from './repeats';
 
 /** A line weighs its distance, times those of these that apply. */
 const WEIGHT = {
@@ -35,13 +35,16 @@ function structureOf({ repeats, distance, line }: Draft, hasPatterns: boolean): 
 }
 
 function sizeOf({ repeats }: Draft, earlyWeight: number): number {
-    return repeats.reduce((sum, { distance, early, easy }) => {
+    let sum = 0;
+    for (let index = 0; index < repeats.length; index++) {
+        const { distance, early, easy } = repeats[index] as MeasuredRepeat;
         // A swim that starts early and goes on and on is more than a warm-up.
         const size = early
             ? distance - Math.min(distance, LONGEST_WARM_UP_SWIM) * (1 - earlyWeight)
             : distance;
-        return sum + (easy ? size * WEIGHT.easy : distance < 50 ? size * WEIGHT.loneLength : size);
-    }, 0);
+        sum += easy ? size * WEIGHT.easy : distance < 50 ? size * WEIGHT.loneLength : size;
+    }
+    return sum;
 }
 
 /** Swimmers differ so widely in their other strokes that only half the allowance for a stroke is given here. */

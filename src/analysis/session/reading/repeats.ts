@@ -1,7 +1,7 @@
 /** A swim as repeats, each measured so that it can be held against any other. */
 import type { CheckedLap, Doubt } from '../../../models/doubt';
 import type { Repeat } from '../../../models/session';
-import type { Pool, Stroke, Swim } from '../../../models/swim';
+import { isTechniqueWork, type Pool, type Stroke, type Swim } from '../../../models/swim';
 import type { NonEmpty } from '../../../utils/lists';
 import { lengthsGainedBy } from '../../doubts/fixes';
 import { allLengthsOf, strokeOfLengths, unbrokenRuns } from '../../metrics/laps';
@@ -14,6 +14,8 @@ export interface MeasuredRepeat extends Repeat {
     lengthCount: number;
     /** The swimmer typed it, so its stroke is no stray label and it is no half of another. */
     typed: boolean;
+    /** It is kick or drill. */
+    isTechnique: boolean;
     /** It lies mostly within the distance that a warm-up commonly takes. */
     early: boolean;
     logPace: number;
@@ -86,6 +88,7 @@ function measured(
         trusted,
         lengthCount,
         typed: source === 'manual',
+        isTechnique: isTechniqueWork(stroke),
         early: false,
         logPace,
         ease: logPace - allowance,
@@ -174,6 +177,7 @@ export function paceAsHundred({ ease, stroke }: MeasuredRepeat): number {
 export function relabel(repeat: MeasuredRepeat, stroke: Stroke): void {
     repeat.ease += STROKE_ALLOWANCE[repeat.stroke] - STROKE_ALLOWANCE[stroke];
     repeat.stroke = stroke;
+    repeat.isTechnique = isTechniqueWork(stroke);
 }
 
 /** Makes the longer of two repeats the one swim that the watch cut in two. */

@@ -1,6 +1,6 @@
 /** Finds where repeats and rounds may start. Plain repeats are rounds of one swim. */
 import { MOST_LENGTHS_OUT, type Place } from './fit';
-import { followRounds } from './followRounds';
+import { followRounds, isEasier } from './followRounds';
 import { COST, type Search, unevenness } from './search';
 
 /** These bounds keep the search linear in the number of laps. */
@@ -12,19 +12,20 @@ const LONG_PAIR = 8;
 /** A round that starts in the middle of like repeats, at no change of pace, is likely out of step. */
 const MID_RUN = { cost: 1.5, paceSlack: 0.06 };
 
-/** A quick look at the distances alone: whether the swims from `start` come again, but for one flaw or an open end. */
-function comesAgain(counts: readonly number[], start: number, period: number): boolean {
-    const end = start + period;
-    let index = start;
-    while (index < end && counts[index] === counts[index + period]) index++;
-    if (index === end || (index === end - 1 && period > 1)) return true;
-
-    const missing = (counts[index] ?? 0) - (counts[index + period] ?? Infinity);
-    const next = counts[index + 1 < end ? index + 1 : start];
-    if (missing === counts[index + period + 1])
-        return index + 1 === end || next === counts[index + period + 2];
-    const isLast = period === 1 && (counts[index] ?? 0) > LONG_PAIR;
-    return missing * missing <= MOST_LENGTHS_OUT ** 2 && (isLast || next === counts[index + period + 1]);
+/** Whether the swim at `model` may have been cut in two or miscounted at `other`, going by distances alone. */
+function mayBeFlaw(
+    counts: readonly number[],
+    model: number,
+    other: number,
+    next: number | undefined,
+): boolean {
+    const missing = (counts[model] ?? 0) - (counts[other] ?? Infinity);
+    if (missing === counts[other + 1]) return next === undefined || next === counts[other + 2];
+    return (
+        missing <= MOST_LENGTHS_OUT &&
+        -missing <= MOST_LENGTHS_OUT &&
+        (next === undefined || next === counts[other + 1])
+    );
 }
 
 /** Whether the same round came just before, from where it has been followed already at no more cost. */
@@ -58,12 +59,17 @@ export function periodsOf({ lengthCounts: counts, nextChanges }: Search, change:
     return periods;
 }
 
+const isOneOut = (count: number | undefined, model: number) => Math.abs((count ?? 0) - model) === 1;
+
 export function offerRepeats(search: Search, start: number): void {
     const counts = search.lengthCounts;
     const count = counts[start] ?? 0;
-    const mayFollowMiscount =
-        count > LONG_PAIR && start > 0 && Math.abs((counts[start - 1] ?? 0) - count) === 1;
-    if (mayFollowMiscount || comesAgain(counts, start, 1)) followRounds(search, start, 1, COST.repeats);
+    const mayRepeat =
+        counts[start + 1] === count ||
+        mayBeFlaw(counts, start, start + 1, count) ||
+        (count > LONG_PAIR &&
+            (isOneOut(counts[start + 1], count) || (start > 0 && isOneOut(counts[start - 1], count))));
+    if (mayRepeat) followRounds(search, start, 1, COST.repeats);
 }
 
 function followModel(search: Search, start: number, period: number, cost: number): void {
@@ -74,29 +80,28 @@ function followModel(search: Search, start: number, period: number, cost: number
 }
 
 export function offerRounds(search: Search, start: number, period: number): void {
-    const { lengthCounts, nextChanges } = search;
+    const { lengthCounts: counts, recorded } = search;
     const end = start + period;
-    if (
-        (nextChanges[start] ?? end) >= end ||
-        !comesAgain(lengthCounts, start, period) ||
-        isUnderWay(search, start, period)
-    )
-        return;
+    let odd = start;
+    while (odd < end && counts[odd] === counts[odd + period]) odd++;
+    // Where the first two rounds differ, the flaw may be in either, or the second may lack its easy swim.
+    const next = odd + 1 < end ? counts[odd + 1] : undefined;
+    const isFirstModel =
+        odd === end ||
+        mayBeFlaw(counts, odd, odd + period, next) ||
+        (odd === end - 1 && isEasier(recorded[odd] as Place, recorded[start] as Place));
+    const isSecondModel =
+        odd < end &&
+        end + period <= counts.length &&
+        mayBeFlaw(counts, odd + period, odd, next && counts[odd + period + 1]);
+    if ((!isFirstModel && !isSecondModel) || isUnderWay(search, start, period)) return;
 
     // A round doesn't end in the middle of like repeats.
-    const endsMidRun =
-        lengthCounts[end - 2] === lengthCounts[end] && lengthCounts[end - 1] === lengthCounts[end];
-    if (
-        endsMidRun &&
-        unevenness(search.recorded[end - 1] as Place, search.recorded[end] as Place) < MID_RUN.paceSlack
-    )
+    const endsMidRun = counts[end - 2] === counts[end] && counts[end - 1] === counts[end];
+    if (endsMidRun && unevenness(recorded[end - 1] as Place, recorded[end] as Place) < MID_RUN.paceSlack)
         return;
 
     const cost = COST.rounds + (isMidRun(search, start) || isMidRun(search, end) ? MID_RUN.cost : 0);
-    followModel(search, start, period, cost);
-
-    // Where the first two rounds differ, the flaw may as well be in the first.
-    let same = 0;
-    while (same < period && lengthCounts[start + same] === lengthCounts[end + same]) same++;
-    if (same < period && end + period <= lengthCounts.length) followModel(search, end, period, cost);
+    if (isFirstModel) followModel(search, start, period, cost);
+    if (isSecondModel) followModel(search, end, period, cost);
 }

@@ -1,6 +1,5 @@
 /** The table behind the search for the cheapest way to write a swim. */
 import type { Shape } from '../../../models/session';
-import { isTechniqueWork } from '../../../models/swim';
 import type { Place } from './fit';
 
 /** What each thing costs to write. */
@@ -57,12 +56,10 @@ export function unevenness(a: Place, b: Place): number {
 
 /** A first or last swim that is far easier than its fellow is more likely a warm-up or a cool-down, and a line of its own. */
 export function edgeCost({ like: edge, cost }: Place, fellow: Place): number {
-    const { ease, stroke } = fellow.like;
+    const { ease, stroke, isTechnique } = fellow.like;
     if (cost > 0) return 0;
     if (edge.stroke === stroke) return edge.ease - ease > EASY_EDGE.sameStroke ? EASY_EDGE.cost : 0;
     const slack =
         edge.stroke === 'mixed' || edge.stroke === 'free' ? EASY_EDGE.sameStroke : EASY_EDGE.otherStroke;
-    return edge.ease - ease > slack || isTechniqueWork(edge.stroke) !== isTechniqueWork(stroke)
-        ? EASY_EDGE.cost
-        : 0;
+    return edge.ease - ease > slack || edge.isTechnique !== isTechnique ? EASY_EDGE.cost : 0;
 }

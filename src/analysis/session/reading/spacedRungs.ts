@@ -1,5 +1,4 @@
 /** Offers single swims of changing distance with the same thing between each: 400, 100, 300, 100, 200. */
-import { isTechniqueWork } from '../../../models/swim';
 import type { Place } from './fit';
 import { COST, edgeCost, offer, type Search, unevenness } from './search';
 
@@ -30,7 +29,7 @@ export function offerSpacedRungs(search: Search, start: number): void {
 
     const first = recorded[start] as Place;
     const step = (counts[start + period] ?? 0) - first.lengthCount;
-    if (first.lengthCount <= betweenCount || isTechniqueWork(first.like.stroke)) return;
+    if (first.lengthCount <= betweenCount || first.like.isTechnique) return;
 
     const mayBeIrregular = !first.like.early && standsApart(recorded[start + 1] as Place, first, period - 1);
     let irregular = 0;
@@ -46,7 +45,7 @@ export function offerSpacedRungs(search: Search, start: number): void {
         if (!isRegular) irregular++;
         areAllEqual &&= rung.lengthCount === first.lengthCount;
         const previous = recorded[index - period] as Place;
-        if (unevenness(previous, rung) > ONE_EFFORT.rungs || isTechniqueWork(rung.like.stroke)) return;
+        if (unevenness(previous, rung) > ONE_EFFORT.rungs || rung.like.isTechnique) return;
         if (
             !isRegular &&
             !(mayBeIrregular && rung.lengthCount > betweenCount && rung.like.stroke === first.like.stroke)

@@ -1,5 +1,4 @@
 /** Parts a run of one distance into the rounds or sets that pace, rests and strokes show. */
-import { isTechniqueWork } from '../../../models/swim';
 import { breakSign, isMarkedApart, longRestSecOf } from './breaks';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
@@ -54,11 +53,7 @@ function areRounds(repeats: Round, period: number, end: number, longRestSec: num
                 isMostlyOneStroke(before) &&
                 isMostlyOneStroke(after) &&
                 usualStrokeOf(before) !== usualStrokeOf(after));
-        if (
-            !isNewRound ||
-            isMarkedApart(last, next) ||
-            isTechniqueWork(before[0]?.stroke ?? 'free') !== isTechniqueWork(next.stroke)
-        )
+        if (!isNewRound || isMarkedApart(last, next) || before[0]?.isTechnique !== next.isTechnique)
             return false;
         const slack = before[0]?.stroke === next.stroke ? ONE_EFFORT.sameStroke : ONE_EFFORT.otherStroke;
         if (Math.abs(meanOf(before, 'ease') - meanOf(after, 'ease')) > slack) return false;

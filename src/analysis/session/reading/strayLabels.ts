@@ -121,12 +121,7 @@ function areStray(group: Group, usual: Group, total: number): boolean {
 function mendTurns(repeats: Group, turns: readonly Stroke[]): void {
     repeats.forEach((repeat, index) => {
         const stroke = turns[index % turns.length] ?? 'mixed';
-        if (
-            stroke === repeat.stroke ||
-            stroke === 'mixed' ||
-            isSwimmersWord(repeat) ||
-            isTechniqueWork(repeat.stroke)
-        )
+        if (stroke === repeat.stroke || stroke === 'mixed' || isSwimmersWord(repeat) || repeat.isTechnique)
             return;
         const gap =
             paceAsHundred(repeat) -
