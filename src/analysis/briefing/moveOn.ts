@@ -121,7 +121,7 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
             quicker(today, isDescent(key) ? 'descend-again' : 'hold-quicker') ?? again(today, 'hold-quicker')
         );
     if (key.pacing === 'uneven') return afterUneven(today, key);
-    if (key.times.length === 2 && !isEven(key.times))
+    if (key.times.length === 2 && !isEven(key.times) && !kinds.has('pyramid'))
         return quicker(today, 'level-pair') ?? again(today, 'even-out');
     return buildOn(
         today,

@@ -33,7 +33,7 @@ const FURTHER = { share: 0.1, shortStep: 50, longStep: 100, mostSteps: 2, from: 
 const BROKEN = { from: 200, leastReps: 4, longFrom: 600, growth: 1.3, secPer100: 1, restSec: 20 };
 
 /** With this share of a set of several lines, the key swims are asked for alone. */
-const NEARLY_ALL = 0.8;
+const NEARLY_ALL = 0.85;
 
 /** The set as it was swum, with the like swims that a step is about. */
 export interface Today {

@@ -139,7 +139,7 @@ function addStructure({ stroke }: Alike, facts: CoachFacts): NextStep {
 /** `said` are the insights that the briefing speaks of, so that a step never follows from one that it doesn't. */
 export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextStep {
     if (said.some(({ kind }) => kind === 'volume_jump')) return modestSetIn(1, 'recover', facts);
-    if ((facts.session.kind === 'recovery' || isTooLittle(facts)) && !facts.mostlyInDoubt)
+    if (isTooLittle(facts) || (facts.session.kind === 'recovery' && !facts.mostlyInDoubt))
         return modestSetIn(2, 'pick-up', facts);
     for (const insight of said) {
         if (insight.kind === 'stroke_drift') return lengthenStroke(insight.stroke, facts);

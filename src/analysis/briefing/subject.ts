@@ -47,8 +47,8 @@ export function leftOutOf(work: readonly Repeat[], pool: Pool): LeftOut {
 
 export function subjectOf(facts: CoachFacts): Subject {
     const { swim, mostlyInDoubt, session, focus } = facts;
-    if (mostlyInDoubt) return { about: 'doubts' };
     if (isTooLittle(facts)) return { about: 'little' };
+    if (mostlyInDoubt) return { about: 'doubts' };
     if (swim.totalsOnly) return { about: 'totals' };
     const { lines, key, paceSec, blocks } = focus;
     const work = workOf(blocks);

@@ -6,7 +6,7 @@ import { formatClock, formatDistance, formatMinutes } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { capitalised, inWords, spokenSplit, spokenTime, withArticle } from '../../utils/words';
 import { firstOf, isEven, isSlower, lastOf } from '../insights/pacing';
-import { aSet, onRest, withFigures } from '../insights/setPhrases';
+import { aSet, inTimes, nameRepeats, onRest, withFigures } from '../insights/setPhrases';
 import { distanceOf, movingSecOf } from '../metrics/totals';
 import { lineDistance } from '../session/lines';
 import { shortNameOfSet } from '../session/notation';
@@ -56,9 +56,8 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
             : isPartlyFast && `, ${inWords(key.times.length)} of them fast`;
     return [
         ...(figures ? [`${name}${figures}`, `${shortName}${figures}`] : []),
-        ...(subject.scope === 'main'
-            ? []
-            : [aSet(lines), shortName].map((set) => `A session built on ${set}`)),
+        ...(key && key.times.length > 1 && !isLadder && key.distance * key.times.length * 2 >= sumBy(lines, lineDistance) ? [`${capitalised(nameRepeats(key))} ${inTimes(key)}`] : []),
+        ...(subject.scope === 'main' ? [] : [aSet(lines), shortName].map((set) => `A session built on ${set}`)),
         ...(key && !isLadder && subject.scope === 'main'
             ? [`${size} as ${aSet(lines)}`, ...(lines.length === 1 ? [`${size} as ${shortName}`] : [])]
             : key

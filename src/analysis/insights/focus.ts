@@ -1,6 +1,7 @@
 /** The swimming that a briefing is about, and the like swims that carry it. */
 import type { Alike, LongSwim, SetFigures } from '../../models/insight';
 import type { Repeat, SwumBlock } from '../../models/session';
+import { maxBy } from '../../utils/maths';
 import type { SwimFacts } from '../measureSwim';
 import { metresOf } from '../metrics/totals';
 import { workOf } from '../session/blocks';
@@ -49,7 +50,8 @@ function ladderIn(work: readonly Repeat[], key: Alike | null): Repeat[] {
 
 export function focusOf(facts: SwimFacts): Focus {
     const sets = workSetsOf(facts.blocks);
-    const heart = heartOfSession(sets);
+    const beaten = facts.records.filter(({ previousSec }) => previousSec);
+    const heart = heartOfSession(sets, maxBy(beaten, ({ distance }) => distance));
     const { scope, blocks } = heart;
 
     const swum = workOf(blocks);

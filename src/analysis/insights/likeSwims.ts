@@ -7,6 +7,7 @@ import { meanBy, median, roundFloatError } from '../../utils/maths';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, workOf } from '../session/blocks';
 import {
+    firstOf,
     isDescent,
     isEven,
     isSlower,
@@ -28,6 +29,8 @@ const FATIGUE_POWER = { short: 0.07, long: 0.045 };
 const TWO_SPEEDS = { spread: 0.045, together: 0.09, easy: 0.15 };
 
 const FITS_IN = 0.01;
+
+export const isWork = ({ part }: SwumBlock) => part === 'main' || part === 'other';
 
 const hasKit = ({ kit }: Lap) => kit !== undefined;
 
@@ -125,9 +128,10 @@ function fastOnes(group: Group): Group {
         ? gapOf(TWO_SPEEDS.together)
         : -1;
     const gap = [toEasy, toSteady].find((index) => index > 0) ?? gapOf(TWO_SPEEDS.spread);
-    const isFast = ({ timeSec }: Repeat) => timeSec < (times[gap] ?? 0);
+    const [fastSec = 0, slowSec = 0] = times.slice(gap - 1);
+    const isFast = ({ timeSec }: Repeat) => timeSec < slowSec;
     const isSpread =
-        gap * 3 <= times.length * 2 && runsOf(group, (a, b) => isFast(a) === isFast(b)).length > 4;
+        gap * 3 <= times.length * 2 && slowSec - fastSec >= fastSec - firstOf(times) && runsOf(group, (a, b) => isFast(a) === isFast(b)).length > 4;
     const isBurst = !isFast(group[0]) && gap === toSteady;
     return gap > 0 && (toEasy > 0 || isSpread || isBurst)
         ? (group.filter(isFast) as Group)
@@ -191,6 +195,7 @@ export function alikeOf(group: Group, blocks: readonly SwumBlock[], isSet = true
     );
     const isPlainToSee =
         isDescent(paced) ||
+        (paced.pacing === 'quickened' && stroke === 'mixed' && times.at(-1) === Math.min(...times)) ||
         (stroke === 'mixed' && slidesSteadily(times.slice(times.length > LEAST_FOR_A_VERDICT ? 1 : 0)));
     const isAmongStrokes =
         blocks.some(({ strokes }) => strokes.length > 2) &&

@@ -18,7 +18,7 @@ const CHANGE = {
     standsOut: 0.02,
     oneOff: 0.04,
     jump: 0.055,
-    inGroups: 0.04,
+    inGroups: 0.035,
 };
 
 /** A last repeat this near the early ones has come back. */
@@ -165,7 +165,7 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
 
     const allButLast = times.slice(0, -1);
     if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';
-    if (isOneOff && (times.length > 4 || isEven(others, BACK_ON_PACE))) return 'held-but-one';
+    if (isOneOff && (times.length > 4 || isEven(others, BACK_ON_PACE / 2))) return 'held-but-one';
     if (endsQuicker(times)) return 'quickened';
     if (isAllEven) return 'held';
     return times.length > 5 &&

@@ -8,8 +8,8 @@ import { capitalised, spokenSplit } from '../../utils/words';
 import { repeatsLine } from '../session/lines';
 import type { CoachFacts, Focus } from './focus';
 import { isSure } from './heartOfSession';
-import { alikeOf, distanceIn, effortOf, figuresOf, type Group, groupsIn, importanceOf } from './likeSwims';
-import { firstOf, isDescent, lastOf } from './pacing';
+import { alikeOf, distanceIn, effortOf, figuresOf, type Group, groupsIn, importanceOf, isWork } from './likeSwims';
+import { firstOf, isDescent, lastOf, slidesSteadily } from './pacing';
 import {
     acrossGroups,
     aSet,
@@ -18,6 +18,7 @@ import {
     fromTo,
     inTimes,
     listTimes,
+    MOST_LISTED,
     nameRepeats,
     PACED_FROM,
     plural,
@@ -35,7 +36,7 @@ const LEAST_IMPORTANCE = { second: 0.25, third: 0.5, descentCounts: 2, withNoKey
 /** Swims at this much less effort than the key ones were easy, unless their stroke is a slower one. */
 const EASY = 1.09;
 
-const SHORTEST_SET = 150;
+const SHORTEST_SET = { steady: 150, quick: 100 };
 
 interface Key {
     stroke: Stroke;
@@ -49,7 +50,8 @@ function weightOf(group: Group, key: Key | undefined): number {
     const effort = effortOf(group);
     const keyEffort = key?.effort ?? effort;
     if (group.length === 1 && distance < PACED_FROM && (effort >= keyEffort || !key?.isSet)) return 0;
-    if (distanceIn(group) < SHORTEST_SET && effort >= keyEffort) return 0;
+    const isQuick = effort < keyEffort && (stroke !== 'free' || key?.stroke === 'free');
+    if (distanceIn(group) < (isQuick ? SHORTEST_SET.quick : SHORTEST_SET.steady)) return 0;
     if (stroke !== 'mixed' && stroke !== 'free' && stroke !== key?.stroke)
         return importanceOf(group, Math.max(keyEffort, effort));
     return effort > keyEffort * EASY ? 0 : importanceOf(group, keyEffort);
@@ -98,7 +100,7 @@ function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
             candidates.push({ weight: isHalf ? distanceIn(group) : weightOf(group, key), groups: [group] });
     }
     for (const block of focus.sets) {
-        if ((block.part === 'other' || block.part === 'main') && !focus.blocks.includes(block))
+        if (isWork(block) && !focus.blocks.includes(block))
             candidates.push(...candidatesIn(block, key, focus));
     }
     return candidates;
@@ -150,7 +152,7 @@ function howItWent({ key, paceSec }: Told, them: string): string | null {
     if (toldBy !== 'nothing') return null;
     if ((pacing === 'quickened' || pacing === 'fast-last') && lastOf(times) === Math.min(...times))
         return `building ${ends}`;
-    return pacing === 'faded' && firstOf(times) < mean(times) ? `slipping ${ends}` : null;
+    return pacing === 'faded' && firstOf(times) < mean(times) && slidesSteadily(times.slice(0, times.length > MOST_LISTED ? -1 : undefined)) ? `slipping ${ends}` : null;
 }
 
 function sentenceOf(set: Told, opening: string): string {

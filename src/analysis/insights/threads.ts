@@ -3,7 +3,7 @@ import type { Repeat, SwumBlock } from '../../models/session';
 import { groupBy, runsOf } from '../../utils/lists';
 import { maxBy } from '../../utils/maths';
 import { lineOf } from '../session/lines';
-import { distanceIn, type Group, isTelling, lapsSpanning, paceIn } from './likeSwims';
+import { distanceIn, type Group, isTelling, isWork, lapsSpanning, paceIn } from './likeSwims';
 import { LEAST_FOR_A_VERDICT } from './pacing';
 
 /** How far apart neighbours in a thread may be, in swimming between them and in pace. */
@@ -23,10 +23,10 @@ type Run = [Placed, ...Placed[]];
 function placedIn(blocks: readonly SwumBlock[], isWanted: (repeat: Repeat) => boolean): Placed[] {
     const placed: Placed[] = [];
     let from = 0;
-    for (const { repeats, part } of blocks) {
-        for (const repeat of repeats) {
+    for (const block of blocks) {
+ for (const repeat of block.repeats) {
             if (isWanted(repeat) && isTelling(repeat))
-                placed.push({ repeat, from, isWork: part === 'main' || part === 'other' });
+                placed.push({ repeat, from, isWork: isWork(block) });
             from += repeat.distance;
         }
     }

@@ -3,7 +3,7 @@ import type { Repeat, SwumBlock } from '../../models/session';
 import { groupBy, runsOf } from '../../utils/lists';
 import { maxBy } from '../../utils/maths';
 import { lineOf } from '../session/lines';
-import { isAsRecorded, isTelling, lapsSpanning } from './likeSwims';
+import { isAsRecorded, isTelling, isWork, lapsSpanning } from './likeSwims';
 import { isDescent, isEven, pacingOf, slidesSteadily } from './pacing';
 
 const LEAST_STROKES_JOINED = 3;
@@ -60,7 +60,7 @@ function byItsLabels(block: SwumBlock): SwumBlock {
 }
 
 const forJudging = (block: SwumBlock) =>
-    block.part === 'main' || block.part === 'other' ? byItsTimes(byItsLabels(block)) : block;
+    isWork(block) ? byItsTimes(byItsLabels(block)) : block;
 
 export function workSetsOf(blocks: readonly SwumBlock[]): SwumBlock[] {
     return runsOf(blocks, goTogether).flatMap((run) =>
