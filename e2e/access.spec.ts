@@ -40,11 +40,13 @@ test('onboarding and the empty tabs are accessible on a small phone', async ({ s
     }
 });
 
-test.describe('with a season of swims', () => {
-    test.use({ entry: 'season' });
+for (const colorScheme of ['dark', 'light']) {
+    test.describe(`with a season of swims, in the ${colorScheme} theme`, () => {
+        test.use({ entry: 'season', colorScheme });
 
-    test('every screen is accessible on a small phone', async ({ swimmer, page }) => {
-        test.slow();
-        await walkEveryScreen(swimmer, [SAMPLE_FIT, SAMPLE_CSV], (screen) => check(page, screen));
+        test('every screen is accessible on a small phone', async ({ swimmer, page }) => {
+            test.slow();
+            await walkEveryScreen(swimmer, [SAMPLE_FIT, SAMPLE_CSV], (screen) => check(page, screen));
+        });
     });
-});
+}
