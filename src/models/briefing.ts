@@ -62,6 +62,7 @@ const NEXT_STEP_REASONS = [
     'tighten',
     'match-best-round',
     'level-pair',
+    'stop-slip',
     'compare',
     'settle-in',
     'pick-up',

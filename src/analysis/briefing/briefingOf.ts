@@ -16,6 +16,7 @@ const PARAGRAPH_WORDS = { least: 15, most: 90 };
 const MOST_CHIPS = 5;
 
 const BESIDE_THE_SET: ReadonlySet<InsightKind> = new Set([
+    'same_set',
     'best_swims',
     'zone_heavy',
     'season_best',
@@ -37,14 +38,15 @@ function coveredOf(insights: readonly Said[], hasTimes: boolean): Said[] {
 
 /** A record or a test, then the main set and how it went, then the rest. */
 function inTellingOrder(covered: readonly Said[], { opening, caveat }: SubjectWords): string {
-    const placeOf = ({ kind, headlines }: Said) => {
+    const placeOf = ({ kind, headlines, isOfTheSet }: Said) => {
         if (kind === 'test' || (kind === 'pr' && headlines.length > 0)) return 'first';
+        if (isOfTheSet) return 'set';
         if (kind === 'second_set' || kind === 'sound_lengths') return 'next';
-        return ABOUT_THE_SET.has(kind) || BESIDE_THE_SET.has(kind) ? 'set' : 'last';
+        return BESIDE_THE_SET.has(kind) ? 'beside' : ABOUT_THE_SET.has(kind) ? 'set' : 'last';
     };
     const said = (place: ReturnType<typeof placeOf>) =>
         covered.filter((insight) => placeOf(insight) === place).map(({ sentence }) => sentence);
-    return [...said('first'), opening, ...said('set'), caveat, ...said('next'), ...said('last')]
+    return [...said('first'), opening, ...said('set'), ...said('beside'), caveat, ...said('next'), ...said('last')]
         .filter(Boolean)
         .join(' ');
 }

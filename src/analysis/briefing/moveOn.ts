@@ -6,6 +6,7 @@ import type { CoachFacts } from '../insights/focus';
 import { type Group, paceIn } from '../insights/likeSwims';
 import { firstOf, isDescent, isEven, isSlower } from '../insights/pacing';
 import { savedSec } from '../insights/pyramid';
+import { slips } from '../insights/secondSet';
 import { gotQuicker } from '../insights/setDescended';
 import { PACED_FROM } from '../insights/setPhrases';
 import { workOf } from '../session/blocks';
@@ -42,6 +43,14 @@ function liftSlowRung(facts: CoachFacts): NextStep | null {
         [...paced].some(({ distance }) => distance < slowest[0].distance) &&
         isSlower(paceIn(slowest), paceIn([...paced]), SLOW_RUNG.share);
     return lags ? quicker(todayOf(slowest, facts), 'slow-rung', SLOW_RUNG.secPer100) : null;
+}
+
+/** Other swims of the set that slipped while the key ones held. */
+function stopSlip(facts: CoachFacts, said: readonly Insight[]): NextStep | undefined {
+    const set = said.find((insight) => insight.kind === 'second_set')?.set;
+    if (!set || set.lines.length > 0 || !slips(set.key)) return undefined;
+    const group = facts.focus.groups.find(([{ laps }]) => laps.first === set.key.laps[0]);
+    return group && { ...again(todayOf(group, facts), 'stop-slip'), toldBy: set.key.toldBy };
 }
 
 const startedQuickly = (swim: LongSwim | null) => swim !== null && firstOf(swim.splits) < median(swim.splits);
@@ -113,12 +122,12 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
             roundSec: Math.ceil(Math.min(...rounds.times)),
         };
 
-    const mended =
+    const mended = (kinds.has('set_held') && stopSlip(facts, said)) ||
         (kinds.has('long_rests') && lessRest(today)) || (ladder?.trend === 'varied' && liftSlowRung(facts));
     if (mended) return mended;
     if (gotQuicker(key))
         return (
-            quicker(today, isDescent(key) ? 'descend-again' : 'hold-quicker') ?? again(today, 'hold-quicker')
+            quicker(today, isDescent(key) ? 'descend-again' : 'hold-quicker') ?? again(today, 'consolidate')
         );
     if (key.pacing === 'uneven') return afterUneven(today, key);
     if (key.times.length === 2 && !isEven(key.times) && !kinds.has('pyramid'))

@@ -65,7 +65,7 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
     const times = group.map(({ timeSec }) => timeSec);
     // One slow swim shouldn't set the pace of the rest.
     const timeSec =
-        key?.pacing === 'held-but-one' || key?.pacing === 'uneven'
+        key?.pacing === 'held-but-one'
             ? Math.min(median(times), mean(times))
             : mean(times);
     const wish = {

@@ -28,6 +28,7 @@ const reasonsFor = (saved: string): Record<NextStepReason, string> => ({
     confirm: 'See whether the times repeat, with no kit and a firm push off each wall.',
     consolidate: 'Make that pace stick before you ask for more.',
     'match-best-round': 'Make your best round the standard for all of them.',
+    'stop-slip': 'Bring the same control to the swims that slipped.',
     'level-pair': 'Bring the slower one towards the quicker.',
     tighten: 'Keep the quick ones, and bring the slowest down.',
     'settle-in': 'Settle back in before you add more.',

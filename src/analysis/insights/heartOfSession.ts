@@ -3,7 +3,8 @@ import type { Scope } from '../../models/briefing';
 import type { LapRange, Repeat, SwumBlock } from '../../models/session';
 import { meanBy, sumBy } from '../../utils/maths';
 import { mainSetOf, workOf } from '../session/blocks';
-import { byImportance, distanceIn, effortOf, type Group, groupsIn, isTelling, isWork, paceIn } from './likeSwims';
+import { alikeOf, byImportance,
+ distanceIn, effortOf, type Group, groupsIn, isTelling, isWork, paceIn } from './likeSwims';
 import { LEAST_FOR_A_VERDICT } from './pacing';
 import { blockOfThread, likeThread, longThread } from './threads';
 
@@ -78,6 +79,8 @@ function threadBeyond(key: Group, told: readonly SwumBlock[], isWhole: boolean, 
     return isEnough && distanceIn(like) >= toldDistance * OUTWEIGHS.distance ? like : null;
 }
 
+const isUneven = ({ blocks, groups: [key] }: Omit<Heart, 'scope'>) => key && alikeOf(key, blocks).pacing === 'uneven';
+
 function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Heart {
     const middle =
         [main, sets.filter(({ part }) => part === 'other')].find(({ length }) => length > 0) ?? sets;
@@ -89,7 +92,9 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
         : main.filter((block) => key && isSure(block) && block.repeats.includes(key[0]));
 
     const thread = key && threadBeyond(key, core, isWhole, sets);
-    if (thread) return heartOfThread(thread);
+    const byThread = thread && heartOfThread(thread);
+    // More swims are no gain where they only blur a pattern.
+    if (byThread && !(core.length > 0 && key.length >= LEAST_FOR_A_VERDICT && isUneven(byThread) && !isUneven({ blocks: core, groups }))) return byThread;
     if (isWhole) return main.length === 1 ? { scope: 'main', blocks: main, groups } : heartOf('main', main);
     if (core.length > 0) return heartOf('core', core);
     return key && key.length > 1 && main.length > 0 ? heartOfThread(key) : heartOf('swim', middle);

@@ -105,9 +105,9 @@ function onABeat(group: Group): Group | null {
     const [first = 0, second = 0] = beats;
     const every = second - first;
     const isRegular =
-        first > 0 &&
+        (first > 0 || every === 2) &&
         beats.length >= LEAST_FOR_A_VERDICT &&
-        beats.length * every === group.length &&
+        beats.length === Math.ceil(group.length / every) &&
         beats.every((index, beat) => index === first + beat * every);
     return isRegular ? (group.filter((_, index) => beats.includes(index)) as Group) : null;
 }
@@ -150,11 +150,17 @@ function sureOnes(group: Group): Group {
     ) as Group;
 }
 
-/** Like swims, the most important first. */
+const hasSwimsBetween = ({ steps }: Line) => steps.some(({ between }) => between);
+
+/** Like swims, the most important first, and those that only come between the others last. */
 export function groupsIn(blocks: readonly SwumBlock[]): Group[] {
     const groups = alikeRepeats(blocks).filter((group): group is Group => group.every(isTelling));
     const hasSeveralStrokes = groups.some(([{ stroke }]) => stroke !== groups[0]?.[0].stroke);
-    return byImportance((hasSeveralStrokes ? groups.map(sureOnes) : groups).map(fastOnes));
+    const ranked = byImportance((hasSeveralStrokes ? groups.map(sureOnes) : groups).map(fastOnes));
+    if (!blocks.some(hasSwimsBetween)) return ranked;
+    const isBetween = ([{ distance }]: Group) =>
+        blocks.every(({ steps }) => steps.every((step) => step.distance !== distance || step.between));
+    return ranked.sort((a, b) => Number(isBetween(a)) - Number(isBetween(b)));
 }
 
 function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {
@@ -219,7 +225,7 @@ export function figuresOf(blocks: readonly SwumBlock[], groups: readonly Group[]
     const [group] = groups;
     const key = group ? alikeOf(group, blocks, isSet) : null;
     const isOneStroke = groups.every(([{ stroke }]) => stroke === key?.stroke);
-    const isLadder = isSet && groups.length > 3 && group?.length === 1;
+    const isLadder = isSet && groups.length > 3 && group?.length === 1 && !blocks.some(hasSwimsBetween);
     const hasOnePace = groups.length > 1 && (isOneStroke || isLadder) && key?.toldBy !== 'speed';
     return {
         lines: isSet ? blocks.map(lineOfBlock) : [],

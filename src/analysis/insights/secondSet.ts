@@ -1,9 +1,9 @@
 /** The work that mattered most after the key swims: other swims of the same set, or up to two other sets. */
-import type { InsightOf } from '../../models/insight';
+import type { Alike, InsightOf } from '../../models/insight';
 import type { SwumBlock } from '../../models/session';
 import { MEDLEY_ORDER, type Stroke } from '../../models/swim';
 import { runsOf } from '../../utils/lists';
-import { mean, sumBy } from '../../utils/maths';
+import { mean, minBy, sumBy } from '../../utils/maths';
 import { capitalised, spokenSplit } from '../../utils/words';
 import { repeatsLine } from '../session/lines';
 import type { CoachFacts, Focus } from './focus';
@@ -33,8 +33,8 @@ type Told = SecondSet['set'];
 /** Of the key swims' importance, for a second and a third set. A descent is worth telling at half the size. */
 const LEAST_IMPORTANCE = { second: 0.25, third: 0.5, descentCounts: 2, withNoKey: 200 };
 
-/** Swims at this much less effort than the key ones were easy, unless their stroke is a slower one. */
-const EASY = 1.09;
+/** Swims whose best took this much less effort than the key ones were easy, unless their stroke is a slower one. */
+const EASY = 1.07;
 
 const SHORTEST_SET = { steady: 150, quick: 100 };
 
@@ -54,8 +54,14 @@ function weightOf(group: Group, key: Key | undefined): number {
     if (distanceIn(group) < (isQuick ? SHORTEST_SET.quick : SHORTEST_SET.steady)) return 0;
     if (stroke !== 'mixed' && stroke !== 'free' && stroke !== key?.stroke)
         return importanceOf(group, Math.max(keyEffort, effort));
-    return effort > keyEffort * EASY ? 0 : importanceOf(group, keyEffort);
+    const quickest = minBy(group, ({ timeSec }) => timeSec) ?? group[0];
+    return effortOf([quickest]) > keyEffort * EASY ? 0 : importanceOf(group, keyEffort);
 }
+
+export const slips = ({ pacing, times }: Alike) =>
+    pacing === 'faded' && firstOf(times) < mean(times) && slidesSteadily(times.length > MOST_LISTED ? times.slice(0, -1) : times);
+
+const hasATrend = (swims: Alike) => isDescent(swims) || slips(swims);
 
 interface Candidate {
     weight: number;
@@ -92,7 +98,7 @@ function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
     const candidates: Candidate[] = [];
     for (const group of focus.groups.slice(1)) {
         const isWorthTelling = focus.ladder.includes(group[0])
-            ? group.length > 2 && isDescent(alikeOf(group, focus.blocks))
+            ? group.length > 2 && hasATrend(alikeOf(group, focus.blocks))
             : group.length > 1 || (group[0].distance >= PACED_FROM && focus.paceSec === null);
         // Half of the set is never left unsaid.
         const isHalf = distanceIn(group) * 2 >= distanceIn(focus.work);
@@ -152,7 +158,7 @@ function howItWent({ key, paceSec }: Told, them: string): string | null {
     if (toldBy !== 'nothing') return null;
     if ((pacing === 'quickened' || pacing === 'fast-last') && lastOf(times) === Math.min(...times))
         return `building ${ends}`;
-    return pacing === 'faded' && firstOf(times) < mean(times) && slidesSteadily(times.slice(0, times.length > MOST_LISTED ? -1 : undefined)) ? `slipping ${ends}` : null;
+    return slips(key) ? `slipping ${ends}` : null;
 }
 
 function sentenceOf(set: Told, opening: string): string {
@@ -166,6 +172,7 @@ function sentenceOf(set: Told, opening: string): string {
     const them = capitalised(theRepeats(key));
     if (isDescent(key))
         return `${them} came down ${key.groups ? `in groups, ${acrossGroups(key)}` : fromTo(firstOf(times), lastOf(times))}.`;
+    if (slips(key)) return `${them} slipped ${fromTo(firstOf(times), lastOf(times))}.`;
     if (pacing === 'held') return `${them} stayed ${between(times)}.`;
     return `${them} ${pacing ? `averaged ${spokenSplit(mean(times), times)}` : `took ${listTimes(times)}`}.`;
 }
@@ -183,6 +190,7 @@ export function describe({ set, third }: SecondSet): Wording {
             : `Also ${theRepeats(key)}`,
         text: `${capitalised(nameRepeats(key))} ${inTimes(key)}`,
         headlines: [],
+        isOfTheSet: inOrder.every(({ lines }) => lines.length === 0),
         sentence: inOrder
             .map((told, index) =>
                 sentenceOf(told, inOrder[index - 1]?.lines.length ? 'Later came' : 'You also swam'),

@@ -3,7 +3,7 @@ import type { Alike, InsightOf } from '../../models/insight';
 import { roundTo } from '../../utils/maths';
 import { capitalised, inWords, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { lastOf, rangeOf, withoutSlowest } from './pacing';
+import { firstOf, lastOf, rangeOf, withoutSlowest } from './pacing';
 import { between, evidenceOfRepeats, nameRepeats, plural, theRepeats } from './setPhrases';
 import type { Wording } from './wording';
 
@@ -41,17 +41,16 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
     if (pacing === 'held-but-one') {
         return {
             text: `${name}, all but one on pace`,
-            sentence: `Apart from one in ${spokenSplit(slowestSec, times)}, you held ${theRepeats(repeats)} ${between(withoutSlowest(times), times)}.`,
+            sentence: `${firstOf(times) === slowestSec ? 'After a first' : 'Apart from one'} in ${spokenSplit(slowestSec, times)}, you held ${theRepeats(repeats)} ${between(withoutSlowest(times), times)}.`,
         };
     }
     const spreadSec = Math.ceil(roundTo(slowestSec - quickestSec, 1));
-    const all = toldBy === 'nothing' ? `all ${inWords(times.length)}` : theRepeats(repeats);
     return {
         text:
             spreadSec > WIDEST_QUOTED_SEC
                 ? `${name}, evenly paced`
                 : `${name}, all ${spreadSec > 0 ? `within ${spreadSec} s` : between(times)}`,
-        sentence: `Your pacing was even: you held ${all} ${between(times)}.`,
+        sentence: toldBy === 'nothing' ? `Your pacing was even: you held all ${inWords(times.length)} ${between(times)}.` : `You paced ${theRepeats(repeats)} evenly, all ${between(times)}.`,
     };
 }
 

@@ -2,7 +2,7 @@
 import type { InsightOf } from '../../models/insight';
 import { capitalised, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { lastOf, rangeOf } from './pacing';
+import { rangeOf } from './pacing';
 import {
     evidenceOfRepeats,
     fromTo,
@@ -28,7 +28,7 @@ export function describe({ repeats }: SetUneven): Wording {
         times.length > MOST_LISTED
             ? `ranged from a best of ${spokenSplit(quickestSec, times)} to ${spokenSplit(slowestSec, times)}`
             : `took ${listTimes(times)}`;
-    const endedBest = stroke !== 'mixed' && lastOf(times) === quickestSec;
+    const endedBest = stroke !== 'mixed' && times.indexOf(quickestSec) === times.length - 1;
     const remark = endedBest ? ', and you saved the quickest for last' : '';
     return {
         tone: endedBest ? 'strength' : 'note',

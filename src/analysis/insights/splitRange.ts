@@ -1,8 +1,8 @@
 /** A long swim with no trend: how close together its splits were. */
 import type { InsightOf } from '../../models/insight';
-import { capitalised, withArticle } from '../../utils/words';
+import { capitalised, spokenSplit, withArticle } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { isEven, rangeOf } from './pacing';
+import { isEven, isSlower, rangeOf, withoutSlowest } from './pacing';
 import {
     between,
     evidenceOfLongSwim,
@@ -18,6 +18,9 @@ import type { Wording } from './wording';
 type SplitRange = InsightOf<'split_range'>;
 
 const LEVEL_HALVES = 0.01;
+
+/** One split this much slower than all others may hold a stop, and then the halves say nothing. */
+const A_STOP = 0.08;
 
 export function detect({ focus: { longSwim } }: CoachFacts): SplitRange | null {
     const hasNoTrend = longSwim?.pacing === 'even' || longSwim?.pacing === 'uneven';
@@ -39,10 +42,11 @@ export function describe({ swim }: SplitRange): Wording {
     const range = `${split} splits ${fromTo(quickestSec, slowestSec)}`;
     const name = capitalised(withArticle(nameSwims(swim)));
     if (!isEven([swim.firstHalfSec, swim.lastHalfSec], LEVEL_HALVES)) {
+        const others = withoutSlowest(swim.splits);
         const sentence =
             swim.splits.length <= MOST_LISTED
                 ? `The ${split} splits of the ${whole} were ${listTimes(swim.splits)}.`
-                : `In the ${whole}, ${halvesTook(swim)}, with ${range}.`;
+                : isSlower(slowestSec, Math.max(...others), A_STOP) ? `One ${split} of the ${whole} took ${spokenSplit(slowestSec, others)}, and the others came in ${between(others)}.` : `In the ${whole}, ${halvesTook(swim)}, with ${range}.`;
         return {
             ...shared,
             tone: 'note',

@@ -46,7 +46,7 @@ describe('doubts', () => {
     test('only the times are said to leave a doubtful swim out, and they do', () => {
         const { paragraph } = brief(swimOf([clean, clean, miscounted, clean, clean], { source: 'fit' }));
         expect(paragraph).toContain(
-            'you held the 100s at 1:40. One doubtful swim is left out of these times until you check it.',
+            'You paced the 100s evenly, all at 1:40. One doubtful swim is left out of these times until you check it.',
         );
         expect(paragraph).not.toMatch(/525|1:46/);
     });

@@ -31,7 +31,7 @@ describe('the main set', () => {
         ['steady ones', [81, 73, 82, 83, 74, 82, 81, 73.5, 84]],
     ])('fast repeats are compared with fast ones, and not with %s', (_, lapTimes) => {
         expect(brief(sessionOf(set(100, lapTimes))).paragraph).toContain(
-            'you held the fast 100s between 1:13.0 and 1:14.0.',
+            'You paced the fast 100s evenly, all between 1:13.0 and 1:14.0.',
         );
     });
 
