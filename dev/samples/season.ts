@@ -26,6 +26,19 @@ const DIARY: Record<number, Pick<Swim, 'note' | 'effort'> & { session?: SampleSe
     179: { session: PACE_TEST, note: 'First test with the squad', effort: 9 },
 };
 
+const EASY_EFFORT = 1.1;
+
+/** Easy swimming, and backstroke, which this swimmer never works at, get no quicker over the season. */
+function withEasySetsSlowed(session: SampleSession, by: number): SampleSession {
+    return session.map(([reps, lengths, stroke, effort, restSec]) => [
+        reps,
+        lengths,
+        stroke,
+        effort >= EASY_EFFORT || stroke === 'back' ? effort * by : effort,
+        restSec,
+    ]);
+}
+
 function seasonSwims(now: number): Swim[] {
     const random = seededRandom(11);
     const swimDays = Array.from({ length: SEASON_DAYS }, (_, daysAgo) => daysAgo).filter(
@@ -43,8 +56,14 @@ function seasonSwims(now: number): Swim[] {
         });
         const fitness =
             LENGTH_SEC.atLast + ((LENGTH_SEC.atFirst - LENGTH_SEC.atLast) * daysAgo) / SEASON_DAYS;
+        const offDay = daysAgo === 0 ? 0 : 0.3 + random() * 0.7;
         return {
-            ...generateSwim(session, Math.min(now, morning.getTime()), fitness + random() * 0.25, random),
+            ...generateSwim(
+                withEasySetsSlowed(session, LENGTH_SEC.atFirst / fitness),
+                Math.min(now, morning.getTime()),
+                fitness + offDay,
+                random,
+            ),
             ...remarks,
         };
     });

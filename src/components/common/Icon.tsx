@@ -1,9 +1,9 @@
 /** An icon from the one Material set. It is decoration: whatever holds it carries the label. */
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useColors } from '../../hooks/ui/useTheme';
 import { type Ink } from '../../theme';
+import { type IconName, IconSet } from '../../theme/icons';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
 interface IconProps {
     name: IconName;
@@ -13,5 +13,5 @@ interface IconProps {
 
 export default function Icon({ name, size = 20, ink = 'secondary' }: IconProps) {
     const colors = useColors();
-    return <MaterialCommunityIcons name={name} size={size} color={colors[ink]} aria-hidden />;
+    return <IconSet name={name} size={size} color={colors[ink]} aria-hidden />;
 }

@@ -7,7 +7,6 @@ import { useDay } from '../../hooks/ui/useDay';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import type { WorkoutLine } from '../../models/views';
-import { space } from '../../theme';
 import { formatDayAs } from '../../utils/days';
 import { formatClock, formatDistance, formatNumber } from '../../utils/format';
 import { fromMetres } from '../../utils/units';
@@ -117,7 +116,7 @@ export default function DayBars({ days }: { days: readonly WeekDay[] }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-    week: { flexDirection: 'row', marginHorizontal: -space.md },
+    week: { flexDirection: 'row', marginHorizontal: -6 },
     // On a small phone, seven thumb-sized targets have to overlap a little.
     day: { flex: 1, marginHorizontal: -3, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
     piece: {
