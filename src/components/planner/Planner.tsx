@@ -45,7 +45,7 @@ export default function Planner({
 
     const footer = (
         <>
-            <AppText variant="label" align="center" aria-live="polite">
+            <AppText variant="label" align="center" accessibilityLiveRegion="polite">
                 {`${formatDistance(totalDistance(plan.blocks), unit)} · ${durationWords(timed)}`}
             </AppText>
             <Row wrap>

@@ -107,7 +107,7 @@ export default function PoolsideBlock({ block }: { block: TimedBlock }) {
     const work = block.sets.filter((set) => !isTechniqueWork(set.stroke) && !isEasyBetween(set, block));
     const zones = ZONES.filter((zone) => work.some((set) => set.zone === zone));
     return (
-        <View style={styles.card} aria-live="polite">
+        <View style={styles.card} aria-live="polite" collapsable={false}>
             <Row spread>
                 <AppText variant="overline" ink="accent" style={styles.part}>
                     {PART_NAMES[block.part === 'main' && block.role !== 'main' ? 'other' : block.part]}

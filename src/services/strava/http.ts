@@ -9,7 +9,7 @@ import {
 } from 'axios';
 import type { ZodMiniType } from 'zod/mini';
 import { Cancelled } from '../../models/errors';
-import { DAY_MS } from '../../utils/dates';
+import { DAY_MS } from '../../utils/days';
 import { type FailureKind, isFailure, StravaFailure } from './failures';
 import type { Credentials } from './grant';
 import { ErrorReply } from './replies';
