@@ -58,7 +58,7 @@ function AutomaticPace({ onType }: { onType(): void }) {
 
 function PaceForm({ route, navigation }: RouteProps<'ReferencePace'>) {
     const { unit } = useProfile();
-    const { way, setWay, reach, setReach, field, secPer100, problem, save } = usePaceForm(
+    const { way, setWay, reach, setReach, hasReach, field, secPer100, problem, save } = usePaceForm(
         route.params?.toType ?? false,
         navigation.goBack,
     );
@@ -89,19 +89,21 @@ function PaceForm({ route, navigation }: RouteProps<'ReferencePace'>) {
                     </>
                 )}
             </Card>
-            <Card>
-                <Heading title="Holds for" />
-                <Pills
-                    name="Which swims it holds for"
-                    choices={PACE_REACHES}
-                    chosen={reach}
-                    labelOf={String}
-                    onChoose={setReach}
-                />
-                <AppText variant="small" ink="secondary">
-                    {REACH_HELP[reach]}
-                </AppText>
-            </Card>
+            {hasReach && (
+                <Card>
+                    <Heading title="Holds for" />
+                    <Pills
+                        name="Which swims it holds for"
+                        choices={PACE_REACHES}
+                        chosen={reach}
+                        labelOf={String}
+                        onChoose={setReach}
+                    />
+                    <AppText variant="small" ink="secondary">
+                        {REACH_HELP[reach]}
+                    </AppText>
+                </Card>
+            )}
         </Screen>
     );
 }

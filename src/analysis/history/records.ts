@@ -152,10 +152,13 @@ export function recordKey(pool: Pool, { stroke, distance }: Pick<Effort, 'stroke
     return `${poolKey(pool)} ${distance} ${stroke}`;
 }
 
-/** The efforts that beat an earlier record, or are a first time at their distance. */
+/** The efforts that beat an earlier record at the tenth that is shown, or are a first time at their distance. */
 export function recordsAmong(efforts: readonly SwumEffort[], pool: Pool, { bests }: History): RecordSet[] {
     return efforts
-        .filter((effort) => effort.timeSec < (bests.get(recordKey(pool, effort)) ?? Infinity))
+        .filter(
+            (effort) =>
+                roundTo(effort.timeSec, 1) < roundTo(bests.get(recordKey(pool, effort)) ?? Infinity, 1),
+        )
         .map((effort) => ({ ...effort, previousSec: bests.get(recordKey(pool, effort)) ?? null }));
 }
 

@@ -50,6 +50,7 @@ export function usePaceForm(toType: boolean, onSaved: () => void) {
         setWay,
         reach,
         setReach,
+        hasReach: way !== 'Automatic' || stored !== null || profile.earlierPaces !== undefined,
         field: (name: keyof typeof entries) => ({
             entry: entries[name],
             onChange: (entry: string) => setEntries({ ...entries, [name]: entry }),

@@ -3,14 +3,15 @@ import { useMemo } from 'react';
 import { measureSwim } from '../../analysis/measureSwim';
 import type { ImportedSwim } from '../../models/fileReading';
 import { loadHistory } from '../../services/database/summaries';
-import { useToday } from '../ui/useToday';
+import { dateOfDay } from '../../utils/days';
+import { useDay } from '../ui/useDay';
 import { useProfile } from './useProfile';
 import { useRead } from './useRead';
 
 export function usePreviewFacts(swim: ImportedSwim) {
     const profile = useProfile();
-    const today = useToday();
-    const startAt = swim.startAt ?? today;
+    const today = useDay();
+    const startAt = swim.startAt ?? dateOfDay(today).getTime();
     const {
         data: history,
         isError,

@@ -3,16 +3,22 @@ import { HISTORY_TABLES } from './historyRows';
 import type { Sql } from './sql';
 
 const CACHE = `
+CREATE TABLE summaries (
+    workout_id TEXT PRIMARY KEY REFERENCES workouts ON DELETE CASCADE,
+    start_at INTEGER NOT NULL,
+    main_set_key TEXT,
+    summary TEXT NOT NULL
+);
+CREATE INDEX summaries_by_start ON summaries (start_at, workout_id);
+CREATE INDEX summaries_by_main_set ON summaries (main_set_key, start_at) WHERE main_set_key IS NOT NULL;
+
 CREATE TABLE analyses (
     workout_id TEXT PRIMARY KEY REFERENCES workouts ON DELETE CASCADE,
-    started_at INTEGER NOT NULL,
     has_automatic_pace INTEGER NOT NULL,
     session_kind TEXT,
-    main_set_key TEXT,
-    summary TEXT NOT NULL,
     analysis TEXT NOT NULL
 );
-CREATE INDEX analyses_by_main_set ON analyses (main_set_key, started_at) WHERE main_set_key IS NOT NULL;
+CREATE INDEX analyses_with_kinds ON analyses (workout_id, session_kind);
 CREATE INDEX analyses_without_a_pace ON analyses (workout_id) WHERE has_automatic_pace = 0;
 
 CREATE TABLE insights (
@@ -46,6 +52,9 @@ ${HISTORY_TABLES}`;
 export const CACHE_TABLES = CACHE.split('CREATE TABLE ')
     .slice(1)
     .map((definition) => definition.slice(0, definition.indexOf(' ')));
+
+/** Their rows describe the swim alone, so they stand for as long as its summary does. */
+export const OWN_TABLES = ['summaries', 'swum_sets', 'efforts'];
 
 /** Leaves them empty, and in today's shape. */
 export async function resetCache(sql: Sql): Promise<void> {

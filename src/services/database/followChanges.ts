@@ -30,11 +30,22 @@ export interface LogChange {
     stale?: readonly SwimPlace[];
 }
 
+/** Whether a swim's laps are still to be stored, and the summary that it had. */
+export interface Standing<S> {
+    isNew: boolean;
+    before?: S;
+}
+
+/** A summary that comes out as it was must stay the same object, so that the change goes no further. */
+export function keptIfEqual<S>(before: S | undefined, summary: S): S {
+    return before && isEqual(before, summary) ? before : summary;
+}
+
 /** What is done with each swim that is new or reached. */
 export interface Analyzer<S extends DoubtSummary> {
     /** A stored summary, as this analyzer would have given it. */
     recall(stored: Summary): S;
-    analyze(workout: Workout, history: History<S>, isNew: boolean): Promise<S>;
+    analyze(workout: Workout, history: History<S>, standing: Standing<S>): Promise<S>;
     /** The next walk reads its history from what is stored. */
     endWalk?(): Promise<void>;
 }
@@ -61,11 +72,9 @@ export async function followChanges<S extends DoubtSummary>(
     const leastWork = added.length + stale.length;
     let analyzed = 0;
 
-    /** A summary that comes out as it was stays the same object, so that the change goes no further. */
-    async function analyze(workout: Workout, history: History<S>, before: S | undefined, isNew: boolean) {
-        const summary = await analyzer.analyze(workout, history, isNew);
+    function analyze(workout: Workout, history: History<S>, before: S | undefined, isNew: boolean) {
         analyzed++;
-        return before && isEqual(before, summary) ? before : summary;
+        return analyzer.analyze(workout, history, { isNew, before });
     }
 
     async function walkFrom(instant: number) {

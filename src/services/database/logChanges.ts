@@ -6,7 +6,7 @@ import { Refusal } from '../../models/errors';
 import type { DoubtSummary } from '../../models/summary';
 import type { Swim, Workout } from '../../models/swim';
 import { validateSwim } from '../../models/swimSchema';
-import { type Analyzer, followChanges } from './followChanges';
+import { type Analyzer, followChanges, keptIfEqual } from './followChanges';
 import { loadWorkouts } from './loadWorkouts';
 import { loadProfile } from './profile';
 import { reanalyzeAfter } from './reanalyze';
@@ -82,11 +82,12 @@ export async function doubtsOnceSaved(
     const doubts = new Map<string, Doubt[]>();
     const checker: Analyzer<DoubtSummary> = {
         recall: doubtSummaryOf,
-        async analyze(workout, history) {
+        async analyze(workout, history, { before }) {
             const { id: workoutId, startAt } = workout;
             const check = checkSwim(workout, history);
             doubts.set(workoutId, check.doubts);
-            return doubtSummaryOf({ ...check, workoutId, startAt, hasDoubts: check.doubts.length > 0 });
+            const hasDoubts = check.doubts.length > 0;
+            return keptIfEqual(before, doubtSummaryOf({ ...check, workoutId, startAt, hasDoubts }));
         },
     };
     const until = added.reduce((latest, { startAt }) => Math.max(latest, startAt), -Infinity);

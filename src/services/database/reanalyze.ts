@@ -8,7 +8,7 @@ import type { Summary } from '../../models/summary';
 import type { Workout } from '../../models/swim';
 import { chunksOf } from '../../utils/lists';
 import { resetCache } from './cacheTables';
-import { type Analyzer, followChanges, type LogChange } from './followChanges';
+import { type Analyzer, followChanges, keptIfEqual, type LogChange, type Standing } from './followChanges';
 import { loadWorkouts } from './loadWorkouts';
 import type { Sql } from './sql';
 import { type AnalyzedWorkout, cacheRowsOf, storeWorkouts } from './storeAnalyses';
@@ -30,18 +30,24 @@ class StoringAnalyzer implements Analyzer<Summary> {
 
     recall = (stored: Summary) => stored;
 
-    async analyze(workout: Workout, history: History, isNew: boolean): Promise<Summary> {
+    async analyze(
+        workout: Workout,
+        history: History,
+        { isNew, before }: Standing<Summary>,
+    ): Promise<Summary> {
         this.walk ??= { from: workout.startAt, hasEarlierSwims: history.recent.length > 0 };
         const facts = await this.withLastTime(measureSwim(workout, history, this.paces));
         const analyzed = analyzeSwim(facts);
+        const summary = keptIfEqual(before, analyzed.summary);
+        const change = isNew ? 'new' : summary === before ? 'history' : 'summary';
         this.unstored.push({
             workout,
-            isNew,
+            change,
             analysis: analyzed.analysis,
             rows: cacheRowsOf(facts, analyzed),
         });
         if (this.unstored.length >= STORED_AT_A_TIME) await this.store();
-        return analyzed.summary;
+        return summary;
     }
 
     endWalk(): Promise<void> {
@@ -83,7 +89,7 @@ export async function reanalyzeAll(sql: Sql, paces: ManualPaces, checkpoint?: Ch
             page.map(({ id }) => id),
         );
         for (const workout of workouts.sort((a, b) => a.startAt - b.startAt)) {
-            timeline.add(await analyzer.analyze(workout, timeline.moveTo(workout.startAt), false));
+            timeline.add(await analyzer.analyze(workout, timeline.moveTo(workout.startAt), { isNew: false }));
             await checkpoint?.(++analyzed / rows.length);
         }
     }

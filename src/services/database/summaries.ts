@@ -7,7 +7,7 @@ export type SwimPlace = Pick<Summary, 'startAt' | 'workoutId'>;
 
 async function summariesWhere(sql: Sql, clause: string, params: SqlValue[]): Promise<Summary[]> {
     const rows = await sql.getAllAsync<{ summary: string }>(
-        `SELECT summary FROM workouts JOIN analyses ON workout_id = id WHERE ${clause}`,
+        `SELECT summary FROM summaries WHERE ${clause}`,
         params,
     );
     return rows.map((row) => summarySchema.parse(JSON.parse(row.summary)));
@@ -18,7 +18,7 @@ export async function loadHistory(sql: Sql, instant: number): Promise<History> {
     const recent = await summariesWhere(
         sql,
         `start_at < ? AND start_at >= MIN(?, (
-            SELECT MIN(start_at) FROM (SELECT start_at FROM workouts WHERE start_at < ? ORDER BY start_at DESC LIMIT ?)
+            SELECT MIN(start_at) FROM (SELECT start_at FROM summaries WHERE start_at < ? ORDER BY start_at DESC LIMIT ?)
         ))`,
         [instant, instant - RECENT_MS, instant, LATEST_SWIMS],
     );
@@ -37,8 +37,8 @@ export async function loadHistory(sql: Sql, instant: number): Promise<History> {
 export async function lastTimeOf(sql: Sql, mainSetKey: string, instant: number): Promise<Summary | null> {
     const latest = await summariesWhere(
         sql,
-        `main_set_key = ? AND started_at = (
-            SELECT MAX(started_at) FROM analyses WHERE main_set_key = ? AND started_at < ?
+        `main_set_key = ? AND start_at = (
+            SELECT MAX(start_at) FROM summaries WHERE main_set_key = ? AND start_at < ?
         )`,
         [mainSetKey, mainSetKey, instant],
     );
@@ -53,9 +53,9 @@ export async function nextTimesOf(
 ): Promise<SwimPlace[]> {
     if (mainSetKeys.length === 0) return [];
     return sql.getAllAsync(
-        `SELECT workout_id AS workoutId, started_at AS startAt FROM json_each(?) AS wanted CROSS JOIN analyses
-        ON main_set_key = wanted.value AND started_at = (
-            SELECT MIN(started_at) FROM analyses WHERE main_set_key = wanted.value AND started_at >= ?
+        `SELECT workout_id AS workoutId, start_at AS startAt FROM json_each(?) AS wanted CROSS JOIN summaries
+        ON main_set_key = wanted.value AND start_at = (
+            SELECT MIN(start_at) FROM summaries WHERE main_set_key = wanted.value AND start_at >= ?
         )`,
         [JSON.stringify(mainSetKeys), instant],
     );
@@ -66,7 +66,7 @@ export function summariesAfter(
     { startAt, workoutId }: SwimPlace,
     count: number,
 ): Promise<Summary[]> {
-    return summariesWhere(sql, '(start_at, id) > (?, ?) ORDER BY start_at, id LIMIT ?', [
+    return summariesWhere(sql, '(start_at, workout_id) > (?, ?) ORDER BY start_at, workout_id LIMIT ?', [
         startAt,
         workoutId,
         count,
@@ -74,5 +74,7 @@ export function summariesAfter(
 }
 
 export async function summariesOf(sql: Sql, workoutIds: readonly string[]): Promise<Summary[]> {
-    return workoutIds.length > 0 ? summariesWhere(sql, `id ${IN_LIST}`, [JSON.stringify(workoutIds)]) : [];
+    return workoutIds.length > 0
+        ? summariesWhere(sql, `workout_id ${IN_LIST}`, [JSON.stringify(workoutIds)])
+        : [];
 }

@@ -9,11 +9,12 @@ import { IN_LIST, type Sql } from './sql';
 
 const earlierScoresSchema = z.array(z.tuple([z.number(), sessionSchema.shape.kind]));
 
-const INSIGHTS = 'SELECT group_concat(facts ORDER BY rank) FROM insights WHERE workout_id = own.workout_id';
+const INSIGHTS = 'SELECT group_concat(facts ORDER BY rank) FROM insights WHERE workout_id = own.id';
 
 const EARLIER_SCORES = `SELECT json_group_array(json_array(score, session_kind) ORDER BY start_at DESC) FROM (
-    SELECT score, session_kind, start_at FROM workouts CROSS JOIN analyses ON workout_id = id
-    WHERE start_at < own.started_at AND start_at >= own.started_at - ${SCORES_FROM.withinMs}
+    SELECT score, session_kind, start_at
+    FROM workouts CROSS JOIN analyses INDEXED BY analyses_with_kinds ON workout_id = id
+    WHERE start_at < own.start_at AND start_at >= own.start_at - ${SCORES_FROM.withinMs}
     ORDER BY start_at DESC LIMIT ${SCORES_FROM.swims}
 )`;
 
@@ -26,8 +27,8 @@ export async function loadDetails(sql: Sql, ids: readonly string[]): Promise<Wor
         insights: string | null;
         scores: string;
     }>(
-        `SELECT workout_id AS id, analysis, (${INSIGHTS}) AS insights, (${EARLIER_SCORES}) AS scores
-        FROM analyses AS own WHERE workout_id ${IN_LIST}`,
+        `SELECT id, analysis, (${INSIGHTS}) AS insights, (${EARLIER_SCORES}) AS scores
+        FROM workouts AS own JOIN analyses ON workout_id = id WHERE id ${IN_LIST}`,
         [JSON.stringify(ids)],
     );
     const workoutsById = new Map(workouts.map((workout) => [workout.id, workout]));

@@ -106,3 +106,9 @@ test('a record knows its laps, and the longer swim that it was part of', () => {
         { distance: 200, laps: { first: 1, last: 2 }, within: null },
     ]);
 });
+
+test('a record must be quicker at the tenth that is shown', () => {
+    const after = (timeSec) =>
+        recordsOf(swimOf([typedLap(4, 100.34)], { startAt: day(-1) }), swimOf([typedLap(4, timeSec)]));
+    expect([after(100.26), after(100.24)]).toEqual([{}, { '100 free': 100.24 }]);
+});

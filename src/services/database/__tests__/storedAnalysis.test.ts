@@ -212,7 +212,7 @@ test('analyses made by other rules are made again, whatever their shape, with ev
         generateSwims({ count: 5, days: 10, endAt: day(0), seed: 1 }),
     );
     const before = await derivedRows(connection);
-    await connection.execAsync(`UPDATE profile SET analysis_version = 0; UPDATE analyses SET summary = '', analysis = '';
+    await connection.execAsync(`UPDATE profile SET analysis_version = 0; UPDATE summaries SET summary = ''; UPDATE analyses SET analysis = '';
         DROP TABLE bests; UPDATE workouts SET score = 0, open_doubts = 9, moving_sec = 1, distance = 1, metres = 1,
         recorded_metres = 1, swolf = 1, local_day = 1`);
     await database.write((sql) => refreshAnalysis(sql, PROFILE));
