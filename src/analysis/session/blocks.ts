@@ -1,7 +1,7 @@
 /** What can be asked of a swim's blocks. The screens, the briefing and a set's history all ask here. */
 import type { Block, Repeat, SwumBlock } from '../../models/session';
 import type { Lap, Pool } from '../../models/swim';
-import { groupBy, runsOf } from '../../utils/lists';
+import { runsOf } from '../../utils/lists';
 import { median, sumBy } from '../../utils/maths';
 import { paceOf } from '../metrics/totals';
 

@@ -24,7 +24,7 @@ export function workSteps({ steps }: Pick<Line, 'steps'>): Step[] {
 }
 
 const areAlike = (a: Step, b: Step) =>
-    a.distance === b.distance && a.stroke === b.stroke && a.easy === b.easy && !b.between;
+    a.distance === b.distance && a.stroke === b.stroke && a.easy === b.easy;
 
 /** "100, 100, 200" as "2 × 100, 200". */
 export function withLikeStepsJoined(steps: Step[]): Step[] {

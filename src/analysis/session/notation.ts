@@ -52,26 +52,30 @@ function writeStep({ reps, distance, stroke, easy }: Step): string {
     return spaced(writeReps(reps, distance), easy ? 'easy' : stroke ? STROKE_WORDS[stroke].word : '');
 }
 
-/** "100 to 400" for rungs that grow or shrink by one amount, no more than the shortest, and otherwise all of them. */
-function writeRungs(rungs: readonly Step[]): string {
-    const [a = 0, b = 0] = rungs.map((rung) => rung.distance);
-    const isEven = rungs.every(({ distance }, index) => Math.abs(distance - a - (b - a) * index) < 1);
-    const isObvious = Math.abs(b - a) <= Math.min(a, rungs.at(-1)?.distance ?? 0) + 1;
-    const written = rungs.map(({ distance }) => formatNumber(distance));
-    return isEven && isObvious ? `${written[0]} to ${written.at(-1)}` : written.join(', ');
+/** "100 to 400" where the ends tell the rest, all the rungs where they step or double, and null where they follow no rule. */
+function writeRungs(rungs: readonly Step[]): string | null {
+    const distances = rungs.map((rung) => rung.distance);
+    const [a = 0, b = 0] = distances;
+    const follows = (distanceAt: (index: number) => number) =>
+        distances.every((distance, index) => Math.abs(distance - distanceAt(index)) < 1);
+    const isEven = follows((index) => a + (b - a) * index);
+    if (distances.length < 3 || !(isEven || follows((index) => a * (b / a) ** index))) return null;
+
+    const written = distances.map((distance) => formatNumber(distance));
+    return isEven && Math.abs(b - a) <= Math.min(...distances) + 1
+        ? `${written[0]} to ${written.at(-1)}`
+        : written.join(', ');
 }
 
-/** Only single swims that go one way make a ladder by name, though a pyramid's top may be swum twice. */
+/** Only single swims make a ladder by name, though a pyramid's top may be swum twice. */
 function writeLadder(line: Line, rungs: readonly Step[]): string | null {
     const way = line.shape === 'pyramid' ? rungs.slice(0, Math.ceil(rungs.length / 2)) : rungs;
     const mostReps = (index: number) => (line.shape === 'pyramid' && index === way.length - 1 ? 2 : 1);
-    const ways = new Set(
-        way.slice(1).map(({ distance }, index) => Math.sign(distance - (way[index]?.distance ?? 0))),
-    );
-    if (way.length < 3 || ways.size > 1 || way.some(({ reps }, index) => reps > mostReps(index))) return null;
+    const written = writeRungs(way);
+    if (!written || way.some(({ reps }, index) => reps > mostReps(index))) return null;
     const [stroke, ...others] = line.strokes;
     const isNamed = stroke && others.length === 0 && stroke !== 'free' && stroke !== 'mixed';
-    return spaced(writeRungs(way), isNamed ? STROKE_WORDS[stroke].word : '', line.shape);
+    return spaced(written, isNamed ? STROKE_WORDS[stroke].word : '', line.shape);
 }
 
 /** The step that is written apart, as "50 easy between", where there is one. */

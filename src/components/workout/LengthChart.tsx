@@ -87,7 +87,7 @@ export default function LengthChart({ laps, pool, reference }: LengthChartProps)
     return (
         <>
             <Heading title="Length by length" term="length" />
-            <AppText variant="caption" ink={bar ? 'text' : 'secondary'} aria-live="polite">
+            <AppText variant="caption" ink={bar ? 'text' : 'secondary'} accessibilityLiveRegion="polite">
                 {readout ??
                     `${laps.some((lap) => lap.lengths.length > 0) ? 'Pace' : 'Lap averages'} per 100. Taller is faster.`}
             </AppText>

@@ -34,6 +34,7 @@ describe('shapes', () => {
         ['400, 200, 300 free, 4 × 25 back between', '400@95 4x25back@98 200@93 4x25back@98 300@94'],
         ['4 × (4 × 50) mixed and free', again(4, '3x50mixed@98 50@90')],
         ['2 × (6 × 75, 8 × 25, 200 easy) free', '6x75@90 8x25@80 200@120 6x75@91 8x25@81'],
+        ['3 × 200 free, 100 mixed between', '200@95 100back@106 200@95 100breast@108 200@94'],
         ['1,500 free', '1500@100'],
         ['400 and 200 test', '400@88 300@125 200@85'],
     ])('%s', (text, laps) => {
@@ -77,6 +78,12 @@ describe('repeats that look alike', () => {
         ['a descent', '100@112 100@109 100@106 100@102 100@99 100@96 100@93 100@90'],
     ])('%s stays one set', (_, laps) => {
         expect(boardOf(laps)).toEqual(['main: 8 × 100 free']);
+    });
+
+    test('a beginner’s slower stroke is no easy swim', () => {
+        expect(mainText('50@180 50breast@280 2x50@178 2x50breast@270 50@182 50breast@290 50@175')).toBe(
+            '9 × 50 free and breast',
+        );
     });
 
     test('the last 100 of a warm-up starts the ladder that follows', () => {

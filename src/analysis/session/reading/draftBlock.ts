@@ -75,20 +75,27 @@ function stepGroups({ shape, repeats }: Pattern, period: number): StepGroup[] {
 }
 
 /** Steps name their strokes only where they are few, and each has one of its own. */
-function stepsOf(groups: readonly StepGroup[], hasManyStrokes: boolean, lacksLastStep: boolean): Step[] {
+function stepsOf(groups: readonly StepGroup[], hasManyStrokes: boolean): Step[] {
     const differ =
         hasManyStrokes &&
         groups.length > 1 &&
         groups.length <= MOST_NAMED_STROKES &&
         groups.every(({ repeats }) => repeats[0]?.easy || strokesOf(repeats).length === 1);
-    return groups.map(({ reps, repeats }, index) => {
+    const steps = groups.map(({ reps, repeats }) => {
         const { distance, easy, stroke } = repeats[0] as MeasuredRepeat;
         const step: Step = { reps, distance };
         if (easy && groups.length > 1) step.easy = true;
         else if (differ) step.stroke = stroke;
-        if (lacksLastStep && index === groups.length - 1) step.between = true;
         return step;
     });
+    return withLikeStepsJoined(steps);
+}
+
+/** What comes between rounds or rungs keeps its stroke apart from the line's. */
+function stepBetween({ reps, repeats }: StepGroup): Step {
+    const { distance, easy, stroke } = repeats[0] as MeasuredRepeat;
+    const own = easy ? { easy } : { stroke: strokesOf(repeats).length > 1 ? ('mixed' as const) : stroke };
+    return { reps, distance, ...own, between: true };
 }
 
 function strayCount(group: MeasuredRepeat[]): number {
@@ -141,13 +148,9 @@ function spacedDraftOf(repeats: MeasuredRepeat[], period: number, sessionEase: n
     const rungs = repeats.filter((_, index) => index % period === 0);
     const between = repeats.filter((_, index) => index % period > 0);
     [rungs, between].forEach(mendStrayLabels);
-    const [stroke = 'mixed', another] = strokesOf(between);
-    const step: Step = { reps: period - 1, distance: between[0]?.distance ?? 0, between: true };
-    if (isEasyBeside(between, rungs, sessionEase)) {
-        step.easy = true;
-        for (const repeat of between) repeat.easy = true;
-    } else step.stroke = another ? 'mixed' : stroke;
+    if (isEasyBeside(between, rungs, sessionEase)) for (const repeat of between) repeat.easy = true;
 
+    const step = stepBetween({ reps: period - 1, repeats: between });
     const steps = rungs.flatMap(({ distance }, index) =>
         index * period + 1 < repeats.length ? [{ reps: 1, distance }, step] : { reps: 1, distance },
     );
@@ -174,11 +177,15 @@ export function draftOf(pattern: Pattern, sessionEase: number): Draft {
         if (!labelsComeEvery(repeats, period)) sameStrokeGroups(work, groups).forEach(mendStrayLabels);
     } else if (shape === 'repeats' ? work !== repeats : shape !== 'mixed') mendStrayLabels(work);
 
-    const strokes = strokesOf(work);
+    const between = repeats.length % period > 0 ? groups.pop() : undefined;
+    const strokes = strokesOf(
+        between ? repeats.filter(({ easy }, index) => !easy && index % period < period - between.reps) : work,
+    );
     // Strokes in this order are written "in IM order", which they must then keep to.
     if (strokes.length === MEDLEY_ORDER.length && strokes[0] === 'fly' && !isInMedleyOrder(work))
         strokes.reverse();
-    const steps = withLikeStepsJoined(stepsOf(groups, strokes.length > 1, repeats.length % period > 0));
+    const steps = stepsOf(groups, strokes.length > 1);
+    if (between) steps.push(stepBetween(between));
     const line: Line = { shape, rounds: Math.ceil(repeats.length / period), steps, strokes };
     if (shape === 'repeats' && work !== repeats) line.fast = work.length;
     return draftOfLine(line, repeats, work);

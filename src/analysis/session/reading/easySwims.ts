@@ -3,7 +3,7 @@ import { isTechniqueWork } from '../../../models/swim';
 import { minBy } from '../../../utils/maths';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
-import { strokesOf } from './strayLabels';
+import { strokesOf, usualStrokeOf } from './strayLabels';
 
 type Group = readonly MeasuredRepeat[];
 
@@ -44,11 +44,23 @@ export function markEasyInRounds({ repeats, period = 1 }: Pattern, sessionEase: 
         for (let index = place; index < repeats.length; index += period)
             steps[steps.length - 1]?.push(repeats[index] as MeasuredRepeat);
     }
-    const hardest = minBy(steps, (step) => meanOf(step, 'ease')) ?? [];
+    // What comes only between the rounds is never the work that makes them easy.
+    const hardest =
+        minBy(repeats.length % period > 0 ? steps.slice(0, -1) : steps, (step) => meanOf(step, 'ease')) ?? [];
     steps.forEach((step) => {
         if (step !== hardest && isEasyBeside(step, hardest, sessionEase))
             for (const repeat of step) repeat.easy = true;
     });
+}
+
+/** Recovery is swum on the front or the back, or in the work's own stroke. A beginner's slow breaststroke is none. */
+function isPlainlyRecovery(easy: Group, fast: Group): boolean {
+    const recoveryStrokes = ['free', 'mixed', 'back', usualStrokeOf(fast)];
+    return (
+        strokesOf(fast).length <= 2 &&
+        easy.every(({ stroke }) => recoveryStrokes.includes(stroke)) &&
+        meanOf(easy, 'logPace') - meanOf(fast, 'logPace') >= EASY.slower
+    );
 }
 
 function countJumps(repeats: Group): number {
@@ -80,16 +92,8 @@ export function markEasyAmong(repeats: Group, sessionEase: number): void {
     const fastSpread = firstEasy - widest - (eases[0] ?? 0);
     if (changes < FAST_AND_EASY.leastChanges || fastSpread >= 2 * widest) return;
 
-    // Recovery is swum on the front or the back. A beginner's slow breaststroke is none, unless it comes by turns.
     const isByTurns = changes === repeats.length - 1;
-    const hasOwnStroke = easy.some(
-        ({ stroke }) =>
-            stroke !== 'free' &&
-            stroke !== 'mixed' &&
-            stroke !== 'back' &&
-            fast.every((other) => other.stroke !== stroke),
-    );
-    if ((isByTurns || !(hasOwnStroke || strokesOf(fast).length > 2)) && isEasyBeside(easy, fast, sessionEase))
+    if ((isByTurns || isPlainlyRecovery(easy, fast)) && isEasyBeside(easy, fast, sessionEase))
         for (const repeat of easy) repeat.easy = true;
 }
 

@@ -27,10 +27,10 @@ const LONE_SET = { leastShare: 0.3, leastDistance: 200, quicker: 0.08 };
 const LONG_SWIM = 800;
 const LONGEST_WARM_UP_SWIM = 500;
 
-/** A long swim is a set in itself, unless it opens a session that has real sets. */
+/** A long swim is a set in itself, unless it comes first or second in a session that has real sets. */
 function structureOf({ repeats, distance, line }: Draft, hasPatterns: boolean): number {
     if (repeats.length > 2) return line.rounds === 2 ? WEIGHT.pair : 1;
-    const isLongSwim = distance >= LONG_SWIM && !(hasPatterns && repeats[0]?.laps.first === 0);
+    const isLongSwim = distance >= LONG_SWIM && !(hasPatterns && (repeats[0]?.laps.first ?? 0) <= 1);
     return repeats.length === 2 || isLongSwim ? WEIGHT.pair : WEIGHT.single;
 }
 
@@ -53,9 +53,11 @@ function cautiousEaseOf({ ease, work, line: { strokes } }: Draft): number {
     return isPlain ? ease : (ease + meanBy(work, paceAsHundred)) / 2;
 }
 
-function weightOf(draft: Draft, quicker: number): number {
+function weightOf(draft: Draft, quicker: number, total: number): number {
     if (draft.isTechnique) return sizeOf(draft, WEIGHT.early) * WEIGHT.technique;
-    const size = sizeOf(draft, quicker > 0 ? WEIGHT.earlyButQuick : WEIGHT.early);
+    // The quicker half of a swim is no warm-up, even if it comes first.
+    const quickWeight = draft.distance * 2 >= total ? 1 : WEIGHT.earlyButQuick;
+    const size = sizeOf(draft, quicker > 0 ? quickWeight : WEIGHT.early);
     return size * Math.exp(clamp(quicker, -EFFORT.most, EFFORT.most) * EFFORT.gain);
 }
 
@@ -74,7 +76,7 @@ export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]):
         let sum = 0;
         set.forEach((draft) => {
             const weight =
-                weightOf(draft, sessionEase - (eases[index++] ?? 0)) * structureOf(draft, hasPatterns);
+                weightOf(draft, sessionEase - (eases[index++] ?? 0), total) * structureOf(draft, hasPatterns);
             sum += weight;
             if (weight <= heaviest) return;
             main = [draft];
