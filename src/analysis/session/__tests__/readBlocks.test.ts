@@ -80,6 +80,18 @@ describe('repeats that look alike', () => {
         expect(boardOf(laps)).toEqual(['main: 8 × 100 free']);
     });
 
+    test('where rests are kept strictly, a somewhat longer one ends the set', () => {
+        expect(boardOf('200@125r60 4x100@110r30 100@110r55 100@119r55').slice(1)).toEqual(['main: 5 × 100 free', 'cool-down: 100 free']);
+    });
+
+    test('easy repeats before and after fast ones are no part of their set', () => {
+        expect(mainText(`2x50@125 ${again(4, '50@90 50@125')} 3x50@118`)).toBe('4 × 50 free, 50 easy between');
+    });
+
+    test('a cool-down is no last step of a ladder', () => {
+        expect(mainText('300@112 8x200@102 4x150@102 2x100back@122')).not.toContain('back');
+    });
+
     test('a beginner’s slower stroke is no easy swim', () => {
         expect(mainText('50@180 50breast@280 2x50@178 2x50breast@270 50@182 50breast@290 50@175')).toBe(
             '9 × 50 free and breast',

@@ -24,8 +24,8 @@ const PACE_STEP = {
     leastGap: 0.03,
 };
 
-/** A long rest is both this many times the usual one and this much longer. */
-const LONG_REST = { times: 2, extraSec: 30, leastBeside: 3, leastInAll: 6 };
+/** A long rest is both this many times the usual one and this much longer. Less stands out where rests are kept strictly. */
+const LONG_REST = { loose: { times: 2, extraSec: 30 }, strict: { times: 1.4, extraSec: 20 }, strictWithinSec: 3 };
 const NEW_REST = { times: 1.4, extraSec: 8, sameCycleSec: 4 };
 
 /** Rests above this are long ones. It takes the lower median, as every other rest may be long. */
@@ -33,7 +33,9 @@ export function longRestSecOf(repeats: Side): number {
     if (repeats[0]?.restSec === null) return Infinity;
     const rests = restsIn(repeats);
     const usualSec = rests.sort((a, b) => a - b)[(rests.length - 1) >> 1] ?? Infinity;
-    return Math.max(usualSec * LONG_REST.times, usualSec + LONG_REST.extraSec);
+    const strictCount = rests.filter((restSec) => Math.abs(restSec - usualSec) <= LONG_REST.strictWithinSec).length;
+    const { times, extraSec } = strictCount * 2 >= rests.length && rests.length > 2 ? LONG_REST.strict : LONG_REST.loose;
+    return Math.max(usualSec * times, usualSec + extraSec);
 }
 
 /** Kit and a typed send-off are the swimmer's own word. */
@@ -88,19 +90,13 @@ function paceSign(before: Side, after: Side, leavesWarmUp: boolean, slowerStep: 
     return gap >= leastGap && gap > 3 * slope ? size / needed : 0;
 }
 
-/** Level repeats at one end of the run, beside fast ones that have easy swims among them. `work` starts at the break. */
-function levelEndSign(level: Side, work: Side): number {
-    const hardest = Math.min(...level.map(easeOf));
+/** Easy repeats throughout, beside fast ones that have easy swims among them. `work` starts at the break. */
+function allEasySign(easy: Side, work: Side): number {
+    const hardest = Math.min(...easy.map(easeOf));
     const areFast = work.map(({ ease }) => hardest - ease >= PACE_STEP.slower);
     const fastCount = areFast.filter(Boolean).length;
-    if (
-        !areFast[0] ||
-        fastCount < VIEW / 2 ||
-        fastCount === work.length ||
-        spreadOf(level) > PACE_STEP.fromWarmUp
-    )
-        return 0;
-    return level.length > 2 ? 1 : HINT;
+    if (!areFast[0] || fastCount < VIEW / 2 || fastCount === work.length) return 0;
+    return easy.length > 2 || (easy.length > 1 && easy[0]?.laps.first === 0) ? 1 : HINT;
 }
 
 function strokeSign(before: Side, after: Side): number {
@@ -123,14 +119,20 @@ function strokeSign(before: Side, after: Side): number {
     return isNamed && Math.min(before.length, after.length) === 1 && last.distance >= 100 ? 1 : HINT;
 }
 
+function longRestSign(before: Side, after: Side, longRestSec: number): number {
+    const last = before[before.length - 1] as MeasuredRepeat;
+    const next = after[0] as MeasuredRepeat;
+    const jump = next.ease - last.ease;
+    // Fast repeats may each have a long rest, and one more swim at the same pace is still part of its set.
+    const isOneOfMany = jump > PACE_STEP.quicker && [before.at(-3), after[1]].some((near) => near && (near.restSec ?? 0) > longRestSec && next.ease - near.ease > PACE_STEP.quicker);
+    const isOneMore = Math.min(before.length, after.length) === 1 && Math.abs(jump) < PACE_STEP.fromWarmUp && last.stroke === next.stroke;
+    return isOneOfMany || isOneMore || before.length + after.length <= VIEW ? HINT : 1;
+}
+
 function restSign(before: Side, after: Side, longRestSec: number): number {
     const betweenSec = before[before.length - 1]?.restSec;
     if (!betweenSec) return 0;
-    if (betweenSec > longRestSec)
-        return before.length + after.length >= LONG_REST.leastInAll &&
-            Math.max(before.length, after.length) >= LONG_REST.leastBeside
-            ? 1
-            : HINT;
+    if (betweenSec > longRestSec) return longRestSign(before, after, longRestSec);
 
     const [earlier, later] = [restsIn(before), restsIn(after)];
     if (earlier.length === 0 || later.length === 0) return 0;
@@ -162,8 +164,8 @@ export function breakSign(repeats: Side, start: number, index: number, longRestS
     // What is left of a swim's very first set is no cool-down while it is as long as what went before.
     const isLikelyFade = repeats[start]?.laps.first === 0 && repeats.length - index >= index - start;
     let pace = paceSign(before, after, isWarmUp, isLikelyFade ? PACE_STEP.beyondFade : PACE_STEP.slower);
-    if (jump >= PACE_STEP.slower && index + VIEW >= repeats.length)
-        pace ||= levelEndSign(after, [...before].reverse());
-    if (-jump >= PACE_STEP.slower && isWarmUp) pace ||= levelEndSign(before, after);
+    if (jump >= PACE_STEP.slower)
+        pace ||= allEasySign(after, [...before].reverse());
+    if (-jump >= PACE_STEP.slower && isWarmUp) pace ||= allEasySign(before, after);
     return pace + strokeSign(before, after) + restSign(before, after, longRestSec);
 }

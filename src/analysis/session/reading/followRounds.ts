@@ -6,7 +6,7 @@ import { edgeCost, offer, type Search, unevenness } from './search';
 const MOST_FLAWS = 5;
 
 /** Small costs, which settle what distances alone leave open. */
-const TIE_BREAK = { unevenness: 3, openEnd: 0.3, easyStart: 1.2, twoStrokes: 1.2, oddModel: 0.05 };
+const TIE_BREAK = { unevenness: 3, openEnd: 0.3, easyStart: 1.2, twoStrokes: 1.2, pause: 1.2, oddModel: 0.05 };
 
 /** Repeats are parted by pace later on. Here a jump in it only makes them yield a swim that another pattern wants. */
 const JUMP = { least: 0.09, cost: 5, mostCost: 1.7 };
@@ -14,8 +14,14 @@ const JUMP = { least: 0.09, cost: 5, mostCost: 1.7 };
 /** Only the first rounds are compared, so that small differences never add up to a reason for another line. */
 const ROUNDS_COMPARED = 6;
 const EASY_BETWEEN = 0.1;
+const PAUSE_SEC = 25;
 
 export const isEasier = (a: Place, b: Place) => a.like.ease - b.like.ease > EASY_BETWEEN;
+
+/** One of two like places has a far longer rest after it, as at the end of a set. */
+export function pausesApart({ like: a }: Place, { like: b }: Place): boolean {
+    return a.restSec !== null && b.restSec !== null && Math.abs(a.restSec - b.restSec) >= PAUSE_SEC;
+}
 
 /** A flawed round just before the model one, where taking it in is cheaper than writing it apart. */
 function roundBefore({ recorded, costs }: Search, start: number, period: number): Place[] {
@@ -75,7 +81,8 @@ function endCost(places: readonly Place[], period: number): number {
     const edge = endsEasy ? 0 : edgeCost(last, fellow);
     // A warm-up and a cool-down can look like one more round between them.
     const bothEdges = edge && edgeCost(first, places[period] as Place);
-    return edge + bothEdges + (isChancy ? TIE_BREAK.twoStrokes : 0);
+    const pause = last.like.restSec !== null && places.slice(-period, -1).some((place, slot) => pausesApart(place, places[places.length - 2 * period + slot] as Place));
+    return edge + bothEdges + (pause ? TIE_BREAK.pause : 0) + (isChancy ? TIE_BREAK.twoStrokes : 0);
 }
 
 /** Takes the `period` swims from `start` as the model round, and offers every count of rounds that follows it. */
@@ -104,6 +111,7 @@ export function followRounds(search: Search, start: number, period: number, line
         } else if (period > 1) {
             if (places.length < period * ROUNDS_COMPARED)
                 cost += (unevenness(fellow, place) * TIE_BREAK.unevenness) / period;
+            if (places.length < 2 * period && slot > 0 && pausesApart(places[slot - 1] as Place, places[places.length - 1] as Place)) cost += TIE_BREAK.pause;
             // A coach writes the work first, and the easy swim after it.
             if (places.length === period)
                 cost +=

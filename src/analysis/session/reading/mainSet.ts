@@ -24,6 +24,9 @@ const EFFORT = { gain: 5, most: 0.15 };
 /** Where nothing has a pattern, one or two swims are a main set only if they are this much of the session, or this much quicker. */
 const LONE_SET = { leastShare: 0.3, leastDistance: 200, quicker: 0.08 };
 
+/** A line in the last part of a swim is likely its cool-down, unless it is far the hardest. */
+const LATE = { share: 0.25, weight: 0.5, unlessQuicker: 0.1 };
+
 const LONG_SWIM = 800;
 const LONGEST_WARM_UP_SWIM = 500;
 
@@ -72,11 +75,15 @@ export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]):
     let main: Draft[] = [];
     let heaviest = 0;
     let index = 0;
+    let left = total;
     sets.forEach((set) => {
         let sum = 0;
         set.forEach((draft) => {
-            const weight =
-                weightOf(draft, sessionEase - (eases[index++] ?? 0), total) * structureOf(draft, hasPatterns);
+            const quicker = sessionEase - (eases[index++] ?? 0);
+ const isLate = left <= total * LATE.share && quicker < LATE.unlessQuicker;
+ left -= draft.distance;
+ const weight =
+                weightOf(draft, quicker, total) * (isLate ? LATE.weight : 1) * structureOf(draft, hasPatterns);
             sum += weight;
             if (weight <= heaviest) return;
             main = [draft];

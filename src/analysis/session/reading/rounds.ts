@@ -1,6 +1,6 @@
 /** Finds where repeats and rounds may start. Plain repeats are rounds of one swim. */
 import { MOST_LENGTHS_OUT, type Place } from './fit';
-import { followRounds, isEasier } from './followRounds';
+import { followRounds, isEasier, pausesApart } from './followRounds';
 import { COST, type Search, unevenness } from './search';
 
 /** These bounds keep the search linear in the number of laps. */
@@ -36,12 +36,16 @@ function isUnderWay({ lengthCounts: counts, costs }: Search, start: number, peri
     return true;
 }
 
-function isMidRun({ lengthCounts: counts, recorded }: Search, index: number): boolean {
+/** Whether a swim follows one of its distance, at no change of pace and after no unusual rest. */
+function runsOn({ lengthCounts: counts, recorded }: Search, index: number): boolean {
     if (index === 0 || counts[index - 1] !== counts[index]) return false;
-    return (
-        counts[index + 1] === counts[index] &&
-        unevenness(recorded[index - 1] as Place, recorded[index] as Place) < MID_RUN.paceSlack
-    );
+    const previous = recorded[index - 1] as Place;
+    const isAfterPause = index > 1 && pausesApart(previous, recorded[index - 2] as Place) && pausesApart(previous, recorded[index] as Place);
+    return !isAfterPause && unevenness(previous, recorded[index] as Place) < MID_RUN.paceSlack;
+}
+
+function isMidRun(search: Search, index: number): boolean {
+    return search.lengthCounts[index + 1] === search.lengthCounts[index] && runsOn(search, index);
 }
 
 /** The numbers of swims after which a change of distance comes again, with at most one side of it flawed. */
@@ -97,9 +101,7 @@ export function offerRounds(search: Search, start: number, period: number): void
     if ((!isFirstModel && !isSecondModel) || isUnderWay(search, start, period)) return;
 
     // A round doesn't end in the middle of like repeats.
-    const endsMidRun = counts[end - 2] === counts[end] && counts[end - 1] === counts[end];
-    if (endsMidRun && unevenness(recorded[end - 1] as Place, recorded[end] as Place) < MID_RUN.paceSlack)
-        return;
+    if (counts[end - 2] === counts[end] && runsOn(search, end)) return;
 
     const cost = COST.rounds + (isMidRun(search, start) || isMidRun(search, end) ? MID_RUN.cost : 0);
     if (isFirstModel) followModel(search, start, period, cost);
