@@ -81,11 +81,16 @@ describe('repeats that look alike', () => {
     });
 
     test('where rests are kept strictly, a somewhat longer one ends the set', () => {
-        expect(boardOf('200@125r60 4x100@110r30 100@110r55 100@119r55').slice(1)).toEqual(['main: 5 × 100 free', 'cool-down: 100 free']);
+        expect(boardOf('200@125r60 4x100@110r30 100@110r55 100@119r55').slice(1)).toEqual([
+            'main: 5 × 100 free',
+            'cool-down: 100 free',
+        ]);
     });
 
     test('easy repeats before and after fast ones are no part of their set', () => {
-        expect(mainText(`2x50@125 ${again(4, '50@90 50@125')} 3x50@118`)).toBe('4 × 50 free, 50 easy between');
+        expect(mainText(`2x50@125 ${again(4, '50@90 50@125')} 3x50@118`)).toBe(
+            '4 × 50 free, 50 easy between',
+        );
     });
 
     test('a cool-down is no last step of a ladder', () => {
@@ -149,6 +154,10 @@ describe('flaws', () => {
         ]);
     });
 
+    test('a pyramid survives a rung cut in two on its way up', () => {
+        expect(mainText(session('100@92 150@95 50@93 300@96 400@97 300@96 200@95 100@92'))).toBe('100 to 400 pyramid');
+    });
+
     test('two swims that merely add up are not one more repeat', () => {
         expect(mainText('500@112 4x400@90 100@92 300@95')).not.toContain('5 × 400');
     });
@@ -184,6 +193,10 @@ describe('flaws', () => {
 describe('the main set', () => {
     test('is not a warm-up, however long', () => {
         expect(mainText('9x100@102 300@94 200@93 100@90')).toBe('300 to 100 ladder');
+    });
+
+    test('is followed by no cool-down that is the day’s hardest swim', () => {
+        expect(boardOf(`300@110 ${again(3, '300@97 100breast@115')} 400@90`).at(-1)).toBe('other: 400 free');
     });
 
     test('spans the lines that come round again', () => {

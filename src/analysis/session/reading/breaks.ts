@@ -25,7 +25,11 @@ const PACE_STEP = {
 };
 
 /** A long rest is both this many times the usual one and this much longer. Less stands out where rests are kept strictly. */
-const LONG_REST = { loose: { times: 2, extraSec: 30 }, strict: { times: 1.4, extraSec: 20 }, strictWithinSec: 3 };
+const LONG_REST = {
+    loose: { times: 2, extraSec: 30 },
+    strict: { times: 1.4, extraSec: 20 },
+    strictWithinSec: 3,
+};
 const NEW_REST = { times: 1.4, extraSec: 8, sameCycleSec: 4 };
 
 /** Rests above this are long ones. It takes the lower median, as every other rest may be long. */
@@ -33,8 +37,11 @@ export function longRestSecOf(repeats: Side): number {
     if (repeats[0]?.restSec === null) return Infinity;
     const rests = restsIn(repeats);
     const usualSec = rests.sort((a, b) => a - b)[(rests.length - 1) >> 1] ?? Infinity;
-    const strictCount = rests.filter((restSec) => Math.abs(restSec - usualSec) <= LONG_REST.strictWithinSec).length;
-    const { times, extraSec } = strictCount * 2 >= rests.length && rests.length > 2 ? LONG_REST.strict : LONG_REST.loose;
+    const strictCount = rests.filter(
+        (restSec) => Math.abs(restSec - usualSec) <= LONG_REST.strictWithinSec,
+    ).length;
+    const { times, extraSec } =
+        strictCount * 2 >= rests.length && rests.length > 2 ? LONG_REST.strict : LONG_REST.loose;
     return Math.max(usualSec * times, usualSec + extraSec);
 }
 
@@ -124,8 +131,15 @@ function longRestSign(before: Side, after: Side, longRestSec: number): number {
     const next = after[0] as MeasuredRepeat;
     const jump = next.ease - last.ease;
     // Fast repeats may each have a long rest, and one more swim at the same pace is still part of its set.
-    const isOneOfMany = jump > PACE_STEP.quicker && [before.at(-3), after[1]].some((near) => near && (near.restSec ?? 0) > longRestSec && next.ease - near.ease > PACE_STEP.quicker);
-    const isOneMore = Math.min(before.length, after.length) === 1 && Math.abs(jump) < PACE_STEP.fromWarmUp && last.stroke === next.stroke;
+    const isOneOfMany =
+        jump > PACE_STEP.quicker &&
+        [before.at(-3), after[1]].some(
+            (near) => near && (near.restSec ?? 0) > longRestSec && next.ease - near.ease > PACE_STEP.quicker,
+        );
+    const isOneMore =
+        Math.min(before.length, after.length) === 1 &&
+        Math.abs(jump) < PACE_STEP.fromWarmUp &&
+        last.stroke === next.stroke;
     return isOneOfMany || isOneMore || before.length + after.length <= VIEW ? HINT : 1;
 }
 
@@ -164,8 +178,7 @@ export function breakSign(repeats: Side, start: number, index: number, longRestS
     // What is left of a swim's very first set is no cool-down while it is as long as what went before.
     const isLikelyFade = repeats[start]?.laps.first === 0 && repeats.length - index >= index - start;
     let pace = paceSign(before, after, isWarmUp, isLikelyFade ? PACE_STEP.beyondFade : PACE_STEP.slower);
-    if (jump >= PACE_STEP.slower)
-        pace ||= allEasySign(after, [...before].reverse());
+    if (jump >= PACE_STEP.slower) pace ||= allEasySign(after, [...before].reverse());
     if (-jump >= PACE_STEP.slower && isWarmUp) pace ||= allEasySign(before, after);
     return pace + strokeSign(before, after) + restSign(before, after, longRestSec);
 }

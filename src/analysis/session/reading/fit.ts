@@ -55,20 +55,18 @@ function isMiscount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredR
 /** Two laps as one swim, where no rest is known between them and their pace is right. */
 function cutInTwo({ start, like: a }: Place, { end, like: b }: Place, like: MeasuredRepeat): Place | null {
     const logPace = Math.log((a.timeSec + b.timeSec) / (a.distance + b.distance));
+    const shorter = Math.min(a.lengthCount, b.lengthCount);
     const mayBeOneSwim =
+ (shorter === 1 || a.stroke === b.stroke || a.stroke === 'mixed' || b.stroke === 'mixed') &&
         !a.typed &&
         (a.restSec ?? 0) <= LONGEST_STUMBLE_SEC &&
         a.isTechnique === b.isTechnique &&
         Math.abs(logPace - like.logPace) < MISCOUNT.paceSlack;
     if (!mayBeOneSwim) return null;
 
-    const areHalves = a.lengthCount === b.lengthCount;
-    const onlyInside =
-        Math.min(a.lengthCount, b.lengthCount) >
-        (a.stroke === b.stroke || a.stroke === 'mixed' ? MOST_LENGTHS_OUT : 1);
-    const cost = areHalves ? FLAW_COST.cutInHalf : FLAW_COST.cutInTwo;
-    const isStumble =
-        Math.min(a.lengthCount, b.lengthCount) * 3 <= Math.max(a.lengthCount, b.lengthCount) && !onlyInside;
+    const onlyInside = shorter > MOST_LENGTHS_OUT;
+    const cost = a.lengthCount === b.lengthCount ? FLAW_COST.cutInHalf : FLAW_COST.cutInTwo;
+    const isStumble = shorter * 4 <= a.lengthCount + b.lengthCount && !onlyInside;
     const support = isStumble ? FLAW_SUPPORT.plain : FLAW_SUPPORT.cut;
     return { start, end, lengthCount: a.lengthCount + b.lengthCount, like, cost, support, onlyInside };
 }

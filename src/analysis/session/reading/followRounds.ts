@@ -6,7 +6,14 @@ import { edgeCost, offer, type Search, unevenness } from './search';
 const MOST_FLAWS = 5;
 
 /** Small costs, which settle what distances alone leave open. */
-const TIE_BREAK = { unevenness: 3, openEnd: 0.3, easyStart: 1.2, twoStrokes: 1.2, pause: 1.2, oddModel: 0.05 };
+const TIE_BREAK = {
+    unevenness: 3,
+    openEnd: 0.3,
+    easyStart: 1.2,
+    twoStrokes: 1.2,
+    pause: 1.2,
+    oddModel: 0.05,
+};
 
 /** Repeats are parted by pace later on. Here a jump in it only makes them yield a swim that another pattern wants. */
 const JUMP = { least: 0.09, cost: 5, mostCost: 1.7 };
@@ -81,7 +88,11 @@ function endCost(places: readonly Place[], period: number): number {
     const edge = endsEasy ? 0 : edgeCost(last, fellow);
     // A warm-up and a cool-down can look like one more round between them.
     const bothEdges = edge && edgeCost(first, places[period] as Place);
-    const pause = last.like.restSec !== null && places.slice(-period, -1).some((place, slot) => pausesApart(place, places[places.length - 2 * period + slot] as Place));
+    const pause =
+        last.like.restSec !== null &&
+        places
+            .slice(-period, -1)
+            .some((place, slot) => pausesApart(place, places[places.length - 2 * period + slot] as Place));
     return edge + bothEdges + (pause ? TIE_BREAK.pause : 0) + (isChancy ? TIE_BREAK.twoStrokes : 0);
 }
 
@@ -111,7 +122,12 @@ export function followRounds(search: Search, start: number, period: number, line
         } else if (period > 1) {
             if (places.length < period * ROUNDS_COMPARED)
                 cost += (unevenness(fellow, place) * TIE_BREAK.unevenness) / period;
-            if (places.length < 2 * period && slot > 0 && pausesApart(places[slot - 1] as Place, places[places.length - 1] as Place)) cost += TIE_BREAK.pause;
+            if (
+                places.length < 2 * period &&
+                slot > 0 &&
+                pausesApart(places[slot - 1] as Place, places[places.length - 1] as Place)
+            )
+                cost += TIE_BREAK.pause;
             // A coach writes the work first, and the easy swim after it.
             if (places.length === period)
                 cost +=

@@ -16,7 +16,8 @@ function startOfCoolDown(lines: readonly Draft[], sessionEase: number): number {
     for (let swum = 0; start > 1; start--) {
         const { distance, repeats, ease } = lines[start - 1] as Draft;
         swum += distance;
-        const isEasy = ease - sessionEase >= (distance > COOL_DOWN.short ? COOL_DOWN.slower : -COOL_DOWN.slack);
+        const isEasy =
+            ease - sessionEase >= (distance > COOL_DOWN.short ? COOL_DOWN.slower : -COOL_DOWN.slack);
         if (swum > COOL_DOWN.longest || repeats.length > COOL_DOWN.mostRepeats || !isEasy) break;
     }
     return start;

@@ -24,7 +24,7 @@ function offerRungs(search: Search, shape: 'ladder' | 'pyramid', rungs: readonly
         support += rung.support;
         uneven += Math.max(0, unevenness(rungs[index - 1] as Place, rung) - UNEVENNESS.slack);
     }
-    if (support < 0) return;
+    if (support < (first.end - first.start > 1 ? 1 : 0)) return;
 
     const written =
         COST[shape] - RUNG_CREDIT.each * Math.min(rungs.length - RUNGS.least, RUNG_CREDIT.mostRungs);
@@ -91,6 +91,7 @@ function mayClimb(counts: readonly number[], start: number, a: number, b: number
     const previous = start > 0 ? (counts[start - 1] ?? 0) : -Infinity;
     return (
         Math.abs(next - b - step) <= 1 ||
+        (next === a && counts[start + 3] === a - step) ||
         counts[start + 3] === b + 2 * step ||
         counts[start + 4] === b + 2 * step ||
         (start > 1 && counts[start - 2] === a - 2 * step) ||

@@ -6,7 +6,7 @@ import { type MeasuredRepeat, paceAsHundred } from './repeats';
 
 /** A line weighs its distance, times those of these that apply. */
 const WEIGHT = {
-    single: 0.55,
+    single: 0.65,
     pair: 0.85,
     technique: 0.4,
     loneLength: 0.7,
@@ -80,10 +80,12 @@ export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]):
         let sum = 0;
         set.forEach((draft) => {
             const quicker = sessionEase - (eases[index++] ?? 0);
- const isLate = left <= total * LATE.share && quicker < LATE.unlessQuicker;
- left -= draft.distance;
- const weight =
-                weightOf(draft, quicker, total) * (isLate ? LATE.weight : 1) * structureOf(draft, hasPatterns);
+            const isLate = left <= total * LATE.share && quicker < LATE.unlessQuicker;
+            left -= draft.distance;
+            const weight =
+                weightOf(draft, quicker, total) *
+                (isLate ? LATE.weight : 1) *
+                structureOf(draft, hasPatterns);
             sum += weight;
             if (weight <= heaviest) return;
             main = [draft];

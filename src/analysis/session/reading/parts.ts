@@ -46,15 +46,14 @@ function countWarmUps(before: readonly Draft[], main: Draft): number {
     return count < 0 ? before.length : count;
 }
 
-/** Short repeats are quick without being hard, so they must be slower by the clock too. */
+/** Short repeats are quick without being hard, so they must be slower by the clock too: than the same stroke, if any. */
 function isNoHarder({ ease, work, line }: Draft, main: Draft, slower: number): boolean {
-    const isSlowerByClock = meanOf(work, 'logPace') - meanOf(main.work, 'logPace') >= slower;
-    const isFreeAfterStroke =
-        line.strokes[0] === 'free' && main.line.strokes.some((stroke) => stroke !== 'free');
-    return (
-        (isSlowerByClock || (isFreeAfterStroke && (work[0]?.distance ?? 0) >= 50)) &&
-        ease - main.ease >= slower - (line.strokes[0] === 'free' || work.length <= 2 ? COOL_DOWN.slack : 0)
-    );
+    const stroke = line.strokes[0];
+    const like = main.work.filter((repeat) => repeat.stroke === stroke);
+    const isSlowerByClock = meanOf(work, 'logPace') - meanOf(like.length > 0 ? like : main.work, 'logPace') >= slower;
+    const isFreeAfterStroke = stroke === 'free' && like.length === 0 && (work[0]?.distance ?? 0) >= 50;
+    const slack = stroke === 'free' || work.length <= 2 ? COOL_DOWN.slack : 0;
+    return (isSlowerByClock || isFreeAfterStroke) && ease - main.ease >= slower - slack;
 }
 
 /** A short last line if it is no harder than the main set, and otherwise lines that are easy for the session too. */
@@ -68,7 +67,7 @@ function countCoolDowns(after: readonly Draft[], main: Draft, sessionEase: numbe
             index > 0
                 ? COOL_DOWN.slower
                 : Math.min(COOL_DOWN.slower, (draft.repeats.length - 2.5) * COOL_DOWN.perRepeat);
-        return swum > longest || !isNoHarder(draft, main, slower);
+        return swum > longest || draft.ease < sessionEase - WARM_UP.slower || !isNoHarder(draft, main, slower);
     });
     return count < 0 ? after.length : count;
 }

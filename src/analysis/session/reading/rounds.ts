@@ -40,7 +40,10 @@ function isUnderWay({ lengthCounts: counts, costs }: Search, start: number, peri
 function runsOn({ lengthCounts: counts, recorded }: Search, index: number): boolean {
     if (index === 0 || counts[index - 1] !== counts[index]) return false;
     const previous = recorded[index - 1] as Place;
-    const isAfterPause = index > 1 && pausesApart(previous, recorded[index - 2] as Place) && pausesApart(previous, recorded[index] as Place);
+    const isAfterPause =
+        index > 1 &&
+        pausesApart(previous, recorded[index - 2] as Place) &&
+        pausesApart(previous, recorded[index] as Place);
     return !isAfterPause && unevenness(previous, recorded[index] as Place) < MID_RUN.paceSlack;
 }
 

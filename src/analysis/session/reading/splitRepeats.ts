@@ -9,7 +9,7 @@ const LEAST_LABELS = 8;
 const DESCENT = { leastRepeats: 3, gain: 0.04, wobble: 0.01 };
 
 /** The most that one round differs from the next in effort. Across strokes the measure is rougher. */
-const ONE_EFFORT = { sameStroke: 0.06, otherStroke: 0.2 };
+const ONE_EFFORT = { sameStroke: 0.06, descents: 0.1, otherStroke: 0.2 };
 
 type Round = readonly MeasuredRepeat[];
 
@@ -55,7 +55,7 @@ function areRounds(repeats: Round, period: number, end: number, longRestSec: num
                 usualStrokeOf(before) !== usualStrokeOf(after));
         if (!isNewRound || isMarkedApart(last, next) || before[0]?.isTechnique !== next.isTechnique)
             return false;
-        const slack = before[0]?.stroke === next.stroke ? ONE_EFFORT.sameStroke : ONE_EFFORT.otherStroke;
+        const slack = before[0]?.stroke === next.stroke ? (rests ? ONE_EFFORT.sameStroke : ONE_EFFORT.descents) : ONE_EFFORT.otherStroke;
         if (Math.abs(meanOf(before, 'ease') - meanOf(after, 'ease')) > slack) return false;
     }
     return true;
