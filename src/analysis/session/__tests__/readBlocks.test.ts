@@ -155,7 +155,9 @@ describe('flaws', () => {
     });
 
     test('a pyramid survives a rung cut in two on its way up', () => {
-        expect(mainText(session('100@92 150@95 50@93 300@96 400@97 300@96 200@95 100@92'))).toBe('100 to 400 pyramid');
+        expect(mainText(session('100@92 150@95 50@93 300@96 400@97 300@96 200@95 100@92'))).toBe(
+            '100 to 400 pyramid',
+        );
     });
 
     test('two swims that merely add up are not one more repeat', () => {

@@ -93,7 +93,11 @@ export function markEasyAmong(repeats: Group, sessionEase: number): void {
     if (changes < FAST_AND_EASY.leastChanges || fastSpread >= 2 * widest) return;
 
     // A small gap in no regular order is more likely a step of a descent.
-    const isRegular = [2, 3, 4, 5].some((period) => period * 2 <= repeats.length + 1 && areSlow.every((isSlow, index) => isSlow === areSlow[index % period]));
+    const isRegular = [2, 3, 4, 5].some(
+        (period) =>
+            period * 2 <= repeats.length + 1 &&
+            areSlow.every((isSlow, index) => isSlow === areSlow[index % period]),
+    );
     if (!isRegular && widest < EASY.slower) return;
 
     const isByTurns = changes === repeats.length - 1;

@@ -57,7 +57,7 @@ function cutInTwo({ start, like: a }: Place, { end, like: b }: Place, like: Meas
     const logPace = Math.log((a.timeSec + b.timeSec) / (a.distance + b.distance));
     const shorter = Math.min(a.lengthCount, b.lengthCount);
     const mayBeOneSwim =
- (shorter === 1 || a.stroke === b.stroke || a.stroke === 'mixed' || b.stroke === 'mixed') &&
+        (shorter === 1 || a.stroke === b.stroke || a.stroke === 'mixed' || b.stroke === 'mixed') &&
         !a.typed &&
         (a.restSec ?? 0) <= LONGEST_STUMBLE_SEC &&
         a.isTechnique === b.isTechnique &&

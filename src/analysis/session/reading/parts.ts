@@ -50,7 +50,8 @@ function countWarmUps(before: readonly Draft[], main: Draft): number {
 function isNoHarder({ ease, work, line }: Draft, main: Draft, slower: number): boolean {
     const stroke = line.strokes[0];
     const like = main.work.filter((repeat) => repeat.stroke === stroke);
-    const isSlowerByClock = meanOf(work, 'logPace') - meanOf(like.length > 0 ? like : main.work, 'logPace') >= slower;
+    const isSlowerByClock =
+        meanOf(work, 'logPace') - meanOf(like.length > 0 ? like : main.work, 'logPace') >= slower;
     const isFreeAfterStroke = stroke === 'free' && like.length === 0 && (work[0]?.distance ?? 0) >= 50;
     const slack = stroke === 'free' || work.length <= 2 ? COOL_DOWN.slack : 0;
     return (isSlowerByClock || isFreeAfterStroke) && ease - main.ease >= slower - slack;
@@ -67,7 +68,9 @@ function countCoolDowns(after: readonly Draft[], main: Draft, sessionEase: numbe
             index > 0
                 ? COOL_DOWN.slower
                 : Math.min(COOL_DOWN.slower, (draft.repeats.length - 2.5) * COOL_DOWN.perRepeat);
-        return swum > longest || draft.ease < sessionEase - WARM_UP.slower || !isNoHarder(draft, main, slower);
+        return (
+            swum > longest || draft.ease < sessionEase - WARM_UP.slower || !isNoHarder(draft, main, slower)
+        );
     });
     return count < 0 ? after.length : count;
 }

@@ -70,7 +70,6 @@ function isPlain({ line, repeats, work }: Draft): boolean {
         line.rounds === 1 &&
         line.shape !== 'pyramid' &&
         work.length === repeats.length &&
-        !line.kit &&
         !repeats[0]?.swum[0].sendOffSec
     );
 }

@@ -55,7 +55,12 @@ function areRounds(repeats: Round, period: number, end: number, longRestSec: num
                 usualStrokeOf(before) !== usualStrokeOf(after));
         if (!isNewRound || isMarkedApart(last, next) || before[0]?.isTechnique !== next.isTechnique)
             return false;
-        const slack = before[0]?.stroke === next.stroke ? (rests ? ONE_EFFORT.sameStroke : ONE_EFFORT.descents) : ONE_EFFORT.otherStroke;
+        const slack =
+            before[0]?.stroke === next.stroke
+                ? rests
+                    ? ONE_EFFORT.sameStroke
+                    : ONE_EFFORT.descents
+                : ONE_EFFORT.otherStroke;
         if (Math.abs(meanOf(before, 'ease') - meanOf(after, 'ease')) > slack) return false;
     }
     return true;
