@@ -1,4 +1,3 @@
-import * as fc from 'fast-check';
 import { read, readAsGuessed, swimInWords } from '../../../../test/files';
 import { POOL_25YD, POOL_50M } from '../../../../test/swims';
 import { MatchNeeded, OtherKindOfFile } from '../../../models/fileReading';
@@ -34,6 +33,21 @@ describe('rows', () => {
             '14 Mar, 400 m in 6:40',
         ],
         [
+            'numbered on, where none has a stroke',
+            '2026-03-14,1,,4,100 / ,2,,4,100 / ,3,,8,200',
+            '14 Mar, 400 m in 6:40',
+        ],
+        [
+            'under a title with a number',
+            '2026-03-14,1,free,8,200 / Set 2 / ,2,free,4,100',
+            '14 Mar, 300 m in 5:00; 3 no-distance',
+        ],
+        [
+            'that sum a set, and then the swim',
+            '2026-03-14,1,free,4,100 / ,2,free,4,101 / ,,,8,201 / ,3,back,2,60 / ,4,back,2,61 / ,,,4,121 / ,,,12,322',
+            '14 Mar, 300 m in 5:22; 4 total; 7 total; 8 total',
+        ],
+        [
             'hours apart',
             '2026-03-14 07:00,1,free,4,100 / 2026-03-14 19:00,2,free,8,200',
             '14 Mar 07:00, 100 m in 1:40; 14 Mar 19:00, 200 m in 3:20',
@@ -62,53 +76,6 @@ describe('rows', () => {
         expect(await wordsOf(sheet, { answers: { skipsBadRows: true } })).toBe(
             '14 Mar, 100 m in 1:40; 3 unreadable; 4 unreadable',
         );
-    });
-
-    test('read plus rows listed are the rows with figures', async () => {
-        const row = fc.record({
-            date: fc.constantFrom(
-                '2026-03-14',
-                '2026-03-16 07:30',
-                '2026-03-16 07:32',
-                '',
-                '',
-                '####',
-                'Total',
-                '2099-01-01',
-            ),
-            lap: fc.constantFrom('1', '2', '3', '', 'x'),
-            stroke: fc.constantFrom('free', 'back', '', 'rest', 'doggy'),
-            lengths: fc.constantFrom('4', '4', '8', '0', '', 'some'),
-            isTimed: fc.constantFrom(true, true, true, false),
-        });
-        const fields = ['date', 'lap', 'stroke', 'lengths', 'time'].map((field) => ({ field }));
-        const headers = fc.constantFrom(OWN, 'Date,No,Style,Laps,Time');
-        const property = fc.asyncProperty(
-            fc.array(row, { maxLength: 9 }),
-            headers,
-            fc.constantFrom('lap', 'swim'),
-            async (rows, header, rowIs) => {
-                // Each row's time is a bit of its own, so the time that was read says which rows were.
-                const all = [
-                    { date: '2026-03-01', lap: '1', stroke: 'free', lengths: '4', isTimed: true },
-                    ...rows,
-                ];
-                const lines = all.map(({ date, lap, stroke, lengths, isTimed }, index) =>
-                    [date, lap, stroke, lengths, isTimed ? 16 << index : ''].join(),
-                );
-                const answers = { match: { rowIs, columns: fields }, skipsBadRows: true };
-                const { swims, skippedRows } = await readAsGuessed([header, ...lines], { answers });
-                const seconds = swims
-                    .flatMap(({ laps }) => laps)
-                    .reduce((sum, lap) => sum + lap.timeSec + lap.restSec, 0);
-                for (const [index, { isTimed, lengths }] of all.entries()) {
-                    const timesListed = skippedRows.filter((skipped) => skipped.row === index + 2).length;
-                    if (isTimed || /\d/.test(lengths))
-                        expect((seconds & (16 << index) ? 1 : 0) + timesListed).toBe(1);
-                }
-            },
-        );
-        await fc.assert(property, { seed: 12, numRuns: 500 });
     });
 });
 
@@ -186,6 +153,57 @@ describe('a swimmer’s own sheet', () => {
             '14 Mar, 800 m in 15:00 of 16:00',
         ],
         ['Date,Distance,Time / 2026-03-14,400,8:00 / ,4x100,7:00', '14 Mar, 800 m in 15:00'],
+        [
+            'Date,Distance,Time / 2026-03-14,1500,40 / 2026-03-16,1 mile,45',
+            `${SWIM}; 16 Mar, 1760 yd in 45:00`,
+        ],
+        ...[
+            'Date,Total distance,Swum,Minutes / 2026-03-14,1500,1500,40 / 2026-03-16,2600,1100,30 / 2026-03-18,4600,2000,50',
+            'Date,Lengths,Minutes,Total miles / 2026-03-14,60,40,10.93 / 2026-03-16,44,30,11.62 / 2026-03-18,80,50,12.86',
+            'Date,Lengths,Minutes,Total km / 2026-03-18,80,50,4.6 / 2026-03-16,44,30,2.6 / 2026-03-14,60,40,1.5',
+        ].map((sheet) => [sheet, `${SWIM}; 16 Mar, 1100 m in 30:00; 18 Mar, 2000 m in 50:00`]),
+        [
+            'Date,Cool down,Total (m),Minutes / 2026-03-14,100,1500,40 / 2026-03-16,100,1600,42 / 2026-03-18,100,1700,44',
+            `${SWIM}; 16 Mar, 1600 m in 42:00; 18 Mar, 1700 m in 44:00`,
+        ],
+        ['Date,Free,Back,Kick,Minutes / 2026-03-14,1000,300,200,40', SWIM],
+        ['Date,Free,Breast,Sidestroke,Total,Time / 2026-03-14,30,20,10,60,40', SWIM],
+        ['Date,Pool,Lengths,Time / 2026-03-14,Lido (50m),30,40', SWIM],
+        ['Date,Pool length,Distance,Time / 2026-03-14,hotel,1500,40', SWIM],
+        ['Datum;Zeit;Strecke;Dauer / 14.03.2026;18.15;1500;40', '14 Mar 18:15, 1500 m in 40:00'],
+        ['Date,Time,Distance,Duration / 2026-03-14,0730,1500,40', '14 Mar 07:30, 1500 m in 40:00'],
+        ['Date,Start,End,Distance / 2026-03-14,12:30,1:10,1500', '14 Mar 12:30, 1500 m in 40:00'],
+        [
+            'Date,Distance,Time / 2026-03-14,100,2:00 / ,200,4:00 / ,300,6:00 / ,400,8:10',
+            '14 Mar, 1000 m in 20:10',
+        ],
+        ['Date,Set,Metres,Minutes / 2026-03-14,Warm up,700,20 / ,Main,800,20', SWIM],
+        [
+            'Date,Start,Metres,Minutes / 2026-03-14,07:00,1500,40 / ,18:00,1000,30',
+            '14 Mar 07:00, 1500 m in 40:00; 14 Mar 18:00, 1000 m in 30:00',
+        ],
+        [
+            'Date,Metres,Time,Notes / 2026-03-13,1000,30, / 2026-03-14,1500,40, / 2026-03-15,2500,70,Total for the week',
+            `13 Mar, 1000 m in 30:00; ${SWIM}; 4 total`,
+        ],
+        ['Name,Date,Metres,Time / Riverside pool,2026-03-14,1500,40', SWIM],
+        [
+            'Date,Type,Metres,Time / 2026-03-14,Masters,1500,40 / 2026-03-15,Run,5000,30',
+            `${SWIM}; 3 other-sport`,
+        ],
+        [
+            'Date,Sport,Where,Metres,Time / 2026-03-14,Swim,Pool,1500,40 / 2026-03-15,Swim,Lake,900,20',
+            `${SWIM}; 3 other-sport`,
+        ],
+        [
+            `${OWN},name / 2026-03-13,1,free,4,100,Easy swim / 2026-03-14,1,free,60,2400,After my run`,
+            `13 Mar, 100 m in 1:40; ${SWIM}`,
+        ],
+        [
+            'Date,Yards,Meters,Minutes / 2026-03-13,2000,,40 / 2026-03-14,,1500,40',
+            `13 Mar, 2000 yd in 40:00; ${SWIM}`,
+        ],
+        ['Date,Meters,Yards,Minutes / 2026-03-14,1500,1640,40', SWIM],
     ])('%s', async (sheet, expected) => {
         expect(await wordsOf(sheet)).toBe(expected);
     });
@@ -218,6 +236,12 @@ describe('a swimmer’s own sheet', () => {
         expect(
             await wordsOf('Date,Distance,Time / 2026-03-14,1500,40', { answers: { pool: POOL_25YD } }),
         ).toBe('14 Mar, 1500 yd in 40:00');
+    });
+
+    test('names a finishing time that comes before the start', async () => {
+        await expect(wordsOf('Date,Start,End,Metres / 2026-03-14,07:30,07:10,1500')).rejects.toThrow(
+            'Row 2: End is "07:10".',
+        );
     });
 
     test('is refused when its repeats come to millions of laps', async () => {

@@ -16,7 +16,7 @@ const UNTIL = /^(?:[-–]|to) ?(\d\d?)(?:[:.]([0-5]\d))? ?(?:[ap]m)?$/;
 const WESTERN_ZONE = /^-((0\d|1[0-2])(:00)?|0[39]:30)$/;
 
 const AFTERNOON = ['p', '下午', '午後', '오후'];
-const LONGEST_VISIT_SEC = 4 * 3600;
+export const LONGEST_VISIT_SEC = 4 * 3600;
 const FURTHEST_ZONE_HOURS = 14;
 
 /** Takes lower-case text. Null for anything else, and for a dash that cannot mean what it is said to. */

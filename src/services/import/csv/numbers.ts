@@ -115,12 +115,13 @@ export function parseDistance(text: string, columnUnit?: FieldUnit): Distance {
     return { value, unit: unit === 'm' || unit === 'yd' ? unit : undefined };
 }
 
-/** "25", "25 yd pool", "33 1/3" or "SCY". */
+/** "25", "25 yd pool", "Lido (50m)", "33 1/3" or "SCY". */
 export function parsePool(text: string, columnUnit?: FieldUnit): Distance {
     const spelledOut = text
         .replace(/^(?=sc[my]$)/i, '25')
         .replace(/^(?=lcm$)/i, '50')
         .replace(/^33 ?1[/⁄]3/, '33.33')
         .replace(/ ?pool$/i, '');
-    return parseDistance(spelledOut, columnUnit);
+    const [, inName] = /^\D*(\d\d(?:[.,]\d\d?)? ?(?:m|yds?))\b\D*$/i.exec(spelledOut) ?? [];
+    return parseDistance(inName ?? spelledOut, columnUnit);
 }

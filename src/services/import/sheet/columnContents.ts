@@ -1,6 +1,7 @@
 /** A sheet's columns with some of their values, and what those must look like for a heading to be believed. */
 import type { Field } from '../../../models/columnMatch';
 import { isWithin, POOL_LENGTH } from '../../../models/limits';
+import { median } from '../../../utils/maths';
 import { parseClockTime } from '../csv/clockTimes';
 import { looksLikeDate } from '../csv/dates';
 import { isBlank, parseDistance, parseNumber, parsePool, parseSeconds } from '../csv/numbers';
@@ -23,6 +24,9 @@ export interface Column extends Heading {
 
 /** Earlier than this, "1:05" is a duration. */
 const POOLS_OPEN_SEC = 4 * 3600;
+
+/** A sum in kilometres or miles is rounded, so its steps can be this far off. */
+const STEP_TOLERANCE = 0.05;
 
 export function samplesOf(rows: readonly Row[], column: number, count = ROWS_TO_TELL): string[] {
     const cells: string[] = [];
@@ -51,10 +55,11 @@ const secondsOfDay = (cell: string) => parseClockTime(cell.toLowerCase())?.secon
 const holdsTimes = ({ figures }: Column) => mostly(figures, (cell) => parseSeconds(cell) >= 0);
 const holdsFlags = ({ cells }: Column) => cells.every((cell) => /^(yes|no|true|false|[xyn01])$/i.test(cell));
 
+/** "7:30", "7.30", "7h30" or "7am"; and "1815" too, where another is "0730". */
 export function mayBeTimesOfDay({ figures }: Column): boolean {
     return (
-        figures.length > 0 &&
-        figures.every((cell) => cell.includes(':') && secondsOfDay(cell) >= POOLS_OPEN_SEC)
+        figures.some((cell) => /^0|^\D*\d\d?\D/.test(cell)) &&
+        figures.every((cell) => secondsOfDay(cell) >= POOLS_OPEN_SEC)
     );
 }
 
@@ -87,21 +92,25 @@ function holdsLapNumbers({ figures, name }: Column, all: readonly Column[]): boo
     return counts && isFromOne && !all.some(holdsSetNumbers);
 }
 
-/** "Total time" beside "Time", or "Total distance" beside "Laps", is the sum so far if it grows with each row's. */
+/** A total is the sum so far if it grows by each row's own figure, down the sheet or up it. */
 function isRunningTotal(column: Column, all: readonly Column[]): boolean {
+    if (!column.key.includes('total')) return false;
     const valuesOf = ({ figures }: Column) =>
-        figures.slice(0, 2).map((cell) => parseSeconds(cell, 'sec', 10));
-    const [first = NaN, second = NaN] = valuesOf(column);
+        figures.slice(0, Math.min(4, column.figures.length)).map((cell) => parseSeconds(cell, 'sec', 10));
+    const sums = valuesOf(column);
+    const toOlder = (sums[0] ?? NaN) > (sums[1] ?? NaN) ? 1 : -1;
+    const steps = sums.map((sum, row) => sum - (sums[row + toOlder] ?? 0));
     const growsWith = (other: Column) => {
-        const [itsFirst = NaN, itsSecond = NaN] = valuesOf(other);
-        return itsSecond > 0 && (second - first) / first === itsSecond / itsFirst;
+        const rates = valuesOf(other).map((value, row) => (steps[row] ?? NaN) / value);
+        const rate = median(rates);
+        const inStep = steps.filter((_, row) => Math.abs((rates[row] ?? NaN) / rate - 1) < STEP_TOLERANCE);
+        const isAlike =
+            other.name === column.name || (column.name === 'distance' && /^l(ap|ength)s$/.test(other.name));
+        // The oldest sum may carry on from earlier rows, but equal steps alone could be a swimmer building up.
+        const carriesOn = inStep.length === steps.length - 1 && new Set(inStep).size > 1;
+        return (isAlike || rate === 1) && (inStep.length === steps.length || carriesOn);
     };
-    const isItsSource = ({ name }: Column) =>
-        name === column.name || (column.name === 'distance' && /^l(ap|ength)s$/.test(name));
-    return (
-        column.key.includes('total') &&
-        all.some((other) => other !== column && isItsSource(other) && growsWith(other))
-    );
+    return steps.length > 1 && all.some((other) => other !== column && growsWith(other));
 }
 
 const HOLDS: Partial<Record<Field, (column: Column, all: readonly Column[]) => boolean>> = {

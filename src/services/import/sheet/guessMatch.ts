@@ -3,7 +3,7 @@ import { type ColumnMatch, type Field, FIELDS, hasField } from '../../../models/
 import type { Unit } from '../../../models/swim';
 import { maxBy, median, minBy } from '../../../utils/maths';
 import { parseStroke } from '../csv/strokeNames';
-import { cellOf, mostly, type Table } from '../csv/table';
+import { cellOf, mostly, type Row, type Table } from '../csv/table';
 import {
     type Column,
     columnsOf,
@@ -80,7 +80,7 @@ function matchDate(columns: readonly Column[]): void {
 /** A column for each stroke adds up, unless one has their total. Failing any heading, the largest round numbers are it. */
 function matchDistance(columns: readonly Column[]): void {
     const isOfAStroke = (column: Column) =>
-        column.topics.some(parseStroke) &&
+        (column.topics.some(parseStroke) || /^(kick|other)$/.test(column.name)) &&
         column.figures.length > 0 &&
         couldHold('distance', column, columns);
     const found = holding(columns, 'distance', 'lengths');
@@ -89,13 +89,29 @@ function matchDistance(columns: readonly Column[]): void {
     const round = unlabelledOf(columns).filter(({ figures }) =>
         mostly(figures, (cell) => distanceIn(cell) > 0 && distanceIn(cell) % 25 === 0),
     );
+    const total = freeOf(columns).find(
+        (column) => column.name === 'total' && couldHold('distance', column, columns),
+    );
     if (byStroke.length > 1)
-        give(found[0]?.field ?? (round.length > 0 ? 'distance' : 'lengths'), ...byStroke);
+        give(found[0]?.field ?? (round.length > 0 ? 'distance' : 'lengths'), ...(total ? [total] : byStroke));
     else if (found.length === 0)
         give(
             'distance',
             maxBy(round, ({ figures }) => distanceIn(figures[0] ?? '')),
         );
+}
+
+/** "Yards" beside "Meters", each filled in on its own days. */
+function matchOtherUnit(columns: readonly Column[], { rows }: Table): void {
+    const [first] = holding(columns, 'distance');
+    const other = freeOf(columns).find(
+        ({ name, distanceUnit }) =>
+            name === first?.name && [distanceUnit, first.distanceUnit].sort().join() === 'm,yd',
+    );
+    if (!first || !other || other.key.includes('total') !== first.key.includes('total')) return;
+    const isFilled = (row: Row, { index }: Column) => /[1-9]/.test(cellOf(row, index));
+    const own = rows.filter((row) => isFilled(row, other));
+    if (mostly(own, (row) => !isFilled(row, first))) give('distance', other);
 }
 
 function matchTime(
@@ -149,7 +165,10 @@ function areLaps(samples: readonly SampleRow[], columns: readonly Column[]): boo
             .join('');
     const days = new Set(samples.map(dayOf).filter(Boolean));
     const isShort = median(samples.map(({ metres }) => metres)) <= LONGEST_USUAL_LAP_M;
-    const areLapLike = isShort || holding(columns, 'lap', 'rest', 'sendOff').length > 0;
+    const areLapLike =
+        isShort ||
+        columns.some(({ name }) => name === 'set') ||
+        holding(columns, 'lap', 'rest', 'sendOff').length > 0;
     return holding(columns, 'reps').length > 0 || (samples.length >= 1.5 * days.size && areLapLike);
 }
 
@@ -161,11 +180,17 @@ export function guessMatch(table: Table, usual: Unit): ColumnMatch {
     if (isOwn) for (const column of columns) column.field = requiredFieldOf(column.key);
     if (columns.some(holdsSetNumbers)) for (const column of holding(columns, 'lap')) column.field = undefined;
     matchByHeadings(columns);
-    if (isOwn) return matchAs('lap');
+    if (isOwn) {
+        // Rows with lengths and a stroke were swum, whatever their session is called.
+        for (const column of holding(columns, 'sport'))
+            if (/name$|^workout$/.test(column.key)) column.field = undefined;
+        return matchAs('lap');
+    }
 
     const hasHeadings = holding(columns, ...MEASURES).length > 0;
     if (holding(columns, 'date').length === 0) matchDate(columns);
     matchDistance(columns);
+    matchOtherUnit(columns, table);
     const samples = sampleRowsOf(table, matchAs('swim'));
     const rowIs = areLaps(samples, columns) ? 'lap' : 'swim';
     matchTime(columns, samples, rowIs, hasHeadings);

@@ -39,9 +39,12 @@ function poolOf(row: Row, cells: MatchedCells, isStrict: boolean): Partial<Pool>
     if (unitText && !unit && !(cells.has('distance') && parseDistanceUnit(unitText))) {
         throw cells.refusal(row, 'unit', 'The unit must be m or yd.');
     }
-    if (!poolText || (!isStrict && parseNumber(poolText) === 0)) return { unit };
+    if (!poolText) return { unit };
 
     const stated = parsePool(poolText, unit ?? cells.units.pool);
+    // Programs write 0 for no pool. People write its name, which costs a stated distance nothing.
+    if (!isStrict && (stated.value === 0 || (Number.isNaN(stated.value) && cells.has('distance'))))
+        return { unit };
     const problem = Number.isNaN(stated.value)
         ? 'It must be a length, such as 25 or 25 yd.'
         : unit && stated.unit !== unit && !cells.has('distance')

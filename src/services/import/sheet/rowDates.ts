@@ -2,13 +2,14 @@
 import type { DateQuestion, ReadOptions } from '../../../models/fileReading';
 import type { Start } from '../../../models/swim';
 import { startProblem } from '../../../models/validation';
-import { parseClockTime } from '../csv/clockTimes';
+import { LONGEST_VISIT_SEC, parseClockTime } from '../csv/clockTimes';
 import { dateAdvice, dateReaderOf, type DateReader } from '../csv/dates';
 import { parseNumber } from '../csv/numbers';
 import type { Row } from '../csv/table';
 import type { MatchedCells } from './matchedCells';
 
 const FURTHEST_ZONE_MIN = 14 * 60;
+const HALF_DAY_SEC = 12 * 3600;
 
 export class RowDates {
     readonly questions: DateQuestion[];
@@ -90,6 +91,9 @@ export class RowDates {
         const seconds = clock
             ? clock.seconds - ((startSec + start.utcOffsetMin * 60) % 86_400)
             : (this.read(text, row)?.startAt ?? NaN) / 1000 - startSec;
-        return seconds > 0 ? seconds : null;
+        if (seconds > 0) return seconds;
+        // From 12:30 to 1:10, or past midnight.
+        const roundTheClock = clock ? (seconds + 2 * HALF_DAY_SEC) % HALF_DAY_SEC : 0;
+        return roundTheClock > 0 && roundTheClock <= LONGEST_VISIT_SEC ? roundTheClock : null;
     }
 }

@@ -66,6 +66,8 @@ export function timesOf(
     // An activity list may give no moving time, and a watch that was left running spoils the time with rests.
     if ((timeSec ?? 0) === 0 && durationSec !== null)
         return { timeSec: checked('duration', durationSec), durationSec: null };
+    if (!cells.has('time') && cells.has('endTime'))
+        throw cells.refusal(row, 'endTime', 'It must be a time of day after the start.');
     const movingSec = checked('time', timeSec);
     const withRests = asSwimmable(
         cells.text(row, 'duration'),

@@ -1,10 +1,11 @@
 /** Settles the pool of each swim in a sheet: as stated, as answered, or as its distances suggest. */
 import { isWholeLengths, poolOf } from '../../../analysis/metrics/pools';
 import type { ReadOptions } from '../../../models/fileReading';
-import { exactLengthOf, type Pool } from '../../../models/swim';
+import { exactLengthOf, type Pool, type Unit } from '../../../models/swim';
 import { poolLengthProblem } from '../../../models/validation';
 import { toMetres } from '../../../utils/units';
 import { assumedUnit } from '../assumedUnit';
+import { mostly } from '../csv/table';
 import type { MatchedCells } from './matchedCells';
 import type { Entry } from './sortRows';
 
@@ -18,9 +19,11 @@ export interface SheetPool {
 
 const SHORT_COURSE = 25;
 
-/** For swims that name no pool: the swimmer's own, unless the sheet's distances say otherwise. */
+/** For swims that name no pool: the swimmer's own, unless most of the sheet's distances say otherwise. */
 export function likelyPool(entries: readonly Entry[], usual: Pool): Pool {
-    const unit = entries.find(({ swum }) => swum?.distance?.unit)?.swum?.distance?.unit ?? usual.unit;
+    const distances = entries.flatMap(({ swum }) => swum?.distance ?? []);
+    const other: Unit = usual.unit === 'm' ? 'yd' : 'm';
+    const unit = mostly(distances, (distance) => distance.unit === other) ? other : usual.unit;
     const shortCourse = { length: SHORT_COURSE, unit };
     const fits = (pool: Pool) =>
         entries.every(

@@ -14,7 +14,7 @@ import { rowReader, type SwumRow } from './readRow';
 import { RowDates } from './rowDates';
 import { NOT_A_TIME } from './rowTimes';
 import { isOtherSport, openWaterIn } from './sports';
-import { totalFinder } from './totals';
+import { type Neighbours, totalFinder } from './totals';
 
 export interface Entry {
     row: Row;
@@ -43,8 +43,8 @@ const hasDigit = (text: string) => /\d/.test(text);
 /** Why a row is no pool swim, or null. */
 function otherSportOf(row: Row, cells: MatchedCells, layout: Layout): string | null {
     if (isOtherSport(row, cells)) return `${quoted(cells.text(row, 'sport'))} is not a pool swim.`;
-    const place = cells.match.rowIs === 'swim' && !cells.has('sport') && openWaterIn(row);
-    if (place) return `${quoted(place)} is not a pool.`;
+    const place = cells.match.rowIs === 'swim' && !layout.isKnown && openWaterIn(row);
+    if (place && place !== cells.text(row, 'sport')) return `${quoted(place)} is not a pool.`;
     return layout.isOpenWater?.(row) ? 'It has no pool length, and seems to be in open water.' : null;
 }
 
@@ -59,6 +59,7 @@ class RowSorter {
     /** In a list of several sports, a row that names none is no swim. */
     private readonly namesItsSwims: boolean;
     private otherSport: string | null = null;
+    private neighbours: Neighbours = { before: undefined, after: undefined };
 
     constructor(
         rows: readonly Row[],
@@ -74,8 +75,9 @@ class RowSorter {
             !this.areLaps && rows.some((row) => cells.text(row, 'sport') && !isOtherSport(row, cells));
     }
 
-    take(row: Row): void {
+    take(row: Row, neighbours: Neighbours): void {
         const { cells, dates, areLaps } = this;
+        this.neighbours = neighbours;
         const continuesSport =
             areLaps && cells.has('sport') && !cells.text(row, 'sport') && !dates.isNewDate(row);
         if (!continuesSport) this.otherSport = otherSportOf(row, cells, this.layout);
@@ -91,8 +93,17 @@ class RowSorter {
             if (!(error instanceof BadRow)) throw error;
             this.skip(row, 'unreadable', error.reason);
         }
-        // In a diary of swims alone, a date serves one row.
-        if (!areLaps && !this.namesItsSwims) dates.forget();
+        if (areLaps) return;
+        // In a diary of swims alone, a date serves one row, unless the next says when that day it was.
+        const isSameDay =
+            !this.beside('after', 'date') &&
+            (this.beside('after', 'session') || this.beside('after', 'startTime'));
+        if (!this.namesItsSwims && !isSameDay) dates.forget();
+    }
+
+    private beside(side: keyof Neighbours, field: Field): string {
+        const row = this.neighbours[side];
+        return row ? this.cells.text(row, field) : '';
     }
 
     private skip(row: Row, kind: SkippedRow['kind'], reason: string): void {
@@ -111,8 +122,11 @@ class RowSorter {
     private passOver(row: Row): void {
         const { cells, dates } = this;
         const text = (field: Field) => cells.text(row, field);
-        if (/[\d#]/.test(text('date')) && !COMMENT.test(text('date'))) dates.enter(row);
         const isDated = dates.hasOwnDate(row);
+        // "Set 2" is no garbled date, if the laps count on under it.
+        const isTitle =
+            !isDated && /[a-z]/i.test(text('date')) && parseNumber(this.beside('after', 'lap')) > 1;
+        if (/[\d#]/.test(text('date')) && !COMMENT.test(text('date')) && !isTitle) dates.enter(row);
         const understood = [isDated && text('date'), text('startTime'), text('lap')];
         const isStray = (cell: string, column: number) =>
             hasDigit(cell) && !understood.includes(cell) && cell !== cells.header.cells[column];
@@ -127,7 +141,7 @@ class RowSorter {
         const above = this.entries.at(-1)?.lapNumber ?? null;
         if (hasStroke && (lapNumber !== null || above === null)) return true;
         const isInCount = lapNumber === 1 || Math.abs((lapNumber ?? NaN) - (above ?? NaN)) === 1;
-        return (isInCount && !this.cells.has('stroke')) || this.dates.isNewDate(row);
+        return (isInCount && !this.beside('before', 'stroke')) || this.dates.isNewDate(row);
     }
 
     private takeFigures(row: Row): void {
@@ -140,7 +154,7 @@ class RowSorter {
         const number = lapText ? parseNumber(lapText.replace(/^(lap|#) ?|\.$/i, '')) : null;
         const hasStroke = parseStroke(cells.text(row, 'stroke')) !== null;
         const amounts = amountsOf(row, cells);
-        const total = this.totalOf(row, amounts, this.isNamed(row, number, hasStroke));
+        const total = this.totalOf(row, amounts, this.isNamed(row, number, hasStroke), this.neighbours);
         if (total) return this.skip(row, 'total', total);
 
         dates.enter(row);
@@ -190,6 +204,8 @@ export async function sortRows(
     options: ReadOptions,
 ): Promise<SortedRows> {
     const sorter = new RowSorter(rows, cells, layout, options);
-    await inSteps(rows, options.checkpoint, (row) => sorter.take(row));
+    await inSteps([...rows.entries()], options.checkpoint, ([index, row]) =>
+        sorter.take(row, { before: rows[index - 1], after: rows[index + 1] }),
+    );
     return { entries: sorter.entries, skippedRows: sorter.skippedRows, questions: sorter.dates.questions };
 }

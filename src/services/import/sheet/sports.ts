@@ -4,13 +4,13 @@ import { mostly, type Row } from '../csv/table';
 import type { MatchedCells } from './matchedCells';
 
 const SWIM =
-    /swim|pool|schwimm|nata[tcç]|piscin|nuoto|zwem|^sim(ning|bass)|sv[øö]mm|uinti|pływa|plaván|плаван|бассейн|泳|スイム|수영/i;
+    /swim|pool|^(masters|squad|lido)$|schwimm|nata[tcç]|piscin|nuoto|zwem|^sim(ning|bass)|sv[øö]mm|uinti|pływa|plaván|плаван|бассейн|泳|スイム|수영/i;
 
 const OPEN_WATER =
-    /open[ _-]?water|\bows?\b|lake|\bsea\b|ocean|river|wild|swim[ _-]?run|frei(ge)?w[aä]sser|eaux? libre|abiertas|abert[ao]|\bmar\b|\bmer\b|acque libere|öppet|åbent|åpent|avovesi|otwart|открыт|公开水域|开放水域|オープン/i;
+    /open[ _-]?water|\bows?\b|\b(lake|sea|ocean|river|wild)(\b|_|swim)|swim[ _-]?run|frei(ge)?w[aä]sser|eaux? libre|abiertas|abert[ao]|\bmar\b|\bmer\b|acque libere|öppet|åbent|åpent|avovesi|otwart|открыт|公开水域|开放水域|オープン/i;
 
 const OTHER_SPORT =
-    /run(ning)?$|jog|ride$|bik|cycl|walk|hik|gym|yoga|strength|weight|\brow|\bski(ing)?$|lauf|\brad|course à|vélo|carrera|cicl|corsa|corrida|fiets|löp/i;
+    /run(ning)?$|jog|ride$|bik|cycl|walk|hik|^(gym|yoga|strength|weight)|\brow|\bski(ing)?$|lauf|\brad|course à|vélo|carrera|cicl|corsa|corrida|fiets|löp/i;
 
 export const isPoolSport = (name: string) => SWIM.test(name) && !OPEN_WATER.test(name);
 

@@ -1,11 +1,16 @@
 /** Finds the rows of a sheet that sum up others, and would double the distance if they were read. */
-import type { Row } from '../csv/table';
+import { cellOf, type Row } from '../csv/table';
 import type { Amounts } from './amounts';
 import type { MatchedCells } from './matchedCells';
 import { RunningSums } from './runningSums';
 
-/** "Week total" is a label wherever it stands. */
-const ENDS_IN_TOTAL = /(^| )((sub)?totals?|sum(me|mary)?|gesamt):?$/i;
+export interface Neighbours {
+    before: Row | undefined;
+    after: Row | undefined;
+}
+
+/** "Week total" or "Total for March" is a label wherever it stands. */
+const TOTAL_LABEL = /(^| )((sub)?totals?|sum(me|mary)?|gesamt):?$|^totals? for /i;
 
 /** "Average" and "Total Immersion" may be only remarks. */
 const SUM_WORD =
@@ -22,11 +27,19 @@ function labelOf({ cells: texts }: Row, { header, match }: MatchedCells, isNamed
         if (!SUM_WORD.test(text)) continue;
         const field = match.columns[column]?.field;
         if (field === 'lap' || field === 'date') return 'sure';
-        if (!isNamed && (column === 0 || (field !== 'note' && (field || ENDS_IN_TOTAL.test(text)))))
+        if (!isNamed && (column === 0 || (field !== 'note' && (field || TOTAL_LABEL.test(text)))))
             return 'sure';
-        if (ENDS_IN_TOTAL.test(text) && header.cells[column]) label = 'likely';
+        if (TOTAL_LABEL.test(text) && header.cells[column]) label = 'likely';
     }
     return label;
+}
+
+/** A total ends its swim, or looks unlike its laps. The 300 of "100, 200, 300, 400" does neither. */
+function isAmidLaps(row: Row, { before, after }: Neighbours, cells: MatchedCells): boolean {
+    if (!before || !after || !['', cells.text(row, 'date')].includes(cells.text(after, 'date'))) return false;
+    return [before, after].every((other) =>
+        cells.header.cells.every((_, column) => !cellOf(row, column) === !cellOf(other, column)),
+    );
 }
 
 /**
@@ -35,11 +48,11 @@ function labelOf({ cells: texts }: Row, { header, match }: MatchedCells, isNamed
  */
 export function totalFinder(
     cells: MatchedCells,
-): (row: Row, amounts: Amounts, isNamed: boolean) => string | null {
+): (row: Row, amounts: Amounts, isNamed: boolean, neighbours: Neighbours) => string | null {
     const asWritten = new RunningSums();
     const withRepeats = new RunningSums();
     let isAboveNamed = false;
-    return (row, { reps, lengths, distance, timeSec, durationSec }, isNamed) => {
+    return (row, { reps, lengths, distance, timeSec, durationSec }, isNamed, neighbours) => {
         const size = distance?.value ?? lengths ?? 0;
         const seconds = timeSec ?? durationSec;
         const label = labelOf(row, cells, isNamed);
@@ -50,7 +63,12 @@ export function totalFinder(
             const isBare = seconds === null && !cells.text(row, 'sendOff');
             // A total's time may take in rests that no row shows.
             const isLonger = isAboveNamed && above.count > 2 && (seconds ?? 0) > above.seconds;
-            if (label || cells.match.rowIs === 'swim' || isBare || isExact || isLonger)
+            if (
+                label ||
+                cells.match.rowIs === 'swim' ||
+                isBare ||
+                ((isExact || isLonger) && !isAmidLaps(row, neighbours, cells))
+            )
                 return `It is the total of the ${above.count} rows above it.`;
         }
         if (label === 'sure') return 'It is marked as a total or an average.';
