@@ -6,5 +6,9 @@ module.exports = function metroConfigFor(projectRoot) {
     config.watchFolders = [__dirname];
     // In a browser, expo-sqlite runs as WebAssembly.
     config.resolver.assetExts.push('wasm');
+    // A module runs when it is first used, so start-up doesn't wait for the readers, the planner or other screens.
+    config.transformer.getTransformOptions = async () => ({
+        transform: { experimentalImportSupport: true, inlineRequires: true },
+    });
     return config;
 };

@@ -80,3 +80,13 @@ export function withTotalAddedUp(form: LogForm): LogForm {
 export function isEmpty({ rows, whole, duration, note, effort }: LogForm): boolean {
     return rows.every(isBlank) && isBlank(whole) && !duration && !note && !effort;
 }
+
+/** For a swimmer who left sooner than the board said. Untimed sets then share the total instead. */
+export function withoutSendOffs(form: LogForm): LogForm {
+    return {
+        ...form,
+        rows: form.rows.map((row) =>
+            lapOfRow(row, form.pool).sendOffSec ? { ...row, sendOff: '', rest: '' } : row,
+        ),
+    };
+}

@@ -1,6 +1,6 @@
 /** What is wrong with a log form, cell by cell, by the same limits that check every swim. */
 import { BLANK_LAP } from '../analysis/corrections/lapEdits';
-import { elapsedSecOf, lapDistance, lapPaceSecPer100M } from '../analysis/metrics/totals';
+import { distanceOf, elapsedSecOf, lapDistance, lapPaceSecPer100M } from '../analysis/metrics/totals';
 import { HUMAN_LIMIT_SEC_PER_100_M } from '../models/limits';
 import { type Cell, DURATION_CELL, type LogForm, ROW_FIELDS, type RowField } from '../models/logForm';
 import { exactLengthOf, type Lap, type Pool } from '../models/swim';
@@ -23,7 +23,7 @@ export interface CellProblem {
     message: string;
 }
 
-const HOW_TO_KEY = 'key 45:00 as 4500';
+const HOW_TO_KEY = 'key 45:00 as 4500 or 1:05:00 as 10500';
 
 const LEAST_SEND_OFF_SEC_PER_100_M = 50;
 
@@ -123,7 +123,7 @@ function totalProblem(form: LogForm, { rows, laps, totalSec }: FormReading): Cel
             ? `The total can’t be less than the ${formatClock(elapsedSec)} of laps and rests.`
             : null) ??
         (starved
-            ? `${formatClock(totalSec)} is too short for these sets. Check them, and ${HOW_TO_KEY}.`
+            ? `${formatClock(totalSec)} is too short for ${formatDistance(distanceOf({ pool: form.pool, laps }), form.pool.unit)}. Check that no distance was keyed as lengths, and ${HOW_TO_KEY}.`
             : null);
     return message ? { cell: DURATION_CELL, message } : null;
 }

@@ -4,7 +4,7 @@ import { REFERENCE_PACE_SEC } from '../models/limits';
 import { type Cell, DURATION_CELL, type LogForm } from '../models/logForm';
 import { isTechniqueWork } from '../models/swim';
 import { dayOfSwim, dayOnPhone } from '../utils/days';
-import { formatClock, formatDistance, formatPace } from '../utils/format';
+import { formatClock, formatDistance, formatPace, formatPool } from '../utils/format';
 import { distanceInTime, hasNewPace } from './problems';
 import { type FormReading, hasOwnTotal, readForm, type RowReading } from './readForm';
 
@@ -16,6 +16,7 @@ export type Question =
 
 /** In seconds per 100 m. */
 const SLOWEST = { swimming: REFERENCE_PACE_SEC.max, technique: 480, withRests: 600 };
+const WRONG_POOL_SLOWDOWN = 1.8;
 const LONGEST_REST_SEC = 10 * 60;
 
 /** From here, one lap is more likely a whole session than one swim. */
@@ -61,6 +62,28 @@ function totalSlips(form: LogForm, { laps, durationSec }: FormReading): Question
     return [{ kind: 'slip', text, reason, cell: DURATION_CELL }];
 }
 
+/** Lengths counted in the wrong pool make a whole swim half as quick as it was. */
+function poolSlips(
+    { pool, totalsOnly }: LogForm,
+    { rows }: FormReading,
+    referenceSecPer100M: number,
+): Question[] {
+    const timed = rows.filter(({ lap }) => !lap.timeEstimated && !isTechniqueWork(lap.stroke));
+    const [first] = timed;
+    const isSlow = (reading: RowReading) =>
+        hasNewPace(reading) &&
+        lapPaceSecPer100M(reading.lap, pool) > referenceSecPer100M * WRONG_POOL_SLOWDOWN;
+    if (totalsOnly || !first || !timed.every(isSlow)) return [];
+    return [
+        {
+            kind: 'slip',
+            text: `${distanceInTime(first.lap, pool)}?`,
+            reason: `That is about half your usual speed. Was it a ${formatPool(pool)} pool?`,
+            cell: { row: first.place, field: 'time' },
+        },
+    ];
+}
+
 /** One long lap sets records, which it mustn't if it is a session's total. */
 function nonStopQuestions(form: LogForm, { laps, totalSec }: FormReading): Question[] {
     const [lap] = laps;
@@ -76,11 +99,12 @@ function nonStopQuestions(form: LogForm, { laps, totalSec }: FormReading): Quest
 }
 
 /** For a form with no problems. */
-export function formQuestions(form: LogForm, now: number): Question[] {
+export function formQuestions(form: LogForm, now: number, referenceSecPer100M = Infinity): Question[] {
     const reading = readForm(form);
     const isDayInDoubt = form.startAssumed && dayOfSwim(form) !== dayOnPhone(now);
     return [
         ...reading.rows.flatMap((row) => rowSlips(row, form)),
+        ...poolSlips(form, reading, referenceSecPer100M),
         ...totalSlips(form, reading),
         ...nonStopQuestions(form, reading),
         ...(isDayInDoubt ? [{ kind: 'day', text: 'Which day was this swim?' } as const] : []),

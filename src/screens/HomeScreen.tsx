@@ -41,7 +41,7 @@ export default function HomeScreen() {
             title="This week"
             eyebrow={formatDayAs(today, 'EEEE d MMMM')}
             aside={home.data && weekInBrief(home.data[0], unit)}
-            footer={<AddSwimButtons />}
+            footer={<AddSwimButtons mostlyTypes={home.data?.[1]?.workout.source === 'manual'} />}
         >
             <Loaded query={home}>
                 {([week, last, plan]) => (

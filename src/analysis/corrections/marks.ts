@@ -1,4 +1,5 @@
 /** What the swimmer says about a swim or its laps, without changing a figure. */
+import { isEqual } from 'es-toolkit/predicate';
 import type { LapRange } from '../../models/session';
 import type { Kit, Lap, LapMarks, Remarks } from '../../models/swim';
 import { amend, type Amendable } from './amend';
@@ -26,6 +27,13 @@ export function withKit<S extends Amendable>(swim: S, laps: LapRange, kit: reado
 /** "Don't count this", and the way back. */
 export function withExcluded<S extends Amendable>(swim: S, laps: LapRange, excluded: boolean): S {
     return markLaps(swim, (index) => (isIn(index, laps) ? { excluded } : {}));
+}
+
+/** Some laps with the equal ones beside them: a typed 10 × 100 is one time, and counts or doesn't as a whole. */
+export function withEqualLaps(laps: readonly Lap[], { first, last }: LapRange): LapRange {
+    while (first > 0 && isEqual(laps[first - 1], laps[first])) first--;
+    while (last < laps.length - 1 && isEqual(laps[last + 1], laps[last])) last++;
+    return { first, last };
 }
 
 /** Null leaves the main set to be read from the laps again. */

@@ -3,7 +3,13 @@ import { useRoutes } from '../../hooks/ui/useRoutes';
 import Button from '../common/Button';
 import Row from '../common/Row';
 
-export default function AddSwimButtons({ onLeave }: { onLeave?: () => void }) {
+interface AddSwimButtonsProps {
+    onLeave?: () => void;
+    /** Makes logging the main action. */
+    mostlyTypes?: boolean;
+}
+
+export default function AddSwimButtons({ onLeave, mostlyTypes }: AddSwimButtonsProps) {
     const routes = useRoutes();
     const leaving = (go: () => void) => () => {
         onLeave?.();
@@ -15,13 +21,14 @@ export default function AddSwimButtons({ onLeave }: { onLeave?: () => void }) {
                 grow
                 label="Import"
                 icon="tray-arrow-down"
+                look={mostlyTypes ? 'secondary' : 'primary'}
                 onPress={leaving(() => routes.navigate('Import'))}
             />
             <Button
                 grow
                 label="Log manually"
                 icon="pencil-outline"
-                look="secondary"
+                look={mostlyTypes ? 'primary' : 'secondary'}
                 onPress={leaving(() => routes.navigate('Log', { kind: 'new' }))}
             />
         </Row>

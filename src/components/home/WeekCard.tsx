@@ -27,7 +27,7 @@ function Goal({ goal, done, share, percent, isReached }: GoalProgress) {
         >
             <Stack gap="sm">
                 <Row spread wrap>
-                    <Figure large value={value} unit={`/ ${target}`} />
+                    <Figure large value={value} unit={`/\u00A0${target}`} />
                     <Row gap="xs">
                         {isReached && <Icon name="check-circle" ink="accent" />}
                         <AppText variant="title" ink="accent">{`${percent}%`}</AppText>

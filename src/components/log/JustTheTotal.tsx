@@ -1,6 +1,6 @@
 /** A swim as a distance and a time. */
 import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { KIT_NAMES } from '../../data/kit';
 import { STROKE_WORDS } from '../../data/labels';
 import type { LogEditor } from '../../hooks/forms/useLogForm';
@@ -28,10 +28,14 @@ interface JustTheTotalProps {
     above: ReactNode;
 }
 
+/** Here the pad leaves little room above it. */
+const SHORT_SCREEN = 700;
+
 export default function JustTheTotal({ editor, reading, above }: JustTheTotalProps) {
     const styles = useStyles();
     const { typing, form, problems, update, change } = editor;
     const { whole, pool, nonStop } = form;
+    const isShort = useWindowDimensions().height < SHORT_SCREEN;
     const { focus } = typing;
     const [isAskingStroke, setAskingStroke] = useState(false);
     const { stroke, kit = [] } = lapOfRow(whole, pool);
@@ -48,7 +52,12 @@ export default function JustTheTotal({ editor, reading, above }: JustTheTotalPro
             <Tap
                 aria-label={`${FIELD_WORDS[field].label}: ${text} ${unit}`.trim()}
                 onPress={() => update((before) => focusedIn(before, 'whole', column))}
-                style={[styles.tile, isFocused && styles.focused, isWrong && styles.wrong]}
+                style={[
+                    styles.tile,
+                    isShort && styles.short,
+                    isFocused && styles.focused,
+                    isWrong && styles.wrong,
+                ]}
             >
                 <AppText variant="caption" ink="secondary">
                     {FIELD_WORDS[field].label}
@@ -125,6 +134,7 @@ const useStyles = themedStyles((colors) => ({
         borderColor: colors.raised,
         backgroundColor: colors.card,
     },
+    short: { paddingVertical: space.xs },
     focused: { borderColor: colors.accent },
     wrong: { borderColor: colors.danger },
 }));

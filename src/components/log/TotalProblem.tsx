@@ -1,7 +1,7 @@
-/** What is wrong with a swim's total time, and the way to have it added up instead. */
+/** What is wrong with a swim's total time, and the ways to make it fit. */
 import { StyleSheet } from 'react-native';
 import type { LogEditor } from '../../hooks/forms/useLogForm';
-import { withTotalAddedUp } from '../../logForm/edits';
+import { withoutSendOffs, withTotalAddedUp } from '../../logForm/edits';
 import { formProblems } from '../../logForm/problems';
 import { space } from '../../theme';
 import Button from '../common/Button';
@@ -12,17 +12,26 @@ import Stack from '../common/Stack';
 export default function TotalProblem({ editor: { form, problems, change } }: { editor: LogEditor }) {
     const problem = problems.find(({ cell }) => cell.row === null);
     if (!problem) return null;
-    const addedUp = withTotalAddedUp(form);
+    const waysOut = [
+        { label: 'Drop the send-offs', mended: withoutSendOffs(form) },
+        { label: 'Add them up', mended: withTotalAddedUp(form) },
+    ].filter(({ mended }) => formProblems(mended).length < problems.length);
     return (
-        <Row style={styles.row}>
-            <Stack grow>
-                <FieldNote problem={problem.message} />
-            </Stack>
-            {formProblems(addedUp).length < problems.length && (
-                <Button compact look="link" label="Add them up" onPress={() => change(addedUp)} />
-            )}
-        </Row>
+        <Stack style={styles.problem}>
+            <FieldNote problem={problem.message} />
+            <Row wrap>
+                {waysOut.map(({ label, mended }) => (
+                    <Button
+                        key={label}
+                        compact
+                        look="secondary"
+                        label={label}
+                        onPress={() => change(mended)}
+                    />
+                ))}
+            </Row>
+        </Stack>
     );
 }
 
-const styles = StyleSheet.create({ row: { paddingLeft: space.xs } });
+const styles = StyleSheet.create({ problem: { gap: space.xs, paddingLeft: space.xs } });

@@ -38,7 +38,13 @@ export default function Stepper({ name, value, unit, range, step, large, onChang
                 onPress={() => moveTo(Math.ceil(steps) - 1)}
             />
             <Tap aria-label={`${name}: ${shown}`} onPress={() => setKeying(true)} style={styles.value}>
-                <AppText variant={large ? 'display' : 'strong'} align="center">
+                <AppText
+                    variant={large ? 'display' : 'strong'}
+                    maxFontSizeMultiplier={1.3}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    align="center"
+                >
                     {shown}
                 </AppText>
             </Tap>

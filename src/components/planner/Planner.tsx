@@ -7,13 +7,15 @@ import type { FocusSet } from '../../models/focusSet';
 import { totalDistance } from '../../planner/blocks';
 import { withTimes } from '../../planner/targets';
 import { durationWords } from '../../planner/words';
-import { formatDistance } from '../../utils/format';
+import { formatDistance, formatPool } from '../../utils/format';
 import { listed } from '../../utils/words';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import Chip from '../common/Chip';
 import Row from '../common/Row';
 import Screen from '../common/Screen';
 import Sheet from '../common/Sheet';
+import PoolSheet from '../pickers/PoolSheet';
 import PaceNote from './PaceNote';
 import PlanChoicesForm from './PlanChoicesForm';
 import PlanParts from './PlanParts';
@@ -34,6 +36,7 @@ export default function Planner({
     const timed = withTimes(plan, start.swimmer);
     const actions = usePlanActions();
     const [isAsking, setAsking] = useState(false);
+    const [isChoosingPool, setChoosingPool] = useState(false);
     const atStake = [
         ...(start.atStake.times ? ['the times that you have typed for it'] : []),
         ...(start.atStake.ticks ? ['the sets that you have ticked off'] : []),
@@ -65,11 +68,29 @@ export default function Planner({
         </>
     );
     return (
-        <Screen title={PLANNER_TITLE} footer={footer}>
+        <Screen
+            title={PLANNER_TITLE}
+            footer={footer}
+            actions={
+                <Chip
+                    name="Pool"
+                    icon="pool"
+                    label={formatPool(plan.pool)}
+                    onPress={() => setChoosingPool(true)}
+                />
+            }
+        >
             <PlanChoicesForm choices={planner.choices} unit={unit} onChoose={planner.choose} />
             {plan.targetDurationMin !== null && <TimeTargetNote planner={planner} />}
             <PaceNote planner={planner} timed={timed} />
             <PlanParts plan={timed} swapperOf={planner.swapperOf} />
+            {isChoosingPool && (
+                <PoolSheet
+                    pool={plan.pool}
+                    onChoose={planner.setPool}
+                    onClose={() => setChoosingPool(false)}
+                />
+            )}
             {isAsking && (
                 <Sheet title="Replace your next workout?" onClose={() => setAsking(false)}>
                     <AppText ink="secondary">{`The saved plan goes, with ${listed(atStake)}.`}</AppText>

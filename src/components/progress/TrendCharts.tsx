@@ -97,7 +97,9 @@ export default function TrendCharts({ trends, onShowAll }: TrendChartsProps) {
                     caption="on average"
                 />
             )}
-            {referenceSecPer100M && (
+            {referenceSecPer100M?.values.some(
+                (pace) => pace !== null && pace !== referenceSecPer100M.overall,
+            ) && (
                 <TrendCard
                     {...paceCard}
                     title="Reference over time"

@@ -9,7 +9,7 @@ import type { KeyValueStore } from '../../services/dependencies';
 import { PALETTES } from '../../theme';
 
 export default function Theme({ store, children }: { store: KeyValueStore; children: ReactNode }) {
-    const { flags, isRead } = useFlagsIn(store);
+    const flags = useFlagsIn(store);
     const chosen = flags.theme === 'phone' ? null : flags.theme;
     const onPhone = useColorScheme() === 'light' ? 'light' : 'dark';
     const colors = PALETTES[chosen ?? onPhone];
@@ -27,7 +27,7 @@ export default function Theme({ store, children }: { store: KeyValueStore; child
     return (
         <PaletteContext value={colors}>
             <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
-            <View style={[styles.app, { backgroundColor: colors.page }]}>{isRead && children}</View>
+            <View style={[styles.app, { backgroundColor: colors.page }]}>{children}</View>
         </PaletteContext>
     );
 }

@@ -5,6 +5,6 @@ import type { IconName } from '../common/Icon';
 export const SOURCE_ICONS: Record<Source, IconName> = {
     fit: 'watch',
     csv: 'file-delimited-outline',
-    manual: 'pencil-outline',
+    manual: 'dialpad',
     strava: 'sync',
 };

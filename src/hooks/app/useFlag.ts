@@ -9,9 +9,9 @@ const QUERY_KEY = ['flags'];
 const DEFAULTS = flagsOf({});
 
 /** The defaults stand in while the flags are being read, or if they can't be. */
-export function useFlagsIn(store: KeyValueStore): { flags: Flags; isRead: boolean } {
-    const { data = DEFAULTS, isFetched } = useQuery({ queryKey: QUERY_KEY, queryFn: () => loadFlags(store) });
-    return { flags: data, isRead: isFetched };
+export function useFlagsIn(store: KeyValueStore): Flags {
+    const { data = DEFAULTS } = useQuery({ queryKey: QUERY_KEY, queryFn: () => loadFlags(store) });
+    return data;
 }
 
 export function useFlag<Name extends FlagName>(name: Name): [Flags[Name], (value: Flags[Name]) => void] {
@@ -23,5 +23,5 @@ export function useFlag<Name extends FlagName>(name: Name): [Flags[Name], (value
             queries.setQueryData<Flags>(QUERY_KEY, (flags = DEFAULTS) => ({ ...flags, [name]: value })),
         onError: (error) => showError(error, 'That choice couldn’t be remembered.'),
     });
-    return [useFlagsIn(store).flags[name], mutate];
+    return [useFlagsIn(store)[name], mutate];
 }

@@ -10,6 +10,7 @@ import { showError } from '../../services/device/toasts';
 import { useFlag } from '../app/useFlag';
 import { useServices } from '../app/useServices';
 import { useSaveLog } from '../mutations/useSaveLog';
+import { useCurrentPaces } from '../queries/useCurrentPaces';
 import type { LogStart } from './useLogStart';
 
 /** Never changes, so that a row needn't be drawn again for a key in another. */
@@ -32,6 +33,7 @@ function useKeptDraft({ subject, fresh }: LogStart, form: LogForm): void {
 export function useLogForm(start: LogStart) {
     const { subject, workout, fresh, draft, totalGhost } = start;
     const { now } = useServices();
+    const reference = useCurrentPaces().data?.reference;
     const [extent] = useFlag('logDistanceAs');
     const [gap] = useFlag('logRestAs');
     const begin = (form: LogForm) => {
@@ -54,7 +56,9 @@ export function useLogForm(start: LogStart) {
         const [problem] = formProblems(form);
         setTriedToSave(problem !== undefined);
         if (problem) return update((before) => pointedAt(before, problem.cell));
-        const open = formQuestions(form, now()).find(({ text }) => !settled.includes(text));
+        const open = formQuestions(form, now(), reference?.secPer100M).find(
+            ({ text }) => !settled.includes(text),
+        );
         setQuestion(open ?? null);
         if (!open) await saving.store(form);
     }

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import type { FocusSet, PlanGoal } from '../../models/focusSet';
 import { PLAN_DISTANCE } from '../../models/limits';
 import type { Plan } from '../../models/plan';
-import type { Pool, RaceStroke } from '../../models/swim';
+import { isSamePool, type Pool, type RaceStroke } from '../../models/swim';
 import { blockDistance } from '../../planner/blocks';
 import { MAIN_SHARE, makePlan, type PlanInputs, seedForAnother } from '../../planner/makePlan';
 import { withBlockSwapped } from '../../planner/swapBlock';
@@ -43,7 +43,7 @@ export type PlannerState = ReturnType<typeof usePlanner>;
 export function usePlanner({ swimmer, habits, usualMetres }: PlannerStart, focusSet: FocusSet | undefined) {
     const { now } = useServices();
     const profile = useProfile();
-    const pool = focusSet?.pool ?? profile.pool;
+    const [pool, setPool] = useState(focusSet?.pool ?? profile.pool);
     const [fitsRests, setFitsRests] = useFlag('plansFitRests');
     const [choices, setChoices] = useState((): PlanChoices => ({
         goal: focusSet?.goal ?? 'endurance',
@@ -66,7 +66,8 @@ export function usePlanner({ swimmer, habits, usualMetres }: PlannerStart, focus
             targetDistance: by === 'distance' ? distance : null,
             targetDurationMin: by === 'time' ? minutes : null,
         };
-        const isFocused = focusSet?.goal === goal && focusSet.stroke === stroke;
+        const isFocused =
+            focusSet?.goal === goal && focusSet.stroke === stroke && isSamePool(focusSet.pool, pool);
         return { request, focusSet: isFocused ? focusSet : null, swimmer, habits, fitsRests, seed };
     }, [choices, focusSet, swimmer, habits, fitsRests, pool]);
 
@@ -86,6 +87,7 @@ export function usePlanner({ swimmer, habits, usualMetres }: PlannerStart, focus
         inputs,
         plan,
         setFitsRests,
+        setPool,
         choose: (change: Partial<PlanChoices>) => setChoices({ ...choices, ...change }),
         regenerate: () => setChoices({ ...choices, seed: seedForAnother(plan, inputs) }),
         /** What swaps a block, where there is another to take its place. */

@@ -1,5 +1,5 @@
 /** "Don't count this" and the way back: takes a time's laps out of the records, or puts them in again, with Undo. */
-import { withExcluded } from '../../analysis/corrections/marks';
+import { withEqualLaps, withExcluded } from '../../analysis/corrections/marks';
 import { Refusal } from '../../models/errors';
 import type { DatedEffort } from '../../models/views';
 import { loadWorkouts } from '../../services/database/loadWorkouts';
@@ -15,7 +15,8 @@ export function useCountEffort() {
             await database.write(async (sql) => {
                 const [workout] = await loadWorkouts(sql, [effort.workoutId]);
                 if (!workout) throw new Refusal('This workout has been deleted.');
-                await updateWorkout(sql, withExcluded(workout, effort.laps, !counts), now(), checkpoint);
+                const laps = withEqualLaps(workout.laps, effort.laps);
+                await updateWorkout(sql, withExcluded(workout, laps, !counts), now(), checkpoint);
             });
             showToast(`${formatEffort(effort)} ${counts ? 'counts again' : 'no longer counts'}`, {
                 label: 'Undo',
