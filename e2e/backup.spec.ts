@@ -3,6 +3,7 @@ import { afterStatement, withEndRuined } from '../test/damage';
 import { chooseBackup, downloadOf, openBackupScreen } from './support/backups';
 import { expect, FOUR_HUNDREDS, historyFile, SAMPLE_FIT, test } from './support/fixtures';
 import { changeLogFile, fillStorage } from './support/storage';
+import { Swimmer } from './support/swimmer';
 
 async function backUp(swimmer) {
     await openBackupScreen(swimmer);
@@ -204,3 +205,37 @@ test.describe('"Open with Lanenote"', { tag: '@import' }, () => {
         await expect(swimmer.text('2,000 m').first()).toBeVisible();
     });
 });
+
+// Only storage on disk fails a write with an exception, which leaves SQLite's COMMIT half done.
+test(
+    'a save that ran out of room is never finished by a later one',
+    { tag: '@backup' },
+    async ({ playwright, launchOptions, viewport }, testInfo) => {
+        const context = await playwright.chromium.launchPersistentContext(testInfo.outputPath('profile'), {
+            ...launchOptions,
+            viewport,
+        });
+        const swimmer = new Swimmer(await context.newPage());
+        const failToImport = async (count) => {
+            const freeSomeSpace = await fillStorage(swimmer.page);
+            await swimmer.preview(historyFile(count));
+            await swimmer.tap(/^Save [\d,]+\sworkouts/);
+            await expect(swimmer.text('Storage is full, so nothing was changed')).toBeInViewport();
+            await swimmer.tap('Back', 'Discard', 'Back');
+            return freeSomeSpace;
+        };
+        await swimmer.page.goto(process.env.APP_URL);
+        await swimmer.onboard();
+        await (
+            await failToImport(500)
+        )();
+        await swimmer.logSwim(FOUR_HUNDREDS);
+        await swimmer.page.reload();
+        await workoutList(swimmer, 1);
+
+        await swimmer.openTab('Home');
+        await failToImport(500);
+        await deleteAllData(swimmer);
+        await context.close();
+    },
+);

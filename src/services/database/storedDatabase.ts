@@ -6,7 +6,7 @@ import { salvage } from '../recovery/salvage';
 import { Database, prepare } from './database';
 import { formatOf } from './migrate';
 import type { Connection } from './sql';
-import { isDamage } from './storageFaults';
+import { isDamage, showsDamage } from './storageFaults';
 
 /** The spare is where a damaged log is saved to, until it takes the log's place. */
 export type Slot = 'log' | 'spare';
@@ -54,7 +54,7 @@ export class StoredDatabase extends Database {
         try {
             return await job(await this.preparedLog());
         } catch (error) {
-            if (!isDamage(error) || !this.recoveryHelps) throw error;
+            if (!this.recoveryHelps || !(await showsDamage(error, () => this.files.open('log')))) throw error;
             console.warn('The database is damaged.', error);
         }
         await this.recover();

@@ -1,18 +1,11 @@
 /** Reads what a damaged table still holds, stepping over the pages that SQLite refuses. */
 import type { Sql, SqlValue } from '../database/sql';
-import { isDamage } from '../database/storageFaults';
+import { unlessDamaged } from '../database/storageFaults';
 
 export type Row = Record<string, SqlValue>;
 
 const ROWS_A_READ = 2048;
 const LONGEST_LEAP = 2 ** 31;
-
-export function unlessDamaged<T>(work: Promise<T>): Promise<T | null> {
-    return work.catch((error: unknown) => {
-        if (isDamage(error)) return null;
-        throw error;
-    });
-}
 
 /**
  * Reads in the order of `key`, which the table is stored by, so that no index is needed. At damage it slows to a

@@ -12,8 +12,8 @@ import { loadWorkouts } from '../database/loadWorkouts';
 import { formatOf, migrate } from '../database/migrate';
 import { loadProfile, rebuildAnalyses, saveProfile } from '../database/profile';
 import { type Connection, firstRow, inTransaction, type Sql } from '../database/sql';
+import { unlessDamaged } from '../database/storageFaults';
 import { copyTables } from './copyTables';
-import { unlessDamaged } from './readableRows';
 
 const SWIMS_AT_A_TIME = 64;
 

@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 import { generateSwims } from '../../../../dev/samples/generateSwims';
 import { afterStatement, pageSizeOf, withEndRuined, withPageRuined } from '../../../../test/damage';
 import { NOW } from '../../../../test/sqlite';
-import { day, swimOf, typedLap } from '../../../../test/swims';
+import { day, swimOf, times, typedLap } from '../../../../test/swims';
 import { backupOf, contentsOf, fillLog, installApp } from '../../../../test/wholeLog';
+import { seededRandom } from '../../../utils/random';
 import { previewRestore, restore } from '../../backup/restore';
 import { CACHE_TABLES } from '../../database/cacheTables';
 import { addSwims } from '../../database/logChanges';
@@ -58,6 +59,7 @@ describe('a damaged cache is rebuilt without a word', () => {
         "UPDATE analyses SET analysis = '{\"sco'",
         "UPDATE analyses SET analysis = '{}'",
         'DROP TABLE insights',
+        'ALTER TABLE laps RENAME COLUMN stroke TO strqke',
     ])('%s', async (statement) => {
         const app = await appOn(await afterStatement(sound.bytes, statement));
         expect([await contentsOf(app), app.told]).toEqual([sound.contents, []]);
@@ -73,6 +75,13 @@ describe('a damaged cache is rebuilt without a word', () => {
         const first = readFileSync(require.resolve('../../database/__tests__/formats/1.db'));
         const app = await appOn(await withEndRuined(first, 'insights'));
         expect([(await contentsOf(app)).briefings.length, app.told]).toEqual([3, []]);
+    });
+
+    test('a broken constraint in a sound file is no damage', async () => {
+        const app = await appOn(sound.bytes);
+        const twice = app.database.write((sql) => sql.execAsync('INSERT INTO profile SELECT * FROM profile'));
+        await expect(twice).rejects.toThrow('constraint failed');
+        expect(console.warn).not.toHaveBeenCalled();
     });
 
     test('a fault that only looks like damage comes out, and costs one rebuild', async () => {
@@ -155,6 +164,22 @@ describe('worse damage', () => {
             sound.contents.swims.length - 1,
             1,
         ]);
+    });
+
+    test('after any scribble on the file, the log can be read, saved to and backed up', async () => {
+        const random = seededRandom(13);
+        const planAt = Buffer.from(sound.bytes).indexOf('{"savedAt"');
+        for (const at of [
+            planAt,
+            ...times(12).map(() => 20_000 + Math.floor(random() * (sound.bytes.length - 20_000))),
+        ]) {
+            const app = await appOn(sound.bytes.slice().fill(0x7b, at, at + 64));
+            await contentsOf(app);
+            await app.database.write((sql) => addSwims(sql, season(1, day(380)), NOW));
+            expect((await previewRestore(app, await backupOf(app))).backup.workouts.length).toBeGreaterThan(
+                0,
+            );
+        }
     });
 
     test('a file that is no database at all gives an empty log', async () => {
