@@ -1,7 +1,7 @@
 /** Checks the Info.plist and Android manifest that Expo generates from app.json. It needs no SDK, and writes nothing. */
+import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
 import { BACKUP_EXTENSION } from '../src/services/backup/isBackup';
 import { PALETTES } from '../src/theme/colors';
 import { ROOT } from './webBuild';

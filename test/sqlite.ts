@@ -1,5 +1,5 @@
 /** Real SQLite for tests, behind the same few calls that the app makes of expo-sqlite. */
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util';
 import initSqlJs from 'sql.js';
 import { Database } from '../src/services/database/database';
 import { saveProfile } from '../src/services/database/profile';

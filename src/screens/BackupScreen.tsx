@@ -23,7 +23,7 @@ import { formatCount } from '../utils/format';
 function coverWords(status: BackupStatus, { total, newer }: SwimCounts): string {
     if (total === 0) return 'No swims to back up yet';
     if (status.lastMadeAt === null) return `${formatCount(total, 'swim is', 'swims are')} only on this phone`;
-    return newer > 0 ? `${formatCount(newer, 'swim')} added or changed since` : 'It holds all your swims';
+    return newer > 0 ? `${formatCount(newer, 'swim')} added or changed since` : 'Every swim is backed up';
 }
 
 function LastBackup({ status, counts }: { status: BackupStatus; counts: SwimCounts }) {

@@ -45,15 +45,7 @@ export default function OnboardingScreen() {
             : saveProfile({ ...place, manualPaceSecPer100M: paceSec && toMetricPace(paceSec, place.unit) });
     const footer =
         step === 1 ? (
-            <>
-                <Button
-                    compact
-                    look="link"
-                    label="Restore a backup"
-                    onPress={() => routes.navigate('Restore')}
-                />
-                <Button label="Continue" onPress={() => setStep(2)} />
-            </>
+            <Button label="Continue" onPress={() => setStep(2)} />
         ) : (
             <>
                 <Button compact look="link" label="Back" onPress={() => setStep(1)} />
@@ -84,7 +76,17 @@ export default function OnboardingScreen() {
                 />
             )}
             {step === 1 ? (
-                <PoolStep {...place} onChange={setPlace} />
+                <>
+                    <PoolStep {...place} onChange={setPlace} />
+                    <View style={styles.restore}>
+                        <Button
+                            compact
+                            look="link"
+                            label="Restore a backup"
+                            onPress={() => routes.navigate('Restore')}
+                        />
+                    </View>
+                </>
             ) : (
                 <PaceStep
                     unit={place.unit}
@@ -100,6 +102,7 @@ export default function OnboardingScreen() {
 
 const useStyles = themedStyles((colors) => ({
     brand: { marginTop: space.xl },
+    restore: { marginTop: 'auto' },
     steps: { marginVertical: space.sm },
     segment: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.line },
     reached: { backgroundColor: colors.accent },

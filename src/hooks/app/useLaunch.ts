@@ -1,5 +1,4 @@
 /** Gets the app ready: its fonts, the database, and the profile. */
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
@@ -10,10 +9,11 @@ import { loadProfile, refreshAnalysis } from '../../services/database/profile';
 import type { Dependencies } from '../../services/dependencies';
 import { useProfileStore } from '../../stores/profileStore';
 import { fonts } from '../../theme';
+import { IconSet } from '../../theme/icons';
 import { createCheckpoint } from '../../utils/checkpoints';
 
 const FONTS = {
-    ...MaterialCommunityIcons.font,
+    ...IconSet.font,
     [fonts.medium]: PlusJakartaSans_500Medium,
     [fonts.semibold]: PlusJakartaSans_600SemiBold,
     [fonts.extrabold]: PlusJakartaSans_800ExtraBold,
