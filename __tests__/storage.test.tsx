@@ -1,4 +1,5 @@
 import { generateSwims } from '../dev/samples/generateSwims';
+import { csvOf } from '../dev/samples/swimFiles';
 import { addSwims } from '../src/services/database/logChanges';
 import { withEndRuined } from '../test/damage';
 import { disk, ownUri } from '../test/phone/files';
@@ -62,14 +63,18 @@ test('a database from a newer version is explained at each try, and can still be
 test('full storage is named, and the same save works once there is room', async () => {
     await installLog();
     launch();
+    willPick(
+        'swims.csv',
+        Buffer.from(csvOf(generateSwims({ count: 20, days: 40, endAt: day(300), seed: 1 }))),
+    );
     await tap('Import', 'Choose files');
     databases.setFull(true);
-    await tap('Save workout');
+    await tap('Save 20 workouts');
     await sees(/^Storage is full, so nothing was changed/);
 
     databases.setFull(false);
-    await tap('Save workout');
-    await sees('Briefing');
+    await tap('Save 20 workouts');
+    await sees('20 workouts imported');
 });
 
 test('a save that meets damage waits while the swimmer is told, and then goes through', async () => {

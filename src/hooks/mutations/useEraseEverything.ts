@@ -8,20 +8,6 @@ import { useProfileStore } from '../../stores/profileStore';
 import { useStravaStore } from '../../stores/stravaStore';
 import { useTask } from './useTask';
 
-/** A sync that went on would write swims and tokens back. */
-function endSync(): Promise<void> {
-    const { syncing } = useStravaStore.getState();
-    if (!syncing) return Promise.resolve();
-    return new Promise((resolve) => {
-        const stopWatching = useStravaStore.subscribe((state) => {
-            if (state.syncing) return;
-            stopWatching();
-            resolve();
-        });
-        syncing.stop();
-    });
-}
-
 export function useEraseEverything(): (onDeleted?: () => unknown) => Promise<void> {
     const run = useTask();
     const queries = useQueryClient();
@@ -29,7 +15,6 @@ export function useEraseEverything(): (onDeleted?: () => unknown) => Promise<voi
         run(
             'Deleting everything',
             async (services) => {
-                await endSync();
                 const isRevoked = await eraseEverything(services);
                 // An offer to undo, and a sync's open questions, hold copies of swims.
                 hideToast();
