@@ -46,7 +46,15 @@ function inTellingOrder(covered: readonly Said[], { opening, caveat }: SubjectWo
     };
     const said = (place: ReturnType<typeof placeOf>) =>
         covered.filter((insight) => placeOf(insight) === place).map(({ sentence }) => sentence);
-    return [...said('first'), opening, ...said('set'), ...said('beside'), caveat, ...said('next'), ...said('last')]
+    return [
+        ...said('first'),
+        opening,
+        ...said('set'),
+        ...said('beside'),
+        caveat,
+        ...said('next'),
+        ...said('last'),
+    ]
         .filter(Boolean)
         .join(' ');
 }

@@ -122,8 +122,10 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
             roundSec: Math.ceil(Math.min(...rounds.times)),
         };
 
-    const mended = (kinds.has('set_held') && stopSlip(facts, said)) ||
-        (kinds.has('long_rests') && lessRest(today)) || (ladder?.trend === 'varied' && liftSlowRung(facts));
+    const mended =
+        (kinds.has('set_held') && stopSlip(facts, said)) ||
+        (kinds.has('long_rests') && lessRest(today)) ||
+        (ladder?.trend === 'varied' && liftSlowRung(facts));
     if (mended) return mended;
     if (gotQuicker(key))
         return (

@@ -64,10 +64,7 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
         isPlain || sendOffSec ? like.length > 1 && usualRestAfter(like, blocks) : steadyRestSec(blocks);
     const times = group.map(({ timeSec }) => timeSec);
     // One slow swim shouldn't set the pace of the rest.
-    const timeSec =
-        key?.pacing === 'held-but-one'
-            ? Math.min(median(times), mean(times))
-            : mean(times);
+    const timeSec = key?.pacing === 'held-but-one' ? Math.min(median(times), mean(times)) : mean(times);
     const wish = {
         reps: like.length,
         distance,

@@ -3,8 +3,17 @@ import type { Scope } from '../../models/briefing';
 import type { LapRange, Repeat, SwumBlock } from '../../models/session';
 import { meanBy, sumBy } from '../../utils/maths';
 import { mainSetOf, workOf } from '../session/blocks';
-import { alikeOf, byImportance,
- distanceIn, effortOf, type Group, groupsIn, isTelling, isWork, paceIn } from './likeSwims';
+import {
+    alikeOf,
+    byImportance,
+    distanceIn,
+    effortOf,
+    type Group,
+    groupsIn,
+    isTelling,
+    isWork,
+    paceIn,
+} from './likeSwims';
 import { LEAST_FOR_A_VERDICT } from './pacing';
 import { blockOfThread, likeThread, longThread } from './threads';
 
@@ -61,7 +70,12 @@ function heartOf(scope: Scope, blocks: readonly SwumBlock[]): Heart {
 const heartOfThread = (thread: readonly Repeat[]) => heartOf('thread', [blockOfThread(thread)]);
 
 /** The key swims' own thread, or a longer one of long swims. Either must add to what the set already tells. */
-function threadBeyond(key: Group, told: readonly SwumBlock[], isWhole: boolean, sets: readonly SwumBlock[]): Repeat[] | null {
+function threadBeyond(
+    key: Group,
+    told: readonly SwumBlock[],
+    isWhole: boolean,
+    sets: readonly SwumBlock[],
+): Repeat[] | null {
     const isLadder = told.some(hasRungs);
     const toldDistance = distanceIn(
         workOf(told).filter((swim) =>
@@ -79,7 +93,8 @@ function threadBeyond(key: Group, told: readonly SwumBlock[], isWhole: boolean, 
     return isEnough && distanceIn(like) >= toldDistance * OUTWEIGHS.distance ? like : null;
 }
 
-const isUneven = ({ blocks, groups: [key] }: Omit<Heart, 'scope'>) => key && alikeOf(key, blocks).pacing === 'uneven';
+const isUneven = ({ blocks, groups: [key] }: Omit<Heart, 'scope'>) =>
+    key && alikeOf(key, blocks).pacing === 'uneven';
 
 function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Heart {
     const middle =
@@ -91,10 +106,22 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
         ? main
         : main.filter((block) => key && isSure(block) && block.repeats.includes(key[0]));
 
+    const farLonger = !isWhole && key && main.find(({ shape, repeats }) => shape === 'single' && distanceIn(repeats) >= distanceIn(key) * 2 && repeats[0]?.stroke !== 'mixed' && !repeats[0]?.trusted);
+    if (farLonger) return heartOf('core', [farLonger]);
+
     const thread = key && threadBeyond(key, core, isWhole, sets);
     const byThread = thread && heartOfThread(thread);
     // More swims are no gain where they only blur a pattern.
-    if (byThread && !(core.length > 0 && key.length >= LEAST_FOR_A_VERDICT && isUneven(byThread) && !isUneven({ blocks: core, groups }))) return byThread;
+    if (
+        byThread &&
+        !(
+            core.length > 0 &&
+            key.length >= LEAST_FOR_A_VERDICT &&
+            isUneven(byThread) &&
+            !isUneven({ blocks: core, groups })
+        )
+    )
+        return byThread;
     if (isWhole) return main.length === 1 ? { scope: 'main', blocks: main, groups } : heartOf('main', main);
     if (core.length > 0) return heartOf('core', core);
     return key && key.length > 1 && main.length > 0 ? heartOfThread(key) : heartOf('swim', middle);
@@ -108,22 +135,40 @@ function around(group: Group, sets: readonly SwumBlock[]): Heart {
 }
 
 /** `record` is the longest new record. It takes the lead if it is a long one, or the main set rests on one short swim. */
-export function heartOfSession(sets: readonly SwumBlock[], record?: { distance: number; laps: LapRange }): Heart {
+export function heartOfSession(
+    sets: readonly SwumBlock[],
+    record?: { distance: number; laps: LapRange },
+): Heart {
     const main = mainSetOf(sets);
     const isGiven = main.some(({ shape, repeats }) => shape === 'test' || repeats[0]?.swum[0]?.inMainSet);
     if (isGiven && main.length <= MOST_LINES) return heartOf('main', main);
 
     const heart = byMainSet(main, sets);
     const [key] = heart.groups;
-    const isSlight = key?.length === 1 && key[0].distance < LONG_SWIM && !(heart.scope === 'main' && heart.blocks.some(hasRungs)) && heart.scope !== 'thread';
-    const isRecord = ({ laps, distance }: Repeat) => laps.first === record?.laps.first && distance === record.distance;
+    const isSlight =
+        key?.length === 1 &&
+        key[0].distance < LONG_SWIM &&
+        !(heart.scope === 'main' && heart.blocks.some(hasRungs)) &&
+        heart.scope !== 'thread';
+    const isRecord = ({ laps, distance }: Repeat) =>
+        laps.first === record?.laps.first && distance === record.distance;
     const isOutshone =
-        record && record.distance >= LONG_RECORD && !heart.blocks.some(({ repeats }) => repeats.some(isRecord));
+        record &&
+        record.distance >= LONG_RECORD &&
+        !heart.blocks.some(({ repeats }) => repeats.some(isRecord));
     if (!isSlight && !isOutshone) return heart;
 
     const groups = byImportance(sets.filter(isWork).flatMap((block) => groupsIn([block])));
     const better =
-        (isSlight || heart.scope !== 'main' ? groups.find((group) => group.some(isRecord) && (group.length > 1 || isOutshone)) : undefined) ??
-        (isSlight ? groups.find((group) => group.length >= LEAST_FOR_A_VERDICT && distanceIn(group) >= key[0].distance) : undefined);
-    return better && better[0] !== key?.[0] ? around(better, sets) : heart;
+        (isSlight || heart.scope !== 'main'
+            ? groups.find((group) => group.some(isRecord) && (group.length > 1 || isOutshone))
+            : undefined) ??
+        (isSlight
+            ? groups.find(
+                  (group) => group.length >= LEAST_FOR_A_VERDICT && distanceIn(group) >= key[0].distance,
+              )
+            : undefined);
+    if (better) return better[0] === key?.[0] ? heart : around(better, sets);
+    const isASmallPart = distanceIn(workOf(heart.blocks)) * 4 <= distanceIn(workOf(sets));
+    return isSlight && isASmallPart && !record ? heartOf('swim', sets) : heart;
 }

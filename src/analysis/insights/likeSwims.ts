@@ -6,10 +6,9 @@ import { type NonEmpty, runsOf } from '../../utils/lists';
 import { meanBy, median, roundFloatError } from '../../utils/maths';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, workOf } from '../session/blocks';
+import { fastOnes } from './fastOnes';
 import {
-    firstOf,
     isDescent,
-    isEven,
     isSlower,
     LEAST_FOR_A_VERDICT,
     pacingOf,
@@ -24,9 +23,6 @@ const IMPORTANCE = { speedPower: 5, mixed: 0.4, withVerdict: 1.4 };
 
 /** At one effort, pace slows by about 5% for each doubling of the distance up to 100, and 3% after. */
 const FATIGUE_POWER = { short: 0.07, long: 0.045 };
-
-/** A gap this wide in a set's times parts its fast swims from the steady ones. Together, they need more of one. */
-const TWO_SPEEDS = { spread: 0.045, together: 0.09, easy: 0.15 };
 
 const FITS_IN = 0.01;
 
@@ -91,51 +87,6 @@ export function byImportance(groups: Group[]): Group[] {
         .map((group) => ({ group, importance: importanceOf(group, usualEffort) }))
         .sort((a, b) => b.importance - a.importance)
         .map(({ group }) => group);
-}
-
-/** Swims that beat both neighbours at a regular beat, however the set drifted. */
-function onABeat(group: Group): Group | null {
-    const beats = group.flatMap(({ timeSec }, index) =>
-        [group[index - 1], group[index + 1]].every(
-            (next) => !next || isSlower(next.timeSec, timeSec, TWO_SPEEDS.spread),
-        )
-            ? [index]
-            : [],
-    );
-    const [first = 0, second = 0] = beats;
-    const every = second - first;
-    const isRegular =
-        (first > 0 || every === 2) &&
-        beats.length >= LEAST_FOR_A_VERDICT &&
-        beats.length === Math.ceil(group.length / every) &&
-        beats.every((index, beat) => index === first + beat * every);
-    return isRegular ? (group.filter((_, index) => beats.includes(index)) as Group) : null;
-}
-
-/** Of a set with fast swims among steady ones, as in "every third fast", only the fast ones. */
-function fastOnes(group: Group): Group {
-    if (group.length < 5) return group;
-    const swum = group.map(({ timeSec }) => timeSec);
-    if (isEven(swum) || isDescent(pacingOf(swum))) return group;
-    const times = swum.sort((a, b) => a - b);
-    const gapOf = (share: number) =>
-        times.findIndex(
-            (timeSec, index) =>
-                index > 1 && index < times.length - 1 && isSlower(timeSec, times[index - 1] ?? NaN, share),
-        );
-    const toEasy = gapOf(TWO_SPEEDS.easy);
-    const toSteady = isSlower(group[0].timeSec, times[0] ?? NaN, TWO_SPEEDS.together)
-        ? gapOf(TWO_SPEEDS.together)
-        : -1;
-    const gap = [toEasy, toSteady].find((index) => index > 0) ?? gapOf(TWO_SPEEDS.spread);
-    const [fastSec = 0, slowSec = 0] = times.slice(gap - 1);
-    const isFast = ({ timeSec }: Repeat) => timeSec < slowSec;
-    const isSpread =
-        gap * 3 <= times.length * 2 && slowSec - fastSec >= fastSec - firstOf(times) && runsOf(group, (a, b) => isFast(a) === isFast(b)).length > 4;
-    const isBurst = !isFast(group[0]) && gap === toSteady;
-    return gap > 0 && (toEasy > 0 || isSpread || isBurst)
-        ? (group.filter(isFast) as Group)
-        : (onABeat(group) ?? group);
 }
 
 export const isAsRecorded = ({ stroke, swum }: Repeat) => swum[0]?.stroke === stroke;

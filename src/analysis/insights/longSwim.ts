@@ -16,12 +16,8 @@ const LURCH = 0.05;
 const totalSec = (times: readonly number[]) => roundFloatError(sumBy(times, (timeSec) => timeSec));
 
 /** The equal parts that have a time of their own: lengths, or else laps swum with no rest between. */
-function piecesOf({ swum, stroke }: Repeat): number[] {
-    const lengths = allLengthsOf(swum);
-    const isOneStroke =
-        stroke === 'mixed' ? lengths.every((length) => length.stroke === 'mixed') : stroke !== 'im';
-    if (!isOneStroke) return [];
-    if (swum.every((lap) => lap.lengths.length > 0)) return lengths.map(({ timeSec }) => timeSec);
+function piecesOf({ swum }: Repeat): number[] {
+    if (swum.every((lap) => lap.lengths.length > 0)) return allLengthsOf(swum).map(({ timeSec }) => timeSec);
     return swum.every((lap) => lap.lengthCount === swum[0]?.lengthCount)
         ? swum.map((lap) => lap.timeSec)
         : [];
@@ -77,12 +73,15 @@ function pacingOf(asSwum: Times, withoutPushOff: Times): LongSwim['pacing'] {
     return isEven(asSwum.splits.slice(1), LEVEL) && isEven(asSwum.splits, LURCH) ? 'even' : 'uneven';
 }
 
-/** Null for a swim that is short, changes stroke, or whose 100s were not timed. */
+const changesStroke = ({ swum, stroke }: Repeat) =>
+    stroke === 'mixed' && allLengthsOf(swum).some((length) => length.stroke !== 'mixed');
+
+/** Null for a swim that is short, a medley, or whose 100s were not timed. One that changes stroke has no trend. */
 export function longSwimOf(repeat: Repeat): LongSwim | null {
     const pieces = piecesOf(repeat);
     const pieceDistance = repeat.distance / pieces.length;
     const piecesPerSplit = Math.max(1, Math.round(100 / pieceDistance));
-    if (pieces.length < piecesPerSplit * LEAST_SPLITS) return null;
+    if (repeat.stroke === 'im' || pieces.length < piecesPerSplit * LEAST_SPLITS) return null;
 
     const asSwum = timesOf(pieces, piecesPerSplit);
     // A watch times the first length short, as it starts with a push from rest.
@@ -95,6 +94,6 @@ export function longSwimOf(repeat: Repeat): LongSwim | null {
         splitDistance: roundFloatError(pieceDistance * piecesPerSplit),
         halfDistance: roundFloatError(pieceDistance * Math.floor(pieces.length / 2)),
         ...asSwum,
-        pacing: pacingOf(asSwum, timesOf([opening, ...pieces.slice(1)], piecesPerSplit)),
+        pacing: changesStroke(repeat) ? 'uneven' : pacingOf(asSwum, timesOf([opening, ...pieces.slice(1)], piecesPerSplit)),
     };
 }

@@ -107,7 +107,8 @@ function standsOut(timeSec: number, others: readonly number[]): boolean {
 }
 
 const descendsAsAGroup = (group: readonly number[]) =>
-    group.length > 2 && descends(group, CHANGE.inGroups, Math.max(NOISE_SEC, (firstOf(group) - lastOf(group)) / 3));
+    group.length > 2 &&
+    descends(group, CHANGE.inGroups, Math.max(NOISE_SEC, (firstOf(group) - lastOf(group)) / 3));
 const fadesAsAGroup = (group: readonly number[]) => isSlower(lastOf(group), firstOf(group), CHANGE.standsOut);
 
 /** Sets such as "3 × (4 × 50), descend 1 to 4", whether or not anything lay between the groups. */
@@ -137,7 +138,10 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
                   sizes.length > 1 &&
                   Math.min(...sizes) >= LEAST_FOR_A_VERDICT &&
                   inGroups(times, sizes).every(
-                      (group) => fadesAsAGroup(group) && firstOf(group) <= Math.min(...group) + NOISE_SEC && lastOf(group) > mean(group),
+                      (group) =>
+                          fadesAsAGroup(group) &&
+                          firstOf(group) <= Math.min(...group) + NOISE_SEC &&
+                          lastOf(group) > mean(group),
                   ),
           );
     const restarts =
@@ -165,7 +169,8 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
 
     const allButLast = times.slice(0, -1);
     if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';
-    if (isOneOff && (times.length > 4 || isEven(others, BACK_ON_PACE / 2))) return isSlower(Math.max(...times), Math.max(...others), BACK_ON_PACE) ? 'held-but-one' : 'held';
+    if (isOneOff && (times.length > 4 || isEven(others, BACK_ON_PACE / 2)))
+        return isSlower(Math.max(...times), Math.max(...others), BACK_ON_PACE) ? 'held-but-one' : 'held';
     if (endsQuicker(times)) return 'quickened';
     if (isAllEven) return 'held';
     return times.length > 5 &&

@@ -5,10 +5,20 @@ import { MEDLEY_ORDER, type Stroke } from '../../models/swim';
 import { runsOf } from '../../utils/lists';
 import { mean, minBy, sumBy } from '../../utils/maths';
 import { capitalised, spokenSplit } from '../../utils/words';
+import { workOf } from '../session/blocks';
 import { repeatsLine } from '../session/lines';
 import type { CoachFacts, Focus } from './focus';
 import { isSure } from './heartOfSession';
-import { alikeOf, distanceIn, effortOf, figuresOf, type Group, groupsIn, importanceOf, isWork } from './likeSwims';
+import {
+    alikeOf,
+    distanceIn,
+    effortOf,
+    figuresOf,
+    type Group,
+    groupsIn,
+    importanceOf,
+    isWork,
+} from './likeSwims';
 import { firstOf, isDescent, lastOf, slidesSteadily } from './pacing';
 import {
     acrossGroups,
@@ -36,6 +46,11 @@ const LEAST_IMPORTANCE = { second: 0.25, third: 0.5, descentCounts: 2, withNoKey
 /** Swims whose best took this much less effort than the key ones were easy, unless their stroke is a slower one. */
 const EASY = 1.07;
 
+const OUTDOES = 0.97;
+
+/** An opening swim with this share of the session is told, whatever it was for. */
+const MUCH_OF_THE_SESSION = 0.4;
+
 const SHORTEST_SET = { steady: 150, quick: 100 };
 
 interface Key {
@@ -49,7 +64,7 @@ function weightOf(group: Group, key: Key | undefined): number {
     const { stroke, distance } = group[0];
     const effort = effortOf(group);
     const keyEffort = key?.effort ?? effort;
-    if (group.length === 1 && distance < PACED_FROM && (effort >= keyEffort || !key?.isSet)) return 0;
+    if (group.length === 1 && distance < PACED_FROM && (effort >= keyEffort * OUTDOES || !key?.isSet)) return 0;
     const isQuick = effort < keyEffort && (stroke !== 'free' || key?.stroke === 'free');
     if (distanceIn(group) < (isQuick ? SHORTEST_SET.quick : SHORTEST_SET.steady)) return 0;
     if (stroke !== 'mixed' && stroke !== 'free' && stroke !== key?.stroke)
@@ -59,7 +74,9 @@ function weightOf(group: Group, key: Key | undefined): number {
 }
 
 export const slips = ({ pacing, times }: Alike) =>
-    pacing === 'faded' && firstOf(times) < mean(times) && slidesSteadily(times.length > MOST_LISTED ? times.slice(0, -1) : times);
+    pacing === 'faded' &&
+    firstOf(times) < mean(times) &&
+    slidesSteadily(times.length > MOST_LISTED ? times.slice(0, -1) : times);
 
 const hasATrend = (swims: Alike) => isDescent(swims) || slips(swims);
 
@@ -94,6 +111,9 @@ function candidatesIn(block: SwumBlock, key: Key | undefined, { scope, work }: F
         });
 }
 
+const isLongOpener = ({ shape, repeats }: SwumBlock, { sets }: Focus) =>
+    shape === 'single' && distanceIn(repeats) >= PACED_FROM && repeats[0]?.stroke !== 'mixed' && distanceIn(repeats) >= distanceIn(workOf(sets)) * MUCH_OF_THE_SESSION;
+
 function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
     const candidates: Candidate[] = [];
     for (const group of focus.groups.slice(1)) {
@@ -106,7 +126,7 @@ function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
             candidates.push({ weight: isHalf ? distanceIn(group) : weightOf(group, key), groups: [group] });
     }
     for (const block of focus.sets) {
-        if (isWork(block) && !focus.blocks.includes(block))
+        if ((isWork(block) || isLongOpener(block, focus)) && !focus.blocks.includes(block))
             candidates.push(...candidatesIn(block, key, focus));
     }
     return candidates;

@@ -50,7 +50,10 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
             spreadSec > WIDEST_QUOTED_SEC
                 ? `${name}, evenly paced`
                 : `${name}, all ${spreadSec > 0 ? `within ${spreadSec} s` : between(times)}`,
-        sentence: toldBy === 'nothing' ? `Your pacing was even: you held all ${inWords(times.length)} ${between(times)}.` : `You paced ${theRepeats(repeats)} evenly, all ${between(times)}.`,
+        sentence:
+            toldBy === 'nothing'
+                ? `Your pacing was even: you held all ${inWords(times.length)} ${between(times)}.`
+                : `You paced ${theRepeats(repeats)} evenly, all ${between(times)}.`,
     };
 }
 

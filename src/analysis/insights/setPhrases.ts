@@ -126,6 +126,7 @@ export function withFigures({ key, paceSec, lines }: SetFigures): string {
     if (paceSec !== null) return `, averaging ${per100(paceSec)}`;
     if (!key) return '';
     if (key.toldBy === 'trust' && (key.times.length === 1 || lines[0]?.steps.length === 1)) return `, ${inWords(key.times.length)} of them ${inTimes(key)}`;
+    if (key.toldBy === 'trust') return `, with ${inWords(key.times.length)} of ${theRepeats(key)} ${inTimes(key)}`;
     if (key.toldBy !== 'nothing' || lines.length === 0) return `, with ${theRepeats(key)} ${inTimes(key)}`;
     return `${key.times.length > 1 ? ',' : ''} ${inTimes(key)}`;
 }

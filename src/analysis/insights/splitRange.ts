@@ -46,7 +46,9 @@ export function describe({ swim }: SplitRange): Wording {
         const sentence =
             swim.splits.length <= MOST_LISTED
                 ? `The ${split} splits of the ${whole} were ${listTimes(swim.splits)}.`
-                : isSlower(slowestSec, Math.max(...others), A_STOP) ? `One ${split} of the ${whole} took ${spokenSplit(slowestSec, others)}, and the others came in ${between(others)}.` : `In the ${whole}, ${halvesTook(swim)}, with ${range}.`;
+                : isSlower(slowestSec, Math.max(...others), A_STOP)
+                  ? `One ${split} of the ${whole} took ${spokenSplit(slowestSec, others)}, and the others came in ${between(others)}.`
+                  : `In the ${whole}, ${halvesTook(swim)}, with ${range}.`;
         return {
             ...shared,
             tone: 'note',
