@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { type FocusSet, focusSetSchema, type SetToSwim, setToSwimSchema } from './focusSet';
 import { alikeSchema, type InsightKind, insightSchema, setFiguresSchema, setResultSchema } from './insight';
 import { type LapRange, lineSchema } from './session';
+import { STROKES } from './swim';
 
 /** Why a swim of the main set has no say in its figures. */
 const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'excluded', 'broken', 'other'] as const;
@@ -37,7 +38,7 @@ const subjectSchema = z.discriminatedUnion('about', [
         unsureTimes: z.array(z.number()),
         isEasyDay: z.boolean(),
     }),
-    z.object({ about: z.literal('totals') }),
+    z.object({ about: z.literal('totals'), isUsual: z.boolean() }),
     z.object({ about: z.literal('doubts') }),
     z.object({ about: z.literal('little') }),
 ]);
@@ -73,7 +74,9 @@ const NEXT_STEP_REASONS = [
     'check-pool',
     'clean-turns',
     'confirm',
+    'check-entry',
     'time-it',
+    'add-distance',
     'no-kit',
     'full-stroke',
 ] as const;
@@ -85,10 +88,12 @@ const nextStepSchema = z.object({
     /** The repeats that the time and the zone are for. */
     key: setToSwimSchema,
     toldBy: alikeSchema.shape.toldBy,
-    /** A zone goes by feel where there is no sound reference pace, and reads low in a slower stroke. */
-    zoneBy: z.enum(['pace', 'slower-stroke', 'test', 'feel']),
+    /** A zone goes by feel where the reference pace is unsound, by name where there is none, and reads low in a slower stroke. */
+    zoneBy: z.enum(['pace', 'slower-stroke', 'test', 'feel', 'name']),
     /** How much quicker its time is than today's, where that is the step. */
     savedSec: z.optional(z.number()),
+    /** How much slower its time is than was wished, to stay within reach. */
+    easedSec: z.optional(z.number()),
     /** The time for each round's work, where that is the aim. */
     roundSec: z.optional(z.number()),
     focusSet: focusSetSchema,
@@ -109,6 +114,8 @@ export const coachNotesSchema = z.object({
     mainSet: z.nullable(setResultSchema),
     /** The time of a swim that is known only by its totals. */
     totalsSec: z.nullable(z.number()),
+    /** The first stroke of a swim that has no timed lap. */
+    untimedStroke: z.optional(z.enum(STROKES)),
 });
 export type CoachNotes = z.infer<typeof coachNotesSchema>;
 

@@ -87,10 +87,18 @@ const bestTimeSchema = z.object({
 export type BestTime = z.infer<typeof bestTimeSchema>;
 
 /** How a main set went on one day. */
-export const setResultSchema = z.object({ paceSec: number, restSec: numberOrNull, heartRate: numberOrNull });
+export const setResultSchema = z.object({
+    paceSec: number,
+    /** The pace leaves out the steady swims between fast ones. */
+    isOfFastOnes: z.optional(z.boolean()),
+    restSec: numberOrNull,
+    heartRate: numberOrNull,
+});
 export type SetResult = z.infer<typeof setResultSchema>;
 
 const timedSchema = z.object({ distance: number, stroke, timeSec: number });
+
+const totalsSchema = z.object({ day: number, distance: number, timeSec: number });
 
 const rungSchema = z.object({ reps: number, distance: number, paceSec: number });
 export type Rung = z.infer<typeof rungSchema>;
@@ -150,7 +158,7 @@ export const insightSchema = z.discriminatedUnion('kind', [
         isTold: z.boolean(),
         day: number,
     }),
-    fact('same_distance', { distance: number, timeSec: number, previousSec: number, day: number }),
+    fact('same_distance', { now: totalsSchema, then: totalsSchema, first: z.nullable(totalsSchema) }),
     fact('second_set', { set: timedSetSchema, third: z.nullable(timedSetSchema) }),
     fact('stroke_drift', {
         distance: number,

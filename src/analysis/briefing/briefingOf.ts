@@ -65,7 +65,7 @@ function paragraphOf(covered: readonly Said[], subject: SubjectWords): string {
     if (words.length > PARAGRAPH_WORDS.most && covered.length > 0)
         return paragraphOf(covered.slice(0, -1), subject);
     const isShort = words.filter((word) => word !== '×').length < PARAGRAPH_WORDS.least;
-    return isShort ? `${paragraph} ${subject.overview}` : paragraph;
+    return isShort && subject.overview ? `${paragraph} ${subject.overview}` : paragraph;
 }
 
 /** A test is its own main set, and so is one swim that set a record. */
@@ -89,7 +89,9 @@ export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing
     const areTimesGiven = covered.some(({ kind }) => ABOUT_THE_KEY_SWIMS.has(kind));
     const subjectWords = describeSubject(subject, swim, analysis, areTimesGiven);
     const isNamed = analysis.insights.some((insight) => namesTheSet(insight, subject));
-    const headlines = [...covered, subjectWords].flatMap((words) => words.headlines);
+    // A best is bigger news than the fade that followed it.
+    const best = covered[0]?.tone === 'work-on' ? covered.filter(({ kind }) => kind === 'season_best') : [];
+    const headlines = [...best, ...covered, subjectWords].flatMap((words) => words.headlines);
     const { why, what } = describeNextStep(nextStep, subject.about === 'set' && subject.isSpreadOut);
     return {
         headline: headlines.find(({ length }) => length <= LONGEST_HEADLINE) ?? '',

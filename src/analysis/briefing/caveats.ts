@@ -10,11 +10,14 @@ import { lengthCountOf } from '../metrics/totals';
 /** Doubts outside the main set are worth a word from this share of the swim. */
 const MUCH_IN_DOUBT = 0.25;
 
-function leftOutCaveat({ leftOut, hasTimes, lines, unsureTimes }: SetSubject, { pool }: Swim): string | null {
+function leftOutCaveat(
+    { leftOut, hasTimes, lines, unsureTimes }: SetSubject,
+    { pool, source }: Swim,
+): string | null {
     if (!leftOut) return null;
     const { count, why, distance, timeSec } = leftOut;
     if (unsureTimes.length > 0)
-        return `They took ${listTimes(unsureTimes)}, but the watch seems to have miscounted ${count === unsureTimes.length ? 'them' : `${inWords(count)} of them`}, so check the lengths.`;
+        return `They took ${listTimes(unsureTimes)}, but the lengths or times of ${count === unsureTimes.length ? 'all' : inWords(count)} of them look wrong, so check them.`;
     if (!hasTimes) {
         const [only] = lines.length === 1 && lines[0]?.shape === 'single' ? lines[0].steps : [];
         const as =
@@ -25,7 +28,7 @@ function leftOutCaveat({ leftOut, hasTimes, lines, unsureTimes }: SetSubject, { 
         return {
             doubted:
                 count === 1
-                    ? `${recorded}, but some lengths look wrong, so check them.`
+                    ? `${recorded}, but ${source === 'manual' ? 'that looks mistyped, so check it' : 'some lengths look wrong, so check them'}.`
                     : 'The times don’t look right, so there is no verdict on them until you check them.',
             estimated: 'The times are estimates, so there is no pacing to judge.',
             kit: 'Kit changes your speed, so the times are not judged or compared.',

@@ -9,9 +9,10 @@ import { nextStepOf } from './nextStep';
 import { subjectOf } from './subject';
 
 export function coachSwim(swimFacts: SwimFacts): { coaching: Coaching; notes: CoachNotes } {
-    const facts = { ...swimFacts, focus: focusOf(swimFacts) };
+    const facts = { focus: focusOf(swimFacts), ...swimFacts };
     const insights = findInsights(facts);
-    const { swim } = facts;
+    const { totalsOnly, laps } = facts.swim;
+    const isUntimed = totalsOnly || laps.every(({ timeEstimated }) => timeEstimated);
     return {
         coaching: {
             insights,
@@ -19,7 +20,8 @@ export function coachSwim(swimFacts: SwimFacts): { coaching: Coaching; notes: Co
         },
         notes: {
             mainSet: facts.mostlyInDoubt ? null : resultOf(facts),
-            totalsSec: swim.totalsOnly ? movingSecOf(swim.laps) : null,
+            totalsSec: totalsOnly ? movingSecOf(laps) : null,
+            ...(isUntimed && { untimedStroke: laps[0]?.stroke }),
         },
     };
 }

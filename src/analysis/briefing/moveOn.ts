@@ -15,6 +15,7 @@ import {
     anotherRound,
     further,
     inPieces,
+    isAnHourSwim,
     lessRest,
     moreRepeats,
     quicker,
@@ -98,8 +99,9 @@ function afterUneven(today: Today, { times, stroke, toldBy }: Alike): NextStep {
 
 /** Pacing is put right before anything is added. */
 export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readonly Insight[]): NextStep {
-    const today = todayOf(group, facts);
     const kinds = new Set(said.map(({ kind }) => kind));
+    const today = todayOf(group, facts);
+    today.isAtBest ||= kinds.has('season_best') && group.length > 1 && isEven(key.times);
     const cameBackSlower = said.some((insight) => insight.kind === 'pyramid' && savedSec(insight.pairs) < 0);
     const ladder = said.find((insight) => insight.kind === 'ladder_pace');
 
@@ -113,6 +115,7 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
     if (cameBackSlower || kinds.has('pace_drop') || kinds.has('positive_split') || kinds.has('fast_start'))
         return afterFade(today, key, said);
 
+    if (isAnHourSwim(key)) return again(today, 'negative-split');
     const rounds = said.find((insight) => insight.kind === 'round_times');
     if (rounds?.trend === 'slower')
         return { ...again(today, 'start-slower'), roundSec: Math.round(mean(rounds.times)) };

@@ -1,5 +1,6 @@
 /** The small steps that can be taken from the set that was swum. Each is null where it doesn't suit. */
 import type { NextStep, NextStepReason } from '../../models/briefing';
+import type { Alike } from '../../models/insight';
 import type { SwumBlock } from '../../models/session';
 import { clamp, mean, median } from '../../utils/maths';
 import type { CoachFacts } from '../insights/focus';
@@ -31,6 +32,8 @@ const FURTHER = { share: 0.1, shortStep: 50, longStep: 100, mostSteps: 2, from: 
 
 /** A single swim in pieces is a little quicker, and further in all. */
 const BROKEN = { from: 200, leastReps: 4, longFrom: 600, growth: 1.3, secPer100: 1, restSec: 20 };
+
+const AN_HOUR = { sec: 3600, withinSec: 30 };
 
 /** With this share of a set of several lines, the key swims are asked for alone. */
 const NEARLY_ALL = 0.85;
@@ -95,9 +98,13 @@ export function again(
     reason: NextStepReason,
     change: Partial<Wish> = {},
 ): NextStep {
-    return blocks.length > 0
-        ? askForBlocks(reason, blocks, { ...wish, ...change }, facts)
-        : askForRepeats(reason, { ...wish, ...change }, facts);
+    const wanted = { ...wish, ...change };
+    const step =
+        blocks.length > 0
+            ? askForBlocks(reason, blocks, wanted, facts)
+            : askForRepeats(reason, wanted, facts);
+    const easedSec = Math.floor((step.key.targetSec ?? 0) - (wanted.timeSec ?? Infinity));
+    return easedSec > 0 ? { easedSec, ...step } : step;
 }
 
 /** A step is not taken at a slower time than it wanted. */
@@ -121,7 +128,7 @@ export function quicker(
         distance >= QUICKER.shortest && !today.isAtBest
             ? inReach(today, reason, { timeSec: wantedSec })
             : null;
-    return step && { ...step, savedSec: Math.round(timeSec) - wantedSec };
+    return step && { savedSec: Math.round(timeSec) - wantedSec, ...step };
 }
 
 export function moreRepeats(today: Today, whateverItsSize = false): NextStep | null {
@@ -158,16 +165,24 @@ export function lessRest(today: Today, fromSec = LESS_REST.fromSec): NextStep | 
     });
 }
 
+/** Swum for distance against the clock. */
+export const isAnHourSwim = ({ times }: Alike) =>
+    times.length === 1 && Math.abs(mean(times) - AN_HOUR.sec) <= AN_HOUR.withinSec;
+
 const isOneSwim = ({ blocks, wish }: Today) => blocks.length === 0 && wish.reps === 1;
+
+export function aLittleFurther(distance: number): number {
+    const step = distance < FURTHER.from ? FURTHER.shortStep : FURTHER.longStep;
+    const steps = clamp(Math.floor((distance * FURTHER.share) / step), 1, FURTHER.mostSteps);
+    return (Math.round(distance / step) + steps) * step;
+}
 
 export function further(today: Today): NextStep | null {
     const { swim } = today.facts;
     const { distance, timeSec } = today.wish;
     if (!isOneSwim(today) || distance < Math.min(FURTHER.from, distanceOf(swim) * FURTHER.ofSession))
         return null;
-    const step = distance < FURTHER.from ? FURTHER.shortStep : FURTHER.longStep;
-    const steps = clamp(Math.floor((distance * FURTHER.share) / step), 1, FURTHER.mostSteps);
-    const longer = inWholeLengths((Math.round(distance / step) + steps) * step, swim.pool);
+    const longer = inWholeLengths(aLittleFurther(distance), swim.pool);
     if (longer <= distance) return null;
     return inReach(today, 'go-further', {
         distance: longer,

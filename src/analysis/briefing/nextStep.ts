@@ -13,6 +13,7 @@ import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOf } from '../metrics/totals';
 import { workOf } from '../session/blocks';
 import { moveOn } from './moveOn';
+import { aLittleFurther } from './moves';
 import {
     askForRepeats,
     inWholeLengths,
@@ -21,7 +22,7 @@ import {
     type Wish,
     withinReach,
 } from './setsToSwim';
-import { leftOutOf } from './subject';
+import { leftOutOf, swimsUntimed } from './subject';
 
 const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500];
 const TEST_SET = { reps: 8, distance: 100, restSec: 15 };
@@ -29,6 +30,7 @@ const DRILL_SET = { reps: 6, distance: 50 };
 const REST_SEC = 20;
 const NEAR_ITS_PACE = 1.025;
 const SHORT_SESSION = 800;
+const LONG_SWIM = 500;
 
 /** Well inside Z1, and the gentle end of Z2. */
 const OF_REFERENCE = { 1: 1.2, 2: 1.13 };
@@ -51,7 +53,8 @@ function evenedOut(swims: readonly Repeat[], stroke: Stroke, { swim, focus }: Co
     const middle = median(swims.map(({ distance }) => distance));
     const isCommon = swims.filter(({ distance }) => distance === middle).length * 2 >= swims.length;
     const usual = minBy(USUAL_DISTANCES, (distance) => Math.abs(distance - middle)) ?? middle;
-    const distance = inWholeLengths(isCommon ? middle : usual, swim.pool);
+    const round = middle > LONG_SWIM ? Math.round(middle / 100) * 100 : middle;
+    const distance = inWholeLengths(isCommon ? round : usual, swim.pool);
     const reps = clamp(Math.round(distanceIn(swims) / distance), 1, 12);
     const restSec = usualRestAfter(swims, focus.blocks);
     return { reps, distance, stroke, restSec: restSec && reps > 1 ? onTheClock(restSec) : null };
@@ -100,25 +103,48 @@ function atTestPace(stroke: Stroke, paceSec: number, facts: CoachFacts): NextSte
     return { ...askForRepeats('use-test', wish, { ...facts, reference: null }), zoneBy: 'test' };
 }
 
+/** A swimmer who logs only totals is asked for times once, and then for a little more distance. */
+function afterTotals(facts: CoachFacts): NextStep {
+    const { swim } = facts;
+    const stroke = swim.laps[0]?.stroke ?? 'free';
+    if (!swimsUntimed(facts)) {
+        const set = modestSet(facts);
+        return askForRepeats('time-it', isRaceStroke(stroke) ? { ...set, stroke } : set, facts);
+    }
+    const distance = inWholeLengths(aLittleFurther(distanceOf(swim)), swim.pool);
+    return askForRepeats('add-distance', { reps: 1, distance, stroke }, facts);
+}
+
 /** With no time to build on, the step is to get one. */
 function withoutTimes(facts: CoachFacts, said: readonly Insight[]): NextStep {
     const swims = workOf(facts.focus.blocks).filter(({ stroke }) => !isTechniqueWork(stroke));
     const why = leftOutOf(swims, facts.swim.pool)?.why;
-    if (facts.mostlyInDoubt) return askForRepeats('check-pool', modestSet(facts), facts);
-    if (!why)
-        return askForRepeats(
-            facts.swim.totalsOnly ? 'time-it' : 'full-stroke',
-            modestSet(facts, facts.swim.totalsOnly ? 100 : 50),
-            facts,
-        );
+    const isTyped = facts.swim.source === 'manual';
+    if (facts.mostlyInDoubt)
+        return askForRepeats(isTyped ? 'check-entry' : 'check-pool', modestSet(facts), facts);
+    if (facts.swim.totalsOnly) return afterTotals(facts);
+    if (!why) return askForRepeats('full-stroke', modestSet(facts, DRILL_SET.distance), facts);
 
     const isAllTooQuick = facts.doubts.every(({ kind }) => kind === 'beats-best');
-    const doubted: NextStepReason = isAllTooQuick ? 'confirm' : 'clean-turns';
     const set =
         facts.focus.scope === 'swim'
             ? modestSet(facts)
             : evenedOut(swims, maxBy(swims, ({ distance }) => distance)?.stroke ?? 'free', facts);
     const sound = said.find((insight) => insight.kind === 'sound_lengths');
+    if (why === 'estimated' && swimsUntimed(facts)) {
+        const more =
+            set.reps > 2
+                ? { reps: set.reps + 1 }
+                : { distance: inWholeLengths(aLittleFurther(set.distance), facts.swim.pool) };
+        return askForRepeats('add-distance', { ...set, ...more }, facts);
+    }
+    const doubted = isTyped
+        ? 'check-entry'
+        : isAllTooQuick
+          ? 'confirm'
+          : sound?.trend === 'slower'
+            ? 'start-slower'
+            : 'clean-turns';
     const soundSec = sound?.stroke === set.stroke ? Math.ceil((sound.paceSec * set.distance) / 100) : null;
     // A time well off the pace just quoted would only puzzle.
     const timeSec =

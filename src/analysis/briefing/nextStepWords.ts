@@ -10,18 +10,18 @@ import { pacePer100 } from '../metrics/totals';
 import { lineDistance } from '../session/lines';
 import { writeReps } from '../session/notation';
 
-const reasonsFor = (saved: string): Record<NextStepReason, string> => ({
+const reasonsFor = (saved: string, keep: string): Record<NextStepReason, string> => ({
     'start-slower': 'Begin easier, and spread that early speed out.',
     'even-out': 'Aim for one pace throughout.',
     'hold-quicker': 'You had more at the end, so start quicker and stay there.',
     'descend-again': `Descend it the same way, with ${saved} off today’s average.`,
     'negative-split': 'Match the time, with the second half the quicker.',
-    'add-repeat': 'Keep the pace, and make the set a little longer.',
-    'add-round': 'Keep the pace, and add a round.',
+    'add-repeat': `${keep}, and make the set a little longer.`,
+    'add-round': `${keep}, and add a round.`,
     quicker: `For a small step on, take ${saved} off.`,
     'quicker-after-holding': `That pace held, so take ${saved} off.`,
     compare: `Repeat the set, with ${saved} off the average.`,
-    'less-rest': 'Keep the pace on a little less rest.',
+    'less-rest': `${keep} on a little less rest.`,
     'go-further': 'Go a little further at the same pace.',
     'in-pieces': 'Practise a quicker pace in shorter pieces.',
     'slow-rung': 'Lift the slowest rung towards the pace of the others.',
@@ -39,6 +39,8 @@ const reasonsFor = (saved: string): Record<NextStepReason, string> => ({
     'lengthen-stroke': 'Work on keeping your stroke long.',
     'check-pool': 'Check the pool length on your watch before the next swim.',
     'clean-turns': 'Push off every wall firmly, so that your watch counts each length.',
+    'check-entry': 'Check the times and distances that you typed.',
+    'add-distance': 'Add a little distance, and rest when you need to.',
     'time-it': 'Note each time, so that there is pacing to read.',
     'no-kit': 'See what carries over without the kit.',
     'full-stroke': 'Carry that feel into full stroke.',
@@ -67,17 +69,20 @@ function aimOf(
 
 function zoneOf(step: NextStep): string {
     const { zone } = step.key;
+    const effort = `. Make it ${withArticle(ZONE_NAMES[zone].toLowerCase())} effort`;
     return {
         pace: step.reason === 'tighten' ? `, which is Z${zone}` : ` in Z${zone}`,
         test: `, which is Z${zone} by that pace`,
-        feel: `. Make it ${withArticle(ZONE_NAMES[zone].toLowerCase())} effort, about Z${zone}`,
-        'slower-stroke': `. That is Z${zone} by freestyle pace`,
+        feel: `${effort}, about Z${zone}`,
+        name: `${effort}, which will be Z${zone} once you have zones`,
+        'slower-stroke': `. That shows as Z${zone} only because zones go by your freestyle pace`,
     }[step.zoneBy];
 }
 
 export function describeNextStep(step: NextStep, wasSpreadOut: boolean): Briefing['nextStepParts'] {
     const { reason, lines, key, toldBy } = step;
-    const why = reasonsFor(spokenTime(step.savedSec ?? 0))[reason];
+    const keep = step.easedSec ? `Allow yourself ${spokenTime(step.easedSec)} more` : 'Keep the pace';
+    const why = reasonsFor(spokenTime(step.savedSec ?? 0), keep)[reason];
     const hasSendOff = lines.some(({ sendOffSec }) => sendOffSec);
     const rest = key.restSec && !hasSendOff ? onRest(lines, spokenTime(key.restSec)) : '';
     if (key.drill) {

@@ -94,10 +94,21 @@ function stepOf(
     const { length, unit } = facts.swim.pool;
     return {
         reason,
-        lines,
+        // Strava gives no strokes, so its laps are only called mixed.
+        lines:
+            facts.swim.source === 'strava' && key.stroke === 'mixed'
+                ? lines.map((line) => ({ ...line, strokes: [] }))
+                : lines,
         key,
         toldBy: sets.length > 1 ? (facts.focus.key?.toldBy ?? 'distance') : 'nothing',
-        zoneBy: !reference ? 'feel' : isSlowerStroke ? 'slower-stroke' : 'pace',
+        zoneBy:
+            !facts.reference && !facts.paceOffer
+                ? 'name'
+                : !reference
+                  ? 'feel'
+                  : isSlowerStroke
+                    ? 'slower-stroke'
+                    : 'pace',
         focusSet: {
             goal: key.drill ? 'technique' : goalOfZone(key.zone),
             stroke,

@@ -45,11 +45,15 @@ export function leftOutOf(work: readonly Repeat[], pool: Pool): LeftOut {
     };
 }
 
+/** Someone who has lately been asked for times is not asked again. */
+export const swimsUntimed = ({ history }: CoachFacts) =>
+    history.recent.some(({ notes }) => notes.untimedStroke);
+
 export function subjectOf(facts: CoachFacts): Subject {
     const { swim, mostlyInDoubt, session, focus } = facts;
     if (isTooLittle(facts)) return { about: 'little' };
     if (mostlyInDoubt) return { about: 'doubts' };
-    if (swim.totalsOnly) return { about: 'totals' };
+    if (swim.totalsOnly) return { about: 'totals', isUsual: swimsUntimed(facts) };
     const { lines, key, paceSec, blocks } = focus;
     const work = workOf(blocks);
     const leftOut = leftOutOf(work, swim.pool);

@@ -5,12 +5,13 @@ import type { Swim } from '../../models/swim';
 import { formatClock, formatDistance, formatMinutes } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { capitalised, inWords, spokenSplit, spokenTime, withArticle } from '../../utils/words';
-import { firstOf, isEven, isSlower, lastOf } from '../insights/pacing';
-import { aSet, inTimes, nameRepeats, onRest, withFigures } from '../insights/setPhrases';
-import { distanceOf, movingSecOf } from '../metrics/totals';
+import { areAllOne, firstOf, isEven, isSlower, lastOf } from '../insights/pacing';
+import { aSet, inTimes, nameRepeats, nameSwims, onRest, per100, withFigures } from '../insights/setPhrases';
+import { distanceOf, movingSecOf, pacePer100 } from '../metrics/totals';
 import { lineDistance } from '../session/lines';
 import { shortNameOfSet } from '../session/notation';
 import { caveatOf } from './caveats';
+import { isAnHourSwim } from './moves';
 import { onTheClock } from './setsToSwim';
 
 export interface SubjectWords {
@@ -38,9 +39,14 @@ function leadOf({ isEasyDay, scope }: SetSubject, isAllOfIt: boolean): string {
 
 /** Two swims are too few for a verdict, but a second as quick as the first is worth pointing out. */
 function pairRemark({ key, paceSec }: SetSubject): string {
-    if (key?.times.length !== 2 || paceSec !== null) return '';
+    if (key?.times.length !== 2 || areAllOne(key.times) || paceSec !== null) return '';
     if (isSlower(firstOf(key.times), lastOf(key.times), WELL_MATCHED)) return ', the second the quicker';
     return isEven(key.times, WELL_MATCHED) ? ', a well-matched pair' : '';
+}
+
+function howManyFast({ lines: [line, ...others], key }: SetSubject): string {
+    const isUnsaid = line?.shape === 'repeats' && line.fast === undefined && others.length === 0;
+    return isUnsaid && key?.toldBy === 'speed' ? `, ${inWords(key.times.length)} of them fast` : '';
 }
 
 /** The set with a figure for all of it, or else its size: some of its swims alone would be a fragment. */
@@ -49,15 +55,20 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
     const [name, shortName] = [capitalised(aSet(lines)), shortNameOfSet(lines)];
     const shape = lines.length === 1 ? lines[0]?.shape : null;
     const isLadder = shape === 'ladder' || shape === 'pyramid';
-    const isPartlyFast = shape === 'repeats' && key?.toldBy === 'speed' && lines[0]?.fast === undefined;
     const figures =
-        paceSec !== null || key?.toldBy === 'nothing'
-            ? withFigures(subject)
-            : isPartlyFast && `, ${inWords(key.times.length)} of them fast`;
+        paceSec !== null || key?.toldBy === 'nothing' ? withFigures(subject) : howManyFast(subject);
     return [
+        ...(key && isAnHourSwim(key) ? [`An hour’s swim: ${nameSwims(key)}`] : []),
         ...(figures ? [`${name}${figures}`, `${shortName}${figures}`] : []),
-        ...(key && key.times.length > 1 && !isLadder && key.distance * key.times.length * 2 >= sumBy(lines, lineDistance) ? [`${capitalised(nameRepeats(key))} ${inTimes(key)}`] : []),
-        ...(subject.scope === 'main' ? [] : [aSet(lines), shortName].map((set) => `A session built on ${set}`)),
+        ...(key &&
+        key.times.length > 1 &&
+        !isLadder &&
+        key.distance * key.times.length * 2 >= sumBy(lines, lineDistance)
+            ? [`${capitalised(nameRepeats(key))} ${inTimes(key)}`]
+            : []),
+        ...(subject.scope === 'main'
+            ? []
+            : [aSet(lines), shortName].map((set) => `A session built on ${set}`)),
         ...(key && !isLadder && subject.scope === 'main'
             ? [`${size} as ${aSet(lines)}`, ...(lines.length === 1 ? [`${size} as ${shortName}`] : [])]
             : key
@@ -87,8 +98,11 @@ export function describeSubject(
     if (subject.about === 'doubts')
         return {
             headlines: ['This swim needs a check before it counts'],
-            opening: 'Most of this swim looks miscounted, so its distance and times say nothing yet.',
-            caveat: 'Check the length of the pool first, and then the laps that are marked.',
+            opening: `Most of this swim looks ${swim.source === 'manual' ? 'mistyped' : 'miscounted'}, so its distance and times say nothing yet.`,
+            caveat:
+                swim.source === 'manual'
+                    ? 'Check the laps that are marked.'
+                    : 'Check the length of the pool first, and then the laps that are marked.',
             overview,
         };
     if (subject.about === 'little')
@@ -101,9 +115,9 @@ export function describeSubject(
     if (subject.about === 'totals')
         return {
             headlines: [`${distance} in ${formatClock(movingSec)}`],
-            opening: `You swam ${distance} in ${formatClock(movingSec)}.`,
-            caveat: 'Only the totals are known, and the time may include rests, so there is no pacing to read.',
-            overview,
+            opening: `You swam ${distance} in ${formatClock(movingSec)}, which is ${per100(pacePer100(movingSec, distanceOf(swim)))} with any rests counted in.`,
+            caveat: subject.isUsual ? null : 'Only the totals are known, so there is no pacing to read.',
+            overview: '',
         };
 
     const { lines, key, hasTimes, isEasyDay } = subject;
@@ -113,7 +127,7 @@ export function describeSubject(
     );
     const caveat = caveatOf(subject, swim, doubts);
     const isOfWholeSet = subject.paceSec !== null || key?.toldBy === 'nothing';
-    const summary = areTimesGiven && !isOfWholeSet ? '' : figures;
+    const summary = areTimesGiven && !isOfWholeSet ? howManyFast(subject) : figures;
     const size = subject.scope === 'main' ? formatDistance(subject.mainDistance, swim.pool.unit) : distance;
     const toCheck = !hasTimes && subject.leftOut?.why === 'doubted';
     if (lines.length === 0) {

@@ -1,7 +1,15 @@
 /** Finds the fast swims among steady or easy ones of the same distance, as in "every third fast". */
 import type { Repeat } from '../../models/session';
 import { type NonEmpty, runsOf } from '../../utils/lists';
-import { firstOf, isDescent, isEven, isSlower, LEAST_FOR_A_VERDICT, pacingOf, withoutSlowest } from './pacing';
+import {
+    firstOf,
+    isDescent,
+    isEven,
+    isSlower,
+    LEAST_FOR_A_VERDICT,
+    pacingOf,
+    withoutSlowest,
+} from './pacing';
 
 const LEAST_SWIMS = 5;
 
@@ -59,7 +67,9 @@ function onABeat(swims: readonly Repeat[], times: readonly number[]): Repeat[] |
 
 function allButOne(swims: readonly Repeat[], times: readonly number[]): Repeat[] | null {
     const nextSec = Math.max(...withoutSlowest(times));
-    return isSlower(Math.max(...times), nextSec, ODD_ONE_OUT) ? swims.filter(({ timeSec }) => timeSec <= nextSec) : null;
+    return isSlower(Math.max(...times), nextSec, ODD_ONE_OUT)
+        ? swims.filter(({ timeSec }) => timeSec <= nextSec)
+        : null;
 }
 
 /** All of them where they had one aim, or were descended. */
@@ -67,6 +77,8 @@ export function fastOnes(swims: NonEmpty<Repeat>): NonEmpty<Repeat> {
     if (swims.length < LEAST_FOR_A_VERDICT) return swims;
     const times = swims.map(({ timeSec }) => timeSec);
     if (isEven(times)) return swims;
-    const fast = (swims.length >= LEAST_SWIMS && (beforeAGap(swims, times) ?? onABeat(swims, times))) || allButOne(swims, times);
+    const fast =
+        (swims.length >= LEAST_SWIMS && (beforeAGap(swims, times) ?? onABeat(swims, times))) ||
+        allButOne(swims, times);
     return fast && !isDescent(pacingOf(times)) ? (fast as NonEmpty<Repeat>) : swims;
 }

@@ -51,7 +51,10 @@ function ladderIn(work: readonly Repeat[], key: Alike | null): Repeat[] {
 export function focusOf(facts: SwimFacts): Focus {
     const sets = workSetsOf(facts.blocks);
     const beaten = facts.records.filter(({ previousSec }) => previousSec);
-    const heart = heartOfSession(sets, maxBy(beaten, ({ distance }) => distance));
+    const heart = heartOfSession(
+        sets,
+        maxBy(beaten, ({ distance }) => distance),
+    );
     const { scope, blocks } = heart;
 
     const swum = workOf(blocks);

@@ -84,7 +84,12 @@ function threadBeyond(
     );
     const like = isLadder ? [] : likeThread(key, sets);
     const long = longThread(sets);
-    if (long.length > 0 && meanBy(long, (swim) => effortOf([swim])) <= effortOf(key) * OUTWEIGHS.effort) {
+    const keepsTheSet = !isWhole || key.every((swim) => long.includes(swim));
+    if (
+        long.length > 0 &&
+        keepsTheSet &&
+        meanBy(long, (swim) => effortOf([swim])) <= effortOf(key) * OUTWEIGHS.effort
+    ) {
         const work = workOf(sets.filter(isWork));
         const distance = distanceIn(long.filter((swim) => work.includes(swim)));
         if (distance >= Math.max(toldDistance, distanceIn(like)) * OUTWEIGHS.longDistance) return long;
@@ -93,8 +98,22 @@ function threadBeyond(
     return isEnough && distanceIn(like) >= toldDistance * OUTWEIGHS.distance ? like : null;
 }
 
-const isUneven = ({ blocks, groups: [key] }: Omit<Heart, 'scope'>) =>
-    key && alikeOf(key, blocks).pacing === 'uneven';
+const isUneven = ({ blocks, groups: [key] }: Heart) => key && alikeOf(key, blocks).pacing === 'uneven';
+
+/** More swims are no gain where they only blur a pattern. */
+function blurs(thread: Heart, set: Heart): boolean {
+    return (set.groups[0]?.length ?? 0) >= LEAST_FOR_A_VERDICT && isUneven(thread) === true && !isUneven(set);
+}
+
+/** A long swim with a doubtful length still outweighs a sound one of half its size. */
+function dwarfs({ shape, repeats: [swim] }: SwumBlock, key: Group): boolean {
+    return (
+        shape === 'single' &&
+        swim?.trusted === false &&
+        swim.stroke !== 'mixed' &&
+        swim.distance >= distanceIn(key) * 2
+    );
+}
 
 function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Heart {
     const middle =
@@ -102,39 +121,35 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
     const groups = byImportance(middle.flatMap((block) => groupsIn([block])));
     const [key] = groups;
     const isWhole = isOneSet(main, groups) || (!key && main.length === 1 && main[0]?.shape !== 'mixed');
-    const core = isWhole
-        ? main
-        : main.filter((block) => key && isSure(block) && block.repeats.includes(key[0]));
+    if (!key) return isWhole ? heartOf('main', main) : heartOf('swim', middle);
 
-    const farLonger = !isWhole && key && main.find(({ shape, repeats }) => shape === 'single' && distanceIn(repeats) >= distanceIn(key) * 2 && repeats[0]?.stroke !== 'mixed' && !repeats[0]?.trusted);
-    if (farLonger) return heartOf('core', [farLonger]);
+    const longest = !isWhole && main.find((block) => dwarfs(block, key));
+    if (longest) return heartOf('core', [longest]);
 
-    const thread = key && threadBeyond(key, core, isWhole, sets);
-    const byThread = thread && heartOfThread(thread);
-    // More swims are no gain where they only blur a pattern.
-    if (
-        byThread &&
-        !(
-            core.length > 0 &&
-            key.length >= LEAST_FOR_A_VERDICT &&
-            isUneven(byThread) &&
-            !isUneven({ blocks: core, groups })
-        )
-    )
-        return byThread;
-    if (isWhole) return main.length === 1 ? { scope: 'main', blocks: main, groups } : heartOf('main', main);
-    if (core.length > 0) return heartOf('core', core);
-    return key && key.length > 1 && main.length > 0 ? heartOfThread(key) : heartOf('swim', middle);
+    const core = isWhole ? main : main.filter((block) => isSure(block) && block.repeats.includes(key[0]));
+    const set: Heart =
+        isWhole && main.length === 1
+            ? { scope: 'main', blocks: main, groups }
+            : heartOf(isWhole ? 'main' : 'core', core);
+    const swims = threadBeyond(key, core, isWhole, sets);
+    const thread = swims && heartOfThread(swims);
+    if (thread && !blurs(thread, set)) return thread;
+    if (core.length > 0) return set;
+    return key.length > 1 && main.length > 0 ? heartOfThread(key) : heartOf('swim', middle);
 }
 
-/** The set that these swims carry, or else the swims alone. */
-function around(group: Group, sets: readonly SwumBlock[]): Heart {
-    const block = sets.find(({ repeats }) => repeats.includes(group[0]));
-    const heart = block && isSure(block) ? heartOf('core', [block]) : null;
-    return heart?.groups[0]?.includes(group[0]) ? heart : heartOfThread(group);
+/** The set that the first of the wanted like swims carry, or else those swims alone. */
+function around(isWanted: (group: Group) => boolean, sets: readonly SwumBlock[]): Heart | null {
+    const group = byImportance(sets.filter(isWork).flatMap((block) => groupsIn([block]))).find(isWanted);
+    if (!group) return null;
+    const heart = heartOf(
+        'core',
+        sets.filter((block) => block.repeats.includes(group[0]) && isSure(block)),
+    );
+    return heart.groups[0]?.includes(group[0]) ? heart : heartOfThread(group);
 }
 
-/** `record` is the longest new record. It takes the lead if it is a long one, or the main set rests on one short swim. */
+/** `record` is the longest new record. Its swims lead where the main set is unsure, or rests on one short swim. */
 export function heartOfSession(
     sets: readonly SwumBlock[],
     record?: { distance: number; laps: LapRange },
@@ -144,31 +159,27 @@ export function heartOfSession(
     if (isGiven && main.length <= MOST_LINES) return heartOf('main', main);
 
     const heart = byMainSet(main, sets);
-    const [key] = heart.groups;
-    const isSlight =
-        key?.length === 1 &&
-        key[0].distance < LONG_SWIM &&
-        !(heart.scope === 'main' && heart.blocks.some(hasRungs)) &&
-        heart.scope !== 'thread';
+    const {
+        scope,
+        blocks,
+        groups: [key],
+    } = heart;
     const isRecord = ({ laps, distance }: Repeat) =>
         laps.first === record?.laps.first && distance === record.distance;
-    const isOutshone =
-        record &&
-        record.distance >= LONG_RECORD &&
-        !heart.blocks.some(({ repeats }) => repeats.some(isRecord));
-    if (!isSlight && !isOutshone) return heart;
+    if (blocks.some(({ repeats }) => repeats.some(isRecord))) return heart;
 
-    const groups = byImportance(sets.filter(isWork).flatMap((block) => groupsIn([block])));
-    const better =
-        (isSlight || heart.scope !== 'main'
-            ? groups.find((group) => group.some(isRecord) && (group.length > 1 || isOutshone))
-            : undefined) ??
-        (isSlight
-            ? groups.find(
-                  (group) => group.length >= LEAST_FOR_A_VERDICT && distanceIn(group) >= key[0].distance,
-              )
-            : undefined);
-    if (better) return better[0] === key?.[0] ? heart : around(better, sets);
-    const isASmallPart = distanceIn(workOf(heart.blocks)) * 4 <= distanceIn(workOf(sets));
-    return isSlight && isASmallPart && !record ? heartOf('swim', sets) : heart;
+    const isLongRecord = record !== undefined && record.distance >= LONG_RECORD;
+    const isLadder = scope === 'thread' || (scope === 'main' && blocks.some(hasRungs));
+    if (key?.length !== 1 || key[0].distance >= LONG_SWIM || isLadder)
+        return (isLongRecord && scope !== 'main' && around((group) => group.some(isRecord), sets)) || heart;
+
+    const isASmallPart = distanceIn(workOf(blocks)) * 4 <= distanceIn(workOf(sets));
+    return (
+        around((group) => group.some(isRecord) && (isLongRecord || group.length > 1), sets) ??
+        around(
+            (group) => group.length >= LEAST_FOR_A_VERDICT && distanceIn(group) >= key[0].distance,
+            sets,
+        ) ??
+        (isASmallPart ? heartOf('swim', sets) : heart)
+    );
 }

@@ -8,6 +8,7 @@ import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, workOf } from '../session/blocks';
 import { fastOnes } from './fastOnes';
 import {
+    areAllOne,
     isDescent,
     isSlower,
     LEAST_FOR_A_VERDICT,
@@ -146,10 +147,14 @@ export function alikeOf(group: Group, blocks: readonly SwumBlock[], isSet = true
     const [{ distance, stroke }] = group;
     const times = group.map((repeat) => roundFloatError(repeat.timeSec));
     const runs = runsOf(group, (a, b) => a.round === b.round && a.laps.last + 1 === b.laps.first);
-    const paced = pacingOf(
-        times,
-        runs.map((run) => run.length),
-    );
+    // One time typed for a whole row says nothing of the pacing.
+    const paced =
+        areAllOne(times) && group[0].swum[0]?.lengths.length === 0
+            ? { pacing: null }
+            : pacingOf(
+                  times,
+                  runs.map((run) => run.length),
+              );
     const isPlainToSee =
         isDescent(paced) ||
         (paced.pacing === 'quickened' && stroke === 'mixed' && times.at(-1) === Math.min(...times)) ||

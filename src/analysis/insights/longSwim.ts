@@ -94,6 +94,8 @@ export function longSwimOf(repeat: Repeat): LongSwim | null {
         splitDistance: roundFloatError(pieceDistance * piecesPerSplit),
         halfDistance: roundFloatError(pieceDistance * Math.floor(pieces.length / 2)),
         ...asSwum,
-        pacing: changesStroke(repeat) ? 'uneven' : pacingOf(asSwum, timesOf([opening, ...pieces.slice(1)], piecesPerSplit)),
+        pacing: changesStroke(repeat)
+            ? 'uneven'
+            : pacingOf(asSwum, timesOf([opening, ...pieces.slice(1)], piecesPerSplit)),
     };
 }

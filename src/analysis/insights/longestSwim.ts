@@ -10,10 +10,13 @@ import { figures, type Voice, type Wording } from './wording';
 
 type LongestSwim = InsightOf<'longest_swim'>;
 
+/** A length or two more in a long session is no news. */
+const FURTHER = 1.02;
+
 export function detect({ swim, history, doubts }: CoachFacts): LongestSwim | null {
     const previousMetres = -(history.bests.get(LONGEST_KEY) ?? NaN);
     const doubtedMetres = sumBy(doubts, (doubt) => doubt.count) * poolMetres(swim.pool);
-    if (!(metresOf(swim) - doubtedMetres >= previousMetres + 1)) return null;
+    if (!(metresOf(swim) - doubtedMetres >= previousMetres * FURTHER)) return null;
     const previous = roundFloatError(fromMetres(previousMetres, swim.pool.unit));
     return { kind: 'longest_swim', distance: distanceOf(swim), previous };
 }

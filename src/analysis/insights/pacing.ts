@@ -24,6 +24,9 @@ const CHANGE = {
 /** A last repeat this near the early ones has come back. */
 const BACK_ON_PACE = 0.015;
 
+const MOSTLY = 0.75;
+const WELL_BETWEEN = 0.15;
+
 const GROUP_SIZES = [3, 4, 5, 6];
 
 export function thirds<T>(items: readonly T[]): { first: T[]; last: T[] } {
@@ -33,6 +36,8 @@ export function thirds<T>(items: readonly T[]): { first: T[]; last: T[] } {
 
 export const firstOf = (times: readonly number[]) => times[0] ?? NaN;
 export const lastOf = (times: readonly number[]) => times[times.length - 1] ?? NaN;
+
+export const areAllOne = (times: readonly number[]) => times.every((timeSec) => timeSec === times[0]);
 
 export function rangeOf(times: readonly number[]): { quickestSec: number; slowestSec: number } {
     return { quickestSec: Math.min(...times), slowestSec: Math.max(...times) };
@@ -106,9 +111,39 @@ function standsOut(timeSec: number, others: readonly number[]): boolean {
     return isSlower(Math.min(...others), timeSec, CHANGE.standsOut) && isEven(others) && !isFade(others);
 }
 
-const descendsAsAGroup = (group: readonly number[]) =>
-    group.length > 2 &&
-    descends(group, CHANGE.inGroups, Math.max(NOISE_SEC, (firstOf(group) - lastOf(group)) / 3));
+/** One step may go the wrong way by a little, but the last must be the quickest. */
+export const descendsAsAGroup = (group: readonly number[]) =>
+    lastOf(group) <= Math.min(...group) + NOISE_SEC / 2 &&
+    descends(
+        group,
+        group.length > 2 ? CHANGE.inGroups : CHANGE.jump,
+        Math.max(NOISE_SEC, (firstOf(group) - lastOf(group)) / 3),
+    );
+
+/** Some swim lies well between its first and last, so it is more than slow swims and fast ones. */
+function hasAMiddle(group: readonly number[]): boolean {
+    const marginSec = (firstOf(group) - lastOf(group)) * WELL_BETWEEN;
+    return group.some(
+        (timeSec) => timeSec >= lastOf(group) + marginSec && timeSec <= firstOf(group) - marginSec,
+    );
+}
+
+/** Groups that only the times show must each be a staircase, and a long set of them may have a few swims between. */
+function areDescents(groups: readonly number[][], areGiven: boolean): boolean {
+    if (groups.length < 2) return false;
+    if (areGiven)
+        return (
+            groups.every((group) => group.length > 2 && descendsAsAGroup(group)) &&
+            groups.filter(hasAMiddle).length * 2 >= groups.length
+        );
+    const full = groups.filter(({ length }) => length > 2);
+    return (
+        full.length > 1 &&
+        full.every((group) => descendsAsAGroup(group) && hasAMiddle(group)) &&
+        full.flat().length >= groups.flat().length * MOSTLY
+    );
+}
+
 const fadesAsAGroup = (group: readonly number[]) => isSlower(lastOf(group), firstOf(group), CHANGE.standsOut);
 
 /** Sets such as "3 × (4 × 50), descend 1 to 4", whether or not anything lay between the groups. */
@@ -120,8 +155,8 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
     const sizesUntil = (restarts: (before: number, timeSec: number) => boolean) =>
         runsOf(times, (before, timeSec) => !restarts(before, timeSec)).map(({ length }) => length);
     const descents = sizesUntil((before, timeSec) => isSlower(timeSec, before, CHANGE.inGroups));
-    const descending = [runs, ...equalGroups, descents].find(
-        (sizes) => sizes.length > 1 && inGroups(times, sizes).every(descendsAsAGroup),
+    const descending = [runs, ...equalGroups, descents].find((sizes) =>
+        areDescents(inGroups(times, sizes), sizes !== descents),
     );
     if (descending) return { pacing: 'descended-in-groups', groups: descending };
 

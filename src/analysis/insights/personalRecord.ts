@@ -1,6 +1,7 @@
 /** An earlier record was beaten. A first time at a distance is only a benchmark. */
 import type { BestTime, InsightOf } from '../../models/insight';
 import type { SwumEffort } from '../../models/record';
+import { isRaceStroke } from '../../models/swim';
 import { formatPool, formatSplit } from '../../utils/format';
 import { maxBy, roundTo } from '../../utils/maths';
 import { capitalised, inWords, spokenGap, spokenSplit } from '../../utils/words';
@@ -22,8 +23,18 @@ function isIncidental({ laps }: Pick<SwumEffort, 'laps'>, { blocks }: CoachFacts
     return part === 'warm-up' || part === 'cool-down';
 }
 
+/** A lap that its set reads as another stroke may only be mislabelled. */
+function isInItsStroke({ laps, stroke }: SwumEffort, { blocks }: CoachFacts): boolean {
+    const block = blocks.find((each) => each.laps.last >= laps.first);
+    const repeat = block?.repeats.find((each) => each.laps.last >= laps.first);
+    return !repeat || repeat.easy || repeat.stroke === stroke || !isRaceStroke(repeat.stroke);
+}
+
 export function detect(facts: CoachFacts): PersonalRecord | null {
-    const broken = facts.records.filter(isBroken).map((record) => bestTimeOf(record, record.previousSec));
+    const broken = facts.records
+        .filter(isBroken)
+        .filter((record) => isInItsStroke(record, facts))
+        .map((record) => bestTimeOf(record, record.previousSec));
     const earned = broken.filter((record) => !isIncidental(record, facts));
     const record = maxBy(earned.length > 0 ? earned : broken, ({ distance }) => distance);
     if (!record) return null;

@@ -152,6 +152,8 @@ function saysItBetter(other: Insight, insight: Insight): boolean {
             return other.kind === 'round_times'
                 ? other.trend === 'quicker' || other.trend === 'slower'
                 : other.kind === 'pyramid';
+        case 'reference_improved':
+            return other.kind === 'test';
         case 'long_best':
             return other.kind === 'reference_improved' && other.distance === insight.distance;
         case 'second_set': {

@@ -23,17 +23,23 @@ const NEWS_FOR_DAYS = 365;
 
 const NO_CHANGE = { paceSec: 1, restSec: 5, heartRate: 3 };
 
-export function resultOf({ blocks }: CoachFacts): SetResult | null {
-    const main = mainSetOf(blocks);
+export function resultOf({ focus }: CoachFacts): SetResult | null {
+    const main = mainSetOf(focus.sets);
     const swum = workOf(main);
     const work = swum.filter(isTelling);
     const stroke = maxBy(work, ({ distance }) => distance)?.stroke ?? 'mixed';
     const known = distanceIn(work.filter((swim) => swim.stroke === stroke));
     if (stroke === 'mixed' || known < distanceIn(swum) * LEAST_SHARE_KNOWN) return null;
+    const isOneDistance = work.every(({ distance }) => distance === focus.key?.distance);
+    const fast =
+        focus.scope === 'main' && focus.key?.toldBy === 'speed' && isOneDistance
+            ? focus.groups[0]
+            : undefined;
     return {
-        paceSec: paceIn(work),
+        paceSec: paceIn(fast ?? work),
         restSec: usualRestAfter(work, main),
         heartRate: heartRateOf(lapsOf(work)),
+        ...(fast && { isOfFastOnes: true }),
     };
 }
 
@@ -41,7 +47,12 @@ export function detect(facts: CoachFacts): SameSet | null {
     const { focus, lastTime, day } = facts;
     const then = lastTime?.notes.mainSet;
     const now = then && resultOf(facts);
-    if (!now || Math.abs(now.paceSec / then.paceSec - 1) > WIDEST_GAP) return null;
+    if (
+        !now ||
+        now.isOfFastOnes !== then.isOfFastOnes ||
+        Math.abs(now.paceSec / then.paceSec - 1) > WIDEST_GAP
+    )
+        return null;
     const isQuicker = now.paceSec <= then.paceSec - NO_CHANGE.paceSec;
     if (!isQuicker && day - lastTime.day > NEWS_FOR_DAYS) return null;
     const lines = mainSetOf(facts.blocks).map(lineOfBlock);
@@ -80,7 +91,7 @@ export function describe(insight: SameSet, voice: Voice): Wording {
         chip: `Same set, ${isLevel ? 'level' : way}`,
         text: `${name}, ${change} ${isLevel ? '' : 'on '}${date}`,
         headlines: tone === 'strength' && insight.isTold ? [`${name}, quicker than last time`] : [],
-        sentence: `Your average${insight.isTold ? '' : ` over ${aSet(lines)}`} was ${change} the same set on ${date}${atWhatCost(insight)}.`,
+        sentence: `Your average${now.isOfFastOnes ? ' on the fast ones' : ''}${insight.isTold ? '' : ` over ${aSet(lines)}`} was ${change} the same set on ${date}${atWhatCost(insight)}.`,
         meaning:
             'The same set in the same pool is the fairest measure of form, though one day proves little.',
         figures: figures({

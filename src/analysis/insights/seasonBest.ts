@@ -53,7 +53,7 @@ export function describe({ best }: SeasonBest): Wording {
         tone: 'strength',
         chip: `90-day best ${nameSwims(best)}`,
         text,
-        headlines: [],
+        headlines: best.within === null ? [text] : [],
         sentence: `The ${nameBestTime(best)} is your quickest in this pool in 90 days.`,
         meaning: 'A best of the last 90 days says more about your form today than an old record does.',
         figures: figures({

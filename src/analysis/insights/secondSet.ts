@@ -19,7 +19,7 @@ import {
     importanceOf,
     isWork,
 } from './likeSwims';
-import { firstOf, isDescent, lastOf, slidesSteadily } from './pacing';
+import { firstOf, isDescent, isEven, lastOf, slidesSteadily } from './pacing';
 import {
     acrossGroups,
     aSet,
@@ -47,6 +47,7 @@ const LEAST_IMPORTANCE = { second: 0.25, third: 0.5, descentCounts: 2, withNoKey
 const EASY = 1.07;
 
 const OUTDOES = 0.97;
+const FAR_APART = 0.06;
 
 /** An opening swim with this share of the session is told, whatever it was for. */
 const MUCH_OF_THE_SESSION = 0.4;
@@ -64,7 +65,8 @@ function weightOf(group: Group, key: Key | undefined): number {
     const { stroke, distance } = group[0];
     const effort = effortOf(group);
     const keyEffort = key?.effort ?? effort;
-    if (group.length === 1 && distance < PACED_FROM && (effort >= keyEffort * OUTDOES || !key?.isSet)) return 0;
+    if (group.length === 1 && distance < PACED_FROM && (effort >= keyEffort * OUTDOES || !key?.isSet))
+        return 0;
     const isQuick = effort < keyEffort && (stroke !== 'free' || key?.stroke === 'free');
     if (distanceIn(group) < (isQuick ? SHORTEST_SET.quick : SHORTEST_SET.steady)) return 0;
     if (stroke !== 'mixed' && stroke !== 'free' && stroke !== key?.stroke)
@@ -89,6 +91,7 @@ interface Candidate {
 
 /** A block is one set. Where its pattern is unsure, or some of it is told already, each run of like swims in it is one. */
 function candidatesIn(block: SwumBlock, key: Key | undefined, { scope, work }: Focus): Candidate[] {
+    if (distanceIn(block.repeats) < SHORTEST_SET.quick) return [];
     const groups = groupsIn([block]);
     const isPartlyTold = scope === 'thread' && block.repeats.some((swim) => work.includes(swim));
     if (isSure(block) && !isPartlyTold) {
@@ -105,20 +108,24 @@ function candidatesIn(block: SwumBlock, key: Key | undefined, { scope, work }: F
             const line = repeatsLine(group.length, group[0].distance, group[0].stroke);
             return {
                 weight: weightOf(group, key),
-                block: { ...line, part: block.part, laps: block.laps, repeats: group },
+                block: { part: block.part, laps: block.laps, repeats: group, ...line },
                 groups: [group],
             };
         });
 }
 
 const isLongOpener = ({ shape, repeats }: SwumBlock, { sets }: Focus) =>
-    shape === 'single' && distanceIn(repeats) >= PACED_FROM && repeats[0]?.stroke !== 'mixed' && distanceIn(repeats) >= distanceIn(workOf(sets)) * MUCH_OF_THE_SESSION;
+    shape === 'single' &&
+    distanceIn(repeats) >= PACED_FROM &&
+    repeats[0]?.stroke !== 'mixed' &&
+    distanceIn(repeats) >= distanceIn(workOf(sets)) * MUCH_OF_THE_SESSION;
 
 function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
     const candidates: Candidate[] = [];
     for (const group of focus.groups.slice(1)) {
         const isWorthTelling = focus.ladder.includes(group[0])
-            ? group.length > 2 && hasATrend(alikeOf(group, focus.blocks))
+            ? (group.length > 2 && hasATrend(alikeOf(group, focus.blocks))) ||
+              (group.length > 1 && effortOf(group) < (key?.effort ?? 0) * OUTDOES)
             : group.length > 1 || (group[0].distance >= PACED_FROM && focus.paceSec === null);
         // Half of the set is never left unsaid.
         const isHalf = distanceIn(group) * 2 >= distanceIn(focus.work);
@@ -140,6 +147,12 @@ function toldOf({ block, groups }: Candidate, focus: Focus): Told {
     return { lines, key: key as Told['key'], paceSec };
 }
 
+/** A descent is worth more words than times that lie far apart for no reason. */
+function interestOf(swims: Alike): number {
+    if (isDescent(swims)) return LEAST_IMPORTANCE.descentCounts;
+    return slips(swims) || isEven(swims.times, FAR_APART) ? 1 : 1 / 2;
+}
+
 export function detect({ focus }: CoachFacts): SecondSet | null {
     if (focus.isLoose) return null;
     const keySwims = focus.groups[0];
@@ -157,7 +170,7 @@ export function detect({ focus }: CoachFacts): SecondSet | null {
             const set = toldOf(candidate, focus);
             return {
                 set,
-                share: (candidate.weight / ofKey) * (isDescent(set.key) ? LEAST_IMPORTANCE.descentCounts : 1),
+                share: (candidate.weight / ofKey) * interestOf(set.key),
             };
         })
         .sort((a, b) => b.share - a.share);
@@ -194,7 +207,7 @@ function sentenceOf(set: Told, opening: string): string {
         return `${them} came down ${key.groups ? `in groups, ${acrossGroups(key)}` : fromTo(firstOf(times), lastOf(times))}.`;
     if (slips(key)) return `${them} slipped ${fromTo(firstOf(times), lastOf(times))}.`;
     if (pacing === 'held') return `${them} stayed ${between(times)}.`;
-    return `${them} ${pacing ? `averaged ${spokenSplit(mean(times), times)}` : `took ${listTimes(times)}`}.`;
+    return `${them} ${times.length > 2 ? `averaged ${spokenSplit(mean(times), times)}` : `took ${listTimes(times)}`}.`;
 }
 
 export function describe({ set, third }: SecondSet): Wording {
@@ -213,7 +226,7 @@ export function describe({ set, third }: SecondSet): Wording {
         isOfTheSet: inOrder.every(({ lines }) => lines.length === 0),
         sentence: inOrder
             .map((told, index) =>
-                sentenceOf(told, inOrder[index - 1]?.lines.length ? 'Later came' : 'You also swam'),
+                sentenceOf(told, inOrder[index - 1]?.lines.length ? 'Another set was' : 'You also swam'),
             )
             .join(' '),
         ...evidenceOfRepeats(key),

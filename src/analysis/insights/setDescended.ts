@@ -8,6 +8,7 @@ import {
     earlyAndLate,
     evidenceOfRepeats,
     fromTo,
+    groupsOf,
     listTimes,
     MOST_LISTED,
     nameRepeats,
@@ -27,12 +28,14 @@ export function detect({ focus: { key } }: CoachFacts): SetDescended | null {
 }
 
 function wordsOf(repeats: Alike): { text: string; sentence: string } {
-    const { times, pacing, groups = [] } = repeats;
+    const { times, pacing } = repeats;
+    const groups = groupsOf(repeats);
+    const count = groups.flat().length;
     const name = nameRepeats(repeats);
     if (pacing === 'descended-in-groups')
         return {
-            text: `${name}, descended in ${inWords(groups.length)} groups`,
-            sentence: `You descended ${theRepeats(repeats)} in ${inWords(groups.length)} groups, ${acrossGroups(repeats)}.`,
+            text: `${count < times.length ? plural(repeats.distance, count) : `${name},`} descended in ${inWords(groups.length)} groups`,
+            sentence: `You descended ${count < times.length ? `${inWords(count)} of ` : ''}${theRepeats(repeats)} in ${inWords(groups.length)} groups, ${acrossGroups(repeats)}.`,
         };
     if (pacing === 'quickened')
         return {

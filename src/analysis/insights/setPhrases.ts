@@ -9,7 +9,7 @@ import { inWords, listed, spokenSplit, withArticle } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
 import { repeatsLine } from '../session/lines';
 import { nameLine, writeLine } from '../session/notation';
-import { firstOf, inGroups, lastOf, rangeOf, thirds } from './pacing';
+import { areAllOne, descendsAsAGroup, firstOf, inGroups, isDescent, lastOf, rangeOf, thirds } from './pacing';
 import { figures, type Wording } from './wording';
 
 /** Up to this many times are quoted one by one. */
@@ -106,16 +106,22 @@ export function earlyAndLate(times: readonly number[]): string {
     return `the first ${count} averaged ${spokenSplit(mean(first), times)} and the last ${count} ${spokenSplit(mean(last), times)}`;
 }
 
+/** The groups that show the pattern. A few swims may lie between descents. */
+export function groupsOf({ times, pacing, groups = [] }: Alike): number[][] {
+    return inGroups(times, groups).filter((group) => !isDescent({ pacing }) || descendsAsAGroup(group));
+}
+
 /** "from an average of 42.9 s on the first of each to 35.5 s on the last". */
-export function acrossGroups({ times, groups = [] }: Alike): string {
+export function acrossGroups(repeats: Alike): string {
     const [first, last] = [firstOf, lastOf].map((end) =>
-        spokenSplit(mean(inGroups(times, groups).map(end)), times),
+        spokenSplit(mean(groupsOf(repeats).map(end)), repeats.times),
     );
     return `from an average of ${first} on the first of each to ${last} on the last`;
 }
 
 /** "in 5:12 (1:18 per 100)", "in 4:08 and 4:05" or "averaging 1:40". */
 export function inTimes({ distance, times }: Alike): string {
+    if (times.length > 1 && areAllOne(times)) return `in ${spokenSplit(firstOf(times))} each`;
     if (times.length > 2) return `averaging ${spokenSplit(mean(times), times)}`;
     const isPaced = times.length === 1 && distance >= PACED_FROM;
     return `in ${listTimes(times)}${isPaced ? ` (${per100(pacePer100(firstOf(times), distance))})` : ''}`;
@@ -125,8 +131,10 @@ export function inTimes({ distance, times }: Alike): string {
 export function withFigures({ key, paceSec, lines }: SetFigures): string {
     if (paceSec !== null) return `, averaging ${per100(paceSec)}`;
     if (!key) return '';
-    if (key.toldBy === 'trust' && (key.times.length === 1 || lines[0]?.steps.length === 1)) return `, ${inWords(key.times.length)} of them ${inTimes(key)}`;
-    if (key.toldBy === 'trust') return `, with ${inWords(key.times.length)} of ${theRepeats(key)} ${inTimes(key)}`;
+    if (key.toldBy === 'trust' && (key.times.length === 1 || lines[0]?.steps.length === 1))
+        return `, ${inWords(key.times.length)} of them ${inTimes(key)}`;
+    if (key.toldBy === 'trust')
+        return `, with ${inWords(key.times.length)} of ${theRepeats(key)} ${inTimes(key)}`;
     if (key.toldBy !== 'nothing' || lines.length === 0) return `, with ${theRepeats(key)} ${inTimes(key)}`;
     return `${key.times.length > 1 ? ',' : ''} ${inTimes(key)}`;
 }

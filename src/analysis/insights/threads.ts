@@ -24,9 +24,8 @@ function placedIn(blocks: readonly SwumBlock[], isWanted: (repeat: Repeat) => bo
     const placed: Placed[] = [];
     let from = 0;
     for (const block of blocks) {
- for (const repeat of block.repeats) {
-            if (isWanted(repeat) && isTelling(repeat))
-                placed.push({ repeat, from, isWork: isWork(block) });
+        for (const repeat of block.repeats) {
+            if (isWanted(repeat) && isTelling(repeat)) placed.push({ repeat, from, isWork: isWork(block) });
             from += repeat.distance;
         }
     }

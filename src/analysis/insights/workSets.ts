@@ -4,7 +4,7 @@ import { groupBy, runsOf } from '../../utils/lists';
 import { maxBy } from '../../utils/maths';
 import { lineOf } from '../session/lines';
 import { isAsRecorded, isTelling, isWork, lapsSpanning } from './likeSwims';
-import { isDescent, isEven, pacingOf, slidesSteadily } from './pacing';
+import { firstOf, inGroups, isDescent, isEven, isSlower, pacingOf, slidesSteadily } from './pacing';
 
 const LEAST_STROKES_JOINED = 3;
 const MUCH_ALIKE = 0.03;
@@ -59,8 +59,18 @@ function byItsLabels(block: SwumBlock): SwumBlock {
     return { ...block, repeats: repeats.map(asRecorded) };
 }
 
-const forJudging = (block: SwumBlock) =>
-    isWork(block) ? byItsTimes(byItsLabels(block)) : block;
+/** The slow swims of a set are no easy ones where each opens a run that gets quicker at every step. */
+function asDescents(block: SwumBlock): SwumBlock {
+    const { fast, ...line } = block;
+    if (!fast || !line.repeats.every(({ trusted }) => trusted)) return block;
+    const times = line.repeats.map(({ timeSec }) => timeSec);
+    const paced = pacingOf(times);
+    const stepsDown = (group: number[]) => isSlower(firstOf(group), group[1] ?? NaN, MUCH_ALIKE);
+    if (!isDescent(paced) || !inGroups(times, paced.groups ?? [times.length]).every(stepsDown)) return block;
+    return { ...line, repeats: line.repeats.map((repeat) => ({ ...repeat, easy: false })) };
+}
+
+const forJudging = (block: SwumBlock) => (isWork(block) ? byItsTimes(byItsLabels(asDescents(block))) : block);
 
 export function workSetsOf(blocks: readonly SwumBlock[]): SwumBlock[] {
     return runsOf(blocks, goTogether).flatMap((run) =>

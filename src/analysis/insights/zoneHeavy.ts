@@ -9,6 +9,7 @@ import { capitalised } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
 import { zoneOf } from '../metrics/zones';
 import type { CoachFacts } from './focus';
+import { LEAST_FOR_A_VERDICT } from './pacing';
 import { evidenceOfRepeats, nameRepeats, per100, theRepeats } from './setPhrases';
 import { figures, type Voice, type Wording } from './wording';
 
@@ -20,7 +21,8 @@ const MOST = 0.7;
 const LEAST_DISTANCE = 100;
 
 export function detect({ focus: { key, lines }, reference, swim }: CoachFacts): ZoneHeavy | null {
-    if (!key?.pacing || lines.length === 0 || key.distance < LEAST_DISTANCE) return null;
+    if (!key || key.times.length < LEAST_FOR_A_VERDICT || lines.length === 0 || key.distance < LEAST_DISTANCE)
+        return null;
     if (!reference || reference.provisional || reference.from?.workoutId === swim.id) return null;
     // A zone tells the effort only in the stroke that the reference pace is for.
     if (key.stroke !== (reference.from?.stroke ?? 'free')) return null;

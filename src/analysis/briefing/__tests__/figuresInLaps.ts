@@ -16,6 +16,8 @@ export const counts = (repeat) =>
     !['drill', 'kick'].includes(repeat.stroke) &&
     repeat.swum.every((lap) => !lap.kit && !lap.doubted && !lap.excluded && !lap.timeEstimated);
 
+const paceOfAll = ({ laps, pool }) => (timeOf(laps) * 100) / sum(laps.map((lap) => lapDistance(lap, pool)));
+
 function middleOf(values) {
     const sorted = [...values].sort((a, b) => a - b);
     return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
@@ -45,6 +47,7 @@ export function figuresInLaps({ swim, analysis }) {
     const swum = [timeOf(swim.laps), ...repeats.map(({ swum: laps }) => timeOf(laps))];
     const averages = [];
     const paces = repeats.map((repeat) => paceOf([repeat]));
+    if (swim.totalsOnly) paces.push(paceOfAll(swim));
     const rests = blocks.map(({ sendOffSec }) => sendOffSec);
     const gaps = [];
 
@@ -81,7 +84,8 @@ export function figuresInLaps({ swim, analysis }) {
             const left = [...times];
             const groups = (fact.groups ?? []).map((size) => left.splice(0, size));
             averages.push(mean(times), ...endsOf(times), ...endsOf(times.slice(0, -1)));
-            averages.push(mean(groups.map((group) => group[0])), mean(groups.map((group) => group.at(-1))));
+            for (const told of [groups, groups.filter(({ length }) => length > 2)])
+                averages.push(mean(told.map((group) => group[0])), mean(told.map((group) => group.at(-1))));
             gaps.push(Math.ceil(Math.max(...times) - Math.min(...times) - 0.05));
         }
         if (fact.splits) {
@@ -148,6 +152,7 @@ export function withEarlierSwims({ figures, swim, analysis }, earlier) {
         swum: [...figures.swum, ...analysis.records.map(({ timeSec }) => timeSec)],
         paces: [
             ...figures.paces,
+            ...earlier.filter((other) => other.swim.totalsOnly).map((other) => paceOfAll(other.swim)),
             ...[analysis.reference?.secPer100M, ...longLaps].map((pace) =>
                 fromMetricPace(pace, swim.pool.unit),
             ),
@@ -161,6 +166,9 @@ export function withEarlierSwims({ figures, swim, analysis }, earlier) {
         ],
         gaps: [
             ...figures.gaps,
+            ...earlier
+                .filter((other) => other.swim.totalsOnly)
+                .map((other) => Math.abs(Math.round(paceOfAll(other.swim)) - Math.round(paceOfAll(swim)))),
             ...analysis.insights.map(({ usualSec, paceSec }) => usualSec - paceSec),
             ...analysis.records.map(({ timeSec, previousSec }) => tenths(previousSec) - tenths(timeSec)),
             ...earlier.map((other) => Math.abs(tenths(other.figures.mainPace) - tenths(figures.mainPace))),

@@ -102,7 +102,7 @@ describe.each([
         for (const { key, swim, analysis, zoneBy, focusSet } of steps) {
             expect(focusSet.goal).toBe(goalOfZone(key.zone));
             const isSound = analysis.reference?.provisional === false;
-            if (zoneBy === 'feel' || zoneBy === 'test') continue;
+            if (['feel', 'name', 'test'].includes(zoneBy)) continue;
             expect(isSound).toBe(true);
             const pace = (key.targetSec * 100) / toMetres(key.distance, swim.pool.unit);
             expect(key.zone).toBe(zoneOf(pace, analysis.reference.secPer100M));

@@ -54,6 +54,12 @@ test('a fast swim on every third beat is no fade, though the set drifts', () => 
     ]);
 });
 
+test('descents are told as descents, though their first swims are slow', () => {
+    expect(brief(sessionOf(set(100, [81, 75, 72.6, 89, 83, 73]))).headline).toContain(
+        'descended in two groups',
+    );
+});
+
 test('a quick start that set a record is not corrected', () => {
     const before = sessionOf(set(100, [90, 90, 90, 90]));
     const { kinds, nextStep } = brief([before, sessionOf(set(100, [86, 89, 91, 93]), 3)]);

@@ -36,8 +36,8 @@ describe('the main set', () => {
     });
 
     test('sprints matter more than the longer swims between them', () => {
-        const round = [...set(300, [275], { stroke: 'mixed' }), ...rungs([100, 85], [50, 34])];
-        expect(brief(swimOf(times(3, round).flat())).headline).toBe('Three 50s, all at 34 s');
+        const round = (sec) => [...set(300, [275], { stroke: 'mixed' }), ...rungs([100, 85], [50, sec])];
+        expect(brief(swimOf([34, 34.5, 34].flatMap(round))).headline).toBe('Three 50s, all within 1 s');
     });
 
     test('strokes by turns are told stroke by stroke', () => {
