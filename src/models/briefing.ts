@@ -64,6 +64,7 @@ const NEXT_STEP_REASONS = [
     'match-best-round',
     'level-pair',
     'stop-slip',
+    'to-the-end',
     'compare',
     'settle-in',
     'pick-up',

@@ -4,7 +4,7 @@ import type { Alike, Insight, InsightKind, LongSwim } from '../../models/insight
 import { clamp, maxBy, mean, median } from '../../utils/maths';
 import type { CoachFacts } from '../insights/focus';
 import { type Group, paceIn } from '../insights/likeSwims';
-import { firstOf, isDescent, isEven, isSlower } from '../insights/pacing';
+import { firstOf, isDescent, isEven, isSlower, lastOf } from '../insights/pacing';
 import { savedSec } from '../insights/pyramid';
 import { slips } from '../insights/secondSet';
 import { gotQuicker } from '../insights/setDescended';
@@ -78,14 +78,19 @@ const tighten = (today: Today, times: readonly number[]) =>
     again(today, 'tighten', { timeSec: Math.floor(mean([mean(times), Math.max(...times)])) });
 
 /** A quick start that set a best was no mistake. */
-function afterFade(today: Today, { times, laps, distance }: Alike, said: readonly Insight[]): NextStep {
+function afterFade(
+    today: Today,
+    { times, laps, distance, pacing }: Alike,
+    said: readonly Insight[],
+): NextStep {
     const holdsABest = said.some((insight) => {
         if (insight.kind === 'long_best' || insight.kind === 'reference_improved')
             return insight.distance === distance;
         const best = insight.kind === 'pr' ? insight.record : insight.kind === 'season_best' && insight.best;
         return best && laps.includes(best.laps.first);
     });
-    if (holdsABest) return times.length > 1 ? tighten(today, times) : again(today, 'even-out');
+    if (holdsABest || pacing === 'faded-but-last')
+        return times.length > 1 ? tighten(today, times) : again(today, 'even-out');
     const timeSec = clamp(median(times), mean(times), mean([mean(times), Math.max(...times)]));
     return again(today, 'start-slower', { timeSec });
 }
@@ -134,6 +139,8 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
         return (
             quicker(today, isDescent(key) ? 'descend-again' : 'hold-quicker') ?? again(today, 'consolidate')
         );
+    if (key.pacing === 'held-but-one' && lastOf(key.times) === Math.max(...key.times))
+        return again(today, 'to-the-end');
     if (key.pacing === 'uneven') return afterUneven(today, key);
     if (key.times.length === 2 && !isEven(key.times) && !kinds.has('pyramid'))
         return quicker(today, 'level-pair') ?? again(today, 'even-out');

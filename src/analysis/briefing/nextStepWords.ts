@@ -29,6 +29,7 @@ const reasonsFor = (saved: string, keep: string): Record<NextStepReason, string>
     consolidate: 'Make that pace stick before you ask for more.',
     'match-best-round': 'Make your best round the standard for all of them.',
     'stop-slip': 'Bring the same control to the swims that slipped.',
+    'to-the-end': 'Carry that pace through the last one too.',
     'level-pair': 'Bring the slower one towards the quicker.',
     tighten: 'Keep the quick ones, and bring the slowest down.',
     'settle-in': 'Settle back in before you add more.',
@@ -75,7 +76,10 @@ function zoneOf(step: NextStep): string {
         test: `, which is Z${zone} by that pace`,
         feel: `${effort}, about Z${zone}`,
         name: `${effort}, which will be Z${zone} once you have zones`,
-        'slower-stroke': `. That shows as Z${zone} only because zones go by your freestyle pace`,
+        'slower-stroke':
+            step.key.stroke === 'mixed'
+                ? `. That is Z${zone} by your freestyle pace`
+                : `. That shows as Z${zone} only because zones go by your freestyle pace`,
     }[step.zoneBy];
 }
 

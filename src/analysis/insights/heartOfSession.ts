@@ -170,8 +170,12 @@ export function heartOfSession(
 
     const isLongRecord = record !== undefined && record.distance >= LONG_RECORD;
     const isLadder = scope === 'thread' || (scope === 'main' && blocks.some(hasRungs));
-    if (key?.length !== 1 || key[0].distance >= LONG_SWIM || isLadder)
-        return (isLongRecord && scope !== 'main' && around((group) => group.some(isRecord), sets)) || heart;
+    if (key?.length !== 1 || key[0].distance >= LONG_SWIM || isLadder) {
+        const outshines = (group: Group) =>
+            group.some(isRecord) &&
+            (scope !== 'main' || (key?.length === 1 && group.length >= LEAST_FOR_A_VERDICT));
+        return (isLongRecord && around(outshines, sets)) || heart;
+    }
 
     const isASmallPart = distanceIn(workOf(blocks)) * 4 <= distanceIn(workOf(sets));
     return (

@@ -96,6 +96,18 @@ export function slidesSteadily(times: readonly number[]): boolean {
     });
 }
 
+/** From its quickest swim to its slowest, by steps too small to show in the thirds. */
+function drifts(times: readonly number[]): boolean {
+    const { quickestSec, slowestSec } = rangeOf(times);
+    const { first, last } = thirds(times);
+    return (
+        firstOf(times) === quickestSec &&
+        lastOf(times) === slowestSec &&
+        isSlower(slowestSec, quickestSec, CHANGE.oneOff) &&
+        isSlower(mean(last), mean(first), CHANGE.quickened)
+    );
+}
+
 /** The end must beat the middle too, or the set peaked and fell back. */
 function endsQuicker(times: readonly number[]): boolean {
     const { first, last } = thirds(times);
@@ -200,7 +212,7 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
     const others = withoutSlowest(times);
     const isOneOff = !isAllEven && isLong && isEven(others) && !isFade(others);
     if (isOneOff && isSlower(Math.max(...times), Math.max(...others), CHANGE.oneOff)) return 'held-but-one';
-    if (isFade(times)) return 'faded';
+    if (isFade(times) || drifts(times)) return 'faded';
 
     const allButLast = times.slice(0, -1);
     if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';

@@ -17,7 +17,8 @@ const CHANGE = { quicker: 0.008, slower: 0.025, easedOff: 0.12 };
 
 export const savedSec = (pairs: Pyramid['pairs']) => sumBy(pairs, ({ upSec, downSec }) => upSec - downSec);
 
-export function detect({ focus: { blocks, lines } }: CoachFacts): Pyramid | null {
+export function detect({ focus: { scope, blocks, lines } }: CoachFacts): Pyramid | null {
+    if (scope === 'thread') return null;
     const block = lines.length > 0 && blocks.find(({ shape }) => shape === 'pyramid');
     if (!block) return null;
     const work = workOf([block]);

@@ -41,7 +41,7 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
     if (pacing === 'held-but-one') {
         return {
             text: `${name}, all but one on pace`,
-            sentence: `${firstOf(times) === slowestSec ? 'After a first' : 'Apart from one'} in ${spokenSplit(slowestSec, times)}, you held ${theRepeats(repeats)} ${between(withoutSlowest(times), times)}.`,
+            sentence: `${firstOf(times) === slowestSec ? 'After a first' : lastOf(times) === slowestSec ? 'Until a last' : 'Apart from one'} in ${spokenSplit(slowestSec, times)}, you held ${theRepeats(repeats)} ${between(withoutSlowest(times), times)}.`,
         };
     }
     const spreadSec = Math.ceil(roundTo(slowestSec - quickestSec, 1));

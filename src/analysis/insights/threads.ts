@@ -48,7 +48,10 @@ const followsOn = (a: Repeat, b: Repeat) => a.laps.last + 1 === b.laps.first;
 /** Some like swims, with the neighbouring runs of their distance, stroke, size and pace: further rounds of them. */
 export function likeThread(key: Group, blocks: readonly SwumBlock[]): Repeat[] {
     const { distance, stroke } = key[0];
-    const like = placedIn(blocks, (repeat) => repeat.distance === distance && repeat.stroke === stroke);
+    const like = placedIn(
+        blocks.filter(isWork),
+        (repeat) => repeat.distance === distance && repeat.stroke === stroke,
+    );
     if (like.length === key.length) return key;
     const runs = runsOf(
         like,

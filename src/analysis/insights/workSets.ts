@@ -4,10 +4,20 @@ import { groupBy, runsOf } from '../../utils/lists';
 import { maxBy } from '../../utils/maths';
 import { lineOf } from '../session/lines';
 import { isAsRecorded, isTelling, isWork, lapsSpanning } from './likeSwims';
-import { firstOf, inGroups, isDescent, isEven, isSlower, pacingOf, slidesSteadily } from './pacing';
+import {
+    firstOf,
+    inGroups,
+    isDescent,
+    isEven,
+    isSlower,
+    pacingOf,
+    slidesSteadily,
+    withoutSlowest,
+} from './pacing';
 
 const LEAST_STROKES_JOINED = 3;
 const MUCH_ALIKE = 0.03;
+const LONG_SET = 7;
 
 const isPlainAside = ({ part, shape, fast, kit, sendOffSec }: SwumBlock) =>
     part === 'other' && shape === 'repeats' && !fast && !kit && !sendOffSec;
@@ -35,7 +45,7 @@ function byItsTimes(block: SwumBlock): SwumBlock {
     const paced = pacingOf(times);
     const isOneRun =
         strokes.includes('mixed') &&
-        (isEven(times, MUCH_ALIKE) ||
+        (isEven(times.length > LONG_SET ? withoutSlowest(times) : times, MUCH_ALIKE) ||
             isDescent(paced) ||
             (paced.pacing === 'faded' && slidesSteadily(times)));
     if (!isOneRun && paced.pacing !== 'descended-in-groups') return block;
