@@ -17,7 +17,7 @@ export interface AnalysisAndSummary {
 }
 
 export function analyzeSwim(facts: SwimFacts): AnalysisAndSummary {
-    const { swim, score, reference, paceOffer, doubts, records, session } = facts;
+    const { swim, score, reference, paceOffer, doubts, bestTimes: records, session } = facts;
     const { coaching, notes } = coachSwim(facts);
     return {
         analysis: { score, reference, paceOffer, doubts, records, session, ...coaching },
@@ -31,6 +31,7 @@ export function analyzeSwim(facts: SwimFacts): AnalysisAndSummary {
             mostlyInDoubt: facts.mostlyInDoubt,
             medianPaces: facts.medianPaces,
             bestLaps: facts.ownBestLaps,
+            doubtedBests: facts.doubtedBests,
             longLap: facts.longLap,
             setPace: facts.setPace,
             strokes: facts.strokes,

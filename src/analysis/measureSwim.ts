@@ -44,8 +44,11 @@ export interface SwimFacts {
     lastTime: Summary | null;
 
     efforts: readonly SwumEffort[];
+    /** Its new entries in the table of records, and those of them that are worth announcing. */
+    bestTimes: RecordSet[];
     records: RecordSet[];
     ownBestLaps: BestLap[];
+    doubtedBests: BestLap[];
     /** Those of the 90 days up to and including this swim. */
     bestLaps: BestLap[];
 
@@ -64,10 +67,11 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
     const { recent } = history;
     const day = dayOfSwim(swim);
 
-    const { medianPaces, doubts, counted, bestLaps } = checkSwim(swim, history);
+    const { medianPaces, doubts, counted, bestLaps, doubtedBests } = checkSwim(swim, history);
     const checked = checkedLaps(swim.laps, doubts);
     const laps = swim.totalsOnly ? [] : checked;
     const efforts = bestEfforts(laps, pool);
+    const bestTimes = recordsAmong(efforts, pool, history);
 
     const blocks = readBlocks(laps, swim, doubts);
     const setKey = setKeyOf(mainSetOf(blocks));
@@ -107,8 +111,10 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
         mainSetKey,
         lastTime: (mainSetKey && history.mainSets.get(mainSetKey)) || null,
         efforts,
-        records: recordsAmong(efforts, pool, history),
+        bestTimes,
+        records: bestTimes.filter((record) => !record.outpaced),
         ownBestLaps: bestLaps,
+        doubtedBests,
         bestLaps: recentBestLaps(recent, startAt).concat(bestLaps),
         longLap,
         setPace,

@@ -26,5 +26,7 @@ export type SwumEffort = z.infer<typeof swumEffortSchema>;
 export const recordSetSchema = z.extend(swumEffortSchema, {
     /** The record that it beat. Null makes it a benchmark: a first time at the distance. */
     previousSec: z.nullable(z.number()),
+    /** A longer record has a quicker pace, so this one is listed but not announced. */
+    outpaced: z.boolean(),
 });
 export type RecordSet = z.infer<typeof recordSetSchema>;

@@ -16,6 +16,13 @@ const bestLapSchema = z.object({
 });
 export type BestLap = z.infer<typeof bestLapSchema>;
 
+const swum = { metres: z.number(), timeSec: z.number() };
+const strokeTotalSchema = z.object({
+    ...swum,
+    /** The part that says nothing of the swimmer's pace: estimated, swum with kit or left out. */
+    unpaced: z.optional(z.object(swum)),
+});
+
 export const summarySchema = z.object({
     workoutId: z.string(),
     startAt: z.number(),
@@ -27,10 +34,12 @@ export const summarySchema = z.object({
     /** Its median pace in each stroke that it has enough of, in seconds per 100 m. */
     medianPaces: z.partialRecord(stroke, z.number()),
     bestLaps: z.array(bestLapSchema),
+    /** The best of its laps that are in doubt only for beating the swimmer's best. */
+    doubtedBests: z.array(bestLapSchema),
     longLap: z.nullable(longLapSchema),
     setPace: z.nullable(setPaceSchema),
     /** Leaves out doubted swimming, and is empty for a totals-only swim. */
-    strokes: z.partialRecord(stroke, z.object({ metres: z.number(), timeSec: z.number() })),
+    strokes: z.partialRecord(stroke, strokeTotalSchema),
     /** Equal for swims with the same main set in the same pool. */
     mainSetKey: z.nullable(z.string()),
     /** Figures that have an all-time best, such as record times, by key. Lower is better. */
@@ -45,5 +54,12 @@ export type StrokeTotals = Summary['strokes'];
 /** The part of a summary that a later swim's doubts depend on. */
 export type DoubtSummary = Pick<
     Summary,
-    'workoutId' | 'startAt' | 'hasDoubts' | 'medianPaces' | 'bestLaps' | 'bestValues' | 'mainSetKey'
+    | 'workoutId'
+    | 'startAt'
+    | 'hasDoubts'
+    | 'medianPaces'
+    | 'bestLaps'
+    | 'doubtedBests'
+    | 'bestValues'
+    | 'mainSetKey'
 >;

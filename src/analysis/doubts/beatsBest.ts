@@ -17,15 +17,20 @@ type Band = (typeof BANDS)[number];
 
 /** A lap in less than this share of the best time is a doubt. */
 const LEAST_SHARE = 0.94;
+/** At all, but for rounding. */
+const LEAST_SHARE_IF_MIXED = 0.9999;
 const LONG_LAP = { metres: 180, leastShare: 0.97 };
 
 /** Of the latest twenty, as some may be known only by their totals. */
 const SWIMS_WITH_LAPS = 15;
 const LIKE_LAPS = 5;
+const DAYS_THAT_CONFIRM = 3;
 const STILL_TELLING_MS = 365 * DAY_MS;
 
 function bandOf(metres: number): Band {
-    return BANDS.find(({ fromMetres }) => metres >= fromMetres) as Band;
+    let index = BANDS.length - 1;
+    while (metres >= (BANDS[index - 1]?.fromMetres ?? Infinity)) index--;
+    return BANDS[index] as Band;
 }
 
 /** A swim's best paces, to be kept among the all-time bests. */
@@ -47,12 +52,15 @@ function bestEver(stroke: Stroke, metres: number, bests: History['bests']): numb
     return best;
 }
 
-/** Only such a lap can be doubted for beating an all-time best. */
+/** Only such a lap can be doubted for beating an all-time best. Most are settled by their own band. */
 export function isQuickEnoughToDoubt(
     { stroke, metres, secPer100M }: Omit<BestLap, 'count'>,
     bests: History['bests'],
 ): boolean {
-    return secPer100M < bestEver(stroke, metres, bests) * (stroke === 'mixed' ? 1 : LEAST_SHARE);
+    const pace = secPer100M / (stroke === 'mixed' ? LEAST_SHARE_IF_MIXED : LEAST_SHARE);
+    return (
+        pace < (bests.get(bandOf(metres).keys[stroke]) ?? Infinity) && pace < bestEver(stroke, metres, bests)
+    );
 }
 
 function countLikeLaps(swims: readonly DoubtSummary[], stroke: Stroke, { fromMetres }: Band): number {
@@ -62,6 +70,22 @@ function countLikeLaps(swims: readonly DoubtSummary[], stroke: Stroke, { fromMet
             ...bestLaps.map((lap) => (lap.stroke === stroke && lap.metres >= fromMetres ? lap.count : 0)),
         ),
     );
+}
+
+/** A miscount doesn't give the same time day after day. Without this, an imported history would never improve again. */
+function isRepeatedOften(
+    { stroke, secPer100M }: Omit<BestLap, 'count'>,
+    band: Band,
+    swims: readonly DoubtSummary[],
+): boolean {
+    const isAlike = (other: BestLap) =>
+        other.stroke === stroke &&
+        other.metres >= band.fromMetres &&
+        Math.abs(other.secPer100M / secPer100M - 1) <= 1 - LEAST_SHARE;
+    const days = swims
+        .filter((swim) => swim.doubtedBests.some(isAlike))
+        .map((swim) => Math.floor(swim.startAt / DAY_MS));
+    return new Set(days).size >= DAYS_THAT_CONFIRM;
 }
 
 type Finding = Omit<Extract<Doubt, { kind: 'beats-best' }>, 'lap' | 'first' | 'count'>;
@@ -103,10 +127,11 @@ export function beatsBest(
     if (stroke === 'mixed') {
         // Miscounted lengths are mislabelled too, and no mix of strokes outruns the quickest one.
         const found =
-            (knowsStrokes && beats(pace, anyBest, 1, 'any-stroke')) ||
+            (knowsStrokes && beats(pace, anyBest, LEAST_SHARE_IF_MIXED, 'any-stroke')) ||
             (isQuickLongMix && beatsRecentForm(pace, lately));
         if (found) return found;
     }
+    if (isRepeatedOften(lap, band, lately)) return null;
     if (countLikeLaps(lately, stroke, band) >= LIKE_LAPS) return beats(pace, ownBest, LEAST_SHARE, 'stroke');
     // Only freestyle can be seldom swum and yet far quicker than the rest.
     return stroke !== 'free' && knowsStrokes ? beats(pace, anyBest, LEAST_SHARE, 'any-stroke') : null;

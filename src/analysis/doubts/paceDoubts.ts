@@ -3,7 +3,7 @@ import type { Doubt } from '../../models/doubt';
 import { HUMAN_LIMIT_SEC_PER_100_M as HUMAN_LIMIT } from '../../models/limits';
 import type { DoubtSummary, MedianPaces } from '../../models/summary';
 import { isTechniqueWork, type Lap, type Swim } from '../../models/swim';
-import { roundTo, sumBy } from '../../utils/maths';
+import { roundFloatError, sumBy } from '../../utils/maths';
 import { poolMetres, toMetres } from '../../utils/units';
 import type { History } from '../history/history';
 import { lapMetres, pacePer100 } from '../metrics/totals';
@@ -41,12 +41,19 @@ export function paceContextOf(
         history,
         yardstick,
         fastestStroke: possible.length > 0 ? Math.min(...possible) : 0,
+        /** No lap at this pace or slower is too fast. */
+        safePace: Math.max(LONGEST_STROKE.underSecPer100M, Math.max(...possible) * LEAST_SHARE.long),
         /** Turns a pace into the time of a length. */
         perLength: poolMetres(pool) / 100,
         longMetres: toMetres(LONG_DISTANCE - 0.5, pool.unit),
     };
 }
 type PaceContext = ReturnType<typeof paceContextOf>;
+
+/** 0 where it is unknown. */
+function usualPaceOf({ kit, stroke }: Lap, { fastestStroke, usual }: PaceContext): number {
+    return kit || fastestStroke === 0 ? 0 : Math.max(fastestStroke, usual[stroke] ?? 0);
+}
 
 /** A miscount is short of strokes as well as time. With the wrong pool set, the whole swim is quick. */
 function isRealSprint(lap: Lap, { yardstick, fastestStroke, perLength }: PaceContext): boolean {
@@ -69,6 +76,47 @@ function hasGiantStrokes({ strokeCount, lengthCount }: Lap, metres: number, pace
     return (metres - lengthCount * LONGEST_STROKE.pushOffMetres) / strokeCount > LONGEST_STROKE.metres;
 }
 
+function impossiblePacesIn(lap: Lap, lapIndex: number, metres: number, context: PaceContext): Doubt[] {
+    const { stroke, lengths, kit } = lap;
+    const { perLength } = context;
+    const pace = roundFloatError(pacePer100(lap.timeSec, metres));
+    const isLong = metres >= context.longMetres;
+    // Kit makes any pace possible that is possible at all.
+    const fastest = kit ? 0 : context.fastestStroke;
+    const own = usualPaceOf(lap, context);
+    const usualSec = own * perLength || null;
+    const whole = { lap: lapIndex, first: 0, count: lap.lengthCount };
+
+    // A slow stroke counted double can look like fair freestyle, so it is held against its own pace too.
+    const leastPace = isLong
+        ? Math.max(own * LEAST_SHARE.longInOwnStroke, fastest * LEAST_SHARE.long)
+        : own * LEAST_SHARE.short;
+    if (pace < Math.max(leastPace, HUMAN_LIMIT)) {
+        return isLong || !isRealSprint(lap, context) ? [{ kind: 'too-fast', ...whole, usualSec }] : [];
+    }
+    if (isLong && !isTechniqueWork(stroke) && !kit && hasGiantStrokes(lap, metres, pace))
+        return [{ kind: 'too-fast', ...whole, usualSec: null }];
+
+    const leastSec = Math.max(HUMAN_LIMIT, fastest * LEAST_SHARE.length) * perLength;
+    const quick: Doubt[] = [];
+    lengths.forEach(({ timeSec, confirmed }, first) => {
+        if (timeSec < leastSec && !confirmed)
+            quick.push({ kind: 'too-fast', lap: lapIndex, first, count: 1, usualSec });
+    });
+    if (quick.length === 0 || (!isLong && isRealSprint(lap, context))) return [];
+    // Where the lengths agree on no usual one, an impossible length casts doubt on its neighbours too.
+    return context.yardstick.agreed || lengths.length === 1 ? quick : [{ kind: 'scrambled', ...whole }];
+}
+
+function tooSlowIn(lap: Lap, lapIndex: number, pace: number, context: PaceContext): Doubt[] {
+    const own = usualPaceOf(lap, context);
+    const isFarSlower = !isTechniqueWork(lap.stroke) && own > 0 && pace > own * TOO_SLOW.timesUsual;
+    const usualSec = own * context.perLength || null;
+    return isFarSlower || pace > SLOWEST_SEC_PER_100_M
+        ? [{ kind: 'too-slow', lap: lapIndex, first: 0, count: lap.lengthCount, usualSec }]
+        : [];
+}
+
 /** It allows for the lengths that the lap's offered fixes would add or remove. */
 export function paceDoubtsIn(
     lap: Lap,
@@ -77,52 +125,20 @@ export function paceDoubtsIn(
     context: PaceContext,
 ): Doubt[] {
     if (lap.confirmed || lap.excluded || lap.timeEstimated) return [];
-    const { stroke, lengths, kit } = lap;
-    const { perLength } = context;
+    const { stroke, timeSec } = lap;
     const gainedMetres = fixes.length > 0 ? sumBy(fixes, lengthsGainedBy) * poolMetres(context.pool) : 0;
     const metres = lapMetres(lap, context.pool) + gainedMetres;
-    const pace = roundTo(pacePer100(lap.timeSec, metres), 4);
-    const isLong = metres >= context.longMetres;
-    // Kit makes any pace possible that is possible at all.
-    const fastest = kit ? 0 : context.fastestStroke;
-    // A slow stroke counted double can look like fair freestyle, so it is held against its own pace too.
-    const own = kit ? 0 : Math.max(fastest, context.usual[stroke] ?? 0);
-    const usualSec = own >= HUMAN_LIMIT ? own * perLength : null;
-    const whole = { lap: lapIndex, first: 0, count: lap.lengthCount };
+    const secPer100M = pacePer100(timeSec, metres);
 
-    const leastPace = isLong
-        ? Math.max(own * LEAST_SHARE.longInOwnStroke, fastest * LEAST_SHARE.long)
-        : own * LEAST_SHARE.short;
-    if (pace < leastPace || pace < HUMAN_LIMIT) {
-        if (isLong || !isRealSprint(lap, context)) return [{ kind: 'too-fast', ...whole, usualSec }];
-    } else if (isLong && hasGiantStrokes(lap, metres, pace)) {
-        return [{ kind: 'too-fast', ...whole, usualSec: null }];
-    } else if (lengths.length > 0) {
-        const leastSec = Math.max(HUMAN_LIMIT, fastest * LEAST_SHARE.length) * perLength;
-        const quick: Doubt[] = [];
-        lengths.forEach(({ timeSec, confirmed }, first) => {
-            if (timeSec < leastSec && !confirmed)
-                quick.push({ kind: 'too-fast', lap: lapIndex, first, count: 1, usualSec });
-        });
-        if (quick.length > 0 && (isLong || !isRealSprint(lap, context))) {
-            // Where the lengths agree on no usual one, an impossible length casts doubt on its neighbours too.
-            return context.yardstick.agreed || lengths.length === 1
-                ? quick
-                : [{ kind: 'scrambled', ...whole }];
-        }
+    if (secPer100M < context.safePace || lap.lengths.length > 0) {
+        const impossible = impossiblePacesIn(lap, lapIndex, metres, context);
+        if (impossible.length > 0) return impossible;
     }
+    if (secPer100M > TOO_SLOW.secPer100M)
+        return fixes.length > 0 ? [] : tooSlowIn(lap, lapIndex, secPer100M, context);
+    if (lap.kit || context.totalsOnly || isTechniqueWork(stroke)) return [];
 
-    const isFullStroke = !isTechniqueWork(stroke);
-    if (pace > TOO_SLOW.secPer100M && fixes.length === 0) {
-        const isFarSlower = isFullStroke && own > 0 && pace > own * TOO_SLOW.timesUsual;
-        if (isFarSlower || pace > SLOWEST_SEC_PER_100_M) return [{ kind: 'too-slow', ...whole, usualSec }];
-    }
-    if (!isFullStroke || kit || context.totalsOnly) return [];
-    const beyond = beatsBest(
-        { stroke, metres, secPer100M: pace },
-        context.startAt,
-        context.history,
-        context.usual.free ?? fastest,
-    );
-    return beyond ? [{ ...beyond, ...whole }] : [];
+    const { startAt, history, usual, fastestStroke } = context;
+    const beyond = beatsBest({ stroke, metres, secPer100M }, startAt, history, usual.free ?? fastestStroke);
+    return beyond ? [{ lap: lapIndex, first: 0, count: lap.lengthCount, ...beyond }] : [];
 }

@@ -37,12 +37,11 @@ export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPace
     }
 
     const all = ([] as number[]).concat(...byStroke.values());
-    const fragmentPace = median(all) * FRAGMENT;
+    const fragmentPace = laps.some((lap) => lap.lengths.length > 0) ? median(all) * FRAGMENT : 0;
     const enough = Math.min(LENGTHS_FOR_A_MEDIAN, all.length / 2);
     const medians: MedianPaces = {};
     byStroke.forEach((paces, stroke) => {
-        const whole =
-            Math.min(...paces) < fragmentPace ? paces.filter((pace) => pace >= fragmentPace) : paces;
+        const whole = fragmentPace > 0 ? paces.filter((pace) => pace >= fragmentPace) : paces;
         if (whole.length >= enough && !isTechniqueWork(stroke)) medians[stroke] = roundTo(median(whole), 3);
     });
     return medians;
@@ -60,9 +59,9 @@ export function usualPacesOf(
         let stroke: Stroke;
         for (stroke in medianPaces) addPace(byStroke, stroke, medianPaces[stroke] as number, 1);
     }
-    const usual = { ...own };
+    const usual: MedianPaces = {};
     byStroke.forEach((paces, stroke) => {
         if (paces.length >= EARLIER_SWIMS.least) usual[stroke] = median(paces.concat(own[stroke] ?? []));
     });
-    return usual;
+    return Object.assign({}, own, usual);
 }

@@ -2,6 +2,7 @@
 import type { DoubtSummary } from '../../models/summary';
 import { isQuickEnoughToDoubt } from '../doubts/beatsBest';
 import type { History } from './history';
+import { longerRecordKeys } from './records';
 
 type AnyHistory = History<DoubtSummary>;
 
@@ -11,9 +12,10 @@ export function hasSameRecent({ recent: a }: AnyHistory, { recent: b }: AnyHisto
 
 function beatsADifferingBest({ bestValues }: DoubtSummary, a: AnyHistory, b: AnyHistory): boolean {
     for (const key in bestValues) {
-        const inA = a.bests.get(key) ?? Infinity;
-        const inB = b.bests.get(key) ?? Infinity;
-        if (inA !== inB && (bestValues[key] as number) < Math.max(inA, inB)) return true;
+        const worst = Math.max(a.bests.get(key) ?? Infinity, b.bests.get(key) ?? Infinity);
+        if ((bestValues[key] as number) >= worst) continue;
+        if ([key, ...longerRecordKeys(key)].some((other) => a.bests.get(other) !== b.bests.get(other)))
+            return true;
     }
     return false;
 }

@@ -16,7 +16,7 @@ export interface History<S extends DoubtSummary = Summary> {
     recent: readonly S[];
     /**
      * The best of every earlier swim's `bestValues`. Doubts aside, a best may make a difference only to a
-     * swim that improves on it: that is how a change finds the swims that it affects.
+     * swim that improves on it, or on a shorter record: that is how a change finds the swims that it affects.
      */
     bests: ReadonlyMap<string, number>;
     /** The latest swim of each main set, among those that a timeline has passed. */

@@ -9,14 +9,14 @@ import {
     type Stroke,
     type Unit,
 } from '../../models/swim';
-import { roundFloatError, roundTo, sumBy } from '../../utils/maths';
+import { roundFloatError, roundTo } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
 import { strokeWithin, unbrokenRuns } from '../metrics/laps';
 import { distanceOf, lengthCountOf } from '../metrics/totals';
 import { mayCount } from './countedLaps';
 import type { History } from './history';
 
-export const RECORD_DISTANCES: Record<Unit, readonly number[]> = {
+const RECORD_DISTANCES: Record<Unit, readonly number[]> = {
     m: [50, 100, 200, 400, 800, 1500],
     yd: [50, 100, 200, 400, 500, 800, 1000, 1500, 1650],
 };
@@ -152,16 +152,46 @@ export function recordKey(pool: Pool, { stroke, distance }: Pick<Effort, 'stroke
     return `${poolKey(pool)} ${distance} ${stroke}`;
 }
 
+/** Those that can outpace it. A key that is no record's has none. */
+export function longerRecordKeys(key: string): string[] {
+    const [pool, distance, stroke] = key.split(' ');
+    return RECORD_DISTANCES.yd
+        .filter((longer) => longer > Number(distance))
+        .map((longer) => `${pool} ${longer} ${stroke}`);
+}
+
+/** A 100 in 1:36 is no news from someone whose 200 took 3:02, on this day or before. */
+function isOutpaced(
+    { stroke, distance, timeSec }: Effort,
+    efforts: readonly Effort[],
+    pool: Pool,
+    bests: History['bests'],
+): boolean {
+    return RECORD_DISTANCES[pool.unit].some((longer) => {
+        const bestSec = Math.min(
+            bests.get(recordKey(pool, { stroke, distance: longer })) ?? Infinity,
+            efforts.find((effort) => effort.stroke === stroke && effort.distance === longer)?.timeSec ??
+                Infinity,
+        );
+        return longer >= distance * 2 && roundTo((bestSec * distance) / longer, 1) < roundTo(timeSec, 1);
+    });
+}
+
 /** The efforts that beat an earlier record at the tenth that is shown, or are a first time at their distance. */
 export function recordsAmong(efforts: readonly SwumEffort[], pool: Pool, { bests }: History): RecordSet[] {
-    return efforts
-        .filter(
-            (effort) =>
-                roundTo(effort.timeSec, 1) < roundTo(bests.get(recordKey(pool, effort)) ?? Infinity, 1),
-        )
-        .map((effort) => ({ ...effort, previousSec: bests.get(recordKey(pool, effort)) ?? null }));
+    const records: RecordSet[] = [];
+    for (const effort of efforts) {
+        const previousSec = bests.get(recordKey(pool, effort)) ?? null;
+        if (previousSec !== null && roundTo(effort.timeSec, 1) >= roundTo(previousSec, 1)) continue;
+        records.push({
+            previousSec,
+            outpaced: previousSec !== null && isOutpaced(effort, efforts, pool, bests),
+            ...effort,
+        });
+    }
+    return records;
 }
 
 export function isBroken(record: RecordSet): record is RecordSet & { previousSec: number } {
-    return record.previousSec !== null;
+    return record.previousSec !== null && !record.outpaced;
 }

@@ -103,7 +103,7 @@ export function automaticPaceOf({ byLongLap: best, bySet }: Quickest): Reference
     const { workoutId, day, longLap } = best;
     return {
         secPer100M: longLap.secPer100M,
-        from: { ...longLap, workoutId, day },
+        from: { workoutId, day, ...longLap },
         provisional: isTooSlowFor(longLap.secPer100M, bySet?.setPace ?? null),
     };
 }

@@ -7,10 +7,14 @@ import { poolMetres } from '../../utils/units';
 import { strokeWithin } from './laps';
 import { lapMetres, pacePer100 } from './totals';
 
-function addTo(totals: StrokeTotals, stroke: Stroke, metres: number, timeSec: number): void {
+function addTo(totals: StrokeTotals, lap: CheckedLap, stroke: Stroke, metres: number, timeSec: number): void {
     const total = (totals[stroke] ??= { metres: 0, timeSec: 0 });
     total.metres += metres;
     total.timeSec += timeSec;
+    if (!lap.timeEstimated && !lap.kit && !lap.excluded) return;
+    const unpaced = (total.unpaced ??= { metres: 0, timeSec: 0 });
+    unpaced.metres += metres;
+    unpaced.timeSec += timeSec;
 }
 
 /** Doubted swimming is left out. */
@@ -18,11 +22,12 @@ export function strokeTotalsOf(laps: readonly CheckedLap[], pool: Pool): StrokeT
     const totals: StrokeTotals = {};
     for (const lap of laps) {
         if (!lap.doubted && (lap.lengths.length === 0 || lap.stroke !== 'mixed')) {
-            addTo(totals, lap.stroke, lapMetres(lap, pool), lap.timeSec);
+            addTo(totals, lap, lap.stroke, lapMetres(lap, pool), lap.timeSec);
             continue;
         }
         for (const length of lap.lengths) {
-            if (!length.doubted) addTo(totals, strokeWithin(lap, length), poolMetres(pool), length.timeSec);
+            if (!length.doubted)
+                addTo(totals, lap, strokeWithin(lap, length), poolMetres(pool), length.timeSec);
         }
     }
     for (const total of Object.values(totals)) {
@@ -46,8 +51,8 @@ export function strokePaceOver(
     for (const { strokes } of swims) {
         const total = strokes[stroke];
         if (!total) continue;
-        metres += total.metres;
-        timeSec += total.timeSec;
+        metres += total.metres - (total.unpaced?.metres ?? 0);
+        timeSec += total.timeSec - (total.unpaced?.timeSec ?? 0);
     }
     return metres >= leastMetres ? pacePer100(timeSec, metres) : null;
 }

@@ -27,5 +27,3 @@ export async function loadCurrentPaces(sql: Sql, now: number) {
         bestLaps: recentBestLaps(recent, now),
     };
 }
-
-export type CurrentPaces = Awaited<ReturnType<typeof loadCurrentPaces>>;

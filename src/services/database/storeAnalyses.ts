@@ -54,7 +54,7 @@ export function cacheRowsOf(facts: SwimFacts, analyzed: AnalysisAndSummary): Row
             distance: record.distance,
             time_sec: record.timeSec,
             approximate: Number(record.approximate),
-            previous_sec: record.previousSec,
+            previous_sec: record.outpaced ? null : record.previousSec,
         })),
         bests: improvedValues(summary, facts.history.bests).map(([name, value]) => ({
             workout_id,

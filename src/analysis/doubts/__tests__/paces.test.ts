@@ -122,6 +122,18 @@ describe('beyond the swimmer’s best', () => {
         ]);
     });
 
+    test('believes a pace that has been swum on three days already', () => {
+        const quicker = [0, 2, 4, 6, 8].map((days) => adding(typedLap(4, 90), { startAt: day(days) }));
+        const analyses = analyzeAll(withIds([...twenty, ...quicker]), PROFILE).slice(20);
+        expect(analyses.map(({ analysis }) => [analysis.doubts.length, analysis.records.length])).toEqual([
+            [1, 0],
+            [1, 0],
+            [1, 0],
+            [0, 1],
+            [0, 0],
+        ]);
+    });
+
     test('lets a swimmer whose laps are never labelled improve', () => {
         const unlabelled = (timeSec) => typedSet(4, times(4, timeSec), { stroke: 'mixed' });
         expect(kindsOf(...swimsBefore(20, -1, unlabelled(100)), swimOf(unlabelled(97)))).toEqual([]);

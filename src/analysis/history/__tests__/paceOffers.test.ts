@@ -172,8 +172,15 @@ describe('a manual pace', () => {
         expect(pacesAfter(...changes)).toEqual(paces);
     });
 
-    test('is for the stroke that the swimmer swims most', () => {
-        const recent = summariesOf(swimOf([typedLap(16, 600, { stroke: 'breast' }), typedLap(4, 120)]));
+    test('is for the stroke that the swimmer swims most, and is scaled by measured laps only', () => {
+        const recent = summariesOf(
+            swimOf([
+                typedLap(16, 600, { stroke: 'breast' }),
+                typedLap(4, 120),
+                typedLap(4, 200, { timeEstimated: true }),
+                typedLap(4, 100, { kit: ['fins'] }),
+            ]),
+        );
         expect(strokePacesOf({ secPer100M: 140, from: null }, recent)).toEqual({ breast: 140, free: 112 });
     });
 });

@@ -207,6 +207,25 @@ describe('a change reaches only the swims that can tell', () => {
     });
 });
 
+test('a best 100 that is slower in pace than the 200 record is listed, and announced once that 200 is gone', async () => {
+    const swim = (days, ...laps) => swimOf(laps, { startAt: day(days) });
+    const fly = (lengths, timeSec) => typedLap(lengths, timeSec, { stroke: 'fly' });
+    const { connection, ids, countAnalyzed, analysisOf } = await watchedLog([
+        swim(-1001, fly(4, 130)),
+        swim(-1000, fly(8, 230)),
+        swim(0, fly(4, 120)),
+        ...weekly,
+    ]);
+    expect((await analysisOf(2)).records).toMatchObject([{ outpaced: true }]);
+    expect(
+        await connection.getAllAsync('SELECT time_sec FROM personal_records WHERE workout_id = ?', [ids[2]]),
+    ).toEqual([{ time_sec: 120 }]);
+    await countAnalyzed((sql) => deleteWorkout(sql, ids[1]));
+    expect((await analysisOf(2)).records).toMatchObject([
+        { timeSec: 120, previousSec: 130, outpaced: false },
+    ]);
+});
+
 test('analyses made by other rules are made again, whatever their shape, with every derived column', async () => {
     const { database, connection } = await watchedLog(
         generateSwims({ count: 5, days: 10, endAt: day(0), seed: 1 }),
