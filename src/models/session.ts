@@ -10,7 +10,7 @@ export const lapRangeSchema = z.object({ first: z.number(), last: z.number() });
 export type LapRange = z.infer<typeof lapRangeSchema>;
 
 /** Equal swims in a row: the "4 × 50" of "3 × (4 × 50, 100 easy)". */
-export const stepSchema = z.object({
+const stepSchema = z.object({
     reps: z.number(),
     /** Of each swim, in the pool's unit. */
     distance: z.number(),
@@ -31,7 +31,7 @@ export type Step = z.infer<typeof stepSchema>;
  * - `test`: 400 and 200 test, with whatever lay between as easy steps
  * - `mixed`: 900 mixed, in 7 laps
  */
-export const SHAPES = ['single', 'repeats', 'rounds', 'ladder', 'pyramid', 'test', 'mixed'] as const;
+const SHAPES = ['single', 'repeats', 'rounds', 'ladder', 'pyramid', 'test', 'mixed'] as const;
 export type Shape = (typeof SHAPES)[number];
 
 /** One line of the board, without times. Swum blocks, plans and next steps all have one. */
@@ -57,7 +57,7 @@ export type Part = (typeof PARTS)[number];
 export const blockSchema = z.extend(lineSchema, { part: z.enum(PARTS), laps: lapRangeSchema });
 export type Block = z.infer<typeof blockSchema>;
 
-export const SESSION_KINDS = ['endurance', 'threshold', 'sprint', 'technique', 'recovery', 'test'] as const;
+const SESSION_KINDS = ['endurance', 'threshold', 'sprint', 'technique', 'recovery', 'test'] as const;
 export type SessionKind = (typeof SESSION_KINDS)[number];
 
 export const sessionSchema = z.object({

@@ -66,17 +66,23 @@ const cycleOf = (side: Side) => median(side.map(({ timeSec }) => timeSec)) + med
 const spreadOf = (side: Side) => Math.max(...side.map(easeOf)) - Math.min(...side.map(easeOf));
 const riseOf = (side: Side) => (side[side.length - 1]?.ease ?? 0) - (side[0]?.ease ?? 0);
 
+function extraStepFor(fewest: number): number {
+    if (fewest > 2) return 0;
+    return fewest === 2 ? PACE_STEP.forTwo : PACE_STEP.forOne;
+}
+
+/** How far apart the two sides' nearest repeats must be. */
+function leastGapFor(before: Side, fewest: number, step: number, leavesWarmUp: boolean): number {
+    if (fewest < 3) return Math.max(Math.abs(step) / 2, step < 0 ? spreadOf(before) : 0);
+    return leavesWarmUp && step < 0 && fewest === VIEW ? 0 : PACE_STEP.leastGap;
+}
+
 function paceSign(before: Side, after: Side, leavesWarmUp: boolean, slowerStep: number): number {
     const step = meanOf(after, 'ease') - meanOf(before, 'ease');
     const fewest = Math.min(before.length, after.length);
     const quickerStep = leavesWarmUp && after.length > 2 ? PACE_STEP.fromWarmUp : PACE_STEP.quicker;
-    const needed =
-        (step > 0 ? slowerStep : quickerStep) +
-        (fewest > 2 || (step > 0 && before.length === VIEW)
-            ? 0
-            : fewest === 2
-              ? PACE_STEP.forTwo
-              : PACE_STEP.forOne);
+    const easesOff = step > 0 && before.length === VIEW;
+    const needed = (step > 0 ? slowerStep : quickerStep) + (easesOff ? 0 : extraStepFor(fewest));
     const size = Math.abs(step);
     // One length is timed too roughly to be a line of its own.
     if (size < needed * HINT || (fewest === 1 && (after[0]?.distance ?? 0) < 50 && size < 2 * needed))
@@ -85,12 +91,7 @@ function paceSign(before: Side, after: Side, leavesWarmUp: boolean, slowerStep: 
     const gap =
         Math.min(...(step > 0 ? after : before).map(easeOf)) -
         Math.max(...(step > 0 ? before : after).map(easeOf));
-    const leastGap =
-        fewest < 3
-            ? Math.max(size / 2, step < 0 ? spreadOf(before) : 0)
-            : leavesWarmUp && step < 0 && fewest === VIEW
-              ? 0
-              : PACE_STEP.leastGap;
+    const leastGap = leastGapFor(before, fewest, step, leavesWarmUp);
     // A steady descent or fade also leaves its halves apart, but it slopes within them too.
     const slope =
         (Math.sign(step) * (riseOf(before) + riseOf(after))) / Math.max(1, before.length + after.length - 2);

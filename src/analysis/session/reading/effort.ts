@@ -3,7 +3,7 @@ import type { Draft } from './draftBlock';
 import { meanOf } from './repeats';
 
 /** The most that two lines of one set differ in effort. Across strokes the measure is rougher. */
-export const EFFORT_SLACK = 0.08;
+const EFFORT_SLACK = 0.08;
 const OTHER_STROKE_SLACK = 0.11;
 const WARM_UP_SLOWER = 0.025;
 

@@ -211,16 +211,11 @@ export function recount(repeat: MeasuredRepeat, lengthCount: number, like: Measu
     repeat.trusted = false;
 }
 
-/** The mean of a pace over some or all of the repeats, by their distance. */
-export function meanOf(
-    repeats: readonly MeasuredRepeat[],
-    pace: 'ease' | 'logPace',
-    start = 0,
-    end = repeats.length,
-): number {
+/** The mean of a pace over the repeats, by their distance. */
+export function meanOf(repeats: readonly MeasuredRepeat[], pace: 'ease' | 'logPace'): number {
     let sum = 0;
     let lengths = 0;
-    for (let index = start; index < end; index++) {
+    for (let index = 0; index < repeats.length; index++) {
         const repeat = repeats[index] as MeasuredRepeat;
         sum += (pace === 'ease' ? repeat.ease : repeat.logPace) * repeat.lengthCount;
         lengths += repeat.lengthCount;

@@ -15,7 +15,7 @@ export const COST = {
 const EASY_EDGE = { cost: 2.1, sameStroke: 0.11, otherStroke: 0.17 };
 
 /** A pattern that ends the cheapest writing of the repeats up to it. */
-export interface Writing {
+interface Writing {
     shape: Shape;
     /** How many of its places make a round. */
     period: number;
