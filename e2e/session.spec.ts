@@ -142,4 +142,24 @@ test.describe('the session', { tag: '@session' }, () => {
         await expect(swimmer.button('Lap 1, 1,500 free, 40:00.0')).toBeVisible();
         await expect(swimmer.text(/^(Moving time|Time in zones|The session)$/)).toHaveCount(0);
     });
+
+    test('charts no equal typed times, and claims no moving time for a total shared out', async ({
+        swimmer,
+    }) => {
+        await swimmer.logSwim(['8', '4', '140', '18', '20']);
+        await expect(swimmer.text('Time in zones')).toBeVisible();
+        await expect(swimmer.picture(/^Pace over/)).toHaveCount(0);
+
+        await swimmer.tap('Back');
+        await swimmer.preview(
+            csvFile(
+                'date,lap,stroke,lengths,time_sec,time_estimated,pool_length',
+                '2026-03-02 07:00,1,free,16,600,true,25',
+                '2026-03-02 07:00,2,free,32,1200,true,25',
+            ),
+        );
+        await swimmer.save();
+        await expect(swimmer.text('The time and the pace include any rests.')).toBeVisible();
+        await expect(swimmer.text('Moving time')).toHaveCount(0);
+    });
 });

@@ -1,5 +1,5 @@
 /** The body that the import preview and the workout detail share: doubts, the session, its laps, and corrections. */
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { amend, type Amendable } from '../../analysis/corrections/amend';
 import { checkedLaps } from '../../analysis/doubts/findDoubts';
@@ -50,11 +50,13 @@ export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
     const { pool, laps, source, totalsOnly, plan } = swim;
     const [target, setTarget] = useState<CorrectionTarget | null>(null);
     const [openLaps, setOpenLaps] = useState<Partial<Record<number, boolean>>>({});
-    const blocks = useMemo(
-        () => blocksOf({ pool, laps, source, totalsOnly, plan }, doubts),
-        [pool, laps, source, totalsOnly, plan, doubts],
-    );
-    const items = useMemo(() => lapListItems(blocks, checkedLaps(laps, doubts)), [blocks, laps, doubts]);
+    // The first render draws only the top of the page, so that a swim opens at once.
+    const showsAll = useDeferredValue(true, false);
+    const { blocks, items } = useMemo(() => {
+        if (!showsAll) return { blocks: [], items: [] };
+        const read = blocksOf({ pool, laps, source, totalsOnly, plan }, doubts);
+        return { blocks: read, items: lapListItems(read, checkedLaps(laps, doubts)) };
+    }, [showsAll, pool, laps, source, totalsOnly, plan, doubts]);
 
     const zonesFrom = !totalsOnly && laps.some(hasZone) ? reference : null;
 
@@ -97,15 +99,19 @@ export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
                 }
             />
             {belowDoubts}
-            <SessionCard
-                swim={swim}
-                blocks={blocks}
-                reference={reference}
-                workoutId={workoutId}
-                onChange={onChange}
-            />
-            {belowSession}
-            <LapsHeading swim={swim} reference={zonesFrom} />
+            {showsAll && (
+                <>
+                    <SessionCard
+                        swim={swim}
+                        blocks={blocks}
+                        reference={reference}
+                        workoutId={workoutId}
+                        onChange={onChange}
+                    />
+                    {belowSession}
+                    <LapsHeading swim={swim} reference={zonesFrom} />
+                </>
+            )}
         </Stack>
     );
 
@@ -123,7 +129,9 @@ export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
                 )}
                 ListHeaderComponent={header}
                 ListFooterComponent={
-                    <CorrectionRows swim={swim} onChange={onChange} inPreview={!workoutId} />
+                    showsAll ? (
+                        <CorrectionRows swim={swim} onChange={onChange} inPreview={!workoutId} />
+                    ) : null
                 }
                 ListFooterComponentStyle={styles.footer}
                 contentContainerStyle={[pageContent, styles.list]}

@@ -12,7 +12,7 @@ import { formatClock, formatCount } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import ChartFrame, { PLOT_HEIGHT } from '../charts/ChartFrame';
 import { dotted, nameSwim, repeatTime, timeOf, zoneOfRepeat } from './blockWords';
-import { paceScale } from './paceScale';
+import { isWorthCharting, paceScale } from './paceScale';
 
 interface SetChartProps {
     blocks: readonly SwumBlock[];
@@ -129,5 +129,7 @@ function Chart({ blocks, pool, reference }: SetChartProps) {
 export default function SetChart(props: SetChartProps) {
     const measured = workOf(props.blocks).filter((repeat) => repeat.trusted);
     const count = sumBy(props.blocks, ({ repeats }) => repeats.length);
-    return measured.length >= BARS.least && count <= BARS.most ? <Chart {...props} /> : null;
+    if (measured.length < BARS.least || count > BARS.most) return null;
+    const laps = measured.flatMap(({ swum }) => swum);
+    return isWorthCharting(laps, props.pool) ? <Chart {...props} /> : null;
 }

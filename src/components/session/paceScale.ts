@@ -1,5 +1,7 @@
 /** The scale of a chart of paces, on which faster is up. */
 import { scaleLinear } from 'd3-scale';
+import { paceOf } from '../../analysis/metrics/totals';
+import type { Lap, Pool } from '../../models/swim';
 import { formatClock } from '../../utils/format';
 import { PLOT_HEIGHT } from '../charts/ChartFrame';
 
@@ -17,4 +19,12 @@ export function paceScale(quickest: number, slowest: number, headroom: number) {
     for (let pace = Math.ceil(quickest / step) * step; pace <= base; pace += step)
         ticks.push({ y: topOf(pace), label: formatClock(pace) });
     return { topOf, ticks };
+}
+
+/** One typed time for every lap would draw as equal bars, which say nothing. */
+export function isWorthCharting(laps: readonly Lap[], pool: Pool): boolean {
+    return (
+        laps.some(({ lengths }) => lengths.length > 0) ||
+        new Set(laps.map((lap) => paceOf({ laps: [lap], pool }).toFixed(1))).size > 1
+    );
 }

@@ -42,13 +42,15 @@ export default function MetricsCard({ swim }: { swim: Recording }) {
     const isUsualUnit = useProfile().unit === pool.unit;
     const efficiency = efficiencyOf(allLengthsOf(laps));
     const heartRate = heartRateOf(laps);
-    const about = estimateMark(laps);
+    // With no rest known, the estimates share out the whole of the swim's total.
+    const includesRests = totalsOnly || laps.every((lap) => lap.timeEstimated && lap.restSec === null);
+    const about = includesRests ? '' : estimateMark(laps);
     const time = formatClock(movingSecOf(laps));
-    const note = totalsOnly ? 'The time and the pace include any rests.' : fullStrokeNote(swim);
+    const note = includesRests ? 'The time and the pace include any rests.' : fullStrokeNote(swim);
     const metrics: Metric[] = [
         { label: 'Distance', term: 'distance', value: formatNumber(distanceOf(swim)), unit: pool.unit },
-        totalsOnly
-            ? { label: 'Time', term: 'totals-only', value: time }
+        includesRests
+            ? { label: 'Time', term: totalsOnly ? 'totals-only' : 'duration', value: time }
             : { label: 'Moving time', term: 'moving-time', value: about + time },
         {
             label: 'Pace',

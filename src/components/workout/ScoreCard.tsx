@@ -1,5 +1,5 @@
 /** The Swim Score, the kind of day and the headline, then the score's three parts and what each stands on. */
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { briefingOf } from '../../analysis/briefing/briefingOf';
 import { explainScore } from '../../analysis/metrics/scoreWords';
 import { KIND_NAMES } from '../../analysis/session/notation';
@@ -29,10 +29,14 @@ const KIND_ICONS: Record<SessionKind, IconName> = {
     test: 'timer-outline',
 };
 
+/** The room that each needs at the usual text size. With less, it wraps to a row of its own. */
+const LEAST_WIDTH = { verdict: 140, part: 68, partWithHelp: 92 };
+
 export default function ScoreCard(detail: WorkoutDetail) {
     const { workout, analysis } = detail;
     const { unit } = useProfile();
     const { parts, standing, caveat } = explainScore(detail, unit);
+    const { fontScale } = useWindowDimensions();
     const { kind } = analysis.session;
     return (
         <Card look="hero">
@@ -44,7 +48,7 @@ export default function ScoreCard(detail: WorkoutDetail) {
             </Heading>
             <Row gap="lg" wrap>
                 <ScoreRing score={analysis.score.total} size={96} animated />
-                <Stack gap="xs" style={styles.verdict}>
+                <Stack gap="xs" style={[styles.verdict, { flexBasis: LEAST_WIDTH.verdict * fontScale }]}>
                     {kind && (
                         <Chip
                             label={`${KIND_NAMES[kind]} day`}
@@ -61,21 +65,30 @@ export default function ScoreCard(detail: WorkoutDetail) {
                 </Stack>
             </Row>
             <Row gap="md" wrap style={styles.parts}>
-                {parts.map(({ part, name, points, outOf, basis }) => (
-                    <Stack key={part} style={[styles.part, part === 'consistency' && styles.widePart]}>
-                        <HelpLabel term={part === 'consistency' ? part : undefined} ink="text">
-                            {name}
-                        </HelpLabel>
-                        <AppText variant="caption" ink="secondary">
-                            <AppText variant="strong">{points}</AppText>
-                            {` / ${outOf}`}
-                        </AppText>
-                        <ProgressBar label={`${name} points`} share={points / outOf} height={5} animated />
-                        <AppText variant="caption" ink="secondary">
-                            {basis}
-                        </AppText>
-                    </Stack>
-                ))}
+                {parts.map(({ part, name, points, outOf, basis }) => {
+                    const term = part === 'consistency' ? part : undefined;
+                    const minWidth = LEAST_WIDTH[term ? 'partWithHelp' : 'part'] * fontScale;
+                    return (
+                        <Stack key={part} style={[styles.part, { minWidth }]}>
+                            <HelpLabel term={term} ink="text">
+                                {name}
+                            </HelpLabel>
+                            <AppText variant="caption" ink="secondary">
+                                <AppText variant="strong">{points}</AppText>
+                                {` / ${outOf}`}
+                            </AppText>
+                            <ProgressBar
+                                label={`${name} points`}
+                                share={points / outOf}
+                                height={5}
+                                animated
+                            />
+                            <AppText variant="caption" ink="secondary">
+                                {basis}
+                            </AppText>
+                        </Stack>
+                    );
+                })}
             </Row>
             {caveat && (
                 <HelpLabel term={workout.totalsOnly ? 'totals-only' : 'estimate'} ink="gold">
@@ -87,8 +100,7 @@ export default function ScoreCard(detail: WorkoutDetail) {
 }
 
 const styles = StyleSheet.create({
-    verdict: { flexGrow: 1, flexShrink: 1, flexBasis: 140, alignItems: 'flex-start' },
+    verdict: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
     parts: { alignItems: 'flex-start' },
-    part: { flex: 1, minWidth: 68, gap: 2 },
-    widePart: { minWidth: 92 },
+    part: { flex: 1, gap: 2 },
 });
