@@ -21,6 +21,8 @@ export interface SwimIdentity {
     recordedMetres: number;
     /** The most that it has times for. */
     detail: 'totals' | 'laps' | 'lengths';
+    /** Of an incoming swim: its lengths that are far from their lap's usual time, as miscounts are. */
+    oddLengths?: number;
 }
 
 export interface Duplicate {

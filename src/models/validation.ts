@@ -14,7 +14,7 @@ import type { Lap, Recording, Remarks } from './swim';
 export type Problem = string | null;
 
 /** For a time that was keyed as 1:75. */
-export const UNCLEAR_TIME = 'Minutes and seconds go up to 59. For 2:55, key 255.';
+export const UNCLEAR_TIME = 'Minutes and seconds go up to 59. The last two digits are the seconds.';
 
 export function poolLengthProblem(length: number): Problem {
     return isWithin(length, POOL_LENGTH)

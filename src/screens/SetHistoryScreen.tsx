@@ -30,7 +30,8 @@ function Outings({ history }: { history: SetHistory }) {
     const remarkOf = (outing: SetOuting) =>
         [
             outing === current && 'This time',
-            outing === quickest && 'Quickest',
+            outing === quickest &&
+                (timed.length < outings.filter(isTimed).length ? 'Quickest in full' : 'Quickest'),
             roleOfOuting(outing) || (outing.strokeMix !== current.strokeMix && 'Other mix'),
             shareTimed(outing),
         ]

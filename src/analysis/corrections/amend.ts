@@ -23,6 +23,14 @@ export function amend<S extends Amendable>(swim: S, change: Amendment): S {
     return { ...amended, recorded: isEqual(valuesOf(amended, recorded), recorded) ? null : recorded };
 }
 
+/** A fresh copy of a recording, with the amendments that an earlier copy had. */
+export function amendedLike<S extends Amendable>(swim: S, earlier: Amendable): S {
+    const { recorded } = earlier;
+    return recorded && !swim.recorded && isSamePool(recorded.pool, swim.pool)
+        ? amend(swim, valuesOf(earlier, recorded))
+        : swim;
+}
+
 /** Undoes every amendment. The note, the effort and the plan are no part of the recording, and stay. */
 export function asRecorded<S extends Amendable>(swim: S): S {
     return { ...swim, ...swim.recorded, recorded: null };

@@ -2,6 +2,7 @@
 import { uniq } from 'es-toolkit/array';
 import type { NewSwim } from '../../models/duplicate';
 import type { Swim } from '../../models/swim';
+import { amendedLike } from '../corrections/amend';
 
 export interface KeptSwim<S> extends NewSwim<S> {
     /** The workout whose place it takes. */
@@ -31,7 +32,7 @@ export function keptSwims<S>(list: readonly NewSwim<S>[]): KeptSwim<S>[] {
     return kept.filter((entry) => entry !== null);
 }
 
-/** A swim with what the swimmer said of the copies whose place it takes. No note is lost. */
+/** A swim with what the swimmer said of the copies whose place it takes. No note is lost, nor any fix to this very recording. */
 export function inheriting(swim: Swim, copies: readonly Swim[]): Swim {
     // An effort that has just been typed is the latest word. One in a file is older than the log's.
     const all = swim.source === 'manual' ? [swim, ...copies] : [...copies, swim];
@@ -40,5 +41,6 @@ export function inheriting(swim: Swim, copies: readonly Swim[]): Swim {
         .filter((one) => !notes.some((other) => other !== one && other.includes(one)))
         .join('\n');
     const effort = all.find((one) => one.effort !== undefined)?.effort;
-    return { ...swim, ...(note && { note }), ...(effort && { effort }) };
+    const same = copies.find(({ externalId }) => externalId !== null && externalId === swim.externalId);
+    return { ...(same ? amendedLike(swim, same) : swim), ...(note && { note }), ...(effort && { effort }) };
 }

@@ -84,7 +84,7 @@ class KnownSwims {
     }
 }
 
-/** For each incoming swim, what it repeats. Of copies in the list, the one with the most detail stands. */
+/** For each incoming swim, what it repeats. Of copies in the list, the one with the most detail stands, or else the cleanest. */
 export function matchDuplicates(
     incoming: readonly SwimIdentity[],
     stored: readonly Candidate[],
@@ -96,7 +96,10 @@ export function matchDuplicates(
 
     const duplicates = incoming.map((): Duplicate | null => null);
     const placed = incoming.map((swim, index) => ({ swim, index }));
-    for (const { swim, index } of sortBy(placed, [({ swim }) => BEST_FIRST.indexOf(swim.detail)])) {
+    for (const { swim, index } of sortBy(placed, [
+        ({ swim }) => BEST_FIRST.indexOf(swim.detail),
+        ({ swim }) => swim.oddLengths,
+    ])) {
         const copy = list.match(swim);
         if (!copy) list.add({ other: swim, keptIndex: index });
         duplicates[index] = copy ?? log.match(swim);

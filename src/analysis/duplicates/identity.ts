@@ -1,6 +1,7 @@
 /** Takes from a swim what the duplicate rule reads. */
+import { sumBy } from 'es-toolkit/math';
 import type { SwimIdentity } from '../../models/duplicate';
-import type { Swim } from '../../models/swim';
+import type { Lap, Swim } from '../../models/swim';
 import { metresOf } from '../metrics/totals';
 
 type MaybeUndated = Omit<Swim, 'startAt'> & { startAt: number | null };
@@ -8,6 +9,15 @@ type MaybeUndated = Omit<Swim, 'startAt'> & { startAt: number | null };
 function detailOf({ totalsOnly, laps }: MaybeUndated): SwimIdentity['detail'] {
     if (totalsOnly) return 'totals';
     return laps.some((lap) => lap.lengths.length > 0) ? 'lengths' : 'laps';
+}
+
+const ODD_RATIO = 1.5;
+
+function oddLengthsIn({ lengths, timeSec }: Lap): number {
+    const meanSec = timeSec / lengths.length;
+    return lengths.filter(
+        (length) => length.timeSec * ODD_RATIO < meanSec || length.timeSec > meanSec * ODD_RATIO,
+    ).length;
 }
 
 export function identityOf(swim: MaybeUndated): SwimIdentity {
@@ -23,5 +33,6 @@ export function identityOf(swim: MaybeUndated): SwimIdentity {
         metres: metresOf(swim),
         recordedMetres: metresOf(swim.recorded ?? swim),
         detail: detailOf(swim),
+        oddLengths: sumBy(swim.laps, oddLengthsIn),
     };
 }

@@ -1,5 +1,5 @@
 /** One set over time: which of its outings compare, and one outing against another. */
-import { countBy, maxBy, uniq } from 'es-toolkit/array';
+import { countBy, maxBy, uniq, without } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Block, Line, Part, SwumBlock } from '../../models/session';
 import type { Pool, Stroke, StrokeCounting } from '../../models/swim';
@@ -31,7 +31,8 @@ export const isWork = (part: Part) => part === 'main' || part === 'other';
 
 /** "1 back,3 free" for 4 × 200 free and back, which on another day may be mostly back. */
 export function strokeMixOf(blocks: readonly SwumBlock[]): string | null {
-    if (uniq(blocks.flatMap((block) => block.strokes)).length < 2) return null;
+    // How many laps a watch calls mixed varies from day to day.
+    if (without(uniq(blocks.flatMap((block) => block.strokes)), 'mixed').length < 2) return null;
     const counts = Object.entries(countBy(workOf(blocks), (repeat) => repeat.stroke));
     return counts
         .sort()
@@ -57,7 +58,13 @@ export function earlierOutings(outings: readonly SetOuting[], current: SetOuting
         .filter(isTimed)
         .filter(({ workoutId }) => workoutId !== current.workoutId);
     const alike = earlier.filter((outing) => isLikeEffort(outing, current));
-    return { first: alike[0], last: alike.at(-1) ?? earlier.at(-1) };
+    return {
+        first: alike[0],
+        last:
+            alike.at(-1) ??
+            earlier.filter(({ part }) => isWork(part) === isWork(current.part)).at(-1) ??
+            earlier.at(-1),
+    };
 }
 
 export interface SwumSet {

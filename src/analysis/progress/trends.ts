@@ -1,6 +1,6 @@
 /** The figures of the trend charts. Every average is over the swims themselves, never over other averages. */
 import { groupBy, maxBy } from 'es-toolkit/array';
-import { clamp, mean, sumBy } from 'es-toolkit/math';
+import { mean, sumBy } from 'es-toolkit/math';
 import type { PeriodSlice, Totals } from '../../models/views';
 import type { Day, DayRange } from '../../utils/days';
 import { pacePer100 } from '../metrics/totals';
@@ -9,15 +9,11 @@ import type { Calendar, TrendRange } from './periods';
 /** With fewer swims than this, a figure has no trend. */
 export const LEAST_SWIMS = 2;
 
-const MOST_PERIODS_AN_END = 4;
-
 export interface Series {
     /** One for each period. Null is a period with nothing to go by. */
     values: (number | null)[];
     /** The figure for the whole range. */
     overall: number;
-    /** Late less early. Null until two periods have a value. */
-    change: number | null;
 }
 
 export type SwolfSeries = Series & Pick<PeriodSlice, 'pool' | 'strokeCounting'>;
@@ -70,12 +66,6 @@ export function byPeriod(periods: readonly DayRange[], slices: Slices): Slices[]
     return periods.map((_, index) => groups[index] ?? []);
 }
 
-/** A change is between the first few periods and the last few, so that one odd week doesn't decide it. */
-function endsOf<T>(periods: readonly T[]) {
-    const count = clamp(Math.round(periods.length / 3), 1, MOST_PERIODS_AN_END);
-    return { early: periods.slice(0, count), late: periods.slice(-count) };
-}
-
 function averageSeries(
     figure: keyof typeof AVERAGES,
     periods: readonly DayRange[],
@@ -86,12 +76,9 @@ function averageSeries(
     if (totalOf(counted, swims) < LEAST_SWIMS) return null;
 
     const each = byPeriod(periods, counted);
-    const swum = each.filter((ofPeriod) => ofPeriod.length > 0);
-    const { early, late } = endsOf(swum);
     return {
         values: each.map((ofPeriod) => (ofPeriod.length > 0 ? of(ofPeriod) : null)),
         overall: of(counted),
-        change: swum.length > 1 ? of(late.flat()) - of(early.flat()) : null,
     };
 }
 
@@ -112,7 +99,7 @@ function referenceSeries(each: readonly Slices[]): Series | null {
     );
     const known = values.filter((value) => value !== null);
     const latest = known.length > 1 && known.at(-1);
-    return latest ? { values, overall: latest, change: latest - mean(endsOf(known).early) } : null;
+    return latest ? { values, overall: latest } : null;
 }
 
 /** Periods before the first swim ever weren't missed. The last isn't over, so it can raise the average but not lower it. */

@@ -16,7 +16,7 @@ import Notice from '../common/Notice';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import DuplicateChoices from './DuplicateChoices';
-import { CHOICE_LABELS, originLine, reasonWords, swimLine } from './duplicateWords';
+import { CHOICE_LABELS, originLine, reasonWords, swimLine, WHAT_REPLACE_KEEPS } from './duplicateWords';
 
 interface DuplicatePromptProps {
     duplicate: Duplicate;
@@ -46,7 +46,7 @@ export default function DuplicatePrompt({
     swim,
     children,
 }: DuplicatePromptProps) {
-    const text = `${reasonWords(duplicate)} Replace deletes it, but keeps its note and effort.`;
+    const text = `${reasonWords(duplicate)} ${WHAT_REPLACE_KEEPS}`;
     return (
         <Notice icon="content-copy" title="Possible duplicate" text={text}>
             <Inset>

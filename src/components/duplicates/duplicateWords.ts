@@ -10,6 +10,9 @@ export const CHOICE_LABELS: Record<DuplicateChoice, string> = {
     replace: 'Replace',
 };
 
+export const WHAT_REPLACE_KEEPS =
+    'Replace keeps your note and effort, and your fixes only if it is the same file.';
+
 const DETAILS: Record<SwimIdentity['detail'], string> = {
     totals: 'totals only',
     laps: 'with laps',

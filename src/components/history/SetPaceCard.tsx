@@ -54,7 +54,11 @@ export default function SetPaceCard({ history: { outings, current, first, pool }
                     readoutOf={(index) => describe(timed[index] ?? newest)}
                 />
             )}
-            {unlike.length > 0 && <FieldNote hint={`Grey dots were swum ${unlike.sort().join(' or ')}.`} />}
+            {unlike.length > 0 && (
+                <FieldNote
+                    hint={`Grey dots were swum ${[unlike.sort().slice(0, -1).join(', '), unlike.at(-1)].filter(Boolean).join(' or ')}.`}
+                />
+            )}
         </Card>
     );
 }

@@ -19,6 +19,6 @@ export const roleOfOuting = ({ part }: SetOuting) => (isWork(part) ? '' : PART_N
 
 /** How an outing that doesn't compare with this time was swum: "as a warm-up". */
 export function howUnlike(outing: SetOuting, current: SetOuting): string {
-    if (outing.strokeMix !== current.strokeMix) return 'with another mix of strokes';
+    if (roleOfOuting(outing) === roleOfOuting(current)) return 'with another mix of strokes';
     return isWork(outing.part) ? 'as part of the work' : `as a ${roleOfOuting(outing).toLowerCase()}`;
 }

@@ -13,6 +13,7 @@ import ListGroup from '../common/ListGroup';
 import Notice from '../common/Notice';
 import Stack from '../common/Stack';
 import DuplicateChoices from '../duplicates/DuplicateChoices';
+import { WHAT_REPLACE_KEEPS } from '../duplicates/duplicateWords';
 import { poolRows, readingRows } from './files/fileRows';
 import RefusedFiles from './files/RefusedFiles';
 import StoppedFile from './files/StoppedFile';
@@ -39,9 +40,9 @@ function Duplicates({ importer }: Pick<ImportStep, 'importer'>) {
     const [shared = null, ...others] = new Set(inLog.map(({ choice = 'skip' }) => choice));
     const sentences = [
         inLog.length > 0 &&
-            `${formatCount(inLog.length, 'swim seems', 'swims seem')} to be in your log already.`,
+            `${formatCount(inLog.length, 'swim seems', 'swims seem')} to be in your log already. ${WHAT_REPLACE_KEEPS}`,
         copies > 0 &&
-            `${formatCount(copies, 'swim is', 'swims are')} here twice, and the copy with more detail is kept.`,
+            `${formatCount(copies, 'swim is', 'swims are')} here twice, and the better copy is kept.`,
     ];
     return (
         <Notice
@@ -65,7 +66,7 @@ export default function BatchSummary(step: ImportStep) {
     const { unit } = useProfile();
     const today = useDay();
     const [title, origin] = useMemo(() => {
-        const swims = batch.swims
+        const swims = wantedOf(batch)
             .filter(({ duplicate }) => duplicate?.keptIndex === undefined)
             .map(({ swim }) => swim);
         return [swims.length > 0 ? swimsLine(swims, unit) : 'No swims yet', originLine(batch, today)];
@@ -102,12 +103,16 @@ export default function BatchSummary(step: ImportStep) {
             {refused.length > 0 && <RefusedFiles files={refused} />}
             <Duplicates importer={importer} />
             {groupsOf(batch.outcomes.filter(({ refusal }) => !refusal)).map((files, index) => {
-                const rows = [...poolRows(step, files), ...readingRows(step, files)];
+                const aboutReading = readingRows(step, files);
+                const rows = [...poolRows(step, files), ...aboutReading];
+                const [asked, ...alsoAsked] = files.filter(({ open }) => open.pool ?? open.unitless?.length);
                 return (
                     rows.length > 0 && (
                         <Stack key={index} gap="sm">
                             <AppText variant="label" ink="secondary" role="heading" aria-level={2}>
-                                {nameOfGroup(files)}
+                                {nameOfGroup(
+                                    asked && aboutReading.length === 0 ? [asked, ...alsoAsked] : files,
+                                )}
                             </AppText>
                             <ListGroup>{rows}</ListGroup>
                         </Stack>

@@ -87,7 +87,9 @@ export default function SwimPreview({
                 <ListRow
                     icon={SOURCE_ICONS[swim.source]}
                     ink={start ? 'accent' : 'gold'}
-                    label={start ? formatStart(start, today) : 'This file has no date'}
+                    label={
+                        start ? formatStart(start, today) : 'This file’s date is missing, or in the future'
+                    }
                     detail={[swim.device, file.name].filter(Boolean).join(' · ')}
                     onPress={() => setAskingStart(true)}
                 />

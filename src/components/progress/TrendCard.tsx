@@ -43,8 +43,12 @@ export default function TrendCard(props: TrendCardProps) {
             </Heading>
             <Row spread wrap>
                 <Figure value={show(convert(series.overall))} unit={caption} />
-                {series.change !== null && first && (
-                    <ChangeBadge change={convert(series.change)} kind={kind} since={first.from} />
+                {known.length > 1 && first && (
+                    <ChangeBadge
+                        change={Math.round(known.at(-1) ?? 0) - Math.round(known[0] ?? 0)}
+                        kind={kind}
+                        since={first.from}
+                    />
                 )}
             </Row>
             <LineChart

@@ -1,6 +1,6 @@
 /** Holds a backup against the log: what the log lacks, and what it has in another version. */
 import { omit } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual, isEqualWith } from 'es-toolkit/predicate';
 import { matchDuplicates } from '../../analysis/duplicates/duplicates';
 import { identityOf } from '../../analysis/duplicates/identity';
 import type { Checkpoint } from '../../models/checkpoint';
@@ -34,7 +34,11 @@ export interface Comparison {
 
 const asSwum = (workout: Workout) => omit(workout, ['id', 'createdAt', 'updatedAt']);
 
-export const isSameSwim = (a: Workout, b: Workout) => isEqual(asSwum(a), asSwum(b));
+/** Times that were added up in another order differ in their last digits. */
+const isSameNumber = (a: unknown, b: unknown) =>
+    typeof a === 'number' && typeof b === 'number' ? Math.abs(a - b) < 1e-6 : undefined;
+
+export const isSameSwim = (a: Workout, b: Workout) => isEqualWith(asSwum(a), asSwum(b), isSameNumber);
 
 /** A swim is found by its id or, where its file was imported again since, by the duplicate rule. */
 async function compareSwims(

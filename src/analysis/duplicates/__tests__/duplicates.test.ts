@@ -1,6 +1,7 @@
 import { day, POOL_25YD, swimOf, timedLap, times, typedLap } from '../../../../test/swims';
 import { MINUTE_MS } from '../../../utils/days';
-import { keptSwims } from '../choices';
+import { amend, asRecorded } from '../../corrections/amend';
+import { inheriting, keptSwims } from '../choices';
 import { matchDuplicates } from '../duplicates';
 import { fingerprintOf } from '../fingerprint';
 import { identityOf } from '../identity';
@@ -121,3 +122,18 @@ test.each([
         expect(looksAt(3000) / looksAt(300)).toBeLessThan(12);
     },
 );
+
+describe('a recording with a false turn, and the same repaired', () => {
+    const raw = swimOf([timedLap([30, 30, 14, 16, 30])], { source: 'fit', externalId: 'raw' });
+    const repaired = swimOf([timedLap([30, 30, 30, 30])], { source: 'fit', externalId: 'repaired' });
+
+    test('the repaired file stands, whichever was picked first', () => {
+        expect(match([raw, repaired])).toMatchObject([{ keptIndex: 1 }, null]);
+        expect(match([repaired, raw])).toMatchObject([null, { keptIndex: 0 }]);
+    });
+
+    test('replacing a fixed swim with its own file keeps the fix, and the way back', () => {
+        const replaced = inheriting(raw, [amend(raw, { laps: repaired.laps })]);
+        expect([replaced.laps, asRecorded(replaced)]).toEqual([repaired.laps, raw]);
+    });
+});

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object';
 import { NOW, openLog } from '../../../../test/sqlite';
 import { day, swimOf, timedLap, times, typedLap } from '../../../../test/swims';
 import { identityOf } from '../../../analysis/duplicates/identity';
@@ -36,7 +37,7 @@ test('a match names the stored swim', async () => {
     expect(await duplicateOf(TYPED)).toMatchObject({
         reason: 'same-day',
         workoutId,
-        other: identityOf(WATCH),
+        other: omit(identityOf(WATCH), ['oddLengths']),
     });
 });
 
