@@ -6,20 +6,30 @@ import { Swimmer } from '../e2e/support/swimmer';
 import { chromiumPath } from './chromium';
 import { serveBuild } from './webBuild';
 
-const WANTED = ['home', 'workout', 'preview', 'log', 'progress', 'planner'];
+const WANTED = {
+    dark: ['workout', 'workouts', 'preview', 'progress'],
+    light: ['home', 'set history', 'log', 'poolside'],
+};
 
 async function main() {
     const server = await serveBuild('dev');
     const browser = await chromium.launch({ executablePath: chromiumPath() });
-    const page = await browser.newPage({ viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5 });
-    await page.goto(`${server.url}?season`);
     const files = ['sample.fit', 'sample.csv'].map((name) => ({
         name,
         content: readFileSync(`dev/samples/${name}`),
     }));
-    await walkEveryScreen(new Swimmer(page), files, async (name) => {
-        if (WANTED.includes(name)) await page.screenshot({ path: `docs/screenshots/${name}.png` });
-    });
+    for (const colorScheme of ['dark', 'light'] as const) {
+        const page = await browser.newPage({
+            colorScheme,
+            viewport: { width: 390, height: 844 },
+            deviceScaleFactor: 1.5,
+        });
+        await page.goto(`${server.url}?season`);
+        await walkEveryScreen(new Swimmer(page), files, async (name) => {
+            if (WANTED[colorScheme].includes(name))
+                await page.screenshot({ path: `docs/screenshots/${name.replace(' ', '-')}.png` });
+        });
+    }
     await browser.close();
     server.stop();
 }
