@@ -136,6 +136,22 @@ test.describe('the session', { tag: '@session' }, () => {
         await expect(swimmer.button(/^Lap 1, 400 free, .*, Z2, 1\d\d bpm$/)).toBeVisible();
     });
 
+    test('says why a lap that came up a length short is left out of its set’s average', async ({
+        swimmer,
+    }) => {
+        await swimmer.preview(
+            fileOf(
+                lapsOn('2026-03-02', [
+                    [2, 16, 400],
+                    [1, 15, 398],
+                    [2, 16, 402],
+                ]),
+            ),
+        );
+        await expect(swimmer.text('One 400 was recorded as 375')).toBeVisible();
+        await expect(swimmer.text(/^Average 6:41.*from 4 of 5/).first()).toBeVisible();
+    });
+
     test('claims no session, zone or moving time for a swim known by its totals', async ({ swimmer }) => {
         await swimmer.logTotal('1500', '4000');
         await expect(swimmer.text(/score stands on an estimate/)).toBeVisible();

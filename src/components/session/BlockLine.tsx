@@ -12,6 +12,7 @@ import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Tap from '../common/Tap';
+import { miscountWords } from './blockWords';
 
 interface BlockLineProps {
     block: SwumBlock;
@@ -28,9 +29,10 @@ export default function BlockLine({ block, pool, part, opensPart, onPress }: Blo
     const distance = distanceOf({ laps, pool });
     const isDoubted = laps.some((lap) => lap.doubted);
     const line = writeLine(block);
+    const miscount = miscountWords(block, pool);
     const spoken = `${part ? `${part}: ` : ''}${line}, ${formatDistance(distance, pool.unit)}${isDoubted ? ', in doubt' : ''}`;
     return (
-        <Tap aria-label={spoken} onPress={onPress} style={styles.line}>
+        <Tap aria-label={miscount ? `${spoken}. ${miscount}` : spoken} onPress={onPress} style={styles.line}>
             <Row gap="xs">
                 <Stack grow>
                     {part && opensPart && (
@@ -39,6 +41,11 @@ export default function BlockLine({ block, pool, part, opensPart, onPress }: Blo
                         </AppText>
                     )}
                     <AppText variant={block.part === 'main' ? 'strong' : 'lead'}>{line}</AppText>
+                    {miscount && (
+                        <AppText variant="caption" ink="secondary">
+                            {miscount}
+                        </AppText>
+                    )}
                 </Stack>
                 <AppText
                     variant="small"

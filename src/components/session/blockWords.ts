@@ -1,5 +1,5 @@
 /** A block's figures in a few words. */
-import { movingSecOf, paceOf } from '../../analysis/metrics/totals';
+import { distanceOf, movingSecOf, paceOf } from '../../analysis/metrics/totals';
 import { hasZone, zoneOf } from '../../analysis/metrics/zones';
 import {
     alikeRepeats,
@@ -48,6 +48,20 @@ export function nameSwim(distance: number, stroke: Stroke): string {
 /** Without a main set every line is `other`, the first included, and there are no parts to name. */
 export function partName({ part }: Block, blocks: readonly Block[]): string | null {
     return blocks.length > 1 && blocks[0]?.part !== 'other' ? PART_NAMES[part] : null;
+}
+
+/** Why a line with no doubt differs from its laps: "One 500 was recorded as 475". */
+export function miscountWords({ repeats }: SwumBlock, pool: Pool): string | null {
+    const miscounts = repeats
+        .filter(({ trusted, swum }) => !trusted && !swum.some((lap) => lap.doubted))
+        .map(({ distance, swum }) => ({
+            written: formatNumber(distance),
+            recorded: formatNumber(distanceOf({ laps: swum, pool })),
+        }))
+        .filter(({ written, recorded }) => written !== recorded);
+    const [first, another] = miscounts;
+    if (another) return `${formatNumber(miscounts.length)} were recorded at another distance`;
+    return first ? `One ${first.written} was recorded as ${first.recorded}` : null;
 }
 
 /** To the tenth under a minute, where a second is too coarse. */

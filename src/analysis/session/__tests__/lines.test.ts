@@ -33,6 +33,11 @@ describe('a set’s key', () => {
 
     test.each([
         ['stray labels and a miscount', '8x200@90', '2x200@95 200mixed@95 225@84 4x200@96'],
+        [
+            'mixed labels within the pace of the rest',
+            '10x100@85',
+            '2x100mixed@88 100@83 100mixed@85 100@91 5x100@82',
+        ],
         ['a breather halfway', '12x100@90r15', '5x100@90r15 100@90r90 6x100@90r15'],
         [
             'no last easy swim',

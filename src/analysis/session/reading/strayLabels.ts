@@ -13,7 +13,7 @@ const MOST_OF_A_MEDLEY = 0.4;
 
 /** `mixed` needs only one misread length, so it may be most of the labels. Any other stray label is rare. */
 const MOST_OF_LABELS = { mixed: 0.7, rare: 0.25 };
-const PACE_SLACK = { common: 0.025, rare: 0.04, byTurns: 0.08 };
+const PACE_SLACK = { common: 0.025, rare: 0.04, amongMost: 0.07, byTurns: 0.08 };
 
 /** In the order first swum. */
 export function strokesOf(repeats: Group): Stroke[] {
@@ -115,6 +115,8 @@ function areStray(group: Group, usual: Group, total: number): boolean {
         return false;
     if (isRare || group.length === 1)
         return usual.some((repeat) => pace < paceAsHundred(repeat) + PACE_SLACK.rare);
+    const isAmongMost = usual.length > total / 2 && usual.some((repeat) => pace < paceAsHundred(repeat));
+    if (isAmongMost && gap < PACE_SLACK.amongMost) return true;
     return group.length <= total * MOST_OF_LABELS.mixed && gap < PACE_SLACK.common;
 }
 
