@@ -5,17 +5,26 @@ import { IN_LIST, type Sql, type SqlValue } from './sql';
 
 export type SwimPlace = Pick<Summary, 'startAt' | 'workoutId'>;
 
-async function summariesWhere(sql: Sql, clause: string, params: SqlValue[]): Promise<Summary[]> {
+const parseSummary = (text: string) => summarySchema.parse(JSON.parse(text));
+
+async function textsWhere(sql: Sql, clause: string, params: SqlValue[]): Promise<string[]> {
     const rows = await sql.getAllAsync<{ summary: string }>(
         `SELECT summary FROM summaries WHERE ${clause}`,
         params,
     );
-    return rows.map((row) => summarySchema.parse(JSON.parse(row.summary)));
+    return rows.map((row) => row.summary);
 }
+
+async function summariesWhere(sql: Sql, clause: string, params: SqlValue[]): Promise<Summary[]> {
+    return (await textsWhere(sql, clause, params)).map(parseSummary);
+}
+
+/** By their text. A preview, its save and the screens that follow all read much the same history. */
+let lastHistory = new Map<string, Summary>();
 
 /** What a swim that starts at this instant is analysed against. Its cost doesn't grow with the log. */
 export async function loadHistory(sql: Sql, instant: number): Promise<History> {
-    const recent = await summariesWhere(
+    const recent = await textsWhere(
         sql,
         `start_at < ? AND start_at >= MIN(?, (
             SELECT MIN(start_at) FROM (SELECT start_at FROM summaries WHERE start_at < ? ORDER BY start_at DESC LIMIT ?)
@@ -26,8 +35,9 @@ export async function loadHistory(sql: Sql, instant: number): Promise<History> {
         'SELECT name, MIN(value) AS value FROM bests WHERE achieved_at < ? GROUP BY name',
         [instant],
     );
+    lastHistory = new Map(recent.map((text) => [text, lastHistory.get(text) ?? parseSummary(text)]));
     const history = {
-        recent: inSwimOrder(recent),
+        recent: inSwimOrder([...lastHistory.values()]),
         bests: new Map(bests.map(({ name, value }) => [name, value])),
     };
     return new Timeline(history).moveTo(instant);
