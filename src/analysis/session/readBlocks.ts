@@ -9,6 +9,7 @@ import { findPatterns } from './reading/findPatterns';
 import { findTest } from './reading/findTest';
 import { joinSets } from './reading/joinSets';
 import { pickMainSet } from './reading/mainSet';
+import { withNextRounds } from './reading/nextRounds';
 import { blocksOfOutline, type Outline } from './reading/parts';
 import { meanOf, type MeasuredRepeat, repeatsOf, type Setting } from './reading/repeats';
 import { splitRepeats } from './reading/splitRepeats';
@@ -47,7 +48,7 @@ function outlineOf(
     if (!known) {
         const sets = setsOf(repeats, pool, sessionEase);
         const drafts = sets.flat();
-        const main = pickMainSet(sets, drafts);
+        const main = withNextRounds(pickMainSet(sets, drafts), drafts);
         const start = main[0] ? drafts.indexOf(main[0]) : drafts.length;
         return { before: drafts.slice(0, start), main, after: drafts.slice(start + main.length) };
     }

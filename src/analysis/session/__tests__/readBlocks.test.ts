@@ -207,6 +207,12 @@ describe('the main set', () => {
         );
     });
 
+    test('takes in a last round that was cut short, unless that was swum easy', () => {
+        const rounds = `500@100 ${again(2, '100@82 50@82 100@85 300@85')}`;
+        expect(boardOf(`${rounds} 100@82 50@86 100@88 50@91`).at(-1)).toMatch(/^main/);
+        expect(boardOf(`${rounds} 100@102 50@106 100@108 50@108`).at(-1)).toMatch(/^cool-down/);
+    });
+
     test('is the one that the swimmer marked, even against a test', () => {
         const swim = withMarks(swimFrom('500@112 400@88 300@125 200@85 4x50back@130'), 4, 7, {
             inMainSet: true,
