@@ -1,0 +1,53 @@
+import { boardOf, mainText, swimFrom, withMarks } from '../../../../test/boards';
+import { lineOf } from '../lines';
+
+const again = (count, text) => Array(count).fill(text).join(' ');
+const session = (main) => `500@112 ${main} 150@125`;
+
+describe('the main set', () => {
+    test('is not a warm-up, however long', () => {
+        expect(mainText('9x100@102 300@94 200@93 100@90')).toBe('300 to 100 ladder');
+    });
+
+    test('is followed by no cool-down that is the day’s hardest swim', () => {
+        expect(boardOf(`300@110 ${again(3, '300@97 100breast@115')} 400@90`).at(-1)).toBe('other: 400 free');
+    });
+
+    test('spans the lines that come round again', () => {
+        expect(mainText(session('6x50@88 300@92 8x50@89 300@92'))).toBe(
+            '6 × 50 free + 300 free + 8 × 50 free + 300 free',
+        );
+    });
+
+    test('takes in a last round that was cut short, unless that was swum easy', () => {
+        const rounds = `500@100 ${again(2, '100@82 50@82 100@85 300@85')}`;
+        expect(boardOf(`${rounds} 100@82 50@86 100@88 50@91`).at(-1)).toMatch(/^main/);
+        expect(boardOf(`${rounds} 100@102 50@106 100@108 50@108`).at(-1)).toMatch(/^cool-down/);
+    });
+
+    test('is the one that the swimmer marked, even against a test', () => {
+        const swim = withMarks(swimFrom('500@112 400@88 300@125 200@85 4x50back@130'), 4, 7, {
+            inMainSet: true,
+        });
+        expect(mainText(swim)).toBe('4 × 50 back');
+    });
+
+    test('keeps a plan’s own line when it was swum as planned, and not otherwise', () => {
+        const plan = {
+            mainLines: [
+                lineOf(
+                    [
+                        { reps: 1, distance: 50 },
+                        { reps: 1, distance: 50, easy: true },
+                    ],
+                    ['breast'],
+                    4,
+                ),
+            ],
+        };
+        const swum = (laps) =>
+            mainText(withMarks(swimFrom(`200@120 ${laps}`, { plan }), 1, 8, { inMainSet: true }));
+        expect(swum(again(4, '50breast@130 50@118'))).toBe('4 × 50 breast, 50 easy between');
+        expect(swum('8x50back@115')).toBe('8 × 50 back');
+    });
+});
