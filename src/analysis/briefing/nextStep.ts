@@ -97,7 +97,7 @@ function atTestPace(stroke: Stroke, paceSec: number, facts: CoachFacts): NextSte
         ...TEST_SET,
         distance,
         stroke,
-        timeSec: Math.ceil((paceSec * distance) / 100),
+        timeSec: (paceSec * distance) / 100,
         feel: 3,
     };
     return { ...askForRepeats('use-test', wish, { ...facts, reference: null }), zoneBy: 'test' };

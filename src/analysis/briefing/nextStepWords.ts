@@ -33,7 +33,7 @@ const reasonsFor = (saved: string, keep: string): Record<NextStepReason, string>
     'level-pair': 'Bring the slower one towards the quicker.',
     tighten: 'Keep the quick ones, and bring the slowest down.',
     'settle-in': 'Settle back in before you add more.',
-    'pick-up': 'Next time, get back to steady work.',
+    'pick-up': 'Next time, put in a steady set.',
     'add-structure': 'Turn it into equal repeats, so that you can track them.',
     'use-test': 'Train at your test pace.',
     recover: 'After a big week, make the next swim an easy one.',

@@ -15,7 +15,7 @@ import {
     paceIn,
 } from './likeSwims';
 import { LEAST_FOR_A_VERDICT } from './pacing';
-import { blockOfThread, likeThread, longThread } from './threads';
+import { blockOfThread, likeThread, longThread, SHORTEST_LONG_SWIM } from './threads';
 
 export interface Heart {
     scope: Scope;
@@ -38,12 +38,16 @@ const isPlain = ({ steps, rounds, fast }: SwumBlock) => steps.length === 1 && ro
 
 const hasRungs = ({ shape }: SwumBlock) => shape === 'ladder' || shape === 'pyramid';
 
+const isMostlyFree = (swims: readonly Repeat[]) =>
+    distanceIn(swims.filter(({ stroke }) => stroke === 'free')) * 4 >= distanceIn(swims) * 3;
+
 /** A line stitched from laps of other distances, or a ladder of many strokes, may not be what was on the board. */
 export function isSure(block: SwumBlock): boolean {
     const { shape, strokes } = block;
-    if (shape === 'mixed' || (shape === 'ladder' && strokes.length > 2)) return false;
+    if (shape === 'mixed') return false;
     if (isPlain(block)) return true;
     const work = workOf([block]);
+    if (shape === 'ladder' && strokes.length > 2 && !isMostlyFree(work)) return false;
     return (
         work.every(({ distance }) => distance === work[0]?.distance) ||
         work.filter(({ trusted }) => !trusted).length * 4 <= work.length
@@ -83,7 +87,7 @@ function threadBeyond(
         ),
     );
     const like = isLadder ? [] : likeThread(key, sets);
-    const long = longThread(sets);
+    const long = isWhole && key[0].distance < SHORTEST_LONG_SWIM ? [] : longThread(sets);
     const keepsTheSet = !isWhole || key.every((swim) => long.includes(swim));
     if (
         long.length > 0 &&
@@ -131,7 +135,9 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
         isWhole && main.length === 1
             ? { scope: 'main', blocks: main, groups }
             : heartOf(isWhole ? 'main' : 'core', core);
-    const swims = threadBeyond(key, core, isWhole, sets);
+    const swims =
+        sets.some((block) => isWork(block) && !core.includes(block)) &&
+        threadBeyond(key, core, isWhole, sets);
     const thread = swims && heartOfThread(swims);
     if (thread && !blurs(thread, set)) return thread;
     if (core.length > 0) return set;

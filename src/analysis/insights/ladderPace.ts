@@ -18,7 +18,7 @@ import type { Voice, Wording } from './wording';
 
 type LadderPace = InsightOf<'ladder_pace'>;
 
-const HELD = { eachRung: 0.02, pair: 0.015, eachSwim: 0.045 };
+const HELD = { eachRung: 0.02, pair: 0.025, eachSwim: 0.045 };
 const QUICKENED = 0.03;
 
 const MOST_RUNGS_LISTED = 3;

@@ -194,7 +194,8 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
     const restarts =
         fading &&
         inGroups(times, fading).every(
-            (group, index, all) => firstOf(group) < mean(all[index - 1] ?? [Infinity]),
+            (group, index, all) =>
+                firstOf(group) * (isInRounds ? 1 : 1 + BACK_ON_PACE) < mean(all[index - 1] ?? [Infinity]),
         );
     return restarts && !isEven(times) ? { pacing: 'faded-in-groups', groups: fading } : null;
 }

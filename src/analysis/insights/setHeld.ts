@@ -39,9 +39,14 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
             sentence: `You opened ${theRepeats(repeats)} with a quick ${spokenSplit(quickestSec, times)}, then held the others ${between(times.slice(1), times)}.`,
         };
     if (pacing === 'held-but-one') {
+        const held = `held ${theRepeats(repeats)} ${between(withoutSlowest(times), times)}`;
+        const slowest = spokenSplit(slowestSec, times);
         return {
             text: `${name}, all but one on pace`,
-            sentence: `${firstOf(times) === slowestSec ? 'After a first' : lastOf(times) === slowestSec ? 'Until a last' : 'Apart from one'} in ${spokenSplit(slowestSec, times)}, you held ${theRepeats(repeats)} ${between(withoutSlowest(times), times)}.`,
+            sentence:
+                lastOf(times) === slowestSec
+                    ? `You ${held} until the last, which took ${slowest}.`
+                    : `${firstOf(times) === slowestSec ? 'After a first' : 'Apart from one'} in ${slowest}, you ${held}.`,
         };
     }
     const spreadSec = Math.ceil(roundTo(slowestSec - quickestSec, 1));

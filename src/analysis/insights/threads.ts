@@ -9,7 +9,7 @@ import { LEAST_FOR_A_VERDICT } from './pacing';
 /** How far apart neighbours in a thread may be, in swimming between them and in pace. */
 const NEAR = { distance: 500, timesItsOwn: 2, likePace: 0.055, longPace: 0.035, outsideTheWork: 0.02 };
 
-const SHORTEST_LONG_SWIM = 150;
+export const SHORTEST_LONG_SWIM = 150;
 
 interface Placed {
     repeat: Repeat;
