@@ -64,6 +64,8 @@ const NEXT_STEP_REASONS = [
     'match-best-round',
     'level-pair',
     'stop-slip',
+    'close-the-gap',
+    'build-on-speed',
     'to-the-end',
     'compare',
     'settle-in',

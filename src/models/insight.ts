@@ -36,7 +36,7 @@ export const alikeSchema = z.object({
     /** The index of each one's first lap. */
     laps: z.array(number),
     /** What tells them from the rest of their set. */
-    toldBy: z.enum(['nothing', 'distance', 'stroke', 'speed', 'trust']),
+    toldBy: z.enum(['nothing', 'distance', 'stroke', 'speed', 'one-easy', 'trust']),
     /** Null for fewer than three. */
     pacing: z.nullable(z.enum(PACINGS)),
     /** The size of each group, where the pacing goes by groups. */
@@ -114,6 +114,8 @@ export const insightSchema = z.discriminatedUnion('kind', [
     fact('set_descended', { repeats: alikeSchema }),
     fact('pace_drop', { repeats: alikeSchema }),
     fact('set_uneven', { repeats: alikeSchema }),
+    fact('pair', { repeats: alikeSchema, trend: z.enum(['quicker', 'level', 'slower']) }),
+    fact('fastest_swims', { swims: z.array(alikeSchema), lead: z.boolean() }),
     fact('ladder_pace', {
         trend: z.enum(['held', 'quickened', 'varied']),
         stroke,
@@ -159,7 +161,11 @@ export const insightSchema = z.discriminatedUnion('kind', [
         day: number,
     }),
     fact('same_distance', { now: totalsSchema, then: totalsSchema, first: z.nullable(totalsSchema) }),
-    fact('second_set', { set: timedSetSchema, third: z.nullable(timedSetSchema) }),
+    fact('second_set', {
+        set: timedSetSchema,
+        third: z.nullable(timedSetSchema),
+        mayLead: z.optional(z.boolean()),
+    }),
     fact('stroke_drift', {
         distance: number,
         stroke,

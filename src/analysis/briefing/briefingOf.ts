@@ -39,9 +39,10 @@ function coveredOf(insights: readonly Said[], hasTimes: boolean): Said[] {
 /** A record or a test, then the main set and how it went, then the rest. */
 function inTellingOrder(covered: readonly Said[], { opening, caveat }: SubjectWords): string {
     const placeOf = ({ kind, headlines, isOfTheSet }: Said) => {
-        if (kind === 'test' || (kind === 'pr' && headlines.length > 0)) return 'first';
+        if (kind === 'test' || ((kind === 'pr' || kind === 'fastest_swims') && headlines.length > 0))
+            return 'first';
         if (isOfTheSet) return 'set';
-        if (kind === 'second_set' || kind === 'sound_lengths') return 'next';
+        if (kind === 'fastest_swims' || kind === 'second_set' || kind === 'sound_lengths') return 'next';
         return BESIDE_THE_SET.has(kind) ? 'beside' : ABOUT_THE_SET.has(kind) ? 'set' : 'last';
     };
     const said = (place: ReturnType<typeof placeOf>) =>
@@ -89,8 +90,14 @@ export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing
     const areTimesGiven = covered.some(({ kind }) => ABOUT_THE_KEY_SWIMS.has(kind));
     const subjectWords = describeSubject(subject, swim, analysis, areTimesGiven);
     const isNamed = analysis.insights.some((insight) => namesTheSet(insight, subject));
-    // A best is bigger news than the fade that followed it.
-    const best = covered[0]?.tone === 'work-on' ? covered.filter(({ kind }) => kind === 'season_best') : [];
+    // A best is bigger news than a fade, or than how two swims compared.
+    const best =
+        covered[0]?.tone === 'work-on' || covered[0]?.kind === 'pair'
+            ? covered.filter(
+                  ({ kind }) =>
+                      kind === 'season_best' || (kind === 'same_set' && covered[0]?.kind === 'pair'),
+              )
+            : [];
     const headlines = [...best, ...covered, subjectWords].flatMap((words) => words.headlines);
     const { why, what } = describeNextStep(nextStep, subject.about === 'set' && subject.isSpreadOut);
     return {

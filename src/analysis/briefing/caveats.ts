@@ -4,14 +4,15 @@ import type { Doubt } from '../../models/doubt';
 import type { Swim } from '../../models/swim';
 import { formatDistance } from '../../utils/format';
 import { capitalised, inWords, spokenSplit } from '../../utils/words';
-import { listTimes } from '../insights/setPhrases';
-import { lengthCountOf } from '../metrics/totals';
+import { firstOf, isEven } from '../insights/pacing';
+import { listTimes, per100 } from '../insights/setPhrases';
+import { lengthCountOf, pacePer100 } from '../metrics/totals';
 
 /** Doubts outside the main set are worth a word from this share of the swim. */
 const MUCH_IN_DOUBT = 0.25;
 
 function leftOutCaveat(
-    { leftOut, hasTimes, lines, unsureTimes }: SetSubject,
+    { leftOut, hasTimes, lines, unsureTimes, key }: SetSubject,
     { pool, source }: Swim,
 ): string | null {
     if (!leftOut) return null;
@@ -37,6 +38,14 @@ function leftOutCaveat(
             other: 'Too few of the times can be counted to judge the pacing.',
         }[why];
     }
+    const paceSec = pacePer100(timeSec, distance);
+    if (
+        why === 'other' &&
+        key?.times.length === 1 &&
+        isEven([paceSec, pacePer100(firstOf(key.times), key.distance)]) &&
+        count === 1
+    )
+        return `Another, recorded as ${formatDistance(distance, pool.unit)}, matched that pace at ${per100(paceSec)}.`;
     const [swims, are, them] = count > 1 ? ['swims', 'are', 'them'] : ['swim', 'is', 'it'];
     const which = {
         doubted: `doubtful ${swims}`,

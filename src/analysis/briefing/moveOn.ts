@@ -9,6 +9,7 @@ import { savedSec } from '../insights/pyramid';
 import { slips } from '../insights/secondSet';
 import { gotQuicker } from '../insights/setDescended';
 import { PACED_FROM } from '../insights/setPhrases';
+import { swungAbout } from '../insights/splitRange';
 import { workOf } from '../session/blocks';
 import {
     again,
@@ -19,6 +20,7 @@ import {
     lessRest,
     moreRepeats,
     quicker,
+    settleIn,
     type Today,
     todayOf,
 } from './moves';
@@ -110,12 +112,14 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
     const cameBackSlower = said.some((insight) => insight.kind === 'pyramid' && savedSec(insight.pairs) < 0);
     const ladder = said.find((insight) => insight.kind === 'ladder_pace');
 
-    if (kinds.has('comeback')) return again(today, 'settle-in');
+    if (kinds.has('comeback')) return settleIn(today);
     if (
         group.length * 2 <= today.wish.reps &&
         leftOutOf(workOf(facts.focus.blocks), facts.swim.pool)?.why === 'doubted'
     )
         return again(today, 'clean-turns');
+    if (said.some((insight) => insight.kind === 'split_range' && swungAbout(insight)))
+        return again(today, 'even-out');
     if (kinds.has('positive_split') && !startedQuickly(facts.focus.longSwim)) return again(today, 'even-out');
     if (cameBackSlower || kinds.has('pace_drop') || kinds.has('positive_split') || kinds.has('fast_start'))
         return afterFade(today, key, said);
@@ -142,8 +146,11 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
     if (key.pacing === 'held-but-one' && lastOf(key.times) === Math.max(...key.times))
         return again(today, 'to-the-end');
     if (key.pacing === 'uneven') return afterUneven(today, key);
-    if (key.times.length === 2 && !isEven(key.times) && !kinds.has('pyramid'))
-        return quicker(today, 'level-pair') ?? again(today, 'even-out');
+    if (key.pacing === 'quick-first') return again(today, 'close-the-gap');
+    const pair = said.find((insight) => insight.kind === 'pair');
+    if (pair?.trend === 'slower') return quicker(today, 'level-pair') ?? again(today, 'even-out');
+    if (pair?.trend === 'quicker' && !isEven(key.times))
+        return quicker(today, 'descend-again') ?? again(today, 'consolidate');
     return buildOn(
         today,
         kinds,

@@ -3,6 +3,7 @@ import type { NextStep, NextStepReason } from '../../models/briefing';
 import type { Alike } from '../../models/insight';
 import type { SwumBlock } from '../../models/session';
 import { clamp, mean, median } from '../../utils/maths';
+import { fromMetricPace } from '../../utils/units';
 import type { CoachFacts } from '../insights/focus';
 import { distanceIn, type Group, usualRestAfter } from '../insights/likeSwims';
 import { distanceOf } from '../metrics/totals';
@@ -24,6 +25,9 @@ const GROWS = { belowReps: 10, belowDistance: 1600, fromTwoUpTo: 200, inPairsUpT
 const QUICKER = { secPer100: 1, shortest: 50 };
 
 const NEAR_A_RECORD = 0.025;
+
+/** Of the reference pace. */
+const STEADY = 1.08;
 
 const LESS_REST = { fromSec: 20, share: 0.2, offSendOffSec: 5 };
 
@@ -75,6 +79,7 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
         timeSec,
         restSec: restSec ? onTheClock(restSec) : null,
         sendOffSec,
+        feel: key?.toldBy === 'speed' ? (4 as const) : undefined,
     };
 
     // Laps that the watch called mixed are no proof of what the swimmer can do in one stroke.
@@ -129,6 +134,15 @@ export function quicker(
             ? inReach(today, reason, { timeSec: wantedSec })
             : null;
     return step && { savedSec: Math.round(timeSec) - wantedSec, ...step };
+}
+
+/** No harder than Z2. */
+export function settleIn(today: Today): NextStep {
+    const { facts, wish } = today;
+    const pace = facts.reference?.provisional ? facts.paceOffer : facts.reference;
+    const steadySec =
+        (fromMetricPace(pace?.secPer100M ?? 0, facts.swim.pool.unit) * STEADY * wish.distance) / 100;
+    return again(today, 'settle-in', { timeSec: Math.max(wish.timeSec, Math.ceil(steadySec)), feel: 2 });
 }
 
 export function moreRepeats(today: Today, whateverItsSize = false): NextStep | null {

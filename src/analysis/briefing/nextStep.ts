@@ -8,7 +8,7 @@ import { clamp, maxBy, median, minBy } from '../../utils/maths';
 import { fromMetres, fromMetricPace } from '../../utils/units';
 import { type CoachFacts, isTooLittle } from '../insights/focus';
 import { distanceIn, paceIn, usualRestAfter } from '../insights/likeSwims';
-import { LEAST_FOR_A_VERDICT } from '../insights/pacing';
+import { firstOf, LEAST_FOR_A_VERDICT } from '../insights/pacing';
 import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOf } from '../metrics/totals';
 import { workOf } from '../session/blocks';
@@ -31,6 +31,8 @@ const REST_SEC = 20;
 const NEAR_ITS_PACE = 1.025;
 const SHORT_SESSION = 800;
 const LONG_SWIM = 500;
+const REPEATABLE = 1.03;
+const FULL_REST_SEC = 90;
 
 /** Well inside Z1, and the gentle end of Z2. */
 const OF_REFERENCE = { 1: 1.2, 2: 1.13 };
@@ -53,7 +55,7 @@ function evenedOut(swims: readonly Repeat[], stroke: Stroke, { swim, focus }: Co
     const middle = median(swims.map(({ distance }) => distance));
     const isCommon = swims.filter(({ distance }) => distance === middle).length * 2 >= swims.length;
     const usual = minBy(USUAL_DISTANCES, (distance) => Math.abs(distance - middle)) ?? middle;
-    const round = middle > LONG_SWIM ? Math.round(middle / 100) * 100 : middle;
+    const round = middle > LONG_SWIM && middle % 50 !== 0 ? Math.round(middle / 100) * 100 : middle;
     const distance = inWholeLengths(isCommon ? round : usual, swim.pool);
     const reps = clamp(Math.round(distanceIn(swims) / distance), 1, 12);
     const restSec = usualRestAfter(swims, focus.blocks);
@@ -162,6 +164,23 @@ function addStructure({ stroke }: Alike, facts: CoachFacts): NextStep {
     return askForRepeats('add-structure', { ...set, timeSec: (paceIn(swims) * set.distance) / 100 }, facts);
 }
 
+/** One more of the fastest swims, with the rest that speed needs. A lone one was too hard to repeat at its own time. */
+function buildOnSpeed({ distance, stroke, times }: Alike, facts: CoachFacts): NextStep {
+    const timeSec = times.length > 1 ? Math.max(...times) : firstOf(times) * REPEATABLE;
+    return askForRepeats(
+        'build-on-speed',
+        {
+            reps: times.length + 1,
+            distance,
+            stroke,
+            timeSec,
+            restSec: onTheClock(Math.min(timeSec, FULL_REST_SEC)),
+            feel: 4,
+        },
+        facts,
+    );
+}
+
 /** `said` are the insights that the briefing speaks of, so that a step never follows from one that it doesn't. */
 export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextStep {
     if (said.some(({ kind }) => kind === 'volume_jump')) return modestSetIn(1, 'recover', facts);
@@ -169,6 +188,8 @@ export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextSte
         return modestSetIn(2, 'pick-up', facts);
     for (const insight of said) {
         if (insight.kind === 'stroke_drift') return lengthenStroke(insight.stroke, facts);
+        if (insight.kind === 'fastest_swims' && insight.lead && insight.swims[0])
+            return buildOnSpeed(insight.swims[0], facts);
         if (insight.kind === 'test' && insight.paceSec !== null)
             return atTestPace(insight.stroke, insight.paceSec, facts);
     }

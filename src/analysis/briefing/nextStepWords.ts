@@ -30,6 +30,8 @@ const reasonsFor = (saved: string, keep: string): Record<NextStepReason, string>
     'match-best-round': 'Make your best round the standard for all of them.',
     'stop-slip': 'Bring the same control to the swims that slipped.',
     'to-the-end': 'Carry that pace through the last one too.',
+    'close-the-gap': 'Bring the others closer to the first.',
+    'build-on-speed': 'Build on the fast swimming with one more.',
     'level-pair': 'Bring the slower one towards the quicker.',
     tighten: 'Keep the quick ones, and bring the slowest down.',
     'settle-in': 'Settle back in before you add more.',
@@ -48,7 +50,12 @@ const reasonsFor = (saved: string, keep: string): Record<NextStepReason, string>
 });
 
 /** These ask for a set of their own, and not today's again. */
-const OTHER_SETS: ReadonlySet<NextStepReason> = new Set(['recover', 'pick-up', 'use-test'] as const);
+const OTHER_SETS: ReadonlySet<NextStepReason> = new Set([
+    'recover',
+    'pick-up',
+    'use-test',
+    'build-on-speed',
+] as const);
 
 /** A longer name than this is not written out again under a paragraph that has just given it. */
 const LONGEST_NAME = 48;
@@ -70,11 +77,19 @@ function aimOf(
 
 function zoneOf(step: NextStep): string {
     const { zone } = step.key;
-    const effort = `. Make it ${withArticle(ZONE_NAMES[zone].toLowerCase())} effort`;
+    const effort =
+        step.reason === 'descend-again'
+            ? `. Build from easy to fast`
+            : `. Make it ${withArticle(ZONE_NAMES[zone].toLowerCase())} effort`;
     return {
-        pace: step.reason === 'tighten' ? `, which is Z${zone}` : ` in Z${zone}`,
+        pace:
+            zone === 1 && step.reason !== 'recover'
+                ? ', as steady aerobic work (Z1)'
+                : step.reason === 'tighten'
+                  ? `, which is Z${zone}`
+                  : ` in Z${zone}`,
         test: `, which is Z${zone} by that pace`,
-        feel: `${effort}, about Z${zone}`,
+        feel: `${effort}, about Z${zone}${step.reason === 'descend-again' ? ' on average' : ''}`,
         name: `${effort}, which will be Z${zone} once you have zones`,
         'slower-stroke':
             step.key.stroke === 'mixed'

@@ -57,7 +57,7 @@ function zoneFor({ distance, feel }: Wish, targetSec: number | null, facts: Coac
     const zone = zoneOf(pacePer100(targetSec, toMetres(distance, swim.pool.unit)), pace.secPer100M);
     if (pace !== paceOffer) return zone;
     // A suggested pace is too rough a guess to call a working pace easy, or anything a sprint.
-    return zone === 1 ? (feel ?? 2) : zone === 5 && !isSprint ? 4 : zone;
+    return zone === 1 ? (feel === 1 ? 1 : 2) : zone === 5 && !isSprint ? 4 : zone;
 }
 
 /** In whole seconds. Today's own laps mostly settle it, without a search of the 90 days. */
@@ -92,15 +92,19 @@ function stepOf(
     const stroke =
         [key.stroke, facts.focus.key?.stroke ?? 'mixed'].find(isRaceStroke) ?? mostSwumStroke(facts.strokes);
     const { length, unit } = facts.swim.pool;
+    const toldBy = facts.focus.key?.toldBy ?? 'distance';
+    // Strava gives no strokes, and a watch's mixed laps may have been read as one stroke.
+    const isStrokeUnknown =
+        key.stroke === 'mixed' &&
+        (facts.swim.source === 'strava' ||
+            (sets.length === 1 &&
+                facts.focus.key?.distance === key.distance &&
+                facts.focus.key.stroke !== 'mixed'));
     return {
         reason,
-        // Strava gives no strokes, so its laps are only called mixed.
-        lines:
-            facts.swim.source === 'strava' && key.stroke === 'mixed'
-                ? lines.map((line) => ({ ...line, strokes: [] }))
-                : lines,
+        lines: isStrokeUnknown ? lines.map((line) => ({ ...line, strokes: [] })) : lines,
         key,
-        toldBy: sets.length > 1 ? (facts.focus.key?.toldBy ?? 'distance') : 'nothing',
+        toldBy: sets.length === 1 ? 'nothing' : toldBy === 'one-easy' ? 'distance' : toldBy,
         zoneBy:
             !facts.reference && !facts.paceOffer
                 ? 'name'

@@ -5,8 +5,16 @@ import type { Swim } from '../../models/swim';
 import { formatClock, formatDistance, formatMinutes } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { capitalised, inWords, spokenSplit, spokenTime, withArticle } from '../../utils/words';
-import { areAllOne, firstOf, isEven, isSlower, lastOf } from '../insights/pacing';
-import { aSet, inTimes, nameRepeats, nameSwims, onRest, per100, withFigures } from '../insights/setPhrases';
+import {
+    aSet,
+    inTimes,
+    nameRepeats,
+    nameSwims,
+    onRest,
+    per100,
+    plural,
+    withFigures,
+} from '../insights/setPhrases';
 import { distanceOf, movingSecOf, pacePer100 } from '../metrics/totals';
 import { lineDistance } from '../session/lines';
 import { shortNameOfSet } from '../session/notation';
@@ -22,8 +30,6 @@ export interface SubjectWords {
     overview: string;
 }
 
-const WELL_MATCHED = 0.01;
-
 function restOf({ restSec, lines }: SetSubject): string {
     if (restSec === null) return '';
     return onRest(
@@ -32,19 +38,14 @@ function restOf({ restSec, lines }: SetSubject): string {
     );
 }
 
-function leadOf({ isEasyDay, scope }: SetSubject, isAllOfIt: boolean): string {
+function leadOf({ isEasyDay, scope }: SetSubject, isAllOfIt: boolean, isOutshone: boolean): string {
     if (isEasyDay) return 'This was an easy day, built on';
+    if (isOutshone) return 'The steady work was';
     return isAllOfIt ? 'You swam' : scope === 'main' ? 'The main set was' : 'The heart of the session was';
 }
 
-/** Two swims are too few for a verdict, but a second as quick as the first is worth pointing out. */
-function pairRemark({ key, paceSec }: SetSubject): string {
-    if (key?.times.length !== 2 || areAllOne(key.times) || paceSec !== null) return '';
-    if (isSlower(firstOf(key.times), lastOf(key.times), WELL_MATCHED)) return ', the second the quicker';
-    return isEven(key.times, WELL_MATCHED) ? ', a well-matched pair' : '';
-}
-
 function howManyFast({ lines: [line, ...others], key }: SetSubject): string {
+    if (key?.toldBy === 'one-easy') return `, with one ${plural(key.distance, 1)} easy`;
     const isUnsaid = line?.shape === 'repeats' && line.fast === undefined && others.length === 0;
     return isUnsaid && key?.toldBy === 'speed' ? `, ${inWords(key.times.length)} of them fast` : '';
 }
@@ -54,6 +55,7 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
     const { lines, key, paceSec } = subject;
     const [name, shortName] = [capitalised(aSet(lines)), shortNameOfSet(lines)];
     const shape = lines.length === 1 ? lines[0]?.shape : null;
+    const isAsRecorded = subject.scope === 'main' && subject.mainDistance === sumBy(lines, lineDistance);
     const isLadder = shape === 'ladder' || shape === 'pyramid';
     const figures =
         paceSec !== null || key?.toldBy === 'nothing' ? withFigures(subject) : howManyFast(subject);
@@ -66,10 +68,8 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
         key.distance * key.times.length * 2 >= sumBy(lines, lineDistance)
             ? [`${capitalised(nameRepeats(key))} ${inTimes(key)}`]
             : []),
-        ...(subject.scope === 'main'
-            ? []
-            : [aSet(lines), shortName].map((set) => `A session built on ${set}`)),
-        ...(key && !isLadder && subject.scope === 'main'
+        ...(isAsRecorded ? [] : [aSet(lines), shortName].map((set) => `A session built on ${set}`)),
+        ...(key && !isLadder && isAsRecorded
             ? [`${size} as ${aSet(lines)}`, ...(lines.length === 1 ? [`${size} as ${shortName}`] : [])]
             : key
               ? []
@@ -84,7 +84,7 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
 export function describeSubject(
     subject: Subject,
     swim: Swim,
-    { doubts }: Analysis,
+    { doubts, insights }: Analysis,
     areTimesGiven: boolean,
 ): SubjectWords {
     const hasDoubts = doubts.length > 0;
@@ -122,12 +122,14 @@ export function describeSubject(
 
     const { lines, key, hasTimes, isEasyDay } = subject;
     // Beside the times of some 100s, another average per 100 would read as theirs.
-    const figures = withFigures(
-        areTimesGiven && key?.distance === 100 ? { ...subject, paceSec: null } : subject,
-    );
+    const paceSec = areTimesGiven && key?.distance === 100 ? null : subject.paceSec;
+    const figures = withFigures({ ...subject, paceSec });
     const caveat = caveatOf(subject, swim, doubts);
     const isOfWholeSet = subject.paceSec !== null || key?.toldBy === 'nothing';
-    const summary = areTimesGiven && !isOfWholeSet ? howManyFast(subject) : figures;
+    const summary =
+        areTimesGiven && (!isOfWholeSet || (key?.times.length === 2 && paceSec === null))
+            ? howManyFast(subject)
+            : figures;
     const size = subject.scope === 'main' ? formatDistance(subject.mainDistance, swim.pool.unit) : distance;
     const toCheck = !hasTimes && subject.leftOut?.why === 'doubted';
     if (lines.length === 0) {
@@ -144,6 +146,9 @@ export function describeSubject(
     }
 
     const isAllOfIt = [sumBy(lines, lineDistance), subject.leftOut?.distance].includes(distanceOf(swim));
+    const isOutshone =
+        subject.scope !== 'main' &&
+        insights.some((insight) => insight.kind === 'fastest_swims' && insight.lead);
     const isAGuess = toCheck && sumBy(lines, lineDistance) !== subject.mainDistance;
     const set = `${isAGuess ? 'what looks like ' : ''}${aSet(lines)}${subject.isSpreadOut ? ' (with other swims between)' : ''}`;
     return {
@@ -155,7 +160,7 @@ export function describeSubject(
                   : []),
             ...headlinesOf(subject, size),
         ],
-        opening: `${leadOf(subject, isAllOfIt)} ${set}${restOf(subject)}${summary}${isEasyDay ? '' : pairRemark(subject)}.`,
+        opening: `${leadOf(subject, isAllOfIt, isOutshone)} ${set}${restOf(subject)}${summary}.`,
         caveat,
         overview: isEasyDay ? 'Easy swimming helps you recover, and its times need no judging.' : overview,
     };

@@ -33,7 +33,7 @@ export interface CoachFacts extends SwimFacts {
 /** Shares of the work. With less of it trusted than this, what is left doesn't speak for the set. */
 const LEAST_SHARE = { trusted: 0.4, longSwim: 0.35, inPlaceOfASet: 0.5, ladder: 0.6 };
 
-const TOO_LITTLE = 0.15;
+const TOO_LITTLE = { metres: 300, ofUsual: 0.15 };
 
 /** Below this distance a swim is quick by nature, and says little of the pace that was held. */
 const SHORTEST_PACED = 75;
@@ -86,8 +86,8 @@ export function focusOf(facts: SwimFacts): Focus {
 /** A lap or two from someone who swims far more is a recording that stopped, or a dip. */
 export function isTooLittle({ swim, score, records }: SwimFacts): boolean {
     return (
-        swim.laps.length <= 2 &&
+        (swim.laps.length <= 2 || metresOf(swim) <= TOO_LITTLE.metres) &&
         !records.some(({ previousSec }) => previousSec) &&
-        metresOf(swim) < (score.usualMetres ?? 0) * TOO_LITTLE
+        metresOf(swim) < (score.usualMetres ?? 0) * TOO_LITTLE.ofUsual
     );
 }

@@ -10,6 +10,7 @@ import {
     effortOf,
     type Group,
     groupsIn,
+    effortOfSwim,
     isTelling,
     isWork,
     paceIn,
@@ -32,7 +33,8 @@ const SAME_AIM = 0.035;
 const OUTWEIGHS = { distance: 1.3, longDistance: 1.45, effort: 1.05 };
 
 const LONG_SWIM = 300;
-const LONG_RECORD = 200;
+const MIDDLE_DISTANCE = 200;
+const FAR_HARDER = 0.9;
 
 const isPlain = ({ steps, rounds, fast }: SwumBlock) => steps.length === 1 && rounds === 1 && !fast;
 
@@ -64,7 +66,14 @@ function isOneSet(main: readonly SwumBlock[], groups: readonly Group[]): boolean
         !key ||
         sumBy(like, ({ length }) => length) < LEAST_FOR_A_VERDICT ||
         like.every((group) => Math.abs(paceIn(group) / paceIn(key) - 1) <= SAME_AIM);
-    return main.length > 1 && main.length <= MOST_LINES && main.every(isPlain) && hasOneAim;
+    return (
+        main.length > 1 &&
+        main.length <= MOST_LINES &&
+        main.every(
+            (block) => isPlain(block) || (hasRungs(block) && block.strokes.length === 1 && isSure(block)),
+        ) &&
+        hasOneAim
+    );
 }
 
 function heartOf(scope: Scope, blocks: readonly SwumBlock[]): Heart {
@@ -89,16 +98,12 @@ function threadBeyond(
     const like = isLadder ? [] : likeThread(key, sets);
     const long = isWhole && key[0].distance < SHORTEST_LONG_SWIM ? [] : longThread(sets);
     const keepsTheSet = !isWhole || key.every((swim) => long.includes(swim));
-    if (
-        long.length > 0 &&
-        keepsTheSet &&
-        meanBy(long, (swim) => effortOf([swim])) <= effortOf(key) * OUTWEIGHS.effort
-    ) {
+    if (long.length > 0 && keepsTheSet && meanBy(long, effortOfSwim) <= effortOf(key) * OUTWEIGHS.effort) {
         const work = workOf(sets.filter(isWork));
         const distance = distanceIn(long.filter((swim) => work.includes(swim)));
         if (distance >= Math.max(toldDistance, distanceIn(like)) * OUTWEIGHS.longDistance) return long;
     }
-    const isEnough = like.length >= (key[0].distance >= LONG_SWIM ? 2 : LEAST_FOR_A_VERDICT);
+    const isEnough = like.length >= (key[0].distance >= MIDDLE_DISTANCE ? 2 : LEAST_FOR_A_VERDICT);
     return isEnough && distanceIn(like) >= toldDistance * OUTWEIGHS.distance ? like : null;
 }
 
@@ -127,7 +132,7 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
     const isWhole = isOneSet(main, groups) || (!key && main.length === 1 && main[0]?.shape !== 'mixed');
     if (!key) return isWhole ? heartOf('main', main) : heartOf('swim', middle);
 
-    const longest = !isWhole && main.find((block) => dwarfs(block, key));
+    const longest = main.length > 1 && main.find((block) => dwarfs(block, key));
     if (longest) return heartOf('core', [longest]);
 
     const core = isWhole ? main : main.filter((block) => isSure(block) && block.repeats.includes(key[0]));
@@ -136,7 +141,7 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
             ? { scope: 'main', blocks: main, groups }
             : heartOf(isWhole ? 'main' : 'core', core);
     const swims =
-        sets.some((block) => isWork(block) && !core.includes(block)) &&
+        (key.length === 1 || sets.some((block) => isWork(block) && !core.includes(block))) &&
         threadBeyond(key, core, isWhole, sets);
     const thread = swims && heartOfThread(swims);
     if (thread && !blurs(thread, set)) return thread;
@@ -148,11 +153,14 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
 function around(isWanted: (group: Group) => boolean, sets: readonly SwumBlock[]): Heart | null {
     const group = byImportance(sets.filter(isWork).flatMap((block) => groupsIn([block]))).find(isWanted);
     if (!group) return null;
+    const quickestSec = Math.min(...group.map(({ timeSec }) => timeSec));
     const heart = heartOf(
         'core',
         sets.filter((block) => block.repeats.includes(group[0]) && isSure(block)),
     );
-    return heart.groups[0]?.includes(group[0]) ? heart : heartOfThread(group);
+    return heart.groups[0]?.includes(group[0])
+        ? heart
+        : heartOfThread(group.filter(({ timeSec }) => timeSec * FAR_HARDER <= quickestSec));
 }
 
 /** `record` is the longest new record. Its swims lead where the main set is unsure, or rests on one short swim. */
@@ -174,13 +182,21 @@ export function heartOfSession(
         laps.first === record?.laps.first && distance === record.distance;
     if (blocks.some(({ repeats }) => repeats.some(isRecord))) return heart;
 
-    const isLongRecord = record !== undefined && record.distance >= LONG_RECORD;
+    const isLongRecord = record !== undefined && record.distance >= MIDDLE_DISTANCE;
     const isLadder = scope === 'thread' || (scope === 'main' && blocks.some(hasRungs));
     if (key?.length !== 1 || key[0].distance >= LONG_SWIM || isLadder) {
         const outshines = (group: Group) =>
             group.some(isRecord) &&
             (scope !== 'main' || (key?.length === 1 && group.length >= LEAST_FOR_A_VERDICT));
-        return (isLongRecord && around(outshines, sets)) || heart;
+        const isFarHarder = (group: Group) =>
+            key !== undefined &&
+            group[0].distance >= MIDDLE_DISTANCE &&
+            meanBy(group, effortOfSwim) < meanBy(key, effortOfSwim) * FAR_HARDER;
+        return (
+            (isLongRecord && around(outshines, sets)) ||
+            (scope === 'thread' && around(isFarHarder, sets)) ||
+            heart
+        );
     }
 
     const isASmallPart = distanceIn(workOf(blocks)) * 4 <= distanceIn(workOf(sets));

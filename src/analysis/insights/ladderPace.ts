@@ -11,14 +11,14 @@ import { writeReps } from '../session/notation';
 import type { CoachFacts } from './focus';
 import { lapsSpanning, paceIn } from './likeSwims';
 import { gotSlower } from './paceDrop';
-import { firstOf, isEven, isSlower, lastOf, LEAST_FOR_A_VERDICT } from './pacing';
+import { firstOf, isEven, isSlower, lastOf, LEAST_FOR_A_VERDICT, pacingOf } from './pacing';
 import { gotQuicker } from './setDescended';
 import { per100, plural } from './setPhrases';
 import type { Voice, Wording } from './wording';
 
 type LadderPace = InsightOf<'ladder_pace'>;
 
-const HELD = { eachRung: 0.02, pair: 0.025, eachSwim: 0.045 };
+const HELD = { eachRung: 0.02, pair: 0.01, acrossAPyramid: 0.025, eachSwim: 0.045 };
 const QUICKENED = 0.03;
 
 const MOST_RUNGS_LISTED = 3;
@@ -77,14 +77,14 @@ export function detect({ focus }: CoachFacts): LadderPace | null {
         return factOf('quickened', all, inOrder);
     if (gotSlower(key) || gotQuicker(key) || key.pacing === 'uneven') return null;
 
-    const hasATrend = focus.groups.some(
-        (group) =>
+    const pairShare = blocks.some(({ shape }) => shape === 'pyramid') ? HELD.acrossAPyramid : HELD.pair;
+    const hasATrend = focus.groups.some((group) => {
+        const times = group.map(({ timeSec }) => timeSec);
+        return (
             ladder.includes(group[0]) &&
-            !isEven(
-                group.map(({ timeSec }) => timeSec),
-                group.length > 2 ? undefined : HELD.pair,
-            ),
-    );
+            (group.length > 2 ? pacingOf(times).pacing !== 'held' : !isEven(times, pairShare))
+        );
+    });
     const held = !hasATrend && [withShortOnes, ladder].find(isHeld);
     if (held) return factOf('held', held);
     return lines.length > 0 && key.pacing === null ? factOf('varied', withShortOnes) : null;

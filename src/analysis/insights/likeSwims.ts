@@ -1,7 +1,7 @@
 /** Sorts a set's swims into those that can be compared with each other, and weighs them. */
 import type { Alike, SetFigures } from '../../models/insight';
 import type { LapRange, Line, Repeat, SwumBlock } from '../../models/session';
-import { isTechniqueWork, type Lap } from '../../models/swim';
+import { isTechniqueWork, type Lap, type Stroke } from '../../models/swim';
 import { type NonEmpty, runsOf } from '../../utils/lists';
 import { meanBy, median, roundFloatError } from '../../utils/maths';
 import { pacePer100 } from '../metrics/totals';
@@ -10,6 +10,7 @@ import { fastOnes } from './fastOnes';
 import {
     areAllOne,
     isDescent,
+    isEven,
     isSlower,
     LEAST_FOR_A_VERDICT,
     pacingOf,
@@ -25,7 +26,14 @@ const IMPORTANCE = { speedPower: 5, mixed: 0.4, withVerdict: 1.4 };
 /** At one effort, pace slows by about 5% for each doubling of the distance up to 100, and 3% after. */
 const FATIGUE_POWER = { short: 0.07, long: 0.045 };
 
+/** How much slower each stroke is at one effort, for a swimmer who is good at it. */
+const OF_FREESTYLE: Partial<Record<Stroke, number>> = { fly: 1.03, im: 1.07, back: 1.12, breast: 1.13 };
+
+/** A swim that is left out was a like one if its time is this near theirs. */
+const NEARLY_ALIKE = 0.06;
+
 const FITS_IN = 0.01;
+const LEVEL = 0.018;
 
 export const isWork = ({ part }: SwumBlock) => part === 'main' || part === 'other';
 
@@ -48,11 +56,14 @@ export function paceIn(repeats: readonly Repeat[]): number {
     return roundFloatError(pacePer100(timeSec, distanceIn(repeats)));
 }
 
-/** What their pace is worth over 100, so that the effort of 25s and of 400s can be compared. */
-export function effortOf(group: Group): number {
-    const { distance } = group[0];
-    return paceIn(group) * (100 / distance) ** (distance < 100 ? FATIGUE_POWER.short : FATIGUE_POWER.long);
-}
+const asAFreestyle100 = (paceSec: number, { distance, stroke }: Repeat) =>
+    (paceSec * (100 / distance) ** (distance < 100 ? FATIGUE_POWER.short : FATIGUE_POWER.long)) /
+    (OF_FREESTYLE[stroke] ?? 1);
+
+/** What their pace is worth in a 100 free, so that 25s and 400s in any stroke compare. The lower, the harder. */
+export const effortOf = (group: Group) => asAFreestyle100(paceIn(group), group[0]);
+
+export const effortOfSwim = (swim: Repeat) => asAFreestyle100(pacePer100(swim.timeSec, swim.distance), swim);
 
 export function lapsSpanning(parts: readonly { laps: LapRange }[]): LapRange {
     return { first: parts[0]?.laps.first ?? 0, last: parts.at(-1)?.laps.last ?? 0 };
@@ -122,12 +133,11 @@ function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {
     const others = blocks.flatMap(({ repeats }) => repeats.filter((other) => !members.has(other)));
     const asFar = others.filter((other) => other.distance === distance);
 
-    if (
-        asFar.some(
-            (other) => other.stroke === stroke && (other.easy || (isTelling(other) && isAsRecorded(other))),
-        )
-    )
-        return 'speed';
+    const slower = asFar.filter(
+        (other) => other.stroke === stroke && (other.easy || (isTelling(other) && isAsRecorded(other))),
+    );
+    if (slower.length > 0)
+        return asFar.length === 1 && group.length > LEAST_FOR_A_VERDICT ? 'one-easy' : 'speed';
     if (
         (stroke === 'free' ? asFar : others).some(
             (other) => (other.stroke !== stroke || !isAsRecorded(other)) && !other.easy,
@@ -136,6 +146,20 @@ function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {
         return 'stroke';
     if (asFar.some(({ easy }) => easy)) return 'speed';
     return asFar.length > 0 ? 'trust' : others.length > 0 ? 'distance' : 'nothing';
+}
+
+/** A verdict must also hold with any like swim put back that a miscount or a doubt took out. */
+function standsWithAll(group: Group, blocks: readonly SwumBlock[], pacing: Alike['pacing']): boolean {
+    const [{ distance, stroke }] = group;
+    const meanSec = meanBy(group, ({ timeSec }) => timeSec);
+    const isLeftOut = (swim: Repeat) =>
+        !swim.trusted &&
+        swim.distance === distance &&
+        swim.stroke === stroke &&
+        Math.abs(swim.timeSec / meanSec - 1) <= NEARLY_ALIKE;
+    if (!blocks.some(({ repeats }) => repeats.some(isLeftOut))) return true;
+    const all = workOf(blocks).filter((swim) => isLeftOut(swim) || group.includes(swim));
+    return pacingOf(all.map(({ timeSec }) => timeSec)).pacing === pacing;
 }
 
 /**
@@ -163,7 +187,10 @@ export function alikeOf(group: Group, blocks: readonly SwumBlock[], isSet = true
         blocks.some(({ strokes }) => strokes.length > 2) &&
         distanceIn(group) * 3 < distanceIn(workOf(blocks));
     const isSure = stroke !== 'mixed' && !isAmongStrokes;
-    const stands = paced.pacing === null || paced.pacing === 'held' || (isSet && (isSure || isPlainToSee));
+    const stands =
+        paced.pacing === null ||
+        paced.pacing === 'held' ||
+        (isSet && (isSure || isPlainToSee) && standsWithAll(group, blocks, paced.pacing));
     const told = toldBy(group, blocks);
     return {
         distance,
@@ -171,7 +198,7 @@ export function alikeOf(group: Group, blocks: readonly SwumBlock[], isSet = true
         times,
         laps: group.map(({ laps }) => laps.first),
         toldBy: told === 'nothing' && !isSet ? 'distance' : told,
-        ...(stands ? paced : { pacing: 'uneven' }),
+        ...(stands ? paced : { pacing: isEven(times, LEVEL) ? 'held' : 'uneven' }),
     };
 }
 

@@ -6,7 +6,7 @@ import { mean, roundFloatError } from '../../utils/maths';
 export const LEAST_FOR_A_VERDICT = 3;
 
 /** Even times lie this near their mean. A long set has more chances to stray. */
-const EVEN = { share: 0.02, longShare: 0.03, longFrom: 5 };
+const evenShareOf = (count: number) => (count < 4 ? 0.02 : count === 4 ? 0.025 : 0.03);
 
 /** A watch starts and stops a little off, so less than this is no difference. */
 const NOISE_SEC = 1;
@@ -53,10 +53,7 @@ export function isSlower(timeSec: number, otherSec: number, share: number): bool
     return roundFloatError(timeSec - otherSec - Math.max(otherSec * share, NOISE_SEC)) >= 0;
 }
 
-export function isEven(
-    times: readonly number[],
-    share = times.length < EVEN.longFrom ? EVEN.share : EVEN.longShare,
-): boolean {
+export function isEven(times: readonly number[], share = evenShareOf(times.length)): boolean {
     const meanSec = mean(times);
     const widestSec = Math.max(Math.max(...times) - meanSec, meanSec - Math.min(...times));
     return roundFloatError(widestSec - Math.max(meanSec * share, NOISE_SEC)) <= 0;
@@ -82,6 +79,7 @@ function isFade(times: readonly number[]): boolean {
     const half = times.length >> 1;
     return (
         lastOf(times) > onPaceSec &&
+        !(first.length === 1 && isSlower(earlySec, Math.min(...times), CHANGE.fade)) &&
         isSlower(mean(last), earlySec, CHANGE.fade) &&
         mean(times.slice(-half)) > mean(times.slice(0, half)) * (1 + BACK_ON_PACE) &&
         last.filter((timeSec) => timeSec > onPaceSec).length * 2 > last.length
@@ -183,7 +181,7 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
         : [...equalGroups, slides].find(
               (sizes) =>
                   sizes.length > 1 &&
-                  Math.min(...sizes) >= LEAST_FOR_A_VERDICT &&
+                  sizes.every((size) => GROUP_SIZES.includes(size)) &&
                   inGroups(times, sizes).every(
                       (group) =>
                           fadesAsAGroup(group) &&

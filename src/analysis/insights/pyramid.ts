@@ -19,7 +19,7 @@ export const savedSec = (pairs: Pyramid['pairs']) => sumBy(pairs, ({ upSec, down
 
 export function detect({ focus: { scope, blocks, lines } }: CoachFacts): Pyramid | null {
     if (scope === 'thread') return null;
-    const block = lines.length > 0 && blocks.find(({ shape }) => shape === 'pyramid');
+    const block = lines.length === 1 && blocks.find(({ shape }) => shape === 'pyramid');
     if (!block) return null;
     const work = workOf([block]);
     const pairs = work.slice(0, work.length >> 1).flatMap((up, index) => {

@@ -58,6 +58,7 @@ export function detect({ focus: { blocks, lines, groups, work } }: CoachFacts): 
     const areAlike = rounds.every(
         (round) =>
             round.length === first.length &&
+            round.filter(({ stroke }, index) => stroke !== first[index]?.stroke).length <= 1 &&
             round.every(
                 (swim, index) =>
                     isTelling(swim) &&

@@ -4,6 +4,7 @@ import * as aboveUsual from './aboveUsual';
 import * as againstPlan from './againstPlan';
 import * as bestSwims from './bestSwims';
 import * as comeback from './comeback';
+import * as fastestSwims from './fastestSwims';
 import * as fastStart from './fastStart';
 import * as firstSwim from './firstSwim';
 import { type CoachFacts, isTooLittle } from './focus';
@@ -14,6 +15,7 @@ import * as longRests from './longRests';
 import * as negativeSplit from './negativeSplit';
 import * as paceDrop from './paceDrop';
 import * as paceTest from './paceTest';
+import * as pair from './pair';
 import * as personalRecord from './personalRecord';
 import * as positiveSplit from './positiveSplit';
 import * as pyramid from './pyramid';
@@ -53,6 +55,7 @@ const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     stroke_mix: strokeMix,
     set_held: setHeld,
     ladder_pace: ladderPace,
+    pair,
     negative_split: negativeSplit,
     positive_split: positiveSplit,
     fast_start: fastStart,
@@ -63,6 +66,7 @@ const RULES: { [Kind in InsightKind]: Rule<InsightOf<Kind>> } = {
     set_uneven: setUneven,
     best_swims: bestSwims,
     comeback,
+    fastest_swims: fastestSwims,
     same_set: sameSet,
     same_distance: sameDistance,
     second_set: secondSet,
@@ -85,6 +89,7 @@ export const ABOUT_THE_KEY_SWIMS: ReadonlySet<InsightKind> = new Set([
     'pace_drop',
     'set_held',
     'set_uneven',
+    'pair',
     'stroke_mix',
 ] as const);
 
@@ -119,10 +124,14 @@ const DETECTORS = (Object.keys(RULES) as InsightKind[]).map((kind) => ({
 function rankOf(insight: Insight): number {
     if (insight.kind === 'test') return -2;
     if (insight.kind === 'pr') return insight.isIncidental ? 1 : -2;
+    if (insight.kind === 'fastest_swims' && insight.lead) return -0.75;
     if (insight.kind === 'round_times' && insight.isTheStory) return -0.5;
     if (STANDBY.has(insight.kind) || insight.kind === 'zone_heavy') return 2;
     return insight.kind === 'comeback' && insight.days >= comeback.LONG_AWAY_DAYS ? -1 : 0;
 }
+
+const tellsOf = ({ set, third }: InsightOf<'second_set'>, { swims }: InsightOf<'fastest_swims'>) =>
+    swims[0]?.laps.some((lap) => set.key.laps.includes(lap) || third?.key.laps.includes(lap)) === true;
 
 /** Two rules may find much the same thing. */
 function saysItBetter(other: Insight, insight: Insight): boolean {
@@ -137,6 +146,19 @@ function saysItBetter(other: Insight, insight: Insight): boolean {
             );
         case 'above_usual':
             return other.kind === 'same_set';
+        case 'pair':
+            return (
+                other.kind === 'stroke_mix' ||
+                other.kind === 'round_times' ||
+                (other.kind === 'ladder_pace' && other.trend !== 'varied')
+            );
+        case 'fastest_swims':
+            return (
+                (other.kind === 'ladder_pace' && other.trend === 'quickened') ||
+                (other.kind === 'second_set' &&
+                    tellsOf(other, insight) &&
+                    (other.set.key.groups !== undefined || !insight.lead))
+            );
         case 'pace_drop':
             return other.kind === 'round_times' && other.isTheStory;
         case 'set_held':
@@ -151,7 +173,7 @@ function saysItBetter(other: Insight, insight: Insight): boolean {
         case 'ladder_pace':
             return other.kind === 'round_times'
                 ? other.trend === 'quicker' || other.trend === 'slower'
-                : other.kind === 'pyramid';
+                : other.kind === 'pyramid' || (other.kind === 'pair' && insight.trend === 'varied');
         case 'reference_improved':
             return other.kind === 'test';
         case 'long_best':
@@ -159,9 +181,10 @@ function saysItBetter(other: Insight, insight: Insight): boolean {
         case 'second_set': {
             const best = other.kind === 'pr' ? other.record : other.kind === 'season_best' && other.best;
             const { lines, key } = insight.set;
+            if (other.kind === 'fastest_swims') return other.lead && !key.groups && tellsOf(insight, other);
             return best
                 ? key.laps.length === 1 && key.laps[0] === best.laps.first
-                : other.kind === 'stroke_mix' && lines.length === 0;
+                : other.kind === 'stroke_mix' && (lines.length === 0 || insight.third?.lines.length === 0);
         }
         default:
             return false;

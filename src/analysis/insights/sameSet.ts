@@ -56,6 +56,7 @@ export function detect(facts: CoachFacts): SameSet | null {
     const isQuicker = now.paceSec <= then.paceSec - NO_CHANGE.paceSec;
     if (!isQuicker && day - lastTime.day > NEWS_FOR_DAYS) return null;
     const lines = mainSetOf(facts.blocks).map(lineOfBlock);
+    if (focus.scope !== 'main' && lines.length > 1) return null;
     return { kind: 'same_set', lines, now, then, day: lastTime.day, isTold: focus.scope === 'main' };
 }
 

@@ -136,6 +136,11 @@ function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
         if ((isWork(block) || isLongOpener(block, focus)) && !focus.blocks.includes(block))
             candidates.push(...candidatesIn(block, key, focus));
     }
+    // The rest of the main set is told however easy it was.
+    for (const candidate of candidates) {
+        const distance = candidate.block?.part === 'main' ? sumBy(candidate.groups, distanceIn) : 0;
+        if (distance >= PACED_FROM) candidate.weight = Math.max(candidate.weight, distance);
+    }
     return candidates;
 }
 
@@ -178,6 +183,7 @@ export function detect({ focus }: CoachFacts): SecondSet | null {
     return {
         kind: 'second_set',
         set: second.set,
+        mayLead: focus.key?.pacing === 'uneven',
         third: third && third.share >= LEAST_IMPORTANCE.third ? third.set : null,
     };
 }
@@ -203,14 +209,14 @@ function sentenceOf(set: Told, opening: string): string {
         return `${opening} ${aSet(lines)}${isMedley && !isDescent(key) ? '' : how ? `, ${how}` : withFigures(set)}.`;
     }
     const them = capitalised(theRepeats(key));
-    if (isDescent(key))
+    if (isDescent(key) || (pacing === 'quickened' && lastOf(times) === Math.min(...times)))
         return `${them} came down ${key.groups ? `in groups, ${acrossGroups(key)}` : fromTo(firstOf(times), lastOf(times))}.`;
     if (slips(key)) return `${them} slipped ${fromTo(firstOf(times), lastOf(times))}.`;
     if (pacing === 'held') return `${them} stayed ${between(times)}.`;
     return `${them} ${times.length > 2 ? `averaged ${spokenSplit(mean(times), times)}` : `took ${listTimes(times)}`}.`;
 }
 
-export function describe({ set, third }: SecondSet): Wording {
+export function describe({ set, third, mayLead }: SecondSet): Wording {
     const { key } = set;
     const verdict = isDescent(key) ? 'descended' : key.pacing === 'held' && 'held';
     const inOrder = (third ? [set, third] : [set]).sort(
@@ -222,7 +228,10 @@ export function describe({ set, third }: SecondSet): Wording {
             ? `Also ${plural(key.distance, key.times.length)} ${verdict}`
             : `Also ${theRepeats(key)}`,
         text: `${capitalised(nameRepeats(key))} ${inTimes(key)}`,
-        headlines: [],
+        headlines:
+            mayLead && verdict
+                ? [`${capitalised(nameRepeats(key))}, ${verdict === 'held' ? 'evenly paced' : verdict}`]
+                : [],
         isOfTheSet: inOrder.every(({ lines }) => lines.length === 0),
         sentence: inOrder
             .map((told, index) =>

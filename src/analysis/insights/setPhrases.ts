@@ -65,7 +65,14 @@ export const per100 = (paceSec: number) => `${formatClock(paceSec)} per 100`;
 export function theSwims(repeats: Pick<Alike, 'distance' | 'stroke' | 'toldBy'>, count: number): string {
     const { distance, stroke, toldBy } = repeats;
     if (count === 1) return `the ${nameSwims(repeats)}`;
-    const which = toldBy === 'speed' ? 'fast ' : toldBy === 'stroke' ? `${STROKE_WORDS[stroke].word} ` : '';
+    const which =
+        toldBy === 'one-easy'
+            ? 'other '
+            : toldBy === 'speed'
+              ? 'fast '
+              : toldBy === 'stroke'
+                ? `${STROKE_WORDS[stroke].word} `
+                : '';
     return `the ${which}${plural(distance, count)}`;
 }
 
@@ -133,6 +140,7 @@ export function withFigures({ key, paceSec, lines }: SetFigures): string {
     if (!key) return '';
     if (key.toldBy === 'trust' && (key.times.length === 1 || lines[0]?.steps.length === 1))
         return `, ${inWords(key.times.length)} of them ${inTimes(key)}`;
+    if (key.toldBy === 'one-easy') return `, one of them easy and the others ${inTimes(key)}`;
     if (key.toldBy === 'trust')
         return `, with ${inWords(key.times.length)} of ${theRepeats(key)} ${inTimes(key)}`;
     if (key.toldBy !== 'nothing' || lines.length === 0) return `, with ${theRepeats(key)} ${inTimes(key)}`;

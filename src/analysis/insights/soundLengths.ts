@@ -52,7 +52,13 @@ export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | nu
         );
     const { first, last } = thirds(sound);
     const [earlySec, lateSec] = [paceOf(first), paceOf(last)];
-    const hasSlowed = isSlower(lateSec, Math.max(earlySec, paceOf(first.slice(1))), CHANGE.slower);
+    // The lengths that are left out may have been the slow ones.
+    const isStartInDoubt = thirds(lengths).first.some(({ doubted }) => doubted);
+    const hasSlowed = isSlower(
+        lateSec,
+        Math.max(earlySec, paceOf(first.slice(1))),
+        CHANGE.slower * (isStartInDoubt ? 2 : 1),
+    );
     return {
         kind: 'sound_lengths',
         stroke: sound[0].stroke,
@@ -72,17 +78,21 @@ const TRENDS = {
 };
 
 export function describe(
-    { stroke, count, earlySec, lateSec, trend, laps }: SoundLengths,
+    { stroke, count, paceSec, earlySec, lateSec, trend, laps }: SoundLengths,
     { pool }: Voice,
 ): Wording {
     const { chip, swim, verdict } = TRENDS[trend];
+    const paces =
+        trend === 'level'
+            ? per100(paceSec)
+            : `${per100(earlySec)} in the first third and ${formatClock(lateSec)} in the last`;
     const text = `${swim}, with a few lengths to check`;
     return {
         tone: trend === 'slower' ? 'work-on' : 'strength',
         chip,
         text,
         headlines: [text],
-        sentence: `${verdict}: the ${count} good lengths of ${STROKE_WORDS[stroke].name} averaged ${per100(earlySec)} in the first third and ${formatClock(lateSec)} in the last.`,
+        sentence: `${verdict}: the ${count} good lengths of ${STROKE_WORDS[stroke].name} averaged ${paces}.`,
         meaning: 'Once the doubtful lengths are fixed or confirmed, the whole swim is read split by split.',
         figures: figures({
             'Lengths counted': String(count),

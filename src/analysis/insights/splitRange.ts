@@ -2,17 +2,8 @@
 import type { InsightOf } from '../../models/insight';
 import { capitalised, spokenSplit, withArticle } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { isEven, isSlower, rangeOf, withoutSlowest } from './pacing';
-import {
-    between,
-    evidenceOfLongSwim,
-    fromTo,
-    halvesTook,
-    listTimes,
-    MOST_LISTED,
-    nameSwims,
-    plural,
-} from './setPhrases';
+import { isEven, isSlower, lastOf, rangeOf, withoutSlowest } from './pacing';
+import { between, evidenceOfLongSwim, fromTo, halvesTook, nameSwims, plural } from './setPhrases';
 import type { Wording } from './wording';
 
 type SplitRange = InsightOf<'split_range'>;
@@ -26,6 +17,9 @@ export function detect({ focus: { longSwim } }: CoachFacts): SplitRange | null {
     const hasNoTrend = longSwim?.pacing === 'even' || longSwim?.pacing === 'uneven';
     return hasNoTrend ? { kind: 'split_range', swim: longSwim } : null;
 }
+
+export const swungAbout = ({ swim }: Pick<SplitRange, 'swim'>) =>
+    swim.pacing === 'uneven' && !isEven([swim.firstHalfSec, swim.lastHalfSec], LEVEL_HALVES);
 
 export function describe({ swim }: SplitRange): Wording {
     const [whole, split] = [plural(swim.distance, 1), plural(swim.splitDistance, 1)];
@@ -41,20 +35,19 @@ export function describe({ swim }: SplitRange): Wording {
     const { quickestSec, slowestSec } = rangeOf(swim.splits);
     const range = `${split} splits ${fromTo(quickestSec, slowestSec)}`;
     const name = capitalised(withArticle(nameSwims(swim)));
-    if (!isEven([swim.firstHalfSec, swim.lastHalfSec], LEVEL_HALVES)) {
+    if (swungAbout({ swim })) {
         const others = withoutSlowest(swim.splits);
-        const sentence =
-            swim.splits.length <= MOST_LISTED
-                ? `The ${split} splits of the ${whole} were ${listTimes(swim.splits)}.`
-                : isSlower(slowestSec, Math.max(...others), A_STOP)
-                  ? `One ${split} of the ${whole} took ${spokenSplit(slowestSec, others)}, and the others came in ${between(others)}.`
-                  : `In the ${whole}, ${halvesTook(swim)}, with ${range}.`;
+        const which = lastOf(swim.splits) === slowestSec ? 'the last' : 'one';
+        const sentence = isSlower(slowestSec, Math.max(...others), A_STOP)
+            ? `You held the ${split} splits of the ${whole} ${between(others)}, but ${which} dropped to ${spokenSplit(slowestSec, others)}.`
+            : `You had speed in the ${whole}, but it came and went, with ${range}.`;
         return {
             ...shared,
             tone: 'note',
             chip: 'Splits varied',
             text: `${name} with ${range}`,
-            headlines: [],
+            headlines: [`${name}, with uneven splits`],
+            namesAStrength: true,
             sentence,
         };
     }

@@ -7,7 +7,7 @@ import { distanceIn, type Group, isTelling, isWork, lapsSpanning, paceIn } from 
 import { LEAST_FOR_A_VERDICT } from './pacing';
 
 /** How far apart neighbours in a thread may be, in swimming between them and in pace. */
-const NEAR = { distance: 500, timesItsOwn: 2, likePace: 0.055, longPace: 0.035, outsideTheWork: 0.02 };
+const NEAR = { distance: 500, timesItsOwn: 2, likePace: 0.055, longPace: 0.035, outsideTheWork: 0.025 };
 
 export const SHORTEST_LONG_SWIM = 150;
 
@@ -48,8 +48,9 @@ const followsOn = (a: Repeat, b: Repeat) => a.laps.last + 1 === b.laps.first;
 /** Some like swims, with the neighbouring runs of their distance, stroke, size and pace: further rounds of them. */
 export function likeThread(key: Group, blocks: readonly SwumBlock[]): Repeat[] {
     const { distance, stroke } = key[0];
+    // One swim may have its twin in what was taken for the warm-up.
     const like = placedIn(
-        blocks.filter(isWork),
+        key.length > 1 ? blocks.filter(isWork) : blocks,
         (repeat) => repeat.distance === distance && repeat.stroke === stroke,
     );
     if (like.length === key.length) return key;

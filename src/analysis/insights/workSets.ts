@@ -48,7 +48,8 @@ function byItsTimes(block: SwumBlock): SwumBlock {
         (isEven(times.length > LONG_SET ? withoutSlowest(times) : times, MUCH_ALIKE) ||
             isDescent(paced) ||
             (paced.pacing === 'faded' && slidesSteadily(times)));
-    if (!isOneRun && paced.pacing !== 'descended-in-groups') return block;
+    const isInEqualDescents = isDescent(paced) && new Set(paced.groups).size === 1;
+    if (!isOneRun && !isInEqualDescents) return block;
     const [stroke] = maxBy([...groupBy(repeats, (repeat) => repeat.stroke)], ([, like]) => like.length) ?? [];
     return stroke ? { ...block, repeats: repeats.map((repeat) => ({ ...repeat, stroke })) } : block;
 }
@@ -62,10 +63,12 @@ function byItsLabels(block: SwumBlock): SwumBlock {
         repeats.some(
             (other) => other.distance === distance && other.stroke === stroke && isAsRecorded(other),
         );
-    const asRecorded = (repeat: Repeat) =>
-        repeat.stroke === 'im' || isBorneOut(repeat)
+    // Where the line and the watch seldom differ, either may be right.
+    const isLineSound = repeats.filter(isAsRecorded).length * 4 >= repeats.length * 3;
+    const asRecorded = (repeat: Repeat): Repeat =>
+        repeat.stroke === 'im' || isAsRecorded(repeat) || isBorneOut(repeat)
             ? repeat
-            : { ...repeat, stroke: repeat.swum[0]?.stroke ?? repeat.stroke };
+            : { ...repeat, stroke: isLineSound ? 'mixed' : (repeat.swum[0]?.stroke ?? 'mixed') };
     return { ...block, repeats: repeats.map(asRecorded) };
 }
 

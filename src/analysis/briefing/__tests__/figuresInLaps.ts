@@ -46,7 +46,7 @@ export function figuresInLaps({ swim, analysis }) {
         repeats.filter(({ laps }) => laps.first >= first && laps.last <= last);
     const swum = [timeOf(swim.laps), ...repeats.map(({ swum: laps }) => timeOf(laps))];
     const averages = [];
-    const paces = repeats.map((repeat) => paceOf([repeat]));
+    const paces = repeats.flatMap((repeat) => [paceOf([repeat]), paceOfAll({ ...swim, laps: repeat.swum })]);
     if (swim.totalsOnly) paces.push(paceOfAll(swim));
     const rests = blocks.map(({ sendOffSec }) => sendOffSec);
     const gaps = [];
@@ -86,7 +86,10 @@ export function figuresInLaps({ swim, analysis }) {
             averages.push(mean(times), ...endsOf(times), ...endsOf(times.slice(0, -1)));
             for (const told of [groups, groups.filter(({ length }) => length > 2)])
                 averages.push(mean(told.map((group) => group[0])), mean(told.map((group) => group.at(-1))));
-            gaps.push(Math.ceil(Math.max(...times) - Math.min(...times) - 0.05));
+            gaps.push(
+                Math.abs(tenths(times[0]) - tenths(times.at(-1))),
+                Math.ceil(Math.max(...times) - Math.min(...times) - 0.05),
+            );
         }
         if (fact.splits) {
             const [long] = within(fact.laps);
@@ -125,7 +128,7 @@ export function figuresInLaps({ swim, analysis }) {
             const lengths = within(fact.laps)[0].swum.flatMap((lap) => lap.lengths);
             const sound = lengths.filter(({ doubted, stroke }) => !doubted && stroke === fact.stroke);
             const third = Math.max(1, Math.round(sound.length / 3));
-            const ends = [sound.slice(0, third), sound.slice(-third)];
+            const ends = [sound, sound.slice(0, third), sound.slice(-third)];
             averages.push(
                 ...ends.map(
                     (end) => (timeOf(end) * 100) / lapDistance({ lengthCount: end.length }, swim.pool),

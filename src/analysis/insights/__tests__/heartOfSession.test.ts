@@ -60,6 +60,21 @@ test('descents are told as descents, though their first swims are slow', () => {
     );
 });
 
+test('swims far harder than the main set are told, and built on', () => {
+    const { headline, nextStep } = brief(
+        sessionOf([...set(400, [410], { inMainSet: true }), ...set(100, [84, 82])]),
+    );
+    expect(headline).toBe('Two fast 100s in 1:24 and 1:22');
+    expect(nextStep).toContain('Swim 3 × 100 free on 1:25 rest, holding 1:24');
+});
+
+test('a verdict must hold with a miscounted repeat put back', () => {
+    const { kinds } = brief(
+        sessionOf([...set(225, [222]), ...set(250, [213]), ...set(225, [219, 214])], 0, { source: 'csv' }),
+    );
+    expect(kinds).not.toContain('set_descended');
+});
+
 test('a quick start that set a record is not corrected', () => {
     const before = sessionOf(set(100, [90, 90, 90, 90]));
     const { kinds, nextStep } = brief([before, sessionOf(set(100, [86, 89, 91, 93]), 3)]);

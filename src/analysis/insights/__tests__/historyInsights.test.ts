@@ -170,8 +170,8 @@ describe('for want of another strength', () => {
     );
 
     test('swims with no verdict are held against the usual pace of their stroke', () => {
-        expect(brief([...month, swimOf(set(300, [280, 290]), { startAt: day(24) })]).paragraph).toContain(
-            'The 300s averaged 5 s per 100 quicker than your usual freestyle in this pool.',
+        expect(brief([...month, swimOf(set(300, [285]), { startAt: day(24) })]).paragraph).toContain(
+            'The 300 free was 5 s per 100 quicker than your usual freestyle in this pool.',
         );
     });
 

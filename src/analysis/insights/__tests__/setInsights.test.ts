@@ -49,10 +49,12 @@ describe('the main set', () => {
         expect(kinds).not.toContain('set_held');
     });
 
-    test('two repeats get no verdict', () => {
+    test('two repeats are compared, and get no verdict on pacing', () => {
         const { paragraph, kinds } = brief(sessionOf(set(400, [360, 380])));
-        expect(paragraph).toContain('2 × 400 free, in 6:00 and 6:20.');
-        expect(kinds).toEqual(['first_swim']);
+        expect(paragraph).toContain(
+            'The 400s took 6:00 and 6:20: a good first one, with the second 20 s slower.',
+        );
+        expect(kinds).toEqual(['pair', 'first_swim']);
     });
 
     test('mixed laps fade only by a steady slide, as a jump may be another stroke', () => {
