@@ -1,9 +1,9 @@
 /** A swim as the messages that a watch would record, and swims as Lanenote's CSV. */
 import { format } from 'date-fns/format';
+import { sumBy } from 'es-toolkit/math';
 import { lengthsOrAverages } from '../../src/analysis/metrics/laps';
 import { metresOf } from '../../src/analysis/metrics/totals';
 import type { Swim } from '../../src/models/swim';
-import { sumBy } from '../../src/utils/maths';
 import { poolMetres } from '../../src/utils/units';
 import type { FitMessage } from './writeFit';
 

@@ -1,4 +1,5 @@
 /** Starts a log form from nothing, a plan or a workout, and makes a swim of a finished one. */
+import { sumBy } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 import { amend } from '../analysis/corrections/amend';
 import { hasTypedLaps, withoutEstimate } from '../analysis/corrections/estimates';
@@ -9,7 +10,6 @@ import type { PlanToLog } from '../models/plan';
 import type { Lap, Pool, Swim } from '../models/swim';
 import { onPhoneClock } from '../utils/days';
 import { runsOf } from '../utils/lists';
-import { sumBy } from '../utils/maths';
 import { isDoubtfullySlow } from './questions';
 import { knownSecOf, readForm } from './readForm';
 import { BLANK_ROW } from './rows';

@@ -1,9 +1,10 @@
 /** Reads a whole log form: its laps, with blank times estimated, and its total. */
+import { sumBy } from 'es-toolkit/math';
 import { estimateTimes } from '../analysis/corrections/estimates';
 import { elapsedSecOf } from '../analysis/metrics/totals';
 import type { LogForm, LogRow, RowPlace } from '../models/logForm';
 import type { Lap } from '../models/swim';
-import { roundFloatError, sumBy } from '../utils/maths';
+import { roundFloatError } from '../utils/maths';
 import { secondsOfEntry } from '../utils/padEntry';
 import { isBlank, lapOfRow, repsOf } from './rows';
 

@@ -1,6 +1,7 @@
 /** Times for laps that nobody timed, from their send-offs or the swim's total. */
+import { sumBy } from 'es-toolkit/math';
 import type { Lap, Pool, Stroke, Swim } from '../../models/swim';
-import { roundFloatError, sumBy } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { elapsedSecOf, lapMetres, movingSecOf } from '../metrics/totals';
 import { withOptional } from './marks';
 

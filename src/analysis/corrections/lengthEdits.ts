@@ -1,7 +1,8 @@
 /** Changes to a swim's timed lengths, whether offered for a doubt or made by hand. */
+import { maxBy } from 'es-toolkit/array';
 import type { Span } from '../../models/doubt';
 import type { Lap, Length, Stroke } from '../../models/swim';
-import { maxBy, roundFloatError } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { labelledAsCounted, lapOfLengths, strokeOfLengths } from '../metrics/laps';
 
 function replaceLap(laps: readonly Lap[], lapIndex: number, replace: (lap: Lap) => Lap[]): Lap[] {

@@ -1,6 +1,7 @@
 /** A swim's plain figures: distance, time, pace, SWOLF and strokes. */
+import { sumBy } from 'es-toolkit/math';
 import { exactLengthOf, type Lap, type Length, type Pool } from '../../models/swim';
-import { sumBy, roundFloatError } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { fromMetres, poolMetres } from '../../utils/units';
 
 interface LapsInPool {

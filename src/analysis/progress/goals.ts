@@ -1,9 +1,10 @@
 /** Progress towards the weekly goal, and targets worth suggesting. */
+import { mean } from 'es-toolkit/math';
 import type { Range } from '../../models/limits';
 import type { GoalType, WeeklyGoal } from '../../models/profile';
 import type { Unit } from '../../models/swim';
 import type { Totals } from '../../models/views';
-import { mean, roundFloatError } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { fromMetres, toMetres } from '../../utils/units';
 
 /** In the figures that are typed: the profile's unit, or minutes. */

@@ -1,11 +1,11 @@
 /** A bar that fills to a share, and stops at full. */
+import { clamp } from 'es-toolkit/math';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useEntrance } from '../../hooks/ui/useEntrance';
 import { themedStyles, useColors } from '../../hooks/ui/useTheme';
 import { radius } from '../../theme';
-import { clamp } from '../../utils/maths';
 
 interface ProgressBarProps {
     label: string;

@@ -1,12 +1,12 @@
 /** What the import screens say of swims, files and rows. */
 import { countBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { metresOf } from '../../analysis/metrics/totals';
 import type { ImportedSwim, SkippedRow } from '../../models/fileReading';
 import type { Unit } from '../../models/swim';
 import type { FileGroup } from '../../services/import/batch';
 import type { PickedFiles } from '../../services/import/readFiles';
 import { formatCount, formatMetresIn, formatNumber } from '../../utils/format';
-import { sumBy } from '../../utils/maths';
 
 const SKIPPED: Record<SkippedRow['kind'], readonly [one: string, several: string]> = {
     unreadable: ['one that can’t be read', 'that can’t be read'],

@@ -1,9 +1,10 @@
 /** A number to nudge up or down, or to tap and key in. */
+import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isWithin, type Range } from '../../models/limits';
 import { formatNumber } from '../../utils/format';
-import { clamp, roundTo } from '../../utils/maths';
+import { roundTo } from '../../utils/maths';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';

@@ -1,7 +1,7 @@
 /** All eight strokes, to pick one from. */
+import { chunk } from 'es-toolkit/array';
 import { STROKE_WORDS } from '../../data/labels';
 import { type Stroke, STROKES } from '../../models/swim';
-import { chunksOf } from '../../utils/lists';
 import Pills from '../common/Pills';
 import Stack from '../common/Stack';
 
@@ -15,7 +15,7 @@ interface StrokeChoicesProps {
 export default function StrokeChoices({ stroke, withMedley = true, onChoose }: StrokeChoicesProps) {
     return (
         <Stack gap="sm">
-            {chunksOf(STROKES, 4).map((strokes, row) => (
+            {chunk(STROKES, 4).map((strokes, row) => (
                 <Pills
                     key={row}
                     name={row === 0 ? 'Stroke' : 'Other kinds of swimming'}

@@ -1,8 +1,8 @@
 /** Makes laps for a swim that is known by its distances, with no lengths. */
+import { sumBy } from 'es-toolkit/math';
 import { isWholeLengths, lengthsIn, statedDistance } from '../../analysis/metrics/pools';
 import type { Lap, Pool, Stroke } from '../../models/swim';
 import { strokesPerLengthProblem } from '../../models/validation';
-import { sumBy } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
 import { believableHeartRate, LONGEST_PAUSE_SEC } from './believable';
 

@@ -1,6 +1,6 @@
 /** Finds a CSV's separator and its kind: FORM's, Garmin's splits, or any other sheet. */
+import { maxBy } from 'es-toolkit/array';
 import { MatchNeeded, OtherKindOfFile, type ReadOptions } from '../../models/fileReading';
-import { maxBy } from '../../utils/maths';
 import { allRows, firstRows, headingKey, type Row } from './csv/table';
 import { isFormHeader, readFormGoggles } from './formGoggles';
 import { readSplits } from './garmin/readSplits';

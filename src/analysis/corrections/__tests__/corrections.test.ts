@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import {
     analyzeLast,
     day,
@@ -9,7 +10,6 @@ import {
     typedLap,
 } from '../../../../test/swims';
 import { isSamePool } from '../../../models/swim';
-import { sumBy } from '../../../utils/maths';
 import { strokeWithin } from '../../metrics/laps';
 import { poolOf } from '../../metrics/pools';
 import { distanceOf, elapsedSecOf, metresOf } from '../../metrics/totals';

@@ -1,10 +1,10 @@
 /** Why a file gave no swims, and the way on where there is one. */
+import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { BadRows, DateAnswerNeeded } from '../../../models/fileReading';
 import type { FileGroup } from '../../../services/import/batch';
 import { formatDayAs } from '../../../utils/days';
 import { formatCount } from '../../../utils/format';
-import { sumBy } from '../../../utils/maths';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
 import type { ImportStep } from '../importStep';

@@ -1,11 +1,11 @@
 /** How a sheet's strokes were taken, which opens the two ways of changing that. */
+import { sumBy } from 'es-toolkit/math';
 import { useMemo, useState } from 'react';
 import { lengthCountOf } from '../../../analysis/metrics/totals';
 import type { FileAnswers, StrokesPer } from '../../../models/fileReading';
 import { STROKE_COUNTINGS, type StrokeCounting } from '../../../models/swim';
 import type { FileOutcome } from '../../../services/import/readFiles';
 import { formatNumber } from '../../../utils/format';
-import { sumBy } from '../../../utils/maths';
 import Button from '../../common/Button';
 import ListRow from '../../common/ListRow';
 import Pills from '../../common/Pills';

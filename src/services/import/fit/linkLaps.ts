@@ -1,5 +1,5 @@
 /** Works out which of a session's lengths end a lap, and what rest the watch recorded after each. */
-import { sumBy } from '../../../utils/maths';
+import { sumBy } from 'es-toolkit/math';
 import type { RecordedLength } from '../assembleLaps';
 import { believableHeartRate } from '../believable';
 import { type FitLap, type FitLength, isActive, strokeOf, timerSecOf } from './profile';

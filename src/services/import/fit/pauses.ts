@@ -1,6 +1,6 @@
 /** Finds the pauses that show only as a gap before the next length starts. */
+import { mean } from 'es-toolkit/math';
 import { runsOf } from '../../../utils/lists';
-import { mean } from '../../../utils/maths';
 import { SHORTEST_REST_SEC } from '../assembleLaps';
 import type { WatchLength } from './linkLaps';
 

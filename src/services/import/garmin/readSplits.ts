@@ -1,4 +1,5 @@
 /** Reads Garmin Connect's splits CSV: each lap's row, its lengths under it, and a summary to check them against. */
+import { sumBy } from 'es-toolkit/math';
 import { poolOf } from '../../../analysis/metrics/pools';
 import { Refusal } from '../../../models/errors';
 import type { FileReading, ReadOptions, SkippedRow } from '../../../models/fileReading';
@@ -6,7 +7,7 @@ import type { Stroke } from '../../../models/swim';
 import { lengthCountProblem, poolLengthProblem } from '../../../models/validation';
 import { formatNumber } from '../../../utils/format';
 import { runsOf } from '../../../utils/lists';
-import { median, roundTo, sumBy } from '../../../utils/maths';
+import { median, roundTo } from '../../../utils/maths';
 import { assembleLaps, type RecordedLength } from '../assembleLaps';
 import { assumedUnit } from '../assumedUnit';
 import { believableHeartRate } from '../believable';

@@ -1,5 +1,5 @@
 /** Finds the columns of Garmin Connect's splits by what they hold, as their headings are translated and their set varies. */
-import { maxBy } from '../../../utils/maths';
+import { maxBy } from 'es-toolkit/array';
 import { believableHeartRate } from '../believable';
 import { looksLikeDate } from '../csv/dates';
 import { isBlank, parseNumber, parseSeconds } from '../csv/numbers';

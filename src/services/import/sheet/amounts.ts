@@ -1,5 +1,5 @@
 /** How far and how long a row says: enough to tell a lap from a rest or a total. NaN is a cell that can't be read. */
-import { sumBy } from '../../../utils/maths';
+import { sumBy } from 'es-toolkit/math';
 import { type Distance, parseDistance, parseDistanceUnit, parseNumber, parseSeconds } from '../csv/numbers';
 import type { Row } from '../csv/table';
 import type { MatchedCells } from './matchedCells';

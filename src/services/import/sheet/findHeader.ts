@@ -1,5 +1,5 @@
 /** Finds a sheet's header among its first rows, under any titles and above any row of units. */
-import { maxBy } from '../../../utils/maths';
+import { maxBy } from 'es-toolkit/array';
 import { looksLikeDate } from '../csv/dates';
 import { cellOf, type Row, type Table } from '../csv/table';
 import { isKnownHeading, readHeading } from './headings';

@@ -1,6 +1,6 @@
 /** Gathers a sheet's laps into swims, whatever order its rows are in. */
+import { sumBy } from 'es-toolkit/math';
 import { groupBy, type NonEmpty, runsOf } from '../../../utils/lists';
-import { sumBy } from '../../../utils/maths';
 import type { Entry } from './sortRows';
 
 /** Where each lap has its own time of day, a longer wait than this starts another swim. */

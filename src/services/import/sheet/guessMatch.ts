@@ -1,7 +1,8 @@
 /** The app's guess at what a sheet's columns hold: by their headings, and failing those by their values. */
+import { maxBy, minBy } from 'es-toolkit/array';
 import { type ColumnMatch, type Field, FIELDS, hasField } from '../../../models/columnMatch';
 import type { Unit } from '../../../models/swim';
-import { maxBy, median, minBy } from '../../../utils/maths';
+import { median } from '../../../utils/maths';
 import { parseStroke } from '../csv/strokeNames';
 import { cellOf, mostly, type Row, type Table } from '../csv/table';
 import {

@@ -1,7 +1,9 @@
 /** Guesses the unit of a column whose heading names none, from what a swimmer could have swum. */
+import { minBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { ColumnMatch, Field, FieldUnit } from '../../../models/columnMatch';
 import type { Unit } from '../../../models/swim';
-import { median, minBy, sumBy } from '../../../utils/maths';
+import { median } from '../../../utils/maths';
 import { parseDistance, parseSeconds } from '../csv/numbers';
 import { cellOf, type Row, type Table } from '../csv/table';
 import { amountsOf, roughMetresOf } from './amounts';

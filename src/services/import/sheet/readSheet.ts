@@ -1,5 +1,6 @@
 /** The one reader of sheets, whether a row is a lap or a whole swim. It goes only by what the columns are matched to. */
 import { uniq, uniqBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { estimateTimes } from '../../../analysis/corrections/estimates';
 import { Refusal } from '../../../models/errors';
 import {
@@ -17,7 +18,6 @@ import { lapProblem, strokesPerLengthProblem } from '../../../models/validation'
 import { inSteps, partOf } from '../../../utils/checkpoints';
 import { formatNumber } from '../../../utils/format';
 import type { NonEmpty } from '../../../utils/lists';
-import { sumBy } from '../../../utils/maths';
 import { BadRow, skipped, type Table } from '../csv/table';
 import { draftSwim } from '../draftSwim';
 import { groupLaps } from './groupLaps';

@@ -1,8 +1,9 @@
 /** Makes the laps of one swim from its rows. */
+import { sumBy } from 'es-toolkit/math';
 import { statedDistance } from '../../../analysis/metrics/pools';
 import type { Lap } from '../../../models/swim';
 import { lengthCountProblem } from '../../../models/validation';
-import { median, roundTo, sumBy } from '../../../utils/maths';
+import { median, roundTo } from '../../../utils/maths';
 import { poolMetres, toMetres } from '../../../utils/units';
 import { BadRow, type Row } from '../csv/table';
 import { roughMetresOf } from './amounts';

@@ -1,9 +1,10 @@
 /** Tells whether a sheet's strokes column holds each lap's total or a count per length. */
+import { meanBy, sumBy } from 'es-toolkit/math';
 import type { StrokesPer } from '../../../models/fileReading';
 import { STROKES_PER_LENGTH } from '../../../models/limits';
 import type { Lap, Pool, Stroke } from '../../../models/swim';
 import { groupBy } from '../../../utils/lists';
-import { meanBy, median, sumBy } from '../../../utils/maths';
+import { median } from '../../../utils/maths';
 import { poolMetres } from '../../../utils/units';
 
 interface StrokeSample {
