@@ -39,7 +39,7 @@ function linesHolding(count: number, lines: readonly Draft[]): number {
 
 /** `drafts` are all of a swim's lines. */
 export function withNextRounds(main: Draft[], drafts: readonly Draft[]): Draft[] {
-    if (!main[0]) return main;
+    if (!main[0] || (main.length === 1 && main[0].line.steps.length === 1)) return main;
     const start = drafts.indexOf(main[0]);
     const end = start + main.length;
     const repeats = drafts.flatMap((draft) => draft.repeats);
