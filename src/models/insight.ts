@@ -22,7 +22,6 @@ export const PACINGS = [
     'faded',
     'faded-in-groups',
     'faded-but-last',
-    'fast-first',
     'uneven',
 ] as const;
 export type Pacing = (typeof PACINGS)[number];
@@ -117,7 +116,7 @@ export const insightSchema = z.discriminatedUnion('kind', [
     fact('pair', { repeats: alikeSchema, trend: z.enum(['quicker', 'level', 'slower']) }),
     fact('fastest_swims', { swims: z.array(alikeSchema), lead: z.boolean() }),
     fact('ladder_pace', {
-        trend: z.enum(['held', 'quickened', 'varied']),
+        trend: z.enum(['held', 'fast-last', 'quickened', 'varied']),
         stroke,
         rungs: z.array(rungSchema),
         /** What else the set holds. */

@@ -99,7 +99,7 @@ export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing
               )
             : [];
     const headlines = [...best, ...covered, subjectWords].flatMap((words) => words.headlines);
-    const { why, what } = describeNextStep(nextStep, subject.about === 'set' && subject.isSpreadOut);
+    const { why, what } = describeNextStep(nextStep, subject);
     return {
         headline: headlines.find(({ length }) => length <= LONGEST_HEADLINE) ?? '',
         paragraph: paragraphOf(covered, isNamed ? { ...subjectWords, opening: '' } : subjectWords),

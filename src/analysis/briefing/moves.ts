@@ -68,7 +68,9 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
 
     const sendOffSec = blocks.length === 1 ? blocks[0]?.sendOffSec : undefined;
     const restSec =
-        isPlain || sendOffSec ? like.length > 1 && usualRestAfter(like, blocks) : steadyRestSec(blocks);
+        isPlain || sendOffSec || swum.every((other) => other.distance === distance)
+            ? like.length > 1 && usualRestAfter(like, blocks)
+            : steadyRestSec(blocks);
     const times = group.map(({ timeSec }) => timeSec);
     // One slow swim shouldn't set the pace of the rest.
     const timeSec = key?.pacing === 'held-but-one' ? Math.min(median(times), mean(times)) : mean(times);
@@ -79,7 +81,7 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
         timeSec,
         restSec: restSec ? onTheClock(restSec) : null,
         sendOffSec,
-        feel: key?.toldBy === 'speed' ? (4 as const) : undefined,
+        feel: key?.toldBy === 'speed' && facts.reference ? (4 as const) : undefined,
     };
 
     // Laps that the watch called mixed are no proof of what the swimmer can do in one stroke.

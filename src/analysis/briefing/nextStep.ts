@@ -28,7 +28,7 @@ const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500];
 const TEST_SET = { reps: 8, distance: 100, restSec: 15 };
 const DRILL_SET = { reps: 6, distance: 50 };
 const REST_SEC = 20;
-const NEAR_ITS_PACE = 1.025;
+const NEAR_ITS_PACE = 1.008;
 const SHORT_SESSION = 800;
 const LONG_SWIM = 500;
 const REPEATABLE = 1.03;
@@ -129,7 +129,7 @@ function withoutTimes(facts: CoachFacts, said: readonly Insight[]): NextStep {
 
     const isAllTooQuick = facts.doubts.every(({ kind }) => kind === 'beats-best');
     const set =
-        facts.focus.scope === 'swim'
+        facts.focus.scope === 'swim' || (why === 'doubted' && distanceIn(swims) * 2 < distanceOf(facts.swim))
             ? modestSet(facts)
             : evenedOut(swims, maxBy(swims, ({ distance }) => distance)?.stroke ?? 'free', facts);
     const sound = said.find((insight) => insight.kind === 'sound_lengths');

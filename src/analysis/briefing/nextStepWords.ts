@@ -1,7 +1,7 @@
 /** A next step in words: why, the set in the board's notation, its zone or drill, and its time. */
 import { DRILLS } from '../../data/drills';
 import { ZONE_NAMES } from '../../data/labels';
-import type { Briefing, NextStep, NextStepReason } from '../../models/briefing';
+import type { Briefing, NextStep, NextStepReason, Subject } from '../../models/briefing';
 import { formatDistance } from '../../utils/format';
 import { sumBy } from '../../utils/maths';
 import { spokenTime, withArticle } from '../../utils/words';
@@ -10,7 +10,7 @@ import { pacePer100 } from '../metrics/totals';
 import { lineDistance } from '../session/lines';
 import { writeReps } from '../session/notation';
 
-const reasonsFor = (saved: string, keep: string): Record<NextStepReason, string> => ({
+const reasonsFor = (saved: string, keep: string, what: string): Record<NextStepReason, string> => ({
     'start-slower': 'Begin easier, and spread that early speed out.',
     'even-out': 'Aim for one pace throughout.',
     'hold-quicker': 'You had more at the end, so start quicker and stay there.',
@@ -18,7 +18,7 @@ const reasonsFor = (saved: string, keep: string): Record<NextStepReason, string>
     'negative-split': 'Match the time, with the second half the quicker.',
     'add-repeat': `${keep}, and make the set a little longer.`,
     'add-round': `${keep}, and add a round.`,
-    quicker: `For a small step on, take ${saved} off.`,
+    quicker: `For a small step on, take ${saved} off${what}.`,
     'quicker-after-holding': `That pace held, so take ${saved} off.`,
     compare: `Repeat the set, with ${saved} off the average.`,
     'less-rest': `${keep} on a little less rest.`,
@@ -26,7 +26,7 @@ const reasonsFor = (saved: string, keep: string): Record<NextStepReason, string>
     'in-pieces': 'Practise a quicker pace in shorter pieces.',
     'slow-rung': 'Lift the slowest rung towards the pace of the others.',
     confirm: 'See whether the times repeat, with no kit and a firm push off each wall.',
-    consolidate: 'Make that pace stick before you ask for more.',
+    consolidate: 'Repeat that good work before you add to it.',
     'match-best-round': 'Make your best round the standard for all of them.',
     'stop-slip': 'Bring the same control to the swims that slipped.',
     'to-the-end': 'Carry that pace through the last one too.',
@@ -98,10 +98,10 @@ function zoneOf(step: NextStep): string {
     }[step.zoneBy];
 }
 
-export function describeNextStep(step: NextStep, wasSpreadOut: boolean): Briefing['nextStepParts'] {
+export function describeNextStep(step: NextStep, subject: Subject): Briefing['nextStepParts'] {
     const { reason, lines, key, toldBy } = step;
     const keep = step.easedSec ? `Allow yourself ${spokenTime(step.easedSec)} more` : 'Keep the pace';
-    const why = reasonsFor(spokenTime(step.savedSec ?? 0), keep)[reason];
+    const why = reasonsFor(spokenTime(step.savedSec ?? 0), keep, key.reps > 1 ? ' your average' : '')[reason];
     const hasSendOff = lines.some(({ sendOffSec }) => sendOffSec);
     const rest = key.restSec && !hasSendOff ? onRest(lines, spokenTime(key.restSec)) : '';
     if (key.drill) {
@@ -117,8 +117,15 @@ export function describeNextStep(step: NextStep, wasSpreadOut: boolean): Briefin
         ? `the same ${formatDistance(sumBy(lines, lineDistance), step.focusSet.pool.unit)} set`
         : name;
     const swims = toldBy === 'nothing' && !isLong ? null : theSwims({ ...key, toldBy }, key.reps);
-    const between = wasSpreadOut && !OTHER_SETS.has(reason) ? ' (same swims between)' : '';
+    const among =
+        subject.about !== 'set' || OTHER_SETS.has(reason) || !subject.hasTimes
+            ? ''
+            : subject.isSpreadOut
+              ? ' (same swims between)'
+              : subject.scope === 'core'
+                ? ' (the rest of the session as today)'
+                : '';
     const round = step.roundSec ? `, each round in ${spokenTime(step.roundSec)}` : '';
     const aim = key.targetSec === null ? '' : `, ${aimOf(step, swims, key.targetSec)}`;
-    return { why, what: `Swim ${set}${between || rest}${round}${aim}${zoneOf(step)}.` };
+    return { why, what: `Swim ${set}${rest}${among}${round}${aim}${zoneOf(step)}.` };
 }

@@ -61,9 +61,12 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
         paceSec !== null || key?.toldBy === 'nothing' ? withFigures(subject) : howManyFast(subject);
     return [
         ...(key && isAnHourSwim(key) ? [`An hour’s swim: ${nameSwims(key)}`] : []),
-        ...(figures ? [`${name}${figures}`, `${shortName}${figures}`] : []),
+        ...(figures
+            ? [`${name}${figures}`, `${shortName}${figures}`, ...(isLadder ? [`A ${shape}${figures}`] : [])]
+            : []),
         ...(key &&
         key.times.length > 1 &&
+        key.toldBy !== 'trust' &&
         !isLadder &&
         key.distance * key.times.length * 2 >= sumBy(lines, lineDistance)
             ? [`${capitalised(nameRepeats(key))} ${inTimes(key)}`]

@@ -24,6 +24,7 @@ export function verdictOf(block: SwumBlock): BlockVerdict | null {
     const labelled = (word: string) =>
         key.toldBy === 'nothing' ? word : `${plural(key.distance, key.times.length)} ${word.toLowerCase()}`;
 
+    if (key.pacing === 'quick-first') return { label: 'Quick start', term: 'held', tone: 'note' };
     if (wasHeld(key)) return { label: labelled('Held'), term: 'held', tone: 'strength' };
     if (gotQuicker(key))
         return {
@@ -33,7 +34,7 @@ export function verdictOf(block: SwumBlock): BlockVerdict | null {
         };
     if (!gotSlower(key) || block.part !== 'main') return null;
     return {
-        label: key.pacing === 'fast-first' ? 'Quick start' : labelled('Faded'),
+        label: labelled('Faded'),
         term: 'faded',
         tone: 'work-on',
     };

@@ -4,7 +4,6 @@ import type { LapRange, Repeat, SwumBlock } from '../../models/session';
 import { meanBy, sumBy } from '../../utils/maths';
 import { mainSetOf, workOf } from '../session/blocks';
 import {
-    alikeOf,
     byImportance,
     distanceIn,
     effortOf,
@@ -34,7 +33,7 @@ const OUTWEIGHS = { distance: 1.3, longDistance: 1.45, effort: 1.05 };
 
 const LONG_SWIM = 300;
 const MIDDLE_DISTANCE = 200;
-const FAR_HARDER = 0.9;
+const FAR_HARDER = 0.87;
 
 const isPlain = ({ steps, rounds, fast }: SwumBlock) => steps.length === 1 && rounds === 1 && !fast;
 
@@ -104,14 +103,10 @@ function threadBeyond(
         if (distance >= Math.max(toldDistance, distanceIn(like)) * OUTWEIGHS.longDistance) return long;
     }
     const isEnough = like.length >= (key[0].distance >= MIDDLE_DISTANCE ? 2 : LEAST_FOR_A_VERDICT);
-    return isEnough && distanceIn(like) >= toldDistance * OUTWEIGHS.distance ? like : null;
-}
-
-const isUneven = ({ blocks, groups: [key] }: Heart) => key && alikeOf(key, blocks).pacing === 'uneven';
-
-/** More swims are no gain where they only blur a pattern. */
-function blurs(thread: Heart, set: Heart): boolean {
-    return (set.groups[0]?.length ?? 0) >= LEAST_FOR_A_VERDICT && isUneven(thread) === true && !isUneven(set);
+    const leastDistance = isWhole
+        ? Math.max(distanceIn(key) * OUTWEIGHS.distance, toldDistance)
+        : distanceIn(key) + 1;
+    return isEnough && distanceIn(like) >= leastDistance ? like : null;
 }
 
 /** A long swim with a doubtful length still outweighs a sound one of half its size. */
@@ -143,8 +138,7 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
     const swims =
         (key.length === 1 || sets.some((block) => isWork(block) && !core.includes(block))) &&
         threadBeyond(key, core, isWhole, sets);
-    const thread = swims && heartOfThread(swims);
-    if (thread && !blurs(thread, set)) return thread;
+    if (swims) return heartOfThread(swims);
     if (core.length > 0) return set;
     return key.length > 1 && main.length > 0 ? heartOfThread(key) : heartOf('swim', middle);
 }
@@ -153,6 +147,8 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
 function around(isWanted: (group: Group) => boolean, sets: readonly SwumBlock[]): Heart | null {
     const group = byImportance(sets.filter(isWork).flatMap((block) => groupsIn([block]))).find(isWanted);
     if (!group) return null;
+    const thread = likeThread(group, sets);
+    if (thread.length > group.length) return heartOfThread(thread);
     const quickestSec = Math.min(...group.map(({ timeSec }) => timeSec));
     const heart = heartOf(
         'core',
@@ -160,7 +156,7 @@ function around(isWanted: (group: Group) => boolean, sets: readonly SwumBlock[])
     );
     return heart.groups[0]?.includes(group[0])
         ? heart
-        : heartOfThread(group.filter(({ timeSec }) => timeSec * FAR_HARDER <= quickestSec));
+        : heartOfThread(group.filter(({ timeSec }) => timeSec <= quickestSec * (1 + SAME_AIM * 2)));
 }
 
 /** `record` is the longest new record. Its swims lead where the main set is unsure, or rests on one short swim. */

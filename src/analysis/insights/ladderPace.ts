@@ -87,7 +87,26 @@ export function detect({ focus }: CoachFacts): LadderPace | null {
     });
     const held = !hasATrend && [withShortOnes, ladder].find(isHeld);
     if (held) return factOf('held', held);
-    return lines.length > 0 && key.pacing === null ? factOf('varied', withShortOnes) : null;
+    const last = withShortOnes.at(-1);
+    const before = withShortOnes.slice(0, -1);
+    if (
+        last &&
+        !hasATrend &&
+        before.every(({ distance }) => distance > last.distance) &&
+        isHeld(before) &&
+        paceIn([last]) < paceIn(before)
+    )
+        return factOf('fast-last', withShortOnes);
+    // An average of two far-apart swims was never swum.
+    const isAveragedFairly = focus.groups.every((group) =>
+        isEven(
+            group.map(({ timeSec }) => timeSec),
+            HELD.eachSwim,
+        ),
+    );
+    return lines.length > 0 && key.pacing === null && isAveragedFairly
+        ? factOf('varied', withShortOnes)
+        : null;
 }
 
 /** "1:22 per 100 on the 100s and 1:23 on the 300". */
@@ -112,6 +131,13 @@ function wordsOf({ trend, rungs, stroke, beside }: LadderPace, { pool }: Voice) 
             chip: 'Pace built',
             text: `${work}, quicker at every step`,
             sentence: `Your average pace quickened at every step, ${listRungs([rungs[0], rungs.at(-1)], fromTo)}.`,
+        };
+
+    if (trend === 'fast-last')
+        return {
+            chip: 'Fast finish',
+            text: `${work}, level with a fast finish`,
+            sentence: `You kept a level average, with ${listRungs(rungs.slice(0, -1), listed)}, and then quickened to ${listRungs(rungs.slice(-1), listed)}.`,
         };
 
     const ends = [minBy(rungs, (rung) => rung.paceSec), maxBy(rungs, (rung) => rung.paceSec)];

@@ -70,7 +70,9 @@ function pacingOf(asSwum: Times, withoutPushOff: Times): LongSwim['pacing'] {
     if (holds(isFastStart)) return 'fast-start';
     if (holds(isPositive)) return 'positive';
     if (holds(isNegative)) return 'negative';
-    return isEven(asSwum.splits.slice(1), LEVEL) && isEven(asSwum.splits, LURCH) ? 'even' : 'uneven';
+    return isEven(asSwum.splits.slice(1), LEVEL) && isEven(asSwum.splits, CHANGE.fastStart)
+        ? 'even'
+        : 'uneven';
 }
 
 const changesStroke = ({ swum, stroke }: Repeat) =>

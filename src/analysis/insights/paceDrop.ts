@@ -18,12 +18,7 @@ import type { Wording } from './wording';
 type PaceDrop = InsightOf<'pace_drop'>;
 
 export function gotSlower({ pacing }: Alike): boolean {
-    return (
-        pacing === 'faded' ||
-        pacing === 'faded-in-groups' ||
-        pacing === 'faded-but-last' ||
-        pacing === 'fast-first'
-    );
+    return pacing === 'faded' || pacing === 'faded-in-groups' || pacing === 'faded-but-last';
 }
 
 export function detect({ focus: { key } }: CoachFacts): PaceDrop | null {
@@ -33,11 +28,6 @@ export function detect({ focus: { key } }: CoachFacts): PaceDrop | null {
 function wordsOf(repeats: Alike): { text: string; sentence: string } {
     const { times, pacing } = repeats;
     const [name, them] = [nameRepeats(repeats), theRepeats(repeats)];
-    if (pacing === 'fast-first')
-        return {
-            text: `${name}, steady after a quick first one`,
-            sentence: `The first of ${them} went out in a quick ${spokenSplit(firstOf(times), times)}, and the others settled ${between(times.slice(1), times)}.`,
-        };
     if (pacing === 'faded-in-groups')
         return {
             text: `${name}, slowing within each group`,
@@ -58,13 +48,10 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
 
 export function describe({ repeats }: PaceDrop): Wording {
     const { text, sentence } = wordsOf(repeats);
-    const { distance, times, pacing } = repeats;
+    const { distance, times } = repeats;
     return {
         tone: 'work-on',
-        chip:
-            pacing === 'fast-first'
-                ? `Quick first ${plural(distance, 1)}`
-                : `${plural(distance, times.length)} faded`,
+        chip: `${plural(distance, times.length)} faded`,
         text: capitalised(text),
         headlines: [capitalised(text)],
         sentence,

@@ -112,6 +112,8 @@ function endsQuicker(times: readonly number[]): boolean {
     const earlySec = mean(first);
     return (
         Math.max(...last) < earlySec &&
+        isSlower(firstOf(times), lastOf(times), BACK_ON_PACE) &&
+        (last.length > 1 || lastOf(times) === Math.min(...times)) &&
         isSlower(earlySec, mean(last), CHANGE.quickened) &&
         mean(last) <= mean(times.slice(first.length, -last.length)) + NOISE_SEC / 2
     );
@@ -148,7 +150,7 @@ function areDescents(groups: readonly number[][], areGiven: boolean): boolean {
         );
     const full = groups.filter(({ length }) => length > 2);
     return (
-        full.length > 1 &&
+        full.length > (full.flat().length < groups.flat().length - 1 ? 2 : 1) &&
         full.every((group) => descendsAsAGroup(group) && hasAMiddle(group)) &&
         full.flat().length >= groups.flat().length * MOSTLY
     );
@@ -186,7 +188,8 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
                       (group) =>
                           fadesAsAGroup(group) &&
                           firstOf(group) <= Math.min(...group) + NOISE_SEC &&
-                          lastOf(group) > mean(group),
+                          lastOf(group) > mean(group) &&
+                          hasAMiddle(group),
                   ),
           );
     const restarts =
@@ -205,8 +208,8 @@ function plainPacing(times: readonly number[]): Alike['pacing'] {
     const isLong = times.length > LEAST_FOR_A_VERDICT;
     const after = thirds(times.slice(1));
     const hasSettled = !isSlower(mean(after.last), mean(after.first), BACK_ON_PACE / (isLong ? 1 : 2));
-    if (!isAllEven && hasSettled && standsOut(firstOf(times), times.slice(1)))
-        return isSlower(mean(times.slice(1)), firstOf(times), CHANGE.jump) ? 'fast-first' : 'quick-first';
+    if (hasSettled && standsOut(firstOf(times), times.slice(1)) && (!isAllEven || isFade(times)))
+        return 'quick-first';
 
     const others = withoutSlowest(times);
     const isOneOff = !isAllEven && isLong && isEven(others) && !isFade(others);

@@ -34,7 +34,7 @@ export function describe({ repeats, trend }: Pair): Wording {
         tone: trend === 'slower' ? 'note' : 'strength',
         chip: trend === 'level' ? `${plural(distance, 2)} matched` : `Second ${plural(distance, 1)} ${trend}`,
         text,
-        headlines: [text],
+        headlines: trend === 'slower' ? [] : [text],
         sentence: {
             quicker: `${took}, so you came back ${gap} quicker on the second.`,
             level: `${took}, a well-matched pair.`,

@@ -18,10 +18,10 @@ const LEAST_SHARE_KNOWN = 0.75;
 /** A wider gap than this was swum with another aim, and is no change in form. */
 const WIDEST_GAP = 0.08;
 
-/** Beating an old time is news at any date. Falling short of one from another year is not. */
+/** Beating an old time in a set is news at any date. Falling short of one from another year is not. */
 const NEWS_FOR_DAYS = 365;
 
-const NO_CHANGE = { paceSec: 1, restSec: 5, heartRate: 3 };
+const NO_CHANGE = { paceSec: 0.7, restSec: 5, heartRate: 3 };
 
 export function resultOf({ focus }: CoachFacts): SetResult | null {
     const main = mainSetOf(focus.sets);
@@ -54,7 +54,7 @@ export function detect(facts: CoachFacts): SameSet | null {
     )
         return null;
     const isQuicker = now.paceSec <= then.paceSec - NO_CHANGE.paceSec;
-    if (!isQuicker && day - lastTime.day > NEWS_FOR_DAYS) return null;
+    if ((!isQuicker || focus.work.length === 1) && day - lastTime.day > NEWS_FOR_DAYS) return null;
     const lines = mainSetOf(facts.blocks).map(lineOfBlock);
     if (focus.scope !== 'main' && lines.length > 1) return null;
     return { kind: 'same_set', lines, now, then, day: lastTime.day, isTold: focus.scope === 'main' };
@@ -91,7 +91,10 @@ export function describe(insight: SameSet, voice: Voice): Wording {
         tone,
         chip: `Same set, ${isLevel ? 'level' : way}`,
         text: `${name}, ${change} ${isLevel ? '' : 'on '}${date}`,
-        headlines: tone === 'strength' && insight.isTold ? [`${name}, quicker than last time`] : [],
+        headlines:
+            tone === 'strength' && insight.isTold && voice.day - insight.day <= NEWS_FOR_DAYS
+                ? [`${name}, quicker than last time`]
+                : [],
         sentence: `Your average${now.isOfFastOnes ? ' on the fast ones' : ''}${insight.isTold ? '' : ` over ${aSet(lines)}`} was ${change} the same set on ${date}${atWhatCost(insight)}.`,
         meaning:
             'The same set in the same pool is the fairest measure of form, though one day proves little.',

@@ -35,10 +35,10 @@ export function detect(facts: CoachFacts): SeasonBest | null {
     const { blocks, key } = facts.focus;
     const { first, last } = lapsSpanning(blocks);
     const aimedAt = facts.efforts.filter(
-        ({ distance, laps }) =>
+        ({ distance, stroke, laps }) =>
             laps.first >= first &&
             laps.last <= last &&
-            (distance >= LEAST.distance || distance === key?.distance),
+            (distance >= LEAST.distance || (distance === key?.distance && stroke === key.stroke)),
     );
     const best = maxBy(
         aimedAt.map((effort) => asSeasonBest(effort, facts)),

@@ -19,7 +19,7 @@ import {
     importanceOf,
     isWork,
 } from './likeSwims';
-import { firstOf, isDescent, isEven, lastOf, slidesSteadily } from './pacing';
+import { firstOf, isDescent, isEven, lastOf, pacingOf, slidesSteadily } from './pacing';
 import {
     acrossGroups,
     aSet,
@@ -35,13 +35,14 @@ import {
     theRepeats,
     withFigures,
 } from './setPhrases';
+import { blockOfThread, likeThread } from './threads';
 import type { Wording } from './wording';
 
 type SecondSet = InsightOf<'second_set'>;
 type Told = SecondSet['set'];
 
 /** Of the key swims' importance, for a second and a third set. A descent is worth telling at half the size. */
-const LEAST_IMPORTANCE = { second: 0.25, third: 0.5, descentCounts: 2, withNoKey: 200 };
+const LEAST_IMPORTANCE = { second: 0.25, third: 0.5, descentCounts: 2, heldCounts: 1.3, withNoKey: 200 };
 
 /** Swims whose best took this much less effort than the key ones were easy, unless their stroke is a slower one. */
 const EASY = 1.07;
@@ -101,7 +102,7 @@ function candidatesIn(block: SwumBlock, key: Key | undefined, { scope, work }: F
     return groups
         .filter(
             (group) =>
-                !work.includes(group[0]) &&
+                !group.some((swim) => work.includes(swim)) &&
                 runsOf(group, (a, b) => a.laps.last + 1 === b.laps.first).length === 1,
         )
         .map((group) => {
@@ -120,6 +121,9 @@ const isLongOpener = ({ shape, repeats }: SwumBlock, { sets }: Focus) =>
     repeats[0]?.stroke !== 'mixed' &&
     distanceIn(repeats) >= distanceIn(workOf(sets)) * MUCH_OF_THE_SESSION;
 
+const isClosingDescent = ({ part, shape, repeats }: SwumBlock) =>
+    part === 'cool-down' && shape === 'repeats' && isDescent(pacingOf(repeats.map(({ timeSec }) => timeSec)));
+
 function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
     const candidates: Candidate[] = [];
     for (const group of focus.groups.slice(1)) {
@@ -133,7 +137,10 @@ function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
             candidates.push({ weight: isHalf ? distanceIn(group) : weightOf(group, key), groups: [group] });
     }
     for (const block of focus.sets) {
-        if ((isWork(block) || isLongOpener(block, focus)) && !focus.blocks.includes(block))
+        if (
+            (isWork(block) || isLongOpener(block, focus) || isClosingDescent(block)) &&
+            !focus.blocks.includes(block)
+        )
             candidates.push(...candidatesIn(block, key, focus));
     }
     // The rest of the main set is told however easy it was.
@@ -148,13 +155,21 @@ function toldOf({ block, groups }: Candidate, focus: Focus): Told {
     const group = groups[0] as Group;
     if (!block)
         return { lines: [], key: alikeOf(group, focus.blocks, focus.lines.length > 0), paceSec: null };
-    const { lines, key, paceSec } = figuresOf([block], groups);
+    const others = focus.sets.filter(
+        (set) => isWork(set) && !set.repeats.some((swim) => focus.work.includes(swim)),
+    );
+    const thread = group.length > 2 ? likeThread(group, others) : group;
+    const { lines, key, paceSec } =
+        thread.length > group.length
+            ? figuresOf([blockOfThread(thread)], [thread])
+            : figuresOf([block], groups);
     return { lines, key: key as Told['key'], paceSec };
 }
 
 /** A descent is worth more words than times that lie far apart for no reason. */
 function interestOf(swims: Alike): number {
     if (isDescent(swims)) return LEAST_IMPORTANCE.descentCounts;
+    if (swims.pacing === 'held') return LEAST_IMPORTANCE.heldCounts;
     return slips(swims) || isEven(swims.times, FAR_APART) ? 1 : 1 / 2;
 }
 
@@ -169,7 +184,7 @@ export function detect({ focus }: CoachFacts): SecondSet | null {
     const ofKey = key
         ? importanceOf(keySwims, key.effort)
         : LEAST_IMPORTANCE.withNoKey / LEAST_IMPORTANCE.second;
-    const [second, third] = candidatesOf(focus, key)
+    const [second, ...lesser] = candidatesOf(focus, key)
         .filter(({ weight }) => weight * LEAST_IMPORTANCE.descentCounts >= ofKey * LEAST_IMPORTANCE.second)
         .map((candidate) => {
             const set = toldOf(candidate, focus);
@@ -180,6 +195,7 @@ export function detect({ focus }: CoachFacts): SecondSet | null {
         })
         .sort((a, b) => b.share - a.share);
     if (!second || second.share < LEAST_IMPORTANCE.second) return null;
+    const third = lesser.find(({ set }) => !set.key.laps.some((lap) => second.set.key.laps.includes(lap)));
     return {
         kind: 'second_set',
         set: second.set,

@@ -38,7 +38,8 @@ export function describe({ swim }: SplitRange): Wording {
     if (swungAbout({ swim })) {
         const others = withoutSlowest(swim.splits);
         const which = lastOf(swim.splits) === slowestSec ? 'the last' : 'one';
-        const sentence = isSlower(slowestSec, Math.max(...others), A_STOP)
+        const isOneOff = isSlower(slowestSec, Math.max(...others), A_STOP);
+        const sentence = isOneOff
             ? `You held the ${split} splits of the ${whole} ${between(others)}, but ${which} dropped to ${spokenSplit(slowestSec, others)}.`
             : `You had speed in the ${whole}, but it came and went, with ${range}.`;
         return {
@@ -46,7 +47,7 @@ export function describe({ swim }: SplitRange): Wording {
             tone: 'note',
             chip: 'Splits varied',
             text: `${name} with ${range}`,
-            headlines: [`${name}, with uneven splits`],
+            headlines: [`${name}, ${isOneOff ? `steady but for one ${split}` : 'with uneven splits'}`],
             namesAStrength: true,
             sentence,
         };

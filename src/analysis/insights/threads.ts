@@ -1,13 +1,17 @@
 /** Swims that belong together though other swims lie between them, wherever the session's lines were cut. */
 import type { Repeat, SwumBlock } from '../../models/session';
 import { groupBy, runsOf } from '../../utils/lists';
-import { maxBy } from '../../utils/maths';
+import { maxBy, sumBy } from '../../utils/maths';
 import { lineOf } from '../session/lines';
+import { fastOnes } from './fastOnes';
 import { distanceIn, type Group, isTelling, isWork, lapsSpanning, paceIn } from './likeSwims';
-import { LEAST_FOR_A_VERDICT } from './pacing';
+import { isSlower, LEAST_FOR_A_VERDICT, pacingOf, rangeOf } from './pacing';
 
 /** How far apart neighbours in a thread may be, in swimming between them and in pace. */
-const NEAR = { distance: 500, timesItsOwn: 2, likePace: 0.055, longPace: 0.035, outsideTheWork: 0.025 };
+const NEAR = { distance: 700, timesItsOwn: 2, likePace: 0.065, longPace: 0.035, outsideTheWork: 0.025 };
+
+/** A short session at a learner's pace has no real warm-up or sets, and its times vary widely. */
+const LEARNER = { distance: 1200, paceSec: 125, likePace: 0.25 };
 
 export const SHORTEST_LONG_SWIM = 150;
 
@@ -15,17 +19,15 @@ interface Placed {
     repeat: Repeat;
     /** The distance swum before it. */
     from: number;
-    isWork: boolean;
+    block: SwumBlock;
 }
-
-type Run = [Placed, ...Placed[]];
 
 function placedIn(blocks: readonly SwumBlock[], isWanted: (repeat: Repeat) => boolean): Placed[] {
     const placed: Placed[] = [];
     let from = 0;
     for (const block of blocks) {
         for (const repeat of block.repeats) {
-            if (isWanted(repeat) && isTelling(repeat)) placed.push({ repeat, from, isWork: isWork(block) });
+            if (isWanted(repeat) && isTelling(repeat)) placed.push({ repeat, from, block });
             from += repeat.distance;
         }
     }
@@ -34,40 +36,64 @@ function placedIn(blocks: readonly SwumBlock[], isWanted: (repeat: Repeat) => bo
 
 const repeatsOf = (run: readonly Placed[]) => run.map(({ repeat }) => repeat);
 
-function areNear(a: Run, b: Run, widestPace: number): boolean {
-    const gap = b[0].from - a[0].from - distanceIn(repeatsOf(a));
-    const paceGap = Math.abs(paceIn(repeatsOf(a)) / paceIn(repeatsOf(b)) - 1);
+const areClose = (a: Placed, b: Placed) =>
+    b.from - a.from - a.repeat.distance <= Math.max(NEAR.distance, a.repeat.distance * NEAR.timesItsOwn);
+
+function areNear(a: Placed, b: Placed): boolean {
+    const paceGap = Math.abs(paceIn([a.repeat]) / paceIn([b.repeat]) - 1);
     return (
-        gap <= Math.max(NEAR.distance, a[0].repeat.distance * NEAR.timesItsOwn) &&
-        paceGap <= (a[0].isWork && b[0].isWork ? widestPace : NEAR.outsideTheWork)
+        areClose(a, b) &&
+        paceGap <= (isWork(a.block) && isWork(b.block) ? NEAR.longPace : NEAR.outsideTheWork)
     );
 }
 
 const followsOn = (a: Repeat, b: Repeat) => a.laps.last + 1 === b.laps.first;
 
-/** Some like swims, with the neighbouring runs of their distance, stroke, size and pace: further rounds of them. */
-export function likeThread(key: Group, blocks: readonly SwumBlock[]): Repeat[] {
+/** More swims are no gain where they only blur a pattern, or make one of runs that go up and down. */
+function tellsOneStory(runs: readonly (readonly Repeat[])[]): boolean {
+    const { pacing } = pacingOf(
+        runs.flat().map(({ timeSec }) => timeSec),
+        runs.map(({ length }) => length),
+    );
+    if (pacing !== 'faded' && pacing !== 'quickened')
+        return pacing !== 'uneven' && pacing !== 'faded-but-last';
+    const paces = runs.map(paceIn);
+    const fromQuickest = pacing === 'faded' ? paces : paces.reverse();
+    return fromQuickest.every(
+        (paceSec, index) => !isSlower(fromQuickest[index - 1] ?? 0, paceSec, NEAR.outsideTheWork),
+    );
+}
+
+/** Some like swims, with every other run of their distance and stroke that was swum near them at much their pace. */
+export function likeThread(key: Group, blocks: readonly SwumBlock[]): Group {
     const { distance, stroke } = key[0];
-    // One swim may have its twin in what was taken for the warm-up.
-    const like = placedIn(
-        key.length > 1 ? blocks.filter(isWork) : blocks,
-        (repeat) => repeat.distance === distance && repeat.stroke === stroke,
-    );
+    const like = placedIn(blocks, (repeat) => repeat.distance === distance && repeat.stroke === stroke);
     if (like.length === key.length) return key;
-    const runs = runsOf(
+
+    const isLearning =
+        sumBy(blocks, ({ repeats }) => distanceIn(repeats)) <= LEARNER.distance &&
+        paceIn(key) >= LEARNER.paceSec;
+    const { quickestSec, slowestSec } = rangeOf(key.map(({ timeSec }) => timeSec));
+    const isAtTheirPace = ({ repeat: { timeSec }, block }: Placed) =>
+        isWork(block) || isLearning
+            ? timeSec <= slowestSec * (1 + (isLearning ? LEARNER : NEAR).likePace) &&
+              timeSec >= quickestSec * (1 - NEAR.likePace * 1.5)
+            : // One swim may have its twin in what was taken for the warm-up.
+              key.length === 1 && Math.abs(timeSec / slowestSec - 1) <= NEAR.outsideTheWork;
+    const home = like.find(({ repeat }) => repeat === key[0])?.block;
+    const near = runsOf(
         like,
-        (a, b) => followsOn(a.repeat, b.repeat) && key.includes(a.repeat) === key.includes(b.repeat),
-    );
-    const chains = runsOf(
-        runs,
-        (a, b) =>
-            Math.max(a.length, b.length) <= Math.min(a.length, b.length) * 2 && areNear(a, b, NEAR.likePace),
-    );
-    return (
-        chains
-            .map((chain) => repeatsOf(chain.flat()))
-            .find((chain) => key.every((swim) => chain.includes(swim))) ?? key
-    );
+        (a, b) => a.block === b.block && key.includes(a.repeat) === key.includes(b.repeat),
+    )
+        .filter((run) => key.includes(run[0].repeat) || run[0].block !== home)
+        .flatMap((run) => (isLearning ? run.filter(isAtTheirPace) : run.every(isAtTheirPace) ? run : []));
+    const thread = runsOf(near, areClose)
+        .map(repeatsOf)
+        .find((chain) => key.every((swim) => chain.includes(swim))) as Group | undefined;
+    if (!thread || thread.length === key.length || fastOnes(thread) !== thread) return key;
+    return isLearning || key.length < LEAST_FOR_A_VERDICT || tellsOneStory(runsOf(thread, followsOn))
+        ? thread
+        : key;
 }
 
 /** The furthest run of long swims in one stroke at about one pace, such as a ladder with swims between its rungs. */
@@ -78,10 +104,11 @@ export function longThread(blocks: readonly SwumBlock[]): Repeat[] {
     );
     if (long.length < LEAST_FOR_A_VERDICT) return [];
     const chains = [...groupBy(long, ({ repeat }) => repeat.stroke).values()]
-        .flatMap((swims) => runsOf(swims, (a, b) => areNear([a], [b], NEAR.longPace)))
+        .flatMap((swims) => runsOf(swims, areNear))
         .filter(
             (chain) =>
-                chain.length >= LEAST_FOR_A_VERDICT && chain.filter(({ isWork }) => !isWork).length <= 1,
+                chain.length >= LEAST_FOR_A_VERDICT &&
+                chain.filter(({ block }) => !isWork(block)).length <= 1,
         );
     return maxBy(chains.map(repeatsOf), distanceIn) ?? [];
 }

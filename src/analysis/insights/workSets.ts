@@ -4,16 +4,7 @@ import { groupBy, runsOf } from '../../utils/lists';
 import { maxBy } from '../../utils/maths';
 import { lineOf } from '../session/lines';
 import { isAsRecorded, isTelling, isWork, lapsSpanning } from './likeSwims';
-import {
-    firstOf,
-    inGroups,
-    isDescent,
-    isEven,
-    isSlower,
-    pacingOf,
-    slidesSteadily,
-    withoutSlowest,
-} from './pacing';
+import { firstOf, inGroups, isDescent, isEven, isSlower, pacingOf, withoutSlowest } from './pacing';
 
 const LEAST_STROKES_JOINED = 3;
 const MUCH_ALIKE = 0.03;
@@ -39,15 +30,18 @@ function joined(blocks: readonly SwumBlock[]): SwumBlock {
 /** Equal swims whose times make one plain pattern were like swims, whatever strokes the watch gave them. */
 function byItsTimes(block: SwumBlock): SwumBlock {
     const { strokes, steps, repeats } = block;
-    if (strokes.length !== 2 || steps.length > 1 || repeats.length < 4 || !repeats.every(isTelling))
+    if (
+        strokes.length !== 2 ||
+        steps.length > 1 ||
+        repeats.length < 4 ||
+        repeats.filter(isTelling).length < repeats.length - 1
+    )
         return block;
     const times = repeats.map(({ timeSec }) => timeSec);
     const paced = pacingOf(times);
     const isOneRun =
         strokes.includes('mixed') &&
-        (isEven(times.length > LONG_SET ? withoutSlowest(times) : times, MUCH_ALIKE) ||
-            isDescent(paced) ||
-            (paced.pacing === 'faded' && slidesSteadily(times)));
+        (isEven(times.length > LONG_SET ? withoutSlowest(times) : times, MUCH_ALIKE) || isDescent(paced));
     const isInEqualDescents = isDescent(paced) && new Set(paced.groups).size === 1;
     if (!isOneRun && !isInEqualDescents) return block;
     const [stroke] = maxBy([...groupBy(repeats, (repeat) => repeat.stroke)], ([, like]) => like.length) ?? [];
@@ -79,7 +73,12 @@ function asDescents(block: SwumBlock): SwumBlock {
     const times = line.repeats.map(({ timeSec }) => timeSec);
     const paced = pacingOf(times);
     const stepsDown = (group: number[]) => isSlower(firstOf(group), group[1] ?? NaN, MUCH_ALIKE);
-    if (!isDescent(paced) || !inGroups(times, paced.groups ?? [times.length]).every(stepsDown)) return block;
+    if (
+        !isDescent(paced) ||
+        new Set(paced.groups).size > 1 ||
+        !inGroups(times, paced.groups ?? [times.length]).every(stepsDown)
+    )
+        return block;
     return { ...line, repeats: line.repeats.map((repeat) => ({ ...repeat, easy: false })) };
 }
 

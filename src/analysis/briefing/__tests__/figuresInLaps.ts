@@ -87,7 +87,7 @@ export function figuresInLaps({ swim, analysis }) {
             for (const told of [groups, groups.filter(({ length }) => length > 2)])
                 averages.push(mean(told.map((group) => group[0])), mean(told.map((group) => group.at(-1))));
             gaps.push(
-                Math.abs(tenths(times[0]) - tenths(times.at(-1))),
+                tenths(Math.max(...times)) - tenths(Math.min(...times)),
                 Math.ceil(Math.max(...times) - Math.min(...times) - 0.05),
             );
         }
