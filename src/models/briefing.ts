@@ -8,8 +8,8 @@ import { STROKES } from './swim';
 /** Why a swim of the main set has no say in its figures. */
 const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'excluded', 'broken', 'other'] as const;
 
-/** The whole main set, its weightiest line, like swims from across the session, or a swim with no set. */
-const scopeSchema = z.enum(['main', 'core', 'thread', 'swim']);
+/** The whole main set, its weightiest line, like swims from across the session, one long swim with stops, or no set. */
+const scopeSchema = z.enum(['main', 'core', 'thread', 'distance', 'swim']);
 export type Scope = z.infer<typeof scopeSchema>;
 
 /** What the session was about. */

@@ -148,6 +148,8 @@ export const insightSchema = z.discriminatedUnion('kind', [
         paceSec: number,
         earlySec: number,
         lateSec: number,
+        /** No length is in doubt. */
+        isWhole: z.optional(z.boolean()),
         trend: z.enum(['level', 'quicker', 'slower']),
         laps: lapRangeSchema,
     }),

@@ -158,10 +158,20 @@ function withoutTimes(facts: CoachFacts, said: readonly Insight[]): NextStep {
     );
 }
 
-function addStructure({ stroke }: Alike, facts: CoachFacts): NextStep {
-    const swims = facts.focus.work.filter((swim) => swim.stroke === stroke);
+/** At their own pace, but no harder than the reference pace. */
+function addStructure(
+    swims: readonly Repeat[],
+    stroke: Stroke,
+    paceSec: number,
+    facts: CoachFacts,
+): NextStep {
     const set = evenedOut(swims, stroke, facts);
-    return askForRepeats('add-structure', { ...set, timeSec: (paceIn(swims) * set.distance) / 100 }, facts);
+    const referenceSec = fromMetricPace(soundReference(facts)?.secPer100M ?? 0, facts.swim.pool.unit);
+    return askForRepeats(
+        'add-structure',
+        { ...set, timeSec: Math.ceil((Math.max(paceSec, referenceSec) * set.distance) / 100) },
+        facts,
+    );
 }
 
 /** One more of the fastest swims, with the rest that speed needs. A lone one was too hard to repeat at its own time. */
@@ -187,6 +197,8 @@ export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextSte
     if (isTooLittle(facts) || (facts.session.kind === 'recovery' && !facts.mostlyInDoubt))
         return modestSetIn(2, 'pick-up', facts);
     for (const insight of said) {
+        if (insight.kind === 'sound_lengths' && facts.focus.scope === 'distance')
+            return addStructure(workOf(facts.blocks), insight.stroke, insight.paceSec, facts);
         if (insight.kind === 'stroke_drift') return lengthenStroke(insight.stroke, facts);
         if (insight.kind === 'fastest_swims' && insight.lead && insight.swims[0])
             return buildOnSpeed(insight.swims[0], facts);
@@ -198,6 +210,7 @@ export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextSte
     const [group] = groups;
     if (!key || !group || facts.mostlyInDoubt) return withoutTimes(facts, said);
     const ofItsStroke = work.filter(({ stroke }) => stroke === key.stroke);
-    if (isLoose && ofItsStroke.length >= LEAST_FOR_A_VERDICT) return addStructure(key, facts);
+    if (isLoose && ofItsStroke.length >= LEAST_FOR_A_VERDICT)
+        return addStructure(ofItsStroke, key.stroke, paceIn(ofItsStroke), facts);
     return moveOn(key, group, facts, said);
 }

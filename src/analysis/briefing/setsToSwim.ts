@@ -28,6 +28,7 @@ export interface Wish extends Partial<Pick<SetToSwim, 'restSec' | 'sendOffSec' |
 
 const CLOCK_STEP_SEC = 5;
 const LONGEST_SPRINT = 50;
+const STEADY_FROM = 800;
 const MOST_SETS_IN_A_ROUND = 16;
 
 /** To the nearest five seconds of the pace clock. */
@@ -56,6 +57,7 @@ function zoneFor({ distance, feel }: Wish, targetSec: number | null, facts: Coac
     if (!targetSec || !pace) return feel ?? (isSprint ? 5 : 2);
     const zone = zoneOf(pacePer100(targetSec, toMetres(distance, swim.pool.unit)), pace.secPer100M);
     if (pace !== paceOffer) return zone;
+    if (distance >= STEADY_FROM) return 2;
     // A suggested pace is too rough a guess to call a working pace easy, or anything a sprint.
     return zone === 1 ? (feel === 1 ? 1 : 2) : zone === 5 && !isSprint ? 4 : zone;
 }

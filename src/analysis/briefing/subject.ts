@@ -56,7 +56,7 @@ export function subjectOf(facts: CoachFacts): Subject {
     if (swim.totalsOnly) return { about: 'totals', isUsual: swimsUntimed(facts) };
     const { lines, key, paceSec, blocks } = focus;
     const work = workOf(blocks);
-    const leftOut = leftOutOf(work, swim.pool);
+    const leftOut = focus.scope === 'distance' ? null : leftOutOf(work, swim.pool);
     const areFewAndAlike =
         work.length > 1 &&
         work.length <= MOST_LISTED &&

@@ -136,13 +136,19 @@ export function describeSubject(
     const size = subject.scope === 'main' ? formatDistance(subject.mainDistance, swim.pool.unit) : distance;
     const toCheck = !hasTimes && subject.leftOut?.why === 'doubted';
     if (lines.length === 0) {
-        const what = `${distance} of varied swimming`;
+        const what = `${distance} of ${subject.scope === 'distance' ? 'distance' : 'varied'} swimming`;
+        const how =
+            subject.scope === 'distance'
+                ? `${swimming}, as one long swim with a few stops`
+                : toCheck
+                  ? swimming
+                  : `no set pattern${summary}`;
         return {
             headlines: [
                 toCheck ? `${distance}, with lengths to check` : `${what}${isOfWholeSet ? figures : ''}`,
                 what,
             ],
-            opening: `${youSwam} ${distance} in ${toCheck ? swimming : `no set pattern${summary}`}.`,
+            opening: `${youSwam} ${distance} in ${how}.`,
             caveat,
             overview: `That took ${about}${swimming} of swimming time, not counting any rests.`,
         };

@@ -13,6 +13,9 @@ import {
 
 const LEAST_SWIMS = 5;
 
+/** From this pace per 100, times vary widely with no change of aim. */
+export const LEARNER_PACE_SEC = 125;
+
 /** The gap in a set's times that parts fast swims spread through it, fast swims together, and any from easy ones. */
 const GAP = { spread: 0.045, together: 0.09, easy: 0.15 };
 
@@ -29,6 +32,8 @@ function beforeAGap(swims: readonly Repeat[], times: readonly number[]): Repeat[
         );
     const quickest = (count: number) => swims.filter(({ timeSec }) => timeSec < (sorted[count] ?? 0));
 
+    if (firstOf(sorted) * 100 >= LEARNER_PACE_SEC * (swims[0]?.distance ?? 0))
+        return countBefore(ODD_ONE_OUT) > 0 ? quickest(countBefore(ODD_ONE_OUT)) : null;
     const spread = countBefore(GAP.spread);
     if (spread < 0) return null;
     const beforeEasy = quickest(countBefore(GAP.easy));

@@ -64,9 +64,9 @@ export function focusOf(facts: SwimFacts): Focus {
     const groups = isKnown ? heart.groups : [];
     const keySwims = groups[0] ?? [];
     const keyShare = distanceIn(keySwims) / distanceIn(work);
-    const isLoose = scope === 'swim' && keyShare < LEAST_SHARE.inPlaceOfASet;
+    const isLoose = scope === 'distance' || (scope === 'swim' && keyShare < LEAST_SHARE.inPlaceOfASet);
     const single = keySwims.length === 1 && keyShare >= LEAST_SHARE.longSwim && !isLoose && keySwims[0];
-    const { lines, key, paceSec } = figuresOf(blocks, groups, scope !== 'swim');
+    const { lines, key, paceSec } = figuresOf(blocks, groups, scope !== 'swim' && !isLoose);
     const longSwim = single ? longSwimOf(single) : null;
     return {
         sets,

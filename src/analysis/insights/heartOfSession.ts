@@ -1,7 +1,7 @@
 /** Chooses the swimming that a briefing leads with. It is the main set, unless like laps tell a larger or surer story. */
 import type { Scope } from '../../models/briefing';
 import type { LapRange, Repeat, SwumBlock } from '../../models/session';
-import { meanBy, sumBy } from '../../utils/maths';
+import { maxBy, meanBy, sumBy } from '../../utils/maths';
 import { mainSetOf, workOf } from '../session/blocks';
 import {
     byImportance,
@@ -31,6 +31,7 @@ const SAME_AIM = 0.035;
 /** A thread takes a set's place when it is this much further, at nearly its effort. */
 const OUTWEIGHS = { distance: 1.3, longDistance: 1.45, effort: 1.05 };
 
+const NEARLY_ALL = 0.8;
 const LONG_SWIM = 300;
 const MIDDLE_DISTANCE = 200;
 const FAR_HARDER = 0.87;
@@ -159,6 +160,19 @@ function around(isWanted: (group: Group) => boolean, sets: readonly SwumBlock[])
         : heartOfThread(group.filter(({ timeSec }) => timeSec <= quickestSec * (1 + SAME_AIM * 2)));
 }
 
+/** Long swims of chance distances in one stroke, timed by the length, and next to nothing else. */
+function isOneSwimWithStops(sets: readonly SwumBlock[]): boolean {
+    if (!sets[0]?.repeats[0]?.swum[0]?.lengths.length || sets.some(hasRungs)) return false;
+    const swims = sets.flatMap(({ repeats }) => repeats);
+    const stroke = maxBy(swims, ({ distance }) => distance)?.stroke;
+    const long = swims.filter((swim) => swim.stroke === stroke && swim.distance >= MIDDLE_DISTANCE);
+    return (
+        stroke !== 'mixed' &&
+        new Set(long.map(({ distance }) => distance)).size > LEAST_FOR_A_VERDICT &&
+        distanceIn(long) >= distanceIn(swims) * NEARLY_ALL
+    );
+}
+
 /** `record` is the longest new record. Its swims lead where the main set is unsure, or rests on one short swim. */
 export function heartOfSession(
     sets: readonly SwumBlock[],
@@ -167,6 +181,8 @@ export function heartOfSession(
     const main = mainSetOf(sets);
     const isGiven = main.some(({ shape, repeats }) => shape === 'test' || repeats[0]?.swum[0]?.inMainSet);
     if (isGiven && main.length <= MOST_LINES) return heartOf('main', main);
+
+    if (isOneSwimWithStops(sets)) return heartOf('distance', sets);
 
     const heart = byMainSet(main, sets);
     const {

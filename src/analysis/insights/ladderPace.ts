@@ -55,7 +55,7 @@ const isHeld = (swims: readonly Repeat[]) =>
 
 export function detect({ focus }: CoachFacts): LadderPace | null {
     const { key, lines, ladder, work, blocks } = focus;
-    if (!key || ladder.length === 0) return null;
+    if (!key || ladder.length === 0 || focus.scope === 'distance') return null;
     const { stroke } = key;
     const all = workOf(blocks);
     const factOf = (

@@ -169,7 +169,9 @@ function saysItBetter(other: Insight, insight: Insight): boolean {
                 (other.kind === 'ladder_pace' && other.trend === 'held')
             );
         case 'best_swims':
-            return other.kind === 'ladder_pace' || other.kind === 'long_best';
+            return (
+                other.kind === 'ladder_pace' || other.kind === 'long_best' || other.kind === 'sound_lengths'
+            );
         case 'ladder_pace':
             return other.kind === 'round_times'
                 ? other.trend === 'quicker' || other.trend === 'slower'

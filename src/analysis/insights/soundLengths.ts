@@ -1,15 +1,16 @@
-/** A long swim with a few doubtful lengths, paced by the others. */
+/** A long swim with stops or a few doubtful lengths in it, read from the lengths that are sound. */
 import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf } from '../../models/insight';
-import type { Length } from '../../models/swim';
+import type { Repeat } from '../../models/session';
+import { isTechniqueWork, type Length } from '../../models/swim';
 import { formatClock, formatPace } from '../../utils/format';
 import { groupBy } from '../../utils/lists';
 import { maxBy, roundFloatError, sumBy } from '../../utils/maths';
 import { allLengthsOf } from '../metrics/laps';
 import { distanceOfLengths, pacePer100 } from '../metrics/totals';
-import { workOf } from '../session/blocks';
-import type { CoachFacts } from './focus';
-import { distanceIn, isTelling } from './likeSwims';
+import { lapsOf, workOf } from '../session/blocks';
+import type { CoachFacts, Focus } from './focus';
+import { distanceIn, lapsSpanning } from './likeSwims';
 import { isSlower, thirds } from './pacing';
 import { per100 } from './setPhrases';
 import { figures, type Voice, type Wording } from './wording';
@@ -19,29 +20,31 @@ type SoundLengths = InsightOf<'sound_lengths'>;
 const LEAST = { distance: 500, shareUndoubted: 0.75, shareCounted: 0.5 };
 const CHANGE = { slower: 0.025, quicker: 0.015 };
 
-export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | null {
-    if (focus.key) return null;
-    const longest = maxBy(workOf(focus.blocks), ({ distance }) => distance);
-    if (
-        !longest ||
-        longest.distance < Math.max(LEAST.distance, distanceIn(workOf(focus.blocks)) / 2) ||
-        longest.stroke === 'im'
-    )
-        return null;
-    if (
-        !isTelling({ ...longest, trusted: true }) ||
-        longest.swum.some((lap) => lap.excluded || lap.lengths.length === 0)
-    )
-        return null;
+/** All of a long swim with stops, or the one long swim that has no trusted time. */
+function longSwimIn({ scope, key, blocks }: Focus): Repeat[] {
+    if (scope === 'distance') return blocks.flatMap(({ repeats }) => repeats);
+    const work = key ? [] : workOf(blocks);
+    const leastDistance = Math.max(LEAST.distance, distanceIn(work) / 2);
+    return work.filter(({ distance, stroke }) => distance >= leastDistance && stroke !== 'im').slice(0, 1);
+}
 
-    const lengths = allLengthsOf(longest.swum);
+export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | null {
+    const swims = longSwimIn(focus);
+    const laps = lapsOf(swims);
+    const areTimed = laps.every(
+        (lap) => !lap.excluded && !lap.kit && !isTechniqueWork(lap.stroke) && lap.lengths.length > 0,
+    );
+    if (laps.length === 0 || !areTimed) return null;
+
+    const lengths = allLengthsOf(laps);
     const undoubted = lengths.filter(({ doubted }) => !doubted);
     const sound =
         maxBy([...groupBy(undoubted, ({ stroke }) => stroke).values()], ({ length }) => length) ?? [];
     const isEnough =
         undoubted.length >= lengths.length * LEAST.shareUndoubted &&
         sound.length >= lengths.length * LEAST.shareCounted;
-    if (!sound[0] || !isEnough || undoubted.length === lengths.length) return null;
+    const isWhole = undoubted.length === lengths.length;
+    if (!sound[0] || !isEnough || (isWhole && swims.length === 1)) return null;
 
     const paceOf = (some: readonly Length[]) =>
         roundFloatError(
@@ -67,7 +70,8 @@ export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | nu
         earlySec,
         lateSec,
         trend: hasSlowed ? 'slower' : isSlower(earlySec, lateSec, CHANGE.quicker) ? 'quicker' : 'level',
-        laps: longest.laps,
+        isWhole,
+        laps: lapsSpanning(swims),
     };
 }
 
@@ -78,7 +82,7 @@ const TRENDS = {
 };
 
 export function describe(
-    { stroke, count, paceSec, earlySec, lateSec, trend, laps }: SoundLengths,
+    { stroke, count, paceSec, earlySec, lateSec, trend, laps, isWhole }: SoundLengths,
     { pool }: Voice,
 ): Wording {
     const { chip, swim, verdict } = TRENDS[trend];
@@ -86,13 +90,13 @@ export function describe(
         trend === 'level'
             ? per100(paceSec)
             : `${per100(earlySec)} in the first third and ${formatClock(lateSec)} in the last`;
-    const text = `${swim}, with a few lengths to check`;
+    const text = `${swim}, ${isWhole ? `averaging ${per100(paceSec)}` : 'with a few lengths to check'}`;
     return {
         tone: trend === 'slower' ? 'work-on' : 'strength',
         chip,
         text,
         headlines: [text],
-        sentence: `${verdict}: the ${count} good lengths of ${STROKE_WORDS[stroke].name} averaged ${paces}.`,
+        sentence: `${verdict}: the ${count} ${isWhole ? '' : 'good '}lengths of ${STROKE_WORDS[stroke].name} averaged ${paces}.`,
         meaning: 'Once the doubtful lengths are fixed or confirmed, the whole swim is read split by split.',
         figures: figures({
             'Lengths counted': String(count),

@@ -3,7 +3,7 @@ import type { Repeat, SwumBlock } from '../../models/session';
 import { groupBy, runsOf } from '../../utils/lists';
 import { maxBy, sumBy } from '../../utils/maths';
 import { lineOf } from '../session/lines';
-import { fastOnes } from './fastOnes';
+import { fastOnes, LEARNER_PACE_SEC } from './fastOnes';
 import { distanceIn, type Group, isTelling, isWork, lapsSpanning, paceIn } from './likeSwims';
 import { isSlower, LEAST_FOR_A_VERDICT, pacingOf, rangeOf } from './pacing';
 
@@ -11,7 +11,7 @@ import { isSlower, LEAST_FOR_A_VERDICT, pacingOf, rangeOf } from './pacing';
 const NEAR = { distance: 700, timesItsOwn: 2, likePace: 0.065, longPace: 0.035, outsideTheWork: 0.025 };
 
 /** A short session at a learner's pace has no real warm-up or sets, and its times vary widely. */
-const LEARNER = { distance: 1200, paceSec: 125, likePace: 0.25 };
+const LEARNER = { distance: 1200, likePace: 0.25 };
 
 export const SHORTEST_LONG_SWIM = 150;
 
@@ -72,7 +72,7 @@ export function likeThread(key: Group, blocks: readonly SwumBlock[]): Group {
 
     const isLearning =
         sumBy(blocks, ({ repeats }) => distanceIn(repeats)) <= LEARNER.distance &&
-        paceIn(key) >= LEARNER.paceSec;
+        paceIn(key) >= LEARNER_PACE_SEC;
     const { quickestSec, slowestSec } = rangeOf(key.map(({ timeSec }) => timeSec));
     const isAtTheirPace = ({ repeat: { timeSec }, block }: Placed) =>
         isWork(block) || isLearning

@@ -125,7 +125,7 @@ export function figuresInLaps({ swim, analysis }) {
             );
         }
         if (fact.kind === 'sound_lengths') {
-            const lengths = within(fact.laps)[0].swum.flatMap((lap) => lap.lengths);
+            const lengths = within(fact.laps).flatMap(lengthsOf);
             const sound = lengths.filter(({ doubted, stroke }) => !doubted && stroke === fact.stroke);
             const third = Math.max(1, Math.round(sound.length / 3));
             const ends = [sound, sound.slice(0, third), sound.slice(-third)];

@@ -1,4 +1,4 @@
-import { brief, sessionOf, set } from '../../../../test/briefings';
+import { brief, bySplits, sessionOf, set } from '../../../../test/briefings';
 import { day, swimOf, times } from '../../../../test/swims';
 
 const medleys = (distance, lapTimes) => set(distance, lapTimes, { stroke: 'mixed' });
@@ -73,6 +73,13 @@ test('a verdict must hold with a miscounted repeat put back', () => {
         sessionOf([...set(225, [222]), ...set(250, [213]), ...set(225, [219, 214])], 0, { source: 'csv' }),
     );
     expect(kinds).not.toContain('set_descended');
+});
+
+test('long swims of chance distances are one swim with stops', () => {
+    const laps = [10, 7, 4, 12, 3].map((hundreds) => bySplits(times(hundreds, 120), { restSec: 30 }));
+    const { paragraph, nextStep } = brief(swimOf(laps, { source: 'fit' }));
+    expect(paragraph).toContain('You swam 3,600 m in 1 h 12 min, as one long swim with a few stops.');
+    expect(nextStep).toContain('Swim 7 × 500 free on 30 s rest');
 });
 
 test('a quick start that set a record is not corrected', () => {
