@@ -29,7 +29,7 @@ const STILL_TELLING_MS = 365 * DAY_MS;
 
 function bandOf(metres: number): Band {
     let index = BANDS.length - 1;
-    while (metres >= (BANDS[index - 1]?.fromMetres ?? Infinity)) index--;
+    while (index > 0 && metres >= (BANDS[index - 1] as Band).fromMetres) index--;
     return BANDS[index] as Band;
 }
 

@@ -69,7 +69,16 @@ function hasSteadyRate(lengths: readonly Length[]): boolean {
     return lengths.length > LENGTHS_FOR_OWN_USUAL && rates.every((rate) => isNear(rate, usualRate));
 }
 
+const NO_LENGTHS: Yardstick = {
+    lengths: [],
+    usualFor: () => ({ timeSec: NaN, strokeCount: NaN }),
+    knows: () => false,
+    agreed: false,
+    inPieces: false,
+};
+
 export function yardstickOf(allLengths: readonly Length[]): Yardstick {
+    if (allLengths.length === 0) return NO_LENGTHS;
     const lengths = allLengths.filter((length) => !isTechniqueWork(length.stroke));
     const own = usualByStroke(lengths);
     let overall: UsualLength | undefined;

@@ -31,7 +31,12 @@ export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPace
     const perSecond = pacePer100(1, poolMetres(pool));
     for (const lap of totalsOnly ? [] : laps.filter(mayCount)) {
         if (lap.lengths.length === 0)
-            addPace(byStroke, lap.stroke, lapPaceSecPer100M(lap, pool), lap.lengthCount);
+            addPace(
+                byStroke,
+                lap.stroke,
+                lap.statedMetres ? lapPaceSecPer100M(lap, pool) : (lap.timeSec / lap.lengthCount) * perSecond,
+                lap.lengthCount,
+            );
         else
             for (const length of lap.lengths) addPace(byStroke, length.stroke, length.timeSec * perSecond, 1);
     }

@@ -9,7 +9,6 @@ import { meanBy, median, minBy, roundTo, sumBy } from '../../utils/maths';
 import { toMetricPace } from '../../utils/units';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, mainSetOf, testOf } from '../session/blocks';
-import { lineDistance } from '../session/lines';
 import { mayCount } from './countedLaps';
 import { RECENT_MS } from './history';
 import { paceSetOn } from './manualPaces';
@@ -40,9 +39,12 @@ function paceOfRepeats(repeats: readonly Repeat[], unit: Unit): SetPace | null {
     if (!repeats.every((repeat) => repeat.swum.every(mayCount))) return null;
 
     const timeSec = meanBy(repeats, (repeat) => repeat.timeSec);
-    const restSec = median(repeats.slice(0, -1).flatMap((repeat) => repeat.restSec ?? []));
-    const knownGain = restSec <= timeSec * SHORT_REST ? GAIN.shortRests : GAIN.longRests;
-    const gain = Number.isNaN(restSec) ? GAIN.unknownRests : knownGain;
+    const rests = repeats
+        .slice(0, -1)
+        .map((repeat) => repeat.restSec)
+        .filter((restSec) => restSec !== null);
+    const isShort = rests.length > 0 && median(rests) <= timeSec * SHORT_REST;
+    const gain = rests.length === 0 ? GAIN.unknownRests : isShort ? GAIN.shortRests : GAIN.longRests;
     const halvings = Math.max(0, Math.log2(HELD_DISTANCE / distance));
     const secPer100 = Math.round(pacePer100(timeSec, distance) * (1 + gain * halvings));
     if (!isWithin(secPer100, REFERENCE_PACE_SEC)) return null;
@@ -57,9 +59,9 @@ function paceOfRepeats(repeats: readonly Repeat[], unit: Unit): SetPace | null {
 }
 
 function quickestIn(blocks: readonly SwumBlock[], unit: Unit): SetPace | null {
-    if (sumBy(blocks, lineDistance) < LEAST.total) return null;
-    const paces = alikeRepeats(blocks).flatMap((repeats) => paceOfRepeats(repeats, unit) ?? []);
-    return minBy(paces, (pace) => pace.secPer100M) ?? null;
+    if (sumBy(blocks, (block) => block.repeats.length) < LEAST.reps) return null;
+    const paces = alikeRepeats(blocks).map((repeats) => paceOfRepeats(repeats, unit));
+    return minBy(paces, (pace) => pace?.secPer100M ?? Infinity) ?? null;
 }
 
 /** What the main set suggests, unless the other sets show even that to be too slow. */

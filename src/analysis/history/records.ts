@@ -11,7 +11,7 @@ import {
 } from '../../models/swim';
 import { roundFloatError, roundTo } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
-import { strokeWithin, unbrokenRuns } from '../metrics/laps';
+import { strokeWithin } from '../metrics/laps';
 import { distanceOf, lengthCountOf } from '../metrics/totals';
 import { mayCount } from './countedLaps';
 import type { History } from './history';
@@ -60,27 +60,32 @@ function addPiece(stretches: Stretch[], run: CheckedLap[], stroke: RaceStroke | 
     } else stretches.push({ stroke, pieces: [piece], lengthCount: piece.lengthCount, run });
 }
 
-function stretchesOf(laps: readonly CheckedLap[], pool: Pool): Stretch[] {
-    const stretches: Stretch[] = [];
-    let index = 0;
-    for (const run of unbrokenRuns(laps)) {
-        for (const lap of run) {
-            const counts = mayCount(lap) && isWholeLengths(lap, pool);
-            if (lap.lengths.length === 0 || lap.stroke === 'im') {
-                const piece = { lengthCount: lap.lengthCount, timeSec: lap.timeSec, lap: index };
-                addPiece(stretches, run, strokeIf(counts && !lap.doubted, lap.stroke), piece);
-            } else {
-                for (const length of lap.lengths) {
-                    const stroke = strokeIf(
-                        counts && !length.doubted && length.stroke !== 'im',
-                        strokeWithin(lap, length),
-                    );
-                    addPiece(stretches, run, stroke, { lengthCount: 1, timeSec: length.timeSec, lap: index });
-                }
-            }
-            index++;
-        }
+function addLap(stretches: Stretch[], run: CheckedLap[], lap: CheckedLap, index: number, pool: Pool): void {
+    const counts = mayCount(lap) && isWholeLengths(lap, pool);
+    if (lap.lengths.length === 0 || lap.stroke === 'im') {
+        const piece = { lengthCount: lap.lengthCount, timeSec: lap.timeSec, lap: index };
+        return addPiece(stretches, run, strokeIf(counts && !lap.doubted, lap.stroke), piece);
     }
+    for (const length of lap.lengths) {
+        const stroke = strokeIf(
+            counts && !length.doubted && length.stroke !== 'im',
+            strokeWithin(lap, length),
+        );
+        addPiece(stretches, run, stroke, { lengthCount: 1, timeSec: length.timeSec, lap: index });
+    }
+}
+
+function stretchesOf(laps: readonly CheckedLap[], pool: Pool, eventLengths: readonly number[]): Stretch[] {
+    const stretches: Stretch[] = [];
+    let run: CheckedLap[] = [];
+    laps.forEach((lap, index) => {
+        const endsRun = lap.restSec !== 0;
+        const isOnePiece = endsRun && run.length === 0 && lap.lengths.length === 0;
+        if (isOnePiece && (lap.stroke === 'mixed' || !eventLengths.includes(lap.lengthCount))) return;
+        run.push(lap);
+        addLap(stretches, run, lap, index, pool);
+        if (endsRun) run = [];
+    });
     return stretches;
 }
 
@@ -120,8 +125,13 @@ function eventsIn(pool: Pool) {
 /** Shortest distance first. */
 export function bestEfforts(laps: readonly CheckedLap[], pool: Pool): SwumEffort[] {
     const events = eventsIn(pool);
+    const stretches = stretchesOf(
+        laps,
+        pool,
+        events.map((event) => event.lengthCount),
+    );
     const best = new Map<string, SwumEffort>();
-    for (const { stroke, pieces, run, lengthCount: most } of stretchesOf(laps, pool)) {
+    for (const { stroke, pieces, run, lengthCount: most } of stretches) {
         for (const { distance, lengthCount, scale } of events) {
             if (stroke === null || lengthCount > most) break;
             if (pieces.length === 1 && lengthCount < most) continue;
