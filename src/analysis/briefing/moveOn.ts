@@ -1,7 +1,8 @@
 /** Chooses which one thing moves on from the set that was swum. */
 import type { NextStep } from '../../models/briefing';
 import type { Alike, Insight, InsightKind, LongSwim } from '../../models/insight';
-import { clamp, maxBy, mean, median } from '../../utils/maths';
+import { maxBy, mean, median } from '../../utils/maths';
+import { LEARNER_PACE_SEC } from '../insights/fastOnes';
 import type { CoachFacts } from '../insights/focus';
 import { type Group, paceIn } from '../insights/likeSwims';
 import { firstOf, isDescent, isEven, isSlower, lastOf } from '../insights/pacing';
@@ -10,6 +11,7 @@ import { slips } from '../insights/secondSet';
 import { gotQuicker } from '../insights/setDescended';
 import { PACED_FROM } from '../insights/setPhrases';
 import { swungAbout } from '../insights/splitRange';
+import { pacePer100 } from '../metrics/totals';
 import { workOf } from '../session/blocks';
 import {
     again,
@@ -30,6 +32,9 @@ import { leftOutOf } from './subject';
 const AMPLE_REST = { sec: 45, ofSwim: 0.8 };
 
 const SHORTEST_REST_CUT_SEC = 15;
+
+/** Times further than this from their mean were meant to differ. */
+const MEANT = 0.065;
 
 const SLOW_RUNG = { share: 0.02, secPer100: 2 };
 
@@ -93,13 +98,14 @@ function afterFade(
     });
     if (holdsABest || pacing === 'faded-but-last')
         return times.length > 1 ? tighten(today, times) : again(today, 'even-out');
-    const timeSec = clamp(median(times), mean(times), mean([mean(times), Math.max(...times)]));
-    return again(today, 'start-slower', { timeSec });
+    return again(today, 'start-slower');
 }
 
 /** Uneven times may have been asked for, or be other strokes, so the step leaves the quick ones alone. */
 function afterUneven(today: Today, { times, stroke, toldBy }: Alike): NextStep {
-    if (stroke === 'mixed' || toldBy === 'stroke')
+    const wereMeant =
+        !isEven(times, MEANT) && pacePer100(mean(times), today.wish.distance) < LEARNER_PACE_SEC;
+    if (stroke === 'mixed' || toldBy === 'stroke' || wereMeant)
         return quicker(today, 'compare') ?? again(today, 'consolidate');
     return tighten(today, times);
 }

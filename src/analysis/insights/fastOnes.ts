@@ -19,7 +19,7 @@ export const LEARNER_PACE_SEC = 125;
 /** The gap in a set's times that parts fast swims spread through it, fast swims together, and any from easy ones. */
 const GAP = { spread: 0.045, together: 0.09, easy: 0.15 };
 
-/** One swim this much slower than all the others was easy, or in another stroke. */
+/** One swim this far from all the others had another aim, or was in another stroke. */
 const ODD_ONE_OUT = 0.22;
 
 /** Those on the quick side of a gap that has two or more swims on each side. */
@@ -70,7 +70,10 @@ function onABeat(swims: readonly Repeat[], times: readonly number[]): Repeat[] |
     return isRegular ? swims.filter((_, index) => beats.includes(index)) : null;
 }
 
-function allButOne(swims: readonly Repeat[], times: readonly number[]): Repeat[] | null {
+function byAnOddOneOut(swims: readonly Repeat[], times: readonly number[]): Repeat[] | null {
+    const [quickestSec = 0, secondSec = 0] = [...times].sort((a, b) => a - b);
+    if (isSlower(secondSec, quickestSec, ODD_ONE_OUT))
+        return swims.filter(({ timeSec }) => timeSec === quickestSec);
     const nextSec = Math.max(...withoutSlowest(times));
     return isSlower(Math.max(...times), nextSec, ODD_ONE_OUT)
         ? swims.filter(({ timeSec }) => timeSec <= nextSec)
@@ -84,6 +87,6 @@ export function fastOnes(swims: NonEmpty<Repeat>): NonEmpty<Repeat> {
     if (isEven(times)) return swims;
     const fast =
         (swims.length >= LEAST_SWIMS && (beforeAGap(swims, times) ?? onABeat(swims, times))) ||
-        allButOne(swims, times);
+        byAnOddOneOut(swims, times);
     return fast && !isDescent(pacingOf(times)) ? (fast as NonEmpty<Repeat>) : swims;
 }

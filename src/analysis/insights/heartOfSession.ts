@@ -91,9 +91,7 @@ function threadBeyond(
 ): Repeat[] | null {
     const isLadder = told.some(hasRungs);
     const toldDistance = distanceIn(
-        workOf(told).filter((swim) =>
-            isWhole || isLadder ? isTelling(swim) && swim.stroke === key[0].stroke : key.includes(swim),
-        ),
+        workOf(told).filter((swim) => isTelling(swim) && swim.stroke === key[0].stroke),
     );
     const like = isLadder ? [] : likeThread(key, sets);
     const long = isWhole && key[0].distance < SHORTEST_LONG_SWIM ? [] : longThread(sets);
@@ -211,11 +209,16 @@ export function heartOfSession(
         );
     }
 
-    const isASmallPart = distanceIn(workOf(blocks)) * 4 <= distanceIn(workOf(sets));
+    const isASmallPart =
+        workOf(blocks).length < LEAST_FOR_A_VERDICT &&
+        distanceIn(workOf(blocks)) * 4 <= distanceIn(workOf(sets));
     return (
         around((group) => group.some(isRecord) && (isLongRecord || group.length > 1), sets) ??
         around(
-            (group) => group.length >= LEAST_FOR_A_VERDICT && distanceIn(group) >= key[0].distance,
+            (group) =>
+                group.length >= LEAST_FOR_A_VERDICT &&
+                distanceIn(group) >= key[0].distance &&
+                effortOf(group) <= effortOf(key) * OUTWEIGHS.effort,
             sets,
         ) ??
         (isASmallPart ? heartOf('swim', sets) : heart)

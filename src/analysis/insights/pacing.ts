@@ -110,10 +110,13 @@ function drifts(times: readonly number[]): boolean {
 function endsQuicker(times: readonly number[]): boolean {
     const { first, last } = thirds(times);
     const earlySec = mean(first);
+    const stepsBack = times.some((timeSec, index) =>
+        isSlower(timeSec, times[index - 1] ?? timeSec, BACK_ON_PACE),
+    );
     return (
         Math.max(...last) < earlySec &&
         isSlower(firstOf(times), lastOf(times), BACK_ON_PACE) &&
-        (last.length > 1 || lastOf(times) === Math.min(...times)) &&
+        (last.length > 1 || lastOf(times) === Math.min(...times) || !stepsBack) &&
         isSlower(earlySec, mean(last), CHANGE.quickened) &&
         mean(last) <= mean(times.slice(first.length, -last.length)) + NOISE_SEC / 2
     );

@@ -199,7 +199,7 @@ export function detect({ focus }: CoachFacts): SecondSet | null {
     return {
         kind: 'second_set',
         set: second.set,
-        mayLead: focus.key?.pacing === 'uneven',
+        mayLead: focus.key?.pacing === 'uneven' && second.share >= 1,
         third: third && third.share >= LEAST_IMPORTANCE.third ? third.set : null,
     };
 }

@@ -64,7 +64,7 @@ export const per100 = (paceSec: number) => `${formatClock(paceSec)} per 100`;
 /** Within their set: "the 300s", "the fast 100s", "the free 400s" or "the 400 free". */
 export function theSwims(repeats: Pick<Alike, 'distance' | 'stroke' | 'toldBy'>, count: number): string {
     const { distance, stroke, toldBy } = repeats;
-    if (count === 1) return `the ${nameSwims(repeats)}`;
+    if (count === 1) return `the ${toldBy === 'speed' ? `fast ${plural(distance, 1)}` : nameSwims(repeats)}`;
     const which =
         toldBy === 'one-easy'
             ? 'other '
