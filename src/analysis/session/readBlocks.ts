@@ -8,7 +8,7 @@ import { type Draft, draftOf } from './reading/draftBlock';
 import { findPatterns } from './reading/findPatterns';
 import { findTest } from './reading/findTest';
 import { joinSets } from './reading/joinSets';
-import { pickMainSet } from './reading/mainSet';
+import { pickMainSet, withLikeLines } from './reading/mainSet';
 import { withNextRounds } from './reading/nextRounds';
 import { blocksOfOutline, type Outline } from './reading/parts';
 import { meanOf, type MeasuredRepeat, repeatsOf, type Setting } from './reading/repeats';
@@ -43,12 +43,12 @@ function outlineOf(
     { pool, plan }: Setting,
     sessionEase: number,
 ): Outline {
-    const test = findTest(repeats);
+    const test = findTest(repeats, pool);
     const known = markedIn(repeats) ?? test;
     if (!known) {
         const sets = setsOf(repeats, pool, sessionEase);
         const drafts = sets.flat();
-        const main = withNextRounds(pickMainSet(sets, drafts), drafts);
+        const main = withLikeLines(withNextRounds(pickMainSet(sets, drafts), drafts), drafts);
         const start = main[0] ? drafts.indexOf(main[0]) : drafts.length;
         return { before: drafts.slice(0, start), main, after: drafts.slice(start + main.length) };
     }

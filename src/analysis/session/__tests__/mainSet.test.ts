@@ -25,6 +25,19 @@ describe('the main set', () => {
         expect(boardOf(`${rounds} 100@102 50@106 100@108 50@108`).at(-1)).toMatch(/^cool-down/);
     });
 
+    test('takes in a like line beside it where it is a small part of the swim', () => {
+        expect(mainText('800@100 5x100@82 2x250@85 6x50back@115 300@105')).toBe(
+            '5 × 100 free + 2 × 250 free',
+        );
+    });
+
+    test('is the whole of a long swim with pauses in it', () => {
+        const board = boardOf(
+            '225breast@160r12 475breast@169r13 75breast@166r17 550breast@172r15 100breast@176',
+        );
+        expect(board.filter((line) => !line.startsWith('main'))).toEqual([]);
+    });
+
     test('is the one that the swimmer marked, even against a test', () => {
         const swim = withMarks(swimFrom('500@112 400@88 300@125 200@85 4x50back@130'), 4, 7, {
             inMainSet: true,

@@ -197,6 +197,12 @@ describe('a 400 and 200 test', () => {
         expect([long.timeSec, short.timeSec]).toEqual([352, 168]);
     });
 
+    test.each(['375@94', '425@83'])('survives a 400 recorded as %s, but gives no times', (long) => {
+        const laps = `400@115r60 ${long}r300 200@84r60 200@120`;
+        expect(mainText(laps)).toBe('400 and 200 test');
+        expect(testOf(mainOf(laps))).toBeNull();
+    });
+
     test.each([
         ['with no recovery between', '500@112r60 400@88r20 200@85r60 150@125'],
         ['with a slower 200', session('400@88 300@125 200@90')],

@@ -5,7 +5,7 @@ import { meanOf } from './repeats';
 /** The most that two lines of one set differ in effort. Across strokes the measure is rougher. */
 const EFFORT_SLACK = 0.08;
 const OTHER_STROKE_SLACK = 0.11;
-const WARM_UP_SLOWER = 0.025;
+const WARM_UP_SLOWER = 0.02;
 
 /** The most that the lines of one set differ in size. */
 export const MOST_SIZE_RATIO = 3;

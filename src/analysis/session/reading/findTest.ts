@@ -1,7 +1,7 @@
 /** Recognises a 400 and a 200, each swum flat out with a full recovery between: the test of threshold pace. */
-import { isTechniqueWork } from '../../../models/swim';
+import { isTechniqueWork, type Pool } from '../../../models/swim';
 import { sumBy } from '../../../utils/maths';
-import { meanOf, type MeasuredRepeat } from './repeats';
+import { meanOf, type MeasuredRepeat, recount } from './repeats';
 
 const TEST_DISTANCES = { long: 400, short: 200 };
 
@@ -49,11 +49,35 @@ function quickestOf(repeats: readonly MeasuredRepeat[], wanted: number): number 
     return quickest;
 }
 
+/** The repeats, with any that is one length off a 400 taken as a miscounted 400. */
+function withLongRecounted(repeats: readonly MeasuredRepeat[], pool: Pool): readonly MeasuredRepeat[] {
+    const lengthCount = Math.round(TEST_DISTANCES.long / pool.length);
+    return repeats.map((repeat) => {
+        if (repeat.typed || Math.abs(repeat.lengthCount - lengthCount) !== 1) return repeat;
+        const recounted = { ...repeat };
+        recount(
+            recounted,
+            lengthCount,
+            { ...repeat, logPace: Math.log(repeat.timeSec / TEST_DISTANCES.long) },
+            pool,
+        );
+        return recounted;
+    });
+}
+
 /** The indexes of the test's two swims, in the order swum. Only the quickest of each distance can be one. */
-export function findTest(repeats: readonly MeasuredRepeat[]): [number, number] | null {
+export function findTest(recorded: readonly MeasuredRepeat[], pool: Pool): [number, number] | null {
+    const short = quickestOf(recorded, TEST_DISTANCES.short);
+    if (short < 0) return null;
+    const mayBeMiscounted = recorded.some(
+        ({ distance }) => Math.abs(distance - TEST_DISTANCES.long) === pool.length,
+    );
+    const repeats = mayBeMiscounted ? withLongRecounted(recorded, pool) : recorded;
     const long = quickestOf(repeats, TEST_DISTANCES.long);
-    const short = long < 0 ? -1 : quickestOf(repeats, TEST_DISTANCES.short);
-    if (short < 0 || Math.abs(long - short) > RECOVERY.mostRepeats + 1) return null;
+    if (long < 0 || Math.abs(long - short) > RECOVERY.mostRepeats + 1) return null;
     const swims: [number, number] = long < short ? [long, short] : [short, long];
-    return isTest(repeats, ...swims) ? swims : null;
+    if (!isTest(repeats, ...swims)) return null;
+    // The recount stands only now that it makes a test.
+    Object.assign(recorded[long] as MeasuredRepeat, repeats[long]);
+    return swims;
 }

@@ -2,7 +2,8 @@
 import { isTechniqueWork } from '../../../models/swim';
 import { clamp, meanBy, sumBy } from '../../../utils/maths';
 import type { Draft } from './draftBlock';
-import { type MeasuredRepeat, paceAsHundred } from './repeats';
+import { distanceBetween, isSameSort } from './effort';
+import { meanOf, type MeasuredRepeat, paceAsHundred } from './repeats';
 
 /** A line weighs its distance, times those of these that apply. */
 const WEIGHT = {
@@ -26,6 +27,13 @@ const LONE_SET = { leastShare: 0.3, leastDistance: 200, quicker: 0.08 };
 
 /** A line in the last part of a swim is likely its cool-down, unless it is far the hardest. */
 const LATE = { share: 0.25, weight: 0.5, unlessQuicker: 0.1 };
+
+/** A main set under this share of its swim may be only a part of the set. */
+const SMALL_SET = { share: 0.4, mostLines: 3 };
+const LIKE_LINE = { leastSize: 0.5, shortestRepeat: 75, slower: 0.03, quicker: 0.05 };
+
+/** Long pieces of one stroke, none far from their common pace, are one swim with pauses in it. */
+const ONE_SWIM = { leastPieces: 3, longPiece: 400, slower: 0.08, quicker: 0.05 };
 
 const LONG_SWIM = 800;
 const LONGEST_WARM_UP_SWIM = 500;
@@ -64,6 +72,25 @@ function weightOf(draft: Draft, quicker: number, total: number): number {
     return size * Math.exp(clamp(quicker, -EFFORT.most, EFFORT.most) * EFFORT.gain);
 }
 
+function isOneSwim(drafts: readonly Draft[]): boolean {
+    const pieces = drafts.flatMap(({ repeats }) => repeats);
+    if (
+        pieces.length < ONE_SWIM.leastPieces ||
+        !pieces.some(({ distance }) => distance >= ONE_SWIM.longPiece)
+    )
+        return false;
+    const pace = meanOf(pieces, 'logPace');
+    return pieces.every(
+        ({ stroke, logPace, early, typed }) =>
+            !typed &&
+            stroke === pieces[0]?.stroke &&
+            // It may start quickly. A slower start is a warm-up.
+            (early
+                ? logPace <= pace
+                : logPace - pace <= ONE_SWIM.slower && pace - logPace <= ONE_SWIM.quicker),
+    );
+}
+
 /** One of the sets or one of their lines; none in a swim with no structure. `drafts` are the sets' lines in order. */
 export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]): Draft[] {
     const eases = drafts.map(cautiousEaseOf);
@@ -71,6 +98,7 @@ export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]):
     const sessionEase =
         drafts.reduce((sum, { distance }, index) => sum + distance * (eases[index] ?? 0), 0) / total;
     const hasPatterns = drafts.some(({ repeats }) => repeats.length > 2);
+    if (!hasPatterns && isOneSwim(drafts)) return [...drafts];
 
     let main: Draft[] = [];
     let heaviest = 0;
@@ -101,4 +129,32 @@ export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]):
     if (!only || hasPatterns || main.length > 1 || only.distance >= total * LONE_SET.leastShare) return main;
     const isQuickFreestyle = only.line.strokes[0] === 'free' && sessionEase - only.ease >= LONE_SET.quicker;
     return isQuickFreestyle && only.distance >= LONE_SET.leastDistance ? main : [];
+}
+
+function isLikeLine(draft: Draft | undefined, core: Draft): boolean {
+    return (
+        draft !== undefined &&
+        draft.distance >= core.distance * LIKE_LINE.leastSize &&
+        draft.ease - core.ease <= LIKE_LINE.slower &&
+        core.ease - draft.ease < LIKE_LINE.quicker &&
+        !draft.repeats[draft.repeats.length >> 1]?.early &&
+        (draft.work[0]?.distance ?? 0) >= LIKE_LINE.shortestRepeat &&
+        draft.line.strokes.some((stroke) => core.line.strokes.includes(stroke)) &&
+        isSameSort(draft, core)
+    );
+}
+
+/** A small main set takes in the lines beside it that have its stroke and its effort. */
+export function withLikeLines(main: Draft[], drafts: readonly Draft[]): Draft[] {
+    if (!main[0]) return main;
+    const least = SMALL_SET.share * distanceBetween(drafts, -1, drafts.length);
+    const core = main.reduce((a, b) => (b.distance > a.distance ? b : a));
+    let start = drafts.indexOf(main[0]);
+    let end = start + main.length;
+    while (end - start < SMALL_SET.mostLines && distanceBetween(drafts, start - 1, end) < least) {
+        if (isLikeLine(drafts[end], core)) end++;
+        else if (isLikeLine(drafts[start - 1], core)) start--;
+        else break;
+    }
+    return drafts.slice(start, end);
 }

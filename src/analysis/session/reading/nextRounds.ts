@@ -4,7 +4,7 @@ import type { MeasuredRepeat } from './repeats';
 
 type Repeats = readonly MeasuredRepeat[];
 
-const ROUND = { shortest: 3, longest: 12, leastAlike: 0.75, slower: 0.04 };
+const ROUND = { shortest: 3, longest: 12, leastAlike: 0.65, slower: 0.04 };
 
 /** How many repeats from `first`, going `way`, are those of `period` before over again: most of a round, or none. */
 function echoLength(repeats: Repeats, first: number, way: 1 | -1, period: number): number {

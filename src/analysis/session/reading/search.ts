@@ -9,7 +9,7 @@ export const COST = {
     ladder: 3,
     pyramid: 3.2,
     spacedRungs: 4.8,
-    rounds: 2,
+    rounds: 2.3,
     step: 1,
 };
 const EASY_EDGE = { cost: 2.1, sameStroke: 0.11, otherStroke: 0.17 };
