@@ -10,6 +10,7 @@ import { findTest } from './reading/findTest';
 import { joinSets } from './reading/joinSets';
 import { pickMainSet, withLikeLines } from './reading/mainSet';
 import { withNextRounds } from './reading/nextRounds';
+import { asOneSwim } from './reading/oneSwim';
 import { blocksOfOutline, type Outline } from './reading/parts';
 import { meanOf, type MeasuredRepeat, repeatsOf, type Setting } from './reading/repeats';
 import { splitRepeats } from './reading/splitRepeats';
@@ -48,6 +49,8 @@ function outlineOf(
     if (!known) {
         const sets = setsOf(repeats, pool, sessionEase);
         const drafts = sets.flat();
+        const whole = asOneSwim(drafts);
+        if (whole) return { before: [], main: [whole], after: [] };
         const main = withLikeLines(withNextRounds(pickMainSet(sets, drafts), drafts), drafts);
         const start = main[0] ? drafts.indexOf(main[0]) : drafts.length;
         return { before: drafts.slice(0, start), main, after: drafts.slice(start + main.length) };

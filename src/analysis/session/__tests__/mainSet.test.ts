@@ -35,7 +35,7 @@ describe('the main set', () => {
         const board = boardOf(
             '225breast@160r12 475breast@169r13 75breast@166r17 550breast@172r15 100breast@176',
         );
-        expect(board.filter((line) => !line.startsWith('main'))).toEqual([]);
+        expect(board).toEqual(['main: 1,425 breast, in 5 laps']);
     });
 
     test('is the one that the swimmer marked, even against a test', () => {

@@ -3,7 +3,7 @@ import { isTechniqueWork } from '../../../models/swim';
 import { clamp, meanBy, sumBy } from '../../../utils/maths';
 import type { Draft } from './draftBlock';
 import { distanceBetween, isSameSort } from './effort';
-import { meanOf, type MeasuredRepeat, paceAsHundred } from './repeats';
+import { type MeasuredRepeat, paceAsHundred } from './repeats';
 
 /** A line weighs its distance, times those of these that apply. */
 const WEIGHT = {
@@ -31,9 +31,6 @@ const LATE = { share: 0.25, weight: 0.5, unlessQuicker: 0.1 };
 /** A main set under this share of its swim may be only a part of the set. */
 const SMALL_SET = { share: 0.4, mostLines: 3 };
 const LIKE_LINE = { leastSize: 0.5, shortestRepeat: 75, slower: 0.03, quicker: 0.05 };
-
-/** Long pieces of one stroke, none far from their common pace, are one swim with pauses in it. */
-const ONE_SWIM = { leastPieces: 3, longPiece: 400, slower: 0.08, quicker: 0.05 };
 
 const LONG_SWIM = 800;
 const LONGEST_WARM_UP_SWIM = 500;
@@ -72,25 +69,6 @@ function weightOf(draft: Draft, quicker: number, total: number): number {
     return size * Math.exp(clamp(quicker, -EFFORT.most, EFFORT.most) * EFFORT.gain);
 }
 
-function isOneSwim(drafts: readonly Draft[]): boolean {
-    const pieces = drafts.flatMap(({ repeats }) => repeats);
-    if (
-        pieces.length < ONE_SWIM.leastPieces ||
-        !pieces.some(({ distance }) => distance >= ONE_SWIM.longPiece)
-    )
-        return false;
-    const pace = meanOf(pieces, 'logPace');
-    return pieces.every(
-        ({ stroke, logPace, early, typed }) =>
-            !typed &&
-            stroke === pieces[0]?.stroke &&
-            // It may start quickly. A slower start is a warm-up.
-            (early
-                ? logPace <= pace
-                : logPace - pace <= ONE_SWIM.slower && pace - logPace <= ONE_SWIM.quicker),
-    );
-}
-
 /** One of the sets or one of their lines; none in a swim with no structure. `drafts` are the sets' lines in order. */
 export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]): Draft[] {
     const eases = drafts.map(cautiousEaseOf);
@@ -98,7 +76,6 @@ export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]):
     const sessionEase =
         drafts.reduce((sum, { distance }, index) => sum + distance * (eases[index] ?? 0), 0) / total;
     const hasPatterns = drafts.some(({ repeats }) => repeats.length > 2);
-    if (!hasPatterns && isOneSwim(drafts)) return [...drafts];
 
     let main: Draft[] = [];
     let heaviest = 0;
