@@ -135,8 +135,8 @@ export function followRounds(search: Search, start: number, period: number, line
                         ? TIE_BREAK.easyStart
                         : 0;
         } else {
-            const jump = unevenness(fellow, place);
-            if (jump > JUMP.least) cost += Math.min(JUMP.mostCost, jump * JUMP.cost);
+            const jump = Math.abs(fellow.like.ease - place.like.ease);
+            if (jump > JUMP.least && fellow.cost === 0) cost += Math.min(JUMP.mostCost, jump * JUMP.cost);
         }
         support += place.support;
         index = place.end;

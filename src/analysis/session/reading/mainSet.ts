@@ -124,14 +124,16 @@ function isLikeLine(draft: Draft | undefined, core: Draft): boolean {
 /** A small main set takes in the lines beside it that have its stroke and its effort. */
 export function withLikeLines(main: Draft[], drafts: readonly Draft[]): Draft[] {
     if (!main[0]) return main;
-    const least = SMALL_SET.share * distanceBetween(drafts, -1, drafts.length);
     const core = main.reduce((a, b) => (b.distance > a.distance ? b : a));
     let start = drafts.indexOf(main[0]);
     let end = start + main.length;
-    while (end - start < SMALL_SET.mostLines && distanceBetween(drafts, start - 1, end) < least) {
-        if (isLikeLine(drafts[end], core)) end++;
-        else if (isLikeLine(drafts[start - 1], core)) start--;
-        else break;
+    while (end - start < SMALL_SET.mostLines) {
+        const takesNext = isLikeLine(drafts[end], core);
+        if (!takesNext && !isLikeLine(drafts[start - 1], core)) break;
+        const total = sumBy(drafts, ({ distance }) => distance);
+        if (distanceBetween(drafts, start - 1, end) >= SMALL_SET.share * total) break;
+        if (takesNext) end++;
+        else start--;
     }
     return drafts.slice(start, end);
 }

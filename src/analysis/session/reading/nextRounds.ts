@@ -42,7 +42,8 @@ export function withNextRounds(main: Draft[], drafts: readonly Draft[]): Draft[]
     if (!main[0] || (main.length === 1 && main[0].line.steps.length === 1)) return main;
     const start = drafts.indexOf(main[0]);
     const end = start + main.length;
-    const repeats = drafts.flatMap((draft) => draft.repeats);
+    const repeats: MeasuredRepeat[] = [];
+    drafts.forEach((draft) => repeats.push(...draft.repeats));
     const first = repeats.indexOf(main[0].repeats[0] as MeasuredRepeat);
     const count = main.reduce((sum, draft) => sum + draft.repeats.length, 0);
 

@@ -21,7 +21,7 @@ function endOfWay(drafts: readonly Draft[], start: number, way: number): number 
     let end = start;
     let last = drafts[start] as Draft;
     let steps = stepsOf(last, way);
-    let loneSwims = isLone(last) ? 1 : 0;
+    let loneSwims = last.repeats.length === 1 ? 1 : 0;
     for (
         let index = start + 1;
         steps > 0 && index <= end + 1 + BETWEEN.mostLines && index < drafts.length;
@@ -61,7 +61,7 @@ function endOfWay(drafts: readonly Draft[], start: number, way: number): number 
 
 /** The last line of the progression that starts at `start`, or `start` where none does. */
 export function endOfProgression(drafts: readonly Draft[], start: number): number {
-    if (start === drafts.length - 1) return start;
+    if (start === drafts.length - 1 || drafts[start]?.line.shape === 'rounds') return start;
     return Math.max(endOfWay(drafts, start, 1), endOfWay(drafts, start, -1));
 }
 

@@ -100,9 +100,11 @@ function measured(
 function placeByTime(repeats: readonly MeasuredRepeat[], pool: Pool): void {
     const usual = meanOf(repeats, 'ease');
     const quickest = usual - BY_TIME.tooQuick;
-    repeats.forEach((repeat, index) => {
+    for (let index = 0; index < repeats.length; index++) {
+        const repeat = repeats[index] as MeasuredRepeat;
         repeat.oddness = Math.abs(repeat.ease - usual);
-        if (repeat.ease >= quickest || repeat.typed || repeat.swum[0].confirmed || repeat.swum[0].kit) return;
+        if (repeat.ease >= quickest || repeat.typed || repeat.swum[0].confirmed || repeat.swum[0].kit)
+            continue;
         const [a, b] = repeats
             .slice(Math.max(0, index - BY_TIME.view), index + BY_TIME.view + 1)
             .filter(
@@ -112,11 +114,12 @@ function placeByTime(repeats: readonly MeasuredRepeat[], pool: Pool): void {
                     Math.abs(Math.log(timeSec / repeat.timeSec)) < BY_TIME.slack,
             );
         if (a && b) recount(repeat, a.lengthCount, a, pool);
-    });
+    }
 }
 
 function markEarly(repeats: readonly MeasuredRepeat[]): void {
-    const total = repeats.reduce((sum, { distance }) => sum + distance, 0);
+    let total = 0;
+    for (let index = 0; index < repeats.length; index++) total += repeats[index]?.distance ?? 0;
     let warmUpLeft = Math.min(USUAL_WARM_UP.most, total * USUAL_WARM_UP.share);
     for (let index = 0; warmUpLeft > 0; index++) {
         const repeat = repeats[index] as MeasuredRepeat;

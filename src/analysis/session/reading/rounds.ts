@@ -21,11 +21,7 @@ function mayBeFlaw(
 ): boolean {
     const missing = (counts[model] ?? 0) - (counts[other] ?? Infinity);
     if (missing === counts[other + 1]) return next === undefined || next === counts[other + 2];
-    return (
-        missing <= MOST_LENGTHS_OUT &&
-        -missing <= MOST_LENGTHS_OUT &&
-        (next === undefined || next === counts[other + 1])
-    );
+    return (next === undefined || next === counts[other + 1]) && Math.abs(missing) <= MOST_LENGTHS_OUT;
 }
 
 /** Whether the same round came just before, from where it has been followed already at no more cost. */
