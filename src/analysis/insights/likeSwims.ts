@@ -118,6 +118,7 @@ const hasSwimsBetween = ({ steps }: Line) => steps.some(({ between }) => between
 /** Like swims, the most important first, and those that only come between the others last. */
 export function groupsIn(blocks: readonly SwumBlock[]): Group[] {
     const groups = alikeRepeats(blocks).filter((group): group is Group => group.every(isTelling));
+    if (groups.length < 2) return groups.map(fastOnes);
     const hasSeveralStrokes = groups.some(([{ stroke }]) => stroke !== groups[0]?.[0].stroke);
     const ranked = byImportance((hasSeveralStrokes ? groups.map(sureOnes) : groups).map(fastOnes));
     if (!blocks.some(hasSwimsBetween)) return ranked;

@@ -163,7 +163,7 @@ const fadesAsAGroup = (group: readonly number[]) => isSlower(lastOf(group), firs
 
 /** Sets such as "3 × (4 × 50), descend 1 to 4", whether or not anything lay between the groups. */
 function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pacing' | 'groups'> | null {
-    if (times.length < LEAST_FOR_A_VERDICT * 2) return null;
+    if (times.length < LEAST_FOR_A_VERDICT * 2 || isEven(times, BACK_ON_PACE)) return null;
     const equalGroups = GROUP_SIZES.filter((size) => times.length % size === 0).map((size) =>
         new Array<number>(times.length / size).fill(size),
     );
