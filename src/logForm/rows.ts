@@ -55,7 +55,7 @@ function extentChange({ lengths, distance }: LogRow, pool: Pool): LapChange {
 }
 
 /** The keys that would give a lap's figure. */
-export function entryOfLap(lap: Lap, field: RowField, pool: Pool): string {
+function entryOfLap(lap: Lap, field: RowField, pool: Pool): string {
     const { lengthCount, timeSec, strokeCount, restSec, sendOffSec } = lap;
     const hasTime = timeSec > 0 && !lap.timeEstimated;
     switch (field) {

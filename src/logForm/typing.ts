@@ -20,7 +20,7 @@ export interface Typing {
 }
 
 /** The table's typed columns, in the order in which Next visits them. */
-export const COLUMNS = ['reps', 'extent', 'time', 'strokes', 'gap'] as const;
+const COLUMNS = ['reps', 'extent', 'time', 'strokes', 'gap'] as const;
 export type Column = (typeof COLUMNS)[number];
 
 export function columnOf(field: RowField): Column {
@@ -28,7 +28,7 @@ export function columnOf(field: RowField): Column {
     return field === 'rest' || field === 'sendOff' ? 'gap' : field;
 }
 
-export function cellIn({ form, extent, gap }: Typing, row: RowPlace, column: Column): Cell {
+function cellIn({ form, extent, gap }: Typing, row: RowPlace, column: Column): Cell {
     if (column === 'gap') return { row, field: gapFieldOf(rowAt(form, row), form.pool) ?? gap };
     if (column !== 'extent') return { row, field: column };
     return { row, field: row !== 'whole' ? extent : form.whole.lengths ? 'lengths' : 'distance' };

@@ -1,14 +1,13 @@
 /** One swim in a many-swim preview, marked when it needs a look. The rows together look like one card. */
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { distanceOf } from '../../analysis/metrics/totals';
-import { themedStyles } from '../../hooks/ui/useTheme';
 import type { BatchSwim } from '../../services/import/batch';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 import { type Day, formatStart } from '../../utils/days';
 import { formatClock, formatCount, formatDistance } from '../../utils/format';
 import AppText from '../common/AppText';
+import CardSlice from '../common/CardSlice';
 import Chip from '../common/Chip';
-import Divider from '../common/Divider';
 import Icon from '../common/Icon';
 import IconTile from '../common/IconTile';
 import Row from '../common/Row';
@@ -36,7 +35,6 @@ export default function BatchRow({
     onOpen,
     onAskDuplicate,
 }: BatchRowProps) {
-    const styles = useStyles();
     const { swim, file, duplicate, choice = 'skip', isLeftOut } = entry;
     const { startAt } = swim;
     const title = startAt === null ? `No date in ${file.name}` : formatStart({ ...swim, startAt }, today);
@@ -46,9 +44,8 @@ export default function BatchRow({
         !swim.totalsOnly && formatCount(swim.fileLapCount, 'lap'),
     ];
     return (
-        <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
-            {!isFirst && <Divider />}
-            <Row>
+        <CardSlice isFirst={isFirst} isLast={isLast} style={[isFirst && styles.first, isLast && styles.last]}>
+            <Row style={styles.row}>
                 <Tap onPress={onOpen} style={styles.swim}>
                     <IconTile
                         name={duplicate ? 'content-copy' : SOURCE_ICONS[swim.source]}
@@ -79,29 +76,13 @@ export default function BatchRow({
                     />
                 )}
             </Row>
-        </View>
+        </CardSlice>
     );
 }
 
-const useStyles = themedStyles((colors) => ({
-    card: {
-        paddingHorizontal: space.md,
-        borderLeftWidth: 1,
-        borderRightWidth: 1,
-        borderColor: colors.raised,
-        backgroundColor: colors.card,
-    },
-    first: {
-        marginTop: space.sm,
-        borderTopWidth: 1,
-        borderTopLeftRadius: radius.card,
-        borderTopRightRadius: radius.card,
-    },
-    last: {
-        marginBottom: space.md,
-        borderBottomWidth: 1,
-        borderBottomLeftRadius: radius.card,
-        borderBottomRightRadius: radius.card,
-    },
+const styles = StyleSheet.create({
+    row: { paddingHorizontal: space.md },
+    first: { marginTop: space.sm },
+    last: { marginBottom: space.md },
     swim: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-}));
+});

@@ -8,10 +8,10 @@ import { useDay } from '../../hooks/ui/useDay';
 import type { WorkoutFilter } from '../../models/views';
 import type { Day } from '../../utils/days';
 import Button from '../common/Button';
+import CardSlice from '../common/CardSlice';
 import EmptyState from '../common/EmptyState';
 import Loaded from '../common/Loaded';
 import { pageContent } from '../common/Page';
-import CardSlice from '../history/CardSlice';
 import GroupHeading from './GroupHeading';
 import WorkoutRow from './WorkoutRow';
 

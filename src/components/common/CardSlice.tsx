@@ -1,20 +1,27 @@
 /** One row's share of a card, for lists too long to draw as one `ListGroup`. */
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import { radius, space } from '../../theme';
-import Divider from '../common/Divider';
+import Divider from './Divider';
 
 export interface PlaceOnCard {
     isFirst: boolean;
     isLast: boolean;
 }
 
-export default function CardSlice({ isFirst, isLast, children }: PlaceOnCard & { children: ReactNode }) {
+interface CardSliceProps extends PlaceOnCard {
+    /** Whether a line parts it from the row above. */
+    hasLine?: boolean;
+    style?: StyleProp<ViewStyle>;
+    children: ReactNode;
+}
+
+export default function CardSlice({ isFirst, isLast, hasLine = !isFirst, style, children }: CardSliceProps) {
     const styles = useStyles();
     return (
-        <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
-            {!isFirst && (
+        <View style={[styles.slice, isFirst && styles.first, isLast && styles.last, style]}>
+            {hasLine && (
                 <View style={styles.between}>
                     <Divider />
                 </View>
