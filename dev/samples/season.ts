@@ -26,15 +26,14 @@ const DIARY: Record<number, Pick<Swim, 'note' | 'effort'> & { session?: SampleSe
     179: { session: PACE_TEST, note: 'First test with the squad', effort: 9 },
 };
 
-const EASY_EFFORT = 1.1;
+const BACKSTROKE_LENGTH_SEC = { atFirst: 24.4, atLast: 25.6 };
 
-/** Easy swimming, and backstroke, which this swimmer never works at, get no quicker over the season. */
-function withEasySetsSlowed(session: SampleSession, by: number): SampleSession {
+function withBackstrokeScaled(session: SampleSession, by: number): SampleSession {
     return session.map(([reps, lengths, stroke, effort, restSec]) => [
         reps,
         lengths,
         stroke,
-        effort >= EASY_EFFORT || stroke === 'back' ? effort * by : effort,
+        stroke === 'back' ? effort * by : effort,
         restSec,
     ]);
 }
@@ -54,18 +53,12 @@ function seasonSwims(now: number): Swim[] {
             seconds: 0,
             milliseconds: 0,
         });
-        const fitness =
-            LENGTH_SEC.atLast + ((LENGTH_SEC.atFirst - LENGTH_SEC.atLast) * daysAgo) / SEASON_DAYS;
-        const offDay = daysAgo === 0 ? 0 : 0.3 + random() * 0.7;
-        return {
-            ...generateSwim(
-                withEasySetsSlowed(session, LENGTH_SEC.atFirst / fitness),
-                Math.min(now, morning.getTime()),
-                fitness + offDay,
-                random,
-            ),
-            ...remarks,
-        };
+        const onTheDay = ({ atFirst, atLast }: typeof LENGTH_SEC) =>
+            atLast + ((atFirst - atLast) * daysAgo) / SEASON_DAYS;
+        const lengthSec = onTheDay(LENGTH_SEC) + (daysAgo === 0 ? 0 : 0.3 + random() * 0.7);
+        // This swimmer only cools down on their back, so that gets no quicker with the rest.
+        const swum = withBackstrokeScaled(session, onTheDay(BACKSTROKE_LENGTH_SEC) / lengthSec);
+        return { ...generateSwim(swum, Math.min(now, morning.getTime()), lengthSec, random), ...remarks };
     });
 }
 

@@ -23,5 +23,5 @@ export default function StatTile({ label, term, value, unit }: StatTileProps) {
 }
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, minWidth: '28%', alignSelf: 'stretch', gap: 2, padding: space.md },
+    tile: { flexGrow: 1, minWidth: '22%', alignSelf: 'stretch', gap: 2, padding: space.md },
 });
