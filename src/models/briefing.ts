@@ -97,7 +97,9 @@ const nextStepSchema = z.object({
     savedSec: z.optional(z.number()),
     /** How much slower its time is than was wished, to stay within reach. */
     easedSec: z.optional(z.number()),
-    /** The time for each round's work, where that is the aim. */
+    /** The session had more like swims than these. */
+    isPart: z.optional(z.boolean()),
+    /** The time for each round, where that is the aim. */
     roundSec: z.optional(z.number()),
     focusSet: focusSetSchema,
 });

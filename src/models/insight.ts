@@ -11,7 +11,7 @@ const stroke = z.enum(STROKES);
 const raceStroke = z.enum(RACE_STROKES);
 
 /** How three or more like swims went. `in-groups` is a pattern that starts again with each group. */
-export const PACINGS = [
+const PACINGS = [
     'held',
     'held-but-one',
     'fast-last',
@@ -24,7 +24,6 @@ export const PACINGS = [
     'faded-but-last',
     'uneven',
 ] as const;
-export type Pacing = (typeof PACINGS)[number];
 
 /** Trusted swims of one distance and stroke, such as the 300s of a ladder. */
 export const alikeSchema = z.object({
@@ -106,7 +105,12 @@ const fact = <Kind extends string, Shape extends z.core.$ZodLooseShape>(kind: Ki
     z.object({ kind: z.literal(kind), ...shape });
 
 export const insightSchema = z.discriminatedUnion('kind', [
-    fact('pr', { record: bestTimeSchema, others: z.array(bestTimeSchema), isIncidental: z.boolean() }),
+    fact('pr', {
+        record: bestTimeSchema,
+        others: z.array(bestTimeSchema),
+        isIncidental: z.boolean(),
+        isToConfirm: z.optional(z.boolean()),
+    }),
     fact('test', { stroke, longSec: number, shortSec: number, paceSec: numberOrNull, laps: lapRangeSchema }),
     againstPlanSchema,
     fact('set_held', { repeats: alikeSchema }),

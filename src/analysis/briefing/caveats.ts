@@ -52,7 +52,7 @@ function leftOutCaveat(
         estimated: `untimed ${swims}`,
         kit: `${swims} with kit`,
         excluded: `${swims} that you chose not to count`,
-        broken: `${swims} recorded in parts`,
+        broken: `${swims} that may have been recorded in parts`,
         other: `${swims} recorded as ${formatDistance(distance, pool.unit)}${count > 1 ? ' in all' : ` in ${spokenSplit(timeSec)}`}`,
     };
     const until = why === 'doubted' ? ` until you check ${them}` : '';

@@ -141,14 +141,19 @@ export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readon
         };
 
     const mended =
-        (kinds.has('set_held') && stopSlip(facts, said)) ||
+        stopSlip(facts, said) ||
         (kinds.has('long_rests') && lessRest(today)) ||
         (ladder?.trend === 'varied' && liftSlowRung(facts));
     if (mended) return mended;
-    if (gotQuicker(key))
-        return (
-            quicker(today, isDescent(key) ? 'descend-again' : 'hold-quicker') ?? again(today, 'consolidate')
-        );
+    if (gotQuicker(key)) {
+        const startedSlow = firstOf(key.times) > mean(key.times);
+        const reason = isDescent(key)
+            ? 'descend-again'
+            : startedSlow && facts.focus.ladder.length === 0
+              ? 'hold-quicker'
+              : 'quicker';
+        return quicker(today, reason) ?? again(today, 'consolidate');
+    }
     if (key.pacing === 'held-but-one' && lastOf(key.times) === Math.max(...key.times))
         return again(today, 'to-the-end');
     if (key.pacing === 'uneven') return afterUneven(today, key);

@@ -1,7 +1,7 @@
 /** The small steps that can be taken from the set that was swum. Each is null where it doesn't suit. */
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import type { Alike } from '../../models/insight';
-import type { SwumBlock } from '../../models/session';
+import type { Repeat, SwumBlock } from '../../models/session';
 import { clamp, mean, median } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
 import type { CoachFacts } from '../insights/focus';
@@ -25,6 +25,7 @@ const GROWS = { belowReps: 10, belowDistance: 1600, fromTwoUpTo: 200, inPairsUpT
 const QUICKER = { secPer100: 1, shortest: 50 };
 
 const NEAR_A_RECORD = 0.025;
+const LIKE_PACE = 0.06;
 
 /** Of the reference pace. */
 const STEADY = 1.08;
@@ -48,6 +49,8 @@ export interface Today {
     wish: Wish & { timeSec: number };
     /** They hold a new record, which another pool's times can't make easy to beat. */
     isAtBest: boolean;
+    /** More swims of this distance and pace were swum outside the set. */
+    isPart: boolean;
     /** The lines to swim again, or none where those swims are the whole set. */
     blocks: readonly SwumBlock[];
 }
@@ -86,7 +89,19 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
 
     // Laps that the watch called mixed are no proof of what the swimmer can do in one stroke.
     const isBeyondItsStroke = isPlain && withinReach(wish, timeSec, facts) > Math.ceil(timeSec) + 1;
+    const isAnother = (other: Repeat) =>
+        other.distance === distance &&
+        Math.abs(other.timeSec / timeSec - 1) <= LIKE_PACE &&
+        !swum.includes(other);
     return {
+        isPart: facts.focus.sets.some(({ part, laps, repeats }) =>
+            (part !== 'warm-up'
+                ? repeats
+                : laps.last + 1 === group[0].laps.first
+                  ? repeats.slice(-1)
+                  : []
+            ).some(isAnother),
+        ),
         facts,
         isAtBest: facts.records.some(
             (record) =>
@@ -101,7 +116,7 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
 }
 
 export function again(
-    { facts, wish, blocks }: Today,
+    { facts, wish, blocks, isPart }: Today,
     reason: NextStepReason,
     change: Partial<Wish> = {},
 ): NextStep {
@@ -111,7 +126,7 @@ export function again(
             ? askForBlocks(reason, blocks, wanted, facts)
             : askForRepeats(reason, wanted, facts);
     const easedSec = Math.floor((step.key.targetSec ?? 0) - (wanted.timeSec ?? Infinity));
-    return easedSec > 0 ? { easedSec, ...step } : step;
+    return { isPart, easedSec: Math.max(0, easedSec), ...step };
 }
 
 /** A step is not taken at a slower time than it wanted. */
@@ -151,14 +166,20 @@ export function moreRepeats(today: Today, whateverItsSize = false): NextStep | n
     const { reps, distance } = today.wish;
     const hasRoom = reps < GROWS.belowReps && reps * distance < GROWS.belowDistance;
     const isSmallStep = reps > 2 || (reps === 2 && distance <= GROWS.fromTwoUpTo);
-    if (today.blocks.length > 0 || !isSmallStep || !(hasRoom || whateverItsSize)) return null;
+    if (today.blocks.length > 0 || today.isPart || !isSmallStep || !(hasRoom || whateverItsSize)) return null;
     const more = distance <= GROWS.inPairsUpTo && reps >= GROWS.inPairsFrom && reps % 2 === 0 ? 2 : 1;
     return again(today, 'add-repeat', { reps: reps + more });
 }
 
 export function anotherRound(today: Today): NextStep | null {
     const [block] = today.blocks;
-    if (!block || today.blocks.length > 1 || block.rounds < 3 || lineDistance(block) >= GROWS.belowDistance)
+    if (
+        !block ||
+        today.isPart ||
+        today.blocks.length > 1 ||
+        block.rounds < 3 ||
+        lineDistance(block) >= GROWS.belowDistance
+    )
         return null;
     const step = again(today, 'add-round');
     const rounds = block.rounds + 1;

@@ -127,12 +127,13 @@ function withoutTimes(facts: CoachFacts, said: readonly Insight[]): NextStep {
     if (facts.swim.totalsOnly) return afterTotals(facts);
     if (!why) return askForRepeats('full-stroke', modestSet(facts, DRILL_SET.distance), facts);
 
+    const sound = said.find((insight) => insight.kind === 'sound_lengths');
     const isAllTooQuick = facts.doubts.every(({ kind }) => kind === 'beats-best');
     const set =
-        facts.focus.scope === 'swim' || (why === 'doubted' && distanceIn(swims) * 2 < distanceOf(facts.swim))
+        facts.focus.scope === 'swim' ||
+        (why === 'doubted' && !sound && distanceIn(swims) * 2 < distanceOf(facts.swim))
             ? modestSet(facts)
             : evenedOut(swims, maxBy(swims, ({ distance }) => distance)?.stroke ?? 'free', facts);
-    const sound = said.find((insight) => insight.kind === 'sound_lengths');
     if (why === 'estimated' && swimsUntimed(facts)) {
         const more =
             set.reps > 2

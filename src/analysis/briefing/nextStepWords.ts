@@ -122,7 +122,7 @@ export function describeNextStep(step: NextStep, subject: Subject): Briefing['ne
             ? ''
             : subject.isSpreadOut
               ? ' (same swims between)'
-              : subject.scope === 'core'
+              : subject.scope === 'core' || step.isPart
                 ? ' (the rest of the session as today)'
                 : '';
     const round = step.roundSec ? `, each round in ${spokenTime(step.roundSec)}` : '';

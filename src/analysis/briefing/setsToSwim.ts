@@ -52,7 +52,7 @@ export function soundReference({ reference, focus, swim }: CoachFacts): Referenc
 
 function zoneFor({ distance, feel }: Wish, targetSec: number | null, facts: CoachFacts): Zone {
     const { reference, paceOffer, session, swim } = facts;
-    const isSprint = session.kind === 'sprint' && distance <= LONGEST_SPRINT;
+    const isSprint = reference !== null && session.kind === 'sprint' && distance <= LONGEST_SPRINT;
     const pace = reference?.provisional ? paceOffer : soundReference(facts);
     if (!targetSec || !pace) return feel ?? (isSprint ? 5 : 2);
     const zone = zoneOf(pacePer100(targetSec, toMetres(distance, swim.pool.unit)), pace.secPer100M);

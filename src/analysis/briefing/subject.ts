@@ -68,7 +68,8 @@ export function subjectOf(facts: CoachFacts): Subject {
         ),
         lines,
         key: focus.isLoose ? null : key,
-        paceSec,
+        // With no set to name, a pace reads as the whole swim's.
+        paceSec: lines.length > 0 || blocks.length === focus.sets.length ? paceSec : null,
         hasTimes: key !== null,
         restSec: lines.length > 0 && focus.scope !== 'thread' ? steadyRestSec(blocks) : null,
         leftOut,

@@ -158,7 +158,8 @@ export function describeSubject(
     const isOutshone =
         subject.scope !== 'main' &&
         insights.some((insight) => insight.kind === 'fastest_swims' && insight.lead);
-    const isAGuess = toCheck && sumBy(lines, lineDistance) !== subject.mainDistance;
+    const isAGuess =
+        subject.leftOut?.why === 'broken' || (toCheck && sumBy(lines, lineDistance) !== subject.mainDistance);
     const set = `${isAGuess ? 'what looks like ' : ''}${aSet(lines)}${subject.isSpreadOut ? ' (with other swims between)' : ''}`;
     return {
         headlines: [

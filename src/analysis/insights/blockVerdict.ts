@@ -8,7 +8,7 @@ import { gotQuicker } from './setDescended';
 import { wasHeld } from './setHeld';
 import { plural } from './setPhrases';
 
-export interface BlockVerdict {
+interface BlockVerdict {
     /** "Held", or "300s descended" where the block has other swims too. */
     label: string;
     term: TermKey;

@@ -15,7 +15,7 @@ import {
     paceIn,
 } from './likeSwims';
 import { LEAST_FOR_A_VERDICT } from './pacing';
-import { blockOfThread, likeThread, longThread, SHORTEST_LONG_SWIM } from './threads';
+import { blockOfThread, leavesNoneOut, likeThread, longThread, SHORTEST_LONG_SWIM } from './threads';
 
 export interface Heart {
     scope: Scope;
@@ -50,6 +50,8 @@ export function isSure(block: SwumBlock): boolean {
     if (isPlain(block)) return true;
     const work = workOf([block]);
     if (shape === 'ladder' && strokes.length > 2 && !isMostlyFree(work)) return false;
+    // Two rounds can't show that laps with no known rest between them were one swim.
+    if (block.rounds === 2 && work.some(({ trusted, swum }) => !trusted && swum.length > 1)) return false;
     return (
         work.every(({ distance }) => distance === work[0]?.distance) ||
         work.filter(({ trusted }) => !trusted).length * 4 <= work.length
@@ -79,6 +81,9 @@ function isOneSet(main: readonly SwumBlock[], groups: readonly Group[]): boolean
 function heartOf(scope: Scope, blocks: readonly SwumBlock[]): Heart {
     return { scope, blocks, groups: groupsIn(blocks) };
 }
+
+const withNoSet = (sets: readonly SwumBlock[]) =>
+    heartOf('swim', sets.some(isWork) ? sets.filter(isWork) : sets);
 
 const heartOfThread = (thread: readonly Repeat[]) => heartOf('thread', [blockOfThread(thread)]);
 
@@ -124,7 +129,7 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
     const groups = byImportance(middle.flatMap((block) => groupsIn([block])));
     const [key] = groups;
     const isWhole = isOneSet(main, groups) || (!key && main.length === 1 && main[0]?.shape !== 'mixed');
-    if (!key) return isWhole ? heartOf('main', main) : heartOf('swim', middle);
+    if (!key) return isWhole ? heartOf('main', main) : withNoSet(sets);
 
     const longest = main.length > 1 && main.find((block) => dwarfs(block, key));
     if (longest) return heartOf('core', [longest]);
@@ -139,7 +144,9 @@ function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Hear
         threadBeyond(key, core, isWhole, sets);
     if (swims) return heartOfThread(swims);
     if (core.length > 0) return set;
-    return key.length > 1 && main.length > 0 ? heartOfThread(key) : heartOf('swim', middle);
+    return key.length > 1 && main.length > 0 && leavesNoneOut(key, sets)
+        ? heartOfThread(key)
+        : withNoSet(sets);
 }
 
 /** The set that the first of the wanted like swims carry, or else those swims alone. */
@@ -153,9 +160,9 @@ function around(isWanted: (group: Group) => boolean, sets: readonly SwumBlock[])
         'core',
         sets.filter((block) => block.repeats.includes(group[0]) && isSure(block)),
     );
-    return heart.groups[0]?.includes(group[0])
-        ? heart
-        : heartOfThread(group.filter(({ timeSec }) => timeSec <= quickestSec * (1 + SAME_AIM * 2)));
+    if (heart.groups[0]?.includes(group[0])) return heart;
+    const quickest = group.filter(({ timeSec }) => timeSec <= quickestSec * (1 + SAME_AIM * 2));
+    return leavesNoneOut(quickest, sets) ? heartOfThread(quickest) : null;
 }
 
 /** Long swims of chance distances in one stroke, timed by the length, and next to nothing else. */

@@ -19,7 +19,7 @@ import type { Voice, Wording } from './wording';
 type LadderPace = InsightOf<'ladder_pace'>;
 
 const HELD = { eachRung: 0.02, pair: 0.01, acrossAPyramid: 0.025, eachSwim: 0.045 };
-const QUICKENED = 0.03;
+const QUICKENED = { inAll: 0.03, eachStepSec: 0.7 };
 
 const MOST_RUNGS_LISTED = 3;
 
@@ -33,8 +33,8 @@ function quickens(rungs: readonly Rung[]): boolean {
     const paces = rungs.map(({ paceSec }) => paceSec);
     return (
         rungs.length >= LEAST_FOR_A_VERDICT &&
-        isSlower(firstOf(paces), lastOf(paces), QUICKENED) &&
-        paces.every((paceSec, index) => paceSec < (paces[index - 1] ?? Infinity))
+        isSlower(firstOf(paces), lastOf(paces), QUICKENED.inAll) &&
+        paces.every((paceSec, index) => paceSec <= (paces[index - 1] ?? Infinity) - QUICKENED.eachStepSec)
     );
 }
 

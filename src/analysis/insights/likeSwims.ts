@@ -7,16 +7,7 @@ import { meanBy, median, roundFloatError } from '../../utils/maths';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, workOf } from '../session/blocks';
 import { fastOnes } from './fastOnes';
-import {
-    areAllOne,
-    isDescent,
-    isEven,
-    isSlower,
-    LEAST_FOR_A_VERDICT,
-    pacingOf,
-    rangeOf,
-    slidesSteadily,
-} from './pacing';
+import { areAllOne, isDescent, isEven, LEAST_FOR_A_VERDICT, pacingOf, slidesSteadily } from './pacing';
 
 export type Group = NonEmpty<Repeat>;
 
@@ -32,7 +23,6 @@ const OF_FREESTYLE: Partial<Record<Stroke, number>> = { fly: 1.03, im: 1.07, bac
 /** A swim that is left out was a like one if its time is this near theirs. */
 const NEARLY_ALIKE = 0.06;
 
-const FITS_IN = 0.01;
 const LEVEL = 0.018;
 
 export const isWork = ({ part }: SwumBlock) => part === 'main' || part === 'other';
@@ -103,14 +93,10 @@ export function byImportance(groups: Group[]): Group[] {
 
 export const isAsRecorded = ({ stroke, swum }: Repeat) => swum[0]?.stroke === stroke;
 
-/** Among several strokes, a lap that the watch called something else may well be, unless its time fits in. */
+/** Among several strokes, a lap that the watch called something else may well be. */
 function sureOnes(group: Group): Group {
-    const sure = group.filter(isAsRecorded);
-    if (sure.length === group.length || sure.length === 0) return group;
-    const { quickestSec, slowestSec } = rangeOf(sure.map(({ timeSec }) => timeSec));
-    return group.filter(
-        ({ timeSec }) => !isSlower(quickestSec, timeSec, FITS_IN) && !isSlower(timeSec, slowestSec, FITS_IN),
-    ) as Group;
+    const [first, ...others] = group.filter(isAsRecorded);
+    return first ? [first, ...others] : group;
 }
 
 const hasSwimsBetween = ({ steps }: Line) => steps.some(({ between }) => between);

@@ -116,7 +116,7 @@ function endsQuicker(times: readonly number[]): boolean {
     return (
         Math.max(...last) < earlySec &&
         isSlower(firstOf(times), lastOf(times), BACK_ON_PACE) &&
-        (last.length > 1 || lastOf(times) === Math.min(...times) || !stepsBack) &&
+        (last.length > 1 || !stepsBack) &&
         isSlower(earlySec, mean(last), CHANGE.quickened) &&
         mean(last) <= mean(times.slice(first.length, -last.length)) + NOISE_SEC / 2
     );
@@ -153,13 +153,19 @@ function areDescents(groups: readonly number[][], areGiven: boolean): boolean {
         );
     const full = groups.filter(({ length }) => length > 2);
     return (
-        full.length > (full.flat().length < groups.flat().length - 1 ? 2 : 1) &&
+        full.length > (full.length < groups.length ? 2 : 1) &&
         full.every((group) => descendsAsAGroup(group) && hasAMiddle(group)) &&
         full.flat().length >= groups.flat().length * MOSTLY
     );
 }
 
 const fadesAsAGroup = (group: readonly number[]) => isSlower(lastOf(group), firstOf(group), CHANGE.standsOut);
+
+/** No group reaches from one run into the next. */
+function keepsTo(runs: readonly number[], sizes: readonly number[]): boolean {
+    const endsOf = (counts: readonly number[], end = 0) => counts.map((count) => (end += count));
+    return endsOf(runs).every((end) => endsOf(sizes).includes(end));
+}
 
 /** Sets such as "3 × (4 × 50), descend 1 to 4", whether or not anything lay between the groups. */
 function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pacing' | 'groups'> | null {
@@ -170,8 +176,8 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
     const sizesUntil = (restarts: (before: number, timeSec: number) => boolean) =>
         runsOf(times, (before, timeSec) => !restarts(before, timeSec)).map(({ length }) => length);
     const descents = sizesUntil((before, timeSec) => isSlower(timeSec, before, CHANGE.inGroups));
-    const descending = [runs, ...equalGroups, descents].find((sizes) =>
-        areDescents(inGroups(times, sizes), sizes !== descents),
+    const descending = [runs, ...equalGroups, descents].find(
+        (sizes) => areDescents(inGroups(times, sizes), sizes !== descents) && keepsTo(runs, sizes),
     );
     if (descending) return { pacing: 'descended-in-groups', groups: descending };
 
@@ -187,6 +193,7 @@ function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pac
               (sizes) =>
                   sizes.length > 1 &&
                   sizes.every((size) => GROUP_SIZES.includes(size)) &&
+                  keepsTo(runs, sizes) &&
                   inGroups(times, sizes).every(
                       (group) =>
                           fadesAsAGroup(group) &&

@@ -12,6 +12,9 @@ import type { Voice, Wording } from './wording';
 
 type PersonalRecord = InsightOf<'pr'>;
 
+/** With this many laps too quick to be true, the watch may have miscounted the record too. */
+const SEVERAL_DOUBTS = 3;
+
 export function bestTimeOf(effort: SwumEffort, previousSec: number): BestTime {
     const { stroke, distance, timeSec, approximate, within, laps } = effort;
     return { stroke, distance, timeSec, previousSec, approximate, within, laps };
@@ -39,7 +42,10 @@ export function detect(facts: CoachFacts): PersonalRecord | null {
     const record = maxBy(earned.length > 0 ? earned : broken, ({ distance }) => distance);
     if (!record) return null;
     const others = broken.filter((other) => other !== record);
-    return { kind: 'pr', record, others, isIncidental: earned.length === 0 };
+    const isToConfirm =
+        facts.doubts.filter(({ kind }) => kind === 'beats-best' || kind === 'too-fast').length >=
+        SEVERAL_DOUBTS;
+    return { kind: 'pr', record, others, isIncidental: earned.length === 0, isToConfirm };
 }
 
 const timeOf = ({ timeSec, previousSec, approximate }: BestTime) =>
@@ -52,7 +58,10 @@ export function nameBestTime(best: BestTime): string {
         : `${nameSwims(best)} split of ${timeOf(best)} in the ${plural(best.within, 1)}`;
 }
 
-export function describe({ record, others, isIncidental }: PersonalRecord, { pool }: Voice): Wording {
+export function describe(
+    { record, others, isIncidental, isToConfirm }: PersonalRecord,
+    { pool }: Voice,
+): Wording {
     const marginSec = roundTo(record.previousSec, 1) - roundTo(record.timeSec, 1);
     const margin = marginSec > 0 ? spokenGap(marginSec) : 'a fraction';
     const [other] = others;
@@ -62,16 +71,19 @@ export function describe({ record, others, isIncidental }: PersonalRecord, { poo
             : other
               ? `, and your ${nameSwims(other)} record is now ${timeOf(other)}`
               : '';
-    const text = `A new ${nameSwims(record)} record, ${timeOf(record)}`;
+    const text = `${isToConfirm ? 'A possible' : 'A new'} ${nameSwims(record)} record, ${timeOf(record)}`;
     const count = `${capitalised(inWords(others.length + 1))} records`;
     return {
         tone: 'strength',
-        chip: other ? count : `${nameSwims(record)} record`,
+        chip: isToConfirm ? 'Record to confirm' : other ? count : `${nameSwims(record)} record`,
         text,
-        headlines: isIncidental
-            ? []
-            : [other ? `${count}, led by the ${nameSwims(record)} in ${timeOf(record)}` : text, text],
-        sentence: `Your ${nameBestTime(record)} took ${margin} off your ${formatPool(pool)} pool record${too}.`,
+        headlines:
+            isIncidental || isToConfirm
+                ? []
+                : [other ? `${count}, led by the ${nameSwims(record)} in ${timeOf(record)}` : text, text],
+        sentence: isToConfirm
+            ? `Your ${nameBestTime(record)} would be a record, but several other laps look too quick, so check it first.`
+            : `Your ${nameBestTime(record)} took ${margin} off your ${formatPool(pool)} pool record${too}.`,
         meaning: 'Records are kept for each length of pool, because turns change your times.',
         figures: [record, ...others].map((best) => ({
             label: nameSwims(best),

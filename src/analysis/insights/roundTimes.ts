@@ -27,7 +27,7 @@ const isOtherStroke = (a: Repeat, b: Repeat) =>
 /** Rounds as written, or equal swims whose strokes come round by turns. */
 function roundsIn(block: SwumBlock): Repeat[][] {
     const { repeats, rounds, steps, strokes } = block;
-    if (rounds > 1) return roundsOf(block).map((round) => round.filter(({ easy }) => !easy));
+    if (rounds > 1) return roundsOf(block);
     if (steps.length > 1 || strokes.length < 2) return [];
     const size = SIZES_BY_TURNS.find((each) => {
         const again = repeats.slice(each).filter(({ stroke }, index) => stroke === repeats[index]?.stroke);
@@ -115,7 +115,7 @@ export function describe(insight: RoundTimes): Wording {
         headlines: trend === 'varied' ? [] : [capitalised(text)],
         sentence,
         namesAStrength: trend === 'slower',
-        meaning: 'A round’s time is its work alone, without rests or easy swims, so it shows how you lasted.',
+        meaning: 'A round’s time is all its swimming without the rests, so it shows how you lasted.',
         figures: figures({ Average: formatSplit(mean(times)) }),
         chart: {
             title: 'Each round',

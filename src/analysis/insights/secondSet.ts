@@ -4,7 +4,7 @@ import { MEDLEY_ORDER } from '../../models/swim';
 import { mean } from '../../utils/maths';
 import { capitalised, spokenSplit } from '../../utils/words';
 import type { CoachFacts, Focus } from './focus';
-import { alikeOf, effortOf, figuresOf, type Group, importanceOf, isWork } from './likeSwims';
+import { alikeOf, effortOf, figuresOf, type Group, importanceOf } from './likeSwims';
 import { type Candidate, candidatesOf, slips } from './otherWork';
 import { firstOf, isDescent, isEven, lastOf } from './pacing';
 import {
@@ -20,7 +20,6 @@ import {
     theRepeats,
     withFigures,
 } from './setPhrases';
-import { blockOfThread, likeThread } from './threads';
 import type { Wording } from './wording';
 
 type SecondSet = InsightOf<'second_set'>;
@@ -36,14 +35,7 @@ function toldOf({ block, groups }: Candidate, focus: Focus): Told {
     const group = groups[0] as Group;
     if (!block)
         return { lines: [], key: alikeOf(group, focus.blocks, focus.lines.length > 0), paceSec: null };
-    const others = focus.sets.filter(
-        (set) => isWork(set) && !set.repeats.some((swim) => focus.work.includes(swim)),
-    );
-    const thread = group.length > 2 ? likeThread(group, others) : group;
-    const { lines, key, paceSec } =
-        thread.length > group.length
-            ? figuresOf([blockOfThread(thread)], [thread])
-            : figuresOf([block], groups);
+    const { lines, key, paceSec } = figuresOf([block], groups);
     return { lines, key: key as Told['key'], paceSec };
 }
 

@@ -167,7 +167,7 @@ export function evidenceOfRepeats({ times, laps }: Alike): Evidence {
 }
 
 /** "first half" and "second half", or "first 225" and "last 225" where a middle length is in neither. */
-export function nameHalves({ distance, halfDistance }: LongSwim): [string, string] {
+function nameHalves({ distance, halfDistance }: LongSwim): [string, string] {
     const half = formatNumber(halfDistance);
     return Math.abs(halfDistance * 2 - distance) < 1
         ? ['first half', 'second half']

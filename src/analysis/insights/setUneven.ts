@@ -36,7 +36,7 @@ export function describe({ repeats }: SetUneven): Wording {
         times.indexOf(quickestSec) === times.length - 1;
     const remark = endedBest
         ? ', and you saved the quickest for last'
-        : times.length > MOST_LISTED
+        : times.length > MOST_LISTED || stroke === 'mixed'
           ? ''
           : `, so your best was ${spokenGap(roundTo(slowestSec, 1) - roundTo(quickestSec, 1))} quicker than your slowest`;
     return {

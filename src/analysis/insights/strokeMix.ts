@@ -3,7 +3,7 @@ import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf } from '../../models/insight';
 import { MEDLEY_ORDER } from '../../models/swim';
 import { formatSplit } from '../../utils/format';
-import { mean, minBy, sumBy } from '../../utils/maths';
+import { mean, sumBy } from '../../utils/maths';
 import { inWords, listed, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
 import { alikeOf, distanceIn, lapsSpanning } from './likeSwims';
@@ -36,11 +36,10 @@ export function detect({ focus: { key, groups, work, blocks, lines } }: CoachFac
 export function describe({ strokes, laps }: StrokeMix): Wording {
     const all = strokes.flatMap(({ times }) => times);
     const swims = plural(strokes[0]?.distance ?? 0, all.length);
-    const quickest = STROKE_WORDS[minBy(strokes, ({ times }) => mean(times))?.stroke ?? 'free'].name;
     const each = strokes.map(
         ({ stroke, times }) => `${spokenSplit(mean(times), all)} ${STROKE_WORDS[stroke].word}`,
     );
-    const text = `${swims} of ${inWords(strokes.length)} strokes, with ${quickest} the quickest`;
+    const text = `${swims} worked in ${inWords(strokes.length)} strokes`;
     return {
         tone: 'strength',
         chip: `${strokes.length} strokes`,

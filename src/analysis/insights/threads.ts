@@ -2,16 +2,17 @@
 import type { Repeat, SwumBlock } from '../../models/session';
 import { groupBy, runsOf } from '../../utils/lists';
 import { maxBy, sumBy } from '../../utils/maths';
+import { lengthCountOf } from '../metrics/totals';
 import { lineOf } from '../session/lines';
-import { fastOnes, LEARNER_PACE_SEC } from './fastOnes';
+import { LEARNER_PACE_SEC } from './fastOnes';
 import { distanceIn, type Group, isTelling, isWork, lapsSpanning, paceIn } from './likeSwims';
-import { isSlower, LEAST_FOR_A_VERDICT, pacingOf, rangeOf } from './pacing';
+import { LEAST_FOR_A_VERDICT, pacingOf, rangeOf } from './pacing';
 
 /** How far apart neighbours in a thread may be, in swimming between them and in pace. */
 const NEAR = { distance: 700, timesItsOwn: 2, likePace: 0.065, longPace: 0.035, outsideTheWork: 0.025 };
 
-/** A short session at a learner's pace has no real warm-up or sets, and its times vary widely. */
-const LEARNER = { distance: 1200, likePace: 0.25 };
+/** A session this short at a learner's pace has no real warm-up or sets. */
+const LEARNER_DISTANCE = 1200;
 
 export const SHORTEST_LONG_SWIM = 150;
 
@@ -49,34 +50,54 @@ function areNear(a: Placed, b: Placed): boolean {
 
 const followsOn = (a: Repeat, b: Repeat) => a.laps.last + 1 === b.laps.first;
 
-/** More swims are no gain where they only blur a pattern, or make one of runs that go up and down. */
-function tellsOneStory(runs: readonly (readonly Repeat[])[]): boolean {
+const strokesOf = ({ stroke, swum }: Repeat) => [stroke, swum[0]?.stroke];
+
+/** A thread is told by its count and range, so no sound swim like its own may lie within it unsaid. */
+export function leavesNoneOut(thread: readonly Repeat[], blocks: readonly SwumBlock[]): boolean {
+    const { first, last } = lapsSpanning(thread);
+    const isLeftOut = (swim: Repeat) =>
+        swim.laps.first > first &&
+        swim.laps.last < last &&
+        !swim.swum.some(({ doubted }) => doubted) &&
+        !thread.includes(swim) &&
+        thread.some(
+            (own) =>
+                lengthCountOf(own.swum) === lengthCountOf(swim.swum) &&
+                strokesOf(own).some((stroke) => strokesOf(swim).includes(stroke)),
+        );
+    return !blocks.some(({ repeats }) => repeats.some(isLeftOut));
+}
+
+/** Runs of unlike sizes may be separate sets, so they join only at one pace or in one descent. */
+function tellsOneStory(thread: readonly Repeat[], key: Group): boolean {
+    const sizes = runsOf(thread, followsOn).map(({ length }) => length);
     const { pacing } = pacingOf(
-        runs.flat().map(({ timeSec }) => timeSec),
-        runs.map(({ length }) => length),
+        thread.map(({ timeSec }) => timeSec),
+        sizes,
     );
-    if (pacing !== 'faded' && pacing !== 'quickened')
-        return pacing !== 'uneven' && pacing !== 'faded-but-last';
-    const paces = runs.map(paceIn);
-    const fromQuickest = pacing === 'faded' ? paces : paces.reverse();
-    return fromQuickest.every(
-        (paceSec, index) => !isSlower(fromQuickest[index - 1] ?? 0, paceSec, NEAR.outsideTheWork),
+    if (pacing === null || pacing === 'held' || pacing === 'held-but-one' || pacing === 'descended')
+        return true;
+    return (
+        Math.max(...sizes) - Math.min(...sizes) <= 1 &&
+        (pacing !== 'uneven' || key.length < LEAST_FOR_A_VERDICT)
     );
 }
 
 /** Some like swims, with every other run of their distance and stroke that was swum near them at much their pace. */
-export function likeThread(key: Group, blocks: readonly SwumBlock[]): Group {
+export function likeThread(key: Group, blocks: readonly SwumBlock[]): Repeat[] {
     const { distance, stroke } = key[0];
     const like = placedIn(blocks, (repeat) => repeat.distance === distance && repeat.stroke === stroke);
     if (like.length === key.length) return key;
+    if (
+        paceIn(key) >= LEARNER_PACE_SEC &&
+        sumBy(blocks, ({ repeats }) => distanceIn(repeats)) <= LEARNER_DISTANCE
+    )
+        return leavesNoneOut(repeatsOf(like), blocks) ? repeatsOf(like) : key;
 
-    const isLearning =
-        sumBy(blocks, ({ repeats }) => distanceIn(repeats)) <= LEARNER.distance &&
-        paceIn(key) >= LEARNER_PACE_SEC;
     const { quickestSec, slowestSec } = rangeOf(key.map(({ timeSec }) => timeSec));
     const isAtTheirPace = ({ repeat: { timeSec }, block }: Placed) =>
-        isWork(block) || isLearning
-            ? timeSec <= slowestSec * (1 + (isLearning ? LEARNER : NEAR).likePace) &&
+        isWork(block)
+            ? timeSec <= slowestSec * (1 + NEAR.likePace) &&
               timeSec >= quickestSec * (1 - NEAR.likePace * 1.5)
             : // One swim may have its twin in what was taken for the warm-up.
               key.length === 1 && Math.abs(timeSec / slowestSec - 1) <= NEAR.outsideTheWork;
@@ -84,14 +105,11 @@ export function likeThread(key: Group, blocks: readonly SwumBlock[]): Group {
     const near = runsOf(
         like,
         (a, b) => a.block === b.block && key.includes(a.repeat) === key.includes(b.repeat),
-    )
-        .filter((run) => key.includes(run[0].repeat) || run[0].block !== home)
-        .flatMap((run) => (isLearning ? run.filter(isAtTheirPace) : run.every(isAtTheirPace) ? run : []));
-    const thread = runsOf(near, areClose)
+    ).filter((run) => key.includes(run[0].repeat) || (run[0].block !== home && run.every(isAtTheirPace)));
+    const thread = runsOf(near.flat(), areClose)
         .map(repeatsOf)
-        .find((chain) => key.every((swim) => chain.includes(swim))) as Group | undefined;
-    if (!thread || thread.length === key.length || fastOnes(thread) !== thread) return key;
-    return isLearning || key.length < LEAST_FOR_A_VERDICT || tellsOneStory(runsOf(thread, followsOn))
+        .find((chain) => key.every((swim) => chain.includes(swim)));
+    return thread && thread.length > key.length && leavesNoneOut(thread, blocks) && tellsOneStory(thread, key)
         ? thread
         : key;
 }
@@ -108,7 +126,8 @@ export function longThread(blocks: readonly SwumBlock[]): Repeat[] {
         .filter(
             (chain) =>
                 chain.length >= LEAST_FOR_A_VERDICT &&
-                chain.filter(({ block }) => !isWork(block)).length <= 1,
+                chain.filter(({ block }) => !isWork(block)).length <= 1 &&
+                leavesNoneOut(repeatsOf(chain), blocks),
         );
     return maxBy(chains.map(repeatsOf), distanceIn) ?? [];
 }

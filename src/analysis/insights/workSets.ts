@@ -41,7 +41,8 @@ function byItsTimes(block: SwumBlock): SwumBlock {
     const paced = pacingOf(times);
     const isOneRun =
         strokes.includes('mixed') &&
-        (isEven(times.length > LONG_SET ? withoutSlowest(times) : times, MUCH_ALIKE) || isDescent(paced));
+        (isEven(times.length > LONG_SET ? withoutSlowest(times) : times, MUCH_ALIKE) ||
+            paced.pacing === 'descended');
     const isInEqualDescents = isDescent(paced) && new Set(paced.groups).size === 1;
     if (!isOneRun && !isInEqualDescents) return block;
     const [stroke] = maxBy([...groupBy(repeats, (repeat) => repeat.stroke)], ([, like]) => like.length) ?? [];

@@ -95,3 +95,56 @@ test('one lap from someone who swims far more is too little to judge', () => {
     expect(headline).toBe('Only 50 m recorded');
     expect(kinds).toEqual([]);
 });
+
+describe('nothing false is said of', () => {
+    test('a learner’s scattered 50s, which are all counted', () => {
+        const laps = [
+            ...set(50, [67, 70, 72]),
+            ...set(150, [242]),
+            ...set(50, [75]),
+            ...set(100, [162]),
+            ...set(50, [74, 69, 85]),
+            ...set(100, [164]),
+            ...set(50, [66, 78, 67]),
+        ];
+        const { key, scope } = brief(swimOf(laps)).analysis.briefing.subject;
+        expect([scope, key.times.length, Math.max(...key.times)]).toEqual(['thread', 10, 85]);
+    });
+
+    test('rounds that go quick, slow, slow, quick, which are no descents', () => {
+        const round = (lapTimes, freeSec) => [...medleys(75, lapTimes), ...set(75, [freeSec])];
+        const main = [...round([69.9, 74.5, 74.2], 69.4), ...round([67.5, 73.8, 72.9], 70)];
+        expect(brief(sessionOf(main, 0, { source: 'csv' })).everything).not.toMatch(/descend/i);
+    });
+
+    test('two laps with no known rest between them, which may not be one swim', () => {
+        const easy = set(50, [55, 55]);
+        const main = [
+            ...set(300, [272]),
+            ...set(100, [88]),
+            ...easy,
+            ...set(200, [185]),
+            ...set(100, [91, 94]),
+            ...easy,
+        ];
+        expect(brief(sessionOf(main, 0, { source: 'csv' })).everything).not.toMatch(/2 × \(300|300s/);
+    });
+
+    test('rounds with easy swims in them, which get no round time', () => {
+        const round = (medleySec, freeSec) => [
+            ...medleys(100, [medleySec]),
+            ...set(50, [70]),
+            ...set(75, [freeSec]),
+        ];
+        const main = [...round(99, 70), ...round(96, 68), ...round(94, 66)];
+        expect(brief(sessionOf(main)).kinds).not.toContain('round_times');
+    });
+
+    test('a record among laps that are too quick to be true', () => {
+        const before = sessionOf(set(100, [90, 90, 90, 90]));
+        const suspect = sessionOf([...set(100, [87]), ...set(100, [35, 36, 35]), ...set(400, [400, 402])], 3);
+        const { headline, paragraph } = brief([before, suspect]);
+        expect(headline).not.toContain('record');
+        expect(paragraph).toContain('would be a record');
+    });
+});
