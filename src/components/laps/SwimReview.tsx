@@ -1,14 +1,14 @@
 /** The body that the import preview and the workout detail share: doubts, the session, its laps, and corrections. */
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { amend, type Amendable } from '../../analysis/corrections/amend';
 import { checkedLaps } from '../../analysis/doubts/findDoubts';
 import { hasZone } from '../../analysis/metrics/zones';
 import { blocksOf } from '../../analysis/session/readBlocks';
-import { themedStyles } from '../../hooks/ui/useTheme';
 import type { Analysis } from '../../models/analysis';
 import type { Swim } from '../../models/swim';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
+import CardSlice from '../common/CardSlice';
 import { pageContent } from '../common/Page';
 import Stack from '../common/Stack';
 import CorrectionRows from '../corrections/CorrectionRows';
@@ -46,7 +46,6 @@ export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
     belowDoubts,
     belowSession,
 }: SwimReviewProps<S>) {
-    const styles = useStyles();
     const { pool, laps, source, totalsOnly, plan } = swim;
     const [target, setTarget] = useState<CorrectionTarget | null>(null);
     const [openLaps, setOpenLaps] = useState<Partial<Record<number, boolean>>>({});
@@ -121,11 +120,14 @@ export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
                 data={items}
                 keyboardShouldPersistTaps="always"
                 renderItem={({ item }) => (
-                    <View
+                    <CardSlice
+                        isFirst={item.opensCard}
+                        isLast={item.closesCard}
+                        hasLine={false}
                         style={[styles.item, item.opensCard && styles.first, item.closesCard && styles.last]}
                     >
                         {contentOf(item)}
-                    </View>
+                    </CardSlice>
                 )}
                 ListHeaderComponent={header}
                 ListFooterComponent={
@@ -148,27 +150,10 @@ export default function SwimReview<S extends Amendable & Pick<Swim, 'plan'>>({
     );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
     list: { gap: 0 },
     footer: { paddingTop: space.lg },
-    item: {
-        paddingHorizontal: space.md,
-        borderLeftWidth: 1,
-        borderRightWidth: 1,
-        borderColor: colors.raised,
-        backgroundColor: colors.card,
-    },
-    first: {
-        marginTop: space.md,
-        paddingTop: space.xs,
-        borderTopWidth: 1,
-        borderTopLeftRadius: radius.card,
-        borderTopRightRadius: radius.card,
-    },
-    last: {
-        paddingBottom: space.xs,
-        borderBottomWidth: 1,
-        borderBottomLeftRadius: radius.card,
-        borderBottomRightRadius: radius.card,
-    },
-}));
+    item: { paddingHorizontal: space.md },
+    first: { marginTop: space.md, paddingTop: space.xs },
+    last: { paddingBottom: space.xs },
+});

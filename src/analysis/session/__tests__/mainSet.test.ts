@@ -38,6 +38,15 @@ describe('the main set', () => {
         expect(board).toEqual(['main: 1,425 breast, in 5 laps']);
     });
 
+    test('has no cool-down that is more of its repeats at its pace', () => {
+        expect(boardOf('400@104 50@104 4x100@100 2x25@106 3x100@102').at(-1)).toMatch(/^main/);
+    });
+
+    test('makes no round by adding up two whole swims', () => {
+        const laps = '300@81 100@78 2x50@92 200@82 100@81 100@84 2x50@92';
+        expect(mainText(session(laps))).not.toContain('2 × (300');
+    });
+
     test('is the one that the swimmer marked, even against a test', () => {
         const swim = withMarks(swimFrom('500@112 400@88 300@125 200@85 4x50back@130'), 4, 7, {
             inMainSet: true,

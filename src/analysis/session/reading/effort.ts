@@ -5,6 +5,7 @@ import { meanOf } from './repeats';
 /** The most that two lines of one set differ in effort. Across strokes the measure is rougher. */
 const EFFORT_SLACK = 0.08;
 const OTHER_STROKE_SLACK = 0.11;
+const TAIL_SLACK = 0.03;
 const WARM_UP_SLOWER = 0.02;
 
 /** The most that the lines of one set differ in size. */
@@ -36,6 +37,16 @@ export function isOneEffort(a: Draft, b: Draft): boolean {
     return (
         strokes[0] === strokes[1] &&
         Math.abs(meanOf(a.work, 'logPace') - meanOf(b.work, 'logPace')) <= EFFORT_SLACK
+    );
+}
+
+/** More of a set's repeats at its pace, which are no cool-down though they come last. */
+export function isTailOf(tail: Draft, set: Draft | undefined): boolean {
+    return (
+        set?.line.shape === 'repeats' &&
+        tail.work.every(({ distance }) => distance === set.work[0]?.distance) &&
+        tail.line.strokes.some((stroke) => set.line.strokes.includes(stroke)) &&
+        Math.abs(meanOf(tail.work, 'logPace') - meanOf(set.work, 'logPace')) <= TAIL_SLACK
     );
 }
 

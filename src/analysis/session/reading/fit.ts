@@ -52,14 +52,14 @@ function isMiscount(repeat: MeasuredRepeat, lengthCount: number, like: MeasuredR
     );
 }
 
-/** Two laps as one swim, where no rest is known between them and their pace is right. */
+/** Two laps as one swim, where their pace is right. If the rest between is unknown, one must be a mere scrap. */
 function cutInTwo({ start, like: a }: Place, { end, like: b }: Place, like: MeasuredRepeat): Place | null {
     const logPace = Math.log((a.timeSec + b.timeSec) / (a.distance + b.distance));
     const shorter = Math.min(a.lengthCount, b.lengthCount);
     const mayBeOneSwim =
         (shorter === 1 || a.stroke === b.stroke || a.stroke === 'mixed' || b.stroke === 'mixed') &&
         !a.typed &&
-        (a.restSec ?? 0) <= LONGEST_STUMBLE_SEC &&
+        (a.restSec === null ? shorter <= MOST_LENGTHS_OUT : a.restSec <= LONGEST_STUMBLE_SEC) &&
         a.isTechnique === b.isTechnique &&
         Math.abs(logPace - like.logPace) < MISCOUNT.paceSlack;
     if (!mayBeOneSwim) return null;

@@ -1,6 +1,7 @@
 /** Joins the lines that a coach wrote as one set. */
 import type { Draft } from './draftBlock';
 import { endOfEcho } from './echoes';
+import { isTailOf } from './effort';
 import { asOneLine, endOfProgression } from './progressions';
 
 const COOL_DOWN = { longest: 600, short: 300, mostRepeats: 4, slower: 0.05, slack: 0.005 };
@@ -14,11 +15,13 @@ function written(set: Draft[], sessionEase: number): Draft[] {
 function startOfCoolDown(lines: readonly Draft[], sessionEase: number): number {
     let start = lines.length;
     for (let swum = 0; start > 1; start--) {
-        const { distance, repeats, ease } = lines[start - 1] as Draft;
+        const line = lines[start - 1] as Draft;
+        const { distance, repeats, ease } = line;
         swum += distance;
         const isEasy =
             ease - sessionEase >= (distance > COOL_DOWN.short ? COOL_DOWN.slower : -COOL_DOWN.slack);
         if (swum > COOL_DOWN.longest || repeats.length > COOL_DOWN.mostRepeats || !isEasy) break;
+        if (isTailOf(line, lines[start - 2]) || isTailOf(line, lines[start - 3])) break;
     }
     return start;
 }

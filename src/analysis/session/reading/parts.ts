@@ -2,6 +2,7 @@
 import type { Part, SwumBlock } from '../../../models/session';
 import { runsOf } from '../../../utils/lists';
 import { type Draft, draftOf } from './draftBlock';
+import { isTailOf } from './effort';
 import { meanOf } from './repeats';
 
 /** A session's lines. With no main set, all of them come `before`. */
@@ -69,7 +70,10 @@ function countCoolDowns(after: readonly Draft[], main: Draft, sessionEase: numbe
                 ? COOL_DOWN.slower
                 : Math.min(COOL_DOWN.slower, (draft.repeats.length - 2.5) * COOL_DOWN.perRepeat);
         return (
-            swum > longest || draft.ease < sessionEase - WARM_UP.slower || !isNoHarder(draft, main, slower)
+            swum > longest ||
+            draft.ease < sessionEase - WARM_UP.slower ||
+            !isNoHarder(draft, main, slower) ||
+            isTailOf(draft, main)
         );
     });
     return count < 0 ? after.length : count;

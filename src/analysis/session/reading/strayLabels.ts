@@ -7,7 +7,7 @@ import { type MeasuredRepeat, paceAsHundred, relabel } from './repeats';
 type Group = readonly MeasuredRepeat[];
 
 /** Where this share of the labels take turns, as in IM order, the rest were misread. */
-const TURNS = { agreement: 0.7, most: 4, view: 12 };
+const TURNS = { agreement: 0.7, most: 4, view: 12, longestRun: 5 };
 
 const MOST_OF_A_MEDLEY = 0.4;
 
@@ -75,7 +75,8 @@ function turnsOf(repeats: Group): Stroke[] | null {
         const agreeing = repeats.filter(({ stroke }, index) => stroke === turns[index % period]);
         if (
             new Set(turns).size === period &&
-            agreeing.length >= Math.max(repeats.length * TURNS.agreement, period * 2 - 1)
+            agreeing.length >= Math.max(repeats.length * TURNS.agreement, period * 2 - 1) &&
+            runsOf(repeats, (a, b) => a.stroke === b.stroke).every((run) => run.length <= TURNS.longestRun)
         )
             return turns;
     }
