@@ -83,11 +83,13 @@ function zoneOf(step: NextStep): string {
             : `. Make it ${withArticle(ZONE_NAMES[zone].toLowerCase())} effort`;
     return {
         pace:
-            zone === 1 && step.reason !== 'recover'
-                ? ', as steady aerobic work (Z1)'
-                : step.reason === 'tighten'
-                  ? `, which is Z${zone}`
-                  : ` in Z${zone}`,
+            step.reason === 'descend-again' && zone < 3
+                ? `${effort}, in Z${zone} on average`
+                : zone === 1 && step.reason !== 'recover'
+                  ? ', as steady aerobic work (Z1)'
+                  : step.reason === 'tighten'
+                    ? `, which is Z${zone}`
+                    : ` in Z${zone}`,
         test: `, which is Z${zone} by that pace`,
         feel: `${effort}, about Z${zone}${step.reason === 'descend-again' ? ' on average' : ''}`,
         name: `${effort}, which will be Z${zone} once you have zones`,

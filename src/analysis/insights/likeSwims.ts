@@ -101,16 +101,17 @@ function sureOnes(group: Group): Group {
 
 const hasSwimsBetween = ({ steps }: Line) => steps.some(({ between }) => between);
 
+export const isBetween = ([{ distance }]: Group, blocks: readonly SwumBlock[]) =>
+    blocks.some(hasSwimsBetween) &&
+    blocks.every(({ steps }) => steps.every((step) => step.distance !== distance || step.between));
+
 /** Like swims, the most important first, and those that only come between the others last. */
 export function groupsIn(blocks: readonly SwumBlock[]): Group[] {
     const groups = alikeRepeats(blocks).filter((group): group is Group => group.every(isTelling));
     if (groups.length < 2) return groups.map(fastOnes);
     const hasSeveralStrokes = groups.some(([{ stroke }]) => stroke !== groups[0]?.[0].stroke);
     const ranked = byImportance((hasSeveralStrokes ? groups.map(sureOnes) : groups).map(fastOnes));
-    if (!blocks.some(hasSwimsBetween)) return ranked;
-    const isBetween = ([{ distance }]: Group) =>
-        blocks.every(({ steps }) => steps.every((step) => step.distance !== distance || step.between));
-    return ranked.sort((a, b) => Number(isBetween(a)) - Number(isBetween(b)));
+    return ranked.sort((a, b) => Number(isBetween(a, blocks)) - Number(isBetween(b, blocks)));
 }
 
 function toldBy(group: Group, blocks: readonly SwumBlock[]): Alike['toldBy'] {

@@ -8,7 +8,16 @@ import { workOf } from '../session/blocks';
 import { repeatsLine } from '../session/lines';
 import type { Focus } from './focus';
 import { isSure } from './heartOfSession';
-import { alikeOf, distanceIn, effortOf, type Group, groupsIn, importanceOf, isWork } from './likeSwims';
+import {
+    alikeOf,
+    distanceIn,
+    effortOf,
+    type Group,
+    groupsIn,
+    importanceOf,
+    isBetween,
+    isWork,
+} from './likeSwims';
 import { firstOf, isDescent, pacingOf, slidesSteadily } from './pacing';
 import { MOST_LISTED, PACED_FROM } from './setPhrases';
 
@@ -99,6 +108,8 @@ const isClosingDescent = ({ part, shape, repeats }: SwumBlock) =>
 export function candidatesOf(focus: Focus, key: Key | undefined): Candidate[] {
     const candidates: Candidate[] = [];
     for (const group of focus.groups.slice(1)) {
+        // Swims between the work may be meant to get easier.
+        if (isBetween(group, focus.blocks) && slips(alikeOf(group, focus.blocks))) continue;
         const isWorthTelling = focus.ladder.includes(group[0])
             ? (group.length > 2 && hasATrend(alikeOf(group, focus.blocks))) ||
               (group.length > 1 && effortOf(group) < (key?.effort ?? 0) * OUTDOES)

@@ -27,11 +27,12 @@ function joined(blocks: readonly SwumBlock[]): SwumBlock {
     return { ...line, part: 'other', laps: lapsSpanning(blocks), repeats };
 }
 
-/** Equal swims whose times make one plain pattern were like swims, whatever strokes the watch gave them. */
+/** Equal swims whose times make one plain pattern were like swims, though the watch called some of them mixed. */
 function byItsTimes(block: SwumBlock): SwumBlock {
     const { strokes, steps, repeats } = block;
     if (
         strokes.length !== 2 ||
+        !strokes.includes('mixed') ||
         steps.length > 1 ||
         repeats.length < 4 ||
         repeats.filter(isTelling).length < repeats.length - 1
@@ -40,9 +41,8 @@ function byItsTimes(block: SwumBlock): SwumBlock {
     const times = repeats.map(({ timeSec }) => timeSec);
     const paced = pacingOf(times);
     const isOneRun =
-        strokes.includes('mixed') &&
-        (isEven(times.length > LONG_SET ? withoutSlowest(times) : times, MUCH_ALIKE) ||
-            paced.pacing === 'descended');
+        isEven(times.length > LONG_SET ? withoutSlowest(times) : times, MUCH_ALIKE) ||
+        paced.pacing === 'descended';
     const isInEqualDescents = isDescent(paced) && new Set(paced.groups).size === 1;
     if (!isOneRun && !isInEqualDescents) return block;
     const [stroke] = maxBy([...groupBy(repeats, (repeat) => repeat.stroke)], ([, like]) => like.length) ?? [];

@@ -148,3 +148,14 @@ describe('nothing false is said of', () => {
         expect(paragraph).toContain('would be a record');
     });
 });
+
+test('descents in two strokes are never told as one stroke’s', () => {
+    const { headline, paragraph } = brief(
+        sessionOf([
+            ...set(100, [89, 83, 80, 92, 86, 81]),
+            ...set(100, [104, 100, 97, 108, 104, 99], { stroke: 'breast' }),
+        ]),
+    );
+    expect(headline).toBe('Six free 100s, descended in two groups');
+    expect(paragraph).toContain('breast 100s');
+});
