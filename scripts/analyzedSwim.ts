@@ -1,4 +1,5 @@
 /** What `npm run analyze` prints of one swim. */
+import { sumBy } from 'es-toolkit/math';
 import { briefingOf } from '../src/analysis/briefing/briefingOf';
 import { fixDoubts } from '../src/analysis/doubts/fixes';
 import { distanceOf, lengthCountOf, movingSecOf } from '../src/analysis/metrics/totals';
@@ -7,7 +8,7 @@ import type { Analysis } from '../src/models/analysis';
 import type { Session } from '../src/models/session';
 import type { Swim, Unit } from '../src/models/swim';
 import { dayOfSwim, formatDayAs, formatTimeOfDay } from '../src/utils/days';
-import { sumBy, roundFloatError } from '../src/utils/maths';
+import { roundFloatError } from '../src/utils/maths';
 import { fromMetricPace } from '../src/utils/units';
 
 function localStartOf(swim: Swim): string {

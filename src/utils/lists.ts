@@ -23,9 +23,3 @@ export function runsOf<T>(items: readonly T[], continues: (previous: T, item: T)
     }
     return runs;
 }
-
-export function chunksOf<T>(items: readonly T[], size: number): T[][] {
-    const chunks: T[][] = [];
-    for (let start = 0; start < items.length; start += size) chunks.push(items.slice(start, start + size));
-    return chunks;
-}

@@ -1,19 +1,7 @@
-/** Small statistics. Averages of nothing are NaN. */
+/** The statistics and rounding that es-toolkit doesn't cover. Averages of nothing are NaN. */
+import { mean, meanBy, sumBy } from 'es-toolkit/math';
 
-export function sumBy<T>(items: readonly T[], valueOf: (item: T) => number): number {
-    let total = 0;
-    for (const item of items) total += valueOf(item);
-    return total;
-}
-
-export function meanBy<T>(items: readonly T[], valueOf: (item: T) => number): number {
-    return sumBy(items, valueOf) / items.length;
-}
-
-export function mean(values: readonly number[]): number {
-    return meanBy(values, (value) => value);
-}
-
+/** A typed array sorts with no callback, which is several times quicker than es-toolkit's median where there is no JIT. */
 export function median(values: readonly number[]): number {
     const sorted = new Float64Array(values).sort();
     const middle = (sorted.length - 1) / 2;
@@ -24,29 +12,6 @@ export function median(values: readonly number[]): number {
 export function coefficientOfVariation(values: readonly number[]): number {
     const average = mean(values);
     return Math.sqrt(meanBy(values, (value) => (value - average) ** 2)) / average;
-}
-
-/** The item with the lowest value; the first of equals. */
-export function minBy<T>(items: readonly T[], valueOf: (item: T) => number): T | undefined {
-    let best: T | undefined;
-    let lowest = Infinity;
-    for (const item of items) {
-        const value = valueOf(item);
-        if (value < lowest) {
-            best = item;
-            lowest = value;
-        }
-    }
-    return best;
-}
-
-/** The item with the highest value; the first of equals. */
-export function maxBy<T>(items: readonly T[], valueOf: (item: T) => number): T | undefined {
-    return minBy(items, (item) => -valueOf(item));
-}
-
-export function clamp(value: number, min: number, max: number): number {
-    return Math.min(max, Math.max(min, value));
 }
 
 export function roundTo(value: number, decimals: number): number {

@@ -1,7 +1,9 @@
 /** Chooses which one thing moves on from the set that was swum. */
+import { maxBy } from 'es-toolkit/array';
+import { mean } from 'es-toolkit/math';
 import type { NextStep } from '../../models/briefing';
 import type { Alike, Insight, InsightKind, LongSwim } from '../../models/insight';
-import { maxBy, mean, median } from '../../utils/maths';
+import { median } from '../../utils/maths';
 import { LEARNER_PACE_SEC } from '../insights/fastOnes';
 import type { CoachFacts } from '../insights/focus';
 import { type Group, paceIn } from '../insights/likeSwims';

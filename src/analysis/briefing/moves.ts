@@ -1,8 +1,9 @@
 /** The small steps that can be taken from the set that was swum. Each is null where it doesn't suit. */
+import { clamp, mean } from 'es-toolkit/math';
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import type { Alike } from '../../models/insight';
 import type { Repeat, SwumBlock } from '../../models/session';
-import { clamp, mean, median } from '../../utils/maths';
+import { median } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
 import type { CoachFacts } from '../insights/focus';
 import { distanceIn, type Group, usualRestAfter } from '../insights/likeSwims';

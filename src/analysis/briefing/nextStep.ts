@@ -1,10 +1,12 @@
 /** Chooses the one thing to swim next. */
+import { maxBy, minBy } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
 import { DRILLS, drillsFor } from '../../data/drills';
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import type { Alike, Insight } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { isRaceStroke, isTechniqueWork, type Stroke } from '../../models/swim';
-import { clamp, maxBy, median, minBy } from '../../utils/maths';
+import { median } from '../../utils/maths';
 import { fromMetres, fromMetricPace } from '../../utils/units';
 import { type CoachFacts, isTooLittle } from '../insights/focus';
 import { distanceIn, paceIn, usualRestAfter } from '../insights/likeSwims';

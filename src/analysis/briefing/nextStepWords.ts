@@ -1,9 +1,9 @@
 /** A next step in words: why, the set in the board's notation, its zone or drill, and its time. */
+import { sumBy } from 'es-toolkit/math';
 import { DRILLS } from '../../data/drills';
 import { ZONE_NAMES } from '../../data/labels';
 import type { Briefing, NextStep, NextStepReason, Subject } from '../../models/briefing';
 import { formatDistance } from '../../utils/format';
-import { sumBy } from '../../utils/maths';
 import { spokenTime, withArticle } from '../../utils/words';
 import { aSet, onRest, PACED_FROM, per100, theSwims } from '../insights/setPhrases';
 import { pacePer100 } from '../metrics/totals';

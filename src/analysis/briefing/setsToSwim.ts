@@ -1,4 +1,5 @@
 /** Turns a wish for a set into one that can be swum: a time within reach, and the zone of that time. */
+import { meanBy } from 'es-toolkit/math';
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import { goalOfZone, type SetToSwim } from '../../models/focusSet';
 import type { Reference } from '../../models/pace';
@@ -6,7 +7,6 @@ import type { Line, Repeat, SwumBlock } from '../../models/session';
 import { exactLengthOf, isRaceStroke, isTechniqueWork, type Pool, type Stroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
 import { runsOf } from '../../utils/lists';
-import { meanBy } from '../../utils/maths';
 import { toMetres, toMetricPace } from '../../utils/units';
 import { quickestAllowedSec } from '../history/bestLaps';
 import type { CoachFacts } from '../insights/focus';

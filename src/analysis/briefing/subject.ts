@@ -1,9 +1,10 @@
 /** What a session was about, which its briefing opens with. */
+import { sumBy } from 'es-toolkit/math';
 import type { SetSubject, Subject } from '../../models/briefing';
 import type { CheckedLap } from '../../models/doubt';
 import type { Repeat, SwumBlock } from '../../models/session';
 import { isTechniqueWork, type Pool } from '../../models/swim';
-import { median, roundFloatError, sumBy } from '../../utils/maths';
+import { median, roundFloatError } from '../../utils/maths';
 import { type CoachFacts, isTooLittle } from '../insights/focus';
 import { isTelling, restsAfter } from '../insights/likeSwims';
 import { MOST_LISTED } from '../insights/setPhrases';

@@ -1,9 +1,9 @@
 /** A briefing's opening sentence, the headlines to fall back on, and what it must own up to. */
+import { sumBy } from 'es-toolkit/math';
 import type { Analysis } from '../../models/analysis';
 import type { SetSubject, Subject } from '../../models/briefing';
 import type { Swim } from '../../models/swim';
 import { formatClock, formatDistance, formatMinutes } from '../../utils/format';
-import { sumBy } from '../../utils/maths';
 import { capitalised, inWords, spokenSplit, spokenTime, withArticle } from '../../utils/words';
 import {
     aSet,

@@ -1,9 +1,9 @@
 /** Laps that are too quick for this swimmer: well beyond the best that they have ever done. */
+import { sumBy } from 'es-toolkit/math';
 import type { Doubt } from '../../models/doubt';
 import type { BestLap, DoubtSummary } from '../../models/summary';
 import { RACE_STROKES, type Stroke, STROKES } from '../../models/swim';
 import { DAY_MS } from '../../utils/days';
-import { sumBy } from '../../utils/maths';
 import { type History, LATEST_SWIMS, swimsSince } from '../history/history';
 
 type KeyByStroke = Record<Stroke, string>;

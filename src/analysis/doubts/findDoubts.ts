@@ -1,9 +1,9 @@
 /** Finds a swim's doubts, and marks the swimming that they cover. */
+import { sumBy } from 'es-toolkit/math';
 import type { CheckedLap, Doubt } from '../../models/doubt';
 import type { DoubtSummary, MedianPaces } from '../../models/summary';
 import type { Lap, Length, Swim } from '../../models/swim';
 import { groupBy } from '../../utils/lists';
-import { sumBy } from '../../utils/maths';
 import type { History } from '../history/history';
 import { allLengthsOf, lengthsOrAverages } from '../metrics/laps';
 import { lengthCountOf } from '../metrics/totals';

@@ -1,8 +1,9 @@
 /** Lengths that hold too much: a missed turn, a rest, or more strokes than anyone takes. */
+import { clamp } from 'es-toolkit/math';
 import type { Doubt, Span } from '../../models/doubt';
 import { STROKES_PER_LENGTH } from '../../models/limits';
 import { isTechniqueWork, type Lap, type Length } from '../../models/swim';
-import { clamp, median } from '../../utils/maths';
+import { median } from '../../utils/maths';
 import { isNear, type Yardstick } from './usualLength';
 
 const MISSED_TURN = { time: 1.7, strokes: 1.6, lengthsToGoBy: 12, mostParts: 4 };

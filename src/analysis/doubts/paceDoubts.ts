@@ -1,9 +1,10 @@
 /** Paces that can't be true, for anyone or for this swimmer: too fast, too slow, or beyond their best. */
+import { sumBy } from 'es-toolkit/math';
 import type { Doubt } from '../../models/doubt';
 import { HUMAN_LIMIT_SEC_PER_100_M as HUMAN_LIMIT } from '../../models/limits';
 import type { DoubtSummary, MedianPaces } from '../../models/summary';
 import { isTechniqueWork, type Lap, type Swim } from '../../models/swim';
-import { roundFloatError, sumBy } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { poolMetres, toMetres } from '../../utils/units';
 import type { History } from '../history/history';
 import { lapMetres, pacePer100 } from '../metrics/totals';

@@ -1,8 +1,8 @@
 /** A doubt in plain words, with the names of its two answers. */
+import { sumBy } from 'es-toolkit/math';
 import type { Doubt } from '../../models/doubt';
 import type { Lap, Pool, Recording } from '../../models/swim';
 import { formatCount, formatDistance, formatPercent } from '../../utils/format';
-import { sumBy } from '../../utils/maths';
 import { capitalised, inWords, listed, spokenSplit, spokenTime } from '../../utils/words';
 import { lengthsOrAverages } from '../metrics/laps';
 import { distanceOf, distanceOfLengths, lapDistance, lapMetres } from '../metrics/totals';

@@ -1,7 +1,7 @@
 /** What a swim is analysed against: the swims before it, as a recent window and all-time bests. */
+import { meanBy } from 'es-toolkit/math';
 import type { DoubtSummary, Summary } from '../../models/summary';
 import { DAY_MS } from '../../utils/days';
-import { meanBy } from '../../utils/maths';
 
 export const RECENT_MS = 90 * DAY_MS;
 

@@ -1,11 +1,13 @@
 /** The reference pace that a set or a test suggests, and when it is offered. */
+import { minBy } from 'es-toolkit/array';
+import { meanBy, sumBy } from 'es-toolkit/math';
 import { REFERENCE_PACE_SEC, isWithin } from '../../models/limits';
 import type { PaceOffer, Reference, SetPace } from '../../models/pace';
 import type { ManualPaces } from '../../models/profile';
 import type { Repeat, SwumBlock } from '../../models/session';
 import type { Unit } from '../../models/swim';
 import { type Day, DAY_MS } from '../../utils/days';
-import { meanBy, median, minBy, roundTo, sumBy } from '../../utils/maths';
+import { median, roundTo } from '../../utils/maths';
 import { toMetricPace } from '../../utils/units';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, mainSetOf, testOf } from '../session/blocks';

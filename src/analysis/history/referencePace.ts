@@ -1,4 +1,6 @@
 /** The reference pace that zones, the score and target times stand on. */
+import { minBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { LongLap, PaceOffer, Reference } from '../../models/pace';
 import type { ManualPaces } from '../../models/profile';
 import type { SwumEffort } from '../../models/record';
@@ -7,7 +9,7 @@ import type { Unit } from '../../models/swim';
 import { type Problem, referencePaceProblem, UNCLEAR_TIME } from '../../models/validation';
 import type { Day } from '../../utils/days';
 import { runsOf } from '../../utils/lists';
-import { minBy, roundFloatError, sumBy } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { fromMetres, toMetres } from '../../utils/units';
 import { pacePer100 } from '../metrics/totals';
 import type { CountedLap } from './countedLaps';
@@ -45,15 +47,17 @@ export function bestLongLap(
         : [];
     // Six lengths of a 33.33 m pool are a 200.
     const leastMetres = toMetres(LONG_LAP_DISTANCE - 0.5, unit);
-    const best = minBy(laps.concat(stretches.map((stretch) => joined(stretch as CountedLap[]))), (lap) =>
-        lap && lap.metres >= leastMetres ? lap.timeSec / lap.metres : Infinity,
-    );
+    const long = laps
+        .concat(stretches.map((stretch) => joined(stretch as CountedLap[])))
+        .filter((lap): lap is CountedLap => (lap?.metres ?? 0) >= leastMetres);
+    const best = minBy(long, (lap) => lap.timeSec / lap.metres);
     if (!best) return null;
 
     const { stroke, timeSec, metres, inDoubt } = best;
     const distance = Math.round(fromMetres(metres, unit));
-    const split = minBy(efforts, (effort) =>
-        effort.distance === LONG_LAP_DISTANCE ? effort.timeSec : Infinity,
+    const split = minBy(
+        efforts.filter(({ distance }) => distance === LONG_LAP_DISTANCE),
+        ({ timeSec }) => timeSec,
     );
     const quickerSplit =
         split?.within && split.timeSec < roundFloatError((timeSec * LONG_LAP_DISTANCE) / distance)

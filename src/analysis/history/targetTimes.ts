@@ -1,9 +1,10 @@
 /** The times to aim for, in plans and in a briefing's next step. */
+import { maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { Reference, StrokePaces } from '../../models/pace';
 import type { Summary } from '../../models/summary';
 import { isRaceStroke, RACE_STROKES, type RaceStroke, type Stroke } from '../../models/swim';
 import type { Zone } from '../../models/zone';
-import { maxBy, sumBy } from '../../utils/maths';
 import { strokePaceOver } from '../metrics/strokeTotals';
 
 /** A pace well inside each zone, as a multiple of the reference pace. */

@@ -1,8 +1,9 @@
 /** In swimming with no pattern, the longest swim and the quickest. */
+import { maxBy, minBy } from 'es-toolkit/array';
 import type { InsightOf } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { formatPace } from '../../utils/format';
-import { maxBy, minBy, roundFloatError } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { spokenSplit, withArticle } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
 import type { CoachFacts } from './focus';

@@ -1,8 +1,8 @@
 /** Swims that were clearly harder than the key ones, wherever in the session they came. */
+import { meanBy } from 'es-toolkit/math';
 import type { InsightOf } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { groupBy } from '../../utils/lists';
-import { meanBy } from '../../utils/maths';
 import { capitalised, inWords, withArticle } from '../../utils/words';
 import type { CoachFacts, Focus } from './focus';
 import { alikeOf, distanceIn, type Group, effortOfSwim, isTelling } from './likeSwims';

@@ -1,7 +1,7 @@
 /** The swimming that a briefing is about, and the like swims that carry it. */
+import { maxBy } from 'es-toolkit/array';
 import type { Alike, LongSwim, SetFigures } from '../../models/insight';
 import type { Repeat, SwumBlock } from '../../models/session';
-import { maxBy } from '../../utils/maths';
 import type { SwimFacts } from '../measureSwim';
 import { metresOf } from '../metrics/totals';
 import { workOf } from '../session/blocks';

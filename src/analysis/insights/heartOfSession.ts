@@ -1,7 +1,8 @@
 /** Chooses the swimming that a briefing leads with. It is the main set, unless like laps tell a larger or surer story. */
+import { maxBy } from 'es-toolkit/array';
+import { meanBy, sumBy } from 'es-toolkit/math';
 import type { Scope } from '../../models/briefing';
 import type { LapRange, Repeat, SwumBlock } from '../../models/session';
-import { maxBy, meanBy, sumBy } from '../../utils/maths';
 import { mainSetOf, workOf } from '../session/blocks';
 import {
     byImportance,

@@ -1,10 +1,11 @@
 /** How the pace of one stroke moved with the distance, in work of several distances. */
+import { maxBy, minBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf, Rung } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { formatClock, formatDistance, formatPace } from '../../utils/format';
 import { groupBy, runsOf } from '../../utils/lists';
-import { maxBy, minBy, sumBy } from '../../utils/maths';
 import { capitalised, listed } from '../../utils/words';
 import { workOf } from '../session/blocks';
 import { writeReps } from '../session/notation';

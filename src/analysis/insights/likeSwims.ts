@@ -1,9 +1,10 @@
 /** Sorts a set's swims into those that can be compared with each other, and weighs them. */
+import { meanBy } from 'es-toolkit/math';
 import type { Alike, SetFigures } from '../../models/insight';
 import type { LapRange, Line, Repeat, SwumBlock } from '../../models/session';
 import { isTechniqueWork, type Lap, type Stroke } from '../../models/swim';
 import { type NonEmpty, runsOf } from '../../utils/lists';
-import { meanBy, median, roundFloatError } from '../../utils/maths';
+import { median, roundFloatError } from '../../utils/maths';
 import { pacePer100 } from '../metrics/totals';
 import { alikeRepeats, workOf } from '../session/blocks';
 import { fastOnes } from './fastOnes';

@@ -1,8 +1,9 @@
 /** How one unbroken swim was paced. Its figures are as swum, and a verdict must hold without the push-off too. */
+import { chunk } from 'es-toolkit/array';
+import { mean, sumBy } from 'es-toolkit/math';
 import type { LongSwim } from '../../models/insight';
 import type { Repeat } from '../../models/session';
-import { chunksOf } from '../../utils/lists';
-import { mean, median, roundFloatError, sumBy } from '../../utils/maths';
+import { median, roundFloatError } from '../../utils/maths';
 import { allLengthsOf } from '../metrics/laps';
 import { firstOf, isEven, isSlower, thirds } from './pacing';
 
@@ -26,7 +27,7 @@ function piecesOf({ swum }: Repeat): number[] {
 function timesOf(pieces: readonly number[], piecesPerSplit: number) {
     const half = Math.floor(pieces.length / 2);
     return {
-        splits: chunksOf(pieces, piecesPerSplit)
+        splits: chunk(pieces, piecesPerSplit)
             .filter((split) => split.length === piecesPerSplit)
             .map(totalSec),
         firstHalfSec: totalSec(pieces.slice(0, half)),

@@ -1,7 +1,8 @@
 /** The furthest that the swimmer has gone in one session. */
+import { sumBy } from 'es-toolkit/math';
 import type { InsightOf } from '../../models/insight';
 import { formatDistance } from '../../utils/format';
-import { roundFloatError, sumBy } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { fromMetres, poolMetres } from '../../utils/units';
 import { LONGEST_KEY } from '../history/bestValues';
 import { distanceOf, metresOf } from '../metrics/totals';

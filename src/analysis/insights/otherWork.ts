@@ -1,9 +1,10 @@
 /** The work of a session beside its key swims, each piece weighed against them. */
+import { minBy } from 'es-toolkit/array';
+import { mean, sumBy } from 'es-toolkit/math';
 import type { Alike } from '../../models/insight';
 import type { SwumBlock } from '../../models/session';
 import type { Stroke } from '../../models/swim';
 import { runsOf } from '../../utils/lists';
-import { mean, minBy, sumBy } from '../../utils/maths';
 import { workOf } from '../session/blocks';
 import { repeatsLine } from '../session/lines';
 import type { Focus } from './focus';

@@ -1,6 +1,6 @@
 /** The last key swims of the main set were slower than its first. */
+import { mean } from 'es-toolkit/math';
 import type { Alike, InsightOf } from '../../models/insight';
-import { mean } from '../../utils/maths';
 import { capitalised, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
 import { firstOf, lastOf, thirds } from './pacing';

@@ -1,7 +1,8 @@
 /** How a run of like swims was paced, from their times alone. */
+import { mean } from 'es-toolkit/math';
 import type { Alike } from '../../models/insight';
 import { runsOf } from '../../utils/lists';
-import { mean, roundFloatError } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 
 export const LEAST_FOR_A_VERDICT = 3;
 

@@ -1,9 +1,10 @@
 /** An earlier record was beaten. A first time at a distance is only a benchmark. */
+import { maxBy } from 'es-toolkit/array';
 import type { BestTime, InsightOf } from '../../models/insight';
 import type { SwumEffort } from '../../models/record';
 import { isRaceStroke } from '../../models/swim';
 import { formatPool, formatSplit } from '../../utils/format';
-import { maxBy, roundTo } from '../../utils/maths';
+import { roundTo } from '../../utils/maths';
 import { capitalised, inWords, spokenGap, spokenSplit } from '../../utils/words';
 import { isBroken } from '../history/records';
 import type { CoachFacts } from './focus';

@@ -1,7 +1,9 @@
 /** The way back of a pyramid against the way out, distance by distance. */
+import { maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { InsightOf } from '../../models/insight';
 import { formatNumber, formatSplit } from '../../utils/format';
-import { maxBy, roundFloatError, sumBy } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { spokenGap, spokenSplit } from '../../utils/words';
 import { workOf } from '../session/blocks';
 import type { CoachFacts } from './focus';

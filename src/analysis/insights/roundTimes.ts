@@ -1,9 +1,10 @@
 /** A set in rounds, by each round's whole time. Like rounds compare, whatever strokes are in them. */
+import { chunk, minBy } from 'es-toolkit/array';
+import { mean, sumBy } from 'es-toolkit/math';
 import type { InsightOf } from '../../models/insight';
 import type { Repeat, SwumBlock } from '../../models/session';
 import { formatSplit } from '../../utils/format';
-import { chunksOf } from '../../utils/lists';
-import { mean, minBy, roundFloatError, sumBy } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { capitalised, inWords } from '../../utils/words';
 import { roundsOf } from '../session/blocks';
 import type { CoachFacts } from './focus';
@@ -38,7 +39,7 @@ function roundsIn(block: SwumBlock): Repeat[][] {
         );
     });
     const alternates = repeats.every(({ stroke }, index) => stroke === repeats[index % 2]?.stroke);
-    return size && !alternates ? chunksOf(repeats, size) : [];
+    return size && !alternates ? chunk(repeats, size) : [];
 }
 
 function trendOf(times: readonly number[]): RoundTimes['trend'] {

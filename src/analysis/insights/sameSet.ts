@@ -1,7 +1,8 @@
 /** The main set against the last time that it was the main set in this pool. */
+import { maxBy } from 'es-toolkit/array';
 import type { InsightOf, SetResult } from '../../models/insight';
 import { formatClock, formatNumber, formatSplit } from '../../utils/format';
-import { maxBy, roundTo } from '../../utils/maths';
+import { roundTo } from '../../utils/maths';
 import { capitalised, spokenDay, spokenGap, spokenTime } from '../../utils/words';
 import { heartRateOf, lapsOf, mainSetOf, workOf } from '../session/blocks';
 import { shortNameOfSet } from '../session/notation';

@@ -1,8 +1,8 @@
 /** No record, but the main set held the best time at a record distance in this pool in 90 days. */
+import { maxBy } from 'es-toolkit/array';
 import type { BestTime, InsightOf } from '../../models/insight';
 import type { SwumEffort } from '../../models/record';
 import { formatSplit } from '../../utils/format';
-import { maxBy } from '../../utils/maths';
 import { spokenSplit } from '../../utils/words';
 import { RECENT_MS } from '../history/history';
 import { recordKey } from '../history/records';

@@ -1,7 +1,7 @@
 /** The work that mattered most after the key swims: other swims of the same set, or up to two other sets. */
+import { mean } from 'es-toolkit/math';
 import type { Alike, InsightOf } from '../../models/insight';
 import { MEDLEY_ORDER } from '../../models/swim';
-import { mean } from '../../utils/maths';
 import { capitalised, spokenSplit } from '../../utils/words';
 import type { CoachFacts, Focus } from './focus';
 import { alikeOf, effortOf, figuresOf, type Group, importanceOf } from './likeSwims';

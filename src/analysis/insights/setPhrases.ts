@@ -1,10 +1,11 @@
 /** Phrases and figures that several insights use for a set's swims. */
+import { mean } from 'es-toolkit/math';
 import { STROKE_WORDS } from '../../data/labels';
 import type { Alike, LongSwim, SetFigures } from '../../models/insight';
 import type { Line } from '../../models/session';
 import type { Stroke } from '../../models/swim';
 import { formatClock, formatNumber, formatSplit } from '../../utils/format';
-import { mean, roundTo } from '../../utils/maths';
+import { roundTo } from '../../utils/maths';
 import { inWords, listed, spokenSplit, withArticle } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
 import { repeatsLine } from '../session/lines';

@@ -1,11 +1,13 @@
 /** A long swim with stops or a few doubtful lengths in it, read from the lengths that are sound. */
+import { maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { isTechniqueWork, type Length } from '../../models/swim';
 import { formatClock, formatPace } from '../../utils/format';
 import { groupBy } from '../../utils/lists';
-import { maxBy, roundFloatError, sumBy } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { allLengthsOf } from '../metrics/laps';
 import { distanceOfLengths, pacePer100 } from '../metrics/totals';
 import { lapsOf, workOf } from '../session/blocks';

@@ -1,8 +1,9 @@
 /** Late in the key swims, each length took 8% and one stroke more than early on, for no more speed. */
+import { meanBy } from 'es-toolkit/math';
 import type { InsightOf } from '../../models/insight';
 import type { Length } from '../../models/swim';
 import { formatCount, formatNumber } from '../../utils/format';
-import { meanBy, roundFloatError, roundTo } from '../../utils/maths';
+import { roundFloatError, roundTo } from '../../utils/maths';
 import { allLengthsOf } from '../metrics/laps';
 import { efficiencyOf } from '../metrics/totals';
 import { lapsOf } from '../session/blocks';

@@ -1,9 +1,9 @@
 /** A main set that took three or more strokes over one distance, stroke by stroke. */
+import { mean, sumBy } from 'es-toolkit/math';
 import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf } from '../../models/insight';
 import { MEDLEY_ORDER } from '../../models/swim';
 import { formatSplit } from '../../utils/format';
-import { mean, sumBy } from '../../utils/maths';
 import { inWords, listed, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
 import { alikeOf, distanceIn, lapsSpanning } from './likeSwims';

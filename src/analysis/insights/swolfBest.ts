@@ -1,8 +1,8 @@
 /** The best SWOLF yet in a stroke, among swims in the same pool whose strokes were counted the same way. */
+import { maxBy } from 'es-toolkit/array';
 import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf } from '../../models/insight';
 import { formatNumber, formatPool } from '../../utils/format';
-import { maxBy } from '../../utils/maths';
 import { swolfValues } from '../history/bestValues';
 import type { CoachFacts } from './focus';
 import { figures, type Voice, type Wording } from './wording';

@@ -1,7 +1,8 @@
 /** Swims that belong together though other swims lie between them, wherever the session's lines were cut. */
+import { maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { Repeat, SwumBlock } from '../../models/session';
 import { groupBy, runsOf } from '../../utils/lists';
-import { maxBy, sumBy } from '../../utils/maths';
 import { lengthCountOf } from '../metrics/totals';
 import { lineOf } from '../session/lines';
 import { LEARNER_PACE_SEC } from './fastOnes';

@@ -1,8 +1,9 @@
 /** Seven days held half as much again as a usual week. It is said once in a build-up. */
+import { mean } from 'es-toolkit/math';
 import type { InsightOf } from '../../models/insight';
 import type { Summary } from '../../models/summary';
 import { formatMetresIn, formatPercent } from '../../utils/format';
-import { mean, roundFloatError } from '../../utils/maths';
+import { roundFloatError } from '../../utils/maths';
 import { metresOf } from '../metrics/totals';
 import type { CoachFacts } from './focus';
 import { figures, type Voice, type Wording } from './wording';

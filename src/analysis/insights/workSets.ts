@@ -1,7 +1,7 @@
 /** A session's blocks as a coach would take them for judging, where the times say more than the watch's labels. */
+import { maxBy } from 'es-toolkit/array';
 import type { Repeat, SwumBlock } from '../../models/session';
 import { groupBy, runsOf } from '../../utils/lists';
-import { maxBy } from '../../utils/maths';
 import { lineOf } from '../session/lines';
 import { isAsRecorded, isTelling, isWork, lapsSpanning } from './likeSwims';
 import { firstOf, inGroups, isDescent, isEven, isSlower, pacingOf, withoutSlowest } from './pacing';

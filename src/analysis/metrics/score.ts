@@ -1,7 +1,8 @@
 /** The Swim Score: distance, pace and consistency, out of 100. */
+import { clamp } from 'es-toolkit/math';
 import { type Score, SCORE_WEIGHTS } from '../../models/analysis';
 import type { Recording } from '../../models/swim';
-import { clamp, coefficientOfVariation, roundFloatError } from '../../utils/maths';
+import { coefficientOfVariation, roundFloatError } from '../../utils/maths';
 import { lapPaceSecPer100M, metresOf, movingSecOf, pacePer100 } from './totals';
 
 const FULL_DISTANCE_RATIO = 1.5;

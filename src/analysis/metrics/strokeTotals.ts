@@ -1,8 +1,9 @@
 /** How far and how long a swim went in each stroke. */
+import { maxBy } from 'es-toolkit/array';
 import type { CheckedLap } from '../../models/doubt';
 import type { StrokeTotals } from '../../models/summary';
 import { type Pool, RACE_STROKES, type RaceStroke, type Stroke } from '../../models/swim';
-import { maxBy, roundTo } from '../../utils/maths';
+import { roundTo } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
 import { strokeWithin } from './laps';
 import { lapMetres, pacePer100 } from './totals';

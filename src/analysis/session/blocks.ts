@@ -1,8 +1,9 @@
 /** What can be asked of a swim's blocks. The screens, the briefing and a set's history all ask here. */
+import { sumBy } from 'es-toolkit/math';
 import type { Block, Repeat, SwumBlock } from '../../models/session';
 import type { Lap, Pool } from '../../models/swim';
 import { runsOf } from '../../utils/lists';
-import { median, sumBy } from '../../utils/maths';
+import { median } from '../../utils/maths';
 import { paceOf } from '../metrics/totals';
 
 /** The main set may span several lines, and a swim with no structure has none. */

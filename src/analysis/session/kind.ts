@@ -1,8 +1,8 @@
 /** The kind of day that a swim was, from its main set. */
+import { sumBy } from 'es-toolkit/math';
 import type { PlanGoal } from '../../models/focusSet';
 import type { Repeat, SessionKind, SwumBlock } from '../../models/session';
 import { isTechniqueWork, type Pool } from '../../models/swim';
-import { sumBy } from '../../utils/maths';
 import { fromMetres, fromMetricPace } from '../../utils/units';
 import { pacePer100 } from '../metrics/totals';
 import { zoneOf } from '../metrics/zones';

@@ -1,8 +1,8 @@
 /** Making lines for plans and next steps, and what can be told from a line alone. */
+import { sumBy } from 'es-toolkit/math';
 import type { Line, Step } from '../../models/session';
 import type { Stroke } from '../../models/swim';
 import { runsOf } from '../../utils/lists';
-import { sumBy } from '../../utils/maths';
 
 /** "8 × 100 free", or "400 free" for one repeat. */
 export function repeatsLine(reps: number, distance: number, stroke: Stroke): Line {

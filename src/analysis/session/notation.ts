@@ -1,9 +1,10 @@
 /** Lines as a coach writes them. Sessions, plans and next steps all take their words from here. */
+import { maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { STROKE_WORDS } from '../../data/labels';
 import type { Line, Part, SessionKind, Step } from '../../models/session';
 import { MEDLEY_ORDER, type Stroke } from '../../models/swim';
 import { formatClock, formatNumber } from '../../utils/format';
-import { maxBy, sumBy } from '../../utils/maths';
 import { inWords, listed } from '../../utils/words';
 import { lineDistance } from './lines';
 

@@ -1,11 +1,12 @@
 /** The doubted lengths among their neighbours, as bars of the figure that raised the doubt. */
+import { clamp } from 'es-toolkit/math';
 import { View } from 'react-native';
 import { allLengthsOf } from '../../analysis/metrics/laps';
 import { lengthCountOf } from '../../analysis/metrics/totals';
 import { themedStyles } from '../../hooks/ui/useTheme';
 import type { Doubt } from '../../models/doubt';
 import type { Lap } from '../../models/swim';
-import { clamp, median } from '../../utils/maths';
+import { median } from '../../utils/maths';
 import AppText from '../common/AppText';
 import Stack from '../common/Stack';
 

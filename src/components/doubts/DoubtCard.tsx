@@ -1,4 +1,6 @@
 /** Offers a swim's open doubts one at a time, with a tap to fix and a tap to say that the watch was right. */
+import { minBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { dismissDoubts, fixDoubts, hasFix, isAboutTheLap, leaveOutLaps } from '../../analysis/doubts/fixes';
@@ -8,7 +10,6 @@ import type { Doubt } from '../../models/doubt';
 import type { Lap, Recording } from '../../models/swim';
 import { space } from '../../theme';
 import { formatDistance } from '../../utils/format';
-import { minBy, sumBy } from '../../utils/maths';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';

@@ -1,4 +1,5 @@
 /** A bar for each swim of a set: as wide as its distance, taller when faster, in the colour of its zone. */
+import { sumBy } from 'es-toolkit/math';
 import { useMemo, useState } from 'react';
 import { G, Rect, Text } from 'react-native-svg';
 import { paceOf } from '../../analysis/metrics/totals';
@@ -9,7 +10,6 @@ import type { SwumBlock } from '../../models/session';
 import type { Pool } from '../../models/swim';
 import { fonts } from '../../theme';
 import { formatClock, formatCount } from '../../utils/format';
-import { sumBy } from '../../utils/maths';
 import ChartFrame, { PLOT_HEIGHT } from '../charts/ChartFrame';
 import { dotted, nameSwim, repeatTime, timeOf, zoneOfRepeat } from './blockWords';
 import { isWorthCharting, paceScale } from './paceScale';

@@ -1,4 +1,5 @@
 /** A block's figures in a few words. */
+import { meanBy } from 'es-toolkit/math';
 import { distanceOf, movingSecOf, paceOf } from '../../analysis/metrics/totals';
 import { hasZone, zoneOf } from '../../analysis/metrics/zones';
 import {
@@ -17,7 +18,6 @@ import type { Block, Repeat, SwumBlock } from '../../models/session';
 import type { Lap, Pool, Stroke } from '../../models/swim';
 import { type Zone, ZONES } from '../../models/zone';
 import { formatClock, formatNumber, formatSplit } from '../../utils/format';
-import { meanBy } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
 
 /** Goes before a time that is partly an estimate. */

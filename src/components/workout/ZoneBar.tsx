@@ -1,9 +1,10 @@
 /** Each zone's share of the time spent in any zone. */
+import { sumBy } from 'es-toolkit/math';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useColors } from '../../hooks/ui/useTheme';
 import { type Zone, ZONES } from '../../models/zone';
-import { roundToTotal, sumBy } from '../../utils/maths';
+import { roundToTotal } from '../../utils/maths';
 import AppText from '../common/AppText';
 import HelpLabel from '../common/HelpLabel';
 import Row from '../common/Row';

@@ -1,4 +1,5 @@
 /** Keeps the stored analyses right as the log and the swimmer's paces change. */
+import { chunk } from 'es-toolkit/array';
 import { analyzeSwim } from '../../analysis/analyzeSwim';
 import { type History, Timeline } from '../../analysis/history/history';
 import { measureSwim, type SwimFacts } from '../../analysis/measureSwim';
@@ -6,7 +7,6 @@ import type { Checkpoint } from '../../models/checkpoint';
 import type { ManualPaces } from '../../models/profile';
 import type { Summary } from '../../models/summary';
 import type { Workout } from '../../models/swim';
-import { chunksOf } from '../../utils/lists';
 import { resetCache } from './cacheTables';
 import { type Analyzer, followChanges, keptIfEqual, type LogChange, type Standing } from './followChanges';
 import { loadWorkouts } from './loadWorkouts';
@@ -83,7 +83,7 @@ export async function reanalyzeAll(sql: Sql, paces: ManualPaces, checkpoint?: Ch
     const analyzer = new StoringAnalyzer(sql, paces);
     const timeline = new Timeline();
     let analyzed = 0;
-    for (const page of chunksOf(rows, WORKOUTS_AT_A_TIME)) {
+    for (const page of chunk(rows, WORKOUTS_AT_A_TIME)) {
         const workouts = await loadWorkouts(
             sql,
             page.map(({ id }) => id),

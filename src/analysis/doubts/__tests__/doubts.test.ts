@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
 import { analyzeLast, POOL_50M, swimOf, timedLap, times } from '../../../../test/swims';
-import { sumBy } from '../../../utils/maths';
 import { pickOne, seededRandom } from '../../../utils/random';
 import { amend } from '../../corrections/amend';
 import { allLengthsOf } from '../../metrics/laps';

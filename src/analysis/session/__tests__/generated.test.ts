@@ -1,10 +1,10 @@
+import { sumBy } from 'es-toolkit/math';
 import * as fc from 'fast-check';
 import { boardOf } from '../../../../test/boards';
 import { generatedWorkout, MAIN_SETS } from '../../../../test/generatedWorkouts';
 import { swimOf, typedLap } from '../../../../test/swims';
 import { blockSchema } from '../../../models/session';
 import { STROKES } from '../../../models/swim';
-import { sumBy } from '../../../utils/maths';
 import { lapsOf, storedBlocks } from '../blocks';
 import { lineDistance } from '../lines';
 import { writeLine } from '../notation';

@@ -1,8 +1,8 @@
 /** Turns a pattern into its line: its steps, their strokes, which are easy, and the send-off. */
+import { sumBy } from 'es-toolkit/math';
 import type { Line, Step } from '../../../models/session';
 import { isTechniqueWork, MEDLEY_ORDER } from '../../../models/swim';
 import { runsOf } from '../../../utils/lists';
-import { sumBy } from '../../../utils/maths';
 import { lineOf, withLikeStepsJoined } from '../lines';
 import { isEasyBeside, markEasyAmong, markEasyInRounds, periodOfEasySwims } from './easySwims';
 import type { Pattern } from './findPatterns';

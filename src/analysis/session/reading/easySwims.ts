@@ -1,6 +1,6 @@
 /** Tells the easy swims of a pattern from its work. */
+import { minBy } from 'es-toolkit/array';
 import { isTechniqueWork } from '../../../models/swim';
-import { minBy } from '../../../utils/maths';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
 import { strokesOf, usualStrokeOf } from './strayLabels';

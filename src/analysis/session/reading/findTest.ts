@@ -1,6 +1,6 @@
 /** Recognises a 400 and a 200, each swum flat out with a full recovery between: the test of threshold pace. */
+import { sumBy } from 'es-toolkit/math';
 import { isTechniqueWork, type Pool } from '../../../models/swim';
-import { sumBy } from '../../../utils/maths';
 import { meanOf, type MeasuredRepeat, recount } from './repeats';
 
 const TEST_DISTANCES = { long: 400, short: 200 };

@@ -1,6 +1,6 @@
 /** Picks the set that a session was about: the one with the most hard, structured swimming in it. */
+import { clamp, meanBy, sumBy } from 'es-toolkit/math';
 import { isTechniqueWork } from '../../../models/swim';
-import { clamp, meanBy, sumBy } from '../../../utils/maths';
 import type { Draft } from './draftBlock';
 import { distanceBetween, isSameSort } from './effort';
 import { type MeasuredRepeat, paceAsHundred } from './repeats';

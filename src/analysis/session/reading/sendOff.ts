@@ -1,6 +1,7 @@
 /** The send-off of repeats of one distance, where it was typed or their starts show one. */
+import { mean, meanBy } from 'es-toolkit/math';
 import type { Repeat } from '../../../models/session';
-import { mean, meanBy, median } from '../../../utils/maths';
+import { median } from '../../../utils/maths';
 
 /** Send-offs are read from a pace clock in steps of five seconds. The odd start may be missed. */
 const CLOCK = { stepSec: 5, meanSlackSec: 1.2, slackSec: 3, leastStarts: 3, leastShare: 0.8 };

@@ -1,7 +1,8 @@
 /** Puts right the stroke labels that a watch got wrong, going by the repeats around them. */
+import { maxBy } from 'es-toolkit/array';
+import { meanBy } from 'es-toolkit/math';
 import { isTechniqueWork, MEDLEY_ORDER, type Stroke } from '../../../models/swim';
 import { runsOf } from '../../../utils/lists';
-import { maxBy, meanBy } from '../../../utils/maths';
 import { type MeasuredRepeat, paceAsHundred, relabel } from './repeats';
 
 type Group = readonly MeasuredRepeat[];
