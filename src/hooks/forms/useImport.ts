@@ -44,11 +44,11 @@ export function useImport() {
     const { pool } = useProfile();
     const routes = useRoutes();
     const run = useTask();
-    const [, setHasImported] = useFlag('hasImported');
+    const [hasImported, setHasImported] = useFlag('hasImported');
     const [{ batch, isChanged }, setState] = useState({ batch: NOTHING_PICKED, isChanged: false });
-    const [isSaving, setSaving] = useState(false);
+    const [isSavingMany, setSavingMany] = useState(false);
     const kept = useMemo(() => keptSwims(wantedOf(batch)), [batch]);
-    const doubts = useImportDoubts(kept, isSaving);
+    const doubts = useImportDoubts(kept, isSavingMany);
 
     async function show(next: Batch, isChange = true) {
         const wanted = wantedOf(next);
@@ -79,7 +79,8 @@ export function useImport() {
     }
 
     async function save(final: Batch) {
-        setSaving(true);
+        // One swim's doubts are found sooner than its preview could be drawn again.
+        setSavingMany(final.swims.length > 1);
         await run(
             'Saving and scoring',
             async ({ checkpoint }) => {
@@ -89,7 +90,7 @@ export function useImport() {
                     return saveNewSwims(sql, swims, now(), checkpoint);
                 });
                 buzz('save');
-                setHasImported(true);
+                if (!hasImported) setHasImported(true);
                 if (ids[0] && ids.length === 1)
                     return routes.replace('Workout', { id: ids[0], justSaved: true });
                 routes.popTo('Tabs', { screen: 'Workouts' });
@@ -97,7 +98,7 @@ export function useImport() {
             },
             CANCELLABLE,
         );
-        setSaving(false);
+        setSavingMany(false);
     }
 
     return {

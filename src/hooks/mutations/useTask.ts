@@ -1,5 +1,5 @@
 /** Runs what the swimmer asks for as a mutation: with progress, a message on failure, and fresh screens after. */
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { MutationObserver, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { Checkpoint } from '../../models/checkpoint';
@@ -31,35 +31,47 @@ export interface Task extends TaskOptions {
 const TASKS = { mutationKey: ['task'] };
 const NOTHING_CHANGED = 'That didn’t work, and nothing was changed. Try again.';
 
+async function perform(task: Task, services: Dependencies): Promise<void> {
+    const {
+        work,
+        stop: { signal },
+        shareDone,
+        onFault = NOTHING_CHANGED,
+        retry,
+    } = task;
+    try {
+        await work({ ...services, signal, checkpoint: createCheckpoint(shareDone.setState, signal) });
+    } catch (error) {
+        if (!(error instanceof Cancelled))
+            showError(error, onFault, retry && { label: 'Try again', onPress: retry });
+    }
+}
+
 /** What it gives resolves once the screens show the outcome. It never rejects, as a failure has been shown by then. */
 export function useTask(): (label: string, work: Work, options?: TaskOptions) => Promise<void> {
     const services = useServices();
     const queries = useQueryClient();
-    const { mutateAsync } = useMutation({
-        ...TASKS,
-        // Its work may hold a whole import.
-        gcTime: 0,
-        mutationFn: ({ work, stop: { signal }, shareDone, onFault = NOTHING_CHANGED, retry }: Task) =>
-            Promise.resolve({ ...services, signal, checkpoint: createCheckpoint(shareDone.setState, signal) })
-                .then(work)
-                .catch((error: unknown) => {
-                    if (!(error instanceof Cancelled))
-                        showError(error, onFault, retry && { label: 'Try again', onPress: retry });
-                }),
-        // It stays pending until then, so that the next tap can't act on what was there before.
-        onSettled: () => queries.invalidateQueries(),
-    });
-
     return useCallback(
-        (label, work, options) =>
-            mutateAsync({
+        async (label, work, options) => {
+            // `useMutation` would draw the whole screen again as the task starts, and as it ends.
+            const mutation = new MutationObserver(queries, {
+                ...TASKS,
+                // Its work may hold a whole import.
+                gcTime: 0,
+                mutationFn: (task: Task) => perform(task, services),
+                // It stays pending until then, so that the next tap can't act on what was there before.
+                onSettled: () => queries.invalidateQueries(),
+            });
+            await mutation.mutate({
                 ...options,
                 label,
                 work,
                 stop: new AbortController(),
                 shareDone: createStore(() => 0),
-            }),
-        [mutateAsync],
+            });
+            mutation.reset();
+        },
+        [services, queries],
     );
 }
 
