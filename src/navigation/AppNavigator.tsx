@@ -1,4 +1,5 @@
 /** Five tabs under one stack, once there is a profile. Onboarding until then. */
+/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` loads a screen when it first opens. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -6,25 +7,7 @@ import type { ReactNode } from 'react';
 import Boundary from '../components/shell/Boundary';
 import { useOpenWith } from '../hooks/app/useIncomingFile';
 import { useColors } from '../hooks/ui/useTheme';
-import BackupScreen from '../screens/BackupScreen';
-import DeleteDataScreen from '../screens/DeleteDataScreen';
-import GlossaryScreen from '../screens/GlossaryScreen';
-import GoalScreen from '../screens/GoalScreen';
 import HomeScreen from '../screens/HomeScreen';
-import ImportScreen from '../screens/ImportScreen';
-import InsightsScreen from '../screens/InsightsScreen';
-import LogScreen from '../screens/LogScreen';
-import OnboardingScreen from '../screens/OnboardingScreen';
-import PlannerScreen from '../screens/PlannerScreen';
-import PoolsideScreen from '../screens/PoolsideScreen';
-import PrivacyScreen from '../screens/PrivacyScreen';
-import ProgressScreen from '../screens/ProgressScreen';
-import RecordScreen from '../screens/RecordScreen';
-import ReferencePaceScreen from '../screens/ReferencePaceScreen';
-import RestoreScreen from '../screens/RestoreScreen';
-import SetHistoryScreen from '../screens/SetHistoryScreen';
-import SettingsScreen from '../screens/SettingsScreen';
-import StravaScreen from '../screens/StravaScreen';
 import WorkoutScreen from '../screens/WorkoutScreen';
 import WorkoutsScreen from '../screens/WorkoutsScreen';
 import { useProfileStore } from '../stores/profileStore';
@@ -59,9 +42,9 @@ function Tabs() {
         >
             <Tab.Screen name="Home" component={HomeScreen} />
             <Tab.Screen name="Workouts" component={WorkoutsScreen} />
-            <Tab.Screen name="Progress" component={ProgressScreen} />
-            <Tab.Screen name="Insights" component={InsightsScreen} />
-            <Tab.Screen name="Settings" component={SettingsScreen} />
+            <Tab.Screen name="Progress" getComponent={() => require('../screens/ProgressScreen').default} />
+            <Tab.Screen name="Insights" getComponent={() => require('../screens/InsightsScreen').default} />
+            <Tab.Screen name="Settings" getComponent={() => require('../screens/SettingsScreen').default} />
         </Tab.Navigator>
     );
 }
@@ -76,24 +59,70 @@ export default function AppNavigator() {
                     <>
                         <Stack.Screen name="Tabs" component={Tabs} />
                         <Stack.Screen name="Workout" component={WorkoutScreen} />
-                        <Stack.Screen name="Import" component={ImportScreen} />
-                        <Stack.Screen name="Log" component={LogScreen} />
-                        <Stack.Screen name="Planner" component={PlannerScreen} />
-                        <Stack.Screen name="Goal" component={GoalScreen} />
-                        <Stack.Screen name="Glossary" component={GlossaryScreen} />
-                        <Stack.Screen name="ReferencePace" component={ReferencePaceScreen} />
-                        <Stack.Screen name="Strava" component={StravaScreen} />
-                        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-                        <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
-                        <Stack.Screen name="SetHistory" component={SetHistoryScreen} />
-                        <Stack.Screen name="Record" component={RecordScreen} />
-                        <Stack.Screen name="Poolside" component={PoolsideScreen} />
-                        <Stack.Screen name="Backup" component={BackupScreen} />
+                        <Stack.Screen
+                            name="Import"
+                            getComponent={() => require('../screens/ImportScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Log"
+                            getComponent={() => require('../screens/LogScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Planner"
+                            getComponent={() => require('../screens/PlannerScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Goal"
+                            getComponent={() => require('../screens/GoalScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Glossary"
+                            getComponent={() => require('../screens/GlossaryScreen').default}
+                        />
+                        <Stack.Screen
+                            name="ReferencePace"
+                            getComponent={() => require('../screens/ReferencePaceScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Strava"
+                            getComponent={() => require('../screens/StravaScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Privacy"
+                            getComponent={() => require('../screens/PrivacyScreen').default}
+                        />
+                        <Stack.Screen
+                            name="DeleteData"
+                            getComponent={() => require('../screens/DeleteDataScreen').default}
+                        />
+                        <Stack.Screen
+                            name="SetHistory"
+                            getComponent={() => require('../screens/SetHistoryScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Record"
+                            getComponent={() => require('../screens/RecordScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Poolside"
+                            getComponent={() => require('../screens/PoolsideScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Backup"
+                            getComponent={() => require('../screens/BackupScreen').default}
+                        />
                     </>
                 ) : (
-                    <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+                    <Stack.Screen
+                        name="Onboarding"
+                        getComponent={() => require('../screens/OnboardingScreen').default}
+                    />
                 )}
-                <Stack.Screen name="Restore" component={RestoreScreen} navigationKey={String(hasProfile)} />
+                <Stack.Screen
+                    name="Restore"
+                    getComponent={() => require('../screens/RestoreScreen').default}
+                    navigationKey={String(hasProfile)}
+                />
             </Stack.Navigator>
         </NavigationContainer>
     );
