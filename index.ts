@@ -5,5 +5,6 @@ import App from './App';
 import { deviceDependencies } from './src/services/device/deviceDependencies';
 
 const dependencies = deviceDependencies('lanenote.db');
+dependencies.database.openAhead();
 
 registerRootComponent(() => createElement(App, { dependencies }));

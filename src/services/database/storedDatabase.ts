@@ -36,6 +36,11 @@ export class StoredDatabase extends Database {
         super(() => files.open('log'));
     }
 
+    /** SQLite opens on a thread of its own, so it can do so while the app loads. After a failure, the first job tries again. */
+    openAhead(): void {
+        this.inTurn(() => this.files.open('log')).catch(console.warn);
+    }
+
     /** Removes the files without reading or writing them, so neither damage nor full storage can stop it. */
     erase(): Promise<void> {
         return this.inTurn(async () => {
