@@ -9,11 +9,8 @@ import LastSwimCard from '../components/home/LastSwimCard';
 import NoWorkouts from '../components/home/NoWorkouts';
 import WeekCard from '../components/home/WeekCard';
 import NextWorkoutTile from '../components/planner/NextWorkoutTile';
-import { together } from '../hooks/queries/together';
-import { useLastWorkout } from '../hooks/queries/useLastWorkout';
-import { usePlanState } from '../hooks/queries/usePlan';
+import { useHome } from '../hooks/queries/useHome';
 import { useProfile } from '../hooks/queries/useProfile';
-import { useThisWeek } from '../hooks/queries/useThisWeek';
 import { useDay } from '../hooks/ui/useDay';
 import { useRoutes } from '../hooks/ui/useRoutes';
 import type { Unit } from '../models/swim';
@@ -33,18 +30,19 @@ export default function HomeScreen() {
     const routes = useRoutes();
     const today = useDay();
     const { unit } = useProfile();
-    const home = together(useThisWeek(), useLastWorkout(), usePlanState());
+    const home = useHome();
+    const swims = home.data?.[0];
 
     return (
         <Screen
             isTab
             title="This week"
             eyebrow={formatDayAs(today, 'EEEE d MMMM')}
-            aside={home.data && weekInBrief(home.data[0], unit)}
-            footer={<AddSwimButtons mostlyTypes={home.data?.[1]?.workout.source === 'manual'} />}
+            aside={swims && weekInBrief(swims.week, unit)}
+            footer={<AddSwimButtons mostlyTypes={swims?.last?.workout.source === 'manual'} />}
         >
             <Loaded query={home}>
-                {([week, last, plan]) => (
+                {([{ week, last }, plan]) => (
                     <>
                         {(last ?? week.progress) && <WeekCard {...week} />}
                         {last && <LastSwimCard {...last} />}

@@ -1,8 +1,8 @@
-/** Gets the app ready: its fonts, the database, and the profile. */
+/** Gets the app ready: its fonts, the database, the profile, and what Home shows. */
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import { useQuery } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { loadProfile, refreshAnalysis } from '../../services/database/profile';
@@ -11,6 +11,7 @@ import { useProfileStore } from '../../stores/profileStore';
 import { fonts } from '../../theme';
 import { IconSet } from '../../theme/icons';
 import { createCheckpoint } from '../../utils/checkpoints';
+import { prefetchHome } from '../queries/useHome';
 
 const FONTS = {
     ...IconSet.font,
@@ -19,13 +20,18 @@ const FONTS = {
     [fonts.extrabold]: PlusJakartaSans_800ExtraBold,
 };
 
-async function openLog({ database }: Dependencies, onProgress: (shareDone: number) => void): Promise<true> {
-    const profile = await database.write(async (sql) => {
+async function openLog(
+    dependencies: Dependencies,
+    queries: QueryClient,
+    onProgress: (shareDone: number) => void,
+): Promise<true> {
+    const profile = await dependencies.database.write(async (sql) => {
         const stored = await loadProfile(sql);
         if (stored) await refreshAnalysis(sql, stored, createCheckpoint(onProgress));
         return stored;
     });
     useProfileStore.setState({ profile });
+    if (profile) await prefetchHome(queries, dependencies, profile.unit);
     return true;
 }
 
@@ -34,7 +40,7 @@ export function useLaunch(dependencies: Dependencies) {
     const [shareRescored, setShareRescored] = useState<number | null>(null);
     const { isSuccess, error, refetch } = useQuery({
         queryKey: ['launch'],
-        queryFn: () => openLog(dependencies, setShareRescored),
+        queryFn: ({ client }) => openLog(dependencies, client, setShareRescored),
         staleTime: 'static',
     });
     useEffect(() => {

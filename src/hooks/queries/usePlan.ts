@@ -3,13 +3,19 @@ import { swimmerOf } from '../../planner/swimmer';
 import { loadCurrentPaces } from '../../services/database/currentPaces';
 import { loadDraft } from '../../services/database/drafts';
 import { loadHabits, loadNextPlan, loadPlanState } from '../../services/database/plans';
+import type { Sql } from '../../services/database/sql';
+import type { Day } from '../../utils/days';
 import { useServices } from '../app/useServices';
 import { useDay } from '../ui/useDay';
 import { useRead } from './useRead';
 
+export function planStateRead(today: Day, now: () => number) {
+    return [['plan', today], (sql: Sql) => loadPlanState(sql, now())] as const;
+}
+
 export function usePlanState() {
     const { now } = useServices();
-    return useRead(['plan', useDay()], (sql) => loadPlanState(sql, now()));
+    return useRead(...planStateRead(useDay(), now));
 }
 
 export function usePlannerStart() {
