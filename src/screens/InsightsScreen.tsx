@@ -2,9 +2,8 @@
 import EmptyState from '../components/common/EmptyState';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
-import Section from '../components/common/Section';
 import AcrossTheWeeks from '../components/history/AcrossTheWeeks';
-import SwimInsights from '../components/history/SwimInsights';
+import RecentSwims from '../components/history/RecentSwims';
 import AddSwimButtons from '../components/home/AddSwimButtons';
 import NextWorkoutCard from '../components/insights/NextWorkoutCard';
 import { together } from '../hooks/queries/together';
@@ -34,11 +33,7 @@ export default function InsightsScreen() {
                             )}
                             {!planLeads && <NextWorkoutCard />}
                             {telling.length > 0 ? (
-                                <Section title="Recent swims">
-                                    {telling.map((swim) => (
-                                        <SwimInsights key={swim.detail.workout.id} {...swim} />
-                                    ))}
-                                </Section>
+                                <RecentSwims swims={telling} />
                             ) : (
                                 <EmptyState
                                     icon="lightbulb-on-outline"

@@ -20,7 +20,7 @@ import Tap from '../common/Tap';
 import EvidenceSheet from '../insights/EvidenceSheet';
 import { insightLook } from '../insights/insightLook';
 
-interface SwimInsightsProps {
+export interface SwimInsightsProps {
     detail: WorkoutDetail;
     insights: Briefing['insights'];
 }
