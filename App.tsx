@@ -13,7 +13,7 @@ import SheetHost from './src/components/shell/SheetHost';
 import Snackbars from './src/components/shell/Snackbars';
 import TaskOverlay from './src/components/shell/TaskOverlay';
 import Theme from './src/components/shell/Theme';
-import { ServicesContext } from './src/hooks/app/useServices';
+import { DependenciesContext } from './src/hooks/app/useDependencies';
 import AppNavigator from './src/navigation/AppNavigator';
 import type { Dependencies } from './src/services/dependencies';
 
@@ -38,7 +38,7 @@ export default function App({ dependencies }: { dependencies: Dependencies }) {
                 <QueryClientProvider client={queries}>
                     <Theme store={dependencies.flags}>
                         <Boundary>
-                            <ServicesContext value={dependencies}>
+                            <DependenciesContext value={dependencies}>
                                 <RecoveryGate>
                                     <SheetHost>
                                         <Launch dependencies={dependencies}>
@@ -50,7 +50,7 @@ export default function App({ dependencies }: { dependencies: Dependencies }) {
                                     <TaskOverlay />
                                     <DoubleTapShield />
                                 </RecoveryGate>
-                            </ServicesContext>
+                            </DependenciesContext>
                         </Boundary>
                     </Theme>
                 </QueryClientProvider>

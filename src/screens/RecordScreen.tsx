@@ -1,6 +1,6 @@
 /** One record: the time that stands, how it came down, and the times that don't count. */
-import EmptyState from '../components/common/EmptyState';
 import Button from '../components/common/Button';
+import EmptyState from '../components/common/EmptyState';
 import ListGroup from '../components/common/ListGroup';
 import ListRow from '../components/common/ListRow';
 import Loaded from '../components/common/Loaded';

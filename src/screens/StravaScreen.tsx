@@ -4,12 +4,12 @@ import EmptyState from '../components/common/EmptyState';
 import Loaded from '../components/common/Loaded';
 import Screen from '../components/common/Screen';
 import StravaPanel from '../components/strava/StravaPanel';
-import { useServices } from '../hooks/app/useServices';
+import { useDependencies } from '../hooks/app/useDependencies';
 import { useStravaStatus } from '../hooks/queries/useStravaStatus';
 import { useRoutes } from '../hooks/ui/useRoutes';
 
 export default function StravaScreen() {
-    const { strava } = useServices();
+    const { strava } = useDependencies();
     const routes = useRoutes();
     const status = useStravaStatus();
     if (!strava) {

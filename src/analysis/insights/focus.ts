@@ -5,14 +5,14 @@ import type { Repeat, SwumBlock } from '../../models/session';
 import type { SwimFacts } from '../measureSwim';
 import { metresOf } from '../metrics/totals';
 import { workOf } from '../session/blocks';
-import { type Heart, heartOfSession } from './heartOfSession';
+import { type FocusChoice, chooseFocus } from './chooseFocus';
 import { distanceIn, figuresOf, isTelling } from './likeSwims';
 import { longSwimOf } from './longSwim';
 import { LEAST_FOR_A_VERDICT } from './pacing';
 import { workSetsOf } from './workSets';
 
 /** Its first group are the key swims. */
-export interface Focus extends SetFigures, Heart {
+export interface Focus extends SetFigures, FocusChoice {
     /** The whole session. */
     sets: readonly SwumBlock[];
     /** The swims whose times say something. */
@@ -51,17 +51,17 @@ function ladderIn(work: readonly Repeat[], key: Alike | null): Repeat[] {
 export function focusOf(facts: SwimFacts): Focus {
     const sets = workSetsOf(facts.blocks);
     const beaten = facts.records.filter(({ previousSec }) => previousSec);
-    const heart = heartOfSession(
+    const choice = chooseFocus(
         sets,
         maxBy(beaten, ({ distance }) => distance),
     );
-    const { scope, blocks } = heart;
+    const { scope, blocks } = choice;
 
     const swum = workOf(blocks);
     const isKnown =
         distanceIn(swum.filter(({ trusted }) => trusted)) >= distanceIn(swum) * LEAST_SHARE.trusted;
     const work = isKnown ? swum.filter(isTelling) : [];
-    const groups = isKnown ? heart.groups : [];
+    const groups = isKnown ? choice.groups : [];
     const keySwims = groups[0] ?? [];
     const keyShare = distanceIn(keySwims) / distanceIn(work);
     const isLoose = scope === 'distance' || (scope === 'swim' && keyShare < LEAST_SHARE.inPlaceOfASet);

@@ -7,8 +7,8 @@ import type { Stroke } from '../../models/swim';
 import { runsOf } from '../../utils/lists';
 import { workOf } from '../session/blocks';
 import { repeatsLine } from '../session/lines';
+import { isSure } from './chooseFocus';
 import type { Focus } from './focus';
-import { isSure } from './heartOfSession';
 import {
     alikeOf,
     distanceIn,

@@ -1,5 +1,5 @@
 /** Asks about something in a typed swim that is possible, but more likely a slip. */
-import { useServices } from '../../hooks/app/useServices';
+import { useDependencies } from '../../hooks/app/useDependencies';
 import type { LogEditor } from '../../hooks/forms/useLogForm';
 import { useDay } from '../../hooks/ui/useDay';
 import { type Question, withRestsIncluded } from '../../logForm/questions';
@@ -18,7 +18,7 @@ interface QuestionSheetProps {
 
 export default function QuestionSheet({ editor, question, onPickDate }: QuestionSheetProps) {
     const { form, answer, update, dismissQuestion } = editor;
-    const { now } = useServices();
+    const { now } = useDependencies();
     const today = useDay();
     const leaveFor = (next: () => void) => () => {
         dismissQuestion();

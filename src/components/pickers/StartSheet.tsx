@@ -1,6 +1,6 @@
 /** Asks when a swim started, by the clock at its pool. */
 import { useState } from 'react';
-import { useServices } from '../../hooks/app/useServices';
+import { useDependencies } from '../../hooks/app/useDependencies';
 import type { Start } from '../../models/swim';
 import { startProblem } from '../../models/validation';
 import { offsetAt, pickerInstantOf, startOfPicked } from '../../utils/wallClock';
@@ -16,7 +16,7 @@ interface StartSheetProps {
 }
 
 export default function StartSheet({ start, onChoose, onClose }: StartSheetProps) {
-    const now = useServices().now();
+    const now = useDependencies().now();
     const [instant, setInstant] = useState(start ? pickerInstantOf(start) : now);
     const picked = startOfPicked(instant, start);
     const problem = startProblem(picked.startAt, now);

@@ -2,7 +2,7 @@
 import { useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { PLAN_GOAL_NAMES } from '../../data/labels';
-import { useServices } from '../../hooks/app/useServices';
+import { useDependencies } from '../../hooks/app/useDependencies';
 import { usePlanActions } from '../../hooks/mutations/usePlanActions';
 import { useRoutes } from '../../hooks/ui/useRoutes';
 import type { SavedPlan, Timed } from '../../models/plan';
@@ -26,7 +26,7 @@ const ABOVE_CURRENT = 72;
 
 export default function Poolside({ plan }: { plan: Timed<SavedPlan> }) {
     const { blocks, place } = plan;
-    const { now } = useServices();
+    const { now } = useDependencies();
     const routes = useRoutes();
     const { moveTo } = usePlanActions();
     const list = useRef<ScrollView>(null);

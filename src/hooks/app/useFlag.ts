@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { KeyValueStore } from '../../services/dependencies';
 import { showError } from '../../services/device/toasts';
 import { type FlagName, type Flags, flagsOf, loadFlags, saveFlags } from '../../services/flags';
-import { useServices } from './useServices';
+import { useDependencies } from './useDependencies';
 
 const QUERY_KEY = ['flags'];
 const DEFAULTS = flagsOf({});
@@ -15,7 +15,7 @@ export function useFlagsIn(store: KeyValueStore): Flags {
 }
 
 export function useFlag<Name extends FlagName>(name: Name): [Flags[Name], (value: Flags[Name]) => void] {
-    const store = useServices().flags;
+    const store = useDependencies().flags;
     const queries = useQueryClient();
     const { mutate } = useMutation({
         mutationFn: (value: Flags[Name]) => saveFlags(store, { [name]: value }),

@@ -8,7 +8,7 @@ import type { SwimFile } from '../../services/import/readSwimFile';
 import { type FileRoute, useIncomingFileStore } from '../../stores/incomingFileStore';
 import { useProfileStore } from '../../stores/profileStore';
 import { useRoutes } from '../ui/useRoutes';
-import { useServices } from './useServices';
+import { useDependencies } from './useDependencies';
 
 /** The screens that may still read a picked or opened file. */
 let readers = 0;
@@ -62,7 +62,7 @@ export function useOpenWith(): void {
 
 /** For a screen that reads files: gives it the one that it was opened for, and removes the copies after it. */
 export function useIncomingFile(onFile: (file: SwimFile) => unknown): void {
-    const { files } = useServices();
+    const { files } = useDependencies();
     const route = useRoute().name;
     const take = useEffectEvent(onFile);
     useEffect(() => {

@@ -1,8 +1,8 @@
 /** How far the recovery of a damaged log has come. */
 import { useStore } from 'zustand';
 import type { Recovery } from '../../services/database/storedDatabase';
-import { useServices } from './useServices';
+import { useDependencies } from './useDependencies';
 
 export function useRecovery(): Recovery {
-    return useStore(useServices().database.recovery);
+    return useStore(useDependencies().database.recovery);
 }

@@ -27,9 +27,9 @@ import {
 import { readFiles } from '../../services/import/readFiles';
 import type { SwimFile } from '../../services/import/readSwimFile';
 import { formatCount } from '../../utils/format';
+import { useDependencies } from '../app/useDependencies';
 import { useFlag } from '../app/useFlag';
 import { divertBackup, useIncomingFile } from '../app/useIncomingFile';
-import { useServices } from '../app/useServices';
 import { useTask } from '../mutations/useTask';
 import { useImportDoubts } from '../queries/useImportDoubts';
 import { useProfile } from '../queries/useProfile';
@@ -40,7 +40,7 @@ const CANCELLABLE = { cancellable: true };
 export type Importer = ReturnType<typeof useImport>;
 
 export function useImport() {
-    const { files, database, now } = useServices();
+    const { files, database, now } = useDependencies();
     const { pool } = useProfile();
     const routes = useRoutes();
     const run = useTask();

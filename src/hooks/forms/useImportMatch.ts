@@ -8,11 +8,11 @@ import type { OpenedSheet } from '../../services/import/openedFile';
 import { type FileOutcome, outcomeOf } from '../../services/import/readFiles';
 import { withUnits } from '../../services/import/sheet/guessUnits';
 import { createCheckpoint } from '../../utils/checkpoints';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 import { useProfile } from '../queries/useProfile';
 
 export function useImportMatch(file: FileOutcome, opened: OpenedSheet) {
-    const { now } = useServices();
+    const { now } = useDependencies();
     const { pool } = useProfile();
     const { table, guess } = opened.sheet;
     const [answers, setAnswers] = useState({

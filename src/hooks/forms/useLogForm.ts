@@ -7,8 +7,8 @@ import { focusedOn, pointedAt, readyToType, type Typing } from '../../logForm/ty
 import { DURATION_CELL, type LogForm } from '../../models/logForm';
 import { discardDraft, saveDraft } from '../../services/database/drafts';
 import { showError } from '../../services/device/toasts';
+import { useDependencies } from '../app/useDependencies';
 import { useFlag } from '../app/useFlag';
-import { useServices } from '../app/useServices';
 import { useSaveLog } from '../mutations/useSaveLog';
 import { useCurrentPaces } from '../queries/useCurrentPaces';
 import type { LogStart } from './useLogStart';
@@ -19,7 +19,7 @@ export type UpdateTyping = (change: (typing: Typing) => Typing) => void;
 export type LogEditor = ReturnType<typeof useLogForm>;
 
 function useKeptDraft({ subject, fresh }: LogStart, form: LogForm): void {
-    const { database } = useServices();
+    const { database } = useDependencies();
     useEffect(() => {
         const isWorthKeeping = form !== fresh && !isEmpty(form);
         database
@@ -32,7 +32,7 @@ function useKeptDraft({ subject, fresh }: LogStart, form: LogForm): void {
 
 export function useLogForm(start: LogStart) {
     const { subject, workout, fresh, draft, totalGhost } = start;
-    const { now } = useServices();
+    const { now } = useDependencies();
     const reference = useCurrentPaces().data?.reference;
     const [extent] = useFlag('logDistanceAs');
     const [gap] = useFlag('logRestAs');

@@ -7,8 +7,8 @@ import { loadDraft } from '../../services/database/drafts';
 import { loadWorkouts } from '../../services/database/loadWorkouts';
 import { loadPlanToLog } from '../../services/database/plans';
 import { entryOfSeconds } from '../../utils/padEntry';
+import { useDependencies } from '../app/useDependencies';
 import { useFlag } from '../app/useFlag';
-import { useServices } from '../app/useServices';
 import { useProfile } from '../queries/useProfile';
 import { useReadOnce } from '../queries/useRead';
 
@@ -29,7 +29,7 @@ function totalSince(startedAt: number | null | undefined, now: number): string {
 }
 
 export function useLogStart(subject: LogSubject) {
-    const { now } = useServices();
+    const { now } = useDependencies();
     const { pool } = useProfile();
     const [mode] = useFlag('logMode');
     return useReadOnce(async (sql): Promise<LogStart> => {

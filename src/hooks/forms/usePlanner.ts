@@ -9,8 +9,8 @@ import { blockDistance } from '../../planner/blocks';
 import { MAIN_SHARE, makePlan, type PlanInputs, seedForAnother } from '../../planner/makePlan';
 import { withBlockSwapped } from '../../planner/swapBlock';
 import { fromMetres } from '../../utils/units';
+import { useDependencies } from '../app/useDependencies';
 import { useFlag } from '../app/useFlag';
-import { useServices } from '../app/useServices';
 import type { PlannerStart } from '../queries/usePlan';
 import { useProfile } from '../queries/useProfile';
 
@@ -41,7 +41,7 @@ function startingDistance(usualMetres: number | null, focusSet: FocusSet | undef
 export type PlannerState = ReturnType<typeof usePlanner>;
 
 export function usePlanner({ swimmer, habits, usualMetres }: PlannerStart, focusSet: FocusSet | undefined) {
-    const { now } = useServices();
+    const { now } = useDependencies();
     const profile = useProfile();
     const [pool, setPool] = useState(focusSet?.pool ?? profile.pool);
     const [fitsRests, setFitsRests] = useFlag('plansFitRests');

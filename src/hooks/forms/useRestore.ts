@@ -12,8 +12,8 @@ import { showError, showToast } from '../../services/device/toasts';
 import type { SwimFile } from '../../services/import/readSwimFile';
 import { useProfileStore } from '../../stores/profileStore';
 import { formatCount } from '../../utils/format';
+import { useDependencies } from '../app/useDependencies';
 import { useIncomingFile } from '../app/useIncomingFile';
-import { useServices } from '../app/useServices';
 import { useTask } from '../mutations/useTask';
 import { useRoutes } from '../ui/useRoutes';
 
@@ -25,7 +25,7 @@ function replacedAtFirst({ swims, differing }: RestorePreview): Replaceable[] {
 }
 
 export function useRestore() {
-    const { files } = useServices();
+    const { files } = useDependencies();
     const routes = useRoutes();
     const run = useTask();
     const [preview, setPreview] = useState<RestorePreview | null>(null);

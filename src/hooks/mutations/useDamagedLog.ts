@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Cancelled, Refusal } from '../../models/errors';
 import { loadProfile } from '../../services/database/profile';
 import { useProfileStore } from '../../stores/profileStore';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 import { useTask } from './useTask';
 
 function problemOf(error: Error | null): string | null {
@@ -12,7 +12,7 @@ function problemOf(error: Error | null): string | null {
 }
 
 export function useDamagedLog(agree: () => void) {
-    const { database, files } = useServices();
+    const { database, files } = useDependencies();
     const run = useTask();
     // No task: its messages would be covered, and its end would wait for the recovery.
     const copy = useMutation({

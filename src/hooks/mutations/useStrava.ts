@@ -20,7 +20,7 @@ import { describeProblem, describeSync } from '../../services/strava/syncWords';
 import { type StravaReport, useStravaStore } from '../../stores/stravaStore';
 import { createCheckpoint } from '../../utils/checkpoints';
 import { formatCount } from '../../utils/format';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 import { useProfile } from '../queries/useProfile';
 import { useRoutes } from '../ui/useRoutes';
 import { type Tools, useTask } from './useTask';
@@ -28,7 +28,7 @@ import { type Tools, useTask } from './useTask';
 const FAULT = 'That didn’t work. Your workouts are safe. Try again.';
 
 export function useStrava(parts: StravaDependencies) {
-    const { database, now } = useServices();
+    const { database, now } = useDependencies();
     const { pool } = useProfile();
     const routes = useRoutes();
     const run = useTask();

@@ -7,7 +7,7 @@ import { Cancelled } from '../../models/errors';
 import type { Dependencies } from '../../services/dependencies';
 import { showError } from '../../services/device/toasts';
 import { createCheckpoint } from '../../utils/checkpoints';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 
 export type Tools = Dependencies & { checkpoint: Checkpoint; signal: AbortSignal };
 type Work = (tools: Tools) => Promise<void>;
@@ -31,7 +31,7 @@ export interface Task extends TaskOptions {
 const TASKS = { mutationKey: ['task'] };
 const NOTHING_CHANGED = 'That didn’t work, and nothing was changed. Try again.';
 
-async function perform(task: Task, services: Dependencies): Promise<void> {
+async function perform(task: Task, dependencies: Dependencies): Promise<void> {
     const {
         work,
         stop: { signal },
@@ -40,7 +40,7 @@ async function perform(task: Task, services: Dependencies): Promise<void> {
         retry,
     } = task;
     try {
-        await work({ ...services, signal, checkpoint: createCheckpoint(shareDone.setState, signal) });
+        await work({ ...dependencies, signal, checkpoint: createCheckpoint(shareDone.setState, signal) });
     } catch (error) {
         if (!(error instanceof Cancelled))
             showError(error, onFault, retry && { label: 'Try again', onPress: retry });
@@ -49,7 +49,7 @@ async function perform(task: Task, services: Dependencies): Promise<void> {
 
 /** What it gives resolves once the screens show the outcome. It never rejects, as a failure has been shown by then. */
 export function useTask(): (label: string, work: Work, options?: TaskOptions) => Promise<void> {
-    const services = useServices();
+    const dependencies = useDependencies();
     const queries = useQueryClient();
     return useCallback(
         async (label, work, options) => {
@@ -58,7 +58,7 @@ export function useTask(): (label: string, work: Work, options?: TaskOptions) =>
                 ...TASKS,
                 // Its work may hold a whole import.
                 gcTime: 0,
-                mutationFn: (task: Task) => perform(task, services),
+                mutationFn: (task: Task) => perform(task, dependencies),
                 // It stays pending until then, so that the next tap can't act on what was there before.
                 onSettled: () => queries.invalidateQueries(),
             });
@@ -71,7 +71,7 @@ export function useTask(): (label: string, work: Work, options?: TaskOptions) =>
             });
             mutation.reset();
         },
-        [services, queries],
+        [dependencies, queries],
     );
 }
 

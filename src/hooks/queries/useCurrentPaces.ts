@@ -1,10 +1,10 @@
 /** The swimmer's paces as of now, kept fresh. */
 import { loadCurrentPaces } from '../../services/database/currentPaces';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 import { useDay } from '../ui/useDay';
 import { useRead } from './useRead';
 
 export function useCurrentPaces() {
-    const { now } = useServices();
+    const { now } = useDependencies();
     return useRead(['paces', useDay()], (sql) => loadCurrentPaces(sql, now()));
 }

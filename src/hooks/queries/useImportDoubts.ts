@@ -8,7 +8,7 @@ import type { ImportedSwim } from '../../models/fileReading';
 import { doubtsOnceSaved } from '../../services/database/logChanges';
 import { showError } from '../../services/device/toasts';
 import { createCheckpoint } from '../../utils/checkpoints';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 
 const isDated = (swim: ImportedSwim): swim is ImportedSwim & { startAt: number } => swim.startAt !== null;
 
@@ -17,7 +17,7 @@ export function useImportDoubts(
     kept: readonly KeptSwim<ImportedSwim>[],
     isPaused: boolean,
 ): ReadonlyMap<ImportedSwim, Doubt[]> {
-    const { database } = useServices();
+    const { database } = useDependencies();
     const [doubts, setDoubts] = useState(new Map<ImportedSwim, Doubt[]>());
     useEffect(() => {
         const swims = kept.map(({ swim }) => swim).filter(isDated);

@@ -5,7 +5,7 @@ import { loadDraft } from '../../services/database/drafts';
 import { loadHabits, loadNextPlan, loadPlanState } from '../../services/database/plans';
 import type { Sql } from '../../services/database/sql';
 import type { Day } from '../../utils/days';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 import { useDay } from '../ui/useDay';
 import { useRead } from './useRead';
 
@@ -14,12 +14,12 @@ export function planStateRead(today: Day, now: () => number) {
 }
 
 export function usePlanState() {
-    const { now } = useServices();
+    const { now } = useDependencies();
     return useRead(...planStateRead(useDay(), now));
 }
 
 export function usePlannerStart() {
-    const { now } = useServices();
+    const { now } = useDependencies();
     return useRead(['planner', useDay()], async (sql) => {
         const paces = await loadCurrentPaces(sql, now());
         const next = await loadNextPlan(sql, now());

@@ -3,10 +3,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import type { Job } from '../../services/database/database';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 
 export function useRead<T>(queryKey: QueryKey, job: Job<T>): UseQueryResult<T> {
-    const { database } = useServices();
+    const { database } = useDependencies();
     return useQuery({
         queryKey,
         queryFn: () => database.read(job),
@@ -17,7 +17,7 @@ export function useRead<T>(queryKey: QueryKey, job: Job<T>): UseQueryResult<T> {
 
 /** For a form's starting values, which must be fresh when it opens and must not change under it. */
 export function useReadOnce<T>(job: Job<T>): UseQueryResult<T> {
-    const { database } = useServices();
+    const { database } = useDependencies();
     return useQuery({
         queryKey: [useId()],
         queryFn: () => database.read(job),

@@ -14,7 +14,7 @@ import {
     usefulFilters,
 } from '../../services/database/workoutViews';
 import { type Day, dayOnPhone } from '../../utils/days';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 import { useRead } from './useRead';
 
 /** A page keeps what it was read for, because it stays on screen until the next search has its answer. */
@@ -29,7 +29,7 @@ function listOf({ pages }: InfiniteData<Page>) {
 }
 
 export function useWorkoutList(filter: WorkoutFilter, before: Day = NO_END) {
-    const { database } = useServices();
+    const { database } = useDependencies();
     return useInfiniteQuery({
         queryKey: ['workouts', filter, before],
         queryFn: async ({ pageParam }): Promise<Page> => ({

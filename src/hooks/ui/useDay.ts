@@ -4,10 +4,10 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { type Day, dayOnPhone } from '../../utils/days';
-import { useServices } from '../app/useServices';
+import { useDependencies } from '../app/useDependencies';
 
 export function useDay(): Day {
-    const { now } = useServices();
+    const { now } = useDependencies();
     const subscribe = useCallback(
         (onChange: () => void) => {
             let timer: ReturnType<typeof setTimeout> | undefined;

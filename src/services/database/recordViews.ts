@@ -1,6 +1,6 @@
 /** Records, for all time or since a day, and how each came down. The first of equal times holds. */
-import type { DatedEffort, RecordEvent, RecordHistory } from '../../models/views';
 import type { Pool, Workout } from '../../models/swim';
+import type { DatedEffort, RecordEvent, RecordHistory } from '../../models/views';
 import type { Day } from '../../utils/days';
 import { formatPool } from '../../utils/format';
 import { loadWorkouts } from './loadWorkouts';

@@ -18,7 +18,7 @@ import {
 import { LEAST_FOR_A_VERDICT } from './pacing';
 import { blockOfThread, leavesNoneOut, likeThread, longThread, SHORTEST_LONG_SWIM } from './threads';
 
-export interface Heart {
+export interface FocusChoice {
     scope: Scope;
     blocks: readonly SwumBlock[];
     groups: Group[];
@@ -79,14 +79,14 @@ function isOneSet(main: readonly SwumBlock[], groups: readonly Group[]): boolean
     );
 }
 
-function heartOf(scope: Scope, blocks: readonly SwumBlock[]): Heart {
+function choiceOf(scope: Scope, blocks: readonly SwumBlock[]): FocusChoice {
     return { scope, blocks, groups: groupsIn(blocks) };
 }
 
 const withNoSet = (sets: readonly SwumBlock[]) =>
-    heartOf('swim', sets.some(isWork) ? sets.filter(isWork) : sets);
+    choiceOf('swim', sets.some(isWork) ? sets.filter(isWork) : sets);
 
-const heartOfThread = (thread: readonly Repeat[]) => heartOf('thread', [blockOfThread(thread)]);
+const choiceOfThread = (thread: readonly Repeat[]) => choiceOf('thread', [blockOfThread(thread)]);
 
 /** The key swims' own thread, or a longer one of long swims. Either must add to what the set already tells. */
 function threadBeyond(
@@ -124,46 +124,46 @@ function dwarfs({ shape, repeats: [swim] }: SwumBlock, key: Group): boolean {
     );
 }
 
-function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): Heart {
+function byMainSet(main: readonly SwumBlock[], sets: readonly SwumBlock[]): FocusChoice {
     const middle =
         [main, sets.filter(({ part }) => part === 'other')].find(({ length }) => length > 0) ?? sets;
     const groups = byImportance(middle.flatMap((block) => groupsIn([block])));
     const [key] = groups;
     const isWhole = isOneSet(main, groups) || (!key && main.length === 1 && main[0]?.shape !== 'mixed');
-    if (!key) return isWhole ? heartOf('main', main) : withNoSet(sets);
+    if (!key) return isWhole ? choiceOf('main', main) : withNoSet(sets);
 
     const longest = main.length > 1 && main.find((block) => dwarfs(block, key));
-    if (longest) return heartOf('core', [longest]);
+    if (longest) return choiceOf('core', [longest]);
 
     const core = isWhole ? main : main.filter((block) => isSure(block) && block.repeats.includes(key[0]));
-    const set: Heart =
+    const set: FocusChoice =
         isWhole && main.length === 1
             ? { scope: 'main', blocks: main, groups }
-            : heartOf(isWhole ? 'main' : 'core', core);
+            : choiceOf(isWhole ? 'main' : 'core', core);
     const swims =
         (key.length === 1 || sets.some((block) => isWork(block) && !core.includes(block))) &&
         threadBeyond(key, core, isWhole, sets);
-    if (swims) return heartOfThread(swims);
+    if (swims) return choiceOfThread(swims);
     if (core.length > 0) return set;
     return key.length > 1 && main.length > 0 && leavesNoneOut(key, sets)
-        ? heartOfThread(key)
+        ? choiceOfThread(key)
         : withNoSet(sets);
 }
 
 /** The set that the first of the wanted like swims carry, or else those swims alone. */
-function around(isWanted: (group: Group) => boolean, sets: readonly SwumBlock[]): Heart | null {
+function around(isWanted: (group: Group) => boolean, sets: readonly SwumBlock[]): FocusChoice | null {
     const group = byImportance(sets.filter(isWork).flatMap((block) => groupsIn([block]))).find(isWanted);
     if (!group) return null;
     const thread = likeThread(group, sets);
-    if (thread.length > group.length) return heartOfThread(thread);
+    if (thread.length > group.length) return choiceOfThread(thread);
     const quickestSec = Math.min(...group.map(({ timeSec }) => timeSec));
-    const heart = heartOf(
+    const choice = choiceOf(
         'core',
         sets.filter((block) => block.repeats.includes(group[0]) && isSure(block)),
     );
-    if (heart.groups[0]?.includes(group[0])) return heart;
+    if (choice.groups[0]?.includes(group[0])) return choice;
     const quickest = group.filter(({ timeSec }) => timeSec <= quickestSec * (1 + SAME_AIM * 2));
-    return leavesNoneOut(quickest, sets) ? heartOfThread(quickest) : null;
+    return leavesNoneOut(quickest, sets) ? choiceOfThread(quickest) : null;
 }
 
 /** Long swims of chance distances in one stroke, timed by the length, and next to nothing else. */
@@ -180,25 +180,25 @@ function isOneSwimWithStops(sets: readonly SwumBlock[]): boolean {
 }
 
 /** `record` is the longest new record. Its swims lead where the main set is unsure, or rests on one short swim. */
-export function heartOfSession(
+export function chooseFocus(
     sets: readonly SwumBlock[],
     record?: { distance: number; laps: LapRange },
-): Heart {
+): FocusChoice {
     const main = mainSetOf(sets);
     const isGiven = main.some(({ shape, repeats }) => shape === 'test' || repeats[0]?.swum[0]?.inMainSet);
-    if (isGiven && main.length <= MOST_LINES) return heartOf('main', main);
+    if (isGiven && main.length <= MOST_LINES) return choiceOf('main', main);
 
-    if (isOneSwimWithStops(sets)) return heartOf('distance', sets);
+    if (isOneSwimWithStops(sets)) return choiceOf('distance', sets);
 
-    const heart = byMainSet(main, sets);
+    const choice = byMainSet(main, sets);
     const {
         scope,
         blocks,
         groups: [key],
-    } = heart;
+    } = choice;
     const isRecord = ({ laps, distance }: Repeat) =>
         laps.first === record?.laps.first && distance === record.distance;
-    if (blocks.some(({ repeats }) => repeats.some(isRecord))) return heart;
+    if (blocks.some(({ repeats }) => repeats.some(isRecord))) return choice;
 
     const isLongRecord = record !== undefined && record.distance >= MIDDLE_DISTANCE;
     const isLadder = scope === 'thread' || (scope === 'main' && blocks.some(hasRungs));
@@ -213,7 +213,7 @@ export function heartOfSession(
         return (
             (isLongRecord && around(outshines, sets)) ||
             (scope === 'thread' && around(isFarHarder, sets)) ||
-            heart
+            choice
         );
     }
 
@@ -229,6 +229,6 @@ export function heartOfSession(
                 effortOf(group) <= effortOf(key) * OUTWEIGHS.effort,
             sets,
         ) ??
-        (isASmallPart ? heartOf('swim', sets) : heart)
+        (isASmallPart ? choiceOf('swim', sets) : choice)
     );
 }
