@@ -3,16 +3,8 @@ import { mean } from 'es-toolkit/math';
 import type { Alike, InsightOf } from '../../models/insight';
 import { capitalised, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { firstOf, lastOf, thirds } from './pacing';
-import {
-    acrossGroups,
-    between,
-    earlyAndLate,
-    evidenceOfRepeats,
-    nameRepeats,
-    plural,
-    theRepeats,
-} from './setPhrases';
+import { lastOf, thirds } from './pacing';
+import { acrossGroups, earlyAndLate, evidenceOfRepeats, nameRepeats, plural, theRepeats } from './setPhrases';
 import type { Wording } from './wording';
 
 type PaceDrop = InsightOf<'pace_drop'>;
