@@ -26,7 +26,10 @@ function openSheet(rows: readonly Row[], { pool }: ReadOptions): OpenedFile {
     table.header.cells.splice(MOST_COLUMNS);
     const layout = layoutOf(table, pool);
     const problem = specColumnsProblem(table.header) ?? '';
-    if (!layout.isKnown && !couldHoldSwims(table, layout.match)) throw new OtherKindOfFile(problem);
+    if (!layout.isKnown && !couldHoldSwims(table, layout.match))
+        throw new OtherKindOfFile(
+            table.rows.length > 0 ? problem : `${problem} It has no rows under its header.`,
+        );
     return {
         likeness: table.header.cells.map(headingKey).join(),
         sheet: { table, guess: layout.match },

@@ -47,3 +47,20 @@ test('rows read plus rows listed are the rows with figures', async () => {
     );
     await fc.assert(property, { seed: 12, numRuns: 500 });
 });
+
+test.each(['#DIV/0!,40', 'about 1500,40', '1500,#DIV/0!'])(
+    '"%s" in one of two rows is listed, and the other is read',
+    async (cells) => {
+        const { swims, skippedRows } = await readAsGuessed([
+            'day,distance,time',
+            `2026-03-14,${cells}`,
+            '2026-03-16,2000,52',
+        ]);
+        expect(swims).toMatchObject([{ durationSec: 3120 }]);
+        expect(skippedRows).toMatchObject([{ row: 2 }]);
+    },
+);
+
+test('a header with nothing under it says so', async () => {
+    await expect(readAsGuessed(['day,distance,time'])).rejects.toThrow('It has no rows under its header.');
+});

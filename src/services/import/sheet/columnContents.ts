@@ -51,8 +51,13 @@ export function columnsOf({ header, rows }: Table): Column[] {
 
 export const distanceIn = (cell: string) => parseDistance(splitRepeats(cell).each).value;
 
+/** Half will do, so that one bad cell in a diary of two rows is listed, and doesn't hide its column. */
+export function bearsOut(figures: readonly string[], fits: (cell: string) => unknown): boolean {
+    return figures.filter(fits).length * 2 >= Math.max(1, figures.length);
+}
+
 const secondsOfDay = (cell: string) => parseClockTime(cell.toLowerCase())?.seconds ?? NaN;
-const holdsTimes = ({ figures }: Column) => mostly(figures, (cell) => parseSeconds(cell) >= 0);
+const holdsTimes = ({ figures }: Column) => bearsOut(figures, (cell) => parseSeconds(cell) >= 0);
 const holdsFlags = ({ cells }: Column) => cells.every((cell) => /^(yes|no|true|false|[xyn01])$/i.test(cell));
 
 /** "7:30", "7.30", "7h30" or "7am"; and "1815" too, where another is "0730". */
@@ -117,7 +122,7 @@ const HOLDS: Partial<Record<Field, (column: Column, all: readonly Column[]) => b
     date: ({ figures }) => mostly(figures.slice(0, 9), looksLikeDate),
     startTime: holdsStartTimes,
     endTime: ({ figures }) =>
-        mostly(figures, (cell) => secondsOfDay(cell) >= 0 || (cell.includes(':') && looksLikeDate(cell))),
+        bearsOut(figures, (cell) => secondsOfDay(cell) >= 0 || (cell.includes(':') && looksLikeDate(cell))),
     sport: ({ cells, figures, key }) => areSports(cells, key) && figures.length <= cells.length / 2,
     session: ({ cells }) =>
         new Set(cells).size < cells.length && mostly(cells, (cell) => /\d|^[ap]m$/i.test(cell)),
@@ -125,9 +130,9 @@ const HOLDS: Partial<Record<Field, (column: Column, all: readonly Column[]) => b
     reps: ({ cells }) => mostly(cells, (cell) => /^\d+(\.0+)? ?[x×]?$/i.test(cell)),
     stroke: ({ cells, name }) => name === 'stroke' || mostly(cells, parseStroke),
     distance: ({ figures, name }) =>
-        mostly(figures, (cell) => distanceIn(cell) >= (name === 'length' ? 2 * POOL_LENGTH.max : 0)),
+        bearsOut(figures, (cell) => distanceIn(cell) >= (name === 'length' ? 2 * POOL_LENGTH.max : 0)),
     lengths: ({ figures, name }) =>
-        mostly(figures, (cell) => /^\d/.test(cell) && !cell.includes(':')) &&
+        bearsOut(figures, (cell) => /^\d/.test(cell) && !cell.includes(':')) &&
         !(name === 'lap' && figures.includes('1')),
     time: holdsTimes,
     duration: holdsTimes,

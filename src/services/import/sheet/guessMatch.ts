@@ -6,6 +6,7 @@ import { median } from '../../../utils/maths';
 import { parseStroke } from '../csv/strokeNames';
 import { cellOf, mostly, type Row, type Table } from '../csv/table';
 import {
+    bearsOut,
     type Column,
     columnsOf,
     couldHold,
@@ -202,7 +203,7 @@ export function guessMatch(table: Table, usual: Unit): ColumnMatch {
 export function couldHoldSwims(table: Table, match: ColumnMatch): boolean {
     const candidates = columnsOf(table).filter(({ index, figures }) => {
         const use = match.columns[index];
-        return (!use || MEASURES.includes(use.field)) && mostly(figures, (cell) => /^\d/.test(cell));
+        return (!use || MEASURES.includes(use.field)) && bearsOut(figures, (cell) => /^\d/.test(cell));
     });
     return hasField(match, 'date') && candidates.length >= 2;
 }
