@@ -123,4 +123,24 @@ test.describe('plans', { tag: '@plans' }, () => {
         await swimmer.tap('Yes, replace it');
         await expect(swimmer.text('Speed, 2,000 m')).toBeVisible();
     });
+
+    test('a plan that was swum quicker than its send-offs is logged with its own total', async ({
+        swimmer,
+        page,
+    }) => {
+        await page.clock.setFixedTime(new Date(Date.UTC(2027, 0, 8, 12)));
+        await swimmer.onboard({ pace: '200' });
+        await swimmer.openTab('Insights');
+        await swimmer.tap(
+            'Plan a workout',
+            'Save workout',
+            'Log this workout',
+            ...'2500',
+            'Save workout',
+            'Drop the send-offs',
+        );
+        await swimmer.save();
+        await swimmer.backToTab('Workouts');
+        await expect(swimmer.workoutRows()).toContainText('2,000 m · 25:00');
+    });
 });
