@@ -19,6 +19,8 @@ const phone = (platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/**/*.test.tsx'],
     testPathIgnorePatterns: ignored,
+    // These presets name snapshots by platform, and would take the logic tests' for obsolete.
+    modulePathIgnorePatterns: ['/__snapshots__/'],
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/phoneSetup.js'],
     resolver: 'react-native-worklets/jest/resolver',
     // Its package.json sends Metro to this source, where Babel can find its worklets. Jest reads only `main`.
