@@ -125,7 +125,11 @@ test.describe('changing a saved swim', { tag: '@logging' }, () => {
         await swimmer.save();
         await swimmer.tap('Edit');
         await swimmer.button(/^Row 3 time/).hover();
-        await page.mouse.wheel(0, 4200);
+        // The list scrolls only as far as it has been drawn.
+        await expect(async () => {
+            await page.mouse.wheel(0, 600);
+            await expect(swimmer.button(/^Row 60 time/)).toBeAttached({ timeout: 300 });
+        }).toPass({ intervals: [50] });
         await swimmer.tap(/^Row 60 time/, '1');
         await expect(swimmer.text('Str/len')).toBeInViewport();
 
