@@ -111,6 +111,8 @@ test.describe('plans', { tag: '@plans' }, () => {
         await openPlanner(swimmer);
         await swimmer.tap(
             'Save workout',
+            'Plan another',
+            'Back',
             'Log this workout',
             /^Row 1 time/,
             ...'400',

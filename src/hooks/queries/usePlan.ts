@@ -1,4 +1,5 @@
 /** The saved plan with today's times, and what the planner starts from. */
+import { useId } from 'react';
 import { swimmerOf } from '../../planner/swimmer';
 import { loadCurrentPaces } from '../../services/database/currentPaces';
 import { loadDraft } from '../../services/database/drafts';
@@ -20,7 +21,8 @@ export function usePlanState() {
 
 export function usePlannerStart() {
     const { now } = useDependencies();
-    return useRead(['planner', useDay()], async (sql) => {
+    // It is read for each opening, as typing a draft is no task and refreshes nothing.
+    return useRead(['planner', useId()], async (sql) => {
         const paces = await loadCurrentPaces(sql, now());
         const next = await loadNextPlan(sql, now());
         return {
