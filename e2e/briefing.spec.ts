@@ -36,7 +36,7 @@ test('a briefing tells the main set, how it went and how it went last time @brie
     await expect(swimmer.text('Three 300s, each one quicker')).toBeVisible();
     await expect(swimmer.text(/^The main set was/)).toContainText(
         'The main set was 3 × (100, 200, 300) free, averaging 1:34 per 100. You took the 300s down every time: 4:48, 4:43 and 4:38. ' +
-            'Your average was 2 s per 100 quicker than the same set on 2 March.',
+            'The 200s took 3:08 each, and the 100s took 1:33 each. Your average was 2 s per 100 quicker than the same set on 2 March.',
     );
 });
 

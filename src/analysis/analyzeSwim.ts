@@ -6,10 +6,9 @@ import { coachSwim } from './briefing/coachSwim';
 import { bestValuesOf } from './history/bestValues';
 import { Timeline } from './history/history';
 import { type IdentifiedSwim, measureSwim, type SwimFacts } from './measureSwim';
-import { metresOf } from './metrics/totals';
 
 /** Stored analyses are a cache. Raising this has them all made again at the next start. */
-export const ANALYSIS_VERSION = 2;
+export const ANALYSIS_VERSION = 3;
 
 export interface AnalysisAndSummary {
     analysis: Analysis;
@@ -26,7 +25,7 @@ export function analyzeSwim(facts: SwimFacts): AnalysisAndSummary {
             startAt: swim.startAt,
             day: facts.day,
             pool: { length: swim.pool.length, unit: swim.pool.unit },
-            metres: metresOf(swim),
+            metres: facts.metres,
             hasDoubts: doubts.length > 0,
             mostlyInDoubt: facts.mostlyInDoubt,
             medianPaces: facts.medianPaces,

@@ -6,18 +6,20 @@ import type { ManualPaces } from '../models/profile';
 import type { RecordSet, SwumEffort } from '../models/record';
 import type { Session, SwumBlock } from '../models/session';
 import type { BestLap, MedianPaces, StrokeTotals, Summary } from '../models/summary';
-import type { Swim } from '../models/swim';
+import { isSamePool, type Swim } from '../models/swim';
 import { type Day, dayOfSwim } from '../utils/days';
+import { roundFloatError } from '../utils/maths';
+import { fromMetres } from '../utils/units';
 import { checkSwim } from './doubts/checkSwim';
 import { checkedLaps, isMostlyInDoubt } from './doubts/findDoubts';
 import { usualPacesOf } from './doubts/usualPaces';
-import { recentBestLaps } from './history/bestLaps';
 import { type History, RECENT_MS, swimsSince, usualMetresAt } from './history/history';
 import { paceOfferOf, setPaceOf } from './history/paceOffers';
 import { bestEfforts, poolKey, recordsAmong } from './history/records';
 import { automaticPaceOf, bestLongLap, quickestOf, referenceOn } from './history/referencePace';
 import { scoreOf } from './metrics/score';
 import { strokeTotalsOf } from './metrics/strokeTotals';
+import { metresOf } from './metrics/totals';
 import { mainSetOf, storedBlocks } from './session/blocks';
 import { kindOf } from './session/kind';
 import { setKeyOf } from './session/lines';
@@ -29,6 +31,9 @@ export interface SwimFacts {
     swim: IdentifiedSwim;
     day: Day;
     history: History;
+    /** Of the whole swim: in the pool's unit, and in metres. */
+    distance: number;
+    metres: number;
     doubts: Doubt[];
     mostlyInDoubt: boolean;
     /** None for a totals-only swim, whose time may include rests and so says nothing of pace. */
@@ -49,8 +54,6 @@ export interface SwimFacts {
     records: RecordSet[];
     ownBestLaps: BestLap[];
     doubtedBests: BestLap[];
-    /** Those of the 90 days up to and including this swim. */
-    bestLaps: BestLap[];
 
     longLap: LongLap | null;
     setPace: SetPace | null;
@@ -66,6 +69,7 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
     const { id: workoutId, startAt, pool } = swim;
     const { recent } = history;
     const day = dayOfSwim(swim);
+    const metres = metresOf(swim);
 
     const { medianPaces, doubts, counted, bestLaps, doubtedBests } = checkSwim(swim, history);
     const checked = checkedLaps(swim.laps, doubts);
@@ -93,7 +97,10 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
         referenceSecPer100M:
             reference && referenceBefore && !reference.provisional ? reference.secPer100M : null,
         usualMetres,
-        usualSecPer100M: () => usualPacesOf({}, startAt, recent).free,
+        usualSecPer100M() {
+            const inThisPool = recent.filter((earlier) => isSamePool(earlier.pool, pool));
+            return usualPacesOf({}, startAt, inThisPool).free;
+        },
         goal: swim.plan?.goal,
     });
 
@@ -101,6 +108,8 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
         swim,
         day,
         history,
+        distance: roundFloatError(fromMetres(metres, pool.unit)),
+        metres,
         doubts,
         mostlyInDoubt: doubts.length > 0 && isMostlyInDoubt(checked),
         laps,
@@ -115,13 +124,12 @@ export function measureSwim(swim: IdentifiedSwim, history: History, paces: Manua
         records: bestTimes.filter((record) => !record.outpaced),
         ownBestLaps: bestLaps,
         doubtedBests,
-        bestLaps: recentBestLaps(recent, startAt).concat(bestLaps),
         longLap,
         setPace,
         hasAutomaticPace: automatic !== null,
         reference,
         referenceBefore,
         paceOffer: paceOfferOf(blocks, pool.unit, reference, own, quickest),
-        score: scoreOf(swim, usualMetres, reference?.secPer100M ?? null),
+        score: scoreOf(swim, usualMetres, reference?.secPer100M ?? null, metres),
     };
 }

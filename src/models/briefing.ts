@@ -1,21 +1,52 @@
 /** What the coach makes of a swim: the facts that are stored, and the words that are shown. */
 import * as z from 'zod/mini';
 import { type FocusSet, focusSetSchema, type SetToSwim, setToSwimSchema } from './focusSet';
-import { alikeSchema, type InsightKind, insightSchema, setFiguresSchema, setResultSchema } from './insight';
+import {
+    alikeSchema,
+    type InsightKind,
+    insightSchema,
+    setResultSchema,
+    strandSchema,
+    besideSchema,
+    toldBySchema,
+} from './insight';
 import { type LapRange, lineSchema } from './session';
 import { STROKES } from './swim';
 
 /** Why a swim of the main set has no say in its figures. */
-const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'excluded', 'broken', 'other'] as const;
+const LEFT_OUT_REASONS = ['doubted', 'estimated', 'kit', 'excluded', 'other'] as const;
 
-/** The whole main set, its weightiest line, like swims from across the session, one long swim with stops, or no set. */
-const scopeSchema = z.enum(['main', 'core', 'thread', 'distance', 'swim']);
+/** A main set, one long swim with stops, or no set. */
+const scopeSchema = z.enum(['main', 'distance', 'swim']);
 export type Scope = z.infer<typeof scopeSchema>;
+
+/** A set of several lines by its distances, in the order first swum. */
+const outlineSchema = z.array(
+    z.object({
+        distance: z.number(),
+        /** How many came together each time. */
+        runs: z.array(z.number()),
+        isWork: z.boolean(),
+        /** Where they were all alike. */
+        stroke: z.nullable(z.enum(STROKES)),
+    }),
+);
+export type Outline = z.infer<typeof outlineSchema>;
 
 /** What the session was about. */
 const subjectSchema = z.discriminatedUnion('about', [
-    z.extend(setFiguresSchema, {
+    z.object({
         about: z.literal('set'),
+        /** None for swimming with no pattern. */
+        lines: z.array(lineSchema),
+        outline: z.nullable(outlineSchema),
+        /** The like swims that carry it. Null when none can be trusted. */
+        key: z.nullable(alikeSchema),
+        /** The ladder that holds them, if any, and the set's others that are worth a word. */
+        lead: z.nullable(strandSchema),
+        others: z.array(besideSchema),
+        /** The average per 100, where all its work is one stroke and effort over several distances. */
+        paceSec: z.nullable(z.number()),
         /** Of the whole main set, as recorded. */
         mainDistance: z.number(),
         /** Only where the rests were much alike. */
@@ -29,11 +60,11 @@ const subjectSchema = z.discriminatedUnion('about', [
                 why: z.enum(LEFT_OUT_REASONS),
             }),
         ),
+        /** The distances of the key swims that were recorded in two parts. */
+        rejoined: z.array(z.number()),
         /** Some of its times can be trusted. */
         hasTimes: z.boolean(),
         scope: scopeSchema,
-        /** Other swims lay between its own. */
-        isSpreadOut: z.boolean(),
         /** Of a few like swims whose distances are in doubt. */
         unsureTimes: z.array(z.number()),
         isEasyDay: z.boolean(),
@@ -65,7 +96,10 @@ const NEXT_STEP_REASONS = [
     'level-pair',
     'stop-slip',
     'close-the-gap',
-    'build-on-speed',
+    'one-rung',
+    'from-a-best',
+    'into-repeats',
+    'more-in-hand',
     'to-the-end',
     'compare',
     'settle-in',
@@ -90,14 +124,18 @@ const nextStepSchema = z.object({
     lines: z.array(lineSchema),
     /** The repeats that the time and the zone are for. */
     key: setToSwimSchema,
-    toldBy: alikeSchema.shape.toldBy,
-    /** A zone goes by feel where the reference pace is unsound, by name where there is none, and reads low in a slower stroke. */
-    zoneBy: z.enum(['pace', 'slower-stroke', 'test', 'feel', 'name']),
+    toldBy: toldBySchema,
+    /** A zone goes by feel where the reference pace is unsound, by name where there is none, and reads low in a slower stroke or near a long best. */
+    zoneBy: z.enum(['pace', 'slower-stroke', 'near-best', 'test', 'feel', 'name']),
     /** How much quicker its time is than today's, where that is the step. */
     savedSec: z.optional(z.number()),
     /** How much slower its time is than was wished, to stay within reach. */
     easedSec: z.optional(z.number()),
-    /** The session had more like swims than these. */
+    /** The last swim of a descent. */
+    finish: z.optional(z.pick(setToSwimSchema, { targetSec: true, zone: true })),
+    /** It asks for today's ladder or set of several lines again, which the subject names. */
+    isSameSet: z.optional(z.boolean()),
+    /** Its set is a small part of today's session. */
     isPart: z.optional(z.boolean()),
     /** The time for each round, where that is the aim. */
     roundSec: z.optional(z.number()),

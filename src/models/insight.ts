@@ -19,41 +19,64 @@ const PACINGS = [
     'descended',
     'descended-in-groups',
     'quickened',
+    'peaked',
     'faded',
     'faded-in-groups',
-    'faded-but-last',
+    'dipped',
     'uneven',
 ] as const;
 
-/** Trusted swims of one distance and stroke, such as the 300s of a ladder. */
-export const alikeSchema = z.object({
+/** What tells some swims from the rest of their set. */
+export const toldBySchema = z.enum([
+    'nothing',
+    'distance',
+    'stroke',
+    'speed',
+    'steady',
+    'working',
+    'earlier',
+    'later',
+]);
+
+/** Trusted swims of one distance and stroke, such as the 300s of three rounds. */
+const seriesSchema = z.object({
     distance: number,
     stroke,
     /** As swum, in order. */
     times: z.array(number),
     /** The index of each one's first lap. */
     laps: z.array(number),
-    /** What tells them from the rest of their set. */
-    toldBy: z.enum(['nothing', 'distance', 'stroke', 'speed', 'one-easy', 'trust']),
+    toldBy: toldBySchema,
+    /** The watch gave some of them another stroke. */
+    hasStrayLabels: z.boolean(),
+});
+export type Series = z.infer<typeof seriesSchema>;
+
+/** The same with their verdict. */
+export const alikeSchema = z.extend(seriesSchema, {
     /** Null for fewer than three. */
     pacing: z.nullable(z.enum(PACINGS)),
-    /** The size of each group, where the pacing goes by groups. */
+    /** The size of each group or round, where the pacing goes by them. */
     groups: z.optional(z.array(number)),
 });
 export type Alike = z.infer<typeof alikeSchema>;
 
-/** A set and the figures that sum it up. */
-export const setFiguresSchema = z.object({
-    /** None for swimming with no pattern, or for part of a set. */
-    lines: z.array(lineSchema),
-    /** The swims that carry it. Null when none can be trusted. */
-    key: z.nullable(alikeSchema),
-    /** The average per 100, where its work has several distances, and is one stroke or a ladder. */
-    paceSec: numberOrNull,
+/** Trusted swims of one stroke and effort over several distances, in the order swum. */
+const ladderSchema = z.object({
+    stroke,
+    swims: z.array(z.object({ distance: number, timeSec: number, lap: number })),
+    toldBy: toldBySchema,
 });
-export type SetFigures = z.infer<typeof setFiguresSchema>;
+export type Ladder = z.infer<typeof ladderSchema>;
 
-const timedSetSchema = z.extend(setFiguresSchema, { key: alikeSchema });
+const ladderTrendSchema = z.enum(['held', 'fast-last', 'quick-first', 'quickened', 'slowed', 'varied']);
+export type LadderTrend = z.infer<typeof ladderTrendSchema>;
+
+export const strandSchema = z.union([seriesSchema, ladderSchema]);
+export type StrandFacts = z.infer<typeof strandSchema>;
+
+/** Swims that are told beside the key ones. They were work if they were about as hard. */
+export const besideSchema = z.object({ strand: strandSchema, wasWork: z.boolean() });
 
 /** One unbroken swim by its splits, all as swum. */
 const longSwimSchema = z.object({
@@ -98,9 +121,6 @@ const timedSchema = z.object({ distance: number, stroke, timeSec: number });
 
 const totalsSchema = z.object({ day: number, distance: number, timeSec: number });
 
-const rungSchema = z.object({ reps: number, distance: number, paceSec: number });
-export type Rung = z.infer<typeof rungSchema>;
-
 const fact = <Kind extends string, Shape extends z.core.$ZodLooseShape>(kind: Kind, shape: Shape) =>
     z.object({ kind: z.literal(kind), ...shape });
 
@@ -118,29 +138,17 @@ export const insightSchema = z.discriminatedUnion('kind', [
     fact('pace_drop', { repeats: alikeSchema }),
     fact('set_uneven', { repeats: alikeSchema }),
     fact('pair', { repeats: alikeSchema, trend: z.enum(['quicker', 'level', 'slower']) }),
-    fact('fastest_swims', { swims: z.array(alikeSchema), lead: z.boolean() }),
-    fact('ladder_pace', {
-        trend: z.enum(['held', 'fast-last', 'quickened', 'varied']),
-        stroke,
-        rungs: z.array(rungSchema),
-        /** What else the set holds. */
-        beside: z.enum(['nothing', 'distances', 'strokes']),
-        laps: lapRangeSchema,
-    }),
-    fact('stroke_mix', { strokes: z.array(alikeSchema), laps: lapRangeSchema }),
+    fact('standout', { swim: alikeSchema }),
+    fact('ladder_pace', { ladder: ladderSchema, trend: ladderTrendSchema }),
+    fact('stroke_mix', { strokes: z.array(seriesSchema), laps: lapRangeSchema }),
     fact('round_times', {
         times: z.array(number),
-        trend: z.enum(['quicker', 'slower', 'level', 'varied']),
+        trend: z.enum(['quicker', 'slower', 'level']),
         /** One round, where only the order of the strokes shows that there were rounds. */
         byTurns: z.nullable(z.object({ reps: number, distance: number })),
-        /** The key swims are under half of the work. */
-        isTheStory: z.boolean(),
         laps: lapRangeSchema,
     }),
-    fact('pyramid', {
-        pairs: z.array(z.object({ distance: number, upSec: number, downSec: number })),
-        laps: lapRangeSchema,
-    }),
+    fact('second_time', { ladder: ladderSchema, trend: z.enum(['quicker', 'slower', 'level', 'varied']) }),
     fact('best_swims', { longest: timedSchema, quickest: z.nullable(timedSchema) }),
     fact('negative_split', { swim: longSwimSchema }),
     fact('positive_split', { swim: longSwimSchema }),
@@ -161,15 +169,18 @@ export const insightSchema = z.discriminatedUnion('kind', [
         lines: z.array(lineSchema),
         now: setResultSchema,
         then: setResultSchema,
-        /** The briefing leads with this set. */
-        isTold: z.boolean(),
         day: number,
     }),
     fact('same_distance', { now: totalsSchema, then: totalsSchema, first: z.nullable(totalsSchema) }),
-    fact('second_set', {
-        set: timedSetSchema,
-        third: z.nullable(timedSetSchema),
-        mayLead: z.optional(z.boolean()),
+    fact('other_sets', {
+        /** The one that matters most is first. */
+        sets: z.array(
+            z.extend(besideSchema, {
+                lines: z.array(lineSchema),
+                isEarlier: z.boolean(),
+                isSharp: z.boolean(),
+            }),
+        ),
     }),
     fact('stroke_drift', {
         distance: number,
@@ -182,7 +193,13 @@ export const insightSchema = z.discriminatedUnion('kind', [
     fact('long_rests', { restSec: number, swimSec: number, laps: lapRangeSchema }),
     fact('volume_jump', { weekMetres: number, usualMetres: number }),
     fact('comeback', { days: number }),
-    fact('reference_improved', { distance: number, stroke, paceSec: number, previousSec: number }),
+    fact('reference_improved', {
+        distance: number,
+        stroke,
+        timeSec: number,
+        paceSec: number,
+        previousSec: number,
+    }),
     fact('season_best', { best: bestTimeSchema }),
     fact('long_best', { reps: number, distance: number, stroke, paceSec: number, previousSec: numberOrNull }),
     fact('longest_swim', { distance: number, previous: number }),

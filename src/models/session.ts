@@ -83,8 +83,14 @@ export interface Repeat {
     round: number;
     /** An easy swim between the work. */
     easy: boolean;
-    /** Its time can be quoted: measured, unbroken, of the distance on the board, in no doubt and not left out. */
+    /** Its time can be quoted: measured, of the distance on the board, in no doubt and not left out. */
     trusted: boolean;
+    /** The logarithm of its pace as if it were a 100 free: 0.05 more is swimming 5% easier. */
+    ease: number;
+    /** The swimmer typed it, so its stroke is no stray label and its distance no miscount. */
+    typed: boolean;
+    /** The distance swum before it. */
+    from: number;
 }
 
 export interface SwumBlock extends Block {

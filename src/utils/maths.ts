@@ -1,9 +1,15 @@
 /** The statistics and rounding that es-toolkit doesn't cover. Averages of nothing are NaN. */
-import { mean, meanBy, sumBy } from 'es-toolkit/math';
+import { mean, sumBy } from 'es-toolkit/math';
+
+/** Used again and again, as making a typed array costs more than sorting a short one. */
+const SCRATCH = new Float64Array(512);
 
 /** A typed array sorts with no callback, which is several times quicker than es-toolkit's median where there is no JIT. */
 export function median(values: readonly number[]): number {
-    const sorted = new Float64Array(values).sort();
+    const sorted =
+        values.length > SCRATCH.length ? new Float64Array(values.length) : SCRATCH.subarray(0, values.length);
+    sorted.set(values);
+    sorted.sort();
     const middle = (sorted.length - 1) / 2;
     return ((sorted[Math.floor(middle)] ?? NaN) + (sorted[Math.ceil(middle)] ?? NaN)) / 2;
 }
@@ -11,11 +17,14 @@ export function median(values: readonly number[]): number {
 /** The population standard deviation over the mean. */
 export function coefficientOfVariation(values: readonly number[]): number {
     const average = mean(values);
-    return Math.sqrt(meanBy(values, (value) => (value - average) ** 2)) / average;
+    const squares = values.reduce((sum, value) => sum + (value - average) * (value - average), 0);
+    return roundFloatError(Math.sqrt(squares / values.length) / average);
 }
 
+const POWERS_OF_TEN = [1, 10, 100, 1000, 10000];
+
 export function roundTo(value: number, decimals: number): number {
-    const scale = 10 ** decimals;
+    const scale = POWERS_OF_TEN[decimals] ?? 10 ** decimals;
     return Math.round(value * scale) / scale;
 }
 

@@ -14,6 +14,7 @@ type Said = Wording & { kind: InsightKind };
 const LONGEST_HEADLINE = 60;
 const PARAGRAPH_WORDS = { least: 15, most: 90 };
 const MOST_CHIPS = 5;
+const MOST_CUTS = 3;
 
 const BESIDE_THE_SET: ReadonlySet<InsightKind> = new Set([
     'same_set',
@@ -36,23 +37,29 @@ function coveredOf(insights: readonly Said[], hasTimes: boolean): Said[] {
     return strength && !top.includes(strength) ? [...top, strength] : top;
 }
 
-/** A record or a test, then the main set and how it went, then the rest. */
-function inTellingOrder(covered: readonly Said[], { opening, caveat }: SubjectWords): string {
-    const placeOf = ({ kind, headlines, isOfTheSet }: Said) => {
-        if (kind === 'test' || ((kind === 'pr' || kind === 'fastest_swims') && headlines.length > 0))
+/** A record or a test, then the main set and how it went, then the rest. Each cut shortens what is told beside the key swims. */
+function inTellingOrder(
+    covered: readonly Said[],
+    { opening, restOfSet = [], caveat }: SubjectWords,
+    cuts: number,
+): string {
+    const placeOf = ({ kind, headlines }: Said) => {
+        if (kind === 'test' || ((kind === 'pr' || kind === 'season_best') && headlines.length > 0))
             return 'first';
-        if (isOfTheSet) return 'set';
-        if (kind === 'fastest_swims' || kind === 'second_set' || kind === 'sound_lengths') return 'next';
+        if (kind === 'other_sets' || kind === 'sound_lengths') return 'next';
         return BESIDE_THE_SET.has(kind) ? 'beside' : ABOUT_THE_SET.has(kind) ? 'set' : 'last';
     };
     const said = (place: ReturnType<typeof placeOf>) =>
-        covered.filter((insight) => placeOf(insight) === place).map(({ sentence }) => sentence);
+        covered
+            .filter((insight) => placeOf(insight) === place)
+            .map(({ sentence, shorterSentences = [] }) => shorterSentences.slice(0, cuts).at(-1) ?? sentence);
     return [
         ...said('first'),
         opening,
         ...said('set'),
-        ...said('beside'),
+        restOfSet.at(cuts < MOST_CUTS ? 0 : -1),
         caveat,
+        ...said('beside'),
         ...said('next'),
         ...said('last'),
     ]
@@ -60,23 +67,28 @@ function inTellingOrder(covered: readonly Said[], { opening, caveat }: SubjectWo
         .join(' ');
 }
 
-function paragraphOf(covered: readonly Said[], subject: SubjectWords): string {
-    const paragraph = inTellingOrder(covered, subject);
+function paragraphOf(covered: readonly Said[], subject: SubjectWords, cuts = 0): string {
+    const paragraph = inTellingOrder(covered, subject, cuts);
     const words = wordsIn(paragraph);
     if (words.length > PARAGRAPH_WORDS.most && covered.length > 0)
-        return paragraphOf(covered.slice(0, -1), subject);
+        return cuts < MOST_CUTS
+            ? paragraphOf(covered, subject, cuts + 1)
+            : paragraphOf(covered.slice(0, -1), subject);
     const isShort = words.filter((word) => word !== '×').length < PARAGRAPH_WORDS.least;
     return isShort && subject.overview ? `${paragraph} ${subject.overview}` : paragraph;
 }
 
+/** A record or a best whose swim is the one key swim. */
+function isTheKeySwim(insight: Insight, subject: Subject): boolean {
+    if ((insight.kind !== 'pr' && insight.kind !== 'season_best') || subject.about !== 'set') return false;
+    const { laps, within } = insight.kind === 'pr' ? insight.record : insight.best;
+    return subject.key?.laps.length === 1 && subject.key.laps[0] === laps.first && within === null;
+}
+
 /** A test is its own main set, and so is one swim that set a record. */
 function namesTheSet(insight: Insight, subject: Subject): boolean {
-    if (insight.kind !== 'pr' || subject.about !== 'set') return insight.kind === 'test';
-    const { key } = subject;
-    const { laps, within } = insight.record;
-    return (
-        key?.toldBy === 'nothing' && key.laps.length === 1 && key.laps[0] === laps.first && within === null
-    );
+    const isAlone = subject.about === 'set' && subject.scope === 'main' && subject.key?.toldBy === 'nothing';
+    return insight.kind === 'test' || (isAlone && isTheKeySwim(insight, subject));
 }
 
 export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing {
@@ -87,18 +99,12 @@ export function briefingOf(swim: Swim, analysis: Analysis, unit: Unit): Briefing
         ...describeInsight(insight, voice),
     }));
     const covered = coveredOf(insights, subject.about === 'set' && subject.hasTimes);
-    const areTimesGiven = covered.some(({ kind }) => ABOUT_THE_KEY_SWIMS.has(kind));
+    const areTimesGiven =
+        covered.some(({ kind }) => ABOUT_THE_KEY_SWIMS.has(kind)) ||
+        analysis.insights.some((insight) => isTheKeySwim(insight, subject));
     const subjectWords = describeSubject(subject, swim, analysis, areTimesGiven);
     const isNamed = analysis.insights.some((insight) => namesTheSet(insight, subject));
-    // A best is bigger news than a fade, or than how two swims compared.
-    const best =
-        covered[0]?.tone === 'work-on' || covered[0]?.kind === 'pair'
-            ? covered.filter(
-                  ({ kind }) =>
-                      kind === 'season_best' || (kind === 'same_set' && covered[0]?.kind === 'pair'),
-              )
-            : [];
-    const headlines = [...best, ...covered, subjectWords].flatMap((words) => words.headlines);
+    const headlines = [...covered, subjectWords].flatMap((words) => words.headlines);
     const { why, what } = describeNextStep(nextStep, subject);
     return {
         headline: headlines.find(({ length }) => length <= LONGEST_HEADLINE) ?? '',

@@ -9,19 +9,23 @@ import { nextStepOf } from './nextStep';
 import { subjectOf } from './subject';
 
 export function coachSwim(swimFacts: SwimFacts): { coaching: Coaching; notes: CoachNotes } {
-    const facts = { focus: focusOf(swimFacts), ...swimFacts };
+    const facts = Object.assign(swimFacts, { focus: focusOf(swimFacts) });
     const insights = findInsights(facts);
     const { totalsOnly, laps } = facts.swim;
     const isUntimed = totalsOnly || laps.every(({ timeEstimated }) => timeEstimated);
+    const notes: CoachNotes = {
+        mainSet: facts.mostlyInDoubt ? null : resultOf(facts),
+        totalsSec: totalsOnly ? movingSecOf(laps) : null,
+    };
+    if (isUntimed) notes.untimedStroke = laps[0]?.stroke;
     return {
         coaching: {
             insights,
-            briefing: { subject: subjectOf(facts), nextStep: nextStepOf(facts, topInsights(insights)) },
+            briefing: {
+                subject: subjectOf(facts, insights),
+                nextStep: nextStepOf(facts, topInsights(insights)),
+            },
         },
-        notes: {
-            mainSet: facts.mostlyInDoubt ? null : resultOf(facts),
-            totalsSec: totalsOnly ? movingSecOf(laps) : null,
-            ...(isUntimed && { untimedStroke: laps[0]?.stroke }),
-        },
+        notes,
     };
 }

@@ -4,20 +4,20 @@ import { mean } from 'es-toolkit/math';
 import type { NextStep } from '../../models/briefing';
 import type { Alike, Insight, InsightKind, LongSwim } from '../../models/insight';
 import { median } from '../../utils/maths';
-import { LEARNER_PACE_SEC } from '../insights/fastOnes';
 import type { CoachFacts } from '../insights/focus';
-import { type Group, paceIn } from '../insights/likeSwims';
-import { slips } from '../insights/otherWork';
-import { firstOf, isDescent, isEven, isSlower, lastOf } from '../insights/pacing';
-import { savedSec } from '../insights/pyramid';
-import { gotQuicker } from '../insights/setDescended';
+import { paceIn, seriesOf } from '../insights/likeSwims';
+import { isDescent, paced, LEARNER_PACE_SEC } from '../insights/pacing';
 import { PACED_FROM } from '../insights/setPhrases';
 import { swungAbout } from '../insights/splitRange';
+import type { Strand } from '../insights/strands';
+import { slips } from '../insights/strandWords';
+import { firstOf, inGroups, isEven, isOnePace, isSlower, lastOf } from '../insights/times';
 import { pacePer100 } from '../metrics/totals';
 import { workOf } from '../session/blocks';
 import {
     again,
     anotherRound,
+    intoRepeats,
     further,
     inPieces,
     isAnHourSwim,
@@ -28,51 +28,98 @@ import {
     type Today,
     todayOf,
 } from './moves';
+import { setToSwim } from './setsToSwim';
 import { leftOutOf } from './subject';
 
 /** Rest this long, and most of the swim's own time, is cut before anything is added. */
 const AMPLE_REST = { sec: 45, ofSwim: 0.8 };
 
+/** From a descent's average to its last swim. */
+const LEAST_DESCENT = 0.01;
+
 const SHORTEST_REST_CUT_SEC = 15;
 
 /** Times further than this from their mean were meant to differ. */
-const MEANT = 0.065;
+const MEANT = 0.06;
 
-const SLOW_RUNG = { share: 0.02, secPer100: 2 };
+const SLOW_RUNG = { slower: 0.02, secPer100: 2, ofLongest: 0.4 };
 
-function liftSlowRung(facts: CoachFacts): NextStep | null {
-    const paced = new Set(facts.focus.ladder);
-    const slowest = maxBy(
-        facts.focus.groups.filter(([first]) => paced.has(first)),
-        paceIn,
+/** Other swims must be this much of the key ones, and nearly as hard, for their slip to set the step. */
+const SLIP = { leastWeight: 0.3, easier: 0.06, least: 0.045 };
+
+/** A ladder moves on by its easiest long rung, or by its longest where none lags. */
+function liftARung({ rungs = [], swims }: Strand, facts: CoachFacts): NextStep | null {
+    const longest = maxBy(rungs, ({ swims }) => swims[0].distance);
+    if (!longest) return null;
+    const long = rungs.filter(
+        ({ swims }) => swims[0].distance >= longest.swims[0].distance * SLOW_RUNG.ofLongest,
     );
-    // The longest swim is the slowest by nature, and a slow shortest one was an easy swim.
+    const easiest = maxBy(long, (rung) => rung.ease) ?? longest;
     const lags =
-        slowest &&
-        [...paced].some(({ distance }) => distance > slowest[0].distance) &&
-        [...paced].some(({ distance }) => distance < slowest[0].distance) &&
-        isSlower(paceIn(slowest), paceIn([...paced]), SLOW_RUNG.share);
-    return lags ? quicker(todayOf(slowest, facts), 'slow-rung', SLOW_RUNG.secPer100) : null;
+        easiest !== longest &&
+        !isOnePace(swims.map((swim) => swim.timeSec / swim.distance)) &&
+        swims.every(
+            (swim) =>
+                easiest.swims.includes(swim) ||
+                isSlower(paceIn(easiest.swims), paceIn([swim]), SLOW_RUNG.slower),
+        );
+    return lags
+        ? quicker(todayOf(easiest, facts), 'slow-rung', SLOW_RUNG.secPer100)
+        : quicker(todayOf(longest, facts), 'one-rung');
 }
 
 /** Other swims of the set that slipped while the key ones held. */
-function stopSlip(facts: CoachFacts, said: readonly Insight[]): NextStep | undefined {
-    const set = said.find((insight) => insight.kind === 'second_set')?.set;
-    if (!set || set.lines.length > 0 || !slips(set.key)) return undefined;
-    const group = facts.focus.groups.find(([{ laps }]) => laps.first === set.key.laps[0]);
-    return group && { ...again(todayOf(group, facts), 'stop-slip'), toldBy: set.key.toldBy };
+function stopSlip(facts: CoachFacts): NextStep | null {
+    const [lead, next] = facts.focus.strands;
+    if (
+        !lead ||
+        !next ||
+        next.rungs ||
+        next.toldBy === 'steady' ||
+        next.weight < lead.weight * SLIP.leastWeight ||
+        next.ease - lead.ease > SLIP.easier
+    )
+        return null;
+    const series = seriesOf(next.swims, next.toldBy);
+    return series.stroke !== 'mixed' &&
+        isSlower(lastOf(series.times), firstOf(series.times) + 1, SLIP.least) &&
+        slips(paced(series))
+        ? again(todayOf(next, facts), 'stop-slip')
+        : null;
 }
 
-const startedQuickly = (swim: LongSwim | null) => swim !== null && firstOf(swim.splits) < median(swim.splits);
+/** The same finish from a quicker start. */
+function descendAgain(today: Today, { times, groups = [times.length] }: Alike): NextStep {
+    const step = quicker({ ...today, isAtBest: false }, 'descend-again') ?? again(today, 'consolidate');
+    const { targetSec, zone } = setToSwim(
+        {
+            ...today.wish,
+            reps: 1,
+            timeSec: mean(
+                inGroups(times, groups)
+                    .filter(({ length }) => length > 2)
+                    .map(lastOf),
+            ),
+            feel: 3,
+        },
+        today.facts,
+    );
+    if (isSlower(step.key.targetSec ?? 0, targetSec ?? Infinity, LEAST_DESCENT))
+        step.finish = { targetSec, zone };
+    else if (step.reason === 'descend-again') step.reason = 'hold-quicker';
+    return step;
+}
 
-function buildOn(today: Today, kinds: ReadonlySet<InsightKind>, wasHeld: boolean): NextStep {
+const startedQuickly = (swim: LongSwim) => firstOf(swim.splits) < median(swim.splits);
+
+function buildOn(today: Today, kinds: readonly InsightKind[]): NextStep {
     const { reps, distance, timeSec } = today.wish;
     const canBeBuilt =
-        today.blocks.length === 0 && reps < 3 && distance >= PACED_FROM && !kinds.has('negative_split');
+        today.blocks.length === 0 && reps < 3 && distance >= PACED_FROM && !kinds.includes('negative_split');
     return (
         lessRest(today, Math.max(AMPLE_REST.sec, timeSec * AMPLE_REST.ofSwim)) ??
         moreRepeats(today) ??
-        quicker(today, wasHeld ? 'quicker-after-holding' : 'quicker') ??
+        quicker(today, kinds.includes('set_held') ? 'quicker-after-holding' : 'quicker') ??
         further(today) ??
         inPieces(today) ??
         lessRest(today) ??
@@ -98,75 +145,89 @@ function afterFade(
         const best = insight.kind === 'pr' ? insight.record : insight.kind === 'season_best' && insight.best;
         return best && laps.includes(best.laps.first);
     });
-    if (holdsABest || pacing === 'faded-but-last')
+    if (holdsABest || pacing === 'dipped')
         return times.length > 1 ? tighten(today, times) : again(today, 'even-out');
-    return again(today, 'start-slower');
+    return again(today, pacing === 'quick-first' ? 'close-the-gap' : 'start-slower');
 }
 
 /** Uneven times may have been asked for, or be other strokes, so the step leaves the quick ones alone. */
-function afterUneven(today: Today, { times, stroke, toldBy }: Alike): NextStep {
-    const wereMeant =
-        !isEven(times, MEANT) && pacePer100(mean(times), today.wish.distance) < LEARNER_PACE_SEC;
-    if (stroke === 'mixed' || toldBy === 'stroke' || wereMeant)
-        return quicker(today, 'compare') ?? again(today, 'consolidate');
-    return tighten(today, times);
+function afterUneven(today: Today, { times, stroke, distance }: Alike): NextStep {
+    const wereMeant = !isEven(times, MEANT) && pacePer100(mean(times), distance) < LEARNER_PACE_SEC;
+    return stroke === 'mixed' || wereMeant
+        ? (quicker(today, 'compare') ?? again(today, 'consolidate'))
+        : tighten(today, times);
 }
 
 /** Pacing is put right before anything is added. */
-export function moveOn(key: Alike, group: Group, facts: CoachFacts, said: readonly Insight[]): NextStep {
-    const kinds = new Set(said.map(({ kind }) => kind));
-    const today = todayOf(group, facts);
-    today.isAtBest ||= kinds.has('season_best') && group.length > 1 && isEven(key.times);
-    const cameBackSlower = said.some((insight) => insight.kind === 'pyramid' && savedSec(insight.pairs) < 0);
-    const ladder = said.find((insight) => insight.kind === 'ladder_pace');
+export function moveOn(key: Alike, like: Strand, facts: CoachFacts, said: readonly Insight[]): NextStep {
+    const kinds = said.map(({ kind }) => kind);
+    const today = todayOf(like, facts);
+    today.isAtBest ||=
+        said.some((insight) => insight.kind === 'season_best' && insight.best.distance === key.distance) &&
+        isEven(key.times);
 
-    if (kinds.has('comeback')) return settleIn(today);
+    if (kinds.includes('comeback')) return settleIn(today);
     if (
-        group.length * 2 <= today.wish.reps &&
+        key.times.length * 2 <= today.wish.reps &&
         leftOutOf(workOf(facts.focus.blocks), facts.swim.pool)?.why === 'doubted'
     )
         return again(today, 'clean-turns');
-    if (said.some((insight) => insight.kind === 'split_range' && swungAbout(insight)))
-        return again(today, 'even-out');
-    if (kinds.has('positive_split') && !startedQuickly(facts.focus.longSwim)) return again(today, 'even-out');
-    if (cameBackSlower || kinds.has('pace_drop') || kinds.has('positive_split') || kinds.has('fast_start'))
-        return afterFade(today, key, said);
-
-    if (isAnHourSwim(key)) return again(today, 'negative-split');
-    const rounds = said.find((insight) => insight.kind === 'round_times');
-    if (rounds?.trend === 'slower')
-        return { ...again(today, 'start-slower'), roundSec: Math.round(mean(rounds.times)) };
-    if (rounds?.isTheStory && rounds.trend !== 'level')
-        return {
-            ...(quicker(today, 'match-best-round') ?? again(today, 'match-best-round')),
-            roundSec: Math.ceil(Math.min(...rounds.times)),
-        };
-
-    const mended =
-        stopSlip(facts, said) ||
-        (kinds.has('long_rests') && lessRest(today)) ||
-        (ladder?.trend === 'varied' && liftSlowRung(facts));
-    if (mended) return mended;
-    if (gotQuicker(key)) {
-        const startedSlow = firstOf(key.times) > mean(key.times);
-        const reason = isDescent(key)
-            ? 'descend-again'
-            : startedSlow && facts.focus.ladder.length === 0
-              ? 'hold-quicker'
-              : 'quicker';
-        return quicker(today, reason) ?? again(today, 'consolidate');
+    if (isAnHourSwim(key)) return inPieces(today) ?? again(today, 'negative-split');
+    for (const insight of said) {
+        const { kind } = insight;
+        if (
+            kind === 'split_range'
+                ? swungAbout(insight)
+                : kind === 'positive_split' && !startedQuickly(insight.swim)
+        )
+            return again(today, 'even-out');
+        if (
+            kind === 'pace_drop' ||
+            kind === 'positive_split' ||
+            kind === 'fast_start' ||
+            (kind === 'second_time' && insight.trend === 'slower')
+        )
+            return afterFade(today, key, said);
+        if (kind === 'round_times' && insight.trend === 'slower')
+            return { ...again(today, 'start-slower'), roundSec: Math.round(mean(insight.times)) };
+        if (kind === 'round_times' && insight.trend === 'quicker')
+            return {
+                ...(quicker(today, 'match-best-round') ?? again(today, 'match-best-round')),
+                roundSec: Math.ceil(Math.min(...insight.times)),
+            };
+        if (kind === 'pair' && insight.trend === 'slower') return again(today, 'level-pair');
+        if (kind === 'pair' && !isEven(key.times))
+            return quicker(today, 'hold-quicker') ?? again(today, 'consolidate');
     }
-    if (key.pacing === 'held-but-one' && lastOf(key.times) === Math.max(...key.times))
-        return again(today, 'to-the-end');
-    if (key.pacing === 'uneven') return afterUneven(today, key);
-    if (key.pacing === 'quick-first') return again(today, 'close-the-gap');
-    const pair = said.find((insight) => insight.kind === 'pair');
-    if (pair?.trend === 'slower') return quicker(today, 'level-pair') ?? again(today, 'even-out');
-    if (pair?.trend === 'quicker' && !isEven(key.times))
-        return quicker(today, 'descend-again') ?? again(today, 'consolidate');
-    return buildOn(
-        today,
-        kinds,
-        kinds.has('set_held') || rounds?.trend === 'level' || ladder?.trend === 'held',
-    );
+
+    const isAlone =
+        key.times.length === 1 && !facts.focus.strands[0]?.rungs && key.distance < facts.distance / 2;
+    if (
+        isAlone &&
+        ((today.isAtBest && today.blocks.length !== 1) || (today.isPart && today.blocks.length === 0))
+    )
+        return intoRepeats(today);
+    if (kinds.includes('stroke_mix') && !kinds.includes('set_descended')) return buildOn(today, kinds);
+    const mended =
+        stopSlip(facts) ??
+        (kinds.includes('long_rests') ? lessRest(today) : null) ??
+        liftARung(facts.focus.strands[0] ?? like, facts);
+    if (mended) return mended;
+    const { pacing, times } = key;
+    if (isDescent(key) || (pacing === 'quickened' && !key.groups && lastOf(times) === Math.min(...times)))
+        return descendAgain(today, key);
+    if (pacing === 'quickened') return quicker(today, 'hold-quicker') ?? again(today, 'consolidate');
+    if (pacing === 'fast-last') {
+        const steady = {
+            ...today,
+            wish: { ...today.wish, timeSec: mean(times.slice(0, -1)) },
+            isAtBest: false,
+        };
+        return quicker(steady, 'more-in-hand') ?? again(today, 'consolidate');
+    }
+    if (pacing === 'held-but-one' && firstOf(times) < Math.max(...times))
+        return again(today, lastOf(times) === Math.max(...times) ? 'to-the-end' : 'even-out');
+    if (pacing === 'uneven') return afterUneven(today, key);
+    if (pacing === 'quick-first') return afterFade(today, key, said);
+    return buildOn(today, kinds);
 }

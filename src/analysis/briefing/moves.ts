@@ -2,12 +2,15 @@
 import { clamp, mean } from 'es-toolkit/math';
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import type { Alike } from '../../models/insight';
-import type { Repeat, SwumBlock } from '../../models/session';
+import type { SwumBlock } from '../../models/session';
 import { median } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
 import type { CoachFacts } from '../insights/focus';
-import { distanceIn, type Group, usualRestAfter } from '../insights/likeSwims';
+import { paceIn, usualRestAfter } from '../insights/likeSwims';
+import { LEARNER_PACE_SEC } from '../insights/pacing';
+import type { Strand } from '../insights/strands';
 import { distanceOf } from '../metrics/totals';
+import { distanceIn, repeatsIn } from '../session/blocks';
 import { lineDistance } from '../session/lines';
 import {
     askForBlocks,
@@ -25,8 +28,11 @@ const GROWS = { belowReps: 10, belowDistance: 1600, fromTwoUpTo: 200, inPairsUpT
 /** A second off a swim shorter than this is no small step. */
 const QUICKER = { secPer100: 1, shortest: 50 };
 
+const NEARLY_AS_QUICK = 1.005;
 const NEAR_A_RECORD = 0.025;
-const LIKE_PACE = 0.06;
+
+/** A main set under this share of its session is not all that there is to swim again. */
+const SMALL_PART = 0.3;
 
 /** Of the reference pace. */
 const STEADY = 1.08;
@@ -37,12 +43,16 @@ const LESS_REST = { fromSec: 20, share: 0.2, offSendOffSec: 5 };
 const FURTHER = { share: 0.1, shortStep: 50, longStep: 100, mostSteps: 2, from: 800, ofSession: 0.5 };
 
 /** A single swim in pieces is a little quicker, and further in all. */
-const BROKEN = { from: 200, leastReps: 4, longFrom: 600, growth: 1.3, secPer100: 1, restSec: 20 };
+const BROKEN = { from: 200, leastReps: 4, longFrom: 600, most: 2000, growth: 1.3, secPer100: 1, restSec: 20 };
+
+const REPEATABLE = 1.04;
+const IN_PIECES = 0.985;
+const FULL_REST_SEC = 60;
 
 const AN_HOUR = { sec: 3600, withinSec: 30 };
 
 /** With this share of a set of several lines, the key swims are asked for alone. */
-const NEARLY_ALL = 0.85;
+export const NEARLY_ALL = 0.85;
 
 /** The set as it was swum, with the like swims that a step is about. */
 export interface Today {
@@ -50,20 +60,33 @@ export interface Today {
     wish: Wish & { timeSec: number };
     /** They hold a new record, which another pool's times can't make easy to beat. */
     isAtBest: boolean;
-    /** More swims of this distance and pace were swum outside the set. */
+    bestSec: number;
     isPart: boolean;
+    toldBy: Strand['toldBy'];
     /** The lines to swim again, or none where those swims are the whole set. */
     blocks: readonly SwumBlock[];
 }
 
-export function todayOf(group: Group, facts: CoachFacts): Today {
+export function todayOf({ swims: group, toldBy }: Strand, facts: CoachFacts): Today {
     const { blocks, lines, key } = facts.focus;
-    const [{ distance, stroke }] = group;
-    const swum = blocks.flatMap(({ repeats }) => repeats);
-    const isSet = lines.length > 0 && blocks.every(({ shape }) => shape !== 'mixed');
+    const { distance, stroke } = group[0];
+    const swum = repeatsIn(blocks);
+    const isSet =
+        lines.length > 0 &&
+        !(
+            (toldBy === 'speed' || (blocks.length > 2 && group.length > 2)) &&
+            !group[0].typed &&
+            !group[0].swum[0]?.inMainSet &&
+            paceIn(group) >= LEARNER_PACE_SEC
+        );
     const like =
-        isSet && key?.toldBy !== 'speed'
-            ? swum.filter((other) => other.distance === distance && other.stroke === stroke && !other.easy)
+        isSet && toldBy !== 'speed'
+            ? swum.filter(
+                  (other) =>
+                      other.distance === distance &&
+                      !other.easy &&
+                      (other.stroke === stroke || group.some(({ laps }) => laps === other.laps)),
+              )
             : group;
     const leastShare = blocks.length > 1 ? NEARLY_ALL : 1;
     const isPlain =
@@ -72,9 +95,7 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
 
     const sendOffSec = blocks.length === 1 ? blocks[0]?.sendOffSec : undefined;
     const restSec =
-        isPlain || sendOffSec || swum.every((other) => other.distance === distance)
-            ? like.length > 1 && usualRestAfter(like, blocks)
-            : steadyRestSec(blocks);
+        isPlain || sendOffSec ? like.length > 1 && usualRestAfter(like, blocks) : steadyRestSec(blocks);
     const times = group.map(({ timeSec }) => timeSec);
     // One slow swim shouldn't set the pace of the rest.
     const timeSec = key?.pacing === 'held-but-one' ? Math.min(median(times), mean(times)) : mean(times);
@@ -85,24 +106,17 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
         timeSec,
         restSec: restSec ? onTheClock(restSec) : null,
         sendOffSec,
-        feel: key?.toldBy === 'speed' && facts.reference ? (4 as const) : undefined,
+        feel: toldBy === 'speed' && isSet && facts.reference ? (4 as const) : undefined,
     };
 
     // Laps that the watch called mixed are no proof of what the swimmer can do in one stroke.
-    const isBeyondItsStroke = isPlain && withinReach(wish, timeSec, facts) > Math.ceil(timeSec) + 1;
-    const isAnother = (other: Repeat) =>
-        other.distance === distance &&
-        Math.abs(other.timeSec / timeSec - 1) <= LIKE_PACE &&
-        !swum.includes(other);
+    const isBeyondItsStroke =
+        group.some(({ swum }) => swum.length > 1 || swum[0]?.stroke !== stroke) &&
+        withinReach(wish, timeSec, facts) > timeSec * NEARLY_AS_QUICK + 1;
     return {
-        isPart: facts.focus.sets.some(({ part, laps, repeats }) =>
-            (part !== 'warm-up'
-                ? repeats
-                : laps.last + 1 === group[0].laps.first
-                  ? repeats.slice(-1)
-                  : []
-            ).some(isAnother),
-        ),
+        isPart: facts.focus.scope !== 'main' || distanceIn(swum) < facts.distance * SMALL_PART,
+        bestSec: Math.min(...times),
+        toldBy,
         facts,
         isAtBest: facts.records.some(
             (record) =>
@@ -112,22 +126,27 @@ export function todayOf(group: Group, facts: CoachFacts): Today {
                 record.timeSec > timeSec * (1 - NEAR_A_RECORD),
         ),
         wish: isBeyondItsStroke ? { ...wish, stroke: 'mixed' } : wish,
-        blocks: isPlain ? [] : blocks,
+        blocks: isPlain || isBeyondItsStroke ? [] : blocks,
     };
 }
 
 export function again(
-    { facts, wish, blocks, isPart }: Today,
+    { facts, wish, blocks, isPart, isAtBest, toldBy }: Today,
     reason: NextStepReason,
     change: Partial<Wish> = {},
 ): NextStep {
-    const wanted = { ...wish, ...change };
+    const wanted = Object.assign({ ...wish }, change);
     const step =
         blocks.length > 0
             ? askForBlocks(reason, blocks, wanted, facts)
             : askForRepeats(reason, wanted, facts);
+    if (isAtBest && step.zoneBy === 'pace' && step.key.zone <= 2) step.zoneBy = 'near-best';
     const easedSec = Math.floor((step.key.targetSec ?? 0) - (wanted.timeSec ?? Infinity));
-    return { isPart, easedSec: Math.max(0, easedSec), ...step };
+    step.isPart = isPart;
+    step.isSameSet = blocks.length > 1 || blocks[0]?.shape === 'ladder';
+    step.easedSec = Math.max(0, easedSec);
+    if (blocks.length > 0) step.toldBy = toldBy;
+    return step;
 }
 
 /** A step is not taken at a slower time than it wanted. */
@@ -136,7 +155,7 @@ function inReach(
     reason: NextStepReason,
     change: Partial<Wish> & { timeSec: number },
 ): NextStep | null {
-    const targetSec = withinReach({ ...today.wish, ...change }, change.timeSec, today.facts);
+    const targetSec = withinReach(Object.assign({ ...today.wish }, change), change.timeSec, today.facts);
     return targetSec === change.timeSec ? again(today, reason, change) : null;
 }
 
@@ -148,39 +167,41 @@ export function quicker(
     const { distance, timeSec } = today.wish;
     const wantedSec = Math.min(Math.round(timeSec - (secPer100 * distance) / 100), Math.round(timeSec) - 1);
     const step =
-        distance >= QUICKER.shortest && !today.isAtBest
+        distance >= QUICKER.shortest &&
+        !today.isAtBest &&
+        (distance > QUICKER.shortest || today.wish.reps < 3 || wantedSec >= today.bestSec)
             ? inReach(today, reason, { timeSec: wantedSec })
             : null;
-    return step && { savedSec: Math.round(timeSec) - wantedSec, ...step };
+    if (step) step.savedSec = Math.round(timeSec) - wantedSec;
+    return step;
 }
 
-/** No harder than Z2. */
+/** A little easier, towards Z2. */
 export function settleIn(today: Today): NextStep {
     const { facts, wish } = today;
+    // Sprints can't be swum steadily, so they stay as they were.
+    if (wish.feel || wish.distance <= QUICKER.shortest) return again(today, 'settle-in');
     const pace = facts.reference?.provisional ? facts.paceOffer : facts.reference;
     const steadySec =
         (fromMetricPace(pace?.secPer100M ?? 0, facts.swim.pool.unit) * STEADY * wish.distance) / 100;
-    return again(today, 'settle-in', { timeSec: Math.max(wish.timeSec, Math.ceil(steadySec)), feel: 2 });
+    return again(today, 'settle-in', {
+        timeSec: clamp(Math.ceil(steadySec), wish.timeSec, wish.timeSec * REPEATABLE),
+        feel: 2,
+    });
 }
 
 export function moreRepeats(today: Today, whateverItsSize = false): NextStep | null {
     const { reps, distance } = today.wish;
     const hasRoom = reps < GROWS.belowReps && reps * distance < GROWS.belowDistance;
     const isSmallStep = reps > 2 || (reps === 2 && distance <= GROWS.fromTwoUpTo);
-    if (today.blocks.length > 0 || today.isPart || !isSmallStep || !(hasRoom || whateverItsSize)) return null;
+    if (today.blocks.length > 0 || !isSmallStep || !(hasRoom || whateverItsSize)) return null;
     const more = distance <= GROWS.inPairsUpTo && reps >= GROWS.inPairsFrom && reps % 2 === 0 ? 2 : 1;
     return again(today, 'add-repeat', { reps: reps + more });
 }
 
 export function anotherRound(today: Today): NextStep | null {
     const [block] = today.blocks;
-    if (
-        !block ||
-        today.isPart ||
-        today.blocks.length > 1 ||
-        block.rounds < 3 ||
-        lineDistance(block) >= GROWS.belowDistance
-    )
+    if (!block || today.blocks.length > 1 || block.rounds < 3 || lineDistance(block) >= GROWS.belowDistance)
         return null;
     const step = again(today, 'add-round');
     const rounds = block.rounds + 1;
@@ -228,12 +249,37 @@ export function further(today: Today): NextStep | null {
     });
 }
 
+/** One hard swim is not swum again as it stands: a short one is repeated a little slower, and a long one in pieces. */
+export function intoRepeats({ facts, wish, isAtBest }: Today): NextStep {
+    const isLong = wish.distance > BROKEN.from;
+    const distance = isLong
+        ? inWholeLengths(wish.distance < BROKEN.longFrom ? 100 : 200, facts.swim.pool)
+        : wish.distance;
+    const timeSec = Math.ceil(
+        ((wish.timeSec * distance) / wish.distance) *
+            (wish.distance <= BROKEN.from ? REPEATABLE : wish.stroke === 'mixed' ? 1 : IN_PIECES),
+    );
+    const reps = Math.max(
+        distance < BROKEN.from ? BROKEN.leastReps : 3,
+        Math.round(Math.min(BROKEN.most, wish.distance * 1.5) / distance),
+    );
+    const restSec = wish.distance > BROKEN.from ? BROKEN.restSec : FULL_REST_SEC;
+    return askForRepeats(
+        isAtBest ? 'from-a-best' : wish.distance > BROKEN.from ? 'in-pieces' : 'into-repeats',
+        { reps, distance, stroke: wish.stroke, timeSec, restSec, feel: 4 },
+        facts,
+    );
+}
+
 export function inPieces(today: Today): NextStep | null {
     const { distance: whole, timeSec, stroke } = today.wish;
-    if (!isOneSwim(today) || whole < BROKEN.from || stroke === 'im') return null;
-    const distance = inWholeLengths(whole < BROKEN.longFrom ? 100 : 200, today.facts.swim.pool);
+    if (!isOneSwim(today) || whole < BROKEN.from || today.isPart || stroke === 'im') return null;
+    const distance = inWholeLengths(
+        whole < BROKEN.longFrom ? 100 : whole < BROKEN.most ? 200 : 400,
+        today.facts.swim.pool,
+    );
     return inReach(today, 'in-pieces', {
-        reps: Math.max(BROKEN.leastReps, Math.round((whole * BROKEN.growth) / distance)),
+        reps: Math.max(BROKEN.leastReps, Math.round(Math.min(BROKEN.most, whole * BROKEN.growth) / distance)),
         distance,
         timeSec: Math.floor(distance * (timeSec / whole - BROKEN.secPer100 / 100)),
         restSec: BROKEN.restSec,

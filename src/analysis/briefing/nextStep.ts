@@ -3,19 +3,20 @@ import { maxBy, minBy } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { DRILLS, drillsFor } from '../../data/drills';
 import type { NextStep, NextStepReason } from '../../models/briefing';
-import type { Alike, Insight } from '../../models/insight';
+import type { Insight } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { isRaceStroke, isTechniqueWork, type Stroke } from '../../models/swim';
 import { median } from '../../utils/maths';
 import { fromMetres, fromMetricPace } from '../../utils/units';
 import { type CoachFacts, isTooLittle } from '../insights/focus';
-import { distanceIn, paceIn, usualRestAfter } from '../insights/likeSwims';
-import { firstOf, LEAST_FOR_A_VERDICT } from '../insights/pacing';
+import { paceIn, usualRestAfter } from '../insights/likeSwims';
+import { LEARNER_PACE_SEC, LEAST_FOR_A_VERDICT } from '../insights/pacing';
+import { firstOf, lastOf } from '../insights/times';
 import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOf } from '../metrics/totals';
-import { workOf } from '../session/blocks';
+import { distanceIn, workOf } from '../session/blocks';
 import { moveOn } from './moveOn';
-import { aLittleFurther } from './moves';
+import { aLittleFurther, NEARLY_ALL } from './moves';
 import {
     askForRepeats,
     inWholeLengths,
@@ -26,28 +27,32 @@ import {
 } from './setsToSwim';
 import { leftOutOf, swimsUntimed } from './subject';
 
-const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500];
+const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500, 800, 1000];
 const TEST_SET = { reps: 8, distance: 100, restSec: 15 };
 const DRILL_SET = { reps: 6, distance: 50 };
+
+/** From this many more strokes a length, the stroke is put right before a fade. */
+const PLAIN_DRIFT = 2;
 const REST_SEC = 20;
 const NEAR_ITS_PACE = 1.008;
 const SHORT_SESSION = 800;
-const LONG_SWIM = 500;
-const REPEATABLE = 1.03;
-const FULL_REST_SEC = 90;
 
-/** Well inside Z1, and the gentle end of Z2. */
-const OF_REFERENCE = { 1: 1.2, 2: 1.13 };
+/** Well inside Z1, and the middle of Z2. */
+const OF_REFERENCE = { 1: 1.2, 2: 1.1 };
 
 /** Modest repeats that the swimmer can surely do: about a third of this swim, or of a usual one if that is longer. */
 function modestSet({ swim, blocks, strokes, score }: CoachFacts, wanted = 100): Wish {
     const size = Math.max(distanceOf(swim), fromMetres(score.usualMetres ?? 0, swim.pool.unit));
-    const longest = swim.totalsOnly ? wanted : Math.max(...workOf(blocks).map(({ distance }) => distance));
+    const longest =
+        swim.totalsOnly || size > distanceOf(swim) * 2
+            ? wanted
+            : Math.max(...workOf(blocks).map(({ distance }) => distance));
     const distance = inWholeLengths(Math.min(wanted, longest, size < SHORT_SESSION ? 50 : wanted), swim.pool);
+    const stroke = mostSwumStroke(strokes) === 'breast' ? 'breast' : 'free';
     return {
-        reps: clamp(2 * Math.round(size / distance / 6), 4, 8),
+        reps: clamp(2 * Math.round(size / distance / 6), 4, stroke === 'free' ? 8 : 4),
         distance,
-        stroke: mostSwumStroke(strokes) === 'breast' ? 'breast' : 'free',
+        stroke,
         restSec: Math.max(REST_SEC, onTheClock(usualRestAfter(workOf(blocks), blocks) ?? 0)),
     };
 }
@@ -57,9 +62,9 @@ function evenedOut(swims: readonly Repeat[], stroke: Stroke, { swim, focus }: Co
     const middle = median(swims.map(({ distance }) => distance));
     const isCommon = swims.filter(({ distance }) => distance === middle).length * 2 >= swims.length;
     const usual = minBy(USUAL_DISTANCES, (distance) => Math.abs(distance - middle)) ?? middle;
-    const round = middle > LONG_SWIM && middle % 50 !== 0 ? Math.round(middle / 100) * 100 : middle;
+    const round = middle > 150 && middle % 50 !== 0 ? Math.round(middle / 100) * 100 : middle;
     const distance = inWholeLengths(isCommon ? round : usual, swim.pool);
-    const reps = clamp(Math.round(distanceIn(swims) / distance), 1, 12);
+    const reps = clamp(Math.round(distanceIn(swims) / distance), 1, isCommon ? 12 : 8);
     const restSec = usualRestAfter(swims, focus.blocks);
     return { reps, distance, stroke, restSec: restSec && reps > 1 ? onTheClock(restSec) : null };
 }
@@ -177,20 +182,19 @@ function addStructure(
     );
 }
 
-/** One more of the fastest swims, with the rest that speed needs. A lone one was too hard to repeat at its own time. */
-function buildOnSpeed({ distance, stroke, times }: Alike, facts: CoachFacts): NextStep {
-    const timeSec = times.length > 1 ? Math.max(...times) : firstOf(times) * REPEATABLE;
-    return askForRepeats(
-        'build-on-speed',
-        {
-            reps: times.length + 1,
-            distance,
-            stroke,
-            timeSec,
-            restSec: onTheClock(Math.min(timeSec, FULL_REST_SEC)),
-            feel: 4,
-        },
-        facts,
+/** A few swims of distances that no board would ask for together. */
+function isByChance({ focus: { blocks, likes, key }, swim }: CoachFacts): boolean {
+    if (
+        key?.times.length !== 1 ||
+        swim.source === 'manual' ||
+        likes.some(({ swims }) => swims[0].stroke !== key.stroke)
+    )
+        return false;
+    const swims = workOf(blocks);
+    return (
+        swims.length > 1 &&
+        swims.length < 5 &&
+        swims.some(({ distance }) => distance > 200 && distance % 50 !== 0)
     );
 }
 
@@ -202,18 +206,41 @@ export function nextStepOf(facts: CoachFacts, said: readonly Insight[]): NextSte
     for (const insight of said) {
         if (insight.kind === 'sound_lengths' && facts.focus.scope === 'distance')
             return addStructure(workOf(facts.blocks), insight.stroke, insight.paceSec, facts);
-        if (insight.kind === 'stroke_drift') return lengthenStroke(insight.stroke, facts);
-        if (insight.kind === 'fastest_swims' && insight.lead && insight.swims[0])
-            return buildOnSpeed(insight.swims[0], facts);
+        if (
+            insight.kind === 'stroke_drift' &&
+            (insight.late - insight.early >= PLAIN_DRIFT || !said.some(({ kind }) => kind === 'pace_drop'))
+        )
+            return lengthenStroke(insight.stroke, facts);
         if (insight.kind === 'test' && insight.paceSec !== null)
             return atTestPace(insight.stroke, insight.paceSec, facts);
     }
 
-    const { key, groups, isLoose, work } = facts.focus;
-    const [group] = groups;
-    if (!key || !group || facts.mostlyInDoubt) return withoutTimes(facts, said);
-    const ofItsStroke = work.filter(({ stroke }) => stroke === key.stroke);
-    if (isLoose && ofItsStroke.length >= LEAST_FOR_A_VERDICT)
+    const { key, likes, isLoose, work, blocks } = facts.focus;
+    const like = likes[0];
+    if (!key || !like || facts.mostlyInDoubt) return withoutTimes(facts, said);
+    const ofItsStroke = isLoose ? work.filter(({ stroke }) => stroke === key.stroke) : [];
+    if (ofItsStroke.length >= LEAST_FOR_A_VERDICT)
         return addStructure(ofItsStroke, key.stroke, paceIn(ofItsStroke), facts);
-    return moveOn(key, group, facts, said);
+    // A learner's odd lines were no set, so they are not asked for again.
+    if (
+        paceIn(work) >= LEARNER_PACE_SEC &&
+        blocks.length > 2 &&
+        like.swims.length >= LEAST_FOR_A_VERDICT &&
+        lastOf(key.laps) - firstOf(key.laps) >= key.laps.length &&
+        !said.some(({ kind }) => kind === 'long_rests') &&
+        facts.swim.source !== 'manual' &&
+        like.distance < distanceIn(work) * NEARLY_ALL
+    )
+        return askForRepeats(
+            'add-structure',
+            {
+                ...evenedOut(like.swims, key.stroke, facts),
+                distance: key.distance,
+                timeSec: Math.ceil(median(key.times)),
+            },
+            facts,
+        );
+    if (isByChance(facts) && !said.some(({ kind }) => kind === 'positive_split'))
+        return addStructure(workOf(facts.focus.blocks), key.stroke, paceIn(work), facts);
+    return moveOn(key, like, facts, said);
 }

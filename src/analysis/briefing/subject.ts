@@ -1,15 +1,18 @@
 /** What a session was about, which its briefing opens with. */
-import { sumBy } from 'es-toolkit/math';
 import type { SetSubject, Subject } from '../../models/briefing';
 import type { CheckedLap } from '../../models/doubt';
+import type { Insight } from '../../models/insight';
 import type { Repeat, SwumBlock } from '../../models/session';
 import { isTechniqueWork, type Pool } from '../../models/swim';
 import { median, roundFloatError } from '../../utils/maths';
-import { type CoachFacts, isTooLittle } from '../insights/focus';
-import { isTelling, restsAfter } from '../insights/likeSwims';
+import { type CoachFacts, type Focus, isTooLittle } from '../insights/focus';
+import { isTelling, lapsSpanning, paceIn, restsAfter, wasRejoined } from '../insights/likeSwims';
+import { isToldAsABest } from '../insights/seasonBest';
 import { MOST_LISTED } from '../insights/setPhrases';
+import { factsOf, type Strand } from '../insights/strands';
 import { distanceOf, movingSecOf } from '../metrics/totals';
-import { lapsOf, mainSetOf, workOf } from '../session/blocks';
+import { distanceIn, lapsOf, workOf } from '../session/blocks';
+import { outlineOf } from './outline';
 
 type LeftOut = SetSubject['leftOut'];
 
@@ -30,8 +33,7 @@ function whyLeftOut(repeats: readonly Repeat[]): NonNullable<LeftOut>['why'] {
     if (all((lap) => lap.doubted)) return 'doubted';
     if (all((lap) => lap.timeEstimated)) return 'estimated';
     if (all((lap) => lap.excluded)) return 'excluded';
-    if (all((lap) => lap.kit)) return 'kit';
-    return repeats.every(({ swum }) => swum.length > 1) ? 'broken' : 'other';
+    return all((lap) => lap.kit) ? 'kit' : 'other';
 }
 
 export function leftOutOf(work: readonly Repeat[], pool: Pool): LeftOut {
@@ -50,38 +52,105 @@ export function leftOutOf(work: readonly Repeat[], pool: Pool): LeftOut {
 export const swimsUntimed = ({ history }: CoachFacts) =>
     history.recent.some(({ notes }) => notes.untimedStroke);
 
-export function subjectOf(facts: CoachFacts): Subject {
+/** Beside the leading strand: the least weight or share that is told, how much easier work may be, and how many are told. */
+const BESIDE = { leastWeight: 0.2, muchOfTheSet: 0.26, work: 0.05, mayHaveSlipped: 0.08, most: 3 };
+
+/** How much harder than the session a fast swim is, and at the least one that isn't easy. */
+const HARD = { fast: 0.09, notEasy: -0.02 };
+
+/** Recovery swims and a few odd lengths are worth no word. `much` is a distance that is told in any case. */
+function isWorthTelling({ swims, distance, hard, weight }: Strand, lead: Strand, much: number): boolean {
+    if (swims.some(wasRejoined)) return false;
+    if (hard >= HARD.fast && swims[0].distance % 50 === 0) return true;
+    if (distance >= Math.max(100, much)) return true;
+    const isSlight = distance < (swims.length === 1 ? 200 : 100);
+    return (
+        !isSlight &&
+        hard > HARD.notEasy &&
+        (distance >= much / 2 || weight >= lead.weight * BESIDE.leastWeight)
+    );
+}
+
+function othersOf({ strands, work }: Focus, insights: readonly Insight[]): SetSubject['others'] {
+    const lead = strands[0];
+    if (!lead || strands.length === 1) return [];
+    const byStroke = insights.find((insight) => insight.kind === 'stroke_mix')?.strokes[0]?.distance;
+    const much = distanceIn(work) * BESIDE.muchOfTheSet;
+    return strands
+        .filter(
+            (strand) =>
+                strand !== lead &&
+                strand.swims[0].distance !== byStroke &&
+                isWorthTelling(strand, lead, much) &&
+                !isToldAsABest(strand, insights),
+        )
+        .slice(0, BESIDE.most)
+        .map((strand) => ({
+            strand: factsOf(strand),
+            wasWork: strand.ease - lead.ease <= BESIDE.mayHaveSlipped && strand.toldBy !== 'steady',
+        }));
+}
+
+/** Work of several distances has one pace only in one stroke and at about one effort. */
+function paceOfAll({ likes, work }: Focus): number | null {
+    const first = likes[0];
+    const isOne =
+        first &&
+        likes.length > 1 &&
+        likes.every(
+            ({ swims, ease }) =>
+                swims[0].stroke === first.swims[0].stroke && Math.abs(ease - first.ease) <= BESIDE.work,
+        );
+    return isOne ? paceIn(work) : null;
+}
+
+export function subjectOf(facts: CoachFacts, insights: readonly Insight[]): Subject {
     const { swim, mostlyInDoubt, session, focus } = facts;
     if (isTooLittle(facts)) return { about: 'little' };
     if (mostlyInDoubt) return { about: 'doubts' };
     if (swim.totalsOnly) return { about: 'totals', isUsual: swimsUntimed(facts) };
-    const { lines, key, paceSec, blocks } = focus;
+    const { lines, key, blocks, strands } = focus;
     const work = workOf(blocks);
-    const leftOut = focus.scope === 'distance' ? null : leftOutOf(work, swim.pool);
+    const { first, last } = lapsSpanning(blocks);
+    const lead = strands[0];
+    // A miscount far from the swims that are told needs no word.
+    const isMissed = ({ distance, swum, trusted }: Repeat) =>
+        !lead ||
+        lead.rungs ||
+        distance === key?.distance ||
+        distance >= lead.distance ||
+        trusted ||
+        swum[0]?.doubted;
+    const leftOut =
+        focus.scope === 'distance' || work.length === focus.work.length
+            ? null
+            : leftOutOf(work.filter(isMissed), swim.pool);
     const areFewAndAlike =
         work.length > 1 &&
         work.length <= MOST_LISTED &&
         work.every(({ distance }) => distance === work[0]?.distance);
+    const mainDistance = distanceOf({ pool: swim.pool, laps: swim.laps.slice(first, last + 1) });
     return {
         about: 'set',
-        mainDistance: sumBy(mainSetOf(session.blocks), ({ laps }) =>
-            distanceOf({ pool: swim.pool, laps: swim.laps.slice(laps.first, laps.last + 1) }),
-        ),
+        mainDistance,
         lines,
+        outline: lines.length > 1 ? outlineOf(focus, mainDistance) : null,
         key: focus.isLoose ? null : key,
-        // With no set to name, a pace reads as the whole swim's.
-        paceSec: lines.length > 0 || blocks.length === focus.sets.length ? paceSec : null,
+        lead: lead?.rungs ? factsOf(lead) : null,
+        others:
+            lines.length > 0 && session.kind !== 'test' && session.kind !== 'recovery'
+                ? othersOf(focus, insights)
+                : [],
+        paceSec: paceOfAll(focus),
+        rejoined: lead?.swims.filter(wasRejoined).map(({ distance }) => distance) ?? [],
         hasTimes: key !== null,
-        restSec: lines.length > 0 && focus.scope !== 'thread' ? steadyRestSec(blocks) : null,
+        restSec: lines.length > 0 ? steadyRestSec(blocks) : null,
         leftOut,
         unsureTimes:
             !key && leftOut?.why === 'doubted' && areFewAndAlike
                 ? work.map(({ swum }) => roundFloatError(movingSecOf(swum)))
                 : [],
         scope: focus.scope,
-        isSpreadOut:
-            focus.scope === 'thread' &&
-            work.some(({ laps }, index) => index > 0 && laps.first - 1 !== work[index - 1]?.laps.last),
         isEasyDay: session.kind === 'recovery',
     };
 }

@@ -1,30 +1,37 @@
 /** A briefing's opening sentence, the headlines to fall back on, and what it must own up to. */
+import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Analysis } from '../../models/analysis';
 import type { SetSubject, Subject } from '../../models/briefing';
 import type { Swim } from '../../models/swim';
 import { formatClock, formatDistance, formatMinutes } from '../../utils/format';
 import { capitalised, inWords, spokenSplit, spokenTime, withArticle } from '../../utils/words';
+import { isDescent } from '../insights/pacing';
 import {
     aSet,
     inTimes,
+    MOST_LISTED,
     nameRepeats,
     nameSwims,
     onRest,
     per100,
     plural,
-    withFigures,
+    theRepeats,
 } from '../insights/setPhrases';
+import { howItWent, theStrand } from '../insights/strandWords';
 import { distanceOf, movingSecOf, pacePer100 } from '../metrics/totals';
 import { lineDistance } from '../session/lines';
 import { shortNameOfSet } from '../session/notation';
 import { caveatOf } from './caveats';
 import { isAnHourSwim } from './moves';
+import { outlineInWords } from './outline';
 import { onTheClock } from './setsToSwim';
 
 export interface SubjectWords {
     headlines: string[];
     opening: string;
+    /** On the set's other swims, in ever shorter forms. */
+    restOfSet?: string[];
     caveat: string | null;
     /** For a paragraph that would otherwise be a single short line. */
     overview: string;
@@ -38,16 +45,21 @@ function restOf({ restSec, lines }: SetSubject): string {
     );
 }
 
-function leadOf({ isEasyDay, scope }: SetSubject, isAllOfIt: boolean, isOutshone: boolean): string {
-    if (isEasyDay) return 'This was an easy day, built on';
-    if (isOutshone) return 'The steady work was';
-    return isAllOfIt ? 'You swam' : scope === 'main' ? 'The main set was' : 'The heart of the session was';
+/** What follows a set's name: ", in 4:08 and 4:05", ", averaging 1:22 per 100" or ", with the 200s averaging 2:41". */
+function withFigures({ key, paceSec, lines }: SetSubject): string {
+    if (paceSec !== null) return `, averaging ${per100(paceSec)}`;
+    if (!key) return '';
+    if (key.toldBy !== 'nothing' || lines.length === 0) return `, with ${theRepeats(key)} ${inTimes(key)}`;
+    return `${key.times.length > 1 ? ',' : ''} ${inTimes(key)}`;
 }
 
 function howManyFast({ lines: [line, ...others], key }: SetSubject): string {
-    if (key?.toldBy === 'one-easy') return `, with one ${plural(key.distance, 1)} easy`;
+    if (key?.toldBy === 'working' && others.length === 0 && line?.steps[0]?.reps === key.times.length + 1)
+        return `, with one ${plural(key.distance, 1)} easy`;
     const isUnsaid = line?.shape === 'repeats' && line.fast === undefined && others.length === 0;
-    return isUnsaid && key?.toldBy === 'speed' ? `, ${inWords(key.times.length)} of them fast` : '';
+    return isUnsaid && key?.toldBy === 'speed'
+        ? `, ${inWords(key.times.length)} of them ${theRepeats(key).split(' ')[1]}`
+        : '';
 }
 
 /** The set with a figure for all of it, or else its size: some of its swims alone would be a fragment. */
@@ -66,12 +78,18 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
             : []),
         ...(key &&
         key.times.length > 1 &&
-        key.toldBy !== 'trust' &&
         !isLadder &&
         key.distance * key.times.length * 2 >= sumBy(lines, lineDistance)
             ? [`${capitalised(nameRepeats(key))} ${inTimes(key)}`]
             : []),
-        ...(isAsRecorded ? [] : [aSet(lines), shortName].map((set) => `A session built on ${set}`)),
+        ...(key && lines.length > 1
+            ? [
+                  capitalised(
+                      `${key.times.length > 1 ? nameRepeats(key) : withArticle(nameSwims(key))} ${inTimes(key)}`,
+                  ),
+              ]
+            : []),
+        ...(isAsRecorded ? [] : [`A session built on ${aSet(lines)}`]),
         ...(key && !isLadder && isAsRecorded
             ? [`${size} as ${aSet(lines)}`, ...(lines.length === 1 ? [`${size} as ${shortName}`] : [])]
             : key
@@ -83,14 +101,19 @@ function headlinesOf(subject: SetSubject, size: string): string[] {
     ];
 }
 
+const inSentences = (clauses: string[]) =>
+    chunk(clauses, 2)
+        .map((two) => `${capitalised(two.join(', and '))}.`)
+        .join(' ');
+
 /** Where an insight goes on to give the key swims' times, the opening only sums up a whole set. */
 export function describeSubject(
     subject: Subject,
     swim: Swim,
-    { doubts, insights }: Analysis,
+    analysis: Analysis,
     areTimesGiven: boolean,
 ): SubjectWords {
-    const hasDoubts = doubts.length > 0;
+    const hasDoubts = analysis.doubts.length > 0;
     const distance = formatDistance(distanceOf(swim), swim.pool.unit);
     const movingSec = movingSecOf(swim.laps);
     const youSwam = hasDoubts ? 'The log shows' : 'You swam';
@@ -127,12 +150,16 @@ export function describeSubject(
     // Beside the times of some 100s, another average per 100 would read as theirs.
     const paceSec = areTimesGiven && key?.distance === 100 ? null : subject.paceSec;
     const figures = withFigures({ ...subject, paceSec });
-    const caveat = caveatOf(subject, swim, doubts);
+    const caveat = caveatOf(subject, swim, analysis);
     const isOfWholeSet = subject.paceSec !== null || key?.toldBy === 'nothing';
+    // An average says something only of swims that had one aim.
+    const isAveraged =
+        key?.toldBy === 'nothing' &&
+        key.times.length > MOST_LISTED &&
+        !isDescent(key) &&
+        key.pacing !== 'fast-last';
     const summary =
-        areTimesGiven && (!isOfWholeSet || (key?.times.length === 2 && paceSec === null))
-            ? howManyFast(subject)
-            : figures;
+        areTimesGiven && (!isOfWholeSet || paceSec === null) && !isAveraged ? howManyFast(subject) : figures;
     const size = subject.scope === 'main' ? formatDistance(subject.mainDistance, swim.pool.unit) : distance;
     const toCheck = !hasTimes && subject.leftOut?.why === 'doubted';
     if (lines.length === 0) {
@@ -155,12 +182,21 @@ export function describeSubject(
     }
 
     const isAllOfIt = [sumBy(lines, lineDistance), subject.leftOut?.distance].includes(distanceOf(swim));
-    const isOutshone =
-        subject.scope !== 'main' &&
-        insights.some((insight) => insight.kind === 'fastest_swims' && insight.lead);
-    const isAGuess =
-        subject.leftOut?.why === 'broken' || (toCheck && sumBy(lines, lineDistance) !== subject.mainDistance);
-    const set = `${isAGuess ? 'what looks like ' : ''}${aSet(lines)}${subject.isSpreadOut ? ' (with other swims between)' : ''}`;
+    const isAGuess = toCheck && sumBy(lines, lineDistance) !== subject.mainDistance;
+    const outline = outlineInWords(subject);
+    const set = outline
+        ? `${formatDistance(subject.mainDistance, swim.pool.unit)} ${outline}`
+        : `${isAGuess ? 'what looks like ' : ''}${aSet(lines)}`;
+    const ofAnEasyDay =
+        isAllOfIt || outline ? 'This was an easy day:' : `This was an easy ${distance}, built around`;
+    const lead = isEasyDay
+        ? ofAnEasyDay
+        : isAllOfIt
+          ? 'You swam'
+          : `The main ${lines.length > 1 ? 'work' : 'set'} was`;
+    const clauses = subject.others.map(
+        ({ strand, wasWork }) => `${theStrand(strand)} ${howItWent(strand, wasWork)}`,
+    );
     return {
         headlines: [
             ...(isEasyDay
@@ -170,7 +206,10 @@ export function describeSubject(
                   : []),
             ...headlinesOf(subject, size),
         ],
-        opening: `${leadOf(subject, isAllOfIt, isOutshone)} ${set}${restOf(subject)}${summary}.`,
+        opening: outline
+            ? `${lead} ${set}.${key && !areTimesGiven ? ` ${capitalised(theStrand(key))} ${howItWent(key, true)}.` : ''}`
+            : `${lead} ${set}${restOf(subject)}${summary}.`,
+        restOfSet: clauses.map((_, index) => inSentences(clauses.slice(0, clauses.length - index))),
         caveat,
         overview: isEasyDay ? 'Easy swimming helps you recover, and its times need no judging.' : overview,
     };

@@ -4,6 +4,7 @@ import type { Doubt } from '../../models/doubt';
 import type { BestLap, DoubtSummary } from '../../models/summary';
 import { RACE_STROKES, type Stroke, STROKES } from '../../models/swim';
 import { DAY_MS } from '../../utils/days';
+import { joined } from '../../utils/lists';
 import { type History, LATEST_SWIMS, swimsSince } from '../history/history';
 
 type KeyByStroke = Record<Stroke, string>;
@@ -65,9 +66,9 @@ export function isQuickEnoughToDoubt(
 
 function countLikeLaps(swims: readonly DoubtSummary[], stroke: Stroke, { fromMetres }: Band): number {
     return sumBy(swims, ({ bestLaps }) =>
-        Math.max(
+        bestLaps.reduce(
+            (count, lap) => (lap.stroke === stroke && lap.metres >= fromMetres ? lap.count : count),
             0,
-            ...bestLaps.map((lap) => (lap.stroke === stroke && lap.metres >= fromMetres ? lap.count : 0)),
         ),
     );
 }
@@ -101,7 +102,7 @@ function beats(
 
 /** A long lap of mixed strokes would set the reference pace, so it is held against today's form too. */
 function beatsRecentForm(pace: number, lately: readonly DoubtSummary[]): Finding | null {
-    const bestLaps = ([] as BestLap[]).concat(...lately.map((swim) => swim.bestLaps));
+    const bestLaps = joined(lately.map((swim) => swim.bestLaps));
     const long = bestLaps.filter(({ stroke, metres }) => stroke !== 'mixed' && metres >= LONG_LAP.metres);
     if (long.length < LIKE_LAPS) return null;
     return beats(pace, Math.min(...long.map((lap) => lap.secPer100M)), LONG_LAP.leastShare, 'recent-form');
@@ -123,7 +124,8 @@ export function beatsBest(
     const band = bandOf(metres);
     const ownBest = bestEver(stroke, metres, bests);
     const anyBest = Math.min(ownBest, ...RACE_STROKES.map((other) => bestEver(other, metres, bests)));
-    const knowsStrokes = RACE_STROKES.some((other) => countLikeLaps(lately, other, band) >= LIKE_LAPS);
+    const knowsStrokes =
+        pace < anyBest && RACE_STROKES.some((other) => countLikeLaps(lately, other, band) >= LIKE_LAPS);
     if (stroke === 'mixed') {
         // Miscounted lengths are mislabelled too, and no mix of strokes outruns the quickest one.
         const found =

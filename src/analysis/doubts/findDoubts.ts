@@ -9,7 +9,7 @@ import { allLengthsOf, lengthsOrAverages } from '../metrics/laps';
 import { lengthCountOf } from '../metrics/totals';
 import { falseTurnsIn, singleLengthMatcher } from './falseTurns';
 import { longLengthDoubt } from './longLengths';
-import { paceContextOf, paceDoubtsIn } from './paceDoubts';
+import { isOrdinary, paceContextOf, paceDoubtsIn } from './paceDoubts';
 import { phantomIn } from './phantoms';
 import { type Yardstick, yardstickOf } from './usualLength';
 import { medianPacesOf, usualPacesOf } from './usualPaces';
@@ -49,6 +49,7 @@ function doubtsIn(swim: Swim, medianPaces: MedianPaces, history: History<DoubtSu
 
     const doubts: Doubt[] = [];
     laps.forEach((lap, index) => {
+        if (isOrdinary(lap, context)) return;
         const fixable = lap.lengths.length > 0 ? fixableIn(lap, index, yardstick, singleSecOf(lap)) : [];
         const ofPace = paceDoubtsIn(lap, index, fixable, context);
         if (fixable.length + ofPace.length === 0) return;
@@ -84,7 +85,7 @@ export function findDoubts(swim: Swim, medianPaces: MedianPaces, history: Histor
 }
 
 export function checkedLaps(laps: readonly Lap[], doubts: readonly Doubt[]): CheckedLap[] {
-    if (doubts.length === 0) return [...laps];
+    if (doubts.length === 0) return laps.slice();
     const byLap = groupBy(doubts, (doubt) => doubt.lap);
     return laps.map((lap, lapIndex) => {
         const own = byLap.get(lapIndex);

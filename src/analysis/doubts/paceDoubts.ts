@@ -7,7 +7,7 @@ import { isTechniqueWork, type Lap, type Swim } from '../../models/swim';
 import { roundFloatError } from '../../utils/maths';
 import { poolMetres, toMetres } from '../../utils/units';
 import type { History } from '../history/history';
-import { lapMetres, pacePer100 } from '../metrics/totals';
+import { metresAt, pacePer100 } from '../metrics/totals';
 import { beatsBest } from './beatsBest';
 import { lengthsGainedBy } from './fixes';
 import { isNear, type Yardstick } from './usualLength';
@@ -34,8 +34,9 @@ export function paceContextOf(
     yardstick: Yardstick,
 ) {
     const possible = Object.values(usual).filter((pace) => pace >= HUMAN_LIMIT);
+    const safePace = Math.max(LONGEST_STROKE.underSecPer100M, Math.max(...possible) * LEAST_SHARE.long);
     return {
-        pool,
+        lengthMetres: poolMetres(pool),
         startAt,
         totalsOnly,
         usual,
@@ -43,7 +44,8 @@ export function paceContextOf(
         yardstick,
         fastestStroke: possible.length > 0 ? Math.min(...possible) : 0,
         /** No lap at this pace or slower is too fast. */
-        safePace: Math.max(LONGEST_STROKE.underSecPer100M, Math.max(...possible) * LEAST_SHARE.long),
+        safePace,
+        ordinaryPace: Math.max(safePace, usual.free ?? Infinity),
         /** Turns a pace into the time of a length. */
         perLength: poolMetres(pool) / 100,
         longMetres: toMetres(LONG_DISTANCE - 0.5, pool.unit),
@@ -118,6 +120,17 @@ function tooSlowIn(lap: Lap, lapIndex: number, pace: number, context: PaceContex
         : [];
 }
 
+/** Most laps need no closer look: a short untimed one that is slower than usual freestyle, and yet is swimming. */
+export function isOrdinary(
+    { stroke, timeSec, lengthCount, lengths, statedMetres }: Lap,
+    context: PaceContext,
+): boolean {
+    if (lengths.length > 0 || statedMetres || (stroke !== 'free' && stroke !== 'mixed')) return false;
+    const metres = lengthCount * context.lengthMetres;
+    const pace = (timeSec * 100) / metres;
+    return metres < context.longMetres && pace >= context.ordinaryPace && pace <= TOO_SLOW.secPer100M;
+}
+
 /** It allows for the lengths that the lap's offered fixes would add or remove. */
 export function paceDoubtsIn(
     lap: Lap,
@@ -127,9 +140,10 @@ export function paceDoubtsIn(
 ): Doubt[] {
     if (lap.confirmed || lap.excluded || lap.timeEstimated) return [];
     const { stroke, timeSec } = lap;
-    const gainedMetres = fixes.length > 0 ? sumBy(fixes, lengthsGainedBy) * poolMetres(context.pool) : 0;
-    const metres = lapMetres(lap, context.pool) + gainedMetres;
-    const secPer100M = pacePer100(timeSec, metres);
+    const { lengthMetres } = context;
+    const metres =
+        metresAt(lap, lengthMetres) + (fixes.length > 0 ? sumBy(fixes, lengthsGainedBy) * lengthMetres : 0);
+    const secPer100M = (timeSec * 100) / metres;
 
     if (secPer100M < context.safePace || lap.lengths.length > 0) {
         const impossible = impossiblePacesIn(lap, lapIndex, metres, context);

@@ -2,6 +2,7 @@
 import type { DoubtSummary, MedianPaces } from '../../models/summary';
 import { isTechniqueWork, type Recording, type Stroke } from '../../models/swim';
 import { DAY_MS } from '../../utils/days';
+import { joined } from '../../utils/lists';
 import { median, roundTo } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
 import { mayCount } from '../history/countedLaps';
@@ -23,27 +24,27 @@ function addPace(byStroke: PacesByStroke, stroke: Stroke, pace: number, count: n
     if (pace > SLOWEST_SEC_PER_100_M) return;
     let paces = byStroke.get(stroke);
     if (!paces) byStroke.set(stroke, (paces = []));
-    for (let added = 0; added < count; added++) paces.push(pace);
+    while (count-- > 0) paces.push(pace);
 }
 
 export function medianPacesOf({ laps, pool, totalsOnly }: Recording): MedianPaces {
     const byStroke: PacesByStroke = new Map();
     const perSecond = pacePer100(1, poolMetres(pool));
-    for (const lap of totalsOnly ? [] : laps.filter(mayCount)) {
-        if (lap.lengths.length === 0)
-            addPace(
-                byStroke,
-                lap.stroke,
-                lap.statedMetres ? lapPaceSecPer100M(lap, pool) : (lap.timeSec / lap.lengthCount) * perSecond,
-                lap.lengthCount,
+    (totalsOnly ? [] : laps.filter(mayCount)).forEach((lap) => {
+        const { lengths, lengthCount } = lap;
+        if (lengths.length > 0)
+            return lengths.forEach(({ stroke, timeSec }) =>
+                addPace(byStroke, stroke, timeSec * perSecond, 1),
             );
-        else
-            for (const length of lap.lengths) addPace(byStroke, length.stroke, length.timeSec * perSecond, 1);
-    }
+        const pace = lap.statedMetres
+            ? lapPaceSecPer100M(lap, pool)
+            : (lap.timeSec / lengthCount) * perSecond;
+        addPace(byStroke, lap.stroke, pace, lengthCount);
+    });
 
-    const all = ([] as number[]).concat(...byStroke.values());
-    const fragmentPace = laps.some((lap) => lap.lengths.length > 0) ? median(all) * FRAGMENT : 0;
-    const enough = Math.min(LENGTHS_FOR_A_MEDIAN, all.length / 2);
+    const all = [...byStroke.values()];
+    const fragmentPace = laps.some((lap) => lap.lengths.length > 0) ? median(joined(all)) * FRAGMENT : 0;
+    const enough = Math.min(LENGTHS_FOR_A_MEDIAN, all.reduce((count, paces) => count + paces.length, 0) / 2);
     const medians: MedianPaces = {};
     byStroke.forEach((paces, stroke) => {
         const whole = fragmentPace > 0 ? paces.filter((pace) => pace >= fragmentPace) : paces;
@@ -64,9 +65,9 @@ export function usualPacesOf(
         let stroke: Stroke;
         for (stroke in medianPaces) addPace(byStroke, stroke, medianPaces[stroke] as number, 1);
     }
-    const usual: MedianPaces = {};
+    const usual: MedianPaces = Object.assign({}, own);
     byStroke.forEach((paces, stroke) => {
         if (paces.length >= EARLIER_SWIMS.least) usual[stroke] = median(paces.concat(own[stroke] ?? []));
     });
-    return Object.assign({}, own, usual);
+    return usual;
 }

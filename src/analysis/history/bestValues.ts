@@ -5,7 +5,7 @@ import { roundFloatError } from '../../utils/maths';
 import { lapPaceValues } from '../doubts/beatsBest';
 import type { SwimFacts } from '../measureSwim';
 import { lengthsOrAverages, strokeWithin } from '../metrics/laps';
-import { efficiencyOf, metresOf } from '../metrics/totals';
+import { efficiencyOf } from '../metrics/totals';
 import { mayCount } from './countedLaps';
 import { poolKey, recordKey } from './records';
 
@@ -40,6 +40,7 @@ function countedLengthsOf(laps: readonly CheckedLap[]): Map<RaceStroke, Length[]
 
 /** SWOLF compares only within one stroke, one pool and one way of counting strokes. */
 export function swolfValues({ swim: { pool, strokeCounting }, laps }: SwimFacts): SwolfValue[] {
+    if (!laps.some((lap) => lap.strokeCount)) return [];
     return [...countedLengthsOf(laps)].flatMap(([stroke, lengths]) => {
         const efficiency = lengths.length >= LENGTHS_FOR_A_SWOLF && efficiencyOf(lengths);
         if (!efficiency) return [];
@@ -57,7 +58,7 @@ export function swolfValues({ swim: { pool, strokeCounting }, laps }: SwimFacts)
 export function bestValuesOf(facts: SwimFacts): Record<string, number> {
     const { swim, efforts, ownBestLaps, mostlyInDoubt } = facts;
     const bestValues = lapPaceValues(ownBestLaps);
-    if (!mostlyInDoubt) bestValues[LONGEST_KEY] = -roundFloatError(metresOf(swim));
+    if (!mostlyInDoubt) bestValues[LONGEST_KEY] = -facts.metres;
     for (const effort of efforts) bestValues[recordKey(swim.pool, effort)] = effort.timeSec;
     for (const { key, swolf } of swolfValues(facts)) bestValues[key] = swolf;
     return bestValues;

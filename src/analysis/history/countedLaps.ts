@@ -2,8 +2,9 @@
 import type { Doubt } from '../../models/doubt';
 import { isTechniqueWork, type Lap, type Pool } from '../../models/swim';
 import { groupBy } from '../../utils/lists';
+import { poolMetres } from '../../utils/units';
 import { fixDoubts, hasFix } from '../doubts/fixes';
-import { lapMetres, metresOf, movingSecOf } from '../metrics/totals';
+import { metresAt, metresOf, movingSecOf } from '../metrics/totals';
 
 /** A lap as it counts towards the reference pace and the best laps. */
 export interface CountedLap extends Pick<Lap, 'stroke' | 'timeSec' | 'restSec'> {
@@ -13,14 +14,15 @@ export interface CountedLap extends Pick<Lap, 'stroke' | 'timeSec' | 'restSec'> 
 
 /** Its time was measured, is the swimmer's own work, and they have not left it out. */
 export function mayCount(lap: Lap): boolean {
-    return !lap.timeEstimated && !lap.kit && !lap.excluded && !isTechniqueWork(lap.stroke);
+    return (
+        !lap.timeEstimated &&
+        !lap.kit &&
+        !lap.excluded &&
+        (lap.stroke === 'free' || !isTechniqueWork(lap.stroke))
+    );
 }
 
-function counted(lap: Lap, pool: Pool, doubts: readonly Doubt[] | undefined): CountedLap | null {
-    if (!mayCount(lap)) return null;
-    const { stroke, timeSec, restSec } = lap;
-    const recorded = { stroke, timeSec, restSec, metres: lapMetres(lap, pool), inDoubt: !!doubts };
-    if (!doubts) return recorded;
+function asFixed(lap: Lap, recorded: CountedLap, pool: Pool, doubts: readonly Doubt[]): CountedLap | null {
     if (!doubts.every(hasFix)) return null;
 
     const laps = fixDoubts(
@@ -29,7 +31,7 @@ function counted(lap: Lap, pool: Pool, doubts: readonly Doubt[] | undefined): Co
     );
     if (laps.length === 0) return null;
     const fixed = { ...recorded, timeSec: movingSecOf(laps), metres: metresOf({ pool, laps }) };
-    return fixed.timeSec / fixed.metres > timeSec / recorded.metres ? fixed : recorded;
+    return fixed.timeSec / fixed.metres > recorded.timeSec / recorded.metres ? fixed : recorded;
 }
 
 /** One for each lap: null where it doesn't count, and the slower reading where a fix is offered. */
@@ -39,5 +41,12 @@ export function countedLaps(
     doubts: readonly Doubt[],
 ): (CountedLap | null)[] {
     const byLap = groupBy(doubts, (doubt) => doubt.lap);
-    return laps.map((lap, index) => counted(lap, pool, byLap.get(index)));
+    const length = poolMetres(pool);
+    return laps.map((lap, index) => {
+        if (!mayCount(lap)) return null;
+        const own = byLap.get(index);
+        const { stroke, timeSec, restSec } = lap;
+        const recorded = { stroke, timeSec, restSec, metres: metresAt(lap, length), inDoubt: !!own };
+        return own ? asFixed(lap, recorded, pool, own) : recorded;
+    });
 }

@@ -1,6 +1,5 @@
 /** The reference pace that a set or a test suggests, and when it is offered. */
 import { minBy } from 'es-toolkit/array';
-import { meanBy, sumBy } from 'es-toolkit/math';
 import { REFERENCE_PACE_SEC, isWithin } from '../../models/limits';
 import type { PaceOffer, Reference, SetPace } from '../../models/pace';
 import type { ManualPaces } from '../../models/profile';
@@ -10,7 +9,7 @@ import { type Day, DAY_MS } from '../../utils/days';
 import { median, roundTo } from '../../utils/maths';
 import { toMetricPace } from '../../utils/units';
 import { pacePer100 } from '../metrics/totals';
-import { alikeRepeats, mainSetOf, testOf } from '../session/blocks';
+import { alikeRepeats, distanceIn, mainSetOf, testOf, timeIn } from '../session/blocks';
 import { mayCount } from './countedLaps';
 import { RECENT_MS } from './history';
 import { paceSetOn } from './manualPaces';
@@ -35,16 +34,15 @@ const GAIN = { shortRests: 0.035, unknownRests: 0.08, longRests: 0.13 };
 const SHORT_REST = 0.4;
 
 function paceOfRepeats(repeats: readonly Repeat[], unit: Unit): SetPace | null {
-    const { distance, stroke } = repeats[0] as Repeat;
+    const { distance, stroke, swum } = repeats[0] as Repeat;
     const reps = repeats.length;
     if (reps < LEAST.reps || distance < LEAST.each || reps * distance < LEAST.total) return null;
-    if (!repeats.every((repeat) => repeat.swum.every(mayCount))) return null;
+    if (!swum.every(mayCount)) return null;
 
-    const timeSec = meanBy(repeats, (repeat) => repeat.timeSec);
+    const timeSec = timeIn(repeats) / reps;
     const rests = repeats
-        .slice(0, -1)
-        .map((repeat) => repeat.restSec)
-        .filter((restSec) => restSec !== null);
+        .filter(({ restSec }, index) => restSec !== null && index < reps - 1)
+        .map(({ restSec }) => restSec as number);
     const isShort = rests.length > 0 && median(rests) <= timeSec * SHORT_REST;
     const gain = rests.length === 0 ? GAIN.unknownRests : isShort ? GAIN.shortRests : GAIN.longRests;
     const halvings = Math.max(0, Math.log2(HELD_DISTANCE / distance));
@@ -61,8 +59,8 @@ function paceOfRepeats(repeats: readonly Repeat[], unit: Unit): SetPace | null {
 }
 
 function quickestIn(blocks: readonly SwumBlock[], unit: Unit): SetPace | null {
-    if (sumBy(blocks, (block) => block.repeats.length) < LEAST.reps) return null;
-    const paces = alikeRepeats(blocks).map((repeats) => paceOfRepeats(repeats, unit));
+    if (blocks.length === 0) return null;
+    const paces = alikeRepeats(blocks, LEAST.each).map((repeats) => paceOfRepeats(repeats, unit));
     return minBy(paces, (pace) => pace?.secPer100M ?? Infinity) ?? null;
 }
 
@@ -70,7 +68,10 @@ function quickestIn(blocks: readonly SwumBlock[], unit: Unit): SetPace | null {
 export function setPaceOf(blocks: readonly SwumBlock[], unit: Unit): SetPace | null {
     const main = quickestIn(mainSetOf(blocks), unit);
     const other = quickestIn(
-        blocks.filter((block) => block.part === 'other'),
+        blocks.filter(
+            ({ part, repeats }) =>
+                part === 'other' && repeats.length >= LEAST.reps && distanceIn(repeats) >= LEAST.total,
+        ),
         unit,
     );
     return main && !isTooSlowFor(main.secPer100M, other) ? main : other;

@@ -1,4 +1,5 @@
 /** A swim's best efforts over the record distances, and which of them are records. */
+import { memoize } from 'es-toolkit/function';
 import type { CheckedLap } from '../../models/doubt';
 import type { Effort, RecordSet, SwumEffort } from '../../models/record';
 import {
@@ -77,13 +78,25 @@ function addLap(stretches: Stretch[], run: CheckedLap[], lap: CheckedLap, index:
 
 function stretchesOf(laps: readonly CheckedLap[], pool: Pool, eventLengths: readonly number[]): Stretch[] {
     const stretches: Stretch[] = [];
+    const quickestFree: number[] = [];
     let run: CheckedLap[] = [];
     laps.forEach((lap, index) => {
         const endsRun = lap.restSec !== 0;
         const isOnePiece = endsRun && run.length === 0 && lap.lengths.length === 0;
-        if (isOnePiece && (lap.stroke === 'mixed' || !eventLengths.includes(lap.lengthCount))) return;
+        if (isOnePiece) {
+            // Such a lap can be an effort only as a whole, and only if no like one was quicker.
+            const rival = quickestFree[lap.lengthCount];
+            if (
+                lap.stroke === 'mixed' ||
+                !eventLengths.includes(lap.lengthCount) ||
+                (rival && lap.stroke === 'free' && rival <= lap.timeSec)
+            )
+                return;
+        }
         run.push(lap);
         addLap(stretches, run, lap, index, pool);
+        if (isOnePiece && stretches[stretches.length - 1]?.stroke === 'free')
+            quickestFree[lap.lengthCount] = lap.timeSec;
         if (endsRun) run = [];
     });
     return stretches;
@@ -113,14 +126,17 @@ function quickestOf(pieces: readonly Piece[], lengthCount: number) {
 }
 
 /** For each record distance: the fewest lengths that cover it, and what their time is scaled by. */
-function eventsIn(pool: Pool) {
-    const poolLength = exactLengthOf(pool);
-    return RECORD_DISTANCES[pool.unit].map((distance) => {
-        const lengthCount = Math.ceil((distance / poolLength) * (1 - WHOLE_LENGTHS_TOLERANCE));
-        const share = distance / (lengthCount * poolLength);
-        return { distance, lengthCount, scale: share < 1 - WHOLE_LENGTHS_TOLERANCE ? share : 1 };
-    });
-}
+const eventsIn = memoize(
+    (pool: Pool) => {
+        const poolLength = exactLengthOf(pool);
+        return RECORD_DISTANCES[pool.unit].map((distance) => {
+            const lengthCount = Math.ceil((distance / poolLength) * (1 - WHOLE_LENGTHS_TOLERANCE));
+            const share = distance / (lengthCount * poolLength);
+            return { distance, lengthCount, scale: share < 1 - WHOLE_LENGTHS_TOLERANCE ? share : 1 };
+        });
+    },
+    { getCacheKey: poolKey },
+);
 
 /** Shortest distance first. */
 export function bestEfforts(laps: readonly CheckedLap[], pool: Pool): SwumEffort[] {
@@ -155,7 +171,7 @@ export function bestEfforts(laps: readonly CheckedLap[], pool: Pool): SwumEffort
 }
 
 export function poolKey(pool: Pool): string {
-    return `${roundTo(exactLengthOf(pool), 2)}${pool.unit}`;
+    return `${Number.isInteger(pool.length) ? pool.length : roundTo(exactLengthOf(pool), 2)}${pool.unit}`;
 }
 
 export function recordKey(pool: Pool, { stroke, distance }: Pick<Effort, 'stroke' | 'distance'>): string {

@@ -47,9 +47,11 @@ export function bestLongLap(
         : [];
     // Six lengths of a 33.33 m pool are a 200.
     const leastMetres = toMetres(LONG_LAP_DISTANCE - 0.5, unit);
-    const long = laps
-        .concat(stretches.map((stretch) => joined(stretch as CountedLap[])))
-        .filter((lap): lap is CountedLap => (lap?.metres ?? 0) >= leastMetres);
+    const swims =
+        stretches.length > 0
+            ? laps.concat(stretches.map((stretch) => joined(stretch as CountedLap[])))
+            : laps;
+    const long = swims.filter((lap): lap is CountedLap => lap !== null && lap.metres >= leastMetres);
     const best = minBy(long, (lap) => lap.timeSec / lap.metres);
     if (!best) return null;
 
@@ -80,22 +82,24 @@ export type Quickest = Partial<Record<'byLongLap' | 'bySet', PaceSummary>>;
 const paceOr = (found: { secPer100M: number } | null | undefined) => found?.secPer100M ?? Infinity;
 
 export function quickestOf(swims: readonly PaceSummary[], { byLongLap, bySet }: Quickest = {}): Quickest {
-    let [longLapPace, setPace] = [paceOr(byLongLap?.longLap), paceOr(bySet?.setPace)];
+    let longLapPace = paceOr(byLongLap?.longLap);
+    let quickestSet = paceOr(bySet?.setPace);
     for (const swim of swims) {
-        if (swim.longLap && swim.longLap.secPer100M < longLapPace) {
+        const { longLap, setPace } = swim;
+        if (longLap && longLap.secPer100M < longLapPace) {
             byLongLap = swim;
-            longLapPace = swim.longLap.secPer100M;
+            longLapPace = longLap.secPer100M;
         }
-        if (swim.setPace && swim.setPace.secPer100M < setPace) {
+        if (setPace && setPace.secPer100M < quickestSet) {
             bySet = swim;
-            setPace = swim.setPace.secPer100M;
+            quickestSet = setPace.secPer100M;
         }
     }
     return { byLongLap, bySet };
 }
 
 export function setOfferOf(swim: PaceSummary | undefined): PaceOffer | null {
-    return swim?.setPace ? { ...swim.setPace, workoutId: swim.workoutId, day: swim.day, basis: 'set' } : null;
+    return swim?.setPace ? { workoutId: swim.workoutId, day: swim.day, basis: 'set', ...swim.setPace } : null;
 }
 
 export function isTooSlowFor(secPer100M: number, suggested: { secPer100M: number } | null): boolean {

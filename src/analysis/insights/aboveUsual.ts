@@ -19,19 +19,19 @@ const DAYS = 28;
 const LEAST = { distance: 150, metres: 1000, gainSec: 2 };
 
 export function detect({
-    focus: { key, groups },
+    focus: { key, likes },
     swim: { pool },
     day,
     history,
 }: CoachFacts): AboveUsual | null {
-    if (!key || !groups[0] || key.pacing || key.stroke === 'mixed' || key.distance < LEAST.distance)
+    if (!key || !likes[0] || key.pacing || key.stroke === 'mixed' || key.distance < LEAST.distance)
         return null;
     const lately = history.recent.filter(
         (earlier) => day - earlier.day <= DAYS && isSamePool(earlier.pool, pool),
     );
     const usual = strokePaceOver(lately, key.stroke, LEAST.metres);
     const [paceSec, usualSec] = [
-        Math.round(paceIn(groups[0])),
+        Math.round(paceIn(likes[0].swims)),
         Math.round(fromMetricPace(usual ?? 0, pool.unit)),
     ];
     return usualSec - paceSec >= LEAST.gainSec

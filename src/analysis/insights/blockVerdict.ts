@@ -2,11 +2,10 @@
 import type { TermKey } from '../../data/glossary';
 import type { Tone } from '../../models/briefing';
 import type { SwumBlock } from '../../models/session';
-import { alikeOf, groupsIn } from './likeSwims';
-import { gotSlower } from './paceDrop';
-import { gotQuicker } from './setDescended';
-import { wasHeld } from './setHeld';
+import { easeOf, judged } from './likeSwims';
+import { gotQuicker, gotSlower, wasHeld } from './pacing';
 import { plural } from './setPhrases';
+import { likeSwimsIn } from './strands';
 
 interface BlockVerdict {
     /** "Held", or "300s descended" where the block has other swims too. */
@@ -18,9 +17,9 @@ interface BlockVerdict {
 /** Warm-ups and cool-downs get none. Only the main set can fade, as another may have been meant to ease off. */
 export function verdictOf(block: SwumBlock): BlockVerdict | null {
     if (block.part === 'warm-up' || block.part === 'cool-down' || block.shape === 'mixed') return null;
-    const [group] = groupsIn([block]);
-    if (!group) return null;
-    const key = alikeOf(group, [block]);
+    const [like] = likeSwimsIn([block], easeOf([block]));
+    if (!like) return null;
+    const key = judged(like, [block]);
     const labelled = (word: string) =>
         key.toldBy === 'nothing' ? word : `${plural(key.distance, key.times.length)} ${word.toLowerCase()}`;
 

@@ -2,8 +2,8 @@
 import type { InsightOf } from '../../models/insight';
 import { capitalised, spokenSplit, withArticle } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { firstOf } from './pacing';
 import { between, evidenceOfLongSwim, nameSwims, plural } from './setPhrases';
+import { firstOf } from './times';
 import type { Wording } from './wording';
 
 type FastStart = InsightOf<'fast_start'>;

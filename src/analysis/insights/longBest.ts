@@ -3,7 +3,7 @@ import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf } from '../../models/insight';
 import { formatPace } from '../../utils/format';
 import { roundFloatError } from '../../utils/maths';
-import { fromMetricPace, toMetres } from '../../utils/units';
+import { fromMetricPace, toMetres, toMetricPace } from '../../utils/units';
 import { bestPace, recentBestLaps } from '../history/bestLaps';
 import { RECENT_MS, swimsSince } from '../history/history';
 import { pacePer100 } from '../metrics/totals';
@@ -22,13 +22,20 @@ export function detect({ focus: { key }, swim, history, efforts }: CoachFacts): 
     // A record distance has its own bests.
     const isRecordDistance = efforts.some((effort) => effort.distance === distance);
     if (isRecordDistance && distance < PACED_FROM) return null;
-    if (swimsSince(history.recent, swim.startAt - RECENT_MS).length < LEAST_SWIMS) return null;
-
+    const lately = swimsSince(history.recent, swim.startAt - RECENT_MS);
     const { unit } = swim.pool;
-    const best = bestPace(recentBestLaps(history.recent, swim.startAt), stroke, toMetres(distance, unit));
-    const previousSec = best && roundFloatError(fromMetricPace(best, unit));
+    const metres = toMetres(distance, unit);
     const paceSec = roundFloatError(pacePer100(Math.min(...key.times), distance));
-    const isBest = previousSec === null ? distance >= PACED_FROM : paceSec < previousSec && !isRecordDistance;
+    const secPer100M = toMetricPace(paceSec, unit);
+    if (
+        lately.length < LEAST_SWIMS ||
+        lately.some(({ bestLaps }) => (bestPace(bestLaps, stroke, metres) ?? Infinity) <= secPer100M)
+    )
+        return null;
+
+    const best = bestPace(recentBestLaps(lately, swim.startAt), stroke, metres);
+    const previousSec = best && roundFloatError(fromMetricPace(best, unit));
+    const isBest = previousSec === null ? distance >= PACED_FROM : !isRecordDistance;
     return isBest
         ? { kind: 'long_best', reps: key.times.length, distance, stroke, paceSec, previousSec }
         : null;

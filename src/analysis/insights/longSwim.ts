@@ -5,7 +5,7 @@ import type { LongSwim } from '../../models/insight';
 import type { Repeat } from '../../models/session';
 import { median, roundFloatError } from '../../utils/maths';
 import { allLengthsOf } from '../metrics/laps';
-import { firstOf, isEven, isSlower, thirds } from './pacing';
+import { firstOf, isEven, isSlower, thirds } from './times';
 
 const LEAST_SPLITS = 4;
 const CHANGE = { negative: 0.01, positive: 0.03, fastStart: 0.06 };

@@ -5,7 +5,6 @@ import { formatDistance } from '../../utils/format';
 import { roundFloatError } from '../../utils/maths';
 import { fromMetres, poolMetres } from '../../utils/units';
 import { LONGEST_KEY } from '../history/bestValues';
-import { distanceOf, metresOf } from '../metrics/totals';
 import type { CoachFacts } from './focus';
 import { figures, type Voice, type Wording } from './wording';
 
@@ -14,12 +13,13 @@ type LongestSwim = InsightOf<'longest_swim'>;
 /** A length or two more in a long session is no news. */
 const FURTHER = 1.02;
 
-export function detect({ swim, history, doubts }: CoachFacts): LongestSwim | null {
+export function detect({ swim, history, doubts, distance, metres }: CoachFacts): LongestSwim | null {
     const previousMetres = -(history.bests.get(LONGEST_KEY) ?? NaN);
+    if (!(metres > previousMetres)) return null;
     const doubtedMetres = sumBy(doubts, (doubt) => doubt.count) * poolMetres(swim.pool);
-    if (!(metresOf(swim) - doubtedMetres >= previousMetres * FURTHER)) return null;
+    if (metres - doubtedMetres < previousMetres * FURTHER) return null;
     const previous = roundFloatError(fromMetres(previousMetres, swim.pool.unit));
-    return { kind: 'longest_swim', distance: distanceOf(swim), previous };
+    return { kind: 'longest_swim', distance, previous };
 }
 
 export function describe(insight: LongestSwim, { pool: { unit } }: Voice): Wording {

@@ -1,250 +1,193 @@
 /** How a run of like swims was paced, from their times alone. */
 import { mean } from 'es-toolkit/math';
-import type { Alike } from '../../models/insight';
-import { runsOf } from '../../utils/lists';
-import { roundFloatError } from '../../utils/maths';
+import type { Alike, Series } from '../../models/insight';
+import { bestFit } from './fits';
+import { firstOf, isEven, isSlower, lastOf, NOISE_SEC, thirds, withoutSlowest } from './times';
 
 export const LEAST_FOR_A_VERDICT = 3;
 
-/** Even times lie this near their mean. A long set has more chances to stray. */
-const evenShareOf = (count: number) => (count < 4 ? 0.02 : count === 4 ? 0.025 : 0.03);
+/** From this pace per 100, times vary widely with no change of aim. */
+export const LEARNER_PACE_SEC = 125;
 
-/** A watch starts and stops a little off, so less than this is no difference. */
-const NOISE_SEC = 1;
+/** From this many swims, the shape that fits the times best gives the verdict. */
+const LEAST_FOR_A_FIT = 5;
 
-const CHANGE = {
-    fade: 0.03,
-    descent: 0.02,
-    quickened: 0.025,
-    standsOut: 0.02,
-    oneOff: 0.04,
-    jump: 0.055,
-    inGroups: 0.035,
-};
+const LONG_SWIM_SEC = 150;
+const SLIDE = { sec: 4, share: 0.036, leastSec: 2.5 };
 
-/** A last repeat this near the early ones has come back. */
-const BACK_ON_PACE = 0.015;
+const CHANGE = { level: 0.012, descent: 0.02, standsOut: 0.025, fade: 0.028 };
 
-const MOSTLY = 0.75;
-const WELL_BETWEEN = 0.15;
+/** The gap that parts a few swims of two efforts, and the wider one where the fast ones came first, as in a fade. */
+const TWO_EFFORTS = { gap: 0.06, fastFirst: 0.09, inASlide: 0.115, learner: 0.22 };
 
-const GROUP_SIZES = [3, 4, 5, 6];
-
-export function thirds<T>(items: readonly T[]): { first: T[]; last: T[] } {
-    const count = Math.max(1, Math.round(items.length / 3));
-    return { first: items.slice(0, count), last: items.slice(-count) };
+export interface Pacing extends Pick<Alike, 'pacing' | 'groups'> {
+    /** Which were the fast ones, where they had two efforts. */
+    areFast?: boolean[];
 }
 
-export const firstOf = (times: readonly number[]) => times[0] ?? NaN;
-export const lastOf = (times: readonly number[]) => times[times.length - 1] ?? NaN;
+const areLevel = (times: readonly number[]) =>
+    isEven(times, times.length > 2 ? CHANGE.descent : CHANGE.level);
 
-export const areAllOne = (times: readonly number[]) => times.every((timeSec) => timeSec === times[0]);
-
-export function rangeOf(times: readonly number[]): { quickestSec: number; slowestSec: number } {
-    return { quickestSec: Math.min(...times), slowestSec: Math.max(...times) };
-}
-
-export function withoutSlowest(times: readonly number[]): number[] {
-    const slowest = times.indexOf(Math.max(...times));
-    return times.filter((_, index) => index !== slowest);
-}
-
-/** By at least a share of the other time, and by more than a watch's noise. */
-export function isSlower(timeSec: number, otherSec: number, share: number): boolean {
-    return roundFloatError(timeSec - otherSec - Math.max(otherSec * share, NOISE_SEC)) >= 0;
-}
-
-export function isEven(times: readonly number[], share = evenShareOf(times.length)): boolean {
-    const meanSec = mean(times);
-    const widestSec = Math.max(Math.max(...times) - meanSec, meanSec - Math.min(...times));
-    return roundFloatError(widestSec - Math.max(meanSec * share, NOISE_SEC)) <= 0;
-}
-
-export function inGroups(times: readonly number[], sizes: readonly number[]): number[][] {
-    let end = 0;
-    return sizes.map((size) => times.slice(end, (end += size)));
-}
-
-function descends(times: readonly number[], gain: number, slackSec = 0): boolean {
-    return (
-        isSlower(firstOf(times), lastOf(times), gain) &&
-        times.every((timeSec, index) => timeSec < (times[index - 1] ?? Infinity) + slackSec)
+function twoEfforts(times: readonly number[], gap: number, gapIfFastFirst: number): boolean[] | undefined {
+    const sorted = [...times].sort((a, b) => a - b);
+    const slowSec = sorted.find(
+        (timeSec, index) =>
+            index > 0 &&
+            isSlower(
+                timeSec,
+                sorted[index - 1] as number,
+                times.slice(0, index).every((early) => early < timeSec) ? gapIfFastFirst : gap,
+            ),
     );
+    return slowSec === undefined ? undefined : times.map((timeSec) => timeSec < slowSec);
 }
 
-/** One slow swim is no fade, so most of the late ones must be slower, the very last among them. */
-function isFade(times: readonly number[]): boolean {
-    const { first, last } = thirds(times);
-    const earlySec = mean(first);
-    const onPaceSec = earlySec * (1 + BACK_ON_PACE);
-    const half = times.length >> 1;
-    return (
-        lastOf(times) > onPaceSec &&
-        !(first.length === 1 && isSlower(earlySec, Math.min(...times), CHANGE.fade)) &&
-        isSlower(mean(last), earlySec, CHANGE.fade) &&
-        mean(times.slice(-half)) > mean(times.slice(0, half)) * (1 + BACK_ON_PACE) &&
-        last.filter((timeSec) => timeSec > onPaceSec).length * 2 > last.length
-    );
-}
-
-/** With no jump and no real recovery, which a change of stroke would give. */
-export function slidesSteadily(times: readonly number[]): boolean {
-    return times.every((timeSec, index) => {
-        const before = times[index - 1] ?? timeSec;
-        return !isSlower(timeSec, before, CHANGE.jump) && !isSlower(before, timeSec, CHANGE.standsOut);
-    });
-}
-
-/** From its quickest swim to its slowest, by steps too small to show in the thirds. */
-function drifts(times: readonly number[]): boolean {
-    const { quickestSec, slowestSec } = rangeOf(times);
-    const { first, last } = thirds(times);
-    return (
-        firstOf(times) === quickestSec &&
-        lastOf(times) === slowestSec &&
-        isSlower(slowestSec, quickestSec, CHANGE.oneOff) &&
-        isSlower(mean(last), mean(first), CHANGE.quickened)
-    );
-}
-
-/** The end must beat the middle too, or the set peaked and fell back. */
-function endsQuicker(times: readonly number[]): boolean {
-    const { first, last } = thirds(times);
-    const earlySec = mean(first);
-    const stepsBack = times.some((timeSec, index) =>
-        isSlower(timeSec, times[index - 1] ?? timeSec, BACK_ON_PACE),
-    );
-    return (
-        Math.max(...last) < earlySec &&
-        isSlower(firstOf(times), lastOf(times), BACK_ON_PACE) &&
-        (last.length > 1 || !stepsBack) &&
-        isSlower(earlySec, mean(last), CHANGE.quickened) &&
-        mean(last) <= mean(times.slice(first.length, -last.length)) + NOISE_SEC / 2
-    );
-}
-
-function standsOut(timeSec: number, others: readonly number[]): boolean {
-    return isSlower(Math.min(...others), timeSec, CHANGE.standsOut) && isEven(others) && !isFade(others);
-}
-
-/** One step may go the wrong way by a little, but the last must be the quickest. */
-export const descendsAsAGroup = (group: readonly number[]) =>
-    lastOf(group) <= Math.min(...group) + NOISE_SEC / 2 &&
-    descends(
-        group,
-        group.length > 2 ? CHANGE.inGroups : CHANGE.jump,
-        Math.max(NOISE_SEC, (firstOf(group) - lastOf(group)) / 3),
-    );
-
-/** Some swim lies well between its first and last, so it is more than slow swims and fast ones. */
-function hasAMiddle(group: readonly number[]): boolean {
-    const marginSec = (firstOf(group) - lastOf(group)) * WELL_BETWEEN;
-    return group.some(
-        (timeSec) => timeSec >= lastOf(group) + marginSec && timeSec <= firstOf(group) - marginSec,
-    );
-}
-
-/** Groups that only the times show must each be a staircase, and a long set of them may have a few swims between. */
-function areDescents(groups: readonly number[][], areGiven: boolean): boolean {
-    if (groups.length < 2) return false;
-    if (areGiven)
-        return (
-            groups.every((group) => group.length > 2 && descendsAsAGroup(group)) &&
-            groups.filter(hasAMiddle).length * 2 >= groups.length
-        );
-    const full = groups.filter(({ length }) => length > 2);
-    return (
-        full.length > (full.length < groups.length ? 2 : 1) &&
-        full.every((group) => descendsAsAGroup(group) && hasAMiddle(group)) &&
-        full.flat().length >= groups.flat().length * MOSTLY
-    );
-}
-
-const fadesAsAGroup = (group: readonly number[]) => isSlower(lastOf(group), firstOf(group), CHANGE.standsOut);
-
-/** No group reaches from one run into the next. */
-function keepsTo(runs: readonly number[], sizes: readonly number[]): boolean {
-    const endsOf = (counts: readonly number[], end = 0) => counts.map((count) => (end += count));
-    return endsOf(runs).every((end) => endsOf(sizes).includes(end));
-}
-
-/** Sets such as "3 × (4 × 50), descend 1 to 4", whether or not anything lay between the groups. */
-function groupPacing(times: readonly number[], runs: number[]): Pick<Alike, 'pacing' | 'groups'> | null {
-    if (times.length < LEAST_FOR_A_VERDICT * 2 || isEven(times, BACK_ON_PACE)) return null;
-    const equalGroups = GROUP_SIZES.filter((size) => times.length % size === 0).map((size) =>
-        new Array<number>(times.length / size).fill(size),
-    );
-    const sizesUntil = (restarts: (before: number, timeSec: number) => boolean) =>
-        runsOf(times, (before, timeSec) => !restarts(before, timeSec)).map(({ length }) => length);
-    const descents = sizesUntil((before, timeSec) => isSlower(timeSec, before, CHANGE.inGroups));
-    const descending = [runs, ...equalGroups, descents].find(
-        (sizes) => areDescents(inGroups(times, sizes), sizes !== descents) && keepsTo(runs, sizes),
-    );
-    if (descending) return { pacing: 'descended-in-groups', groups: descending };
-
-    const isInRounds =
-        runs.length > 1 &&
-        times.length >= runs.length * LEAST_FOR_A_VERDICT &&
-        inGroups(times, runs).every(fadesAsAGroup);
-    // Groups that only the times show need the clearer sign.
-    const slides = sizesUntil((before, timeSec) => isSlower(before, timeSec, CHANGE.fade));
-    const fading = isInRounds
-        ? runs
-        : [...equalGroups, slides].find(
-              (sizes) =>
-                  sizes.length > 1 &&
-                  sizes.every((size) => GROUP_SIZES.includes(size)) &&
-                  keepsTo(runs, sizes) &&
-                  inGroups(times, sizes).every(
-                      (group) =>
-                          fadesAsAGroup(group) &&
-                          firstOf(group) <= Math.min(...group) + NOISE_SEC &&
-                          lastOf(group) > mean(group) &&
-                          hasAMiddle(group),
-                  ),
-          );
-    const restarts =
-        fading &&
-        inGroups(times, fading).every(
-            (group, index, all) =>
-                firstOf(group) * (isInRounds ? 1 : 1 + BACK_ON_PACE) < mean(all[index - 1] ?? [Infinity]),
-        );
-    return restarts && !isEven(times) ? { pacing: 'faded-in-groups', groups: fading } : null;
-}
-
-/** The first that fits, from the most particular pattern to none. */
-function plainPacing(times: readonly number[]): Alike['pacing'] {
-    if (descends(times, CHANGE.descent)) return 'descended';
-    const isAllEven = isEven(times);
-    const isLong = times.length > LEAST_FOR_A_VERDICT;
-    const after = thirds(times.slice(1));
-    const hasSettled = !isSlower(mean(after.last), mean(after.first), BACK_ON_PACE / (isLong ? 1 : 2));
-    if (hasSettled && standsOut(firstOf(times), times.slice(1)) && (!isAllEven || isFade(times)))
-        return 'quick-first';
-
+/** Three or four times are too few to fit, so the first of these that holds is their verdict. */
+function pacingOfFew(times: readonly number[]): Pacing {
+    const first = firstOf(times);
+    const last = lastOf(times);
+    const before = times.slice(0, -1);
+    const after = times.slice(1);
+    const goes = (way: number) =>
+        after.every((timeSec, index) => (timeSec / (times[index] as number) - 1) * way > -CHANGE.level / 2);
+    const isADescent =
+        goes(-1) &&
+        isSlower(first, last + NOISE_SEC / 2, CHANGE.level) &&
+        isSlower(first, last, CHANGE.descent);
+    if (
+        areLevel(before) &&
+        isSlower(Math.min(...before), last, CHANGE.standsOut) &&
+        !(isADescent && isSlower(first, lastOf(before), CHANGE.level))
+    )
+        return { pacing: 'fast-last' };
+    if (isADescent) return { pacing: 'descended' };
+    const isAFade = goes(1) && isSlower(last, first, CHANGE.fade);
+    const slides = isAFade && !areLevel(after) && !areLevel(before);
+    const areFast = isEven(times)
+        ? undefined
+        : twoEfforts(times, TWO_EFFORTS.gap, slides ? TWO_EFFORTS.inASlide : TWO_EFFORTS.fastFirst);
+    if (areFast) return { pacing: 'uneven', areFast };
+    if (
+        isAFade &&
+        isSlower(last, firstOf(after), CHANGE.descent) &&
+        isSlower(lastOf(before), first, CHANGE.level)
+    )
+        return { pacing: 'faded' };
+    if (
+        isEven(after, after.length > 2 ? CHANGE.descent : CHANGE.level * 1.25) &&
+        isSlower(Math.min(...after), first, CHANGE.standsOut)
+    )
+        return { pacing: 'quick-first' };
     const others = withoutSlowest(times);
-    const isOneOff = !isAllEven && isLong && isEven(others) && !isFade(others);
-    if (isOneOff && isSlower(Math.max(...times), Math.max(...others), CHANGE.oneOff)) return 'held-but-one';
-    if (isFade(times) || drifts(times)) return 'faded';
-
-    const allButLast = times.slice(0, -1);
-    if (isLong && standsOut(lastOf(times), allButLast)) return 'fast-last';
-    if (isOneOff && (times.length > 4 || isEven(others, BACK_ON_PACE / 2)))
-        return isSlower(Math.max(...times), Math.max(...others), BACK_ON_PACE) ? 'held-but-one' : 'held';
-    if (endsQuicker(times)) return 'quickened';
-    if (isAllEven) return 'held';
-    return times.length > 5 &&
-        isFade(allButLast) &&
-        lastOf(times) <= mean(thirds(allButLast).first) * (1 + CHANGE.fade)
-        ? 'faded-but-last'
-        : 'uneven';
+    if (areLevel(others) && isSlower(Math.max(...times), Math.max(...others), CHANGE.fade))
+        return { pacing: 'held-but-one' };
+    if (isAFade) return { pacing: 'faded' };
+    if (times.length > LEAST_FOR_A_VERDICT) {
+        const early = times.slice(0, 2);
+        const late = times.slice(2);
+        if (isSlower(Math.min(...late), Math.max(...early), CHANGE.descent)) return { pacing: 'faded' };
+        if (isSlower(Math.min(...early), Math.max(...late), CHANGE.level)) return { pacing: 'quickened' };
+    }
+    if (first === Math.max(...times) && last === Math.min(...times)) return { pacing: 'quickened' };
+    return { pacing: isEven(times, first < LONG_SWIM_SEC ? undefined : CHANGE.descent) ? 'held' : 'uneven' };
 }
 
-export const isDescent = ({ pacing }: Pick<Alike, 'pacing'>) =>
-    pacing === 'descended' || pacing === 'descended-in-groups';
+/** How far apart the times of one pace may lie: a share of the time, and more for the timing and for each swim. */
+const ONE_PACE = { share: 0.026, sec: 0.9, perSwim: 0.0015 };
 
-/** `runs` are the sizes of the groups that other swimming, or a new round, parts the times into. */
-export function pacingOf(times: readonly number[], runs = [times.length]): Pick<Alike, 'pacing' | 'groups'> {
-    if (times.length < LEAST_FOR_A_VERDICT) return { pacing: null };
-    return groupPacing(times, runs) ?? { pacing: plainPacing(times) };
+const WORTH_TELLING: Pacing['pacing'][] = ['descended', 'fast-last', 'faded', 'quick-first'];
+
+/** A fade is told by its first and last thirds, so they must show it. */
+function endsSlower(times: readonly number[]): boolean {
+    const { first, last } = thirds(times);
+    return isSlower(mean(last), mean(first), CHANGE.fade);
 }
+
+/** `runs` are the sizes of the groups that other swimming parts the times into. */
+export function pacingOf(times: readonly number[], runs = [times.length]): Pacing {
+    const count = times.length;
+    if (count < LEAST_FOR_A_VERDICT) return { pacing: null };
+    const quickestSec = Math.min(...times);
+    const rangeSec = Math.max(...times) - quickestSec;
+    const isOnePace =
+        rangeSec <= quickestSec * (ONE_PACE.share + ONE_PACE.perSwim * Math.min(count, 12)) + ONE_PACE.sec;
+    // Within one pace, only a descent is worth a verdict, or a few swims that slid from their first.
+    const mayHaveSlid =
+        count < LEAST_FOR_A_FIT &&
+        rangeSec >= Math.min(SLIDE.sec, Math.max(SLIDE.leastSec, quickestSec * SLIDE.share)) &&
+        times[0] === quickestSec;
+    if (
+        isOnePace &&
+        ((times[count - 1] !== quickestSec && !mayHaveSlid) || rangeSec < quickestSec * CHANGE.standsOut)
+    )
+        return { pacing: 'held' };
+    const found = count < LEAST_FOR_A_FIT ? pacingOfFew(times) : bestFit(times, runs);
+    if (
+        found.pacing === 'faded' &&
+        !found.groups &&
+        !found.areFast &&
+        count > LEAST_FOR_A_FIT &&
+        !endsSlower(times)
+    )
+        return { pacing: isEven(times) ? 'held' : 'uneven' };
+    // One step down at the end is no descent.
+    if (
+        found.pacing === 'descended' &&
+        count > LEAST_FOR_A_VERDICT &&
+        !isSlower(times[1] as number, times[count - 2] as number, CHANGE.level / 4) &&
+        isSlower(times[count - 2] as number, quickestSec, CHANGE.descent) &&
+        isEven(times.slice(0, -1))
+    )
+        return { pacing: 'fast-last' };
+    return isOnePace && !WORTH_TELLING.includes(found.pacing) ? { pacing: 'held' } : found;
+}
+
+function runsOfLaps(laps: readonly number[]): number[] {
+    const runs = [];
+    for (let index = 1, start = 0; index <= laps.length; index++) {
+        if (laps[index] === (laps[index - 1] as number) + 1) continue;
+        runs.push(index - start);
+        start = index;
+    }
+    return runs;
+}
+
+/** With which of them were the fast ones, unless they all had one aim. A learner's that far apart were another stroke. */
+export function pacingAmong({ times, laps, distance }: Series): Pacing {
+    const found = pacingOf(times, runsOfLaps(laps));
+    if (mean(times) * 100 >= LEARNER_PACE_SEC * distance)
+        found.areFast = twoEfforts(times, TWO_EFFORTS.learner, TWO_EFFORTS.learner);
+    else if (times.length < LEAST_FOR_A_VERDICT)
+        found.areFast = twoEfforts(times, TWO_EFFORTS.gap, TWO_EFFORTS.fastFirst);
+    return found;
+}
+
+/** However rough, they began with their best and ended far slower. */
+function slidAway(times: readonly number[]): boolean {
+    const { first, last } = thirds(times);
+    return (
+        times.length > LEAST_FOR_A_FIT &&
+        first.includes(Math.min(...times)) &&
+        isSlower(Math.min(...last), Math.max(...first), CHANGE.fade)
+    );
+}
+
+/** Of rough times, or of two efforts that are judged together. */
+function asAWhole(times: readonly number[], areFast: readonly boolean[] = []): Pacing['pacing'] {
+    const slow = areFast.indexOf(false);
+    if (slow < 1 || areFast.includes(true, slow)) return slidAway(times) ? 'faded' : 'uneven';
+    return slow === times.length - 1 && isEven(times.slice(0, -1)) ? 'held-but-one' : 'faded';
+}
+
+export function paced(series: Series, known?: Pacing | null): Alike {
+    const { pacing, groups, areFast } = known ?? pacingOf(series.times, runsOfLaps(series.laps));
+    return { pacing: pacing === 'uneven' ? asAWhole(series.times, areFast) : pacing, groups, ...series };
+}
+
+export const isDescent = ({ pacing }: Pacing) => pacing === 'descended' || pacing === 'descended-in-groups';
+export const gotQuicker = (swims: Pacing) =>
+    isDescent(swims) || swims.pacing === 'quickened' || swims.pacing === 'peaked';
+export const gotSlower = ({ pacing }: Pacing) =>
+    pacing === 'faded' || pacing === 'faded-in-groups' || pacing === 'dipped';
+export const wasHeld = ({ pacing }: Pacing) =>
+    pacing === 'held' || pacing === 'held-but-one' || pacing === 'fast-last' || pacing === 'quick-first';

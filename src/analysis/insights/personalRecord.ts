@@ -5,7 +5,7 @@ import type { SwumEffort } from '../../models/record';
 import { isRaceStroke } from '../../models/swim';
 import { formatPool, formatSplit } from '../../utils/format';
 import { roundTo } from '../../utils/maths';
-import { capitalised, inWords, spokenGap, spokenSplit } from '../../utils/words';
+import { capitalised, inWords, listed, spokenGap, spokenSplit } from '../../utils/words';
 import { isBroken } from '../history/records';
 import type { CoachFacts } from './focus';
 import { nameSwims, plural } from './setPhrases';
@@ -15,6 +15,10 @@ type PersonalRecord = InsightOf<'pr'>;
 
 /** With this many laps too quick to be true, the watch may have miscounted the record too. */
 const SEVERAL_DOUBTS = 3;
+const MOST_NAMED = 3;
+
+export const mayBeMiscounted = (doubts: CoachFacts['doubts']) =>
+    doubts.filter(({ kind }) => kind === 'beats-best' || kind === 'too-fast').length >= SEVERAL_DOUBTS;
 
 export function bestTimeOf(effort: SwumEffort, previousSec: number): BestTime {
     const { stroke, distance, timeSec, approximate, within, laps } = effort;
@@ -43,9 +47,7 @@ export function detect(facts: CoachFacts): PersonalRecord | null {
     const record = maxBy(earned.length > 0 ? earned : broken, ({ distance }) => distance);
     if (!record) return null;
     const others = broken.filter((other) => other !== record);
-    const isToConfirm =
-        facts.doubts.filter(({ kind }) => kind === 'beats-best' || kind === 'too-fast').length >=
-        SEVERAL_DOUBTS;
+    const isToConfirm = mayBeMiscounted(facts.doubts);
     return { kind: 'pr', record, others, isIncidental: earned.length === 0, isToConfirm };
 }
 
@@ -68,7 +70,7 @@ export function describe(
     const [other] = others;
     const too =
         others.length > 1
-            ? `, and ${inWords(others.length)} other records fell too`
+            ? `, and ${others.length > MOST_NAMED ? `${inWords(others.length)} other` : `your ${listed(others.map((best) => nameSwims(best)))}`} records fell too`
             : other
               ? `, and your ${nameSwims(other)} record is now ${timeOf(other)}`
               : '';
@@ -84,7 +86,7 @@ export function describe(
                 : [other ? `${count}, led by the ${nameSwims(record)} in ${timeOf(record)}` : text, text],
         sentence: isToConfirm
             ? `Your ${nameBestTime(record)} would be a record, but several other laps look too quick, so check it first.`
-            : `Your ${nameBestTime(record)} took ${margin} off your ${formatPool(pool)} pool record${too}.`,
+            : `${isIncidental ? 'Outside the main work, your' : 'Your'} ${nameBestTime(record)} took ${margin} off your ${formatPool(pool)} pool record${too}.`,
         meaning: 'Records are kept for each length of pool, because turns change your times.',
         figures: [record, ...others].map((best) => ({
             label: nameSwims(best),

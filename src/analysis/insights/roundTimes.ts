@@ -6,18 +6,20 @@ import type { Repeat, SwumBlock } from '../../models/session';
 import { formatSplit } from '../../utils/format';
 import { roundFloatError } from '../../utils/maths';
 import { capitalised, inWords } from '../../utils/words';
-import { roundsOf } from '../session/blocks';
+import { roundsOf, distanceIn } from '../session/blocks';
 import type { CoachFacts } from './focus';
-import { distanceIn, isTelling, paceIn } from './likeSwims';
-import { firstOf, isEven, isSlower, lastOf, LEAST_FOR_A_VERDICT } from './pacing';
+import { isTelling, paceIn } from './likeSwims';
+import { gotQuicker } from './pacing';
 import { between, fromTo, listTimes, plural } from './setPhrases';
+import { firstOf, isEven, isSlower, lastOf } from './times';
 import { figures, type Wording } from './wording';
 
 type RoundTimes = InsightOf<'round_times'>;
 
 const SIZES_BY_TURNS = [4, 3, 5];
 const LEAST_SHARE_BY_TURNS = 0.85;
-const CHANGE = { quicker: 0.01, slower: 0.025, even: 0.015 };
+const CHANGE = { quicker: 0.01, slower: 0.018, plainFade: 0.035, even: 0.009 };
+const MUCH_OF_THE_WORK = 0.4;
 const SPRINT = 0.9;
 const MOST_ROUNDS_LISTED = 5;
 
@@ -42,7 +44,7 @@ function roundsIn(block: SwumBlock): Repeat[][] {
     return size && !alternates ? chunk(repeats, size) : [];
 }
 
-function trendOf(times: readonly number[]): RoundTimes['trend'] {
+function trendOf(times: readonly number[]): RoundTimes['trend'] | 'varied' {
     const steps = times.slice(1).map((timeSec, index) => timeSec - (times[index] ?? NaN));
     if (steps.every((step) => step < 0) && isSlower(firstOf(times), lastOf(times), CHANGE.quicker))
         return 'quicker';
@@ -51,15 +53,24 @@ function trendOf(times: readonly number[]): RoundTimes['trend'] {
     return isEven(times, CHANGE.even) ? 'level' : 'varied';
 }
 
-export function detect({ focus: { blocks, lines, groups, work } }: CoachFacts): RoundTimes | null {
-    const [block] = blocks;
-    if (!block || lines.length !== 1 || groups.length < 2) return null;
+export function detect({
+    focus: { blocks, lines, likes, work, key: judged },
+}: CoachFacts): RoundTimes | null {
+    const block = blocks[0];
+    const pacing = judged?.pacing;
+    if (!block || lines.length !== 1 || likes.length < 2) return null;
+    const key = likes[0]?.swims ?? [];
+    // Fast swims are the story of their rounds, and so are those that are much of the work, unless they hide a fade.
+    if (likes[0]?.toldBy === 'speed' || paceIn(key) < paceIn(work) * SPRINT) return null;
+    const keyLeads = key[0]?.stroke !== 'mixed' && distanceIn(key) >= distanceIn(work) * MUCH_OF_THE_WORK;
+    if (keyLeads && (block.rounds < 3 || pacing !== 'held')) return null;
     const rounds = roundsIn(block);
     const [first = []] = rounds;
     const areAlike = rounds.every(
         (round) =>
             round.length === first.length &&
-            round.filter(({ stroke }, index) => stroke !== first[index]?.stroke).length <= 1 &&
+            distanceIn(round.filter(({ stroke }, index) => stroke !== first[index]?.stroke)) * 4 <=
+                distanceIn(round) &&
             round.every(
                 (swim, index) =>
                     isTelling(swim) &&
@@ -71,16 +82,16 @@ export function detect({ focus: { blocks, lines, groups, work } }: CoachFacts): 
 
     const times = rounds.map((round) => roundFloatError(sumBy(round, ({ timeSec }) => timeSec)));
     const trend = trendOf(times);
-    const key = groups[0] ?? [];
-    const endedBest = minBy(key, ({ timeSec }) => timeSec) === key.at(-1);
-    if (trend === 'slower' && endedBest) return null;
-    // Sprints are the story of their rounds, however short they are.
-    const isTheStory = distanceIn(key) * 2 < distanceIn(work) && paceIn(key) > paceIn(work) * SPRINT;
-    if (times.length < LEAST_FOR_A_VERDICT && !(isTheStory && trend === 'quicker')) return null;
+    if (
+        trend === 'varied' ||
+        (trend !== 'quicker' && judged && gotQuicker(judged)) ||
+        (trend === 'slower' && minBy(key, ({ timeSec }) => timeSec) === key.at(-1))
+    )
+        return null;
+    if (keyLeads && !(trend === 'slower' && isSlower(lastOf(times), firstOf(times), CHANGE.plainFade)))
+        return null;
     const byTurns = block.rounds > 1 ? null : { reps: first.length, distance: first[0]?.distance ?? 0 };
-    return trend === 'varied' && !isTheStory
-        ? null
-        : { kind: 'round_times', times, trend, byTurns, isTheStory, laps: block.laps };
+    return { kind: 'round_times', times, trend, byTurns, laps: block.laps };
 }
 
 function wordsOf({ times, trend, byTurns }: RoundTimes) {
@@ -102,7 +113,6 @@ function wordsOf({ times, trend, byTurns }: RoundTimes) {
             text: `${rounds}, evenly paced`,
             sentence: `You kept the ${rounds} level: the swimming in them ${took}.`,
         },
-        varied: { text: `${rounds}, ${between(times)}`, sentence: `The swimming in the ${rounds} ${took}.` },
     }[trend];
 }
 
@@ -110,10 +120,10 @@ export function describe(insight: RoundTimes): Wording {
     const { times, trend, laps } = insight;
     const { text, sentence } = wordsOf(insight);
     return {
-        tone: trend === 'slower' ? 'work-on' : trend === 'varied' ? 'note' : 'strength',
+        tone: trend === 'slower' ? 'work-on' : 'strength',
         chip: `Rounds ${trend}`,
         text: capitalised(text),
-        headlines: trend === 'varied' ? [] : [capitalised(text)],
+        headlines: [capitalised(text)],
         sentence,
         namesAStrength: trend === 'slower',
         meaning: 'A round’s time is all its swimming without the rests, so it shows how you lasted.',

@@ -7,8 +7,8 @@ import { fromMetres } from '../../utils/units';
 import { capitalised, spokenDay, spokenTime } from '../../utils/words';
 import { distanceOf, movingSecOf, pacePer100 } from '../metrics/totals';
 import type { CoachFacts } from './focus';
-import { isSlower } from './pacing';
 import { per100 } from './setPhrases';
+import { isSlower } from './times';
 import { figures, type Voice, type Wording } from './wording';
 
 type SameDistance = InsightOf<'same_distance'>;

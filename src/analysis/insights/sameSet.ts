@@ -1,14 +1,12 @@
 /** The main set against the last time that it was the main set in this pool. */
-import { maxBy } from 'es-toolkit/array';
 import type { InsightOf, SetResult } from '../../models/insight';
 import { formatClock, formatNumber, formatSplit } from '../../utils/format';
 import { roundTo } from '../../utils/maths';
 import { capitalised, spokenDay, spokenGap, spokenTime } from '../../utils/words';
-import { heartRateOf, lapsOf, mainSetOf, workOf } from '../session/blocks';
+import { heartRateOf, lapsOf, workOf, distanceIn } from '../session/blocks';
 import { shortNameOfSet } from '../session/notation';
 import type { CoachFacts } from './focus';
-import { distanceIn, isTelling, lineOfBlock, paceIn, usualRestAfter } from './likeSwims';
-import { aSet } from './setPhrases';
+import { paceIn, usualRestAfter } from './likeSwims';
 import { figures, type Voice, type Wording } from './wording';
 
 type SameSet = InsightOf<'same_set'>;
@@ -25,21 +23,18 @@ const NEWS_FOR_DAYS = 365;
 const NO_CHANGE = { paceSec: 0.7, restSec: 5, heartRate: 3 };
 
 export function resultOf({ focus }: CoachFacts): SetResult | null {
-    const main = mainSetOf(focus.sets);
-    const swum = workOf(main);
-    const work = swum.filter(isTelling);
-    const stroke = maxBy(work, ({ distance }) => distance)?.stroke ?? 'mixed';
-    const known = distanceIn(work.filter((swim) => swim.stroke === stroke));
-    if (stroke === 'mixed' || known < distanceIn(swum) * LEAST_SHARE_KNOWN) return null;
-    const isOneDistance = work.every(({ distance }) => distance === focus.key?.distance);
+    const { blocks: main, work, key, likes } = focus;
+    if (!key || key.stroke === 'mixed' || focus.scope !== 'main') return null;
+    const known = distanceIn(likes.filter(({ swims }) => swims[0].stroke === key.stroke));
+    if (known < distanceIn(workOf(main)) * LEAST_SHARE_KNOWN) return null;
     const fast =
-        focus.scope === 'main' && focus.key?.toldBy === 'speed' && isOneDistance
-            ? focus.groups[0]
+        key.toldBy === 'speed' && likes.every(({ swims }) => swims[0].distance === key.distance)
+            ? likes[0]?.swims
             : undefined;
     return {
         paceSec: paceIn(fast ?? work),
         restSec: usualRestAfter(work, main),
-        heartRate: heartRateOf(lapsOf(work)),
+        heartRate: work.some(({ swum }) => swum[0]?.heartRate) ? heartRateOf(lapsOf(work)) : null,
         ...(fast && { isOfFastOnes: true }),
     };
 }
@@ -50,15 +45,14 @@ export function detect(facts: CoachFacts): SameSet | null {
     const now = then && resultOf(facts);
     if (
         !now ||
+        lastTime.day === day ||
         now.isOfFastOnes !== then.isOfFastOnes ||
         Math.abs(now.paceSec / then.paceSec - 1) > WIDEST_GAP
     )
         return null;
     const isQuicker = now.paceSec <= then.paceSec - NO_CHANGE.paceSec;
     if ((!isQuicker || focus.work.length === 1) && day - lastTime.day > NEWS_FOR_DAYS) return null;
-    const lines = mainSetOf(facts.blocks).map(lineOfBlock);
-    if (focus.scope !== 'main' && lines.length > 1) return null;
-    return { kind: 'same_set', lines, now, then, day: lastTime.day, isTold: focus.scope === 'main' };
+    return { kind: 'same_set', lines: focus.lines, now, then, day: lastTime.day };
 }
 
 /** What else differed, since a pace means little without its cost. */
@@ -93,10 +87,10 @@ export function describe(insight: SameSet, voice: Voice): Wording {
         chip: `Same set, ${isLevel ? 'level' : way}`,
         text: `${name}, ${change} ${isLevel ? '' : 'on '}${date}`,
         headlines:
-            tone === 'strength' && insight.isTold && voice.day - insight.day <= NEWS_FOR_DAYS
+            tone === 'strength' && voice.day - insight.day <= NEWS_FOR_DAYS
                 ? [`${name}, quicker than last time`]
                 : [],
-        sentence: `Your average${now.isOfFastOnes ? ' on the fast ones' : ''}${insight.isTold ? '' : ` over ${aSet(lines)}`} was ${change} the same set on ${date}${atWhatCost(insight)}.`,
+        sentence: `Your average${now.isOfFastOnes ? ' on the fast ones' : ''} was ${change} the same set on ${date}${atWhatCost(insight)}.`,
         meaning:
             'The same set in the same pool is the fairest measure of form, though one day proves little.',
         figures: figures({

@@ -1,15 +1,18 @@
-/** No record, but the main set held the best time at a record distance in this pool in 90 days. */
+/** No record, but the day's work held the best time at a record distance in this pool in 90 days. */
 import { maxBy } from 'es-toolkit/array';
-import type { BestTime, InsightOf } from '../../models/insight';
+import type { BestTime, Insight, InsightOf } from '../../models/insight';
 import type { SwumEffort } from '../../models/record';
+import type { LapRange } from '../../models/session';
+import type { Summary } from '../../models/summary';
 import { formatSplit } from '../../utils/format';
 import { spokenSplit } from '../../utils/words';
-import { RECENT_MS } from '../history/history';
+import { RECENT_MS, swimsSince } from '../history/history';
 import { recordKey } from '../history/records';
 import type { CoachFacts } from './focus';
 import { lapsSpanning } from './likeSwims';
 import { bestTimeOf, nameBestTime } from './personalRecord';
 import { nameSwims } from './setPhrases';
+import type { Strand } from './strands';
 import { figures, type Wording } from './wording';
 
 type SeasonBest = InsightOf<'season_best'>;
@@ -17,34 +20,63 @@ type SeasonBest = InsightOf<'season_best'>;
 /** The best of a handful of swims is no news, and nor is a margin inside a watch's error. */
 const LEAST = { swims: 6, marginSec: 0.3, distance: 100 };
 
-function asSeasonBest(effort: SwumEffort, { swim, history }: CoachFacts): BestTime | null {
+const FAR_OFF_THE_RECORD = 1.09;
+
+function asSeasonBest(
+    effort: SwumEffort,
+    lately: readonly Summary[],
+    { swim, history }: CoachFacts,
+): BestTime | null {
     const key = recordKey(swim.pool, effort);
-    const isRecord = effort.timeSec < (history.bests.get(key) ?? Infinity);
-    if (isRecord) return null;
-    const times: number[] = [];
-    for (const { startAt, bestValues } of history.recent) {
-        const timeSec = bestValues[key];
-        if (timeSec === undefined || startAt < swim.startAt - RECENT_MS) continue;
-        if (timeSec < effort.timeSec + LEAST.marginSec) return null;
-        times.push(timeSec);
-    }
+    const recordSec = history.bests.get(key) ?? Infinity;
+    if (effort.timeSec < recordSec || effort.timeSec > recordSec * FAR_OFF_THE_RECORD) return null;
+    const toBeatSec = effort.timeSec + LEAST.marginSec;
+    if (lately.some(({ bestValues }) => (bestValues[key] ?? Infinity) < toBeatSec)) return null;
+    const times = lately.flatMap(({ bestValues }) => bestValues[key] ?? []);
     return times.length < LEAST.swims ? null : bestTimeOf(effort, Math.min(...times));
 }
+
+/** One swim that a record's or a 90-day best's own sentence gives. */
+export function isToldAsABest({ swims }: Strand, found: readonly Insight[]): boolean {
+    return (
+        swims.length === 1 &&
+        found.some((insight) => {
+            const best =
+                insight.kind === 'pr' ? insight.record : insight.kind === 'season_best' && insight.best;
+            return best && best.within === null && best.laps.first === swims[0].laps.first;
+        })
+    );
+}
+
+const isWork = ({ first }: LapRange, { focus }: CoachFacts) =>
+    focus.otherSets.some(({ likes }) =>
+        likes.some(
+            ({ swims, ease }) =>
+                ease <= (focus.likes[0]?.ease ?? ease) && swims.some(({ laps }) => laps.first === first),
+        ),
+    );
 
 export function detect(facts: CoachFacts): SeasonBest | null {
     const { blocks, key } = facts.focus;
     const { first, last } = lapsSpanning(blocks);
-    const aimedAt = facts.efforts.filter(
-        ({ distance, stroke, laps }) =>
-            laps.first >= first &&
-            laps.last <= last &&
-            (distance >= LEAST.distance || (distance === key?.distance && stroke === key.stroke)),
+    const aimedAt = facts.efforts.filter(({ distance, stroke, laps, within }) =>
+        laps.first >= first && laps.last <= last
+            ? distance >= LEAST.distance || (distance === key?.distance && stroke === key.stroke)
+            : distance >= LEAST.distance && within === null && isWork(laps, facts),
     );
+    if (aimedAt.length === 0) return null;
+    const lately = swimsSince(facts.history.recent, facts.swim.startAt - RECENT_MS);
     const best = maxBy(
-        aimedAt.map((effort) => asSeasonBest(effort, facts)),
+        aimedAt.map((effort) => asSeasonBest(effort, lately, facts)),
         (time) => time?.distance ?? 0,
     );
-    return best ? { kind: 'season_best', best } : null;
+    // A quicker one that the watch gave another stroke would give it the lie.
+    return best &&
+        (best.distance !== key?.distance ||
+            best.stroke !== key.stroke ||
+            best.timeSec <= Math.min(...key.times))
+        ? { kind: 'season_best', best }
+        : null;
 }
 
 export function describe({ best }: SeasonBest): Wording {

@@ -1,22 +1,19 @@
 /** The key swims of the main set were all at one pace, or all but one were. */
+import { mean } from 'es-toolkit/math';
 import type { Alike, InsightOf } from '../../models/insight';
 import { roundTo } from '../../utils/maths';
 import { capitalised, inWords, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { firstOf, lastOf, rangeOf, withoutSlowest } from './pacing';
+import { wasHeld } from './pacing';
 import { between, evidenceOfRepeats, nameRepeats, plural, theRepeats } from './setPhrases';
+import { endedBest, firstOf, isSlower, lastOf, thirds, rangeOf, withoutSlowest } from './times';
 import type { Wording } from './wording';
 
 type SetHeld = InsightOf<'set_held'>;
 
 /** A wider spread than this reads as uneven, though it isn't over a long swim. */
 const WIDEST_QUOTED_SEC = 4;
-
-export function wasHeld({ pacing }: Alike): boolean {
-    return (
-        pacing === 'held' || pacing === 'held-but-one' || pacing === 'fast-last' || pacing === 'quick-first'
-    );
-}
+const SLIGHT_DRIFT = 0.017;
 
 export function detect({ focus: { key } }: CoachFacts): SetHeld | null {
     return key && wasHeld(key) ? { kind: 'set_held', repeats: key } : null;
@@ -49,6 +46,11 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
                     : `${firstOf(times) === slowestSec ? 'After a first' : 'Apart from one'} in ${slowest}, you ${held}.`,
         };
     }
+    const finish = endedBest(times)
+        ? ', and the last was the quickest'
+        : isSlower(mean(thirds(times).last), mean(thirds(times).first), SLIGHT_DRIFT)
+          ? ', with only a slight drift by the end'
+          : '';
     const spreadSec = Math.ceil(roundTo(slowestSec - quickestSec, 1));
     return {
         text:
@@ -57,8 +59,8 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
                 : `${name}, all ${spreadSec > 0 ? `within ${spreadSec} s` : between(times)}`,
         sentence:
             toldBy === 'nothing'
-                ? `Your pacing was even: you held all ${inWords(times.length)} ${between(times)}.`
-                : `You paced ${theRepeats(repeats)} evenly, all ${between(times)}.`,
+                ? `Your pacing was even: you held all ${inWords(times.length)} ${between(times)}${finish}.`
+                : `You paced ${theRepeats(repeats)} evenly, all ${between(times)}${finish}.`,
     };
 }
 

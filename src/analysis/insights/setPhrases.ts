@@ -1,7 +1,7 @@
 /** Phrases and figures that several insights use for a set's swims. */
 import { mean } from 'es-toolkit/math';
 import { STROKE_WORDS } from '../../data/labels';
-import type { Alike, LongSwim, SetFigures } from '../../models/insight';
+import type { Alike, LongSwim, Series } from '../../models/insight';
 import type { Line } from '../../models/session';
 import type { Stroke } from '../../models/swim';
 import { formatClock, formatNumber, formatSplit } from '../../utils/format';
@@ -9,15 +9,16 @@ import { roundTo } from '../../utils/maths';
 import { inWords, listed, spokenSplit, withArticle } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
 import { repeatsLine } from '../session/lines';
-import { nameLine, writeLine } from '../session/notation';
-import { areAllOne, descendsAsAGroup, firstOf, inGroups, isDescent, lastOf, rangeOf, thirds } from './pacing';
+import { nameLine, writeLine, writeReps } from '../session/notation';
+import { LEARNER_PACE_SEC } from './pacing';
+import { areAllOne, firstOf, inGroups, lastOf, rangeOf, thirds } from './times';
 import { figures, type Wording } from './wording';
 
 /** Up to this many times are quoted one by one. */
-export const MOST_LISTED = 4;
+export const MOST_LISTED = 5;
 
 /** Above this, "14 50s" would be two figures side by side. */
-const MOST_COUNTED_IN_WORDS = 12;
+export const MOST_COUNTED_IN_WORDS = 12;
 
 /** From this distance a time says less than its pace. */
 export const PACED_FROM = 400;
@@ -62,33 +63,49 @@ export const plural = (distance: number, count: number) => `${formatNumber(dista
 
 export const per100 = (paceSec: number) => `${formatClock(paceSec)} per 100`;
 
-/** Within their set: "the 300s", "the fast 100s", "the free 400s" or "the 400 free". */
-export function theSwims(repeats: Pick<Alike, 'distance' | 'stroke' | 'toldBy'>, count: number): string {
-    const { distance, stroke, toldBy } = repeats;
-    if (count === 1) return `the ${toldBy === 'speed' ? `fast ${plural(distance, 1)}` : nameSwims(repeats)}`;
-    const which =
-        toldBy === 'one-easy'
-            ? 'other '
-            : toldBy === 'speed'
-              ? 'fast '
-              : toldBy === 'stroke'
-                ? `${STROKE_WORDS[stroke].word} `
-                : '';
-    return `the ${which}${plural(distance, count)}`;
+type Named = Pick<Series, 'distance' | 'stroke' | 'toldBy'> & Partial<Series>;
+
+/** What sets them apart by effort. A learner's quicker swims were no sprints. */
+function byEffort({ toldBy, times = [], distance }: Named): string {
+    const isLearner = pacePer100(firstOf(times), distance) >= LEARNER_PACE_SEC;
+    if (toldBy === 'speed') return isLearner ? 'quicker' : 'fast';
+    if (toldBy === 'steady') return isLearner ? 'slower' : 'steadier';
+    return toldBy === 'working' || toldBy === 'earlier' || toldBy === 'later' ? toldBy : '';
 }
 
-export const theRepeats = (repeats: Alike) => theSwims(repeats, repeats.times.length);
+const byStroke = ({ toldBy, stroke }: Named) =>
+    toldBy === 'stroke' ||
+    toldBy === 'earlier' ||
+    toldBy === 'later' ||
+    (stroke !== 'free' && toldBy !== 'nothing' && toldBy !== 'distance')
+        ? STROKE_WORDS[stroke].word
+        : '';
+
+const spaced = (...words: string[]) => words.filter(Boolean).join(' ');
+
+/** Within their set: "the 300s", "the fast 100s", "the free 400s" or "the 400 free". */
+export function theSwims(swims: Named, count: number): string {
+    if (count === 1)
+        return spaced(
+            'the',
+            byEffort(swims),
+            swims.hasStrayLabels ? plural(swims.distance, 1) : nameSwims(swims),
+        );
+    return spaced('the', byEffort(swims), byStroke(swims), plural(swims.distance, count));
+}
+
+export const theRepeats = (repeats: Series) => theSwims(repeats, repeats.times.length);
 
 /** Standing alone: "8 × 100 free" for a whole set, and "three 300s" for part of one. */
-export function nameRepeats(repeats: Alike): string {
+export function nameRepeats(repeats: Series): string {
     const { distance, stroke, times, toldBy } = repeats;
-    if (toldBy === 'nothing' || times.length === 1 || times.length > MOST_COUNTED_IN_WORDS)
-        return nameSwims(repeats, times.length);
-    const which = [
-        toldBy === 'speed' && 'fast',
-        (toldBy === 'stroke' || stroke !== 'free') && STROKE_WORDS[stroke].word,
-    ];
-    return [inWords(times.length), ...which, plural(distance, times.length)].filter(Boolean).join(' ');
+    const which = spaced(
+        toldBy === 'earlier' || toldBy === 'later' ? '' : byEffort(repeats),
+        stroke === 'free' ? byStroke(repeats) : STROKE_WORDS[stroke].word,
+    );
+    if (toldBy === 'nothing' || times.length === 1 || (times.length > MOST_COUNTED_IN_WORDS && !which))
+        return repeats.hasStrayLabels ? writeReps(times.length, distance) : nameSwims(repeats, times.length);
+    return spaced(inWords(times.length), which, plural(distance, times.length));
 }
 
 export const listTimes = (times: readonly number[]) =>
@@ -114,43 +131,38 @@ export function earlyAndLate(times: readonly number[]): string {
     return `the first ${count} averaged ${spokenSplit(mean(first), times)} and the last ${count} ${spokenSplit(mean(last), times)}`;
 }
 
-/** The groups that show the pattern. A few swims may lie between descents. */
-export function groupsOf({ times, pacing, groups = [] }: Alike): number[][] {
-    return inGroups(times, groups).filter((group) => !isDescent({ pacing }) || descendsAsAGroup(group));
+/** "averaging 1:23.7 in the first group and 1:28.5 in the last". */
+export function acrossRounds({ times, groups = [] }: Alike): string {
+    const averages = inGroups(times, groups).map((round) => spokenSplit(mean(round), times));
+    return `averaging ${averages[0]} in the first group and ${averages.at(-1)} in the ${averages.length > 2 ? 'last' : 'second'}`;
 }
 
 /** "from an average of 42.9 s on the first of each to 35.5 s on the last". */
 export function acrossGroups(repeats: Alike): string {
     const [first, last] = [firstOf, lastOf].map((end) =>
-        spokenSplit(mean(groupsOf(repeats).map(end)), repeats.times),
+        spokenSplit(
+            mean(
+                inGroups(repeats.times, repeats.groups ?? [])
+                    .filter(({ length }) => length > 1)
+                    .map(end),
+            ),
+            repeats.times,
+        ),
     );
     return `from an average of ${first} on the first of each to ${last} on the last`;
 }
 
 /** "in 5:12 (1:18 per 100)", "in 4:08 and 4:05" or "averaging 1:40". */
-export function inTimes({ distance, times }: Alike): string {
+export function inTimes({ distance, times }: Series): string {
     if (times.length > 1 && areAllOne(times)) return `in ${spokenSplit(firstOf(times))} each`;
     if (times.length > 2) return `averaging ${spokenSplit(mean(times), times)}`;
     const isPaced = times.length === 1 && distance >= PACED_FROM;
     return `in ${listTimes(times)}${isPaced ? ` (${per100(pacePer100(firstOf(times), distance))})` : ''}`;
 }
 
-/** What follows a set's name: ", in 4:08 and 4:05", ", averaging 1:22 per 100" or ", with the 200s averaging 2:41". */
-export function withFigures({ key, paceSec, lines }: SetFigures): string {
-    if (paceSec !== null) return `, averaging ${per100(paceSec)}`;
-    if (!key) return '';
-    if (key.toldBy === 'trust' && (key.times.length === 1 || lines[0]?.steps.length === 1))
-        return `, ${inWords(key.times.length)} of them ${inTimes(key)}`;
-    if (key.toldBy === 'one-easy') return `, one of them easy and the others ${inTimes(key)}`;
-    if (key.toldBy === 'trust')
-        return `, with ${inWords(key.times.length)} of ${theRepeats(key)} ${inTimes(key)}`;
-    if (key.toldBy !== 'nothing' || lines.length === 0) return `, with ${theRepeats(key)} ${inTimes(key)}`;
-    return `${key.times.length > 1 ? ',' : ''} ${inTimes(key)}`;
-}
-
 type Evidence = Pick<Wording, 'figures' | 'chart' | 'laps'>;
 
-export function evidenceOfRepeats({ times, laps }: Alike): Evidence {
+export function evidenceOfRepeats({ times, laps }: Series): Evidence {
     const { quickestSec, slowestSec } = rangeOf(times);
     const range = { first: firstOf(laps), last: lastOf(laps) };
     if (times.length === 1) return { laps: range, figures: figures({ Time: formatSplit(quickestSec) }) };

@@ -10,23 +10,23 @@ import { groupBy } from '../../utils/lists';
 import { roundFloatError } from '../../utils/maths';
 import { allLengthsOf } from '../metrics/laps';
 import { distanceOfLengths, pacePer100 } from '../metrics/totals';
-import { lapsOf, workOf } from '../session/blocks';
-import type { CoachFacts, Focus } from './focus';
-import { distanceIn, lapsSpanning } from './likeSwims';
-import { isSlower, thirds } from './pacing';
+import { lapsOf, workOf, distanceIn } from '../session/blocks';
+import { type CoachFacts, type Focus, MOST_OF_A_SET } from './focus';
+import { lapsSpanning } from './likeSwims';
 import { per100 } from './setPhrases';
+import { isSlower, thirds } from './times';
 import { figures, type Voice, type Wording } from './wording';
 
 type SoundLengths = InsightOf<'sound_lengths'>;
 
 const LEAST = { distance: 500, shareUndoubted: 0.75, shareCounted: 0.5 };
-const CHANGE = { slower: 0.025, quicker: 0.015 };
+const CHANGE = { slower: 0.025, quicker: 0.02 };
 
 /** All of a long swim with stops, or the one long swim that has no trusted time. */
 function longSwimIn({ scope, key, blocks }: Focus): Repeat[] {
     if (scope === 'distance') return blocks.flatMap(({ repeats }) => repeats);
     const work = key ? [] : workOf(blocks);
-    const leastDistance = Math.max(LEAST.distance, distanceIn(work) / 2);
+    const leastDistance = Math.max(LEAST.distance, distanceIn(work) * MOST_OF_A_SET);
     return work.filter(({ distance, stroke }) => distance >= leastDistance && stroke !== 'im').slice(0, 1);
 }
 
@@ -62,7 +62,7 @@ export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | nu
     const hasSlowed = isSlower(
         lateSec,
         Math.max(earlySec, paceOf(first.slice(1))),
-        CHANGE.slower * (isStartInDoubt ? 2 : 1),
+        CHANGE.slower * (isStartInDoubt ? 1.5 : 1),
     );
     return {
         kind: 'sound_lengths',
@@ -71,7 +71,11 @@ export function detect({ focus, swim: { pool } }: CoachFacts): SoundLengths | nu
         paceSec: paceOf(sound),
         earlySec,
         lateSec,
-        trend: hasSlowed ? 'slower' : isSlower(earlySec, lateSec, CHANGE.quicker) ? 'quicker' : 'level',
+        trend: hasSlowed
+            ? 'slower'
+            : isSlower(earlySec, lateSec, CHANGE.quicker * (isWhole ? 1 : 2.5))
+              ? 'quicker'
+              : 'level',
         isWhole,
         laps: lapsSpanning(swims),
     };

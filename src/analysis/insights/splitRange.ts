@@ -2,8 +2,8 @@
 import type { InsightOf } from '../../models/insight';
 import { capitalised, spokenSplit, withArticle } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { isEven, isSlower, lastOf, rangeOf, withoutSlowest } from './pacing';
 import { between, evidenceOfLongSwim, fromTo, halvesTook, nameSwims, plural } from './setPhrases';
+import { isEven, isSlower, lastOf, rangeOf, withoutSlowest } from './times';
 import type { Wording } from './wording';
 
 type SplitRange = InsightOf<'split_range'>;

@@ -8,9 +8,10 @@ import { allLengthsOf } from '../metrics/laps';
 import { efficiencyOf } from '../metrics/totals';
 import { lapsOf } from '../session/blocks';
 import type { CoachFacts, Focus } from './focus';
-import { lapsSpanning } from './likeSwims';
-import { LEAST_FOR_A_VERDICT, thirds } from './pacing';
+import { type Group, lapsSpanning } from './likeSwims';
+import { LEAST_FOR_A_VERDICT } from './pacing';
 import { nameSwims, plural } from './setPhrases';
+import { thirds } from './times';
 import { figures, type Wording } from './wording';
 
 type StrokeDrift = InsightOf<'stroke_drift'>;
@@ -21,8 +22,7 @@ const DRIFT = { share: 0.08, strokes: 1 };
 const NO_FASTER = 0.99;
 
 /** The lengths of the first and last third: of the repeats, or of one long swim after its push-off. */
-function endsOf({ groups: [key], longSwim, lines }: Focus): { first: Length[]; last: Length[] } | null {
-    if (!key) return null;
+function endsOf(key: Group, { longSwim, lines }: Focus): { first: Length[]; last: Length[] } | null {
     if (key.length >= LEAST_FOR_A_VERDICT && lines.length > 0) {
         const { first, last } = thirds(key);
         return { first: allLengthsOf(lapsOf(first)), last: allLengthsOf(lapsOf(last)) };
@@ -31,9 +31,9 @@ function endsOf({ groups: [key], longSwim, lines }: Focus): { first: Length[]; l
 }
 
 export function detect({ focus }: CoachFacts): StrokeDrift | null {
-    const [key] = focus.groups;
+    const key = focus.likes[0]?.swims;
     if (!key?.[0].swum[0]?.strokeCount || key[0].stroke === 'mixed') return null;
-    const ends = endsOf(focus);
+    const ends = endsOf(key, focus);
     const early = ends && efficiencyOf(ends.first)?.strokesPerLength;
     const late = ends && efficiencyOf(ends.last)?.strokesPerLength;
     if (!early || !late) return null;

@@ -1,34 +1,37 @@
 /** A main set that took three or more strokes over one distance, stroke by stroke. */
-import { mean, sumBy } from 'es-toolkit/math';
+import { mean } from 'es-toolkit/math';
 import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf } from '../../models/insight';
 import { MEDLEY_ORDER } from '../../models/swim';
 import { formatSplit } from '../../utils/format';
 import { inWords, listed, spokenSplit } from '../../utils/words';
+import { distanceIn } from '../session/blocks';
 import type { CoachFacts } from './focus';
-import { alikeOf, distanceIn, lapsSpanning } from './likeSwims';
+import { type Group, lapsSpanning, seriesOf } from './likeSwims';
 import { nameSwims, plural } from './setPhrases';
 import type { Wording } from './wording';
 
 type StrokeMix = InsightOf<'stroke_mix'>;
 
-const LEAST = { strokes: 3, shareOfWork: 0.6, shareOfKey: 0.2 };
+const LEAST = { strokes: 3, shareOfWork: 0.6, shareOfKey: 0.25 };
 
-export function detect({ focus: { key, groups, work, blocks, lines } }: CoachFacts): StrokeMix | null {
-    if (!key || key.toldBy === 'speed' || lines.length === 0 || groups.length < LEAST.strokes) return null;
-    const byStroke = MEDLEY_ORDER.flatMap((stroke) =>
-        groups.filter(
-            (group) =>
-                group[0].stroke === stroke &&
-                group[0].distance === key.distance &&
-                group.length >= key.times.length * LEAST.shareOfKey,
-        ),
-    );
-    if (byStroke.length < LEAST.strokes || sumBy(byStroke, distanceIn) < distanceIn(work) * LEAST.shareOfWork)
+export function detect({ focus: { key, likes, work, blocks, lines } }: CoachFacts): StrokeMix | null {
+    if (
+        !key ||
+        key.toldBy === 'speed' ||
+        key.toldBy === 'distance' ||
+        lines.length === 0 ||
+        likes.length < LEAST.strokes
+    )
+        return null;
+    const byStroke = MEDLEY_ORDER.map((stroke) =>
+        work.filter((swim) => swim.stroke === stroke && swim.distance === key.distance),
+    ).filter((swims): swims is Group => swims.length >= key.times.length * LEAST.shareOfKey);
+    if (byStroke.length < LEAST.strokes || distanceIn(byStroke.flat()) < distanceIn(work) * LEAST.shareOfWork)
         return null;
     return {
         kind: 'stroke_mix',
-        strokes: byStroke.map((group) => alikeOf(group, blocks)),
+        strokes: byStroke.map((swims) => seriesOf(swims, 'stroke')),
         laps: lapsSpanning(blocks),
     };
 }

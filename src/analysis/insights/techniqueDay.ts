@@ -11,9 +11,9 @@ type TechniqueDay = InsightOf<'technique_day'>;
 
 const LEAST_SHARE = 0.25;
 
-export function detect({ swim, laps }: CoachFacts): TechniqueDay | null {
+export function detect({ swim, laps, strokes }: CoachFacts): TechniqueDay | null {
+    if (!strokes.drill && !strokes.kick) return null;
     const technique = laps.filter(({ stroke }) => isTechniqueWork(stroke));
-    if (technique.length === 0) return null;
     const work = (['drill', 'kick'] as const).filter((stroke) =>
         technique.some((lap) => lap.stroke === stroke),
     );

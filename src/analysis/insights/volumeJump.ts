@@ -4,26 +4,27 @@ import type { InsightOf } from '../../models/insight';
 import type { Summary } from '../../models/summary';
 import { formatMetresIn, formatPercent } from '../../utils/format';
 import { roundFloatError } from '../../utils/maths';
-import { metresOf } from '../metrics/totals';
 import type { CoachFacts } from './focus';
 import { figures, type Voice, type Wording } from './wording';
 
 type VolumeJump = InsightOf<'volume_jump'>;
 
-const JUMP = { overUsual: 1.5, overBiggest: 1.2, leastSwims: 3 };
+const JUMP = { overUsual: 1.5, overBiggest: 1.2, leastSwims: 3, restedAfterDays: 3 };
 const BUILD_UP_DAYS = 21;
 
 /** As of one swim, given those before it. Each of the four earlier weeks must have had a swim. */
 function jumpAt(today: Pick<Summary, 'day' | 'metres'>, earlier: readonly Summary[]): VolumeJump | null {
+    const isRested = today.day - (earlier.at(-1)?.day ?? -Infinity) > JUMP.restedAfterDays;
+    if (isRested || today.day - (earlier.at(1 - JUMP.leastSwims)?.day ?? -Infinity) >= 7) return null;
     const weeks = [today.metres, 0, 0, 0, 0];
-    let swimsThisWeek = 1;
-    for (const { day, metres, mostlyInDoubt } of earlier) {
-        if (today.day - day >= weeks.length * 7 || mostlyInDoubt) continue;
-        const weeksAgo = Math.max(0, Math.floor((today.day - day) / 7));
-        weeks[weeksAgo] = (weeks[weeksAgo] ?? 0) + metres;
-        if (weeksAgo === 0) swimsThisWeek++;
-    }
-    if (swimsThisWeek < JUMP.leastSwims || weeks.includes(0)) return null;
+    const firstDay = today.day - weeks.length * 7;
+    earlier
+        .filter(({ day }) => day > firstDay)
+        .forEach(({ day, metres, mostlyInDoubt }) => {
+            const weeksAgo = Math.max(0, Math.floor((today.day - day) / 7));
+            if (!mostlyInDoubt) weeks[weeksAgo] = (weeks[weeksAgo] ?? 0) + metres;
+        });
+    if (weeks.includes(0)) return null;
     const [weekMetres = 0, ...before] = weeks.map(roundFloatError);
     const usualMetres = mean(before);
     const isJump =
@@ -31,8 +32,8 @@ function jumpAt(today: Pick<Summary, 'day' | 'metres'>, earlier: readonly Summar
     return isJump ? { kind: 'volume_jump', weekMetres, usualMetres } : null;
 }
 
-export function detect({ swim, day, history: { recent } }: CoachFacts): VolumeJump | null {
-    const jump = jumpAt({ day, metres: metresOf(swim) }, recent);
+export function detect({ metres, day, history: { recent } }: CoachFacts): VolumeJump | null {
+    const jump = jumpAt({ day, metres }, recent);
     const wasSaid =
         jump &&
         recent.some(

@@ -19,8 +19,8 @@ export interface Wording extends Omit<WordedInsight, 'kind'> {
     sentence: string;
     /** It is no praise as a whole, but its sentence names the best of the swimming. */
     namesAStrength?: boolean;
-    /** It tells of more swims of the main set, so it follows the verdict on the key ones. */
-    isOfTheSet?: boolean;
+    /** Ever shorter, for a paragraph that has no room for all of it. */
+    shorterSentences?: string[];
 }
 
 export function figures(values: Record<string, string>): Figure[] {

@@ -30,6 +30,7 @@ export function detect({ focus: { key, lines }, reference, swim }: CoachFacts): 
     const referenceSec = roundFloatError(fromMetricPace(reference.secPer100M, swim.pool.unit));
     const zones = key.times.map((timeSec) => zoneOf(pacePer100(timeSec, key.distance), referenceSec));
     // Z1 and Z2 are left unsaid: against a best 200, hard work over long repeats or in a long pool lands there too.
+    if (!zones.some((zone) => zone > 2)) return null;
     for (const zone of ZONES.slice(2)) {
         const count = zones.filter((other) => other === zone).length;
         if (count >= zones.length * MOST)

@@ -3,7 +3,8 @@ import { clamp } from 'es-toolkit/math';
 import { type Score, SCORE_WEIGHTS } from '../../models/analysis';
 import type { Recording } from '../../models/swim';
 import { coefficientOfVariation, roundFloatError } from '../../utils/maths';
-import { lapPaceSecPer100M, metresOf, movingSecOf, pacePer100 } from './totals';
+import { poolMetres } from '../../utils/units';
+import { metresAt, metresOf, movingSecOf, pacePer100 } from './totals';
 
 const FULL_DISTANCE_RATIO = 1.5;
 const PACE_RATIO = { none: 0.8, full: 1.2 };
@@ -15,12 +16,13 @@ export function scoreOf(
     swim: Pick<Recording, 'pool' | 'laps'>,
     usualMetres: number | null,
     referenceSecPer100M: number | null,
+    metres = metresOf(swim),
 ): Score {
-    const metres = metresOf(swim);
     const distanceRatio = usualMetres === null ? NEUTRAL_RATIO : metres / usualMetres;
     const pace = pacePer100(movingSecOf(swim.laps), metres);
     const paceRatio = referenceSecPer100M === null ? NEUTRAL_RATIO : referenceSecPer100M / pace;
-    const variation = coefficientOfVariation(swim.laps.map((lap) => lapPaceSecPer100M(lap, swim.pool)));
+    const length = poolMetres(swim.pool);
+    const variation = coefficientOfVariation(swim.laps.map((lap) => lap.timeSec / metresAt(lap, length)));
 
     const paceFactor = (paceRatio - PACE_RATIO.none) / (PACE_RATIO.full - PACE_RATIO.none);
     const parts = {

@@ -6,7 +6,7 @@ import { type Pool, RACE_STROKES, type RaceStroke, type Stroke } from '../../mod
 import { roundTo } from '../../utils/maths';
 import { poolMetres } from '../../utils/units';
 import { strokeWithin } from './laps';
-import { lapMetres, pacePer100 } from './totals';
+import { metresAt, pacePer100 } from './totals';
 
 function addTo(totals: StrokeTotals, lap: CheckedLap, stroke: Stroke, metres: number, timeSec: number): void {
     const total = (totals[stroke] ??= { metres: 0, timeSec: 0 });
@@ -21,14 +21,14 @@ function addTo(totals: StrokeTotals, lap: CheckedLap, stroke: Stroke, metres: nu
 /** Doubted swimming is left out. */
 export function strokeTotalsOf(laps: readonly CheckedLap[], pool: Pool): StrokeTotals {
     const totals: StrokeTotals = {};
+    const metres = poolMetres(pool);
     for (const lap of laps) {
         if (!lap.doubted && (lap.lengths.length === 0 || lap.stroke !== 'mixed')) {
-            addTo(totals, lap, lap.stroke, lapMetres(lap, pool), lap.timeSec);
+            addTo(totals, lap, lap.stroke, metresAt(lap, metres), lap.timeSec);
             continue;
         }
         for (const length of lap.lengths) {
-            if (!length.doubted)
-                addTo(totals, lap, strokeWithin(lap, length), poolMetres(pool), length.timeSec);
+            if (!length.doubted) addTo(totals, lap, strokeWithin(lap, length), metres, length.timeSec);
         }
     }
     for (const total of Object.values(totals)) {

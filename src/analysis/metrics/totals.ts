@@ -1,5 +1,4 @@
 /** A swim's plain figures: distance, time, pace, SWOLF and strokes. */
-import { sumBy } from 'es-toolkit/math';
 import { exactLengthOf, type Lap, type Length, type Pool } from '../../models/swim';
 import { roundFloatError } from '../../utils/maths';
 import { fromMetres, poolMetres } from '../../utils/units';
@@ -10,7 +9,7 @@ interface LapsInPool {
 }
 
 export function lengthCountOf(laps: readonly Lap[]): number {
-    return sumBy(laps, (lap) => lap.lengthCount);
+    return laps.reduce((sum, lap) => sum + lap.lengthCount, 0);
 }
 
 /** In the pool's unit. */
@@ -20,9 +19,13 @@ export function distanceOfLengths(lengthCount: number, pool: Pool): number {
 
 type LapExtent = Pick<Lap, 'lengthCount' | 'statedMetres'>;
 
-/** A stated distance stands, whether or not it is whole lengths. */
+/** Given the metres of one length. A stated distance stands, whether or not it is whole lengths. */
+export function metresAt(lap: LapExtent, length: number): number {
+    return lap.statedMetres ?? lap.lengthCount * length;
+}
+
 export function lapMetres(lap: LapExtent, pool: Pool): number {
-    return lap.statedMetres ?? roundFloatError(lap.lengthCount * poolMetres(pool));
+    return roundFloatError(metresAt(lap, poolMetres(pool)));
 }
 
 /** In the pool's unit. */
@@ -31,13 +34,8 @@ export function lapDistance(lap: LapExtent, pool: Pool): number {
 }
 
 export function metresOf({ pool, laps }: LapsInPool): number {
-    let statedMetres = 0;
-    let lengthCount = 0;
-    for (const lap of laps) {
-        if (lap.statedMetres === undefined) lengthCount += lap.lengthCount;
-        else statedMetres += lap.statedMetres;
-    }
-    return roundFloatError(statedMetres + lengthCount * poolMetres(pool));
+    const length = poolMetres(pool);
+    return roundFloatError(laps.reduce((sum, lap) => sum + metresAt(lap, length), 0));
 }
 
 /** In the pool's unit. */
@@ -46,12 +44,12 @@ export function distanceOf(swim: LapsInPool): number {
 }
 
 export function movingSecOf(laps: readonly Lap[]): number {
-    return sumBy(laps, (lap) => lap.timeSec);
+    return laps.reduce((sum, lap) => sum + lap.timeSec, 0);
 }
 
 /** Moving time plus the known rests between laps: the least that the swim can have taken. */
 export function elapsedSecOf(laps: readonly Lap[]): number {
-    return movingSecOf(laps) + sumBy(laps.slice(0, -1), (lap) => lap.restSec ?? 0);
+    return laps.slice(0, -1).reduce((sum, lap) => sum + (lap.restSec ?? 0), movingSecOf(laps));
 }
 
 /** Seconds per 100 of whatever unit the distance is in. */

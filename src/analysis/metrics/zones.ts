@@ -11,10 +11,11 @@ export const ZONE_FAST_EDGES = { 1: 1.15, 2: 1.05, 3: 1, 4: 0.95 } as const;
 /** Both paces must be in the same unit. */
 export function zoneOf(pace: number, referencePace: number): Zone {
     const ratio = roundFloatError(pace / referencePace);
-    if (ratio > ZONE_FAST_EDGES[1]) return 1;
-    if (ratio > ZONE_FAST_EDGES[2]) return 2;
-    if (ratio >= ZONE_FAST_EDGES[3]) return 3;
-    return ratio >= ZONE_FAST_EDGES[4] ? 4 : 5;
+    const edges = ZONE_FAST_EDGES;
+    if (ratio > edges[1]) return 1;
+    if (ratio > edges[2]) return 2;
+    if (ratio >= edges[3]) return 3;
+    return ratio >= edges[4] ? 4 : 5;
 }
 
 /** Kick and drill are slow by design, an estimate was never measured, and a lap in doubt may be miscounted. */

@@ -1,12 +1,12 @@
 /** Tells whether a swim was a plan being swum, and ties the two together. */
 import { union } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import type { FollowedPlan } from '../../models/followedPlan';
 import type { Repeat } from '../../models/session';
 import type { Lap, Swim } from '../../models/swim';
 import { dayOfSwim } from '../../utils/days';
 import { withOptional } from '../corrections/marks';
 import { distanceOf } from '../metrics/totals';
+import { distanceIn } from '../session/blocks';
 import { repeatsOf } from '../session/reading/repeats';
 import { isPlannedDistance, isPlannedStroke, type Pair, pairRepeats } from './pairRepeats';
 
@@ -20,8 +20,6 @@ const ENOUGH = [
 const ONE_PIECE = 0.7;
 const TOTAL_TOLERANCE = 0.05;
 const SAME_PACE = 0.06;
-
-const distanceIn = (repeats: readonly { distance: number }[]) => sumBy(repeats, ({ distance }) => distance);
 
 /** Repeats that weren't planned, but are just like the main set's work. */
 function moreOfTheSame(pairs: readonly Pair[], repeats: readonly Repeat[]): Repeat[] {

@@ -5,7 +5,7 @@ import type { Line } from '../../models/session';
 import type { Pool } from '../../models/swim';
 import type { PeriodSlice, Totals, WorkoutDetail } from '../../models/views';
 import { type Day, dayOfSwim, type DayRange } from '../../utils/days';
-import { thirds } from '../insights/pacing';
+import { thirds } from '../insights/times';
 import type { TimedOuting } from './setHistory';
 import { AVERAGES, byPeriod, totalOf, totalsOf } from './trends';
 

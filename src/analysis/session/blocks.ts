@@ -2,7 +2,7 @@
 import { sumBy } from 'es-toolkit/math';
 import type { Block, Repeat, SwumBlock } from '../../models/session';
 import type { Lap, Pool } from '../../models/swim';
-import { runsOf } from '../../utils/lists';
+import { joined, type NonEmpty, runsOf } from '../../utils/lists';
 import { median } from '../../utils/maths';
 import { paceOf } from '../metrics/totals';
 
@@ -11,11 +11,15 @@ export function mainSetOf<B extends Block>(blocks: readonly B[]): B[] {
     return blocks.filter((block) => block.part === 'main');
 }
 
+export function repeatsIn(blocks: readonly SwumBlock[]): readonly Repeat[] {
+    return blocks.length === 1
+        ? (blocks[0] as SwumBlock).repeats
+        : joined(blocks.map((block) => block.repeats));
+}
+
 /** The repeats of some blocks, without the easy swims between. */
 export function workOf(blocks: readonly SwumBlock[]): Repeat[] {
-    const work: Repeat[] = [];
-    blocks.forEach(({ repeats }) => repeats.forEach((repeat) => repeat.easy || work.push(repeat)));
-    return work;
+    return repeatsIn(blocks).filter((repeat) => !repeat.easy);
 }
 
 export function lapsOf(repeats: readonly Repeat[]): Repeat['swum'] {
@@ -24,20 +28,34 @@ export function lapsOf(repeats: readonly Repeat[]): Repeat['swum'] {
     return laps;
 }
 
-const areAlike = (a: Repeat, b: Repeat) =>
-    a.distance === b.distance && a.stroke === b.stroke && a.swum[0]?.kit?.join() === b.swum[0]?.kit?.join();
-const distanceIn = (alike: readonly Repeat[]) => alike.length * (alike[0]?.distance ?? 0);
+export function distanceIn(swims: readonly { distance: number }[]): number {
+    return swims.reduce((sum, swim) => sum + swim.distance, 0);
+}
+
+export function timeIn(swims: readonly { timeSec: number }[]): number {
+    return swims.reduce((sum, swim) => sum + swim.timeSec, 0);
+}
+
+export function haveOneKit(a: Repeat, b: Repeat): boolean {
+    const { kit } = a.swum[0] as Lap;
+    const other = (b.swum[0] as Lap).kit;
+    return kit === other || kit?.join() === other?.join();
+}
 
 /** Trusted work of one distance and stroke, such as the 300s of a ladder. The most swum come first. */
-export function alikeRepeats(blocks: readonly SwumBlock[]): Repeat[][] {
-    const groups: Repeat[][] = [];
-    workOf(blocks).forEach((repeat) => {
-        if (!repeat.trusted) return;
-        const group = groups.find((like) => areAlike(like[0] as Repeat, repeat));
+export function alikeRepeats(blocks: readonly SwumBlock[], shortest = 0): Repeat[][] {
+    const groups: NonEmpty<Repeat>[] = [];
+    repeatsIn(blocks).forEach((repeat) => {
+        const { distance, stroke } = repeat;
+        if (distance < shortest || !repeat.trusted || repeat.easy) return;
+        const group = groups.find(
+            ({ 0: first }) =>
+                first.distance === distance && first.stroke === stroke && haveOneKit(first, repeat),
+        );
         if (group) group.push(repeat);
         else groups.push([repeat]);
     });
-    return groups.sort((a, b) => distanceIn(b) - distanceIn(a));
+    return groups.sort((a, b) => b.length * b[0].distance - a.length * a[0].distance);
 }
 
 export function roundsOf({ repeats }: SwumBlock): Repeat[][] {

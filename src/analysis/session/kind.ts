@@ -14,7 +14,7 @@ interface Context {
     /** Null where there is none that can be relied on. */
     referenceSecPer100M: number | null;
     usualMetres: number | null;
-    /** The swimmer's usual freestyle pace. Only asked for where a day might be a recovery. */
+    /** The swimmer's usual freestyle pace in this pool. Only asked for where a day might be a recovery. */
     usualSecPer100M?(): number | undefined;
     /** Of the plan that the swim followed. It settles what the laps leave open, and never overrules them. */
     goal?: PlanGoal;
@@ -35,7 +35,15 @@ const SPRINT = {
 const LEAST_WORK = { threshold: 400, endurance: 600, enduranceByDistanceAlone: 1000 };
 const LONG_REPEAT = 200;
 
-const RECOVERY = { ofUsual: 0.85, mostWithNoUsual: 1500, slower: 1.04 };
+const RECOVERY = { ofUsual: 0.7, usualIfUnknown: 1900, slower: 1.07 };
+const LOOSENER = {
+    ofUsual: 0.45,
+    short: 1000,
+    ofUsualIfShort: 0.65,
+    quickest: 0.96,
+    quickestLength: 0.82,
+    shortest: 50,
+};
 
 /** The paces to beat for a sprint, with and without a long rest or an easy swim after it. */
 interface SprintPaces {
@@ -61,35 +69,55 @@ function tally(
     let previousRestSec = 0;
     work.forEach(({ distance, stroke, timeSec, restSec, trusted, swum }) => {
         sums.all += distance;
-        if (isTechniqueWork(stroke)) sums.technique += distance;
+        const isTechnique = stroke !== 'free' && isTechniqueWork(stroke);
+        if (isTechnique) sums.technique += distance;
         if (stroke === 'free') sums.freestyle += distance;
         if (distance >= LONG_REPEAT) sums.long += distance;
         const isRested =
             hasEasySwims || Math.max(restSec ?? 0, previousRestSec) >= timeSec * SPRINT.restPerSwim;
         previousRestSec = restSec ?? 0;
-        if (!trusted || swum[0]?.kit || isTechniqueWork(stroke)) return;
+        if (!trusted || swum[0]?.kit || isTechnique) return;
 
-        const pace = pacePer100(timeSec, distance);
+        const pace = (timeSec * 100) / distance;
         if (distance <= SPRINT.longest && pace < (isRested ? sprintPaces.rested : sprintPaces.unrested))
             sums.sprint += distance;
         if (!reference) return;
         const zone = zoneOf(pace, reference);
-        sums[zone === 1 ? 'easy' : zone === 2 ? 'steady' : 'hard'] += distance;
+        if (zone === 1) sums.easy += distance;
+        else if (zone === 2) sums.steady += distance;
+        else sums.hard += distance;
     });
     return sums;
 }
 
-/** A quick reference puts ordinary swimming in Z1, so an easy day must also be short and slow for this swimmer. */
+/** Half a usual swim with nothing quick in it, or else a shorter one in Z1 that is slow for this swimmer too. */
 function isLighterThanUsual(
     blocks: readonly SwumBlock[],
+    isInZone1: boolean,
     { pool, usualMetres, usualSecPer100M }: Context,
 ): boolean {
-    const short = usualMetres
-        ? fromMetres(usualMetres, pool.unit) * RECOVERY.ofUsual
-        : RECOVERY.mostWithNoUsual;
-    if (sumBy(blocks, lineDistance) > short) return false;
-    const usualPace = fromMetricPace(usualSecPer100M?.() ?? 0, pool.unit);
-    return (workPaceOf(mainSetOf(blocks), pool) ?? 0) >= usualPace * RECOVERY.slower;
+    const distance = sumBy(blocks, lineDistance);
+    const share = distance / (usualMetres ? fromMetres(usualMetres, pool.unit) : RECOVERY.usualIfUnknown);
+    const isALoosener =
+        usualMetres !== null &&
+        share <= (distance <= LOOSENER.short ? LOOSENER.ofUsualIfShort : LOOSENER.ofUsual);
+    if (!isALoosener && !(isInZone1 && share <= RECOVERY.ofUsual)) return false;
+    const usual = usualSecPer100M ? usualSecPer100M() : 0;
+    if (usual === undefined) return isInZone1 && isALoosener;
+    const usualPace = fromMetricPace(usual, pool.unit);
+    if (!isALoosener && (workPaceOf(mainSetOf(blocks), pool) ?? 0) < usualPace * RECOVERY.slower)
+        return false;
+    return workOf(blocks).every(
+        ({ distance, timeSec, stroke, trusted }) =>
+            !trusted ||
+            pacePer100(timeSec, distance) >=
+                usualPace *
+                    (distance < LOOSENER.shortest
+                        ? LOOSENER.quickestLength
+                        : stroke === 'free' && distance < LONG_REPEAT
+                          ? LOOSENER.quickest
+                          : 1),
+    );
 }
 
 /** Null where the data can't tell. */
@@ -116,9 +144,13 @@ export function kindOf(blocks: readonly SwumBlock[], context: Context): SessionK
     if (goal === 'recovery' || goal === 'technique') return goal;
 
     // A slow zone shows an easy effort only in freestyle: hard breaststroke is slow too.
-    if (work.freestyle >= most) {
-        if (work.easy >= work.all * SHARE.recovery && isLighterThanUsual(blocks, context)) return 'recovery';
-        if (work.easy + work.steady >= most && work.all >= LEAST_WORK.endurance) return 'endurance';
-    }
+    if (
+        work.freestyle * 3 >= work.all &&
+        work.easy + work.steady >= most &&
+        isLighterThanUsual(blocks, work.easy >= work.all * SHARE.recovery, context)
+    )
+        return 'recovery';
+    if (work.freestyle >= most && work.easy + work.steady >= most && work.all >= LEAST_WORK.endurance)
+        return 'endurance';
     return work.long >= most && work.all >= LEAST_WORK.enduranceByDistanceAlone ? 'endurance' : null;
 }

@@ -86,7 +86,9 @@ function stepBetween({ steps, rounds }: Line): Step | null {
     if (!first || !second || !last) return null;
     if (rounds > 1) {
         const isWorkAndEasy = steps.length === 2 && first.reps === 1 && last.reps === 1;
-        return (last.easy ? isWorkAndEasy : last.between) ? last : null;
+        return (last.easy && isWorkAndEasy) || (last.between && (!last.easy || last.reps > 1 || rounds === 2))
+            ? last
+            : null;
     }
     if (second.between) return second;
     const alternates = steps.every((step, index) =>
@@ -133,7 +135,8 @@ export function nameLine(line: Line): string {
 
 /** The whole line: "8 × 200 free on 3:30". */
 export function writeLine(line: Line): string {
-    return spaced(nameLine(line), line.sendOffSec === undefined ? '' : `on ${formatClock(line.sendOffSec)}`);
+    if (line.sendOffSec === undefined) return nameLine(line);
+    return `${nameLine(line)}${line.fast ? ',' : ''} on ${formatClock(line.sendOffSec)}`;
 }
 
 function nameWithin(lines: readonly Line[], longest: number): string {

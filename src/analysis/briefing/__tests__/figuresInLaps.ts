@@ -44,22 +44,20 @@ export function figuresInLaps({ swim, analysis }) {
     const repeats = blocks.flatMap((block) => block.repeats);
     const within = ({ first, last }) =>
         repeats.filter(({ laps }) => laps.first >= first && laps.last <= last);
-    const swum = [timeOf(swim.laps), ...repeats.map(({ swum: laps }) => timeOf(laps))];
+    const swum = [
+        timeOf(swim.laps),
+        ...swim.laps.map(({ timeSec }) => timeSec),
+        ...repeats.map(({ swum: laps }) => timeOf(laps)),
+    ];
     const averages = [];
     const paces = repeats.flatMap((repeat) => [paceOf([repeat]), paceOfAll({ ...swim, laps: repeat.swum })]);
     if (swim.totalsOnly) paces.push(paceOfAll(swim));
     const rests = blocks.map(({ sendOffSec }) => sendOffSec);
     const gaps = [];
 
-    // The main set's core is some of its lines, and a swim with no pattern is about its middle or all of it.
+    // A briefing is about the main set, or all of a swim that has none.
     const main = blocks.filter(({ part }) => part === 'main');
-    const cores = main.reduce((sets, block) => [...sets, ...sets.map((set) => [...set, block])], [[]]);
-    for (const set of [
-        ...cores,
-        ...blocks.map((block) => [block]),
-        blocks,
-        blocks.filter(({ part }) => part === 'other'),
-    ]) {
+    for (const set of [main, blocks]) {
         const all = set.flatMap((block) => block.repeats);
         averages.push(paceOf(all.filter(counts)));
         for (const isWork of [counts, ({ easy }) => !easy]) {
@@ -75,7 +73,12 @@ export function figuresInLaps({ swim, analysis }) {
     }
 
     for (const fact of everyObjectIn([analysis.insights, analysis.briefing.subject])) {
-        if (fact.toldBy) {
+        if (fact.toldBy && fact.swims) {
+            const cited = fact.swims.map(({ lap }) => repeats.find(({ laps }) => laps.first === lap));
+            expect(cited.filter(counts).map(({ distance }) => distance)).toEqual(
+                fact.swims.map(({ distance }) => distance),
+            );
+        } else if (fact.toldBy) {
             const cited = fact.laps.map((first) => repeats.find(({ laps }) => laps.first === first));
             const times = cited
                 .filter((repeat) => counts(repeat) && repeat.distance === fact.distance)
@@ -83,9 +86,9 @@ export function figuresInLaps({ swim, analysis }) {
             expect(times).toHaveLength(cited.length);
             const left = [...times];
             const groups = (fact.groups ?? []).map((size) => left.splice(0, size));
-            averages.push(mean(times), ...endsOf(times), ...endsOf(times.slice(0, -1)));
-            for (const told of [groups, groups.filter(({ length }) => length > 2)])
-                averages.push(mean(told.map((group) => group[0])), mean(told.map((group) => group.at(-1))));
+            averages.push(mean(times), ...endsOf(times), ...groups.map(mean));
+            const told = groups.filter(({ length }) => length > 1);
+            averages.push(mean(told.map((group) => group[0])), mean(told.map((group) => group.at(-1))));
             gaps.push(
                 tenths(Math.max(...times)) - tenths(Math.min(...times)),
                 Math.ceil(Math.max(...times) - Math.min(...times) - 0.05),
@@ -95,34 +98,10 @@ export function figuresInLaps({ swim, analysis }) {
             const [long] = within(fact.laps);
             swum.push(...stretchesOf(long, fact.splitDistance), ...stretchesOf(long, fact.halfDistance));
         }
-        if (fact.rungs) {
-            const swims = within(fact.laps).filter(
-                (repeat) => counts(repeat) && repeat.stroke === fact.stroke,
-            );
-            for (const { distance, reps } of fact.rungs) {
-                const like = swims.filter((repeat) => repeat.distance === distance);
-                if (fact.trend === 'quickened')
-                    averages.push(paceOf(like.slice(0, reps)), paceOf(like.slice(-reps)));
-                else averages.push(paceOf(like));
-            }
-        }
         if (fact.kind === 'round_times') {
             const work = within(fact.laps).filter(counts);
             const size = work.length / fact.times.length;
             swum.push(...fact.times.map((_, round) => timeOf(work.slice(round * size, (round + 1) * size))));
-        }
-        if (fact.scope === 'thread' && fact.paceSec) {
-            const long = repeats.filter(
-                (repeat) => counts(repeat) && repeat.stroke === fact.key.stroke && repeat.distance >= 150,
-            );
-            const size = sum(fact.lines[0].steps.map(({ reps }) => reps));
-            averages.push(...long.map((_, first) => paceOf(long.slice(first, first + size))));
-        }
-        if (fact.pairs) {
-            const work = within(fact.laps).filter(counts);
-            gaps.push(
-                Math.abs(timeOf(work.slice(0, fact.pairs.length)) - timeOf(work.slice(-fact.pairs.length))),
-            );
         }
         if (fact.kind === 'sound_lengths') {
             const lengths = within(fact.laps).flatMap(lengthsOf);

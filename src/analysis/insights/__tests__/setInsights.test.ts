@@ -90,16 +90,16 @@ describe('the main set', () => {
 describe('several distances', () => {
     test('held at one pace', () => {
         expect(brief(sessionOf(rungs([200, 166], [400, 333], [600, 494], [800, 663]))).headline).toBe(
-            '2,000 m of freestyle held at one pace',
+            '2,000 m of freestyle at 1:22 to 1:23 per 100',
         );
     });
 
-    test('a claim of one pace leaves out by name the swims that it doesn’t cover', () => {
+    test('a pyramid that came back level says so, rung by rung', () => {
         const { headline, paragraph } = brief(
             swimOf(rungs([50, 39], [100, 87], [150, 131], [200, 175], [150, 131], [100, 88], [50, 39])),
         );
-        expect(headline).toBe('The 100s, 150s and 200 held at one pace');
-        expect(paragraph).toContain('the 100s, 150s and 200 averaged between 1:27 and 1:28 per 100');
+        expect(headline).toBe('A pyramid, with the pace held to the end');
+        expect(paragraph).toContain('the 150s in 2:11 and 2:11, the 100s in 1:27 and 1:28');
     });
 
     test('quicker at every step', () => {
@@ -112,7 +112,7 @@ describe('several distances', () => {
         const { paragraph, nextStep } = brief(
             swimOf(rungs([100, 90], [200, 184], [300, 282], [200, 192], [100, 94])),
         );
-        expect(paragraph).toContain('12 s slower in all than the way out, with the 200 in 3:12 against 3:04');
+        expect(paragraph).toContain('The way back was slower than the way out: the 200s in 3:04 and 3:12');
         expect(nextStep).toMatch(/Begin easier/);
     });
 

@@ -5,18 +5,24 @@ const again = (count, text) => Array(count).fill(text).join(' ');
 const session = (main) => `500@112 ${main} 150@125`;
 
 describe('flaws', () => {
+    test('a lone lap is never written as a distance that was only guessed', () => {
+        expect(
+            boardOf('400@100r270 50breast@193r12 2x75mixed@96r9 100@87r18 25breast@157').join(),
+        ).not.toContain('100 breast');
+    });
+
     test.each([
-        ['a length too many, in the right time', '3x200@90 225@80 4x200@90'],
-        ['a length too few, at the right pace', '3x200@90 175@90 4x200@90'],
-        ['a repeat cut in two', '3x200@90 150@90 50@88 4x200@90'],
-    ])('%s breaks no pattern, and its time is not quoted', (_, laps) => {
+        ['a length too many, in the right time', '3x200@90 225@80 4x200@90', false],
+        ['a length too few, at the right pace', '3x200@90 175@90 4x200@90', false],
+        ['a repeat cut in two', '3x200@90 150@90 50@88 4x200@90', true],
+    ])('%s breaks no pattern', (_, laps, isQuoted) => {
         const [main] = mainOf(session(laps));
         expect(mainText(session(laps))).toBe('8 × 200 free');
         expect(main.repeats.map(({ trusted }) => trusted)).toEqual([
             true,
             true,
             true,
-            false,
+            isQuoted,
             true,
             true,
             true,

@@ -32,8 +32,14 @@ test('without a reference, only distance, or speed against the rest of the swim,
 });
 
 test('Z1 is no recovery for someone who usually swims at that pace', () => {
-    expect(kindFor('200@135 4x200@122r20', { usualSecPer100M: () => 121 })).toBe('endurance');
-    expect(kindFor('200@135 4x200@122r20', { usualSecPer100M: () => 110 })).toBe('recovery');
+    expect(kindFor('200@135 6x200@122r20', { usualSecPer100M: () => 121 })).toBe('endurance');
+    expect(kindFor('200@135 6x200@122r20', { usualSecPer100M: () => 110 })).toBe('recovery');
+});
+
+test('half a usual swim is a recovery at the usual pace too, unless it has sprints', () => {
+    const context = { usualSecPer100M: () => 121 };
+    expect(kindFor('100@135 4x200@122r20', context)).toBe('recovery');
+    expect(kindFor('100@135 4x200@122r20 4x25fly@90', context)).not.toBe('recovery');
 });
 
 test('slow breaststroke, estimates and kit say nothing of effort', () => {

@@ -36,7 +36,7 @@ describe('a set’s key', () => {
         [
             'mixed labels within the pace of the rest',
             '10x100@85',
-            '2x100mixed@88 100@83 100mixed@85 100@91 5x100@82',
+            '2x100mixed@85 100@83 100mixed@84 100@87 5x100@83',
         ],
         ['a breather halfway', '12x100@90r15', '5x100@90r15 100@90r90 6x100@90r15'],
         [

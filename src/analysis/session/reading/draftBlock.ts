@@ -3,10 +3,18 @@ import { sumBy } from 'es-toolkit/math';
 import type { Line, Step } from '../../../models/session';
 import { isTechniqueWork, MEDLEY_ORDER } from '../../../models/swim';
 import { runsOf } from '../../../utils/lists';
+import { roundFloatError } from '../../../utils/maths';
+import { lengthCountOf } from '../../metrics/totals';
 import { lineOf, withLikeStepsJoined } from '../lines';
-import { isEasyBeside, markEasyAmong, markEasyInRounds, periodOfEasySwims } from './easySwims';
+import {
+    isEasyBeside,
+    markEasyAmong,
+    markEasyInRounds,
+    markEasyInSteps,
+    periodOfEasySwims,
+} from './easySwims';
 import type { Pattern } from './findPatterns';
-import { meanOf, type MeasuredRepeat } from './repeats';
+import type { MeasuredRepeat } from './repeats';
 import { sendOffOf } from './sendOff';
 import { isInMedleyOrder, labelsComeEvery, mendStrayLabels, strokesOf, usualStrokeOf } from './strayLabels';
 
@@ -16,12 +24,6 @@ export interface Draft {
     repeats: MeasuredRepeat[];
     /** The repeats that are not easy. */
     work: MeasuredRepeat[];
-    /** Of all of it, in the pool's unit. */
-    distance: number;
-    /** Of its work. */
-    ease: number;
-    /** It is all kick and drill. */
-    isTechnique: boolean;
 }
 
 const MOST_NAMED_STROKES = 5;
@@ -35,13 +37,13 @@ interface StepGroup {
 /** In "3 × (100 free, 100 breast, 300)", two neighbours keep their own strokes in every round. */
 function isOwnStroke(repeats: readonly MeasuredRepeat[], place: number, period: number): boolean {
     const { stroke, lengthCount } = repeats[place] as MeasuredRepeat;
-    const before = repeats[place - 1]?.stroke;
+    const before = (repeats[place - 1] as MeasuredRepeat).stroke;
     const isBetween = place > (repeats.length % period || period);
     if (stroke === before || period === repeats.length || isBetween) return false;
     const isPair =
         (place < 2 || repeats[place - 2]?.lengthCount !== lengthCount) &&
         (place + 1 === period || repeats[place + 1]?.lengthCount !== lengthCount);
-    const partsDrillFromSwimming = isTechniqueWork(stroke) || isTechniqueWork(before ?? 'free');
+    const partsDrillFromSwimming = isTechniqueWork(stroke) || isTechniqueWork(before);
     return (
         (isPair || partsDrillFromSwimming) &&
         repeats.every(
@@ -113,11 +115,15 @@ function sameStrokeGroups(work: MeasuredRepeat[], steps: readonly StepGroup[]): 
     return changesByRound ? byRound : byStep;
 }
 
+/** With no pattern to bear a recount out, a swim is written as it was recorded. */
 function loneDraft(repeats: MeasuredRepeat[]): Draft {
-    const { distance, stroke, ease, swum } = repeats[0] as MeasuredRepeat;
+    const lone = repeats[0] as MeasuredRepeat;
+    if (!lone.trusted && !lone.swum.some(({ doubted, statedMetres }) => doubted ?? statedMetres))
+        lone.distance = roundFloatError((lone.distance * lengthCountOf(lone.swum)) / lone.lengthCount);
+    const { distance, stroke, swum } = repeats[0] as MeasuredRepeat;
     const line: Line = { shape: 'single', rounds: 1, steps: [{ reps: 1, distance }], strokes: [stroke] };
     if (swum[0].kit) line.kit = [...swum[0].kit];
-    return { line, repeats, work: repeats, distance, ease, isTechnique: isTechniqueWork(stroke) };
+    return { line, repeats, work: repeats };
 }
 
 const workIn = (repeats: MeasuredRepeat[]) =>
@@ -130,29 +136,19 @@ export function draftOfLine(line: Line, repeats: MeasuredRepeat[], work = workIn
     const kit = work[0]?.swum[0].kit;
     if (kit && work.every(({ swum }) => swum[0].kit?.join() === kit.join())) line.kit = [...kit];
 
-    let distance = 0;
-    let drills = 0;
-    for (let index = 0; index < repeats.length; index++) {
-        const repeat = repeats[index] as MeasuredRepeat;
-        distance += repeat.distance;
-        if (repeat.isTechnique && !repeat.easy) drills++;
-    }
-    const isTechnique = drills === work.length;
-    // Beside swimming, drills and kick say little of effort.
-    const telling = drills === 0 || isTechnique ? work : work.filter((repeat) => !repeat.isTechnique);
-    return { line, repeats, work, distance, ease: meanOf(telling, 'ease'), isTechnique };
+    return { line, repeats, work };
 }
 
 /** Rungs, each but perhaps the last followed by the same swims. */
-function spacedDraftOf(repeats: MeasuredRepeat[], period: number, sessionEase: number): Draft {
-    const rungs = repeats.filter((_, index) => index % period === 0);
-    const between = repeats.filter((_, index) => index % period > 0);
+function spacedDraftOf(repeats: MeasuredRepeat[], runs: MeasuredRepeat[][], sessionEase: number): Draft {
+    const rungs = runs.filter((_, index) => index % 2 === 0).flat();
+    const between = runs.filter((_, index) => index % 2 > 0).flat();
     [rungs, between].forEach(mendStrayLabels);
     if (isEasyBeside(between, rungs, sessionEase)) for (const repeat of between) repeat.easy = true;
 
-    const step = stepBetween({ reps: period - 1, repeats: between });
-    const steps = rungs.flatMap(({ distance }, index) =>
-        index * period + 1 < repeats.length ? [{ reps: 1, distance }, step] : { reps: 1, distance },
+    const step = stepBetween({ reps: runs[1]?.length ?? 0, repeats: between });
+    const steps = runs.map((run, index) =>
+        index % 2 > 0 ? step : { reps: run.length, distance: run[0]?.distance ?? 0 },
     );
     return draftOfLine(lineOf(steps, strokesOf(rungs)), repeats);
 }
@@ -162,8 +158,9 @@ export function draftOf(pattern: Pattern, sessionEase: number): Draft {
     const { repeats } = pattern;
     if (repeats.length === 1) return loneDraft(repeats);
     let { shape, period = repeats.length } = pattern;
-    if (shape === 'ladder' && period < repeats.length) return spacedDraftOf(repeats, period, sessionEase);
+    if (pattern.runs) return spacedDraftOf(repeats, pattern.runs, sessionEase);
     if (shape === 'rounds') markEasyInRounds(pattern, sessionEase);
+    if (shape === 'ladder' && repeats.length > 6) markEasyInSteps(repeats, sessionEase);
     if (shape === 'repeats') {
         mendStrayLabels(repeats);
         if (!isInMedleyOrder(repeats)) markEasyAmong(repeats, sessionEase);

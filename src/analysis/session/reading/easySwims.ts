@@ -1,6 +1,7 @@
 /** Tells the easy swims of a pattern from its work. */
 import { minBy } from 'es-toolkit/array';
 import { isTechniqueWork } from '../../../models/swim';
+import { runsOf } from '../../../utils/lists';
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
 import { strokesOf, usualStrokeOf } from './strayLabels';
@@ -12,6 +13,12 @@ type Group = readonly MeasuredRepeat[];
  * slow for the session too, or any steady swim beside a sprint would be easy.
  */
 const EASY = { slower: 0.1, inAnotherStroke: 0.18, byTheClock: 0.08, thanSession: 0.02 };
+
+/** From this pace on, times vary as widely with no change of aim. */
+const LEARNER_EASE = Math.log(1.4);
+
+/** A long mixed swim may be a medley, which is slow without being easy. */
+const MEDLEY = { from: 200, thanSession: 0.11 };
 const FAST_AND_EASY = { leastRepeats: 5, leastGap: 0.06, leastChanges: 3 };
 
 export function isEasyBeside(group: Group, work: Group, sessionEase: number): boolean {
@@ -19,7 +26,11 @@ export function isEasyBeside(group: Group, work: Group, sessionEase: number): bo
     const workStroke = work[0]?.stroke ?? 'free';
     const ease = meanOf(group, 'ease');
     if (
-        ease < sessionEase + EASY.thanSession ||
+        ease <
+            sessionEase +
+                (stroke === 'mixed' && (group[0]?.distance ?? 0) >= MEDLEY.from
+                    ? MEDLEY.thanSession
+                    : EASY.thanSession) ||
         stroke === 'fly' ||
         isTechniqueWork(stroke) ||
         isTechniqueWork(workStroke)
@@ -29,8 +40,10 @@ export function isEasyBeside(group: Group, work: Group, sessionEase: number): bo
         (repeat) => repeat.stroke === 'free' || repeat.stroke === 'mixed' || repeat.stroke === workStroke,
     );
     return (
-        ease - meanOf(work, 'ease') >= (isComparable ? EASY.slower : EASY.inAnotherStroke) &&
-        (meanOf(group, 'logPace') - meanOf(work, 'logPace') >= EASY.byTheClock ||
+        ease - meanOf(work, 'ease') >=
+            (isComparable && sessionEase < LEARNER_EASE ? EASY.slower : EASY.inAnotherStroke) &&
+        (meanOf(group, 'logPace') - meanOf(work, 'logPace') >=
+            EASY.byTheClock * (stroke === 'mixed' && workStroke === 'free' ? 1.6 : 1) ||
             (stroke === 'free' && workStroke !== 'free'))
     );
 }
@@ -53,13 +66,24 @@ export function markEasyInRounds({ repeats, period = 1 }: Pattern, sessionEase: 
     });
 }
 
+/** In a ladder of repeats, an easy swim may have the distance of the step beside it. */
+export function markEasyInSteps(repeats: Group, sessionEase: number): void {
+    for (const step of runsOf(repeats, (a, b) => a.lengthCount === b.lengthCount)) {
+        const work = step.slice(1, -1);
+        for (const edge of work.length > 1 ? [step[0], step[step.length - 1] as MeasuredRepeat] : [])
+            if (edge.stroke === work[0]?.stroke && isEasyBeside([edge], work, sessionEase + EASY.slower))
+                edge.easy = true;
+    }
+}
+
 /** Recovery is swum on the front or the back, or in the work's own stroke. A beginner's slow breaststroke is none. */
 function isPlainlyRecovery(easy: Group, fast: Group): boolean {
     const recoveryStrokes = ['free', 'mixed', 'back', usualStrokeOf(fast)];
     return (
         strokesOf(fast).length <= 2 &&
-        easy.every(({ stroke }) => recoveryStrokes.includes(stroke)) &&
-        meanOf(easy, 'logPace') - meanOf(fast, 'logPace') >= EASY.slower
+        easy.filter(({ stroke }) => !recoveryStrokes.includes(stroke)).length * 3 <= easy.length &&
+        meanOf(easy, 'logPace') - meanOf(fast, 'logPace') >= EASY.slower &&
+        fast.every(({ logPace }) => easy.every((other) => other.logPace > logPace + EASY.thanSession))
     );
 }
 
@@ -84,7 +108,16 @@ export function markEasyAmong(repeats: Group, sessionEase: number): void {
     }
     if (firstEasy === Infinity) return;
 
-    const areSlow = repeats.map(({ ease }) => ease >= firstEasy);
+    // One swim in another stroke is no work if it took as long as the easy ones.
+    const easyPace = Math.min(
+        ...repeats.filter(({ ease }) => ease >= firstEasy).map(({ logPace }) => logPace),
+    );
+    const areSlow = repeats.map(
+        ({ ease, logPace, stroke }) =>
+            ease >= firstEasy ||
+            (logPace > easyPace - EASY.byTheClock / 2 &&
+                repeats.filter((other) => other.stroke === stroke).length === 1),
+    );
     const easy = repeats.filter((_, index) => areSlow[index]);
     const fast = repeats.filter((_, index) => !areSlow[index]);
     const changes = areSlow.filter((isSlow, index) => index > 0 && isSlow !== areSlow[index - 1]).length;
@@ -100,7 +133,9 @@ export function markEasyAmong(repeats: Group, sessionEase: number): void {
     );
     if (!isRegular && widest < EASY.slower) return;
 
-    const isByTurns = changes === repeats.length - 1;
+    const isByTurns =
+        changes === repeats.length - 1 &&
+        meanOf(easy, 'logPace') - meanOf(fast, 'logPace') >= EASY.byTheClock / 2;
     if ((isByTurns || isPlainlyRecovery(easy, fast)) && isEasyBeside(easy, fast, sessionEase))
         for (const repeat of easy) repeat.easy = true;
 }

@@ -1,77 +1,69 @@
-/** Finds the cheapest way to write a run of repeats, by dynamic programming over their distances. */
+/** Writes a set in as few lines as it can: from each line's start, the pattern that goes furthest. */
 import type { Shape } from '../../../models/session';
-import type { Pool } from '../../../models/swim';
-import { exactPlace, type Place, repeatAt } from './fit';
-import { offerLadders } from './ladders';
+import { runsOf } from '../../../utils/lists';
+import { ladderAt, spacedAt, stepsAt } from './ladders';
 import type { MeasuredRepeat } from './repeats';
-import { offerRepeats, offerRounds, periodsOf } from './rounds';
-import { COST, offer, type Search } from './search';
-import { offerSpacedRungs } from './spacedRungs';
+import { roundsAt } from './rounds';
+import { keepsTheSwimmersWord } from './rows';
+import { plain, splitRepeats } from './splitRepeats';
 
 export interface Pattern {
     shape: Shape;
     repeats: MeasuredRepeat[];
-    /** How many repeats make a round, or a rung with what follows it. Without it they are all one round. */
+    /** How many repeats make a round. Without it they are all one round. */
     period?: number;
+    /** Of a ladder with the same swims between its rungs: the rungs and those swims by turns. */
+    runs?: MeasuredRepeat[][];
 }
 
-function newSearch(repeats: readonly MeasuredRepeat[]): Search {
-    const lengthCounts: number[] = [];
-    const nextChanges: number[] = [];
-    const costs = [0];
-    const endings = [undefined];
-    for (let index = 1; index <= repeats.length; index++) {
-        const { lengthCount } = repeats[index - 1] as MeasuredRepeat;
-        lengthCounts.push(lengthCount);
-        costs.push(Infinity);
-        endings.push(undefined);
-        if (repeats[index]?.lengthCount !== lengthCount)
-            while (nextChanges.length < index) nextChanges.push(index);
-    }
-    return { recorded: repeats.map(exactPlace), lengthCounts, nextChanges, costs, endings };
+/** A set's repeats by their distances. */
+export interface Distances {
+    repeats: readonly MeasuredRepeat[];
+    counts: readonly number[];
+    /** By index: where the distance next changes. */
+    ends: readonly number[];
 }
 
-/** Offers every pattern that starts within a run of one distance. */
-function offerFromRun(search: Search, first: number, end: number): void {
-    const { costs, endings, recorded } = search;
-    const { single } = COST;
-    const periods = periodsOf(search, end);
-    for (let start = first; start < end; start++) {
-        const cost = costs[start] ?? 0;
-        if (cost + single < (costs[start + 1] ?? 0))
-            offer(search, cost + single, 'single', [recorded[start] as Place]);
-        // Within a run, repeats start afresh only where another pattern has taken its first swims.
-        const shape = endings[start]?.shape;
-        if (start === first || (shape !== 'repeats' && shape !== 'single') || cost < (costs[start - 1] ?? 0))
-            offerRepeats(search, start);
-        for (let index = 0; index < periods.length; index++) {
-            const period = periods[index] ?? 0;
-            if (start + period > end) offerRounds(search, start, period);
-        }
-    }
-    offerLadders(search, end - 1);
-    offerSpacedRungs(search, end - 1);
-}
+const longer = (a: Pattern | null, b: Pattern | null) =>
+    b && (!a || b.repeats.length > a.repeats.length) ? b : a;
 
-/** The patterns cover the repeats, in order. */
-export function findPatterns(repeats: readonly MeasuredRepeat[], pool: Pool): Pattern[] {
-    const search = newSearch(repeats);
-    for (let first = 0; first < repeats.length;) {
-        const end = search.nextChanges[first] ?? repeats.length;
-        offerFromRun(search, first, end);
-        first = end;
-    }
+/** By their distances alone. It stops short at more than `most` patterns. */
+export function roughPatterns(repeats: MeasuredRepeat[], most = Infinity): Pattern[] {
+    const first = (repeats[0] as MeasuredRepeat).lengthCount;
+    if (repeats.every(({ lengthCount }) => lengthCount === first)) return [plain(repeats)];
+    const counts = repeats.map(({ lengthCount }) => lengthCount);
+    const ends = counts.slice();
+    counts.reduceRight(
+        (end, count, index) => (ends[index] = count === counts[end - 1] ? end : index + 1),
+        counts.length,
+    );
 
+    const distances = { repeats, counts, ends };
     const patterns: Pattern[] = [];
-    for (let writing = search.endings[repeats.length]; writing;) {
-        const { shape, period, places, count } = writing;
-        const swum: MeasuredRepeat[] = [];
-        for (let index = 0; index < count; index++) {
-            const place = places[index] as Place;
-            swum.push(place.cost > 0 ? repeatAt(place, repeats, pool) : place.like);
-        }
-        patterns.push({ shape, repeats: swum, period: shape === 'repeats' ? count : period });
-        writing = search.endings[places[0]?.start ?? 0];
+    for (let start = 0; start < repeats.length && patterns.length <= most;) {
+        const end = ends[start] as number;
+        const hasThreeRuns = end < repeats.length && (ends[end] as number) < repeats.length;
+        const found =
+            hasThreeRuns &&
+            longer(
+                longer(roundsAt(distances, start), ladderAt(distances, start)),
+                longer(spacedAt(distances, start), stepsAt(distances, start)),
+            );
+        const pattern: Pattern = found || plain(repeats.slice(start, end));
+        patterns.push(pattern);
+        start += pattern.repeats.length;
     }
-    return patterns.reverse();
+    return patterns;
+}
+
+/** Runs of one distance may be rounds, or several typed rows. */
+export function refined(patterns: readonly Pattern[]): Pattern[] {
+    const parts: Pattern[] = [];
+    patterns.forEach((pattern) => {
+        const { shape, repeats } = pattern;
+        if (shape === 'repeats') parts.push(...splitRepeats(repeats));
+        else if (shape === 'single' || keepsTheSwimmersWord(pattern)) parts.push(pattern);
+        else parts.push(...runsOf(repeats, (a, b) => a.lengthCount === b.lengthCount).flatMap(splitRepeats));
+    });
+    return parts;
 }

@@ -1,7 +1,8 @@
 /** Recognises a 400 and a 200, each swum flat out with a full recovery between: the test of threshold pace. */
 import { sumBy } from 'es-toolkit/math';
 import { isTechniqueWork, type Pool } from '../../../models/swim';
-import { meanOf, type MeasuredRepeat, recount } from './repeats';
+import { recount } from './flaws';
+import { copyOf, meanOf, type MeasuredRepeat } from './repeats';
 
 const TEST_DISTANCES = { long: 400, short: 200 };
 
@@ -13,7 +14,8 @@ const STANDS_OUT = 0.08;
 const RECOVERY = { leastSec: 120, mostRepeats: 8, slower: 0.1 };
 
 function isTest(repeats: readonly MeasuredRepeat[], first: number, last: number): boolean {
-    const [a, b] = [repeats[first], repeats[last]];
+    const a = repeats[first];
+    const b = repeats[last];
     if (!a || !b) return false;
     const [long, short] = a.distance > b.distance ? [a, b] : [b, a];
     const gain = long.logPace - short.logPace;
@@ -54,19 +56,15 @@ function withLongRecounted(repeats: readonly MeasuredRepeat[], pool: Pool): read
     const lengthCount = Math.round(TEST_DISTANCES.long / pool.length);
     return repeats.map((repeat) => {
         if (repeat.typed || Math.abs(repeat.lengthCount - lengthCount) !== 1) return repeat;
-        const recounted = { ...repeat };
-        recount(
-            recounted,
-            lengthCount,
-            { ...repeat, logPace: Math.log(repeat.timeSec / TEST_DISTANCES.long) },
-            pool,
-        );
+        const recounted = copyOf(repeat);
+        recount(recounted, lengthCount, Math.log(repeat.timeSec / TEST_DISTANCES.long), pool);
         return recounted;
     });
 }
 
 /** The indexes of the test's two swims, in the order swum. Only the quickest of each distance can be one. */
 export function findTest(recorded: readonly MeasuredRepeat[], pool: Pool): [number, number] | null {
+    if (!recorded.some(({ distance }) => distance >= TEST_DISTANCES.long - pool.length)) return null;
     const short = quickestOf(recorded, TEST_DISTANCES.short);
     if (short < 0) return null;
     const mayBeMiscounted = recorded.some(

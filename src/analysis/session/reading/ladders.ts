@@ -1,124 +1,126 @@
-/** Offers the ladders and pyramids whose way is set by two neighbours: by their difference, or by doubling. */
-import { fit, type Place } from './fit';
-import { COST, edgeCost, offer, type Search, unevenness } from './search';
+/** Distances that step up or down. */
+import type { Distances, Pattern } from './findPatterns';
+import type { MeasuredRepeat } from './repeats';
 
-const RUNGS = { least: 3, most: 20, mostBefore: 2 };
+const LEAST_RUNGS = 3;
 
-/** Three distances fall in a row by chance often enough, so a ladder must be swum at about one effort. */
-const UNEVENNESS = { slack: 0.05, cost: 45 };
+/** What lies between rungs is no longer than they are, unless it is this much easier. */
+const STANDS_APART = 0.08;
 
-/** A rung beside repeats of its own distance belongs to the ladder, unless its pace says otherwise. */
-const RUNG_CREDIT = { each: 0.15, mostRungs: 6 };
-
-function offerRungs(search: Search, shape: 'ladder' | 'pyramid', rungs: readonly Place[]): void {
-    const first = rungs[0] as Place;
-    const isTechnique = first.like.isTechnique;
-    let flaws = first.cost;
-    let uneven = 0;
-    // The rungs that set its way prove little.
-    let support = first.support - 1;
-    for (let index = 1; index < rungs.length; index++) {
-        const rung = rungs[index] as Place;
-        if (rung.like.isTechnique !== isTechnique) return;
-        flaws += rung.cost;
-        support += rung.support;
-        uneven += Math.max(0, unevenness(rungs[index - 1] as Place, rung) - UNEVENNESS.slack);
-    }
-    if (support < (first.end - first.start > 1 ? 1 : 0)) return;
-
-    const written =
-        COST[shape] - RUNG_CREDIT.each * Math.min(rungs.length - RUNGS.least, RUNG_CREDIT.mostRungs);
-    const edges = edgeCost(first, rungs[1] as Place) + edgeCost(rungs.at(-1) as Place, rungs.at(-2) as Place);
-    const cost = written + flaws + edges + (uneven * UNEVENNESS.cost) / (rungs.length - 1);
-    offer(search, (search.costs[first.start] ?? 0) + cost, shape, rungs);
-}
-
-/** Adds a rung after the last (1) or before the first (-1), and tells whether one fitted. */
-function addRung({ recorded }: Search, rungs: Place[], direction: 1 | -1, lengthCount: number): boolean {
-    const { start, end, like } = rungs[direction > 0 ? rungs.length - 1 : 0] as Place;
-    const place =
-        Number.isInteger(lengthCount) &&
-        fit(recorded, direction > 0 ? end : start - 1, direction, lengthCount, like);
-    if (place) rungs.splice(direction > 0 ? rungs.length : 0, 0, place);
-    return Boolean(place);
-}
-
-/** The same rung again, or the one before, is the turn of a pyramid and no miscount, unless the ladder then goes on. */
-function isTurning(
-    { lengthCounts: counts }: Search,
-    rungs: readonly Place[],
-    lengthsAt: (rung: number) => number,
-): boolean {
-    const { end } = rungs[rungs.length - 1] as Place;
-    if (counts[end] !== lengthsAt(rungs.length - 1) && counts[end] !== lengthsAt(rungs.length - 2))
-        return false;
-    const further = lengthsAt(rungs.length + 1);
-    return counts[end + 1] !== further && counts[end + 2] !== further;
-}
-
-function followLadder(search: Search, start: number, lengthsAt: (rung: number) => number): void {
-    const rungs = search.recorded.slice(start, start + 2);
+/** Single swims that step evenly or double, and perhaps come all the way back. The top may be swum twice. */
+export function ladderAt({ repeats, counts }: Distances, start: number): Pattern | null {
+    const a = counts[start] as number;
+    const b = counts[start + 1] as number;
+    if (a === b) return null;
+    const doubles = (b === 2 * a || a === 2 * b) && counts[start + 2] === (b * b) / a;
+    let top = start + 1;
     while (
-        rungs.length < RUNGS.most &&
-        !isTurning(search, rungs, lengthsAt) &&
-        addRung(search, rungs, 1, lengthsAt(rungs.length))
+        counts[top + 1] === (doubles ? ((counts[top] as number) * b) / a : (counts[top] as number) + b - a)
+    )
+        top++;
+    if (top === start + 1) return null;
+    // Its last rung is not the first of a set of repeats.
+    if (
+        counts[top + 1] === counts[top] &&
+        counts[top + 2] === counts[top] &&
+        repeats[top]?.stroke === repeats[top + 1]?.stroke &&
+        Math.abs((repeats[top]?.ease ?? 0) - (repeats[top + 1]?.ease ?? 0)) < STANDS_APART
+    )
+        top--;
+    const rungs = top - start + 1;
+    // Three distances double by chance too often, unless they had one effort.
+    if (
+        rungs < LEAST_RUNGS ||
+        (doubles &&
+            rungs === LEAST_RUNGS &&
+            Math.abs((repeats[top] as MeasuredRepeat).ease - (repeats[start] as MeasuredRepeat).ease) >
+                STEP.effort)
+    )
+        return null;
+
+    let end = counts[top + 1] === counts[top] ? top + 2 : top + 1;
+    let down = top - 1;
+    for (; down >= start && counts[end] === counts[down]; down--) end++;
+    return down < start
+        ? { shape: 'pyramid', repeats: repeats.slice(start, end) }
+        : { shape: 'ladder', repeats: repeats.slice(start, top + 1) };
+}
+
+/** Neighbouring steps are alike in size and effort. */
+const STEP = { mostRatio: 2.5, mostSizeRatio: 3, effort: 0.11 };
+
+const ratio = (a: number, b: number) => (a > b ? a / b : b / a);
+
+/** Whether the run at `next` may follow the one at `last` in a ladder that goes one `way`. */
+function isNextStep({ repeats, ends }: Distances, last: number, next: number, way: number): boolean {
+    const a = repeats[last] as MeasuredRepeat;
+    const b = repeats[next];
+    if (!b || a.isTechnique !== b.isTechnique || (b.lengthCount - a.lengthCount) * way < 0) return false;
+    if (ratio(a.lengthCount, b.lengthCount) > STEP.mostRatio) return false;
+    const end = ends[next] as number;
+    const effortGap =
+        (repeats[(last + next) >> 1] as MeasuredRepeat).ease -
+        (repeats[(next + end) >> 1] as MeasuredRepeat).ease;
+    return (
+        Math.abs(effortGap) <= STEP.effort &&
+        ratio((next - last) * a.lengthCount, (end - next) * b.lengthCount) <= STEP.mostSizeRatio
     );
-    const next = search.lengthCounts[(rungs[rungs.length - 1] as Place).end];
-    const top = lengthsAt(rungs.length - 1);
-    let earlier = 0;
-    while (earlier < RUNGS.mostBefore && addRung(search, rungs, -1, lengthsAt(-earlier - 1))) earlier++;
-    if (rungs.length < RUNGS.least) return;
+}
 
-    const height = rungs.length;
-    if (next === top) addRung(search, rungs, 1, top);
-    const turn = rungs.length;
-    let down = height - 2;
-    while (down >= 0 && addRung(search, rungs, 1, (rungs[down] as Place).lengthCount)) down--;
+/** Runs that go one way, as 6 × 150, 6 × 100, 6 × 50 do, or there and back. Each keeps its own line if it has a typed send-off. */
+export function stepsAt(distances: Distances, start: number): Pattern | null {
+    const { repeats, counts, ends } = distances;
+    let top = start;
+    let end = ends[start] as number;
+    const way = (counts[end] as number) - (counts[start] as number);
+    if (((counts[ends[end] as number] as number) - (counts[end] as number)) * way < 0) return null;
+    let steps = 1;
+    for (; isNextStep(distances, top, end, way) && !repeats[end]?.swum[0].sendOffSec; steps++)
+        end = ends[(top = end)] as number;
+    if (steps < LEAST_RUNGS || repeats[start]?.swum[0].sendOffSec) return null;
 
-    // Its first rung may rather end the line before, and its last start the line after.
-    for (let from = 0; from <= earlier + 1 && height - from >= RUNGS.least; from++) {
-        for (let to = from + RUNGS.least; to <= height; to++)
-            if (to >= height - 1 || rungs[to]?.cost) offerRungs(search, 'ladder', rungs.slice(from, to));
-        const end = turn + height - 1 - from;
-        if (end <= rungs.length) offerRungs(search, 'pyramid', rungs.slice(from, end));
+    let back = 0;
+    while (top - back > start && counts[end + back] === counts[top - back - 1]) back++;
+    return top - back === start
+        ? { shape: 'pyramid', repeats: repeats.slice(start, end + back) }
+        : { shape: 'ladder', repeats: repeats.slice(start, end) };
+}
+
+/** Rungs of changing distance with the same swims between each: 400, 100, 2 × 300, 100, 3 × 200. Only single ones may turn. */
+export function spacedAt({ repeats, counts, ends }: Distances, start: number): Pattern | null {
+    const second = ends[start] as number;
+    const third = ends[second] as number;
+    if (counts[ends[third] as number] !== counts[second] || counts[third] === counts[start]) return null;
+    const between = repeats[second] as MeasuredRepeat;
+    const reps = third - second;
+    const first = repeats[start] as MeasuredRepeat;
+    const isEasy = between.ease - first.ease >= STANDS_APART;
+    const way = (counts[third] as number) - first.lengthCount;
+
+    const runs: MeasuredRepeat[][] = [];
+    let end = start;
+    for (let last = NaN, rung = repeats[end]; rung; last = rung.lengthCount, rung = repeats[end]) {
+        // The last rung may be as short as the swims between.
+        const isLikeBetween = rung.lengthCount === between.lengthCount;
+        const rungEnd = isLikeBetween ? end + 1 : (ends[end] as number);
+        const mayTurn = rungEnd === end + 1 && second === start + 1 && rung.stroke === first.stroke;
+        if (rung.lengthCount === last || ((rung.lengthCount - last) * way < 0 && !mayTurn)) break;
+        if (rung.isTechnique !== first.isTechnique || Math.abs(rung.ease - first.ease) > STEP.effort) break;
+        const before = runs[runs.length - 2];
+        if (
+            before?.[0] &&
+            (ratio(before.length * last, (rungEnd - end) * rung.lengthCount) > STEP.mostSizeRatio ||
+                (rung.stroke !== before[0].stroke && before.length > 1 !== rungEnd > end + 1))
+        )
+            break;
+        if (isLikeBetween && (ends[end] as number) > end + 1 + reps) break;
+        if (!isEasy && rung.lengthCount < between.lengthCount) break;
+        runs.push(repeats.slice(end, (end = rungEnd)));
+        if (counts[end] !== between.lengthCount || (ends[end] as number) < end + reps) break;
+        runs.push(repeats.slice(end, (end += reps)));
+        if (isLikeBetween) break;
     }
-}
-
-/** A quick look at the distances alone, for one more rung near where a flaw might have pushed it, or a way back. */
-function mayClimb(counts: readonly number[], start: number, a: number, b: number): boolean {
-    const step = b - a;
-    const next = counts[start + 2] ?? 0;
-    const previous = start > 0 ? (counts[start - 1] ?? 0) : -Infinity;
-    return (
-        Math.abs(next - b - step) <= 1 ||
-        (next === a && counts[start + 3] === a - step) ||
-        counts[start + 3] === b + 2 * step ||
-        counts[start + 4] === b + 2 * step ||
-        (start > 1 && counts[start - 2] === a - 2 * step) ||
-        (Math.abs(previous - a + step) === 1 && (next === a || next === b))
-    );
-}
-
-/** Three swims double by chance too often, so there must be a fourth, or a way back. */
-function doubles(counts: readonly number[], start: number, a: number, b: number): boolean {
-    const third = (b * b) / a;
-    if ((b !== 2 * a && a !== 2 * b) || counts[start + 2] !== third) return false;
-    const fourth = counts[start + 3];
-    return (
-        fourth === (third * b) / a ||
-        (fourth === b && counts[start + 4] === a) ||
-        (fourth === third && counts[start + 5] === a)
-    );
-}
-
-export function offerLadders(search: Search, start: number): void {
-    const counts = search.lengthCounts;
-    const a = counts[start] ?? 0;
-    const b = counts[start + 1] ?? a;
-    const step = b - a;
-    // Rungs are multiples of their step: 200, 300, 400, and not 500, 300, 100.
-    if (step === 0 || a % step !== 0) return;
-    const isUnderWay = start > 0 && counts[start - 1] === a - step;
-    if (!isUnderWay && mayClimb(counts, start, a, b)) followLadder(search, start, (rung) => a + step * rung);
-    if (doubles(counts, start, a, b)) followLadder(search, start, (rung) => a * (b / a) ** rung);
+    return runs.length < 2 * LEAST_RUNGS - 1
+        ? null
+        : { shape: 'ladder', repeats: repeats.slice(start, end), runs };
 }

@@ -1,139 +1,202 @@
-/** Picks the set that a session was about: the one with the most hard, structured swimming in it. */
-import { clamp, meanBy, sumBy } from 'es-toolkit/math';
-import { isTechniqueWork } from '../../../models/swim';
-import type { Draft } from './draftBlock';
-import { distanceBetween, isSameSort } from './effort';
-import { type MeasuredRepeat, paceAsHundred } from './repeats';
+/** Parts a swim into sets, and picks the stretch that it was about: much hard, repeated swimming between two clear cuts. */
+import { maxBy } from 'es-toolkit/array';
+import { cutBefore } from './cuts';
+import { type Pattern, roughPatterns } from './findPatterns';
+import type { MeasuredRepeat, Repeats } from './repeats';
+import { type Gap, gapsOf } from './ties';
 
-/** A line weighs its distance, times those of these that apply. */
-const WEIGHT = {
-    single: 0.65,
-    pair: 0.85,
-    technique: 0.4,
-    loneLength: 0.7,
-    easy: 0.3,
-    early: 0.2,
-    earlyButQuick: 0.5,
+/** What each of these adds to a stretch's claim. From `hard` on, they are means over its distance. */
+const CLAIM = {
+    clearEnds: 1.3,
+    clearestWithin: -1.1,
+    lines: -2.2,
+    strayLine: -0.9,
+    size: 4.8,
+    fewSwims: -1.5,
+    opensSwim: -2.2,
+    closesSwim: -1.1,
+    startsEarly: -1.6,
+    startsHard: 0.6,
+    endsHard: 0.5,
+    hard: 1.4,
+    freestyle: 1.4,
+    repeated: 1.7,
+    early: -1.6,
 };
 
-/** A set loses weight for each line beyond its first, so that a sprawling one gives way to a plain one. */
-const EXTRA_LINE_WEIGHT = 0.9;
+const LONG_SWIM = 200;
+const WARM_UP = { shortest: 300, usual: 900, long: 1000, longest: 1200, ofShortSwim: 0.45 };
 
-/** Each 1% by which a line is quicker than the session adds 5% to its weight, up to a limit. */
-const EFFORT = { gain: 5, most: 0.15 };
+/** A set may begin or end at a cut above `least`, and surely does above `sure`. */
+const CUT = { least: -3, sure: -0.5, mostWithin: 7.5 };
 
-/** Where nothing has a pattern, one or two swims are a main set only if they are this much of the session, or this much quicker. */
-const LONE_SET = { leastShare: 0.3, leastDistance: 200, quicker: 0.08 };
+const HOPELESS_START = -4;
 
-/** A line in the last part of a swim is likely its cool-down, unless it is far the hardest. */
-const LATE = { share: 0.25, weight: 0.5, unlessQuicker: 0.1 };
+/** Only the few stretches whose claims are near the strongest are written out to compare. */
+const WRITTEN_OUT = { within: 5, most: 6 };
 
-/** A main set under this share of its swim may be only a part of the set. */
-const SMALL_SET = { share: 0.4, mostLines: 3 };
-const LIKE_LINE = { leastSize: 0.5, shortestRepeat: 75, slower: 0.03, quicker: 0.05 };
-
-const LONG_SWIM = 800;
-const LONGEST_WARM_UP_SWIM = 500;
-
-/** A long swim is a set in itself, unless it comes first or second in a session that has real sets. */
-function structureOf({ repeats, distance, line }: Draft, hasPatterns: boolean): number {
-    if (repeats.length > 2) return line.rounds === 2 ? WEIGHT.pair : 1;
-    const isLongSwim = distance >= LONG_SWIM && !(hasPatterns && (repeats[0]?.laps.first ?? 0) <= 1);
-    return repeats.length === 2 || isLongSwim ? WEIGHT.pair : WEIGHT.single;
+/** A place where a set may begin or end. */
+interface Edge {
+    index: number;
+    cut: number;
+    /** What it costs a set to go on through it. */
+    through: number;
+    /** What a set gains by beginning or ending here. */
+    asStart: number;
+    asEnd: number;
+    /** These two are sums over the repeats before it. */
+    distance: number;
+    merit: number;
 }
 
-function sizeOf({ repeats }: Draft, earlyWeight: number): number {
-    let sum = 0;
-    for (let index = 0; index < repeats.length; index++) {
-        const { distance, early, easy } = repeats[index] as MeasuredRepeat;
-        // A swim that starts early and goes on and on is more than a warm-up.
-        const size = early
-            ? distance - Math.min(distance, LONGEST_WARM_UP_SWIM) * (1 - earlyWeight)
-            : distance;
-        sum += easy ? size * WEIGHT.easy : distance < 50 ? size * WEIGHT.loneLength : size;
+function meritOf(repeat: MeasuredRepeat, gap: Gap, warmUp: number): number {
+    const { distance, from } = repeat;
+    const early = 1 - (from + distance / 2) / warmUp;
+    let merit = gap.hard * CLAIM.hard + (CLAIM.repeated * (gap.fellowBefore + gap.fellowAfter)) / 2;
+    if (repeat.stroke === 'free') merit += CLAIM.freestyle;
+    if (early > 0) merit += CLAIM.early * early;
+    return merit * distance;
+}
+
+function edgesOf(repeats: Repeats, sessionEase: number): Edge[] {
+    const gaps = gapsOf(repeats, sessionEase);
+    const final = repeats[repeats.length - 1] as MeasuredRepeat;
+    const total = final.from + final.distance;
+    const warmUp = Math.min(WARM_UP.usual, total * WARM_UP.ofShortSwim);
+    const edges: Edge[] = [];
+    let merit = 0;
+    for (let index = 0; index <= repeats.length; index++) {
+        const next = repeats[index];
+        const cut = next && index > 0 ? cutBefore(repeats, gaps, index, total) : CUT.mostWithin;
+        if (cut > CUT.least) {
+            const distance = next ? next.from : total;
+            const through = Math.log1p(Math.exp(cut));
+            const clear = CLAIM.clearEnds * (cut - through);
+            edges.push({
+                index,
+                cut,
+                through,
+                asStart:
+                    clear +
+                    (index === 0 ? CLAIM.opensSwim : 0) +
+                    CLAIM.startsEarly * Math.max(0, 1 - distance / warmUp) +
+                    CLAIM.startsHard * (gaps[index]?.hard ?? 0),
+                asEnd:
+                    clear +
+                    (next ? 0 : CLAIM.closesSwim) +
+                    (index > 0
+                        ? CLAIM.endsHard * (gaps[index - 1] as Gap).hard * (1 - (gaps[index - 1] as Gap).echo)
+                        : 0),
+                distance,
+                merit,
+            });
+        }
+        if (next) merit += meritOf(next, gaps[index] as Gap, warmUp);
     }
-    return sum;
+    return edges;
 }
 
-/** Swimmers differ so widely in their other strokes that only half the allowance for a stroke is given here. */
-function cautiousEaseOf({ ease, work, line: { strokes } }: Draft): number {
-    const isPlain = (strokes.length === 1 && strokes[0] === 'free') || strokes.some(isTechniqueWork);
-    return isPlain ? ease : (ease + meanBy(work, paceAsHundred)) / 2;
-}
-
-function weightOf(draft: Draft, quicker: number, total: number): number {
-    if (draft.isTechnique) return sizeOf(draft, WEIGHT.early) * WEIGHT.technique;
-    // The quicker half of a swim is no warm-up, even if it comes first.
-    const quickWeight = draft.distance * 2 >= total ? 1 : WEIGHT.earlyButQuick;
-    const size = sizeOf(draft, quicker > 0 ? quickWeight : WEIGHT.early);
-    return size * Math.exp(clamp(quicker, -EFFORT.most, EFFORT.most) * EFFORT.gain);
-}
-
-/** One of the sets or one of their lines; none in a swim with no structure. `drafts` are the sets' lines in order. */
-export function pickMainSet(sets: readonly Draft[][], drafts: readonly Draft[]): Draft[] {
-    const eases = drafts.map(cautiousEaseOf);
-    const total = sumBy(drafts, ({ distance }) => distance);
-    const sessionEase =
-        drafts.reduce((sum, { distance }, index) => sum + distance * (eases[index] ?? 0), 0) / total;
-    const hasPatterns = drafts.some(({ repeats }) => repeats.length > 2);
-
-    let main: Draft[] = [];
-    let heaviest = 0;
-    let index = 0;
-    let left = total;
-    sets.forEach((set) => {
-        let sum = 0;
-        set.forEach((draft) => {
-            const quicker = sessionEase - (eases[index++] ?? 0);
-            const isLate = left <= total * LATE.share && quicker < LATE.unlessQuicker;
-            left -= draft.distance;
-            const weight =
-                weightOf(draft, quicker, total) *
-                (isLate ? LATE.weight : 1) *
-                structureOf(draft, hasPatterns);
-            sum += weight;
-            if (weight <= heaviest) return;
-            main = [draft];
-            heaviest = weight;
-        });
-        const weight = sum * EXTRA_LINE_WEIGHT ** (set.length - 1);
-        if (weight <= heaviest) return;
-        main = set;
-        heaviest = weight;
-    });
-
-    const only = main[0];
-    if (!only || hasPatterns || main.length > 1 || only.distance >= total * LONE_SET.leastShare) return main;
-    const isQuickFreestyle = only.line.strokes[0] === 'free' && sessionEase - only.ease >= LONE_SET.quicker;
-    return isQuickFreestyle && only.distance >= LONE_SET.leastDistance ? main : [];
-}
-
-function isLikeLine(draft: Draft | undefined, core: Draft): boolean {
+function claimOf(start: Edge, end: Edge, clearest: number): number {
+    const distance = end.distance - start.distance;
+    const count = end.index - start.index;
     return (
-        draft !== undefined &&
-        draft.distance >= core.distance * LIKE_LINE.leastSize &&
-        draft.ease - core.ease <= LIKE_LINE.slower &&
-        core.ease - draft.ease < LIKE_LINE.quicker &&
-        !draft.repeats[draft.repeats.length >> 1]?.early &&
-        (draft.work[0]?.distance ?? 0) >= LIKE_LINE.shortestRepeat &&
-        draft.line.strokes.some((stroke) => core.line.strokes.includes(stroke)) &&
-        isSameSort(draft, core)
+        start.asStart +
+        end.asEnd +
+        CLAIM.clearestWithin * clearest +
+        CLAIM.size * Math.log(distance) +
+        (count > 2 ? 0 : CLAIM.fewSwims) +
+        (end.merit - start.merit) / distance
     );
 }
 
-/** A small main set takes in the lines beside it that have its stroke and its effort. */
-export function withLikeLines(main: Draft[], drafts: readonly Draft[]): Draft[] {
-    if (!main[0]) return main;
-    const core = main.reduce((a, b) => (b.distance > a.distance ? b : a));
-    let start = drafts.indexOf(main[0]);
-    let end = start + main.length;
-    while (end - start < SMALL_SET.mostLines) {
-        const takesNext = isLikeLine(drafts[end], core);
-        if (!takesNext && !isLikeLine(drafts[start - 1], core)) break;
-        const total = sumBy(drafts, ({ distance }) => distance);
-        if (distanceBetween(drafts, start - 1, end) >= SMALL_SET.share * total) break;
-        if (takesNext) end++;
-        else start--;
+/** The indexes of a first and a last repeat. */
+export type Stretch = [number, number];
+
+export interface Sets {
+    /** The indexes of the repeats that begin a set, and last of all the end. */
+    starts: number[];
+    main: Stretch;
+}
+
+/** What a line at one end of a stretch costs it, by how little it belongs with the other lines. */
+function strayness({ repeats: own }: Pattern, stretch: Repeats, first: number, end: number): number {
+    const edge = own[0] as MeasuredRepeat;
+    if (own.length === 1) return edge.distance < LONG_SWIM ? CLAIM.strayLine : 0;
+    let nearest = 1;
+    for (let index = first; index < end; index++) {
+        const other = stretch[index] as MeasuredRepeat;
+        if (other.lengthCount === edge.lengthCount)
+            nearest = Math.min(nearest, Math.abs(other.ease - edge.ease) * 10);
     }
-    return drafts.slice(start, end);
+    return nearest * CLAIM.strayLine;
+}
+
+/** What a stretch loses by how it has to be written. It is written only until it has lost its `lead` over the others. */
+function untidiness(repeats: Repeats, start: Edge, end: Edge, lead = Infinity): number {
+    const stretch = repeats.slice(start.index, end.index);
+    const mostLines = Math.exp(lead / Math.abs(CLAIM.lines));
+    const patterns = roughPatterns(stretch, mostLines - 1);
+    const first = patterns[0] as Pattern;
+    const last = patterns[patterns.length - 1] as Pattern;
+    if (last.repeats.at(-1) !== stretch.at(-1)) return -Infinity;
+    if (first === last) return 0;
+    return (
+        CLAIM.lines * Math.log(patterns.length) +
+        strayness(first, stretch, first.repeats.length, stretch.length) +
+        strayness(last, stretch, 0, stretch.length - last.repeats.length)
+    );
+}
+
+/** The stretches with the strongest claims, strongest first. */
+function candidatesAmong(edges: readonly Edge[]) {
+    const claims = [];
+    let strongest = -Infinity;
+    for (let first = 0; first < edges.length - 1; first++) {
+        const start = edges[first] as Edge;
+        if (start.asStart < HOPELESS_START && first > 0) continue;
+        let within = 0;
+        let clearest = 0;
+        for (let last = first + 1; last < edges.length && within < CUT.mostWithin; last++) {
+            const end = edges[last] as Edge;
+            const claim = claimOf(start, end, clearest);
+            if (claim > strongest - WRITTEN_OUT.within) claims.push({ start, end, claim });
+            if (claim > strongest) strongest = claim;
+            within += end.through;
+            if (end.through > clearest) clearest = end.through;
+        }
+    }
+    const least = strongest - WRITTEN_OUT.within;
+    return claims
+        .filter(({ claim }) => claim > least)
+        .sort((a, b) => b.claim - a.claim)
+        .slice(0, WRITTEN_OUT.most);
+}
+
+/** No warm-up goes on and on, so one that would be `length` long ends at its likeliest cut. */
+function endOfLongWarmUp(edges: readonly Edge[], length: number): Edge | undefined {
+    const { shortest, long, longest } = WARM_UP;
+    if (length <= Math.min(longest, Math.max(long, (edges.at(-1)?.distance ?? 0) / 2))) return undefined;
+    const early = edges.filter(
+        ({ distance }) => distance >= shortest && distance <= Math.min(longest, length - shortest),
+    );
+    return maxBy(early, ({ cut }) => cut);
+}
+
+export function findSets(repeats: Repeats, sessionEase: number): Sets {
+    const edges = edgesOf(repeats, sessionEase);
+    let main: Stretch = [0, 0];
+    let strongest = -Infinity;
+    for (const { start, end, claim } of candidatesAmong(edges)) {
+        if (claim <= strongest) break;
+        const asWritten = claim + untidiness(repeats, start, end, claim - strongest);
+        if (asWritten <= strongest) continue;
+        strongest = asWritten;
+        main = [start.index, end.index - 1];
+    }
+
+    const starts = edges.filter(({ cut }) => cut > CUT.sure).map(({ index }) => index);
+    const secondSet = repeats[Math.min(starts[1] ?? Infinity, main[0])] as MeasuredRepeat;
+    const earlier = endOfLongWarmUp(edges, secondSet.from);
+    if (earlier) starts.splice(1, 0, earlier.index);
+    return { starts, main };
 }

@@ -1,7 +1,7 @@
-/** Parts a run of one distance into the rounds or sets that pace, rests and strokes show. */
-import { breakSign, isMarkedApart, longRestSecOf } from './breaks';
+/** Parts a run of one distance into the rounds that pace, rests and strokes show, or into the rows that were typed. */
 import type { Pattern } from './findPatterns';
 import { meanOf, type MeasuredRepeat } from './repeats';
+import { isMarkedApart, rowsOf } from './rows';
 import { labelsComeEvery, strokesOf, usualStrokeOf } from './strayLabels';
 
 const LONGEST_ROUND = 12;
@@ -11,9 +11,20 @@ const DESCENT = { leastRepeats: 3, gain: 0.04, wobble: 0.01 };
 /** The most that one round differs from the next in effort. Across strokes the measure is rougher. */
 const ONE_EFFORT = { sameStroke: 0.06, descents: 0.1, otherStroke: 0.2 };
 
+/** A long rest is both this many times the usual one and this much longer. */
+const LONG_REST = { times: 1.8, extraSec: 25 };
+
 type Round = readonly MeasuredRepeat[];
 
-function isDescent(round: Round): boolean {
+/** It takes the lower median, as every other rest may be long. */
+function longRestSecOf(repeats: Round): number {
+    if (repeats[0]?.restSec === null) return Infinity;
+    const rests = repeats.slice(0, -1).flatMap(({ restSec }) => restSec ?? []);
+    const usualSec = rests.sort((a, b) => a - b)[(rests.length - 1) >> 1] ?? Infinity;
+    return Math.max(usualSec * LONG_REST.times, usualSec + LONG_REST.extraSec);
+}
+
+function descends(round: Round): boolean {
     const gain = (round[0]?.logPace ?? 0) - (round.at(-1)?.logPace ?? 0);
     return (
         round.length >= DESCENT.leastRepeats &&
@@ -46,7 +57,7 @@ function areRounds(repeats: Round, period: number, end: number, longRestSec: num
         const after = repeats.slice(index, index + period);
         const isNewRound =
             rests ||
-            (isDescent(before) && isDescent(after)) ||
+            (descends(before) && descends(after)) ||
             (changesStroke &&
                 period > 2 &&
                 end > 2 * period &&
@@ -81,7 +92,7 @@ function areLabelRounds(repeats: Round, period: number): boolean {
     );
 }
 
-const plain = (repeats: MeasuredRepeat[]): Pattern => ({
+export const plain = (repeats: MeasuredRepeat[]): Pattern => ({
     shape: repeats.length > 1 ? 'repeats' : 'single',
     repeats,
 });
@@ -103,17 +114,10 @@ function asRounds(repeats: MeasuredRepeat[], longRestSec: number): Pattern[] | n
 
 export function splitRepeats(repeats: MeasuredRepeat[]): Pattern[] {
     const longRestSec = longRestSecOf(repeats);
-    const whole = asRounds(repeats, longRestSec);
+    const whole = repeats.length > 3 && asRounds(repeats, longRestSec);
     if (whole) return whole;
-
-    const parts: MeasuredRepeat[][] = [];
-    let start = 0;
-    for (let index = 1; index < repeats.length; index++) {
-        const sign = breakSign(repeats, start, index, longRestSec);
-        if (sign < 1 || sign < breakSign(repeats, start, index + 1, longRestSec)) continue;
-        parts.push(repeats.slice(start, index));
-        start = index;
-    }
-    if (start === 0) return [plain(repeats)];
-    return [...parts, repeats.slice(start)].flatMap((part) => asRounds(part, longRestSec) ?? plain(part));
+    const rows = rowsOf(repeats);
+    return rows.length > 1
+        ? rows.flatMap((row) => asRounds(row, longRestSec) ?? plain(row))
+        : [plain(repeats)];
 }

@@ -1,7 +1,7 @@
 /** Puts right the stroke labels that a watch got wrong, going by the repeats around them. */
 import { maxBy } from 'es-toolkit/array';
-import { meanBy } from 'es-toolkit/math';
-import { isTechniqueWork, MEDLEY_ORDER, type Stroke } from '../../../models/swim';
+import { mean, meanBy } from 'es-toolkit/math';
+import { MEDLEY_ORDER, type Stroke } from '../../../models/swim';
 import { runsOf } from '../../../utils/lists';
 import { type MeasuredRepeat, paceAsHundred, relabel } from './repeats';
 
@@ -13,17 +13,13 @@ const TURNS = { agreement: 0.7, most: 4, view: 12, longestRun: 5 };
 const MOST_OF_A_MEDLEY = 0.4;
 
 /** `mixed` needs only one misread length, so it may be most of the labels. Any other stray label is rare. */
-const MOST_OF_LABELS = { mixed: 0.7, rare: 0.25 };
-const PACE_SLACK = { common: 0.025, rare: 0.04, amongMost: 0.07, byTurns: 0.08 };
+const MOST_OF_LABELS = { mixed: 0.65, rare: 0.25 };
+const PACE_SLACK = { together: 0.022, each: 0.025, named: 0.04, byTurns: 0.08 };
 
 /** In the order first swum. */
 export function strokesOf(repeats: Group): Stroke[] {
     const strokes: Stroke[] = [];
-    for (let index = 0, previous; index < repeats.length; index++) {
-        const { stroke } = repeats[index] as MeasuredRepeat;
-        if (stroke !== previous && !strokes.includes(stroke)) strokes.push(stroke);
-        previous = stroke;
-    }
+    repeats.forEach(({ stroke }) => strokes.includes(stroke) || strokes.push(stroke));
     return strokes;
 }
 
@@ -94,32 +90,49 @@ function isHalfIn(stroke: Stroke, { swum }: MeasuredRepeat): boolean {
     return lengths.filter((length) => length.stroke === stroke).length * 2 >= lengths.length;
 }
 
-function areStray(group: Group, usual: Group, total: number): boolean {
-    const { stroke } = group[0] as MeasuredRepeat;
-    const pace = meanBy(group, paceAsHundred);
-    const gap = pace - meanBy(usual, paceAsHundred);
-    const isRare = group.length <= total * MOST_OF_LABELS.rare && usual.length > total / 2;
-    if (stroke !== 'mixed') {
-        const isTwiceInARow = group.some(({ laps }, index) => group[index + 1]?.laps.first === laps.last + 1);
-        return (
-            isRare &&
-            !isTwiceInARow &&
-            !isTechniqueWork(stroke) &&
-            stroke !== 'im' &&
-            Math.abs(gap) < PACE_SLACK.rare
-        );
-    }
-    // Freestyle is misread when it is sprinted, but `mixed` that is quicker than another stroke has freestyle in it.
+/** Another stroke's name is stray only once in a while, in the midst of a set and at just its pace. */
+function isStrayName(repeat: MeasuredRepeat, repeats: Group, usual: Group): boolean {
+    const index = repeats.indexOf(repeat);
+    const isAmidst = [repeats[index - 1], repeats[index + 1]].every(
+        (other) => other && (other.stroke === 'mixed' || usual.includes(other)),
+    );
+    return (
+        isAmidst &&
+        withStroke(repeats, repeat.stroke).length <= repeats.length * MOST_OF_LABELS.rare &&
+        !repeat.isTechnique &&
+        repeat.stroke !== 'im' &&
+        Math.abs(paceAsHundred(repeat) - meanBy(usual, paceAsHundred)) < PACE_SLACK.named
+    );
+}
+
+/** Those of some mixed laps that had the usual stroke's pace, taken together and each by itself. */
+function strayMixed(mixed: Group, usual: Group, total: number): Group {
+    const paces = usual.map(paceAsHundred);
+    const isFree = usual[0]?.stroke === 'free';
+    const isFew = mixed.length === 1 || mixed.length <= total * MOST_OF_LABELS.rare;
+    const isALineOfItsOwn =
+        mixed.length > 3 && (mixed.at(-1)?.laps.first ?? 0) - (mixed[0]?.laps.first ?? 0) < mixed.length;
+    if (isALineOfItsOwn) return [];
     if (
-        usual[0]?.stroke !== 'free' &&
-        usual.every((repeat) => pace < paceAsHundred(repeat) - PACE_SLACK.rare)
+        !isFew &&
+        (mixed.length > total * (isFree ? MOST_OF_LABELS.mixed : 0.5) ||
+            meanBy(mixed, paceAsHundred) - mean(paces) > PACE_SLACK.together)
     )
-        return false;
-    if (isRare || group.length === 1)
-        return usual.some((repeat) => pace < paceAsHundred(repeat) + PACE_SLACK.rare);
-    const isAmongMost = usual.length > total / 2 && usual.some((repeat) => pace < paceAsHundred(repeat));
-    if (isAmongMost && gap < PACE_SLACK.amongMost) return true;
-    return group.length <= total * MOST_OF_LABELS.mixed && gap < PACE_SLACK.common;
+        return [];
+    // Freestyle is misread when it is sprinted, but `mixed` that is quicker than another stroke has freestyle in it.
+    const quickest = isFree ? -Infinity : Math.min(...paces) - PACE_SLACK.named;
+    const slowest = Math.max(...paces) + PACE_SLACK.each;
+    const stray = mixed.filter((repeat) => {
+        const hasFellow = usual.some(({ distance }) => distance === repeat.distance);
+        const pace = paceAsHundred(repeat);
+        return (
+            pace <= slowest &&
+            (hasFellow
+                ? pace >= quickest
+                : (isFew || isFree) && pace >= Math.min(...paces) - PACE_SLACK.named)
+        );
+    });
+    return isFew || stray.length === mixed.length ? stray : [];
 }
 
 function mendTurns(repeats: Group, turns: readonly Stroke[]): void {
@@ -148,8 +161,12 @@ export function mendStrayLabels(repeats: Group): void {
     const usual = groups.reduce((a, b) => (namedCount(b) > namedCount(a) ? b : a));
     const { stroke } = usual[0] as MeasuredRepeat;
     groups.forEach((group) => {
-        if (group === usual || !areStray(group, usual, repeats.length)) return;
-        group.forEach((repeat) => {
+        if (group === usual) return;
+        const stray =
+            group[0]?.stroke === 'mixed'
+                ? strayMixed(group, usual, repeats.length)
+                : group.filter((repeat) => isStrayName(repeat, repeats, usual));
+        stray.forEach((repeat) => {
             if (
                 !isSwimmersWord(repeat) &&
                 (repeat.stroke !== 'mixed' || stroke === 'im' || isHalfIn(stroke, repeat))
