@@ -5,6 +5,7 @@ import type { Insight, InsightKind } from '../../models/insight';
 import type { Swim, Unit } from '../../models/swim';
 import { dayOfSwim } from '../../utils/days';
 import { ABOUT_THE_KEY_SWIMS, ABOUT_THE_SET, describeInsight, STANDBY, topInsights } from '../insights/rules';
+import { bestToldBy } from '../insights/seasonBest';
 import type { Wording } from '../insights/wording';
 import { describeNextStep } from './nextStepWords';
 import { describeSubject, type SubjectWords } from './subjectWords';
@@ -80,9 +81,9 @@ function paragraphOf(covered: readonly Said[], subject: SubjectWords, cuts = 0):
 
 /** A record or a best whose swim is the one key swim. */
 function isTheKeySwim(insight: Insight, subject: Subject): boolean {
-    if ((insight.kind !== 'pr' && insight.kind !== 'season_best') || subject.about !== 'set') return false;
-    const { laps, within } = insight.kind === 'pr' ? insight.record : insight.best;
-    return subject.key?.laps.length === 1 && subject.key.laps[0] === laps.first && within === null;
+    const best = bestToldBy(insight);
+    if (!best || subject.about !== 'set') return false;
+    return subject.key?.laps.length === 1 && subject.key.laps[0] === best.laps.first && best.within === null;
 }
 
 /** A test is its own main set, and so is one swim that set a record. */

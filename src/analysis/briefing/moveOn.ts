@@ -6,16 +6,15 @@ import type { Alike, Insight, InsightKind, LongSwim } from '../../models/insight
 import { median } from '../../utils/maths';
 import type { CoachFacts } from '../insights/focus';
 import { paceIn, seriesOf } from '../insights/likeSwims';
-import { isDescent, paced, LEARNER_PACE_SEC } from '../insights/pacing';
+import { isDescent, isLearnerPace, paced } from '../insights/pacing';
+import { bestToldBy } from '../insights/seasonBest';
 import { PACED_FROM } from '../insights/setPhrases';
 import { swungAbout } from '../insights/splitRange';
 import type { Strand } from '../insights/strands';
 import { slips } from '../insights/strandWords';
 import { firstOf, inGroups, isEven, isOnePace, isSlower, lastOf } from '../insights/times';
-import { pacePer100 } from '../metrics/totals';
 import { workOf } from '../session/blocks';
 import {
-    again,
     anotherRound,
     intoRepeats,
     further,
@@ -25,11 +24,10 @@ import {
     moreRepeats,
     quicker,
     settleIn,
-    type Today,
-    todayOf,
 } from './moves';
 import { setToSwim } from './setsToSwim';
 import { leftOutOf } from './subject';
+import { again, type Today, todayOf } from './today';
 
 /** Rest this long, and most of the swim's own time, is cut before anything is added. */
 const AMPLE_REST = { sec: 45, ofSwim: 0.8 };
@@ -142,7 +140,7 @@ function afterFade(
     const holdsABest = said.some((insight) => {
         if (insight.kind === 'long_best' || insight.kind === 'reference_improved')
             return insight.distance === distance;
-        const best = insight.kind === 'pr' ? insight.record : insight.kind === 'season_best' && insight.best;
+        const best = bestToldBy(insight);
         return best && laps.includes(best.laps.first);
     });
     if (holdsABest || pacing === 'dipped')
@@ -152,7 +150,7 @@ function afterFade(
 
 /** Uneven times may have been asked for, or be other strokes, so the step leaves the quick ones alone. */
 function afterUneven(today: Today, { times, stroke, distance }: Alike): NextStep {
-    const wereMeant = !isEven(times, MEANT) && pacePer100(mean(times), distance) < LEARNER_PACE_SEC;
+    const wereMeant = !isEven(times, MEANT) && !isLearnerPace(times, distance);
     return stroke === 'mixed' || wereMeant
         ? (quicker(today, 'compare') ?? again(today, 'consolidate'))
         : tighten(today, times);

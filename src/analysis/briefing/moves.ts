@@ -2,37 +2,17 @@
 import { clamp, mean } from 'es-toolkit/math';
 import type { NextStep, NextStepReason } from '../../models/briefing';
 import type { Alike } from '../../models/insight';
-import type { SwumBlock } from '../../models/session';
-import { median } from '../../utils/maths';
 import { fromMetricPace } from '../../utils/units';
-import type { CoachFacts } from '../insights/focus';
-import { paceIn, usualRestAfter } from '../insights/likeSwims';
-import { LEARNER_PACE_SEC } from '../insights/pacing';
-import type { Strand } from '../insights/strands';
 import { distanceOf } from '../metrics/totals';
-import { distanceIn, repeatsIn } from '../session/blocks';
 import { lineDistance } from '../session/lines';
-import {
-    askForBlocks,
-    askForRepeats,
-    inWholeLengths,
-    onTheClock,
-    type Wish,
-    withinReach,
-} from './setsToSwim';
-import { steadyRestSec } from './subject';
+import { askForRepeats, inWholeLengths, onTheClock, type Wish, withinReach } from './setsToSwim';
+import { again, type Today } from './today';
 
 /** A set of this many repeats, or this far, is long enough. Short repeats go in pairs. */
 const GROWS = { belowReps: 10, belowDistance: 1600, fromTwoUpTo: 200, inPairsUpTo: 50, inPairsFrom: 6 };
 
 /** A second off a swim shorter than this is no small step. */
 const QUICKER = { secPer100: 1, shortest: 50 };
-
-const NEARLY_AS_QUICK = 1.005;
-const NEAR_A_RECORD = 0.025;
-
-/** A main set under this share of its session is not all that there is to swim again. */
-const SMALL_PART = 0.3;
 
 /** Of the reference pace. */
 const STEADY = 1.08;
@@ -50,104 +30,6 @@ const IN_PIECES = 0.985;
 const FULL_REST_SEC = 60;
 
 const AN_HOUR = { sec: 3600, withinSec: 30 };
-
-/** With this share of a set of several lines, the key swims are asked for alone. */
-export const NEARLY_ALL = 0.85;
-
-/** The set as it was swum, with the like swims that a step is about. */
-export interface Today {
-    facts: CoachFacts;
-    wish: Wish & { timeSec: number };
-    /** They hold a new record, which another pool's times can't make easy to beat. */
-    isAtBest: boolean;
-    bestSec: number;
-    isPart: boolean;
-    toldBy: Strand['toldBy'];
-    /** The lines to swim again, or none where those swims are the whole set. */
-    blocks: readonly SwumBlock[];
-}
-
-export function todayOf({ swims: group, toldBy }: Strand, facts: CoachFacts): Today {
-    const { blocks, lines, key } = facts.focus;
-    const { distance, stroke } = group[0];
-    const swum = repeatsIn(blocks);
-    const isSet =
-        lines.length > 0 &&
-        !(
-            (toldBy === 'speed' || (blocks.length > 2 && group.length > 2)) &&
-            !group[0].typed &&
-            !group[0].swum[0]?.inMainSet &&
-            paceIn(group) >= LEARNER_PACE_SEC
-        );
-    const like =
-        isSet && toldBy !== 'speed'
-            ? swum.filter(
-                  (other) =>
-                      other.distance === distance &&
-                      !other.easy &&
-                      (other.stroke === stroke || group.some(({ laps }) => laps === other.laps)),
-              )
-            : group;
-    const leastShare = blocks.length > 1 ? NEARLY_ALL : 1;
-    const isPlain =
-        !isSet ||
-        (distanceIn(like) >= distanceIn(swum) * leastShare && blocks.every(({ rounds }) => rounds === 1));
-
-    const sendOffSec = blocks.length === 1 ? blocks[0]?.sendOffSec : undefined;
-    const restSec =
-        isPlain || sendOffSec ? like.length > 1 && usualRestAfter(like, blocks) : steadyRestSec(blocks);
-    const times = group.map(({ timeSec }) => timeSec);
-    // One slow swim shouldn't set the pace of the rest.
-    const timeSec = key?.pacing === 'held-but-one' ? Math.min(median(times), mean(times)) : mean(times);
-    const wish = {
-        reps: like.length,
-        distance,
-        stroke,
-        timeSec,
-        restSec: restSec ? onTheClock(restSec) : null,
-        sendOffSec,
-        feel: toldBy === 'speed' && isSet && facts.reference ? (4 as const) : undefined,
-    };
-
-    // Laps that the watch called mixed are no proof of what the swimmer can do in one stroke.
-    const isBeyondItsStroke =
-        group.some(({ swum }) => swum.length > 1 || swum[0]?.stroke !== stroke) &&
-        withinReach(wish, timeSec, facts) > timeSec * NEARLY_AS_QUICK + 1;
-    return {
-        isPart: facts.focus.scope !== 'main' || distanceIn(swum) < facts.distance * SMALL_PART,
-        bestSec: Math.min(...times),
-        toldBy,
-        facts,
-        isAtBest: facts.records.some(
-            (record) =>
-                record.previousSec &&
-                record.distance === distance &&
-                record.stroke === stroke &&
-                record.timeSec > timeSec * (1 - NEAR_A_RECORD),
-        ),
-        wish: isBeyondItsStroke ? { ...wish, stroke: 'mixed' } : wish,
-        blocks: isPlain || isBeyondItsStroke ? [] : blocks,
-    };
-}
-
-export function again(
-    { facts, wish, blocks, isPart, isAtBest, toldBy }: Today,
-    reason: NextStepReason,
-    change: Partial<Wish> = {},
-): NextStep {
-    const wanted = Object.assign({ ...wish }, change);
-    const step =
-        blocks.length > 0
-            ? askForBlocks(reason, blocks, wanted, facts)
-            : askForRepeats(reason, wanted, facts);
-    if (isAtBest && step.zoneBy === 'pace' && step.key.zone <= 2) step.zoneBy = 'near-best';
-    const easedSec = Math.floor((step.key.targetSec ?? 0) - (wanted.timeSec ?? Infinity));
-    step.isPart = isPart;
-    step.isSameSet = blocks.length > 1 || blocks[0]?.shape === 'ladder';
-    step.easedSec = Math.max(0, easedSec);
-    if (blocks.length > 0) step.toldBy = toldBy;
-    return step;
-}
 
 /** A step is not taken at a slower time than it wanted. */
 function inReach(
@@ -257,15 +139,15 @@ export function intoRepeats({ facts, wish, isAtBest }: Today): NextStep {
         : wish.distance;
     const timeSec = Math.ceil(
         ((wish.timeSec * distance) / wish.distance) *
-            (wish.distance <= BROKEN.from ? REPEATABLE : wish.stroke === 'mixed' ? 1 : IN_PIECES),
+            (!isLong ? REPEATABLE : wish.stroke === 'mixed' ? 1 : IN_PIECES),
     );
     const reps = Math.max(
         distance < BROKEN.from ? BROKEN.leastReps : 3,
         Math.round(Math.min(BROKEN.most, wish.distance * 1.5) / distance),
     );
-    const restSec = wish.distance > BROKEN.from ? BROKEN.restSec : FULL_REST_SEC;
+    const restSec = isLong ? BROKEN.restSec : FULL_REST_SEC;
     return askForRepeats(
-        isAtBest ? 'from-a-best' : wish.distance > BROKEN.from ? 'in-pieces' : 'into-repeats',
+        isAtBest ? 'from-a-best' : isLong ? 'in-pieces' : 'into-repeats',
         { reps, distance, stroke: wish.stroke, timeSec, restSec, feel: 4 },
         facts,
     );

@@ -16,7 +16,7 @@ import { mostSwumStroke } from '../metrics/strokeTotals';
 import { distanceOf } from '../metrics/totals';
 import { distanceIn, workOf } from '../session/blocks';
 import { moveOn } from './moveOn';
-import { aLittleFurther, NEARLY_ALL } from './moves';
+import { aLittleFurther } from './moves';
 import {
     askForRepeats,
     inWholeLengths,
@@ -26,6 +26,7 @@ import {
     withinReach,
 } from './setsToSwim';
 import { leftOutOf, swimsUntimed } from './subject';
+import { NEARLY_ALL } from './today';
 
 const USUAL_DISTANCES = [25, 50, 100, 150, 200, 300, 400, 500, 800, 1000];
 const TEST_SET = { reps: 8, distance: 100, restSec: 15 };

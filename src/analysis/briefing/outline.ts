@@ -51,7 +51,7 @@ function some({ runs, distance }: Swims): string {
     return sum(runs) > 1 ? plural(distance, 2) : withArticle(plural(distance, 1));
 }
 
-/** "4 × 100", "three rounds of 3 × 150", "three 500s", or only "100s" where a count would take in unlike swims. */
+/** "4 × 100", "three lots of 3 × 150", "three 500s", or only "100s" where a count would take in unlike swims. */
 function counted(swims: Swims, isKey: boolean): string {
     const { runs, distance, stroke } = swims;
     const [reps = 0] = runs;

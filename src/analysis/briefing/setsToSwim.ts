@@ -12,9 +12,9 @@ import { RECENT_MS } from '../history/history';
 import type { CoachFacts } from '../insights/focus';
 import { lineOfBlock, paceIn } from '../insights/likeSwims';
 import { mostSwumStroke } from '../metrics/strokeTotals';
-import { distanceOfLengths, pacePer100 } from '../metrics/totals';
+import { distanceOfLengths, movingSecOf, pacePer100 } from '../metrics/totals';
 import { zoneOf } from '../metrics/zones';
-import { repeatsIn, timeIn } from '../session/blocks';
+import { repeatsIn } from '../session/blocks';
 import { repeatsLine } from '../session/lines';
 
 export interface Wish extends Partial<Pick<SetToSwim, 'restSec' | 'sendOffSec' | 'drill'>> {
@@ -208,7 +208,7 @@ export function askForBlocks(
                       reps: swims.length,
                       distance,
                       stroke,
-                      timeSec: timeIn(swims) / swims.length,
+                      timeSec: movingSecOf(swims) / swims.length,
                       swumSec: bestOf(swims),
                       restSec: key.restSec,
                   },

@@ -8,8 +8,8 @@ import type { Unit } from '../../models/swim';
 import { type Day, DAY_MS } from '../../utils/days';
 import { median, roundTo } from '../../utils/maths';
 import { toMetricPace } from '../../utils/units';
-import { pacePer100 } from '../metrics/totals';
-import { alikeRepeats, distanceIn, mainSetOf, testOf, timeIn } from '../session/blocks';
+import { movingSecOf, pacePer100 } from '../metrics/totals';
+import { alikeRepeats, distanceIn, mainSetOf, testOf } from '../session/blocks';
 import { mayCount } from './countedLaps';
 import { RECENT_MS } from './history';
 import { paceSetOn } from './manualPaces';
@@ -39,7 +39,7 @@ function paceOfRepeats(repeats: readonly Repeat[], unit: Unit): SetPace | null {
     if (reps < LEAST.reps || distance < LEAST.each || reps * distance < LEAST.total) return null;
     if (!swum.every(mayCount)) return null;
 
-    const timeSec = timeIn(repeats) / reps;
+    const timeSec = movingSecOf(repeats) / reps;
     const rests = repeats
         .filter(({ restSec }, index) => restSec !== null && index < reps - 1)
         .map(({ restSec }) => restSec as number);

@@ -56,7 +56,7 @@ const LONG_OPENER = { share: 0.35, least: 450, surely: 800 };
 function workSetOf(blocks: readonly SwumBlock[], sessionEase: number): WorkSet {
     const likes = likeSwimsIn(blocks, sessionEase);
     const weight = likes.reduce((sum, like) => sum + like.weight, 0);
-    return { blocks, likes, strands: likes.length > 1 ? strandsOf(likes, blocks) : likes, weight };
+    return { blocks, likes, strands: strandsOf(likes, blocks), weight };
 }
 
 /** Outside the main set, each line stands alone. */

@@ -2,9 +2,11 @@
 import { mean } from 'es-toolkit/math';
 import type { Alike, Series } from '../../models/insight';
 import type { LapRange, Line, Repeat, SwumBlock } from '../../models/session';
+import { isTechniqueWork } from '../../models/swim';
 import type { NonEmpty } from '../../utils/lists';
 import { median, roundFloatError } from '../../utils/maths';
-import { distanceIn, repeatsIn, timeIn, workOf } from '../session/blocks';
+import { movingSecOf } from '../metrics/totals';
+import { distanceIn, repeatsIn, workOf } from '../session/blocks';
 import { paced, pacingOf } from './pacing';
 import type { Strand } from './strands';
 import { areAllOne, firstOf, isEven, isSlower, lastOf } from './times';
@@ -18,7 +20,7 @@ const NEARLY_ALL = 0.85;
 
 /** Full-stroke work, measured, in no doubt and without kit. */
 export function isTelling({ trusted, easy, stroke, swum }: Repeat): boolean {
-    if (!trusted || easy || stroke === 'drill' || stroke === 'kick') return false;
+    if (!trusted || easy || isTechniqueWork(stroke)) return false;
     return swum.length === 1 ? !swum[0]?.kit : swum.every(({ kit }) => !kit);
 }
 
@@ -26,7 +28,7 @@ export function isTelling({ trusted, easy, stroke, swum }: Repeat): boolean {
 export const wasRejoined = ({ swum }: Repeat) => swum.length > 1 && swum[0]?.restSec !== 0;
 
 export function paceIn(swims: readonly Pick<Repeat, 'distance' | 'timeSec'>[]): number {
-    return roundFloatError((timeIn(swims) * 100) / distanceIn(swims));
+    return roundFloatError((movingSecOf(swims) * 100) / distanceIn(swims));
 }
 
 /** The mean ease of all their swimming. */

@@ -9,6 +9,9 @@ export const LEAST_FOR_A_VERDICT = 3;
 /** From this pace per 100, times vary widely with no change of aim. */
 export const LEARNER_PACE_SEC = 125;
 
+export const isLearnerPace = (times: readonly number[], distance: number) =>
+    mean(times) * 100 >= LEARNER_PACE_SEC * distance;
+
 /** From this many swims, the shape that fits the times best gives the verdict. */
 const LEAST_FOR_A_FIT = 5;
 
@@ -155,7 +158,7 @@ function runsOfLaps(laps: readonly number[]): number[] {
 /** With which of them were the fast ones, unless they all had one aim. A learner's that far apart were another stroke. */
 export function pacingAmong({ times, laps, distance }: Series): Pacing {
     const found = pacingOf(times, runsOfLaps(laps));
-    if (mean(times) * 100 >= LEARNER_PACE_SEC * distance)
+    if (isLearnerPace(times, distance))
         found.areFast = twoEfforts(times, TWO_EFFORTS.learner, TWO_EFFORTS.learner);
     else if (times.length < LEAST_FOR_A_VERDICT)
         found.areFast = twoEfforts(times, TWO_EFFORTS.gap, TWO_EFFORTS.fastFirst);

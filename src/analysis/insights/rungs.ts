@@ -1,6 +1,6 @@
 /** Joins like swims that are too few for a verdict into ladders: one stroke and effort over several distances. */
 import type { Repeat, SwumBlock } from '../../models/session';
-import { distanceIn } from '../session/blocks';
+import { distanceIn, isMirrored } from '../session/blocks';
 import type { Group } from './likeSwims';
 import { LEAST_FOR_A_VERDICT } from './pacing';
 import { A_REAL_EFFORT, byWeight, isALadder, type Strand } from './strands';
@@ -55,14 +55,9 @@ function followARule(swims: readonly Repeat[]): boolean {
     const distances = swims.map(({ distance }) => distance);
     const goes = (way: number) =>
         distances.every((distance, index) => (distance - (distances[index - 1] ?? distance)) * way >= 0);
-    const comeAgain = (place: (index: number) => number) =>
-        distances.every((distance, index) => distance === distances.at(place(index)));
-    return (
-        goes(1) ||
-        goes(-1) ||
-        comeAgain((index) => -1 - index) ||
-        comeAgain((index) => index - distances.length / 2)
-    );
+    const comeTwice = () =>
+        distances.every((distance, index) => distance === distances.at(index - distances.length / 2));
+    return goes(1) || goes(-1) || isMirrored(swims) || comeTwice();
 }
 
 /** The others of its stroke and effort. Swims that follow no rule are a ladder only if they had one pace, or were all efforts. */

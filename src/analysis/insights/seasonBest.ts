@@ -36,13 +36,18 @@ function asSeasonBest(
     return times.length < LEAST.swims ? null : bestTimeOf(effort, Math.min(...times));
 }
 
+/** The record or the 90-day best that an insight announces. */
+export function bestToldBy(insight: Insight) {
+    if (insight.kind === 'pr') return insight.record;
+    return insight.kind === 'season_best' ? insight.best : null;
+}
+
 /** One swim that a record's or a 90-day best's own sentence gives. */
 export function isToldAsABest({ swims }: Strand, found: readonly Insight[]): boolean {
     return (
         swims.length === 1 &&
         found.some((insight) => {
-            const best =
-                insight.kind === 'pr' ? insight.record : insight.kind === 'season_best' && insight.best;
+            const best = bestToldBy(insight);
             return best && best.within === null && best.laps.first === swims[0].laps.first;
         })
     );

@@ -4,6 +4,7 @@ import { STROKE_WORDS } from '../../data/labels';
 import type { InsightOf, Ladder } from '../../models/insight';
 import { formatNumber, formatSplit } from '../../utils/format';
 import { capitalised, listed } from '../../utils/words';
+import { isMirrored } from '../session/blocks';
 import type { CoachFacts } from './focus';
 import { lapsOfLadder, rungInTimes, rungsOf } from './ladders';
 import { factsOfLadder, type Strand } from './strands';
@@ -15,9 +16,6 @@ type Swim = Ladder['swims'][number];
 /** Tiring a little is no fault, so a slower second time needs the wider margin. */
 const CHANGE = { quicker: 0.008, slower: 0.018, apart: 0.034 };
 const MOST_QUOTED = 3;
-
-const isMirrored = (swims: readonly { distance: number }[]) =>
-    swims.every(({ distance }, index) => distance === swims.at(-1 - index)?.distance);
 
 /** There and back, or the same way twice. */
 export function isSwumTwice({ swims, toldBy, rungs = [] }: Strand): boolean {

@@ -46,9 +46,10 @@ function wordsOf(repeats: Alike): { text: string; sentence: string } {
                     : `${firstOf(times) === slowestSec ? 'After a first' : 'Apart from one'} in ${slowest}, you ${held}.`,
         };
     }
+    const { first, last } = thirds(times);
     const finish = endedBest(times)
         ? ', and the last was the quickest'
-        : isSlower(mean(thirds(times).last), mean(thirds(times).first), SLIGHT_DRIFT)
+        : isSlower(mean(last), mean(first), SLIGHT_DRIFT)
           ? ', with only a slight drift by the end'
           : '';
     const spreadSec = Math.ceil(roundTo(slowestSec - quickestSec, 1));

@@ -9,7 +9,7 @@ import { roundTo } from '../../utils/maths';
 import { inWords, listed, spokenSplit, withArticle } from '../../utils/words';
 import { pacePer100 } from '../metrics/totals';
 import { repeatsLine } from '../session/lines';
-import { nameLine, writeLine, writeReps } from '../session/notation';
+import { nameLine, spaced, writeLine, writeReps } from '../session/notation';
 import { LEARNER_PACE_SEC } from './pacing';
 import { areAllOne, firstOf, inGroups, lastOf, rangeOf, thirds } from './times';
 import { figures, type Wording } from './wording';
@@ -80,8 +80,6 @@ const byStroke = ({ toldBy, stroke }: Named) =>
     (stroke !== 'free' && toldBy !== 'nothing' && toldBy !== 'distance')
         ? STROKE_WORDS[stroke].word
         : '';
-
-const spaced = (...words: string[]) => words.filter(Boolean).join(' ');
 
 /** Within their set: "the 300s", "the fast 100s", "the free 400s" or "the 400 free". */
 export function theSwims(swims: Named, count: number): string {

@@ -3,7 +3,7 @@ import { mean } from 'es-toolkit/math';
 import type { InsightOf } from '../../models/insight';
 import { capitalised, spokenSplit } from '../../utils/words';
 import type { CoachFacts } from './focus';
-import { LEARNER_PACE_SEC } from './pacing';
+import { isLearnerPace } from './pacing';
 import {
     between,
     earlyAndLate,
@@ -31,7 +31,7 @@ const hadManyEfforts = ({ times, distance, stroke, toldBy }: SetUneven['repeats'
     toldBy !== 'speed' &&
     times.length > MOST_LISTED + 2 &&
     stroke !== 'mixed' &&
-    mean(times) * 100 < LEARNER_PACE_SEC * distance &&
+    !isLearnerPace(times, distance) &&
     isSlower(Math.max(...times), Math.min(...times), MANY_EFFORTS);
 
 function howItEnded({ times, stroke }: SetUneven['repeats']): string {

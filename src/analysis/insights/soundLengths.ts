@@ -10,7 +10,7 @@ import { groupBy } from '../../utils/lists';
 import { roundFloatError } from '../../utils/maths';
 import { allLengthsOf } from '../metrics/laps';
 import { distanceOfLengths, pacePer100 } from '../metrics/totals';
-import { lapsOf, workOf, distanceIn } from '../session/blocks';
+import { distanceIn, lapsOf, repeatsIn, workOf } from '../session/blocks';
 import { type CoachFacts, type Focus, MOST_OF_A_SET } from './focus';
 import { lapsSpanning } from './likeSwims';
 import { per100 } from './setPhrases';
@@ -23,8 +23,8 @@ const LEAST = { distance: 500, shareUndoubted: 0.75, shareCounted: 0.5 };
 const CHANGE = { slower: 0.025, quicker: 0.02 };
 
 /** All of a long swim with stops, or the one long swim that has no trusted time. */
-function longSwimIn({ scope, key, blocks }: Focus): Repeat[] {
-    if (scope === 'distance') return blocks.flatMap(({ repeats }) => repeats);
+function longSwimIn({ scope, key, blocks }: Focus): readonly Repeat[] {
+    if (scope === 'distance') return repeatsIn(blocks);
     const work = key ? [] : workOf(blocks);
     const leastDistance = Math.max(LEAST.distance, distanceIn(work) * MOST_OF_A_SET);
     return work.filter(({ distance, stroke }) => distance >= leastDistance && stroke !== 'im').slice(0, 1);

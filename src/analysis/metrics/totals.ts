@@ -43,7 +43,7 @@ export function distanceOf(swim: LapsInPool): number {
     return roundFloatError(fromMetres(metresOf(swim), swim.pool.unit));
 }
 
-export function movingSecOf(laps: readonly Lap[]): number {
+export function movingSecOf(laps: readonly Pick<Lap, 'timeSec'>[]): number {
     return laps.reduce((sum, lap) => sum + lap.timeSec, 0);
 }
 

@@ -32,8 +32,9 @@ export function distanceIn(swims: readonly { distance: number }[]): number {
     return swims.reduce((sum, swim) => sum + swim.distance, 0);
 }
 
-export function timeIn(swims: readonly { timeSec: number }[]): number {
-    return swims.reduce((sum, swim) => sum + swim.timeSec, 0);
+/** The distances read the same from either end. */
+export function isMirrored(swims: readonly { distance: number }[]): boolean {
+    return swims.every(({ distance }, index) => distance === swims.at(-1 - index)?.distance);
 }
 
 export function haveOneKit(a: Repeat, b: Repeat): boolean {

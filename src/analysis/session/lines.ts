@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 import type { Line, Step } from '../../models/session';
 import type { Stroke } from '../../models/swim';
 import { runsOf } from '../../utils/lists';
+import { isMirrored } from './blocks';
 
 /** "8 × 100 free", or "400 free" for one repeat. */
 export function repeatsLine(reps: number, distance: number, stroke: Stroke): Line {
@@ -15,8 +16,7 @@ export function lineOf(steps: Step[], strokes: Stroke[], rounds = 1): Line {
     if (steps.length === 1)
         return { shape: steps[0]?.reps === 1 ? 'single' : 'repeats', rounds, steps, strokes };
     const work = steps.filter(({ easy, between }) => !easy && !between);
-    const isMirrored = work.every((step, index) => step.distance === work.at(-1 - index)?.distance);
-    return { shape: isMirrored && work.length > 2 ? 'pyramid' : 'ladder', rounds, steps, strokes };
+    return { shape: isMirrored(work) && work.length > 2 ? 'pyramid' : 'ladder', rounds, steps, strokes };
 }
 
 export function workSteps({ steps }: Pick<Line, 'steps'>): Step[] {

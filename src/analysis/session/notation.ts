@@ -30,7 +30,7 @@ const LONGEST_NAME = { full: 44, short: 30 };
 /** Swimming with no pattern is spelled out up to this many steps. */
 const MOST_LISTED_STEPS = 3;
 
-const spaced = (...words: string[]) => words.filter(Boolean).join(' ');
+export const spaced = (...words: string[]) => words.filter(Boolean).join(' ');
 
 function writeStrokes(strokes: readonly Stroke[]): string {
     if (strokes.join() === MEDLEY_ORDER.join()) return 'in IM order';

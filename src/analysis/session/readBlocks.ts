@@ -66,9 +66,9 @@ export function readBlocks(
 
     const test = findTest(repeats, swim.pool);
     const known = markedIn(repeats) ?? test;
-    const { starts, main: strongest } = findSets(repeats, sessionEase);
     if (!known && isOneSwimWithStops(repeats, total))
         return addSet([], 'main', [draftOf({ shape: 'mixed', repeats }, sessionEase)]);
+    const { starts, main: strongest } = findSets(repeats, sessionEase);
     const range = known ?? mainSetIn(repeats, strongest, total, sessionEase);
     if (!range) return addSet([], 'other', writeLoosely(repeats, sessionEase));
 
