@@ -152,6 +152,21 @@ test.describe('the session', { tag: '@session' }, () => {
         await expect(swimmer.text(/^Average 6:41.*from 4 of 5/).first()).toBeVisible();
     });
 
+    test('counts the miscounted swims of a line, and gives one of them', async ({ swimmer }) => {
+        await swimmer.preview(
+            fileOf(
+                lapsOn('2026-03-02', [
+                    [3, 16, 400],
+                    [1, 15, 398],
+                    [4, 16, 402],
+                    [1, 17, 401],
+                    [2, 16, 403],
+                ]),
+            ),
+        );
+        await expect(swimmer.text('2 swims look miscounted: one 400 was recorded as 375')).toBeVisible();
+    });
+
     test('claims no session, zone or moving time for a swim known by its totals', async ({ swimmer }) => {
         await swimmer.logTotal('1500', '4000');
         await expect(swimmer.text(/score stands on an estimate/)).toBeVisible();

@@ -60,8 +60,11 @@ export function miscountWords({ repeats }: SwumBlock, pool: Pool): string | null
         }))
         .filter(({ written, recorded }) => written !== recorded);
     const [first, another] = miscounts;
-    if (another) return `${formatNumber(miscounts.length)} were recorded at another distance`;
-    return first ? `One ${first.written} was recorded as ${first.recorded}` : null;
+    if (!first) return null;
+    const example = `${first.written} was recorded as ${first.recorded}`;
+    return another
+        ? `${formatNumber(miscounts.length)} swims look miscounted: one ${example}`
+        : `One ${example}`;
 }
 
 /** To the tenth under a minute, where a second is too coarse. */
